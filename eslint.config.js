@@ -1,0 +1,83 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const LAYERS = ['app', 'components', 'ui', 'i18n', 'store', 'platform', 'core', 'server'];
+const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'bench/**'];
+
+/** Lets a layer import only itself and the named layers. */
+function layer(name, allowed, packages = []) {
+  const barred = LAYERS.filter((other) => other !== name && !allowed.includes(other));
+  const patterns = [
+    { regex: `^(@/|(\\.\\./)+)(${barred.join('|')})/`, message: `${name}/ may import only: ${allowed.join(', ')}.` },
+    { group: ['dayjs/plugin/timezone'], message: 'It fails on Hermes. Use core/time/zone.' },
+    ...packages,
+  ];
+  return { files: [`${name}/**`], ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const missingOnHermes = [
+  ...['toSorted'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Locale',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((rule) => ({ ...rule, message: 'Hermes lacks it.' }));
+
+const platformCheck = { object: 'Platform', message: 'Put what differs into platform/, with a .web.ts twin.' };
+const ambient = [
+  { object: 'Date', property: 'now' },
+  { object: 'Math', property: 'random' },
+].map((rule) => ({ ...rule, message: 'core/ takes the clock and ids as arguments.' }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'data'] },
+  expo,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],
+    },
+  },
+  // The type checker finds missing modules and names, and knows the bundler's extensions.
+  {
+    rules: Object.fromEntries(
+      ['no-unresolved', 'namespace', 'default', 'export', 'no-named-as-default', 'no-named-as-default-member'].map(
+        (rule) => [`import/${rule}`, 'off'],
+      ),
+    ),
+  },
+  layer('app', ['components', 'ui', 'i18n', 'store', 'platform', 'core']),
+  layer('components', ['ui', 'i18n', 'store', 'platform', 'core']),
+  layer('ui', ['i18n', 'platform']),
+  layer('i18n', ['core']),
+  layer('store', ['platform', 'core']),
+  layer('platform', []),
+  layer('server', ['core']),
+  layer('core', [], [{ regex: '^(react|expo|node:|zustand)', message: 'core/ has no React, Expo or I/O.' }]),
+  {
+    files: ['{i18n,store,platform}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...missingOnHermes] },
+  },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...missingOnHermes, ...ambient] },
+  },
+  {
+    files: ['{app,components,ui}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...missingOnHermes, platformCheck],
+      'react/jsx-no-literals': ['error', { noStrings: false }],
+    },
+  },
+  { files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.*'], languageOptions: { globals: require('globals').node } },
+]);
