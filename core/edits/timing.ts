@@ -1,0 +1,82 @@
+import { refuse, type Refusal } from '../model/problems';
+import type { Calendar } from '../time/calendar';
+import { durationBetween, type Duration, type DurationMode } from '../time/duration';
+import { isWithinYears, snapStart, spanOf, startForEnd, type Span, type Timing } from '../time/schedule';
+import { FIRST_WALL, LAST_WALL, type Wall } from '../time/wall';
+import { existingWall } from '../time/zone';
+import type { Draft } from './draft';
+
+/** At most two of start, end and duration: the third follows. */
+export interface TimingPatch {
+  start?: Wall;
+  end?: Wall;
+  duration?: Duration;
+  durationMode?: DurationMode;
+  milestone?: boolean;
+}
+
+export type Placed = Timing & Span;
+
+export const changesTiming = ({ start, end, duration, durationMode, milestone }: TimingPatch): boolean =>
+  (start ?? end ?? duration ?? durationMode ?? milestone) !== undefined;
+
+/** What is wrong with the values themselves, whichever task they are for. */
+export function timingRefusal({ start, end, duration }: TimingPatch): Refusal | undefined {
+  if (start !== undefined && end !== undefined && duration) return refuse('duration', 'threeTimes');
+  if (start !== undefined && !(start >= FIRST_WALL && start < LAST_WALL)) return refuse('start', 'outsideYears');
+  if (end !== undefined && !(end >= FIRST_WALL && end <= LAST_WALL)) return refuse('end', 'outsideYears');
+  if (duration && Number.isNaN(duration.value)) return refuse('duration', 'notANumber');
+  if (duration && duration.value < 0) return refuse('duration', 'negativeDuration');
+  return undefined;
+}
+
+function durationAfter(current: Timing, milestone: boolean, given?: Duration): Duration {
+  if (milestone) return { value: 0, unit: current.durationUnit };
+  if (given) return given;
+  return current.milestone ? { value: 1, unit: 'day' } : { value: current.durationValue, unit: current.durationUnit };
+}
+
+/**
+ * Solves the triangle of start, end and duration from the task as it is shown. A start alone keeps the duration; an
+ * end or a duration alone keeps the start. A milestone takes neither of those two.
+ */
+export function resolveTiming(
+  calendar: Calendar,
+  current: Timing,
+  patch: TimingPatch,
+): { ok: true; placed: Placed } | Refusal {
+  const milestone = patch.milestone ?? current.milestone;
+  const refusal = timingRefusal(milestone ? { start: patch.start } : patch);
+  if (refusal) return refusal;
+  const { value, unit } = durationAfter(current, milestone, patch.duration);
+  const timing: Timing = {
+    start: patch.start ?? current.start,
+    durationValue: value,
+    durationUnit: unit,
+    durationMode: patch.durationMode ?? current.durationMode,
+    milestone,
+  };
+
+  if (patch.end !== undefined && !milestone) {
+    const end = existingWall(calendar.zone, patch.end);
+    if (patch.duration) {
+      timing.start = startForEnd(calendar, timing, end);
+    } else {
+      const start = snapStart(calendar, timing.start, timing);
+      if (end < start) return refuse('end', 'endBeforeStart');
+      const measured = durationBetween(calendar, start, end, unit, timing.durationMode);
+      timing.durationValue = measured.value;
+      timing.durationUnit = measured.unit;
+    }
+  }
+
+  const span = spanOf(calendar, timing);
+  if (!isWithinYears(span)) return refuse(patch.duration ? 'duration' : 'start', 'outsideYears');
+  return { ok: true, placed: { ...timing, ...span } };
+}
+
+/** Stores the snapped start, so that no hidden one resurfaces when the mode or the calendar changes. */
+export function writeTiming(draft: Draft, id: string, timing: Timing): void {
+  const { start, durationValue, durationUnit, durationMode, milestone } = timing;
+  draft.update('tasks', id, { start, durationValue, durationUnit, durationMode, milestone });
+}

@@ -1,0 +1,49 @@
+import type { StampedChange } from '../model/changes';
+import { groupsOf, isWholeRecord, type Values } from '../model/groups';
+import type { Stamp, Stored, Table } from '../model/records';
+import { isLater, stampOf } from './stamps';
+
+/** Takes each of the values whose stamp is later than the record's own. The record is returned as is if none is. */
+function takeLater<T extends Table>(
+  table: T,
+  record: Stored<T>,
+  values: Values,
+  stampFor: (group: string) => Stamp,
+): Stored<T> {
+  const groups = groupsOf(table);
+  let merged: Record<string, unknown> | undefined;
+  let stamps: Record<string, Stamp | undefined> | undefined;
+  let { updatedAt } = record;
+  for (const field in values) {
+    const group = groups[field];
+    if (group === undefined) continue;
+    const stamp = stampFor(group);
+    if (!isLater(stamp, stampOf(record, group))) continue;
+    (merged ??= { ...record })[field] = values[field];
+    (stamps ??= { ...record.stamps })[group] = stamp;
+    if (stamp[0] > updatedAt) updatedAt = stamp[0] as typeof updatedAt;
+  }
+  if (!merged) return record;
+  merged.stamps = stamps;
+  merged.updatedAt = updatedAt;
+  return merged as Stored<T>;
+}
+
+/**
+ * The later stamp wins, per field group, so changes may arrive in any order and any number of times.
+ * A missing record stays missing unless the change holds a whole one.
+ */
+export function mergeChange<T extends Table>(
+  record: Stored<T> | undefined,
+  { id, table, recordId, fields, updatedAt }: StampedChange,
+): Stored<T> | undefined {
+  const stamp: Stamp = [updatedAt, id];
+  if (record) return takeLater(table as T, record, fields, () => stamp);
+  if (!isWholeRecord(table, fields)) return undefined;
+  return { id: recordId, ...fields, updatedAt, stamps: { created: stamp } } as unknown as Stored<T>;
+}
+
+/** Joins two copies of one record by the same rule. */
+export function mergeRecord<T extends Table>(table: T, record: Stored<T> | undefined, other: Stored<T>): Stored<T> {
+  return record ? takeLater(table, record, other as Values, (group) => stampOf(other, group)) : other;
+}

@@ -1,0 +1,118 @@
+import { groupMembers, sameValue, type Values } from '../model/groups';
+import type { Facts, Stored } from '../model/records';
+import { createCalendar, type Calendar } from '../time/calendar';
+import { spanOf } from '../time/schedule';
+import { outlineOf } from './outline';
+import { byNameCodes, byOrder, findTask, type Plan, type Project, type Task, type Todo } from './plan';
+import { shownProgress } from './progress';
+
+const NO_TODOS: readonly Todo[] = [];
+
+const isAlive = (record: { deleted: boolean } | undefined) => record !== undefined && !record.deleted;
+const live = <R extends { deleted: boolean }>(table: ReadonlyMap<string, R>) => [...table.values()].filter(isAlive);
+
+const sameCalendar = (a: Project, b: Project) =>
+  groupMembers('project', 'timeZone').every((field) => sameValue((a as Values)[field], (b as Values)[field]));
+
+const sameTiming = (a: Stored<'tasks'>, b: Stored<'tasks'>) =>
+  a.start === b.start &&
+  a.durationValue === b.durationValue &&
+  a.durationUnit === b.durationUnit &&
+  a.durationMode === b.durationMode &&
+  a.milestone === b.milestone;
+
+const todoLists = new WeakMap<Facts['todos'], Map<string, readonly Todo[]>>();
+
+/** The live to-dos of each task, in order. A list that did not change keeps its identity. */
+function todosByTask(todos: Facts['todos'], previous?: Facts['todos']): Map<string, readonly Todo[]> {
+  const known = todoLists.get(todos);
+  if (known) return known;
+  const grouped = new Map<string, Todo[]>();
+  todos.forEach((todo) => {
+    if (todo.deleted) return;
+    const list = grouped.get(todo.taskId);
+    if (list) list.push(todo);
+    else grouped.set(todo.taskId, [todo]);
+  });
+  const before = previous && todoLists.get(previous);
+  const lists = new Map<string, readonly Todo[]>();
+  grouped.forEach((list, taskId) => {
+    const old = before?.get(taskId);
+    lists.set(taskId, old && (sameValue(old, list) || sameValue(old, list.sort(byOrder))) ? old : list.sort(byOrder));
+  });
+  todoLists.set(todos, lists);
+  return lists;
+}
+
+/** `before` is the same task under the same calendar, from which all that did not change is reused. */
+export function deriveTask(
+  facts: Facts,
+  calendar: Calendar,
+  record: Stored<'tasks'>,
+  parentId: string | null,
+  todos: readonly Todo[],
+  before?: Task,
+): Task {
+  const phaseId = record.phaseId !== null && isAlive(facts.phases.get(record.phaseId)) ? record.phaseId : null;
+  const resourceIds = record.resourceIds.length
+    ? record.resourceIds.filter((id) => isAlive(facts.resources.get(id)))
+    : record.resourceIds;
+  const sameLinks = before?.parentId === parentId && before.phaseId === phaseId;
+  if (sameLinks && before.record === record && before.todos === todos && sameValue(before.resourceIds, resourceIds)) {
+    return before;
+  }
+  const { start, end, minutes } = before && sameTiming(before.record, record) ? before : spanOf(calendar, record);
+  const { status, percent } = shownProgress(record, todos);
+  return {
+    id: record.id,
+    name: record.name,
+    notes: record.notes,
+    start,
+    end,
+    minutes,
+    durationValue: record.milestone ? 0 : record.durationValue,
+    durationUnit: record.durationUnit,
+    durationMode: record.durationMode,
+    milestone: record.milestone,
+    status,
+    percent,
+    percentSource: todos.length ? 'todos' : 'manual',
+    todos,
+    colour: record.colour,
+    flagged: record.flagged,
+    phaseId,
+    resourceIds,
+    parentId,
+    order: record.order,
+    record,
+  };
+}
+
+/**
+ * The plan that the facts describe. Any merge of valid changes gives a valid plan, and nothing is written for that:
+ * dead references read as unset, and a cycle's oldest link is ignored. `previous` only saves work.
+ */
+export function derivePlan(facts: Facts, previous?: Plan): Plan {
+  if (previous?.facts === facts) return previous;
+  const [project] = facts.project.values();
+  if (!project) throw new Error('The facts hold no project record.');
+  const calendar = previous && sameCalendar(previous.project, project) ? previous.calendar : createCalendar(project);
+  const { outline, ordered } = outlineOf(facts.tasks, previous);
+  const todos = todosByTask(facts.todos, previous?.facts.todos);
+  const reusable = previous?.calendar === calendar ? previous : undefined;
+  const tasks = ordered.map((record, index) => {
+    const before = reusable && (reusable.outline === outline ? reusable.tasks[index] : findTask(reusable, record.id));
+    const parentId = outline.parentOf.get(record.id) ?? null;
+    return deriveTask(facts, calendar, record, parentId, todos.get(record.id) ?? NO_TODOS, before);
+  });
+  return {
+    facts,
+    project,
+    calendar,
+    outline,
+    tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks,
+    phases: previous?.facts.phases === facts.phases ? previous.phases : live(facts.phases).sort(byOrder),
+    resources:
+      previous?.facts.resources === facts.resources ? previous.resources : live(facts.resources).sort(byNameCodes),
+  };
+}

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { STATUSES } from '../model/records';
+
+export const SORT_KEYS = ['manual', 'name', 'start', 'end'] as const;
+export const GANTT_SCALES = ['day', 'week', 'month', 'quarter'] as const;
+export const GANTT_LABELS = ['name', 'percent', 'resource', 'dates'] as const;
+export const CALENDAR_LAYOUTS = ['time', 'gantt'] as const;
+export const TODO_MODES = ['withTodos', 'all', 'collapsed'] as const;
+
+const flag = (initial: boolean) => v.fallback(v.boolean(), initial);
+const ids = v.fallback(v.array(v.string()), []);
+
+const filterSchema = v.object({
+  /** True shows only flagged tasks, false only the others, null both. The same goes for milestones. */
+  flagged: v.fallback(v.nullable(v.boolean()), null),
+  milestone: v.fallback(v.nullable(v.boolean()), null),
+  overdue: flag(false),
+  statuses: v.fallback(v.array(v.picklist(STATUSES)), []),
+  phaseIds: ids,
+  resourceIds: ids,
+});
+
+export type Filter = v.InferOutput<typeof filterSchema>;
+export const NO_FILTER: Filter = v.parse(filterSchema, {});
+
+const prefsSchema = v.object({
+  compact: flag(false),
+  showNotes: flag(true),
+  showCompleted: flag(true),
+  sortKey: v.fallback(v.picklist(SORT_KEYS), 'manual'),
+  groupByStatus: flag(false),
+  filter: v.fallback(filterSchema, NO_FILTER),
+  searchText: v.fallback(v.string(), ''),
+  ganttScale: v.fallback(v.picklist(GANTT_SCALES), 'day'),
+  ganttLabels: v.fallback(v.array(v.picklist(GANTT_LABELS)), ['name']),
+  calendarLayout: v.fallback(v.picklist(CALENDAR_LAYOUTS), 'time'),
+  todoMode: v.fallback(v.picklist(TODO_MODES), 'withTodos'),
+});
+
+/** How one device shows one project. */
+export type ViewPrefs = v.InferOutput<typeof prefsSchema>;
+export type SortKey = ViewPrefs['sortKey'];
+
+/** Whatever the stored value lacks takes its default. */
+export const readPrefs = (stored: object): ViewPrefs => v.parse(prefsSchema, stored);
+export const DEFAULT_PREFS = readPrefs({});

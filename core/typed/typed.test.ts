@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { readTaskLines } from './task-lines';
+import { readClock, readNumber, readPercent } from './values';
+
+test('numbers take a comma or a point', () => {
+  expect(['1,5', ' 1.5 ', '.5', '-2', '−2', '３'].map(readNumber)).toEqual([1.5, 1.5, 0.5, -2, -2, 3]);
+  expect(['', 'x', '1e3', '1,000.5', '0x10'].map(readNumber)).toEqual(Array(5).fill(NaN));
+  expect(readPercent('50 %')).toBe(50);
+});
+
+test('times are read as people type them', () => {
+  const typed = ['9:00', '09:00', '9', '930', '9.30', '9h30', '2:30 pm', '12 AM', '24:00', '17 Uhr'];
+  expect(typed.map(readClock)).toEqual([540, 540, 540, 570, 570, 570, 870, 0, 1440, 1020]);
+  expect(['', '25:00', '9:60', '13 pm', 'noon'].map(readClock)).toEqual(Array(5).fill(NaN));
+});
+
+test.each([
+  ['Paint walls, 3d', [{ name: 'Paint walls', duration: { value: 3, unit: 'day' } }]],
+  ['Streichen, 1,5 Tage', [{ name: 'Streichen', duration: { value: 1.5, unit: 'day' } }]],
+  ['Handover, 0d', [{ name: 'Handover', milestone: true }]],
+  ['Render in 3d', [{ name: 'Render in 3d' }]],
+  ['Order cable, 30m', [{ name: 'Order cable, 30m' }]],
+  ['1. floor', [{ name: '1. floor' }]],
+  ['- One\r\n\r\n2) Two\n- [x] Three\n•\tFour\n', ['One', 'Two', 'Three', 'Four'].map((name) => ({ name }))],
+  ['7\tRoof\tAna\t2 weeks', [{ name: 'Roof', notes: 'Ana', duration: { value: 2, unit: 'week' } }]],
+])('lines: %j', (text, expected) => {
+  expect(readTaskLines(text)).toEqual(expected);
+});

@@ -1,0 +1,21 @@
+import { DAY, HOUR } from '../time/wall';
+
+/** A number as typed, with `,` or `.` before its decimals. NaN for anything else. */
+export function readNumber(text: string): number {
+  const plain = text.normalize('NFKC').trim().replace(',', '.').replace(/^[−–]/, '-');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+}
+
+/** A percent as typed, with or without its sign. */
+export const readPercent = (text: string): number => readNumber(text.replace(/%\s*$/, ''));
+
+const CLOCK = /^(\d\d?)(?:[:.,h ]?(\d\d))? ?(?:h|uhr|([ap])\.? ?m?\.?)?$/i;
+
+/** Minutes after midnight for "9:00", "09:00", "9", "930", "9.30", "9h30" or "2:30 pm", up to 24:00. Else NaN. */
+export function readClock(text: string): number {
+  const [, hours, minutes = '0', half] = CLOCK.exec(text.normalize('NFKC').trim()) ?? [];
+  let hour = Number(hours);
+  if (half) hour = hour >= 1 && hour <= 12 ? (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : NaN;
+  const time = hour * HOUR + Number(minutes);
+  return Number(minutes) < HOUR && time <= DAY ? time : NaN;
+}
