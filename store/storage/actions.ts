@@ -1,0 +1,35 @@
+import type { StampedChange } from '@/core/model/changes';
+import type { Table } from '@/core/model/records';
+import { changeId } from '@/core/merge/stamps';
+
+/** One user action in the queue, with its cascade. */
+export interface Action {
+  readonly id: string;
+  /** Ms since 1970, and rising along the queue. */
+  readonly queuedAt: number;
+  readonly changes: readonly StampedChange[];
+}
+
+type StoredChange = [table: Table, recordId: string, fields: object, stampAfterQueuedAt: number];
+
+/** An action as it is stored. Tuples keep a change to 2,000 tasks within one write. */
+export interface StoredAction {
+  id: string;
+  queuedAt: number;
+  changes: StoredChange[];
+}
+
+export const packAction = ({ id, queuedAt, changes }: Action): StoredAction => ({
+  id,
+  queuedAt,
+  changes: changes.map(({ table, recordId, fields, updatedAt }) => [table, recordId, fields, updatedAt - queuedAt]),
+});
+
+export const unpackAction = ({ id, queuedAt, changes }: StoredAction): Action => ({
+  id,
+  queuedAt,
+  changes: changes.map(
+    ([table, recordId, fields, delay], index) =>
+      ({ id: changeId(id, index), table, recordId, fields, updatedAt: queuedAt + delay }) as StampedChange,
+  ),
+});
