@@ -21,7 +21,7 @@ function statusForPercent(status: Status, percent: number): Status {
   return status === 'onHold' ? status : 'inProgress';
 }
 
-function manualProgress(current: Progress, { status, percent }: ProgressPatch): Progress {
+export function manualProgress(current: Progress, { status, percent }: ProgressPatch): Progress {
   if (percent !== undefined) return { percent, status: status ?? statusForPercent(current.status, percent) };
   if (status === 'complete') return { status, percent: 100 };
   if (status === 'notStarted') return { status, percent: 0 };

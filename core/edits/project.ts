@@ -24,7 +24,7 @@ export interface SettingsPatch extends Partial<CalendarSettings> {
   resources?: ListEdit<ResourceItem>;
 }
 
-const OFFICE_WEEK = { workDays: [1, 2, 3, 4, 5], workStart: '09:00', workEnd: '17:00' };
+export const OFFICE_WEEK = { workDays: [1, 2, 3, 4, 5], workStart: '09:00', workEnd: '17:00' };
 
 function calendarWith(base: CalendarSettings, patch: Partial<CalendarSettings>): CalendarSettings {
   return {
