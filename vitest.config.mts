@@ -8,7 +8,9 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     setupFiles: ['core/testing/setup.ts'],
+    globalSetup: ['server/testing/announce-skips.ts'],
     testTimeout: 120_000,
+    hookTimeout: 120_000,
     projects: [
       // No result may depend on the device's zone.
       ...DEVICE_ZONES.map((TZ) => project(`core in ${TZ}`, ['core/**/*.test.ts'], { TZ })),

@@ -46,6 +46,10 @@ const DEFAULTS: { [T in Table]: Partial<Fields[T]> } = {
   todos: { done: false, order: 0, deleted: false },
 };
 
+/** A payload that names none of the required fields is meant for a record that exists. */
+export const namesRequiredField = (table: Table, payload: Values): boolean =>
+  Object.keys(groupsOf(table)).some((name) => !(name in DEFAULTS[table]) && payload[name] !== undefined);
+
 /** Ms since 1970 from a number or from ISO text, which is UTC unless it says otherwise. */
 export function readTimestamp(value: unknown): number | undefined {
   const reading = typeof value === 'string' ? readIso(value) : null;

@@ -1,0 +1,121 @@
+import type { Problem } from '../model/problems';
+import type { Locale, RecordLists } from '../model/records';
+
+export const SYNC_LIMITS = {
+  bodyBytes: 16 * 1024 * 1024,
+  changesPerPush: 25_000,
+  /** Tombstones included. Far above what the app lets one device add, so that a merge of several loses nothing. */
+  recordsPerProject: 500_000,
+} as const;
+
+export interface User {
+  readonly id: string;
+  readonly displayName: string;
+  readonly locale: Locale;
+  /** Until the user picks a language, each device shows its own. */
+  readonly localeChosen: boolean;
+  /** Null for an account that signs in with a provider. */
+  readonly email: string | null;
+}
+
+export interface SignedIn {
+  readonly token: string;
+  readonly user: User;
+}
+
+export interface ProviderCode {
+  provider: string;
+  code: string;
+  codeVerifier: string;
+  redirectUri: string;
+}
+
+export type Credentials = { email: string; password: string } | ProviderCode;
+
+/** What a device needs to offer one sign-in button. */
+export interface Provider {
+  readonly id: string;
+  readonly name: string;
+  readonly clientId: string;
+  readonly authorizationEndpoint: string;
+}
+
+export interface PendingChange {
+  readonly id: string;
+  /** `project`, or a table and a record's id, as in `tasks/<id>`. */
+  readonly path: string;
+  readonly payload: object;
+  readonly queuedAt: string;
+}
+
+export interface ChangeResult {
+  readonly id: unknown;
+  readonly status: 200 | 409 | 422;
+  readonly reason?: string;
+  readonly problem?: Problem;
+}
+
+/**
+ * A point in a project's history on the server. Each write gets the next version and a random mark. A server that was
+ * restored from a backup counts the same versions again, but never with the same marks.
+ */
+export interface Cursor {
+  readonly version: number;
+  readonly mark: string;
+}
+
+export const START: Cursor = { version: 0, mark: '' };
+
+export interface Head extends Cursor {
+  readonly id: string;
+}
+
+export interface Listing {
+  readonly projects: readonly Head[];
+  readonly deleted: readonly Head[];
+  readonly serverTime: string;
+}
+
+/** What has been written since a cursor, as it is stored, and the cursor that this leads to. */
+export interface Delta extends Cursor {
+  readonly stored: RecordLists;
+  /** The server does not know the cursor. It has applied nothing, and `stored` is all that it has. */
+  readonly rewound: boolean;
+}
+
+export interface PushReply extends Delta {
+  readonly results: readonly ChangeResult[];
+}
+
+export type ErrorCode =
+  | 'badRequest'
+  | 'invalid'
+  | 'tooLarge'
+  | 'notFound'
+  | 'unauthorized'
+  | 'wrongCredentials'
+  | 'emailTaken'
+  | 'tooManyAttempts'
+  | 'providerRefused'
+  | 'unavailable';
+
+/** The server's refusal of a whole request. Any other error means that no answer of the server's arrived. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: ErrorCode | undefined,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const noSuchProject = (): ApiError => new ApiError(404, 'notFound', 'There is no such project.');
+
+/** The server as the sync loop sees it. */
+export interface Backend {
+  signIn(credentials: Credentials): Promise<SignedIn>;
+  fetchProjects(token: string): Promise<Listing>;
+  fetchProject(token: string, id: string, since: Cursor): Promise<Delta>;
+  pushChanges(token: string, id: string, since: Cursor, changes: readonly PendingChange[]): Promise<PushReply>;
+}

@@ -1,0 +1,92 @@
+import { execFile } from 'node:child_process';
+import { copyFileSync, mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { change, clientFor, newProject, newTask, PASSWORD, signUp } from './testing/client.mjs';
+import { GANTRY, newDatabase, spawnServer } from './testing/processes.mjs';
+import { onEachDatabase, serverForSuite, startServer } from './testing/servers';
+
+const gantry = (env, ...args) =>
+  new Promise((resolve) => {
+    execFile(process.execPath, [GANTRY, ...args], { env: { ...process.env, ...env } }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+    );
+  });
+
+onEachDatabase((kind) => {
+  test('a server that is killed or stopped during pushes loses no acknowledged change, and tears no push', async () => {
+    const { env, drop } = await newDatabase(kind);
+    let server = await spawnServer(env);
+    onTestFinished(() => server.stop().then(drop));
+    const owner = await signUp(server.address);
+    await owner.push('house', newProject());
+    const acknowledged = [];
+    let count = 0;
+
+    for (const signal of ['SIGKILL', 'SIGKILL', 'SIGTERM']) {
+      const api = clientFor(server.address, owner.token);
+      const stopAt = acknowledged.length + 40;
+      let stopped;
+      async function pushUntilRefused() {
+        for (let n = 0; n < 200; n++) {
+          const id = `t${++count}`;
+          const reply = await api.push('house', newTask(`${id}-a`), newTask(`${id}-b`)).catch(() => undefined);
+          if (reply?.status !== 200) return;
+          if (acknowledged.push(id) === stopAt) stopped = server.stop(signal);
+        }
+      }
+      await Promise.all(Array.from({ length: 8 }, pushUntilRefused));
+      expect(await stopped).toBe(signal === 'SIGTERM' ? 0 : null);
+      const log = server.log.map((line) => JSON.parse(line));
+      expect(log).toContainEqual(expect.objectContaining({ path: '/projects/house/changes', status: 200 }));
+      for (const secret of [owner.token, PASSWORD, owner.email]) expect(server.log.join()).not.toContain(secret);
+      server = await spawnServer(env);
+    }
+
+    const { tasks } = (await clientFor(server.address, owner.token).get('/projects/house')).body;
+    const half = (end) => tasks.flatMap(({ id }) => (id.endsWith(end) ? id.slice(0, -2) : [])).sort();
+    expect(half('-a')).toEqual(expect.arrayContaining(acknowledged));
+    expect(half('-b')).toEqual(half('-a'));
+  });
+});
+
+const server = serverForSuite('SQLite');
+
+test('reset-password gives a new password and ends the sessions', async () => {
+  const api = await signUp(server.address);
+  const password = /New password: (\S+)/.exec(
+    (await gantry(server.env, 'reset-password', api.email.toUpperCase())).output,
+  )[1];
+  const signIn = async (tried) => (await api.post('/auth/signin', { email: api.email, password: tried })).status;
+  expect([(await api.get('/me')).status, await signIn(PASSWORD), await signIn(password)]).toEqual([401, 401, 200]);
+});
+
+test('a backup of a running server starts as a server, and tells a device that is ahead of it', async () => {
+  const api = await signUp(server.address);
+  await api.push('house', newProject(), newTask('roof'));
+  const file = path.join(server.env.DATA_DIR, 'backup.db');
+  expect((await gantry(server.env, 'backup', file)).code).toBe(0);
+  await api.push('house', change('tasks/roof', { name: 'After the backup' }));
+  const [ahead] = (await api.get('/projects')).body.projects;
+
+  const DATA_DIR = path.join(server.env.DATA_DIR, 'restored');
+  mkdirSync(DATA_DIR);
+  copyFileSync(file, path.join(DATA_DIR, 'gantry.db'));
+  const restored = await startServer({ DATA_DIR });
+  onTestFinished(restored.stop);
+  const again = clientFor(restored.address, api.token);
+  await again.push('house', change('tasks/roof', { flagged: true }));
+  const { body } = await again.get(`/projects/house?form=stored&since=${ahead.version}&mark=${ahead.mark}`);
+  expect(body).toMatchObject({ version: ahead.version, rewound: true, stored: { tasks: [{ name: 'roof' }] } });
+});
+
+test.each([
+  [{}, ['reset-password', 'nobody@example.com'], 'No account has the address'],
+  [{ PORT: 'eighty' }, [], 'PORT must be'],
+  [{ OIDC_ACME_ISSUER: 'no address' }, [], 'OIDC_ACME_ISSUER must be an https address'],
+])('an operator’s mistake is named: %j %j', async (env, args, message) => {
+  expect(await gantry({ ...server.env, ...env }, ...args)).toEqual({
+    code: 2,
+    output: expect.stringContaining(message),
+  });
+});

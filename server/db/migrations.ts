@@ -1,0 +1,78 @@
+import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import type { Database } from './schema';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
+const unique = (column: ColumnDefinitionBuilder) => column.unique();
+const partOf = (owner: string) => (column: ColumnDefinitionBuilder) =>
+  column.notNull().references(owner).onDelete('cascade');
+
+/** Every statement may run twice: on SQLite, a first start that is killed halfway keeps what it had created. */
+async function createTables({ schema }: Kysely<unknown>): Promise<void> {
+  const table = (name: string) => schema.createTable(name).ifNotExists();
+  const index = (on: string, columns: string[]) =>
+    schema
+      .createIndex([on, ...columns].join('_'))
+      .ifNotExists()
+      .on(on)
+      .columns(columns);
+  const statements = [
+    table('users')
+      .addColumn('id', 'text', key)
+      .addColumn('email', 'text', unique)
+      .addColumn('password_hash', 'text')
+      .addColumn('identity', 'text', unique)
+      .addColumn('display_name', 'text', required)
+      .addColumn('locale', 'text'),
+    table('sessions')
+      .addColumn('token_hash', 'text', key)
+      .addColumn('user_id', 'text', partOf('users.id'))
+      .addColumn('expires_at', 'bigint', required),
+    index('sessions', ['user_id']),
+    table('attempts')
+      .addColumn('key', 'text', key)
+      .addColumn('count', 'integer', required)
+      .addColumn('expires_at', 'bigint', required),
+    index('attempts', ['expires_at']),
+    table('projects')
+      .addColumn('id', 'text', key)
+      .addColumn('owner_id', 'text', partOf('users.id'))
+      .addColumn('version', 'integer', required)
+      .addColumn('mark', 'text', required)
+      .addColumn('record_count', 'integer', required),
+    index('projects', ['owner_id']),
+    table('writes')
+      .addColumn('project_id', 'text', partOf('projects.id'))
+      .addColumn('version', 'integer', required)
+      .addColumn('mark', 'text', required)
+      .addPrimaryKeyConstraint('writes_key', ['project_id', 'version']),
+    table('records')
+      .addColumn('project_id', 'text', partOf('projects.id'))
+      .addColumn('kind', 'text', required)
+      .addColumn('id', 'text', required)
+      .addColumn('version', 'integer', required)
+      .addColumn('task_id', 'text')
+      .addColumn('body', 'text', required)
+      .addPrimaryKeyConstraint('records_key', ['project_id', 'kind', 'id']),
+    index('records', ['project_id', 'version']),
+    index('records', ['project_id', 'kind', 'task_id']),
+  ];
+  for (const statement of statements) await statement.execute();
+}
+
+/** The schema's versions, in order. The database lists those that it has had in the table `schema_versions`. */
+const MIGRATIONS: Record<string, Migration> = { '0001': { up: createTables } };
+
+/** Copies that start at once take turns. A database of a newer release is refused. */
+export async function migrate(db: Database): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+    migrationTableName: 'schema_versions',
+    migrationLockTableName: 'schema_lock',
+  }).migrateToLatest();
+  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
+    throw new Error('The database was written by a newer release of Gantry.');
+  }
+  if (error) throw error;
+}

@@ -1,0 +1,35 @@
+import type { Kysely } from 'kysely';
+import type { Locale, Table } from '../../core/model/records';
+
+/** Times are ms since 1970. Only text and integers are used, which both databases treat alike. */
+export interface Schema {
+  users: {
+    id: string;
+    /** In lower case. Null, like the hash, for an account that signs in with a provider. */
+    email: string | null;
+    password_hash: string | null;
+    /** A provider's issuer and subject. */
+    identity: string | null;
+    display_name: string;
+    /** Null until the user picks one. */
+    locale: Locale | null;
+  };
+  sessions: { token_hash: string; user_id: string; expires_at: number };
+  attempts: { key: string; count: number; expires_at: number };
+  projects: { id: string; owner_id: string; version: number; mark: string; record_count: number };
+  /** The mark of every version that a project has had. */
+  writes: { project_id: string; version: number; mark: string };
+  records: {
+    project_id: string;
+    kind: Table;
+    id: string;
+    /** The project's version that last changed it. */
+    version: number;
+    /** The task that it hangs from: a task's parent, or a to-do's task. */
+    task_id: string | null;
+    /** The stored record, as JSON. */
+    body: string;
+  };
+}
+
+export type Database = Kysely<Schema>;

@@ -1,0 +1,174 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { TABLES, type Stored, type Table } from '../../core/model/records';
+import type { ProjectHistory } from '../../core/sync/exchange';
+import type { Merged, Written } from '../../core/sync/merge-push';
+import { noSuchProject, START, type Cursor } from '../../core/sync/protocol';
+import type { RecordKey } from '../../core/sync/wire';
+import type { Database, Schema } from '../db/schema';
+
+/** Keeps a statement's parameters within both databases' limits. */
+const ROWS_AT_ONCE = 1000;
+
+function* inChunks<Item>(items: Iterable<Item>): Generator<Item[]> {
+  const all = [...new Set(items)];
+  for (let start = 0; start < all.length; start += ROWS_AT_ONCE) yield all.slice(start, start + ROWS_AT_ONCE);
+}
+
+const parse = ({ kind, body }: { kind: Table; body: string }): Written => ({ table: kind, record: JSON.parse(body) });
+
+function taskIdOf({ table, record }: Written): string | null {
+  if (table === 'tasks') return (record as Stored<'tasks'>).parentId;
+  return table === 'todos' ? (record as Stored<'todos'>).taskId : null;
+}
+
+/** An owner's projects, each with its own record. */
+export async function readHeads(db: Database, ownerId: string, id?: string) {
+  const rows = await db
+    .selectFrom('projects')
+    .innerJoin('records', (join) =>
+      join
+        .onRef('records.project_id', '=', 'projects.id')
+        .on('kind', '=', 'project')
+        .onRef('records.id', '=', 'projects.id'),
+    )
+    .select(['projects.version', 'mark', 'body'])
+    .where('owner_id', '=', ownerId)
+    .$if(id !== undefined, (query) => query.where('projects.id', '=', id!))
+    .execute();
+  return rows.map(({ version, mark, body }) => ({ version, mark, project: JSON.parse(body) as Stored<'project'> }));
+}
+
+/** One project's rows within a transaction. The only ways to get one check the owner. */
+export class Ledger implements ProjectHistory {
+  private constructor(
+    private readonly db: Database,
+    public head: Schema['projects'],
+  ) {}
+
+  /** Sees the project as it stood at one version. */
+  static read<Result>(db: Database, ownerId: string, id: string, job: (ledger: Ledger) => Promise<Result>) {
+    return db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .execute(async (trx) => {
+        const head = await trx.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst();
+        if (head?.owner_id !== ownerId) throw noSuchProject();
+        return job(new Ledger(trx, head));
+      });
+  }
+
+  /** Holds the project's lock, across all server copies, and resolves once the job's writes are durable. */
+  static write<Result>(db: Database, ownerId: string, id: string, job: (ledger: Ledger) => Promise<Result>) {
+    return db.transaction().execute(async (trx) => {
+      // One statement that both databases have takes the lock, also on a project that does not exist yet.
+      const head = await trx
+        .insertInto('projects')
+        .values({ id, owner_id: ownerId, ...START, record_count: 0 })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet({ version: sql.ref('projects.version') }))
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      if (head.owner_id !== ownerId) throw noSuchProject();
+      const ledger = new Ledger(trx, head);
+      const result = await job(ledger);
+      if (ledger.head.version === 0) await trx.deleteFrom('projects').where('id', '=', id).execute();
+      return result;
+    });
+  }
+
+  get projectId(): string {
+    return this.head.id;
+  }
+
+  get recordCount(): number {
+    return this.head.record_count;
+  }
+
+  get cursor(): Cursor {
+    return { version: this.head.version, mark: this.head.mark };
+  }
+
+  async knows({ version, mark }: Cursor): Promise<boolean> {
+    if (version === 0 || (version === this.head.version && mark === this.head.mark)) return true;
+    const write = await this.db
+      .selectFrom('writes')
+      .select('mark')
+      .where('project_id', '=', this.head.id)
+      .where('version', '=', version)
+      .executeTakeFirst();
+    return write?.mark === mark;
+  }
+
+  async since(version: number): Promise<Written[]> {
+    if (version >= this.head.version) return [];
+    return (await this.records().where('version', '>', version).execute()).map(parse);
+  }
+
+  async named(keys: readonly RecordKey[]): Promise<Written[]> {
+    const found: Written[][] = [];
+    for (const table of TABLES) {
+      const ids = keys.filter((key) => key.table === table).map((key) => key.recordId);
+      found.push(await this.matching(table, 'id', ids));
+    }
+    return found.flat();
+  }
+
+  todosOf(taskIds: readonly string[]): Promise<Written[]> {
+    return this.matching('todos', 'task_id', taskIds);
+  }
+
+  /** The tasks with all their ancestors. A union takes each task once, so a cycle ends the walk. */
+  async lineages(taskIds: readonly string[]): Promise<Written[]> {
+    const ofTasks = sql`project_id = ${this.head.id} and kind = 'tasks'`;
+    const ids: string[] = [];
+    for (const chunk of inChunks(taskIds)) {
+      const { rows } = await sql<{ id: string }>`
+        with recursive line (id) as (
+          select id from records where ${ofTasks} and id in (${sql.join(chunk)})
+          union
+          select (select task_id from records where ${ofTasks} and records.id = line.id) from line
+        )
+        select id from line where id is not null`.execute(this.db);
+      for (const { id } of rows) ids.push(id);
+    }
+    return this.matching('tasks', 'id', ids);
+  }
+
+  async save({ written, recordCount }: Merged): Promise<void> {
+    const project_id = this.head.id;
+    const version = this.head.version + 1;
+    const mark = randomBytes(9).toString('base64url');
+    for (const chunk of inChunks(written)) {
+      const rows = chunk.map((entry) => {
+        const { table: kind, record } = entry;
+        return { project_id, kind, id: record.id, version, task_id: taskIdOf(entry), body: JSON.stringify(record) };
+      });
+      await this.db
+        .insertInto('records')
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict
+            .columns(['project_id', 'kind', 'id'])
+            .doUpdateSet({ version, task_id: sql.ref('excluded.task_id'), body: sql.ref('excluded.body') }),
+        )
+        .execute();
+    }
+    const next = { version, mark, record_count: recordCount };
+    await this.db.insertInto('writes').values({ project_id, version, mark }).execute();
+    await this.db.updateTable('projects').set(next).where('id', '=', project_id).execute();
+    this.head = { ...this.head, ...next };
+  }
+
+  private records() {
+    return this.db.selectFrom('records').select(['kind', 'body']).where('project_id', '=', this.head.id);
+  }
+
+  private async matching(table: Table, column: 'id' | 'task_id', values: readonly string[]): Promise<Written[]> {
+    const found: Written[] = [];
+    for (const chunk of inChunks(values)) {
+      const rows = await this.records().where('kind', '=', table).where(column, 'in', chunk).execute();
+      for (const row of rows) found.push(parse(row));
+    }
+    return found;
+  }
+}

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, expect, test } from 'vitest';
+import { SYNC_LIMITS } from '@/core/sync/protocol';
+import { change, clientFor, newProject, newTask, signUp } from '../testing/client.mjs';
+import { onEachDatabase, serverForSuite } from '../testing/servers';
+
+onEachDatabase((kind) => {
+  const server = serverForSuite(kind);
+  let api;
+  beforeAll(async () => {
+    api = await signUp(server.address);
+  });
+
+  async function project(...changes) {
+    const id = randomUUID();
+    const push = async (...more) => (await api.push(id, ...more)).body;
+    const read = async (query = '') => (await api.get(`/projects/${id}${query}`)).body;
+    const task = async (taskId) => (await read()).tasks.find((found) => found.id === taskId);
+    return { id, push, read, task, first: await push(newProject(), ...changes) };
+  }
+  const todo = (id, payload) => change(`todos/${id}`, { taskId: 'roof', text: id, ...payload });
+
+  test('records come back with their derived fields', async () => {
+    const { id, read, first } = await project(
+      change('phases/build', { name: 'Build' }),
+      change('resources/ana', { name: 'Ana', colour: '#FF0000' }),
+      newTask('roof', { start: '2027-03-26T14:00:00.000Z', durationValue: 4, durationUnit: 'hour', end: '2030-01-01' }),
+      newTask('walls', { start: '2027-03-29', parentId: 'roof', phaseId: 'build', resourceIds: ['ana', 'gone'] }),
+      todo('a', { done: true }),
+      todo('b'),
+    );
+    const whole = await read();
+    expect(whole.project).toMatchObject({ id, ownerId: api.user.id, version: 1, workStart: '09:00', deleted: false });
+    expect(whole.tasks).toMatchObject([
+      { start: '2027-03-26T15:00:00+01:00', end: '2027-03-29T11:00:00+02:00', percent: 50, percentSource: 'todos' },
+      { offsetFromParent: 66 * 60, phaseId: 'build', resourceIds: ['ana'], projectId: id },
+    ]);
+    const { project: record, phases, resources, tasks, todos } = whole;
+    expect(first.records).toMatchObject([record, ...phases, ...resources, ...tasks, ...todos]);
+    expect((await api.get('/projects')).body.projects).toContainEqual(expect.objectContaining(record));
+  });
+
+  test('a record that is sent back whole changes only what was edited in it', async () => {
+    const { push, task } = await project(newTask('roof', { percent: 20 }));
+    const { updatedAt: _updatedAt, ...before } = await task('roof');
+    await push(change('tasks/roof', { ...before, name: 'Tiles' }));
+    expect(await task('roof')).toMatchObject({ ...before, name: 'Tiles' });
+  });
+
+  test('a losing change is answered with the record that won', async () => {
+    const { push } = await project(newTask('roof', { updatedAt: '2030-01-01T00:00:00Z' }));
+    const reply = await push(change('tasks/roof', { name: 'Stale' }));
+    expect(reply).toMatchObject({ results: [{ status: 200 }], records: [{ path: 'tasks/roof', name: 'roof' }] });
+    expect(reply.version).toBe(1);
+  });
+
+  test('ticking items moves the task along, whose percent cannot be set', async () => {
+    const { push, task } = await project(newTask('roof'), todo('a'), todo('b'));
+    await push(change('tasks/roof', { percent: 100 }));
+    expect(await task('roof')).toMatchObject({ percent: 0, status: 'notStarted' });
+    const { records } = await push(change('todos/a', { done: true }));
+    expect(records[0]).toMatchObject({ id: 'roof', percent: 50, status: 'inProgress' });
+    await push(change('todos/b', { done: true }));
+    expect(await task('roof')).toMatchObject({ percent: 100, status: 'complete' });
+  });
+
+  test('a start is read in the zone that the same push has set', async () => {
+    const { task } = await project(
+      newTask('first'),
+      change('project', { timeZone: 'Asia/Tokyo' }),
+      newTask('second', { start: '2027-03-02T01:00Z' }),
+    );
+    expect((await task('first')).start).toBe('2027-03-01T09:00:00+09:00');
+    expect((await task('second')).start).toBe('2027-03-02T10:00:00+09:00');
+  });
+
+  test('no reply shows a cycle', async () => {
+    const { push, read } = await project(...['a', 'b', 'c'].map((id) => newTask(id)));
+    await push(...['ab', 'bc', 'ca'].map(([id, parentId]) => change(`tasks/${id}`, { parentId })));
+    expect((await read()).tasks.map((task) => task.parentId)).toEqual([null, 'c', 'a']);
+    expect((await push(change('tasks/a', { flagged: true }))).records).toMatchObject([{ parentId: null }]);
+  });
+
+  test('a pull since a version has what was written since, and names what was deleted', async () => {
+    const { push, read } = await project(newTask('roof'), newTask('walls'), newTask('door'));
+    await push(change('tasks/walls', { durationValue: 2 }), change('tasks/door', { deleted: true }));
+    expect(await read('?since=1')).toMatchObject({
+      tasks: [{ id: 'walls', end: '2027-03-02T17:00:00+01:00' }],
+      tombstones: [{ path: 'tasks/door', deleted: true }],
+      version: 2,
+    });
+    expect((await read('?since=2')).tasks).toEqual([]);
+    expect((await read('?since=7')).tasks).toHaveLength(2);
+  });
+
+  test('a deleted project is gone from the list and from its address', async () => {
+    const { id } = await project(change('project', { deleted: true }));
+    expect((await api.get('/projects')).body.projects.map((listed) => listed.id)).not.toContain(id);
+    expect((await api.get(`/projects/${id}`)).status).toBe(404);
+  });
+
+  test('a project that is refused leaves nothing behind', async () => {
+    const reply = await api.push('refused', newProject({ timeZone: 'Mars/Olympus' }), newTask('roof'));
+    expect(reply.body.results).toMatchObject([
+      { status: 422, reason: 'timeZone must be an IANA time zone.' },
+      { status: 409 },
+    ]);
+    const other = await signUp(server.address);
+    expect((await other.push('refused', newProject())).body.version).toBe(1);
+  });
+
+  test('every route checks the session and the owner', async () => {
+    const { id } = await project(newTask('roof'));
+    const calls = (client) => [
+      ...['', '?since=1', '?form=stored'].map((query) => client.get(`/projects/${id}${query}`)),
+      client.push(id, newProject({ name: 'Mine' })),
+    ];
+    const nobody = clientFor(server.address, 'no-such-token');
+    const refused = await Promise.all([
+      ...calls(nobody),
+      nobody.get('/projects'),
+      clientFor(server.address).get('/me'),
+    ]);
+    expect(new Set(refused.map(({ status }) => status))).toEqual(new Set([401]));
+    const hidden = await Promise.all(calls(await signUp(server.address)));
+    expect(new Set(hidden.map(({ status }) => status))).toEqual(new Set([404]));
+  });
+
+  test('items of the wrong type are refused with their cause, and nothing is stored', async () => {
+    const { push } = await project(newTask('roof'));
+    const edit = (payload) => change('tasks/roof', payload);
+    const reply = await push(
+      null,
+      { ...edit({}), payload: 'text' },
+      edit({ updatedAt: 'yesterday' }),
+      edit({ percent: null }),
+      edit({ flagged: 'true' }),
+      edit({ name: 'x'.repeat(201) }),
+      edit({ start: 12 }),
+      edit({ end: '2020-01-01' }),
+      change('tasks/a/b', {}),
+    );
+    expect(reply.results.map(({ status, reason }) => `${status} ${reason.split(' ')[0]}`)).toEqual(
+      ['id', 'payload', 'updatedAt', 'percent', 'flagged', 'name', 'start', 'end', 'path'].map((word) => `422 ${word}`),
+    );
+    expect(reply.version).toBe(1);
+  });
+
+  test.each([
+    ['malformed JSON', '{"changes": [', 400, /JSON/],
+    ['no object', 'null', 400, /object/],
+    ['no list', { changes: {} }, 400, /changes/],
+    ['too many changes', { changes: Array(SYNC_LIMITS.changesPerPush + 1).fill(0) }, 413, /25000/],
+    ['too large a body', { changes: ['x'.repeat(SYNC_LIMITS.bodyBytes)] }, 413, /16777216/],
+  ])('a push with %s is refused as a whole', async (_name, body, status, message) => {
+    const reply = await api.call('PUT', '/projects/any/changes', body);
+    expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(message) } });
+  });
+
+  test.each([
+    ['/projects/any?since=soon', 400],
+    ['/projects/%00', 404],
+    ['/projects/%E0', 400],
+    ['/projects/any/thing', 404],
+    ['/nothing', 404],
+  ])('%s is refused', async (path, status) => {
+    expect(await api.get(path)).toMatchObject({ status, body: { message: expect.any(String) } });
+  });
+});

@@ -1,0 +1,68 @@
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { publicProject, timestamp } from '../../core/formats/public-records';
+import { isRecordId } from '../../core/model/rules';
+import { answerPull, answerPush } from '../../core/sync/exchange';
+import { ApiError, noSuchProject, SYNC_LIMITS } from '../../core/sync/protocol';
+import { receive } from '../../core/sync/wire';
+import type { Database } from '../db/schema';
+import { readInput } from '../input';
+import { Ledger, readHeads } from './ledger';
+import { publicPull, publicPush, publicUnchanged } from './public-form';
+
+const querySchema = v.object({
+  form: v.optional(v.picklist(['public', 'stored']), 'public'),
+  since: v.pipe(v.optional(v.string(), '0'), v.regex(/^\d{1,9}$/), v.transform(Number)),
+  mark: v.optional(v.string(), ''),
+});
+const pushBody = v.object({ changes: v.array(v.unknown()) });
+
+function readRequest({ params, query }: { params: unknown; query: unknown }) {
+  const { id } = params as { id: string };
+  // An address cannot hold an id of dots alone.
+  if (!isRecordId(id) || /^\.+$/.test(id)) throw noSuchProject();
+  const { form, since, mark } = readInput(querySchema, query);
+  return { id, stored: form === 'stored', since: { version: since, mark } };
+}
+
+const timed = (reply: object) => ({ ...reply, serverTime: timestamp(Date.now()) });
+
+export function projectRoutes(app: FastifyInstance, db: Database): void {
+  app.get('/projects', async ({ userId }) => {
+    const heads = await readHeads(db, userId);
+    const live = heads.filter(({ project }) => !project.deleted);
+    const deleted = heads.filter(({ project }) => project.deleted);
+    return timed({
+      projects: live.map(({ project, version, mark }) => ({
+        ...publicProject(project, { ownerId: userId, version }),
+        mark,
+      })),
+      deleted: deleted.map(({ project, version, mark }) => ({ id: project.id, version, mark })),
+    });
+  });
+
+  app.get('/projects/:id', async (request) => {
+    const { userId } = request;
+    const { id, stored, since } = readRequest(request);
+    if (stored) return timed(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
+    const [head] = await readHeads(db, userId, id);
+    if (!head || head.project.deleted) throw noSuchProject();
+    const reply =
+      head.version === since.version
+        ? publicUnchanged(head.project, userId, head.version)
+        : await Ledger.read(db, userId, id, (ledger) => publicPull(ledger, since.version));
+    return timed({ ...reply, version: reply.project.version });
+  });
+
+  app.put('/projects/:id/changes', { bodyLimit: SYNC_LIMITS.bodyBytes }, async (request) => {
+    const { id, stored, since } = readRequest(request);
+    const { changes } = readInput(pushBody, request.body);
+    if (changes.length > SYNC_LIMITS.changesPerPush) {
+      throw new ApiError(413, 'tooLarge', `A push holds at most ${SYNC_LIMITS.changesPerPush} changes.`);
+    }
+    const items = changes.map((item) => receive(id, item));
+    const push = (ledger: Ledger): Promise<object> =>
+      stored ? answerPush(ledger, since, items) : publicPush(ledger, items);
+    return timed(await Ledger.write(db, request.userId, id, push));
+  });
+}

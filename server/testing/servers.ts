@@ -1,0 +1,33 @@
+import { afterAll, beforeAll, describe, test } from 'vitest';
+import { createServer } from '../app';
+import { readSettings } from '../settings';
+import { hasPostgres, newDatabase } from './processes.mjs';
+
+/** A server in this process, on a free loopback port. */
+export async function startServer(env) {
+  const app = await createServer(readSettings({ LOG_LEVEL: 'silent', ...env }));
+  return { address: await app.listen({ host: '127.0.0.1', port: 0 }), stop: () => app.close() };
+}
+
+/** A server on a new database for the tests of a suite. Its `address` and `env` are set once they run. */
+export function serverForSuite(kind, moreSettings = () => ({})) {
+  const server = {};
+  let database;
+  beforeAll(async () => {
+    database = await newDatabase(kind);
+    server.env = { ...database.env, ...(await moreSettings()) };
+    Object.assign(server, await startServer(server.env));
+  });
+  afterAll(async () => {
+    await server.stop();
+    await database.drop();
+  });
+  return server;
+}
+
+/** Declares a suite once for each database. */
+export function onEachDatabase(suite) {
+  describe('on SQLite', () => suite('SQLite'));
+  if (hasPostgres) describe('on PostgreSQL', () => suite('PostgreSQL'));
+  else test.skip('on PostgreSQL, which needs TEST_DATABASE_URL', () => {});
+}
