@@ -1,15 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
 import { revertStep, stepOf, type Step } from '@/core/edits/undo';
-import { applyChanges, listRecords } from '@/core/merge/facts';
+import { applyChanges, applyRecords } from '@/core/merge/facts';
 import { stampChanges } from '@/core/merge/stamps';
-import type { Change } from '@/core/model/changes';
-import { NO_FACTS, type Facts } from '@/core/model/records';
+import type { Change, StampedChange } from '@/core/model/changes';
+import { NO_FACTS, type Facts, type RecordLists } from '@/core/model/records';
 import { derivePlan } from '@/core/plan/derive';
 import type { Plan } from '@/core/plan/plan';
 import { DEFAULT_PREFS, readPrefs, type ViewPrefs } from '@/core/queries/prefs';
 import type { KeyValueStore } from '@/platform/storage.types';
 import type { Action } from './storage/actions';
+import type { Coverage } from './storage/coverage';
 import { readDocument, writeDocument } from './storage/documents';
 import { Journal } from './storage/journal';
 
@@ -32,6 +33,8 @@ export interface ProjectEnvironment extends EditContext {
   storage: KeyValueStore;
   /** Called after each write of the project's records. */
   onWritten(projectId: string): void;
+  /** Called as the user edits, and again once the edit is in the queue. */
+  onEdited(): void;
 }
 
 export interface Reverted {
@@ -41,9 +44,13 @@ export interface Reverted {
   saved: Promise<boolean>;
 }
 
+/** Records from the server. */
+export interface Arrival {
+  records: RecordLists;
+  coverage: Coverage;
+}
+
 const HISTORY_LENGTH = 200;
-/** With no server to send it to, the queue drains into the snapshot at this length. */
-const DRAIN_AT = 50;
 
 const withActions = (facts: Facts, actions: readonly Action[]): Facts =>
   applyChanges(
@@ -62,7 +69,7 @@ export class ProjectStore {
     readonly id: string,
     private readonly prefix: string,
     private readonly environment: ProjectEnvironment,
-    private readonly journal: Journal,
+    readonly journal: Journal,
     facts: Facts,
     prefs: ViewPrefs,
   ) {
@@ -71,10 +78,16 @@ export class ProjectStore {
     this.state = createStore<ProjectState>(() => ({ plan, prefs, undoable: [], redoable: [], saveFailed: false }));
   }
 
-  /** Undefined if nothing of the project has been stored whole. A failed read rejects. */
-  static async load(id: string, prefix: string, environment: ProjectEnvironment): Promise<ProjectStore | undefined> {
+  /** Undefined if nothing of the project has been stored whole, or has `arrived` now. A failed read rejects. */
+  static async load(
+    id: string,
+    prefix: string,
+    environment: ProjectEnvironment,
+    arrived?: Arrival,
+  ): Promise<ProjectStore | undefined> {
     const journal = new Journal(environment.storage, prefix, environment);
     const [prefs] = await Promise.all([readDocument<object>(environment.storage, `${prefix}prefs`), journal.read()]);
+    if (arrived) await journal.absorb(arrived.records, arrived.coverage);
     // Sweeping only frees space, and is tried again at the next launch.
     journal.sweep().catch(() => {});
     const facts = withActions(journal.base, journal.queue);
@@ -93,6 +106,7 @@ export class ProjectStore {
     const action = actionFor(NO_FACTS, changes, environment);
     await journal.append(action);
     environment.onWritten(id);
+    environment.onEdited();
     return new ProjectStore(id, prefix, environment, journal, withActions(NO_FACTS, [action]), DEFAULT_PREFS);
   }
 
@@ -142,7 +156,35 @@ export class ProjectStore {
 
   /** Takes in what another tab has stored. */
   async refresh(): Promise<void> {
-    if (!(await this.journal.read())) return;
+    if (await this.journal.read()) this.rebuild();
+  }
+
+  /** Stores the server's records and joins them into what is shown, where all that is not new keeps its identity. */
+  async receive({ records, coverage }: Arrival): Promise<void> {
+    const { position } = this.journal;
+    // They are shown also if storing them fails halfway, since the base may hold them by then.
+    await this.journal.absorb(records, coverage).finally(() => {
+      const plan = derivePlan(applyRecords(this.plan.facts, records), this.plan);
+      if (plan !== this.plan) this.state.setState({ plan });
+    });
+    if (this.journal.position !== position) this.environment.onWritten(this.id);
+  }
+
+  /** Takes answered actions off the queue. What the server has refused of them leaves the screen. */
+  async settle(actions: readonly Action[], someRefused: boolean): Promise<void> {
+    if (actions.length === 0) return;
+    await this.journal.remove(actions);
+    if (someRefused) this.rebuild();
+    this.environment.onWritten(this.id);
+  }
+
+  /** Queues changes that the server once had. */
+  async resend(changes: readonly StampedChange[]): Promise<void> {
+    const { newId, now } = this.environment;
+    if (changes.length) await this.journal.append({ id: newId(), queuedAt: now(), changes, resent: true });
+  }
+
+  private rebuild(): void {
     const facts = withActions(this.journal.base, [...this.journal.queue, ...this.unsaved]);
     this.state.setState({ plan: derivePlan(facts, this.plan) });
   }
@@ -161,6 +203,7 @@ export class ProjectStore {
     const { plan } = this;
     const action = actionFor(plan.facts, changes, this.environment, this.unsaved.at(-1) ?? this.journal.queue.at(-1));
     if (changes.length) this.unsaved.push(action);
+    this.environment.onEdited();
     this.state.setState({ ...history, plan: derivePlan(applyChanges(plan.facts, action.changes), plan) });
     return this.save();
   }
@@ -171,14 +214,11 @@ export class ProjectStore {
       await journal.append(action);
       this.unsaved.shift();
       environment.onWritten(this.id);
+      environment.onEdited();
     }
     const { prefs } = this.state.getState();
     if (prefs !== this.savedPrefs) await writeDocument(environment.storage, `${this.prefix}prefs`, prefs);
     this.savedPrefs = prefs;
-    if (journal.queue.length >= DRAIN_AT) {
-      // The actions are safe in the queue, so a drain that fails can wait for the next edit.
-      await journal.settle(listRecords(withActions(journal.base, journal.queue)), journal.queue).catch(() => {});
-    }
   }
 }
 

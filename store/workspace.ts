@@ -3,7 +3,8 @@ import type { EditContext } from '@/core/edits/draft';
 import type { Change } from '@/core/model/changes';
 import type { KeyValueStore } from '@/platform/storage.types';
 import type { openTabChannel, TabChannel } from '@/platform/tabs';
-import { ProjectStore, type ProjectEnvironment } from './project-store';
+import { ServerClock } from './sync/clock';
+import { ProjectStore, type Arrival, type ProjectEnvironment } from './project-store';
 
 /** What the store needs of the device that it runs on. */
 export interface Device extends EditContext {
@@ -22,9 +23,13 @@ export interface WorkspaceState {
 /** One account's projects on one device. */
 export class Workspace {
   readonly state = createStore<WorkspaceState>(() => ({ status: 'loading', projects: new Map(), unreadable: [] }));
+  readonly clock: ServerClock;
+  /** Called as the user edits any project. */
+  onEdited = (): void => {};
   private readonly prefix: string;
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
+  private closed = false;
 
   constructor(
     readonly accountId: string,
@@ -32,13 +37,19 @@ export class Workspace {
   ) {
     this.prefix = `${accountId}/projects/`;
     this.tabs = device.openTabChannel(accountId, (id) => void this.readProject(id));
-    this.environment = { ...device, onWritten: (id) => this.tabs.announce(id) };
+    this.clock = new ServerClock(device, `${accountId}/clock`);
+    this.environment = {
+      ...device,
+      now: () => this.clock.now(),
+      onWritten: (id) => this.closed || this.tabs.announce(id),
+      onEdited: () => this.onEdited(),
+    };
   }
 
   /** Reads every project. Call it again to retry after a failure. */
   async load(): Promise<void> {
     try {
-      const keys = await this.device.storage.keys(this.prefix);
+      const [keys] = await Promise.all([this.device.storage.keys(this.prefix), this.clock.load()]);
       const ids = new Set(keys.map((key) => key.slice(this.prefix.length).split('/')[0]!));
       await Promise.all([...ids].map((id) => this.readProject(id)));
       this.state.setState({ status: 'ready' });
@@ -52,12 +63,34 @@ export class Workspace {
     return this.adopt(await ProjectStore.create(id, this.prefixOf(id), this.environment, changes));
   }
 
+  /** Stores a project that the server has and this device does not. */
+  async receiveProject(id: string, arrived: Arrival): Promise<void> {
+    const project = await ProjectStore.load(id, this.prefixOf(id), this.environment, arrived);
+    if (project) await this.adopt(project);
+    this.environment.onWritten(id);
+  }
+
+  /** How many of the user's actions the server does not have yet. */
+  get unsent(): number {
+    return this.projects.reduce((sum, project) => sum + project.journal.queue.length + Number(project.hasUnsaved), 0);
+  }
+
+  /** Removes from the device each project that the server has in full. */
+  async discardSent(): Promise<void> {
+    for (const project of this.projects) if (!project.hasUnsaved) await project.journal.discardIfSent();
+  }
+
+  get projects(): ProjectStore[] {
+    return [...this.state.getState().projects.values()];
+  }
+
   /** Whether closing the app now would lose an edit. */
   get hasUnsaved(): boolean {
-    return [...this.state.getState().projects.values()].some((project) => project.hasUnsaved);
+    return this.projects.some((project) => project.hasUnsaved);
   }
 
   close(): void {
+    this.closed = true;
     this.tabs.close();
   }
 

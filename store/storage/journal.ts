@@ -1,22 +1,28 @@
 import type { EditContext } from '@/core/edits/draft';
 import { applyRecords, listRecords } from '@/core/merge/facts';
-import { NO_FACTS, type Facts, type RecordLists } from '@/core/model/records';
+import { NO_FACTS, TABLES, type Facts, type RecordLists } from '@/core/model/records';
 import type { KeyValueStore } from '@/platform/storage.types';
 import { packAction, unpackAction, type Action, type StoredAction } from './actions';
+import { furthest, NOWHERE, type Coverage, type Position } from './coverage';
 import { documentKey, readDocument, removeDocuments, writeDocument } from './documents';
 
-interface Snapshot {
+interface Snapshot extends Coverage {
   records: RecordLists;
 }
 
 /** Past this many partial snapshots, they are replaced by a whole one. */
 const MOST_SNAPSHOTS = 32;
+/** So they are once they hold the project three times over, and this many records more. */
+const SPARE_RECORDS = 1000;
 /** Shards without a head may still be another tab's write in progress, until they are this old. */
 const ABANDONED_AFTER_MS = 3_600_000;
 const TIME_DIGITS = 15;
 
+const countFacts = (facts: Facts) => TABLES.reduce((sum, table) => sum + facts[table].size, 0);
+const countRecords = (lists: RecordLists) => TABLES.reduce((sum, table) => sum + (lists[table]?.length ?? 0), 0);
+
 /**
- * One project on the device: snapshots of settled records, plus the queue of actions on top of them.
+ * One project on the device: snapshots of the server's records, plus the queue of actions on top of them.
  *
  * Every document has a key of its own and is never overwritten, and snapshots join by the merge rule. So browser tabs
  * need no lock: each removes a document only after writing one that covers it.
@@ -26,7 +32,10 @@ export class Journal {
   base: Facts = NO_FACTS;
   /** The stored actions, oldest first. */
   queue: readonly Action[] = [];
-  private snapshotKeys = new Set<string>();
+  /** The base holds all that the server had at this point. */
+  position: Position = NOWHERE;
+  /** How many records each stored snapshot holds, by key. */
+  private snapshots = new Map<string, number>();
   private lastJob: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -56,21 +65,41 @@ export class Journal {
     });
   }
 
-  /** Adds records to the base, and only then removes the actions that they cover. */
-  settle(records: RecordLists, covered: readonly Action[]): Promise<void> {
+  /** Adds what the server has sent to the base. If it tells nothing new, nothing is written. */
+  absorb(records: RecordLists, coverage: Coverage): Promise<void> {
     return this.inTurn(async () => {
       const base = applyRecords(this.base, records);
-      if (base !== this.base) {
-        const replaced = this.snapshotKeys.size >= MOST_SNAPSHOTS ? [...this.snapshotKeys] : [];
-        const key = this.keyFor('snapshot', this.context.now(), this.context.newId());
-        await writeDocument(this.storage, key, { records: replaced.length ? listRecords(base) : records });
-        this.base = base;
-        this.snapshotKeys = new Set(replaced.length ? [] : this.snapshotKeys).add(key);
-        await removeDocuments(this.storage, this.prefix, replaced);
-      }
-      const keys = new Set(covered.map((action) => this.actionKey(action)));
+      const position = furthest(this.position, [coverage]);
+      if (base === this.base && position === this.position) return;
+      const held = [...this.snapshots.values()].reduce((sum, size) => sum + size, 0);
+      const crowded = this.snapshots.size >= MOST_SNAPSHOTS || held > 3 * countFacts(base) + SPARE_RECORDS;
+      const replaced = crowded ? [...this.snapshots.keys()] : [];
+      const snapshot: Snapshot = crowded
+        ? { records: listRecords(base), since: 0, position }
+        : { records, ...coverage };
+      const key = this.keyFor('snapshot', this.context.now(), this.context.newId());
+      await writeDocument(this.storage, key, snapshot);
+      this.base = base;
+      this.position = position;
+      this.snapshots = new Map(crowded ? [] : this.snapshots).set(key, countRecords(snapshot.records));
+      await removeDocuments(this.storage, this.prefix, replaced);
+    });
+  }
+
+  /** Takes actions off the queue. Absorb the records that cover them first. */
+  remove(actions: readonly Action[]): Promise<void> {
+    return this.inTurn(async () => {
+      const keys = new Set(actions.map((action) => this.actionKey(action)));
       await removeDocuments(this.storage, this.prefix, [...keys]);
       this.queue = this.queue.filter((action) => !keys.has(this.actionKey(action)));
+    });
+  }
+
+  /** Removes the stored project, unless the server still lacks some of it. */
+  discardIfSent(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.queue.length) return;
+      await removeDocuments(this.storage, this.prefix, [...this.snapshots.keys(), `${this.prefix}prefs`]);
     });
   }
 
@@ -91,18 +120,23 @@ export class Journal {
     const known = new Map(this.queue.map((action) => [this.actionKey(action), action]));
     const snapshotKeys = keys.filter((key) => key.startsWith(`${this.prefix}snapshot/`));
     const actionKeys = keys.filter((key) => key.startsWith(`${this.prefix}queue/`));
-    const unread = [...snapshotKeys, ...actionKeys].filter((key) => !this.snapshotKeys.has(key) && !known.has(key));
+    const unread = [...snapshotKeys, ...actionKeys].filter((key) => !this.snapshots.has(key) && !known.has(key));
     const bodies = await Promise.all(unread.map((key) => readDocument<Snapshot | StoredAction>(this.storage, key)));
     if (bodies.includes(undefined)) return unread[bodies.indexOf(undefined)]!;
 
     let { base } = this;
-    bodies.forEach((body, index) => {
-      if ('records' in body!) base = applyRecords(base, body.records);
-      else known.set(unread[index]!, unpackAction(body!));
-    });
+    const added: Snapshot[] = [];
+    for (const [index, body] of bodies.entries()) {
+      if ('records' in body!) {
+        base = applyRecords(base, body.records);
+        added.push(body);
+        this.snapshots.set(unread[index]!, countRecords(body.records));
+      } else known.set(unread[index]!, unpackAction(body!));
+    }
     const changed = unread.length > 0 || actionKeys.length !== this.queue.length;
     this.base = base;
-    this.snapshotKeys = new Set(snapshotKeys);
+    this.position = furthest(this.position, added);
+    this.snapshots = new Map(snapshotKeys.map((key) => [key, this.snapshots.get(key)!]));
     this.queue = actionKeys.map((key) => known.get(key)!);
     return changed;
   }

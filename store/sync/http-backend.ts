@@ -1,0 +1,142 @@
+import * as v from 'valibot';
+import { LOCALES, TABLES, type Locale } from '@/core/model/records';
+import {
+  ApiError,
+  type Backend,
+  type Credentials,
+  type Cursor,
+  type Delta,
+  type ErrorCode,
+  type Listing,
+  type PendingChange,
+  type Provider,
+  type PushReply,
+  type SignedIn,
+  type User,
+} from '@/core/sync/protocol';
+
+/** A reply counts only if it has the server's shape: a captive portal answers 200 to anything. */
+const user = v.object({
+  id: v.string(),
+  displayName: v.string(),
+  locale: v.picklist(LOCALES),
+  localeChosen: v.boolean(),
+  email: v.nullable(v.string()),
+});
+const cursor = { version: v.number(), mark: v.string() };
+const heads = v.array(v.object({ id: v.string(), ...cursor }));
+const stored = v.record(v.picklist(TABLES), v.custom(Array.isArray));
+const results = v.array(v.looseObject({ id: v.unknown(), status: v.picklist([200, 409, 422]) }));
+const provider = v.object({
+  id: v.string(),
+  name: v.string(),
+  clientId: v.string(),
+  authorizationEndpoint: v.string(),
+});
+const REPLIES = {
+  signedIn: v.object({ token: v.string(), user }),
+  signedOut: v.object({ signedOut: v.literal(true) }),
+  me: v.object({ user }),
+  providers: v.object({ providers: v.array(provider) }),
+  listing: v.object({ projects: heads, deleted: heads, serverTime: v.string() }),
+  delta: v.object({ ...cursor, stored, rewound: v.boolean() }),
+  push: v.object({ ...cursor, stored, rewound: v.boolean(), results }),
+  error: v.object({ error: v.string(), message: v.string() }),
+};
+
+const FIRST_TIMEOUT_MS = 10_000;
+const LONGEST_TIMEOUT_MS = 320_000;
+
+export interface NewAccount {
+  email: string;
+  password: string;
+  displayName: string;
+  locale?: Locale;
+}
+
+interface Call {
+  token?: string;
+  query?: string;
+  body?: object;
+}
+
+const projectPath = (id: string) => `/projects/${encodeURIComponent(id)}`;
+const sinceQuery = ({ version, mark }: Cursor) => `?form=stored&since=${version}&mark=${encodeURIComponent(mark)}`;
+
+/** The real server. */
+export class HttpBackend implements Backend {
+  /** By path, for the calls that last timed out: a large project on a slow line gets twice as long each time. */
+  private readonly timeouts = new Map<string, number>();
+
+  constructor(readonly address: string) {}
+
+  signIn(credentials: Credentials): Promise<SignedIn> {
+    return this.call('POST', '/auth/signin', REPLIES.signedIn, { body: credentials });
+  }
+
+  signUp(account: NewAccount): Promise<SignedIn> {
+    return this.call('POST', '/auth/signup', REPLIES.signedIn, { body: account });
+  }
+
+  async signOut(token: string): Promise<void> {
+    await this.call('POST', '/auth/signout', REPLIES.signedOut, { token, body: {} });
+  }
+
+  async fetchProviders(): Promise<Provider[]> {
+    return (await this.call('GET', '/auth/providers', REPLIES.providers, {})).providers;
+  }
+
+  async fetchUser(token: string): Promise<User> {
+    return (await this.call('GET', '/me', REPLIES.me, { token })).user;
+  }
+
+  async saveLocale(token: string, locale: Locale | null): Promise<User> {
+    return (await this.call('PATCH', '/me', REPLIES.me, { token, body: { locale } })).user;
+  }
+
+  fetchProjects(token: string): Promise<Listing> {
+    return this.call('GET', '/projects', REPLIES.listing, { token });
+  }
+
+  fetchProject(token: string, id: string, since: Cursor): Promise<Delta> {
+    return this.call('GET', projectPath(id), REPLIES.delta, { token, query: sinceQuery(since) }) as Promise<Delta>;
+  }
+
+  pushChanges(token: string, id: string, since: Cursor, changes: readonly PendingChange[]): Promise<PushReply> {
+    const call = { token, query: sinceQuery(since), body: { changes } };
+    return this.call('PUT', `${projectPath(id)}/changes`, REPLIES.push, call) as Promise<PushReply>;
+  }
+
+  private async call<Reply>(method: string, path: string, shape: v.GenericSchema<Reply>, call: Call): Promise<Reply> {
+    const { token, query = '', body } = call;
+    const timeout = this.timeouts.get(path) ?? FIRST_TIMEOUT_MS;
+    const abort = new AbortController();
+    const timer = setTimeout(() => {
+      this.timeouts.set(path, Math.min(2 * timeout, LONGEST_TIMEOUT_MS));
+      abort.abort();
+    }, timeout);
+    try {
+      const response = await fetch(this.address + path + query, {
+        method,
+        headers: {
+          accept: 'application/json',
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(body && { 'content-type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+        signal: abort.signal,
+      });
+      const reply: unknown = await response.json().catch(() => undefined);
+      if (!abort.signal.aborted) this.timeouts.delete(path);
+      if (response.ok) return v.parse(shape, reply);
+      const refusal = v.is(REPLIES.error, reply) ? reply : undefined;
+      throw new ApiError(
+        response.status,
+        refusal?.error as ErrorCode | undefined,
+        refusal?.message ?? response.statusText,
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

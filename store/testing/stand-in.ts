@@ -1,0 +1,142 @@
+import { answerPull, answerPush } from '@/core/sync/exchange';
+import { ApiError, noSuchProject } from '@/core/sync/protocol';
+import { pathOf, receive } from '@/core/sync/wire';
+
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+/**
+ * The backend in memory, merging with the server's own code. Its switches:
+ * - `offline`: no call arrives.
+ * - `delay`: each call takes this many ms.
+ * - `refuse`: a status that every call is refused with, or a function that gives 409 or 422 for a pushed change.
+ * - `loseReplies`: calls are carried out, but their replies never arrive.
+ */
+export class StandIn {
+  offline = false;
+  delay = 0;
+  refuse = undefined;
+  loseReplies = false;
+  /** The names of the calls that have arrived. */
+  calls = [];
+  accounts = new Map();
+  sessions = new Map();
+  projects = new Map();
+  #count = 0;
+  #lastCall = Promise.resolve();
+
+  constructor(now = Date.now) {
+    this.now = now;
+  }
+
+  signUp({ email, password, displayName, locale }) {
+    return this.#answer('signUp', () => {
+      email = email.toLowerCase();
+      if (this.accounts.has(email)) throw new ApiError(409, 'emailTaken', 'The address is taken.');
+      const user = { id: `user-${++this.#count}`, displayName, locale: locale ?? 'en', localeChosen: !!locale, email };
+      this.accounts.set(email, { user, password });
+      return this.#openSession(user);
+    });
+  }
+
+  signIn({ email, password }) {
+    return this.#answer('signIn', () => {
+      const account = this.accounts.get(email.toLowerCase());
+      if (account?.password !== password) throw new ApiError(401, 'wrongCredentials', 'Wrong credentials.');
+      return this.#openSession(account.user);
+    });
+  }
+
+  signOut(token) {
+    return this.#answer('signOut', () => this.sessions.delete(token));
+  }
+
+  fetchUser(token) {
+    return this.#answer('fetchUser', () => this.#userOf(token));
+  }
+
+  saveLocale(token, locale) {
+    return this.#answer('saveLocale', () =>
+      Object.assign(this.#userOf(token), { locale: locale ?? 'en', localeChosen: locale !== null }),
+    );
+  }
+
+  fetchProjects(token) {
+    return this.#answer('fetchProjects', () => {
+      const { id: ownerId } = this.#userOf(token);
+      const listing = { projects: [], deleted: [], serverTime: new Date(this.now()).toISOString() };
+      for (const [id, project] of this.projects) {
+        const list = project.rows.get('project').record.deleted ? listing.deleted : listing.projects;
+        if (project.ownerId === ownerId) list.push({ id, ...this.#historyOf(id, project).cursor });
+      }
+      return listing;
+    });
+  }
+
+  fetchProject(token, id, since) {
+    return this.#answer('fetchProject', () => {
+      const project = this.projects.get(id);
+      if (this.#userOf(token).id !== project?.ownerId) throw noSuchProject();
+      return answerPull(this.#historyOf(id, project), since);
+    });
+  }
+
+  pushChanges(token, id, since, changes) {
+    const sent = copy(changes);
+    return this.#answer('pushChanges', () => {
+      const { id: ownerId } = this.#userOf(token);
+      const project = this.projects.get(id) ?? { ownerId, marks: [''], rows: new Map() };
+      if (project.ownerId !== ownerId) throw noSuchProject();
+      const items = sent.map((change) => {
+        const status = this.refuse?.(change);
+        return status ? { id: change.id, status, reason: 'Refused by the test.' } : receive(id, change);
+      });
+      return answerPush(this.#historyOf(id, project), since, items);
+    });
+  }
+
+  /** Gives a function that restores the projects as they are now. */
+  backUp() {
+    const backup = structuredClone(this.projects);
+    return () => void (this.projects = structuredClone(backup));
+  }
+
+  #historyOf(projectId, project) {
+    const { marks, rows } = project;
+    return {
+      projectId,
+      recordCount: rows.size,
+      get cursor() {
+        return { version: marks.length - 1, mark: marks.at(-1) };
+      },
+      knows: async ({ version, mark }) => version === 0 || marks[version] === mark,
+      since: async (version) => [...rows.values()].filter((row) => row.version > version),
+      named: async (keys) => keys.flatMap(({ table, recordId }) => rows.get(pathOf(table, recordId)) ?? []),
+      save: async ({ written }) => {
+        const version = marks.push(`mark-${++this.#count}`) - 1;
+        for (const { table, record } of written) rows.set(pathOf(table, record.id), { table, record, version });
+        this.projects.set(projectId, project);
+      },
+    };
+  }
+
+  #openSession(user) {
+    const token = `token-${++this.#count}`;
+    this.sessions.set(token, user);
+    return { token, user };
+  }
+
+  #userOf(token) {
+    if (!this.sessions.has(token)) throw new ApiError(401, 'unauthorized', 'Sign in first.');
+    return this.sessions.get(token);
+  }
+
+  async #answer(name, job) {
+    if (this.delay) await new Promise((resolve) => setTimeout(resolve, this.delay));
+    if (this.offline) throw new TypeError('Network request failed');
+    this.calls.push(name);
+    if (typeof this.refuse === 'number') throw new ApiError(this.refuse, undefined, 'Refused by the test.');
+    const reply = await (this.#lastCall = this.#lastCall.then(job, job));
+    if (this.loseReplies) throw new TypeError('Network request failed');
+    return copy(reply);
+  }
+}
