@@ -119,7 +119,15 @@ async function simulate(steps) {
     return saved;
   }
   const edit = (app, change) =>
-    act(app, (project) => project.commit(change(project.plan, app.device).changes ?? [], 'Edit'));
+    act(app, (project) => {
+      const { changes = [] } = change(project.plan, app.device);
+      const saved = project.commit(changes, 'Edit');
+      // However far the clock is behind, an edit beats what its user was looking at.
+      for (const { table, recordId, fields } of changes) {
+        expect(project.plan.facts[table].get(recordId)).toMatchObject(fields);
+      }
+      return saved;
+    });
   async function relaunch(index) {
     const device = testDevice(memoryStorage(apps[index].device.storage.values));
     device.time = apps[index].device.time;

@@ -1,0 +1,155 @@
+import { createStore } from 'zustand/vanilla';
+import type { Locale } from '@/core/model/records';
+import type { SignedIn } from '@/core/sync/protocol';
+import type { Presence } from '@/platform/presence';
+import type { Vault } from '@/platform/vault';
+import type { HttpBackend } from '../sync/http-backend';
+import type { Device } from '../workspace';
+import { OpenAccount } from './open-account';
+import { readSession, writeSession, type StoredAccount, type StoredSession } from './stored-session';
+
+export interface SessionEnvironment {
+  device: Device;
+  vault: Vault;
+  presence: Presence;
+  defaultServer: string;
+  connect(server: string): HttpBackend;
+}
+
+export interface SessionState {
+  status: 'loading' | 'ready' | 'failed';
+  stored: StoredSession;
+  open?: OpenAccount;
+}
+
+/** Keeps the vault's value within the size that a keychain takes. */
+const MOST_TO_REVOKE = 5;
+
+/** Who is signed in on this device. The vault holds the truth, and the state follows it, in every browser tab. */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({ status: 'loading', stored: {} }));
+  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private userIsFresh = false;
+
+  constructor(private readonly environment: SessionEnvironment) {
+    environment.vault.watch(() => void this.load());
+    environment.presence.watch(() => {
+      this.userIsFresh = false;
+      this.state.getState().open?.wake();
+      void this.revokeEnded();
+    });
+  }
+
+  /** The server to sign in to. */
+  get server(): string {
+    return this.state.getState().stored.server ?? this.environment.defaultServer;
+  }
+
+  backend(server: string): HttpBackend {
+    return this.environment.connect(server);
+  }
+
+  /** Opens the cached account, if there is one, without waiting for the server. Call it again after a failure. */
+  async load(): Promise<void> {
+    await this.update((stored) => stored).catch(() => this.state.setState({ status: 'failed' }));
+    void this.revokeEnded();
+  }
+
+  /** Takes the server's answer to a sign-in or a sign-up. */
+  begin(server: string, { token, user }: SignedIn): Promise<void> {
+    const named = server === this.environment.defaultServer ? undefined : server;
+    return this.update(({ toRevoke }) => ({ account: { server, token, user }, server: named, toRevoke }));
+  }
+
+  /** Projects with unsent edits stay on the device for their account's next sign-in. The others are removed. */
+  async signOut(): Promise<void> {
+    const { open } = this.state.getState();
+    await this.update(({ account, server, toRevoke = [] }) => {
+      const ended = account ? [{ server: account.server, token: account.token }] : [];
+      return { server, toRevoke: [...toRevoke, ...ended].slice(-MOST_TO_REVOKE) };
+    });
+    // What cannot be removed is still out of any other account's sight.
+    await Promise.all([open?.workspace.discardSent().catch(() => {}), this.revokeEnded()]);
+  }
+
+  /** Null follows the device. The server is told as soon as it can be. */
+  async chooseLocale(locale: Locale | null): Promise<void> {
+    const { open } = this.state.getState();
+    await this.updateAccount(open?.token, (account) => {
+      const user = { ...account.user, locale: locale ?? account.user.locale, localeChosen: locale !== null };
+      return { ...account, user, localeUnsent: true };
+    });
+    open?.wake();
+  }
+
+  /** Changes the stored session, one change at a time, and then follows it. */
+  private update(change: (stored: StoredSession) => StoredSession): Promise<void> {
+    const job = async () => {
+      const before = await readSession(this.environment.vault);
+      const stored = change(before);
+      if (JSON.stringify(stored) !== JSON.stringify(before)) await writeSession(this.environment.vault, stored);
+      this.follow(stored);
+    };
+    return (this.lastUpdate = this.lastUpdate.then(job, job));
+  }
+
+  /** Does nothing if someone else has signed in meanwhile. */
+  private updateAccount(token: string | undefined, change: (account: StoredAccount) => StoredAccount): Promise<void> {
+    return this.update((stored) =>
+      stored.account && stored.account.token === token ? { ...stored, account: change(stored.account) } : stored,
+    );
+  }
+
+  private follow(stored: StoredSession): void {
+    let { open } = this.state.getState();
+    if (open?.token !== stored.account?.token) {
+      open?.close();
+      open = stored.account && this.openAccount(stored.account);
+    }
+    this.state.setState({ status: 'ready', stored, open });
+  }
+
+  private openAccount(account: StoredAccount): OpenAccount {
+    const { device, presence } = this.environment;
+    this.userIsFresh = false;
+    const open = new OpenAccount(account, device, this.backend(account.server), {
+      isVisible: presence.isVisible,
+      onUnauthorized: () => void this.expire(account),
+      // A failure is tried again after the next round.
+      onReached: () => void this.exchangeUser().catch(() => {}),
+    });
+    void open.load();
+    return open;
+  }
+
+  /** The server no longer takes the token. The account's projects and queues stay on the device. */
+  private async expire({ token, user }: StoredAccount): Promise<void> {
+    const ended = (stored: StoredSession) =>
+      stored.account?.token === token ? { ...stored, account: undefined, expired: user.email } : stored;
+    await this.update(ended).catch(() => this.follow(ended(this.state.getState().stored)));
+  }
+
+  /** Sends a language that was picked here, or fetches one that was picked elsewhere. */
+  private async exchangeUser(): Promise<void> {
+    const asked = this.state.getState().stored.account;
+    if (!asked || (this.userIsFresh && !asked.localeUnsent)) return;
+    const { server, token, user: ours, localeUnsent } = asked;
+    const user = localeUnsent
+      ? await this.backend(server).saveLocale(token, ours.localeChosen ? ours.locale : null)
+      : await this.backend(server).fetchUser(token);
+    this.userIsFresh = true;
+    await this.updateAccount(token, (now) =>
+      JSON.stringify(now) === JSON.stringify(asked) ? { server, token, user } : now,
+    );
+  }
+
+  /** What fails is tried again at the next launch or change of network. */
+  private async revokeEnded(): Promise<void> {
+    const revoke = async (server: string, token: string) => {
+      await this.backend(server).signOut(token);
+      await this.update((stored) => ({ ...stored, toRevoke: stored.toRevoke?.filter((one) => one.token !== token) }));
+    };
+    const { toRevoke = [] } = this.state.getState().stored;
+    await Promise.all(toRevoke.map(({ server, token }) => revoke(server, token).catch(() => {})));
+  }
+}

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { saveTask } from '@/core/edits/save-task';
+import { devicesInStep, launch } from '../testing/synced';
+import { HttpBackend } from './http-backend';
+
+afterEach(() => vi.useRealTimers());
+
+async function backendThat(answer) {
+  const server = createServer((_request, response) => answer(response)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return new HttpBackend(`http://127.0.0.1:${server.address().port}`);
+}
+
+test.each([
+  [200, '<html>Welcome to the hotel</html>'],
+  [200, ''],
+  [200, '{"ok":true}'],
+  [200, '{"results":[],"stored":{},"version":9,"mark":"x","rewound":false}'],
+  [404, '<html>Not here</html>'],
+  [511, '<html>Log in first</html>'],
+])('a captive portal’s %i %s is no acknowledgement', async (status, body) => {
+  const { session, apps } = await devicesInStep(1, ['Roof']);
+  const portal = await backendThat((response) => response.writeHead(status).end(body));
+  const app = await launch(portal, session, apps[0].device);
+  await app.edit((plan) => saveTask(plan, 'Roof', { flagged: true }));
+  const stored = new Map(app.device.storage.values);
+  expect(await app.round()).toBe(false);
+  expect(app.device.storage.values).toEqual(stored);
+});
+
+test('a call that hangs is given up, and gets twice as long the next time', async () => {
+  const backend = await backendThat(() => {});
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  for (const patience of [10_000, 20_000]) {
+    let outcome = 'waiting';
+    const call = backend.fetchProjects('token').catch(({ name }) => (outcome = name));
+    await vi.advanceTimersByTimeAsync(patience - 1);
+    expect(outcome).toBe('waiting');
+    await vi.advanceTimersByTimeAsync(1);
+    expect(await call).toBe('AbortError');
+  }
+});
