@@ -51,11 +51,13 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('kind', 'text', required)
       .addColumn('id', 'text', required)
       .addColumn('version', 'integer', required)
+      .addColumn('parent_id', 'text')
       .addColumn('task_id', 'text')
       .addColumn('body', 'text', required)
       .addPrimaryKeyConstraint('records_key', ['project_id', 'kind', 'id']),
     index('records', ['project_id', 'version']),
-    index('records', ['project_id', 'kind', 'task_id']),
+    // With `kind` in it, PostgreSQL would scan this index for a task by its id, until the table has statistics.
+    index('records', ['project_id', 'task_id']),
   ];
   for (const statement of statements) await statement.execute();
 }

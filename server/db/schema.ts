@@ -25,7 +25,9 @@ export interface Schema {
     id: string;
     /** The project's version that last changed it. */
     version: number;
-    /** The task that it hangs from: a task's parent, or a to-do's task. */
+    /** A task's parent. */
+    parent_id: string | null;
+    /** A to-do's task. */
     task_id: string | null;
     /** The stored record, as JSON. */
     body: string;

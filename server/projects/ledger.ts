@@ -17,10 +17,17 @@ function* inChunks<Item>(items: Iterable<Item>): Generator<Item[]> {
 
 const parse = ({ kind, body }: { kind: Table; body: string }): Written => ({ table: kind, record: JSON.parse(body) });
 
-function taskIdOf({ table, record }: Written): string | null {
-  if (table === 'tasks') return (record as Stored<'tasks'>).parentId;
-  return table === 'todos' ? (record as Stored<'todos'>).taskId : null;
-}
+const rowOf = ({ table, record }: Written) => ({
+  kind: table,
+  id: record.id,
+  parent_id: 'parentId' in record ? record.parentId : null,
+  task_id: 'taskId' in record ? record.taskId : null,
+  body: JSON.stringify(record),
+});
+
+const NEW_VALUES = Object.fromEntries(
+  ['parent_id', 'task_id', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)]),
+);
 
 /** An owner's projects, each with its own record. */
 export async function readHeads(db: Database, ownerId: string, id?: string) {
@@ -108,13 +115,13 @@ export class Ledger implements ProjectHistory {
     const found: Written[][] = [];
     for (const table of TABLES) {
       const ids = keys.filter((key) => key.table === table).map((key) => key.recordId);
-      found.push(await this.matching(table, 'id', ids));
+      found.push(await this.matching(this.records().where('kind', '=', table), 'id', ids));
     }
     return found.flat();
   }
 
   todosOf(taskIds: readonly string[]): Promise<Written[]> {
-    return this.matching('todos', 'task_id', taskIds);
+    return this.matching(this.records(), 'task_id', taskIds);
   }
 
   /** The tasks with all their ancestors. A union takes each task once, so a cycle ends the walk. */
@@ -126,12 +133,12 @@ export class Ledger implements ProjectHistory {
         with recursive line (id) as (
           select id from records where ${ofTasks} and id in (${sql.join(chunk)})
           union
-          select (select task_id from records where ${ofTasks} and records.id = line.id) from line
+          select (select parent_id from records where ${ofTasks} and records.id = line.id) from line
         )
         select id from line where id is not null`.execute(this.db);
       for (const { id } of rows) ids.push(id);
     }
-    return this.matching('tasks', 'id', ids);
+    return this.named(ids.map((recordId) => ({ table: 'tasks', recordId })));
   }
 
   async save({ written, recordCount }: Merged): Promise<void> {
@@ -139,17 +146,11 @@ export class Ledger implements ProjectHistory {
     const version = this.head.version + 1;
     const mark = randomBytes(9).toString('base64url');
     for (const chunk of inChunks(written)) {
-      const rows = chunk.map((entry) => {
-        const { table: kind, record } = entry;
-        return { project_id, kind, id: record.id, version, task_id: taskIdOf(entry), body: JSON.stringify(record) };
-      });
       await this.db
         .insertInto('records')
-        .values(rows)
+        .values(chunk.map((entry) => ({ project_id, version, ...rowOf(entry) })))
         .onConflict((conflict) =>
-          conflict
-            .columns(['project_id', 'kind', 'id'])
-            .doUpdateSet({ version, task_id: sql.ref('excluded.task_id'), body: sql.ref('excluded.body') }),
+          conflict.columns(['project_id', 'kind', 'id']).doUpdateSet({ version, ...NEW_VALUES }),
         )
         .execute();
     }
@@ -163,10 +164,14 @@ export class Ledger implements ProjectHistory {
     return this.db.selectFrom('records').select(['kind', 'body']).where('project_id', '=', this.head.id);
   }
 
-  private async matching(table: Table, column: 'id' | 'task_id', values: readonly string[]): Promise<Written[]> {
+  private async matching(
+    query: ReturnType<Ledger['records']>,
+    column: 'id' | 'task_id',
+    values: readonly string[],
+  ): Promise<Written[]> {
     const found: Written[] = [];
     for (const chunk of inChunks(values)) {
-      const rows = await this.records().where('kind', '=', table).where(column, 'in', chunk).execute();
+      const rows = await query.where(column, 'in', chunk).execute();
       for (const row of rows) found.push(parse(row));
     }
     return found;

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { readSession } from '../session/stored-session';
+import { memoryStorage, testDevice } from '../testing/device';
+import { StandIn } from '../testing/stand-in';
+import { launch } from '../testing/synced';
+import sample from './samples/format-1.json';
+
+async function open({ vault, values }) {
+  const { account } = await readSession({ read: async () => vault });
+  const backend = new StandIn();
+  backend.sessions.set(account.token, account.user);
+  const app = await launch(backend, account, testDevice(memoryStorage(new Map(Object.entries(values)))));
+  return { app, relaunchElsewhere: () => launch(backend, account) };
+}
+
+test('what a device stored in format 1 opens, and its queue is sent', async () => {
+  const { app, relaunchElsewhere } = await open(sample);
+  const tasks = [
+    { name: 'Roof', percent: 50 },
+    { name: 'Walls', notes: 'Unsent' },
+  ];
+  expect(app.project.plan.tasks).toMatchObject(tasks);
+  expect(app.project.state.getState().prefs.compact).toBe(true);
+  expect(app.project.journal.position).toMatchObject({ version: 3, era: 1 });
+  expect(app.workspace.clock.now() - app.device.now()).toBe(-60_000);
+  expect(app.sync.notices.state.getState().notices).toMatchObject([{ kind: 'deleted', subjects: [{ name: 'Door' }] }]);
+  await app.round();
+  const other = await relaunchElsewhere();
+  await other.round();
+  expect(other.project.plan.tasks).toMatchObject(tasks);
+});
+
+test('a project in a newer format is neither opened nor touched', async () => {
+  const newer = ([key, text]) => [key, key.includes('/queue/') ? text.replace('"format":1', '"format":2') : text];
+  const values = Object.fromEntries(Object.entries(sample.values).map(newer));
+  const { app } = await open({ ...sample, values });
+  await app.round();
+  expect(app.workspace.state.getState().unreadable).toHaveLength(1);
+  for (const key of app.device.storage.writes) expect(key).not.toContain('/projects/');
+});
