@@ -36,7 +36,7 @@ const ambient = [
 ].map((rule) => ({ ...rule, message: 'core/ takes the clock and ids as arguments.' }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'data'] },
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'data', '**/*.local.*'] },
   expo,
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -38,3 +38,7 @@ export const refuse = (field: string, code: ProblemCode, limit?: number): Refusa
   ok: false,
   problems: [limit === undefined ? { field, code } : { field, code, limit }],
 });
+
+/** The first problem at a field or, given an item, at that item of a list field. */
+export const problemAt = (problems: readonly Problem[], field: string, item?: string): Problem | undefined =>
+  problems.find((problem) => problem.field === field && problem.item === item);

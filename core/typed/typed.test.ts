@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
+import { at } from '../testing/plans';
+import { dayIso } from '../time/iso';
+import { dayOf } from '../time/wall';
 import { readTaskLines } from './task-lines';
-import { readClock, readNumber, readPercent } from './values';
+import { readClock, readDate, readNumber, readPercent } from './values';
 
 test('numbers take a comma or a point', () => {
   expect(['1,5', ' 1.5 ', '.5', '-2', '−2', '３'].map(readNumber)).toEqual([1.5, 1.5, 0.5, -2, -2, 3]);
@@ -25,4 +28,16 @@ test.each([
   ['7\tRoof\tAna\t2 weeks', [{ name: 'Roof', notes: 'Ana', duration: { value: 2, unit: 'week' } }]],
 ])('lines: %j', (text, expected) => {
   expect(readTaskLines(text)).toEqual(expected);
+});
+
+test('dates are read in the region’s order, or as ISO', () => {
+  const near = dayOf(at('2027-06-01'));
+  const read = (text, order) => dayIso(readDate(text, order, near));
+  expect(['5.3.2027', '05/03/27', '5.3.', '2027-03-05'].map((text) => read(text, 'dmy'))).toEqual(
+    Array(4).fill('2027-03-05'),
+  );
+  expect(['3/5/2027', '3/5', '2027-3-5'].map((text) => read(text, 'mdy'))).toEqual(Array(3).fill('2027-03-05'));
+  expect(['30.2.2027', '13/13', '5.3.202', 'soon'].map((text) => readDate(text, 'dmy', near))).toEqual(
+    Array(4).fill(NaN),
+  );
 });

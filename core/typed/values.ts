@@ -1,4 +1,5 @@
-import { DAY, HOUR } from '../time/wall';
+import { dayIso, readIso } from '../time/iso';
+import { DAY, dayOf, HOUR, type Day } from '../time/wall';
 
 /** A number as typed, with `,` or `.` before its decimals. NaN for anything else. */
 export function readNumber(text: string): number {
@@ -18,4 +19,18 @@ export function readClock(text: string): number {
   if (half) hour = hour >= 1 && hour <= 12 ? (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : NaN;
   const time = hour * HOUR + Number(minutes);
   return Number(minutes) < HOUR && time <= DAY ? time : NaN;
+}
+
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+
+/** A date as typed: ISO, or in the order that the user's region writes. A missing year is that of `near`. Else NaN. */
+export function readDate(text: string, order: DateOrder, near: Day): Day {
+  const parts = /^(\d{1,4})\D{1,2}(\d\d?)(?:\D{1,2}(\d{1,4}))?\.?$/.exec(text.normalize('NFKC').trim());
+  if (!parts) return NaN;
+  const [, first = '', second = '', third] = parts;
+  const yearFirst = third !== undefined && (first.length === 4 || order === 'ymd');
+  const [month = '', day = ''] = yearFirst ? [second, third] : order === 'dmy' ? [second, first] : [first, second];
+  const year = (yearFirst ? first : third) ?? dayIso(near).slice(0, 4);
+  const reading = readIso(`${year.length === 2 ? '20' : ''}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`);
+  return reading ? dayOf(reading.wall) : NaN;
 }

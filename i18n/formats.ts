@@ -1,0 +1,108 @@
+import type { Calendar } from '@/core/time/calendar';
+import type { DurationUnit } from '@/core/time/duration';
+import { clockText, DAY, dayOf, lastDayOf, minuteOfDay, MS_PER_MINUTE, type Day, type Wall } from '@/core/time/wall';
+import type { DateOrder } from '@/core/typed/values';
+import type { Language } from './language';
+import { timeMessages } from './messages/time';
+
+interface Spanning {
+  start: Wall;
+  end: Wall;
+}
+
+const MS_PER_DAY = DAY * MS_PER_MINUTE;
+/** Sunday 4 January 1970. */
+const A_SUNDAY: Day = 3;
+
+const yearOf = (day: Day) => new Date(day * MS_PER_DAY).getUTCFullYear();
+
+/** Remembers its results, since Intl is slow on phones and lists ask for the same days again and again. */
+function remembering<Format extends { format(value: number): string }>(create: () => Format, scale = 1) {
+  let format: Format | undefined;
+  const texts = new Map<number, string>();
+  return (value: number): string => {
+    let text = texts.get(value);
+    if (text === undefined) texts.set(value, (text = (format ??= create()).format(value * scale)));
+    return text;
+  };
+}
+
+/** Dates, times and numbers in a language. Dates are the project's wall clock, so the device's zone plays no part. */
+export function createFormats({ locale, tag, firstWeekday }: Language, thisYear: number) {
+  const t = timeMessages[locale];
+  const dates = (options: Intl.DateTimeFormatOptions) =>
+    remembering(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }), MS_PER_DAY);
+  const numbers = (options: Intl.NumberFormatOptions, scale?: number) =>
+    remembering(() => new Intl.NumberFormat(tag, options), scale);
+
+  const monthDay = dates({ month: 'short', day: 'numeric' });
+  const withYear = dates({ year: 'numeric', month: 'short', day: 'numeric' });
+  const weekdayMonthDay = dates({ weekday: 'short', month: 'short', day: 'numeric' });
+  const weekdayWithYear = dates({ weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' });
+  const numeric = dates({ year: 'numeric', month: '2-digit', day: '2-digit' });
+  const weekdayNames = {
+    narrow: dates({ weekday: 'narrow' }),
+    short: dates({ weekday: 'short' }),
+    long: dates({ weekday: 'long' }),
+  };
+  const date = (day: Day) => (yearOf(day) === thisYear ? monthDay : withYear)(day);
+  const weekdayDate = (day: Day) => (yearOf(day) === thisYear ? weekdayMonthDay : weekdayWithYear)(day);
+  const time = (wall: Wall) => clockText(minuteOfDay(wall));
+  /** An end at midnight reads 24:00 of the day before. */
+  const endTime = (span: Spanning) => clockText(span.end - lastDayOf(span) * DAY);
+
+  function days(span: Spanning): string {
+    const [first, last] = [dayOf(span.start), lastDayOf(span)];
+    return first === last ? date(first) : `${date(first)} – ${date(last)}`;
+  }
+
+  return {
+    locale,
+    tag,
+    firstWeekday,
+    /** "5 Mar", with the year unless it is this one. */
+    date,
+    /** "5 Mar 2027" */
+    dateWithYear: withYear,
+    /** "Fri 5 Mar", with the year unless it is this one. */
+    weekdayDate,
+    /** "Friday 5 March 2027" */
+    fullDate: dates({ weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' }),
+    /** "05/03/2027", as it may be typed. */
+    numericDate: numeric,
+    dateOrder(): DateOrder {
+      const sample = numeric(A_SUNDAY).match(/\d+/g)?.map(Number);
+      return sample?.[0] === 1970 ? 'ymd' : sample?.[0] === 1 ? 'mdy' : 'dmy';
+    },
+    /** "March 2027" */
+    monthYear: dates({ year: 'numeric', month: 'long' }),
+    /** "Mar" */
+    month: dates({ month: 'short' }),
+    /** 0 is Sunday. */
+    weekday: (weekday: number, length: keyof typeof weekdayNames) => weekdayNames[length](A_SUNDAY + weekday),
+    time,
+    endTime,
+    /** "Fri 5 Mar, 15:00" */
+    dateTime: (wall: Wall) => `${weekdayDate(dayOf(wall))}, ${time(wall)}`,
+    endDateTime: (span: Spanning) => `${weekdayDate(lastDayOf(span))}, ${endTime(span)}`,
+    /** "5 Mar – 8 Mar" */
+    days,
+    /** Like `days`, with times unless the span fills whole working days. */
+    span(span: Spanning, { opens, closes }: Calendar): string {
+      const [first, last] = [dayOf(span.start), lastDayOf(span)];
+      const startsAt = minuteOfDay(span.start);
+      if (span.end === span.start)
+        return startsAt === opens || startsAt === closes ? date(first) : `${date(first)}, ${time(span.start)}`;
+      if (startsAt === opens && span.end === last * DAY + closes) return days(span);
+      return `${date(first)}, ${time(span.start)} – ${first === last ? '' : `${date(last)}, `}${endTime(span)}`;
+    },
+    /** "2.5 days" */
+    duration: (value: number, unit: DurationUnit) => t.durations[unit](value),
+    number: numbers({ maximumFractionDigits: 2 }),
+    /** A number as it may be typed, without thousands separators. */
+    typedNumber: numbers({ maximumFractionDigits: 6, useGrouping: false }),
+    percent: numbers({ style: 'percent' }, 0.01),
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

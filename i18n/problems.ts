@@ -1,0 +1,15 @@
+import type { Problem } from '@/core/model/problems';
+import { problemMessages } from './messages/problems';
+import { useMessages } from '.';
+
+/** Puts a refusal's problem into words. Without a problem there is no message. */
+export function useProblemText(): {
+  (problem: Problem): string;
+  (problem: Problem | undefined): string | undefined;
+} {
+  const t = useMessages(problemMessages);
+  return (problem?: Problem) => {
+    const message = problem && t[problem.code];
+    return (typeof message === 'function' ? message(problem?.limit ?? 0) : message) as string;
+  };
+}

@@ -1,0 +1,12 @@
+import { Keyboard, TextInput, type View, type ViewProps } from 'react-native';
+
+/** Props that put a view out of reach of screen readers and the keyboard while something covers it. */
+export const coveredProps = (covered: boolean): ViewProps => ({ 'aria-hidden': covered });
+
+/** Lets go of the focus before an overlay opens. The result gives it back, where that is wanted. */
+export function releaseFocus(): () => void {
+  Keyboard.dismiss();
+  return () => {};
+}
+
+export const focusedInput = (): Pick<View, 'measureInWindow'> | null => TextInput.State.currentlyFocusedInput();

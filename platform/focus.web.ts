@@ -1,0 +1,18 @@
+import type { View, ViewProps } from 'react-native';
+import type * as Native from './focus';
+
+export const coveredProps: typeof Native.coveredProps = (covered) =>
+  (covered ? { 'aria-hidden': true, inert: true } : {}) as ViewProps;
+
+export const releaseFocus: typeof Native.releaseFocus = () => {
+  const element = document.activeElement as HTMLElement | null;
+  // Only someone who came by the keyboard wants it back; for others a text field would raise the on-screen one.
+  const byKeyboard = element?.matches(':focus-visible:not(input, textarea)');
+  element?.blur();
+  return () => {
+    if (byKeyboard) requestAnimationFrame(() => element?.focus({ preventScroll: true }));
+  };
+};
+
+export const focusedInput: typeof Native.focusedInput = () =>
+  document.activeElement?.matches('input, textarea') ? (document.activeElement as unknown as View) : null;

@@ -1,0 +1,12 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+// A device without a motor may reject, and nobody needs to hear of that.
+const impact = (style: ImpactFeedbackStyle) => () => void impactAsync(style).catch(() => {});
+
+export const haptics: Record<'navigate' | 'select' | 'lift' | 'complete' | 'refuse', () => void> = {
+  navigate: impact(ImpactFeedbackStyle.Soft),
+  select: impact(ImpactFeedbackStyle.Light),
+  lift: impact(ImpactFeedbackStyle.Medium),
+  complete: impact(ImpactFeedbackStyle.Heavy),
+  refuse: () => void notificationAsync(NotificationFeedbackType.Error).catch(() => {}),
+};

@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Android's Back, or Esc in a browser. Of the enabled handlers, only the one enabled last is called. */
+export function useBack(handler: () => void, enabled = true): void {
+  const onBack = useEffectEvent(handler);
+  useEffect(() => {
+    if (!enabled) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [enabled]);
+}
+
+/**
+ * A shortcut such as "mod+z" or "/", where mod is Ctrl or Cmd. It rests while a text field has the focus, unless
+ * `whileTyping`. React Native gives phones no key events.
+ */
+export function useShortcut(
+  _keys: string,
+  _handler: () => void,
+  _options?: { enabled?: boolean; whileTyping?: boolean },
+): void {}

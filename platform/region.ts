@@ -1,0 +1,6 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+/** The user's languages as tags such as "de-AT", the preferred one first. */
+export const deviceLanguageTags = (): string[] => getLocales().map((locale) => locale.languageTag);
+
+export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';

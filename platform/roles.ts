@@ -1,0 +1,7 @@
+import type { ViewProps } from 'react-native';
+
+/** Phones have no roles for choices in a menu, and read a checked menu item well. */
+export const menuChoiceProps = (_role: 'menuitemcheckbox' | 'menuitemradio', checked: boolean): ViewProps => ({
+  role: 'menuitem',
+  'aria-checked': checked,
+});

@@ -1,0 +1,5 @@
+import type { ViewProps } from 'react-native';
+import type * as Native from './roles';
+
+export const menuChoiceProps: typeof Native.menuChoiceProps = (role, checked) =>
+  ({ role, 'aria-checked': checked }) as unknown as ViewProps;

@@ -1,0 +1,30 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+import type * as Native from './text-input';
+
+export const NO_OUTLINE: typeof Native.NO_OUTLINE = { outlineStyle: 'none' } as unknown as TextStyle;
+
+export const useGrowingInput: typeof Native.useGrowingInput = (ref, props) => {
+  const { multiline, value, submitBehavior, onSubmitEditing } = props;
+  const own = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => own.current!);
+  useLayoutEffect(() => {
+    if (!multiline) return;
+    const area = own.current as unknown as HTMLTextAreaElement;
+    area.style.height = '0';
+    area.style.height = `${area.scrollHeight}px`;
+  }, [multiline, value]);
+
+  const submitOnEnter: TextInputProps['onKeyPress'] = (event) => {
+    const key = event.nativeEvent as unknown as KeyboardEvent;
+    if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+    event.preventDefault();
+    onSubmitEditing?.(event as never);
+  };
+  return {
+    ref: own,
+    ...(multiline && { rows: 1 }),
+    ...(submitBehavior === 'blurAndSubmit' && { blurOnSubmit: true, onSubmitEditing: onSubmitEditing ?? (() => {}) }),
+    ...(submitBehavior === 'submit' && { blurOnSubmit: false, onKeyPress: submitOnEnter }),
+  };
+};

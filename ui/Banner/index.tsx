@@ -1,0 +1,36 @@
+import styled from 'styled-components/native';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Fill } from '../Layout';
+import { Text } from '../Text';
+import { useTheme } from '../theme';
+
+const Box = styled.View`
+  margin: 4px 10px;
+  padding: 6px 8px 6px 14px;
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 4px 10px;
+  border-radius: 20px;
+  background-color: ${({ theme }) => theme.danger[3]};
+`;
+
+const TEXT = { minWidth: 200 };
+
+/** A failure that stays on screen until it is mended. */
+export function Banner({ text, action, onPress }: { text: string; action: string; onPress(): void }) {
+  const { danger } = useTheme();
+  return (
+    <Box role="alert">
+      <Icon name="warning" colour={danger[11]} />
+      <Fill style={TEXT}>
+        <Text variant="secondary" style={{ color: danger[12] }}>
+          {text}
+        </Text>
+      </Fill>
+      <Button hue="danger" look="outlined" label={action} onPress={onPress} />
+    </Box>
+  );
+}

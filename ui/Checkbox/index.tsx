@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../Icon';
+import { TOUCH, useTheme, type Hue } from '../theme';
+import { Touchable } from '../Touchable';
+
+/** The round mark alone, for a row that is itself the control. */
+export function CheckMark({ checked, hue = 'accent' }: { checked: boolean; hue?: Hue }) {
+  const scale = useTheme()[hue];
+  return (
+    <View style={[styles.mark, { borderColor: scale[11] }, checked && { backgroundColor: scale[11] }]}>
+      {checked && <Icon name="check" size={20} colour={scale[1]} />}
+    </View>
+  );
+}
+
+export function Checkbox({
+  label,
+  checked,
+  onChange,
+}: {
+  label: string;
+  checked: boolean;
+  onChange(checked: boolean): void;
+}) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={styles.target}
+    >
+      <CheckMark checked={checked} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  mark: { width: 25, height: 25, borderRadius: 13, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+});

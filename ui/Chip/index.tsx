@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { Springy, useInk } from '../Button/Springy';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { TOUCH, translucent, useTheme, type Hue } from '../theme';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  /** A hex colour for its dot. */
+  colour?: string;
+}
+
+export function Dot({ colour, size = 8 }: { colour: string; size?: number }) {
+  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colour }} />;
+}
+
+/** A small tag that cannot be tapped. Its text stays readable whatever its colour. */
+export function Chip({ label, icon, colour, hue = 'accent' }: ChipProps & { hue?: Hue }) {
+  const scale = useTheme()[hue];
+  return (
+    <View style={[styles.tag, { backgroundColor: colour ? translucent(colour, 0.16) : scale[3] }]}>
+      {icon ? <Icon name={icon} size={15} colour={scale[11]} /> : colour && <Dot colour={colour} />}
+      <Text variant="chip" numberOfLines={1} style={[styles.text, { color: scale[colour ? 12 : 11] }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface ChoiceProps extends ChipProps {
+  chosen: boolean;
+  onPress(): void;
+  /** `radio` where choosing one drops the others. */
+  role?: 'checkbox' | 'radio';
+  hue?: Hue;
+  /** Read out in place of a shortened label. */
+  fullLabel?: string;
+  disabled?: boolean;
+  even?: boolean;
+}
+
+/** A pill that is on or off. */
+export function Choice({
+  label,
+  fullLabel,
+  icon,
+  colour,
+  chosen,
+  even,
+  role = 'checkbox',
+  hue = 'accent',
+  ...props
+}: ChoiceProps) {
+  const look = chosen ? 'solid' : 'filled';
+  const ink = useInk(look, hue);
+  return (
+    <Springy
+      role={role}
+      aria-checked={chosen}
+      aria-label={fullLabel}
+      look={look}
+      hue={hue}
+      style={[styles.target, even && styles.even]}
+      face={[styles.pill, even && styles.evenPill]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={18} colour={ink} />}
+      {colour && <Dot colour={chosen ? ink : colour} />}
+      <Text variant="chip" style={[styles.choiceText, { color: ink }]}>
+        {label}
+      </Text>
+    </Springy>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 10,
+    maxWidth: '100%',
+    flexShrink: 1,
+  },
+  text: { flexShrink: 1 },
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center', borderRadius: 22 },
+  pill: {
+    minHeight: 36,
+    paddingHorizontal: 12,
+    borderRadius: 18,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  even: { flexGrow: 1, flexBasis: '21%' },
+  evenPill: { paddingHorizontal: 0 },
+  choiceText: { flexShrink: 1, fontSize: 14 },
+});

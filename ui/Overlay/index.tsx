@@ -1,0 +1,80 @@
+import { createContext, memo, use, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { coveredProps } from '@/platform/focus';
+import { useBack } from '@/platform/keys';
+import { closeLayer, removeLayer, useLayers, type Layer } from './stack';
+
+export { dismissLayers, present, useIsCovered } from './stack';
+
+interface Controls {
+  /** Starts the exit. */
+  close(): void;
+  /** Closes, unless the content wants to ask first. */
+  dismiss(): void;
+  /** Ends the exit, or skips it. */
+  remove(): void;
+  setDismiss(handler: () => void): void;
+}
+
+const ControlsContext = createContext<Controls | null>(null);
+const ClosingContext = createContext(false);
+const OnTopContext = createContext(true);
+
+/** For the content of a layer. */
+export const useOverlay = (): Controls => use(ControlsContext)!;
+export const useIsClosing = (): boolean => use(ClosingContext);
+
+/** Whether the layer takes input, so that its shortcuts may act. */
+export const useIsOnTop = (): boolean => use(OnTopContext);
+
+/** Replaces what a tap outside, Back or Esc does to the layer. */
+export function useOnDismiss(handler: () => void): void {
+  const { setDismiss } = useOverlay();
+  const onDismiss = useEffectEvent(handler);
+  useEffect(() => setDismiss(() => onDismiss()), [setDismiss]);
+}
+
+function controlsOf(id: number, dismiss: Layer['dismiss']): Controls {
+  return {
+    close: () => closeLayer(id),
+    dismiss: () => dismiss.current(),
+    remove() {
+      closeLayer(id);
+      removeLayer(id);
+    },
+    setDismiss: (handler) => void (dismiss.current = handler),
+  };
+}
+
+const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
+  const { id, dismiss, closing } = layer;
+  const controls = useMemo(() => controlsOf(id, dismiss), [id, dismiss]);
+  useBack(controls.dismiss, !closing);
+  return (
+    <View style={[StyleSheet.absoluteFill, closing && styles.passive]} {...coveredProps(covered)}>
+      <ControlsContext value={controls}>
+        <ClosingContext value={closing}>
+          <OnTopContext value={!covered}>{layer.content}</OnTopContext>
+        </ClosingContext>
+      </ControlsContext>
+    </View>
+  );
+});
+
+/** The app, and above it the layers that `present` opens. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const layers = useLayers((state) => state.layers);
+  const top = layers.filter((layer) => !layer.closing).at(-1);
+  return (
+    <View style={styles.host}>
+      <View style={styles.host} {...coveredProps(top !== undefined)}>
+        {children}
+      </View>
+      {layers.map((layer) => (
+        <LayerView key={layer.id} layer={layer} covered={layer !== top} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ host: { flex: 1, overflow: 'hidden' }, passive: { pointerEvents: 'none' } });

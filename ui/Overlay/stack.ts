@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+import { releaseFocus } from '@/platform/focus';
+
+export interface Layer {
+  id: number;
+  content: ReactNode;
+  /** It is on its way out, and takes no more input. */
+  closing: boolean;
+  restoreFocus(): void;
+  /** What a tap outside, Back or Esc does. The layer's content may replace it, to ask first. */
+  dismiss: { current: () => void };
+}
+
+export const useLayers = create<{ layers: readonly Layer[] }>(() => ({ layers: [] }));
+
+const update = (change: (layers: readonly Layer[]) => readonly Layer[]) =>
+  useLayers.setState(({ layers }) => ({ layers: change(layers) }));
+
+let lastId = 0;
+
+/** Shows a sheet, menu or dialog above everything else. The content keeps its own state and closes itself. */
+export function present(content: ReactNode): void {
+  const id = ++lastId;
+  const layer = {
+    id,
+    content,
+    closing: false,
+    restoreFocus: releaseFocus(),
+    dismiss: { current: () => closeLayer(id) },
+  };
+  update((layers) => [...layers, layer]);
+}
+
+export function closeLayer(id: number): void {
+  const layer = useLayers.getState().layers.find((other) => other.id === id);
+  if (!layer || layer.closing) return;
+  releaseFocus();
+  layer.restoreFocus();
+  update((layers) => layers.map((other) => (other === layer ? { ...layer, closing: true } : other)));
+}
+
+export const removeLayer = (id: number): void => update((layers) => layers.filter((layer) => layer.id !== id));
+
+/** Dismisses every layer, from the top down. One with unsaved input asks first. */
+export function dismissLayers(): void {
+  for (const layer of [...useLayers.getState().layers].reverse()) if (!layer.closing) layer.dismiss.current();
+}
+
+/** Whether a layer is open, so that shortcuts below it can rest. */
+export const useIsCovered = (): boolean => useLayers(({ layers }) => layers.some((layer) => !layer.closing));

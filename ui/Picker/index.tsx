@@ -1,0 +1,145 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { Button } from '../Button';
+import { CheckMark } from '../Checkbox';
+import { Dot } from '../Chip';
+import { FieldMessage, Input } from '../Field';
+import { Icon } from '../Icon';
+import { Fill, Row } from '../Layout';
+import { useOverlay } from '../Overlay';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { useIsWide } from '../theme';
+import { Touchable } from '../Touchable';
+
+export interface Option {
+  id: string;
+  name: string;
+  detail?: string;
+  colour?: string;
+}
+
+interface PickerProps {
+  title: string;
+  /** The options that match the search text. */
+  search(text: string): readonly Option[];
+  chosenIds: readonly string[];
+  /** Several can be chosen, and the sheet stays open until Done. */
+  multiple?: boolean;
+  onPick(id: string): void;
+  /** Lets the search text become a new option. `create` gives an error message, or nothing if it worked. */
+  creation?: { hint: string; exists(name: string): boolean; create(name: string): string | undefined };
+}
+
+const ROW_HEIGHT = 48;
+
+/** A searchable list for `present`, of any length. */
+export function Picker({ title, search, chosenIds, multiple, onPick, creation }: PickerProps) {
+  const t = useMessages(commonMessages);
+  const { close } = useOverlay();
+  const wide = useIsWide();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const options = useMemo(() => search(text), [search, text]);
+  const [height] = useState(() => Math.max(3, Math.min(options.length + 1, 7.5)) * ROW_HEIGHT);
+  const name = text.trim();
+  const creatable = creation && name !== '' && !creation.exists(name);
+
+  const finish = () => (multiple ? setText('') : close());
+  const pick = (id: string) => {
+    onPick(id);
+    if (!multiple) close();
+  };
+  const create = () => {
+    const refusal = creation?.create(name);
+    setError(refusal);
+    if (!refusal) finish();
+  };
+  const submit = () => {
+    if (name && options[0]) {
+      onPick(options[0].id);
+      finish();
+    } else if (creatable) create();
+  };
+
+  return (
+    <Sheet
+      title={title}
+      width={440}
+      unscrolled
+      footer={multiple && <Button large look="solid" label={t.done} onPress={close} />}
+    >
+      <View style={styles.search}>
+        <Row>
+          <Input
+            icon="search"
+            label={t.search}
+            placeholder={creation?.hint ?? t.search}
+            value={text}
+            invalid={Boolean(error)}
+            autoFocus={wide}
+            autoCorrect={false}
+            submitBehavior="submit"
+            onSubmitEditing={submit}
+            onChangeText={(typed) => {
+              setText(typed);
+              setError(undefined);
+            }}
+          />
+        </Row>
+        <FieldMessage error={error} hint={options.length === 0 && name && !creatable ? t.noMatches : undefined} />
+        {creatable && <Button icon="add" label={t.createNamed(name)} onPress={create} />}
+      </View>
+      <View role={multiple ? 'group' : 'radiogroup'} aria-label={title} style={[styles.list, { height }]}>
+        <FlashList
+          data={options}
+          extraData={chosenIds}
+          keyExtractor={(option) => option.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => {
+            const chosen = chosenIds.includes(item.id);
+            return (
+              <Touchable
+                role={multiple ? 'checkbox' : 'radio'}
+                aria-checked={chosen}
+                onPress={() => pick(item.id)}
+                style={styles.row}
+              >
+                {item.colour && <Dot colour={item.colour} size={12} />}
+                <Fill>
+                  <Text variant="medium" numberOfLines={2}>
+                    {item.name}
+                  </Text>
+                  {item.detail && (
+                    <Text variant="secondary" tone="accent" numberOfLines={1}>
+                      {item.detail}
+                    </Text>
+                  )}
+                </Fill>
+                {multiple ? <CheckMark checked={chosen} /> : chosen && <Icon name="check" />}
+              </Touchable>
+            );
+          }}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: 18, paddingBottom: 6, gap: 6 },
+  list: { flexShrink: 1, paddingHorizontal: 8 },
+  row: {
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: 15,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+});

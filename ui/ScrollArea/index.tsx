@@ -1,0 +1,65 @@
+import { createContext, use, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { focusedInput } from '@/platform/focus';
+
+type Measurable = Pick<View, 'measureInWindow'>;
+
+/** What dragging and forms need of whatever scrolls round them. */
+export interface Scroller {
+  offset(): number;
+  scrollTo(offset: number): void;
+  viewport(): Measurable | null;
+}
+
+const ScrollerContext = createContext<Scroller | null>(null);
+
+/** The nearest ScrollArea above. */
+export const useScroller = (): Scroller | null => use(ScrollerContext);
+
+const CLEARANCE = 12;
+
+/** Scrolls just far enough to show a view. Of one that is too high, it shows the end, where people type. */
+export function reveal(scroller: Scroller, view: Measurable | null): void {
+  scroller.viewport()?.measureInWindow((_x, top, _width, height) =>
+    view?.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) => {
+      const below = viewTop + viewHeight + CLEARANCE - (top + height);
+      const above = viewTop - CLEARANCE - top;
+      if (below > 0) scroller.scrollTo(scroller.offset() + below);
+      else if (above < 0) scroller.scrollTo(scroller.offset() + Math.max(above, below));
+    }),
+  );
+}
+
+/** A form's scroll view. When the keyboard takes its room, it keeps the focused field in sight. */
+export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scroller> }) {
+  const view = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const focusedInside = useRef(false);
+  const scroller = useMemo<Scroller>(
+    () => ({
+      offset: () => offset.current,
+      scrollTo: (y) => view.current?.scrollTo({ y, animated: false }),
+      viewport: () => view.current?.getNativeScrollRef() ?? null,
+    }),
+    [],
+  );
+  useImperativeHandle(ref, () => scroller);
+  const revealFocus = () => {
+    if (focusedInside.current) reveal(scroller, focusedInput());
+  };
+  return (
+    <ScrollerContext value={scroller}>
+      <ScrollView
+        ref={view}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={(event) => void (offset.current = event.nativeEvent.contentOffset.y)}
+        onFocus={() => void (focusedInside.current = true)}
+        onBlur={() => void (focusedInside.current = false)}
+        onLayout={revealFocus}
+        onContentSizeChange={revealFocus}
+        {...props}
+      />
+    </ScrollerContext>
+  );
+}

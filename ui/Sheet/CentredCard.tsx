@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Grow } from '../Overlay/Grow';
+import { OVERLAY_SHADOW, useTheme } from '../theme';
+
+const MARGIN = 15;
+
+export function CentredCard({ width, children }: { width: number; children: ReactNode }) {
+  const { accent } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.room, { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }]}>
+      <Grow style={[styles.card, { maxWidth: width, backgroundColor: accent[2], borderColor: accent[5] }]}>
+        {children}
+      </Grow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: {
+    flex: 1,
+    paddingHorizontal: MARGIN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: { width: '100%', flexShrink: 1, paddingTop: 12, borderRadius: 32, borderWidth: 1, boxShadow: OVERLAY_SHADOW },
+});

@@ -1,0 +1,35 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { FONTS, useTheme, type Theme } from '../theme';
+
+export const TYPE = StyleSheet.create({
+  page: { fontFamily: FONTS.heading, fontSize: 30, lineHeight: 36 },
+  title: { fontFamily: FONTS.heading, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: FONTS.heading, fontSize: 18, lineHeight: 23 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  medium: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  secondary: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  chip: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
+  tiny: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 14 },
+  label: { fontFamily: FONTS.heavy, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
+});
+
+export type Tone = 'plain' | 'accent' | 'danger' | 'select' | 'inverse';
+
+export function toneColour(theme: Theme, tone: Tone): string {
+  if (tone === 'inverse') return theme.accent[1];
+  if (tone === 'plain') return theme.accent[12];
+  // Blue's step 11 falls short of 4.5:1 on its own tints.
+  return tone === 'select' ? theme.select[12] : theme[tone][11];
+}
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+}
+
+/** Plain styles rather than a styled component: lists and charts mount hundreds of these. */
+export function Text({ variant = 'body', tone = 'plain', style, ...props }: TextProps) {
+  const color = toneColour(useTheme(), tone);
+  return <NativeText {...props} style={[TYPE[variant], { color }, style]} />;
+}

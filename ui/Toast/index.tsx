@@ -1,0 +1,101 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { announce } from '@/platform/announce';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { useIsCovered } from '../Overlay';
+import { Text } from '../Text';
+import { OVERLAY_SHADOW, useTheme } from '../theme';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+interface Notice {
+  text: string;
+  error?: boolean;
+  actions?: readonly ToastAction[];
+}
+
+/** Clears a bar at the bottom of the screen. */
+const OFFSET = 72;
+
+let shownId: string | number | undefined;
+
+export function dismissToast(): void {
+  if (shownId !== undefined) toast.dismiss(shownId);
+  shownId = undefined;
+}
+
+/** Shows one toast at a time, in place of the last, and reads it out. */
+export function showToast(notice: Notice): void {
+  dismissToast();
+  shownId = toast.custom(<ToastCard {...notice} />, { duration: notice.actions || notice.error ? 7000 : 3500 });
+  announce(notice.text);
+}
+
+function ToastCard({ text, error, actions = [] }: Notice) {
+  const theme = useTheme();
+  const scale = error ? theme.danger : theme.accent;
+  return (
+    <View style={styles.lane}>
+      <View testID="toast" style={[styles.card, { backgroundColor: scale[4], borderColor: scale[6] }]}>
+        {error && <Icon name="error" colour={scale[11]} />}
+        <Text variant="medium" numberOfLines={4} style={[styles.text, { color: scale[12] }]}>
+          {text}
+        </Text>
+        {actions.map(({ label, onPress }) => (
+          <Button
+            key={label}
+            label={label}
+            look="outlined"
+            hue={error ? 'danger' : 'accent'}
+            onPress={() => {
+              dismissToast();
+              onPress();
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const covered = useIsCovered();
+  // A toast would lie on the buttons of a sheet that opens.
+  useEffect(() => void (covered && dismissToast()), [covered]);
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={insets.bottom + OFFSET}
+      visibleToasts={1}
+      swipeToDismissDirection="left"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { alignItems: 'center', paddingHorizontal: 12, pointerEvents: 'box-none' },
+  card: {
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 54,
+    paddingLeft: 16,
+    paddingRight: 6,
+    paddingVertical: 3,
+    borderWidth: 2,
+    borderRadius: 27,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  text: { flexGrow: 1, flexBasis: 130, paddingVertical: 5 },
+});

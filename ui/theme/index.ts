@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+import type { Theme } from './palette';
+
+export { ThemeProvider, useTheme } from 'styled-components/native';
+export { FONT_FILES, FONTS } from './fonts';
+export { DARK, LIGHT, translucent, type Hue, type Scale, type Theme } from './palette';
+
+declare module 'styled-components/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  export interface DefaultTheme extends Theme {}
+}
+
+/** The least size of anything that can be tapped. */
+export const TOUCH = 44;
+
+/** The one spring of the app. Reanimated skips it under reduced motion. */
+export const SPRING = { stiffness: 1500, damping: 125, mass: 4 };
+
+export const OVERLAY_SHADOW = '0 12px 40px rgba(0, 0, 0, 0.18)';
+
+/** Wide windows have the sidebar and centred cards; the others a drawer and bottom sheets. */
+export const useIsWide = (): boolean => useWindowDimensions().width > 768;
