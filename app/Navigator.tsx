@@ -1,0 +1,71 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { navigation, notePlace, type StackParams } from '@/components/shell/navigation';
+import { dismissLayers } from '@/ui/Overlay';
+import { useTheme } from '@/ui/theme';
+import { ProjectScreen } from './screens/ProjectScreen';
+import { ProjectsScreen } from './screens/ProjectsScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+
+const Stack = createStackNavigator<StackParams>();
+
+const LINKING: LinkingOptions<StackParams> = {
+  prefixes: ['gantry://'],
+  config: {
+    initialRouteName: 'projects',
+    screens: {
+      projects: '',
+      settings: 'p/:projectId/settings',
+      project: {
+        path: 'p/:projectId',
+        screens: {
+          dashboard: '',
+          tasks: 'tasks',
+          gantt: 'gantt',
+          calendar: 'calendar',
+          todo: 'todo',
+          reports: 'reports',
+        },
+      },
+    },
+  },
+};
+
+// Without a bounded card, a list in a browser would mount all its rows. Swiping back would fight the charts.
+const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE = { formatter: () => 'Gantry' };
+
+let lastRouteKey: string | undefined;
+
+function onStateChange() {
+  const key = navigation.getCurrentRoute()?.key;
+  // A browser's Back changes the screen beneath an open sheet.
+  if (key !== lastRouteKey) dismissLayers();
+  lastRouteKey = key;
+  notePlace();
+}
+
+export function Navigator() {
+  const { dark, accent } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: accent[1] } }),
+    [dark, accent],
+  );
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={LINKING}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={onStateChange}
+      onStateChange={onStateChange}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="projects" component={ProjectsScreen} />
+        <Stack.Screen name="project" component={ProjectScreen} />
+        <Stack.Screen name="settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LanguageProvider } from '@/i18n';
+import { resolveLanguage } from '@/i18n/language';
+import { describePage } from '@/platform/page';
+import { deviceLanguageTags } from '@/platform/region';
+import { usePreferences } from '@/store/preferences';
+import { DARK, LIGHT, ThemeProvider } from '@/ui/theme';
+
+export function Providers({ children }: { children: ReactNode }) {
+  const { locale, appearance } = usePreferences();
+  const system = useColorScheme();
+  const theme = (appearance ?? system) === 'dark' ? DARK : LIGHT;
+  const language = useMemo(() => resolveLanguage(locale, deviceLanguageTags()), [locale]);
+  useEffect(
+    () => describePage({ language: language.locale, dark: theme.dark, ground: theme.accent[2] }),
+    [language, theme],
+  );
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.accent[2] }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider theme={theme}>
+            <LanguageProvider language={language}>
+              <StatusBar style={theme.dark ? 'light' : 'dark'} />
+              {children}
+            </LanguageProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

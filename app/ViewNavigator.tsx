@@ -1,0 +1,30 @@
+import {
+  createNavigatorFactory,
+  TabRouter,
+  useNavigationBuilder,
+  type NavigatorTypeBagBase,
+  type TypedNavigator,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ProjectFrame } from '@/components/project/ProjectFrame';
+import { CrashGuard } from '@/components/shell/CrashGuard';
+import type { Tab, TabParams } from '@/components/shell/navigation';
+
+/** Tabs that mount only the view in sight, so that an edit redraws one view. Back retraces the user's steps. */
+function ViewNavigator({ children }: { children: ReactNode }) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, {
+    children,
+    backBehavior: 'fullHistory',
+  });
+  const route = state.routes[state.index]!;
+  return (
+    <NavigationContent>
+      <ProjectFrame tab={route.name as Tab}>
+        <CrashGuard key={route.key}>{descriptors[route.key]!.render()}</CrashGuard>
+      </ProjectFrame>
+    </NavigationContent>
+  );
+}
+
+export const Views: TypedNavigator<NavigatorTypeBagBase & { ParamList: TabParams; Navigator: typeof ViewNavigator }> =
+  createNavigatorFactory(ViewNavigator)();

@@ -1,0 +1,1 @@
+export { ProjectList as ProjectsScreen } from '@/components/projects/ProjectList';

@@ -1,0 +1,50 @@
+import { create } from 'zustand';
+import { haptics } from '@/platform/haptics';
+
+interface Selection {
+  /** Null outside selection mode. It may hold tasks that are hidden, or that have been deleted since. */
+  ids: ReadonlySet<string> | null;
+  /** The task tapped last, from which a range starts. */
+  anchorId: string | null;
+}
+
+/** The tasks chosen for a batch edit. The Task List and the Gantt chart share it. */
+export const useSelection = create<Selection>(() => ({ ids: null, anchorId: null }));
+
+export const useIsSelecting = (): boolean => useSelection((selection) => selection.ids !== null);
+export const useIsSelected = (id: string): boolean => useSelection((selection) => selection.ids?.has(id) ?? false);
+export const isSelecting = (): boolean => useSelection.getState().ids !== null;
+
+export const endSelection = (): void => useSelection.setState({ ids: null, anchorId: null });
+
+/** Enters selection mode with exactly these tasks. */
+export function selectOnly(ids: Iterable<string>): void {
+  useSelection.setState({ ids: new Set(ids) });
+}
+
+export function selectMore(ids: Iterable<string>): void {
+  haptics.select();
+  selectOnly([...(useSelection.getState().ids ?? []), ...ids]);
+}
+
+export function deselect(ids: Iterable<string>): void {
+  const remaining = new Set(useSelection.getState().ids);
+  for (const id of ids) remaining.delete(id);
+  haptics.select();
+  selectOnly(remaining);
+}
+
+export function toggleSelected(id: string): void {
+  (useSelection.getState().ids?.has(id) ? deselect : selectMore)([id]);
+  useSelection.setState({ anchorId: id });
+}
+
+/** Adds the rows from the task tapped last to this one, in the order in which they are shown. */
+export function selectRangeTo(id: string, shown: readonly { id: string }[]): void {
+  const { anchorId } = useSelection.getState();
+  const to = shown.findIndex((task) => task.id === id);
+  const anchor = shown.findIndex((task) => task.id === anchorId);
+  const from = anchor < 0 ? to : anchor;
+  selectMore(shown.slice(Math.min(from, to), Math.max(from, to) + 1).map((task) => task.id));
+  useSelection.setState({ anchorId: id });
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface Props {
+  figure: string;
+  caption: string;
+  detail?: string;
+  mark?: ReactNode;
+  /** Something is wrong. */
+  alarming?: boolean;
+  /** Takes a whole row. */
+  full?: boolean;
+  onPress?(): void;
+}
+
+/** A figure over its caption. With `onPress`, it opens what it counts. */
+export function StatCard({ figure, caption, detail, mark, alarming, full, onPress }: Props) {
+  const theme = useTheme();
+  const hue = alarming ? 'danger' : 'accent';
+  const content = (
+    <>
+      <View style={styles.top}>
+        {mark}
+        <Text variant="title" tone={alarming ? 'danger' : 'plain'} style={styles.figure}>
+          {figure}
+        </Text>
+        {onPress && <Icon name="chevronRight" size={20} colour={theme[hue][11]} />}
+      </View>
+      <Text variant="secondary" tone={hue}>
+        {detail ? `${caption} · ${detail}` : caption}
+      </Text>
+    </>
+  );
+  const style = [styles.card, full && styles.full, { borderColor: theme[hue][5] }];
+  if (!onPress) return <View style={[style, { backgroundColor: theme.accent[2] }]}>{content}</View>;
+  return (
+    <Touchable aria-label={`${caption}: ${figure}`} hue={hue} step={2} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+export const StatGrid = ({ children }: { children: ReactNode }) => <View style={styles.grid}>{children}</View>;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  card: { flexGrow: 1, flexBasis: 140, padding: 15, gap: 2, borderWidth: 1, borderRadius: 20 },
+  full: { flexBasis: '100%' },
+  top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  figure: { flex: 1 },
+});

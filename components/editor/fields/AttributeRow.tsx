@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { FieldMessage } from '@/ui/Field';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { TOUCH } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+interface RowProps {
+  icon: IconName;
+  label: string;
+  /** A word below the label, such as "calculated". */
+  note?: string;
+  error?: string;
+  hint?: string;
+  children?: ReactNode;
+}
+
+function Heading({ icon, label, note }: Pick<RowProps, 'icon' | 'label' | 'note'>) {
+  return (
+    <View style={styles.heading}>
+      <Icon name={icon} size={22} />
+      <View style={styles.words}>
+        <Text tone="accent">{label}</Text>
+        {note && (
+          <Text variant="tiny" tone="accent" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** An icon and a label, with controls on the right or, where there is no room, below. */
+export function AttributeRow({ error, hint, children, ...heading }: RowProps) {
+  return (
+    <View role="group" aria-label={heading.label}>
+      <View style={styles.row}>
+        <Heading {...heading} />
+        <View style={styles.controls}>{children}</View>
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+interface PickerRowProps extends RowProps {
+  /** The value in words. It is shown unless there are children. */
+  value: string;
+  onPress(event: GestureResponderEvent): void;
+}
+
+/** A row that opens a picker. */
+export function PickerRow({ error, hint, value, onPress, children, ...heading }: PickerRowProps) {
+  return (
+    <View>
+      <Touchable aria-label={`${heading.label}: ${value}`} onPress={onPress} style={styles.picker}>
+        <Heading {...heading} />
+        <View style={styles.value}>
+          {children ?? (
+            <Text variant="medium" numberOfLines={2} style={styles.valueText}>
+              {value}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevronRight" size={20} />
+      </Touchable>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH + 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 30, flexShrink: 1 },
+  words: { flexShrink: 1 },
+  note: { marginTop: -3 },
+  controls: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  picker: {
+    minHeight: TOUCH + 2,
+    marginHorizontal: -8,
+    paddingLeft: 8,
+    paddingRight: 4,
+    borderRadius: 15,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  value: {
+    flex: 1,
+    minWidth: 80,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 5,
+  },
+  valueText: { flexShrink: 1, textAlign: 'right' },
+});

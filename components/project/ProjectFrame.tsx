@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { shellMessages } from '@/i18n/messages/shell';
+import { timeMessages } from '@/i18n/messages/time';
+import { useShortcut } from '@/platform/keys';
+import { IconButton } from '@/ui/Button';
+import { Fill } from '@/ui/Layout';
+import { useIsCovered } from '@/ui/Overlay';
+import { useIsWide } from '@/ui/theme';
+import { openSettings, type Tab } from '../shell/navigation';
+import { Screen } from '../shell/Screen';
+import { TabStrip } from '../shell/TabStrip';
+import { useProject, useProjectState } from './context';
+import { useHistory } from './useApply';
+import { useForeignZone } from './useForeignZone';
+
+function HistoryButtons() {
+  const t = useMessages(commonMessages);
+  const { undo, redo } = useHistory();
+  const canUndo = useProjectState((state) => state.undoable.length > 0);
+  const canRedo = useProjectState((state) => state.redoable.length > 0);
+  const enabled = !useIsCovered();
+  useShortcut('mod+z', undo, { enabled });
+  useShortcut('mod+shift+z', redo, { enabled });
+  useShortcut('mod+y', redo, { enabled });
+  return (
+    <>
+      <IconButton icon="undo" label={t.undo} disabled={!canUndo} onPress={undo} />
+      <IconButton icon="redo" label={t.redo} disabled={!canRedo} onPress={redo} />
+    </>
+  );
+}
+
+/** What stands round each view of a project: the top bar and, on phones, the tabs. */
+export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode }) {
+  const t = useMessages(shellMessages);
+  const time = useMessages(timeMessages);
+  const { id } = useProject();
+  const name = useProjectState((state) => state.plan.project.name);
+  const zone = useForeignZone();
+  const wide = useIsWide();
+  return (
+    <Screen
+      title={name}
+      overline={wide ? t.tabs[tab] : undefined}
+      subtitle={zone && time.timesIn(zone)}
+      actions={
+        <>
+          <HistoryButtons />
+          {!wide && <IconButton icon="settings" label={t.settings} onPress={() => openSettings(id)} />}
+        </>
+      }
+    >
+      {!wide && <TabStrip projectId={id} current={tab} />}
+      <Fill>{children}</Fill>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useMessages } from '@/i18n';
+import { shellMessages } from '@/i18n/messages/shell';
+import type { ProjectStore } from '@/store/project-store';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Skeleton } from '@/ui/Skeleton';
+import { LoadFailed } from '../projects/LoadFailed';
+import { useWorkspaceState } from '../projects/workspace';
+import { openProjectList } from '../shell/navigation';
+import { Screen } from '../shell/Screen';
+import { ProjectContext } from './context';
+
+function Missing() {
+  const t = useMessages(shellMessages);
+  return (
+    <Empty icon="folderOpen" title={t.projectMissing} hint={t.projectMissingHint}>
+      <Button large look="solid" label={t.projects} onPress={openProjectList} />
+    </Empty>
+  );
+}
+
+function Opened({ project, children }: { project: ProjectStore; children: ReactNode }) {
+  const t = useMessages(shellMessages);
+  const deleted = useStore(project.state, (state) => state.plan.project.deleted);
+  if (!deleted) return <ProjectContext value={project}>{children}</ProjectContext>;
+  return (
+    <Screen title={t.projects}>
+      <Missing />
+    </Screen>
+  );
+}
+
+/** Gives its children the project with this id, or says why it cannot. */
+export function ProjectGate({ id, children }: { id: string; children: ReactNode }) {
+  const t = useMessages(shellMessages);
+  const project = useWorkspaceState((state) => state.projects.get(id));
+  const status = useWorkspaceState((state) => (state.unreadable.includes(id) ? 'failed' : state.status));
+  if (project) {
+    return (
+      <Opened key={id} project={project}>
+        {children}
+      </Opened>
+    );
+  }
+  return (
+    <Screen title={t.projects}>
+      {status === 'loading' ? <Skeleton /> : status === 'failed' ? <LoadFailed /> : <Missing />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Outcome } from '@/core/edits/draft';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { shellMessages } from '@/i18n/messages/shell';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import { dismissToast, showToast, type ToastAction } from '@/ui/Toast';
+import { useProject } from './context';
+
+/** Undo and redo, each with a toast that says what it did. */
+export function useHistory(): Record<'undo' | 'redo', () => void> {
+  const project = useProject();
+  const t = useMessages(shellMessages);
+  const common = useMessages(commonMessages);
+  function step(direction: 'undo' | 'redo') {
+    const reverted = project[direction]();
+    if (!reverted) return;
+    haptics.select();
+    dismissToast();
+    const opposite = direction === 'undo' ? 'redo' : 'undo';
+    const said = (direction === 'undo' ? t.undone : t.redone)(reverted.label);
+    const text = reverted.left ? `${said}. ${t.leftAsIs(reverted.left)}.` : said;
+    void reverted.saved.then(
+      (saved) => saved && showToast({ text, actions: [{ label: common[opposite], onPress: () => step(opposite) }] }),
+    );
+  }
+  return { undo: () => step('undo'), redo: () => step('redo') };
+}
+
+export interface ApplyOptions {
+  /** No toast, for an edit whose result is in plain sight. It can still be undone from the top bar. */
+  quiet?: boolean;
+  /** Follows the label in the toast. */
+  detail?: string;
+  /** Offered beside Undo. */
+  action?: ToastAction;
+}
+
+/**
+ * The one way from an edit to the store. A refusal is shown as a toast; forms check for one first, to show it at the
+ * field. The label names the action, in the past tense, for its toast and for Undo. The toast waits for the write.
+ */
+export function useApply(): (outcome: Outcome, label: string, options?: ApplyOptions) => boolean {
+  const project = useProject();
+  const t = useMessages(commonMessages);
+  const problemText = useProblemText();
+  const { undo } = useHistory();
+  return (outcome, label, { quiet, detail, action } = {}) => {
+    if (!outcome.ok) {
+      haptics.refuse();
+      showToast({ text: problemText(outcome.problems[0]!), error: true });
+      return false;
+    }
+    if (outcome.changes.length === 0) return true;
+    // The last toast's Undo would now take back this edit rather than its own.
+    dismissToast();
+    const saving = project.commit(outcome.changes, label);
+    const latest = () => project.state.getState().undoable.at(-1);
+    const own = latest();
+    void saving.then((saved) => {
+      if (!saved || quiet || latest() !== own) return;
+      const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
+      showToast({ text: detail ? `${label} · ${detail}` : label, actions });
+    });
+    return true;
+  };
+}

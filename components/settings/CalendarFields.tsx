@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useFormats, useMessages } from '@/i18n';
+import { settingsMessages } from '@/i18n/messages/settings';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Chip';
+import { Pills } from '@/ui/Chip/Choices';
+import { Field, FieldMessage } from '@/ui/Field';
+import { Column, Fill, Row } from '@/ui/Layout';
+import { present } from '@/ui/Overlay';
+import { Picker } from '@/ui/Picker';
+import { Text } from '@/ui/Text';
+import { zoneLabel } from '../project/useForeignZone';
+import { tidyClock, type SettingsForm } from './form';
+import { searchZones, startingZone } from './zones';
+
+interface Props {
+  form: SettingsForm;
+  errorAt(field: string): string | undefined;
+  onChange(patch: Partial<SettingsForm>): void;
+}
+
+const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
+const TOP = { alignItems: 'flex-start' } as const;
+
+export function CalendarFields({ form, errorAt, onChange }: Props) {
+  const t = useMessages(settingsMessages);
+  const formats = useFormats();
+  const [openingZone] = useState(form.timeZone);
+  const { workDays, timeZone } = form;
+  const toggleDay = (day: number) =>
+    onChange({
+      workDays: workDays.includes(day) ? workDays.filter((other) => other !== day) : [...workDays, day].sort(),
+    });
+  const pickZone = () =>
+    present(
+      <Picker
+        title={t.timeZone}
+        search={(text) => searchZones(text, [timeZone, startingZone()])}
+        chosenIds={[timeZone]}
+        onPick={(id) => onChange({ timeZone: id })}
+      />,
+    );
+  return (
+    <>
+      <Column $gap={2}>
+        <Text variant="chip" tone="accent">
+          {t.workDays}
+        </Text>
+        <Pills role="group" aria-label={t.workDays}>
+          {MONDAY_TO_SUNDAY.map((day) => (
+            <Choice
+              key={day}
+              label={formats.weekday(day, 'short')}
+              fullLabel={formats.weekday(day, 'long')}
+              chosen={workDays.includes(day)}
+              onPress={() => toggleDay(day)}
+            />
+          ))}
+        </Pills>
+        <FieldMessage error={errorAt('workDays')} />
+      </Column>
+      <Row style={TOP}>
+        {(['workStart', 'workEnd'] as const).map((field) => (
+          <Fill key={field}>
+            <Field
+              label={t[field]}
+              value={form[field]}
+              error={errorAt(field)}
+              inputMode="decimal"
+              selectTextOnFocus
+              onChangeText={(text) => onChange({ [field]: text })}
+              onBlur={() => onChange({ [field]: tidyClock(form[field]) })}
+            />
+          </Fill>
+        ))}
+      </Row>
+      <Column $gap={2} style={TOP}>
+        <Text variant="chip" tone="accent">
+          {t.timeZone}
+        </Text>
+        <Button
+          label={zoneLabel(timeZone)}
+          aria-label={`${t.timeZone}: ${zoneLabel(timeZone)}`}
+          trailing="keyboardArrowDown"
+          onPress={pickZone}
+        />
+        <FieldMessage error={errorAt('timeZone')} hint={timeZone === openingZone ? undefined : t.zoneKeepsClock} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { saveSettings } from '@/core/edits/project';
+import { nextResourceColour } from '@/core/model/colours';
+import { problemAt } from '@/core/model/problems';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { settingsMessages } from '@/i18n/messages/settings';
+import { shellMessages } from '@/i18n/messages/shell';
+import { useProblemText } from '@/i18n/problems';
+import { newId } from '@/platform/ids';
+import { Button, IconButton } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
+import { ItemAdder } from '@/ui/EditableList';
+import { Field, FieldMessage } from '@/ui/Field';
+import { Card, Page, Section } from '@/ui/Layout';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { usePlan, useProject } from '../project/context';
+import { useApply } from '../project/useApply';
+import { openProject } from '../shell/navigation';
+import { Screen } from '../shell/Screen';
+import { CalendarFields } from './CalendarFields';
+import { openingForm, settingsPatch, type SettingsForm } from './form';
+import { PhaseList, ResourceList } from './NamedLists';
+
+const LIST_CARD = { padding: 8, gap: 0 };
+const nextItem = () => ({ id: newId(), name: '' });
+
+export function ProjectSettings() {
+  const t = useMessages(settingsMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const shell = useMessages(shellMessages);
+  const problemText = useProblemText();
+  const navigation = useNavigation();
+  const askToDiscard = useAskToDiscard();
+  const apply = useApply();
+  const { id } = useProject();
+  const plan = usePlan();
+  const [opening] = useState(() => openingForm(plan));
+  const [form, setForm] = useState(opening);
+  const [phase, setPhase] = useState(nextItem);
+  const [resource, setResource] = useState(nextItem);
+  const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
+  const change = (patch: Partial<SettingsForm>) => setForm((current) => ({ ...current, ...patch }));
+
+  // A name that is typed but not yet added is saved with the rest.
+  const phases = phase.name.trim() ? [...form.phases, phase] : form.phases;
+  const resources = resource.name.trim()
+    ? [...form.resources, { ...resource, colour: nextResourceColour(form.resources) }]
+    : form.resources;
+  const outcome = saveSettings(plan, settingsPatch(opening, { ...form, phases, resources }));
+  const problems = outcome.ok ? [] : outcome.problems;
+  const errorAt = (field: string, item?: string) => {
+    const problem = problemAt(problems, field, item);
+    // Half a time, or a name cleared to type another, is no mistake until the user saves.
+    const unfinished = problem?.code === 'required' || field === 'workStart' || field === 'workEnd';
+    return stage === 'editing' && unfinished ? undefined : problemText(problem);
+  };
+
+  const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
+  const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
+  usePreventRemove(unsaved, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
+  useEffect(() => {
+    if (stage === 'saved') leave();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- leaves once, after the guard above has been lifted
+  }, [stage]);
+  // A refusal is also a toast, since its field may be scrolled out of sight.
+  const save = () => setStage(apply(outcome, t.saved) ? 'saved' : 'refused');
+
+  return (
+    <Screen
+      title={shell.settings}
+      leading={<IconButton icon="arrowBack" label={common.close} onPress={leave} />}
+      actions={<Button look="solid" label={common.save} onPress={save} />}
+    >
+      <ScrollArea>
+        <Page $width={620}>
+          <Field
+            label={common.name}
+            value={form.name}
+            error={errorAt('name')}
+            onChangeText={(name) => change({ name })}
+          />
+          <Section title={t.calendar}>
+            <Card>
+              <CalendarFields form={form} errorAt={errorAt} onChange={change} />
+              <FieldMessage hint={outcome.ok && outcome.tasksMoved ? t.recalculates(outcome.tasksMoved) : undefined} />
+            </Card>
+          </Section>
+          <Section title={fields.phases}>
+            <Card style={LIST_CARD}>
+              <PhaseList
+                items={form.phases}
+                errorOf={(item) => errorAt('phases', item)}
+                onChange={(items) => change({ phases: items })}
+              />
+              <ItemAdder
+                label={t.addPhase}
+                text={phase.name}
+                error={errorAt('phases', phase.id)}
+                onChangeText={(name) => setPhase({ ...phase, name })}
+                onAdd={() => {
+                  change({ phases });
+                  setPhase(nextItem());
+                }}
+              />
+            </Card>
+          </Section>
+          <Section title={fields.resources}>
+            <Card style={LIST_CARD}>
+              <ResourceList
+                items={form.resources}
+                errorOf={(item) => errorAt('resources', item)}
+                onChange={(items) => change({ resources: items })}
+              />
+              <ItemAdder
+                label={t.addResource}
+                text={resource.name}
+                error={errorAt('resources', resource.id)}
+                onChangeText={(name) => setResource({ ...resource, name })}
+                onAdd={() => {
+                  change({ resources });
+                  setResource(nextItem());
+                }}
+              />
+            </Card>
+          </Section>
+        </Page>
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { PhaseItem, ResourceItem, SettingsPatch } from '@/core/edits/project';
+import { sameValue } from '@/core/model/groups';
+import type { Plan } from '@/core/plan/plan';
+import { clockText } from '@/core/time/wall';
+import { readClock } from '@/core/typed/values';
+
+/** Project settings as they are typed. */
+export interface SettingsForm {
+  name: string;
+  timeZone: string;
+  workDays: readonly number[];
+  workStart: string;
+  workEnd: string;
+  phases: readonly PhaseItem[];
+  resources: readonly ResourceItem[];
+}
+
+export function openingForm({ project, phases, resources }: Plan): SettingsForm {
+  const { name, timeZone, workDays, workStart, workEnd } = project;
+  return { name, timeZone, workDays, workStart, workEnd, phases, resources };
+}
+
+/** Text that is no time is passed on as it is, for the rules to refuse. */
+export function tidyClock(text: string): string {
+  const minutes = readClock(text);
+  return Number.isNaN(minutes) ? text : clockText(minutes);
+}
+
+/** Only what differs from the opening values, so that saving overwrites nothing that another device changed. */
+export function settingsPatch(opening: SettingsForm, form: SettingsForm): SettingsPatch {
+  const changed = <Value>(before: Value, after: Value) => (sameValue(before, after) ? undefined : after);
+  const closes = tidyClock(form.workEnd);
+  return {
+    name: changed(opening.name, form.name),
+    timeZone: changed(opening.timeZone, form.timeZone),
+    workDays: changed(opening.workDays, form.workDays),
+    workStart: changed(opening.workStart, tidyClock(form.workStart)),
+    workEnd: changed(opening.workEnd, closes === '00:00' ? '24:00' : closes),
+    phases: { from: opening.phases, to: form.phases },
+    resources: { from: opening.resources, to: form.resources },
+  };
+}

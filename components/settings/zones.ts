@@ -1,0 +1,21 @@
+import zoneList from 'timezones-list';
+import { foldText } from '@/core/queries/search';
+import { isZoneName } from '@/core/time/zone';
+import { deviceTimeZone } from '@/platform/region';
+import type { Option } from '@/ui/Picker';
+import { zoneLabel } from '../project/useForeignZone';
+
+/** The zone of a new project. */
+export function startingZone(): string {
+  const name = deviceTimeZone();
+  return isZoneName(name) ? name : 'UTC';
+}
+
+/** The zones whose name or cities hold the text: the given ones first, then all from west to east. */
+export function searchZones(text: string, first: readonly string[]): Option[] {
+  const cities = new Map(zoneList.map((zone) => [zone.tzCode, zone.name]));
+  const needle = foldText(text);
+  return [...new Set([...first, 'UTC', ...cities.keys()])]
+    .map((id) => ({ id, name: zoneLabel(id), detail: cities.get(id) }))
+    .filter(({ name, detail = '' }) => foldText(`${name} ${detail}`).includes(needle));
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { coveredProps } from '@/platform/focus';
+import { useBack } from '@/platform/keys';
+import { useIsWide, useTheme } from '@/ui/theme';
+import { setDrawerOpen, usePlace } from './navigation';
+import { Sidebar } from './Sidebar';
+
+const INSET = 10;
+const SIDEBAR_WIDTH = 230;
+const BORDER = 2;
+
+/** The width that a screen has, known before its first layout. */
+export function usePanelWidth(): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return width - left - right - (useIsWide() ? SIDEBAR_WIDTH + INSET + 2 * BORDER : 0);
+}
+
+/** The sidebar and the inset panel in wide windows; a drawer beside an edge-to-edge panel on phones. */
+export function Shell({ children }: { children: ReactNode }) {
+  const t = useMessages(commonMessages);
+  const { accent } = useTheme();
+  const wide = useIsWide();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const open = usePlace((place) => place.drawerOpen) && !wide;
+  useBack(() => setDrawerOpen(false), open);
+  const inset = { marginTop: top + INSET, marginBottom: bottom + INSET, marginRight: INSET, borderColor: accent[5] };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}
+    >
+      <Drawer
+        open={open}
+        onOpen={() => setDrawerOpen(true)}
+        onClose={() => setDrawerOpen(false)}
+        drawerType={wide ? 'permanent' : 'slide'}
+        swipeEdgeWidth={12}
+        overlayAccessibilityLabel={t.close}
+        overlayStyle={styles.shade}
+        drawerStyle={{
+          width: wide ? SIDEBAR_WIDTH : 280,
+          backgroundColor: accent[2],
+          paddingTop: top,
+          paddingBottom: bottom,
+        }}
+        renderDrawerContent={() => (
+          <View style={[styles.fill, !wide && !open && styles.unseen]} {...coveredProps(!wide && !open)}>
+            <Sidebar />
+          </View>
+        )}
+      >
+        <View role="main" style={[styles.fill, wide && [styles.panel, inset]]}>
+          {children}
+        </View>
+      </Drawer>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unseen: { pointerEvents: 'none' },
+  shade: { backgroundColor: 'rgba(0, 0, 0, 0.2)' },
+  panel: { borderRadius: 20, borderWidth: BORDER, overflow: 'hidden' },
+});

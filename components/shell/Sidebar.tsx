@@ -1,0 +1,90 @@
+import { memo, useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '@/i18n';
+import { shellMessages } from '@/i18n/messages/shell';
+import type { ProjectStore } from '@/store/project-store';
+import { Row } from '@/ui/Layout';
+import { present } from '@/ui/Overlay';
+import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
+import { useLiveProjects } from '../projects/workspace';
+import { Logo } from './Logo';
+import { openProject, openProjectList, openSettings, TAB_ICONS, TABS, usePlace, type Tab } from './navigation';
+import { PreferencesSheet } from './PreferencesSheet';
+import { SidebarItem } from './SidebarItem';
+
+const APP_NAME = 'Gantry';
+
+const useName = (project: ProjectStore) => useStore(project.state, (state) => state.plan.project.name);
+const openPreferences = () => present(<PreferencesSheet />);
+
+function TabItem({ projectId, tab }: { projectId: string; tab: Tab }) {
+  const t = useMessages(shellMessages);
+  const active = usePlace((place) => place.screen === tab);
+  const open = useCallback(() => openProject(projectId, tab), [projectId, tab]);
+  return (
+    <SidebarItem role="tab" label={t.tabs[tab]} icon={TAB_ICONS[tab][active ? 1 : 0]} active={active} onPress={open} />
+  );
+}
+
+function OpenProject({ project }: { project: ProjectStore }) {
+  const t = useMessages(shellMessages);
+  const inSettings = usePlace((place) => place.screen === 'settings');
+  return (
+    <View>
+      <Text variant="label" tone="accent" numberOfLines={2} style={styles.section}>
+        {useName(project)}
+      </Text>
+      <View role="tablist" aria-label={t.views}>
+        {TABS.map((tab) => (
+          <TabItem key={tab} projectId={project.id} tab={tab} />
+        ))}
+      </View>
+      <SidebarItem
+        label={t.settings}
+        icon={inSettings ? 'settingsFill' : 'settings'}
+        active={inSettings}
+        onPress={() => openSettings(project.id)}
+      />
+    </View>
+  );
+}
+
+function ProjectShortcut({ project, active }: { project: ProjectStore; active: boolean }) {
+  return (
+    <SidebarItem label={useName(project)} icon="viewTimeline" active={active} onPress={() => openProject(project.id)} />
+  );
+}
+
+/** In a wide window it holds the open project's views. On a phone, which has tabs for those, it switches projects. */
+export const Sidebar = memo(function Sidebar() {
+  const t = useMessages(shellMessages);
+  const wide = useIsWide();
+  const projects = useLiveProjects();
+  const projectId = usePlace((place) => place.projectId);
+  const open = projects.find((project) => project.id === projectId);
+  return (
+    <View role="navigation" style={styles.sidebar}>
+      <Row style={styles.brand}>
+        <Logo size={28} />
+        <Text variant="title" tone="accent">
+          {APP_NAME}
+        </Text>
+      </Row>
+      <ScrollView>
+        <SidebarItem label={t.projects} icon="folderOpen" active={!projectId} onPress={openProjectList} />
+        {wide && open && <OpenProject project={open} />}
+        {!wide &&
+          projects.map((project) => <ProjectShortcut key={project.id} project={project} active={project === open} />)}
+      </ScrollView>
+      <SidebarItem label={t.preferences} icon="language" onPress={openPreferences} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sidebar: { flex: 1, padding: 10, gap: 5 },
+  brand: { minHeight: 56, paddingHorizontal: 10 },
+  section: { paddingHorizontal: 12, paddingTop: 20, paddingBottom: 6 },
+});

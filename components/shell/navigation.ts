@@ -1,0 +1,58 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import { create } from 'zustand';
+import { haptics } from '@/platform/haptics';
+import type { IconName } from '@/ui/Icon';
+
+export const TABS = ['dashboard', 'tasks', 'gantt', 'calendar', 'todo', 'reports'] as const;
+export type Tab = (typeof TABS)[number];
+
+export const TAB_ICONS: Record<Tab, [resting: IconName, active: IconName]> = {
+  dashboard: ['spaceDashboard', 'spaceDashboardFill'],
+  tasks: ['listAlt', 'listAltFill'],
+  gantt: ['viewTimeline', 'viewTimelineFill'],
+  calendar: ['calendarMonth', 'calendarMonthFill'],
+  todo: ['checklist', 'checklistFill'],
+  reports: ['description', 'descriptionFill'],
+};
+
+export type TabParams = Record<Exclude<Tab, 'calendar'>, undefined> & { calendar: { day?: string } | undefined };
+
+export type StackParams = {
+  projects: undefined;
+  project: NavigatorScreenParams<TabParams> & { projectId: string };
+  settings: { projectId: string };
+};
+
+export const navigation = createNavigationContainerRef<StackParams>();
+
+/** Where the user is, for the sidebar, which stands outside the navigator. */
+export const usePlace = create<{ screen?: string; projectId?: string; drawerOpen: boolean }>(() => ({
+  drawerOpen: false,
+}));
+
+export function notePlace(): void {
+  const params = navigation.getRootState()?.routes.at(-1)?.params as { projectId?: string } | undefined;
+  usePlace.setState({ screen: navigation.getCurrentRoute()?.name, projectId: params?.projectId });
+}
+
+export const setDrawerOpen = (drawerOpen: boolean): void => usePlace.setState({ drawerOpen });
+
+function leave(): void {
+  haptics.navigate();
+  setDrawerOpen(false);
+}
+
+export function openProjectList(): void {
+  leave();
+  navigation.navigate('projects', undefined, { pop: true });
+}
+
+export function openProject(projectId: string, tab: Tab = 'dashboard'): void {
+  leave();
+  navigation.navigate('project', { projectId, screen: tab }, { pop: true });
+}
+
+export function openSettings(projectId: string): void {
+  leave();
+  navigation.navigate('settings', { projectId }, { pop: true });
+}

@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { useMessages } from '@/i18n';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { viewMessages } from '@/i18n/messages/views';
+import { Empty } from '@/ui/Empty';
+import { Fill } from '@/ui/Layout';
+import { MenuGroup, MenuItem } from '@/ui/Menu';
+import { NoMatches } from '../filter/NoMatches';
+import { PrefSwitch, SortOptions } from '../filter/options';
+import { ViewToolbar } from '../filter/ViewToolbar';
+import { usePref, useProject, useProjectState } from '../project/context';
+import { useShownTasks } from '../project/useShownTasks';
+import { QuickAdd } from './QuickAdd';
+import { listRows } from './rows';
+import { LIST_WIDTH, TaskRows } from './TaskRows';
+
+function ListOptions() {
+  const t = useMessages(viewMessages);
+  const project = useProject();
+  const compact = usePref('compact');
+  return (
+    <>
+      <SortOptions />
+      <MenuGroup title={t.display}>
+        <MenuItem label={t.compact} chosen={compact} onPress={() => project.setPrefs({ compact: true })} />
+        <MenuItem label={t.expanded} chosen={!compact} onPress={() => project.setPrefs({ compact: false })} />
+        <PrefSwitch pref="groupByStatus" />
+        <PrefSwitch pref="showNotes" />
+        <PrefSwitch pref="showCompleted" />
+      </MenuGroup>
+    </>
+  );
+}
+
+function Content({ addedId, onAdded }: { addedId?: string; onAdded(id: string): void }) {
+  const t = useMessages(taskMessages);
+  const tasks = useShownTasks();
+  const grouped = usePref('groupByStatus');
+  const rows = useMemo(() => listRows(tasks, grouped), [tasks, grouped]);
+  const isEmpty = useProjectState((state) => state.plan.tasks.length === 0);
+  if (isEmpty) return <Empty icon="listAlt" title={t.empty} hint={t.emptyHint} />;
+  return rows.length ? <TaskRows rows={rows} addedId={addedId} onAdded={onAdded} /> : <NoMatches />;
+}
+
+export function TaskList() {
+  const [addedId, setAddedId] = useState<string>();
+  return (
+    <Fill>
+      <ViewToolbar options={<ListOptions />} maxWidth={LIST_WIDTH} />
+      <Fill>
+        <Content addedId={addedId} onAdded={setAddedId} />
+      </Fill>
+      <QuickAdd onAdded={setAddedId} />
+    </Fill>
+  );
+}

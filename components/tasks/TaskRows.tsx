@@ -1,0 +1,114 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isOverdue } from '@/core/queries/filter';
+import type { ProjectStore } from '@/store/project-store';
+import { Reorder, type DragList } from '@/ui/Reorder';
+import { useIsSelecting } from '../batch/selection';
+import { usePref, useProject, useProjectState } from '../project/context';
+import { useNow } from '../project/useNow';
+import { usePanelWidth } from '../shell/Shell';
+import { GroupHeader } from './GroupHeader';
+import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
+import { TaskRow, type RowDisplay } from './TaskRow';
+import { useRowActions } from './useRowActions';
+
+export const LIST_WIDTH = 860;
+const COLUMNS_FROM = 700;
+/** FlashList would otherwise follow a row that an edit sorts elsewhere. */
+const KEEP_OFFSET = { disabled: true };
+
+/** The top row of each project's list, so that coming back from another view finds the same place. */
+const topRows = new WeakMap<ProjectStore, number>();
+
+const typeOf = (row: ListRow) => (isHeader(row) ? 'header' : 'task');
+
+interface Props {
+  rows: readonly ListRow[];
+  /** A task that has just been added, to bring into view. */
+  addedId?: string;
+  onAdded(id: string): void;
+}
+
+export function TaskRows({ rows, addedId, onAdded }: Props) {
+  const project = useProject();
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const viewport = useRef<View>(null);
+  const width = usePanelWidth();
+  const columns = width / useWindowDimensions().fontScale >= COLUMNS_FROM;
+  const inset = Math.max(0, (width - LIST_WIDTH) / 2);
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const compact = usePref('compact');
+  const showNotes = usePref('showNotes');
+  const draggable = usePref('sortKey') === 'manual';
+  const selecting = useIsSelecting();
+  const now = useNow();
+  const actions = useRowActions(rows, onAdded);
+  const display = useMemo<RowDisplay>(
+    () => ({ calendar, compact, showNotes, columns, draggable, selecting }),
+    [calendar, compact, showNotes, columns, draggable, selecting],
+  );
+
+  const renderItem = useCallback<ListRenderItem<ListRow>>(
+    ({ item }) =>
+      isHeader(item) ? (
+        <GroupHeader group={item} />
+      ) : (
+        <TaskRow task={item} overdue={isOverdue(item, now)} display={display} actions={actions} />
+      ),
+    [display, actions, now],
+  );
+
+  const [topRow] = useState(() => Math.min(topRows.get(project) ?? 0, rows.length - 1));
+  const revealed = useRef<string | undefined>(undefined);
+  useEffect(() => {
+    if (addedId === revealed.current) return;
+    revealed.current = addedId;
+    const index = rows.findIndex((row) => rowKey(row) === addedId);
+    const visible = list.current?.computeVisibleIndices();
+    if (index < 0 || !visible || (index > visible.startIndex && index < visible.endIndex)) return;
+    void list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+  }, [addedId, rows]);
+
+  const dragList: DragList = {
+    count: rows.length,
+    boxOf: (index) => (index >= 0 && index < rows.length ? list.current?.getLayout(index) : undefined),
+    gapsFor: (index) => gapsAround(rows, index),
+    scrollsInside: true,
+    scroller: {
+      offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
+      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
+      viewport: () => viewport.current,
+    },
+  };
+
+  return (
+    <View ref={viewport} collapsable={false} style={styles.fill}>
+      <Reorder
+        list={dragList}
+        enabled={draggable && !selecting}
+        inset={inset}
+        labelOf={(index) => (isHeader(rows[index]!) ? '' : rows[index]!.name)}
+        onMove={actions.move}
+        style={styles.fill}
+      >
+        <FlashList
+          ref={list}
+          testID="task-list"
+          data={rows}
+          renderItem={renderItem}
+          keyExtractor={rowKey}
+          getItemType={typeOf}
+          initialScrollIndex={topRow || undefined}
+          drawDistance={150}
+          maintainVisibleContentPosition={KEEP_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: inset, paddingBottom: 8 }}
+          onScroll={() => topRows.set(project, list.current?.getFirstVisibleIndex() ?? 0)}
+        />
+      </Reorder>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,59 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Gantry</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html {
+        background: #f2fbf9;
+        overscroll-behavior: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A long press is a gesture here, not a way to select a label. */
+      [tabindex='0'] > *,
+      button,
+      [role='checkbox'] {
+        user-select: none;
+        -webkit-user-select: none;
+        -webkit-touch-callout: none;
+      }
+      input,
+      textarea {
+        user-select: text !important;
+        -webkit-user-select: text !important;
+      }
+      :focus-visible {
+        outline: 2px solid #0090ff;
+        outline-offset: -2px;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #0f1b1b;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Gantry needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
