@@ -1,0 +1,52 @@
+/** A locator's centre, or a point `{x, y}` as it is. */
+export async function pointOf(target) {
+  if (!target.boundingBox) return target;
+  await target.waitFor();
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Real touch input, through the browser's own gesture handling. Targets are locators or points. */
+export async function touchFor(page) {
+  const cdp = await page.context().newCDPSession(page);
+  let fingers = [];
+  const send = (type) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: fingers.map((at, id) => ({ ...at, id })) });
+  const frame = () => page.evaluate(() => new Promise(requestAnimationFrame));
+
+  const touch = {
+    /** Puts a finger on each target. */
+    async down(...targets) {
+      fingers = await Promise.all(targets.map(pointOf));
+      await send('touchStart');
+      return fingers[0];
+    },
+    /** Moves each finger to its target, a step per frame. */
+    async move(targets, steps = 8) {
+      const from = fingers;
+      const to = await Promise.all([targets].flat().map(pointOf));
+      for (let step = 1; step <= steps; step++) {
+        const between = (axis, n) => from[n][axis] + ((to[n][axis] - from[n][axis]) * step) / steps;
+        fingers = to.map((_, n) => ({ x: between('x', n), y: between('y', n) }));
+        await send('touchMove');
+        await frame();
+      }
+    },
+    async up() {
+      fingers = [];
+      await send('touchEnd');
+    },
+    /** Holds a target until `until` has passed, which is an assertion of what the hold brings about. */
+    async hold(target, until) {
+      await touch.down(target);
+      await until();
+      await touch.up();
+    },
+    async drag(from, to, steps) {
+      await touch.down(from);
+      await touch.move(to, steps);
+      await touch.up();
+    },
+  };
+  return touch;
+}
