@@ -1,0 +1,9 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { AccountSync, SyncState } from '@/store/sync/account-sync';
+
+export const SyncContext = createContext<AccountSync | null>(null);
+
+export const useSync = (): AccountSync => use(SyncContext)!;
+
+export const useSyncState = <Part>(select: (state: SyncState) => Part): Part => useStore(useSync().state, select);
