@@ -1,21 +1,21 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { guardClosing } from '@/platform/page';
-import { WorkspaceContext } from '@/components/projects/workspace';
+import { keepAppOffline } from '@/platform/offline-shell';
+import { AccountGate } from '@/components/account/AccountGate';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { Shell } from '@/components/shell/Shell';
-import { thisDevice } from '@/store/device';
 import { loadPreferences } from '@/store/preferences';
-import { Workspace } from '@/store/workspace';
-import { OverlayHost } from '@/ui/Overlay';
+import { session } from '@/store/session/current';
 import { FONT_FILES } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast';
 import { Navigator } from './Navigator';
 import { Providers } from './Providers';
+import { SignInScreen } from './screens/SignInScreen';
 
-const workspace = new Workspace('local', thisDevice);
-void workspace.load();
-guardClosing(() => workspace.hasUnsaved);
+void session.load();
+guardClosing(() => session.state.getState().open?.workspace.hasUnsaved ?? false);
+keepAppOffline();
 const preferencesLoaded = loadPreferences();
 
 export function App() {
@@ -27,13 +27,11 @@ export function App() {
   return (
     <Providers>
       <CrashGuard>
-        <WorkspaceContext value={workspace}>
-          <OverlayHost>
-            <Shell>
-              <Navigator />
-            </Shell>
-          </OverlayHost>
-        </WorkspaceContext>
+        <AccountGate signIn={<SignInScreen />}>
+          <Shell>
+            <Navigator />
+          </Shell>
+        </AccountGate>
       </CrashGuard>
       <ToastHost />
     </Providers>

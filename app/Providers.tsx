@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useChosenLocale } from '@/components/account/context';
 import { LanguageProvider } from '@/i18n';
 import { resolveLanguage } from '@/i18n/language';
 import { describePage } from '@/platform/page';
@@ -12,7 +13,8 @@ import { usePreferences } from '@/store/preferences';
 import { DARK, LIGHT, ThemeProvider } from '@/ui/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
-  const { locale, appearance } = usePreferences();
+  const locale = useChosenLocale();
+  const appearance = usePreferences((preferences) => preferences.appearance);
   const system = useColorScheme();
   const theme = (appearance ?? system) === 'dark' ? DARK : LIGHT;
   const language = useMemo(() => resolveLanguage(locale, deviceLanguageTags()), [locale]);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { changedAt, installPackages, ROOT, run } from './run.mjs';
 
 const FOLDERS = ['app', 'assets', 'components', 'core', 'i18n', 'platform', 'public', 'store', 'ui'];
-const FILES = ['app.json', 'index.ts', 'metro.config.js', 'package-lock.json'];
+const FILES = ['app.json', 'app.config.js', 'index.ts', 'metro.config.js', 'package-lock.json'];
 
 /** Builds the web app into dist/, unless that is newer than all its sources. */
 export function buildWeb() {

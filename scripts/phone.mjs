@@ -8,7 +8,9 @@ const server = spawn(process.execPath, [resolve('../server/gantry.js')], {
   env: { HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expo = spawn(process.execPath, [resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)], { stdio: 'inherit' });
+const expo = spawn(process.execPath, [resolve('expo/bin/cli'), 'start', ...process.argv.slice(2)], {
+  stdio: 'inherit',
+});
 
 const stop = () => [server, expo].forEach((child) => child.kill());
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);

@@ -33,7 +33,13 @@ export function SignIn() {
               <Logo size={60} />
             </View>
             <SignInForm />
-            <Button look="text" icon="language" label={t.language} onPress={() => present(<PreferencesSheet />)} style={styles.centred} />
+            <Button
+              look="text"
+              icon="language"
+              label={t.language}
+              onPress={() => present(<PreferencesSheet />)}
+              style={styles.centred}
+            />
           </View>
         </ScrollArea>
       </SafeAreaView>

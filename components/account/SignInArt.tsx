@@ -27,7 +27,13 @@ export function SignInArt() {
       {BARS.map(([x, width, done], row) => (
         <Rect key={x} x={x} y={26 + row * ROW} width={width * done} height={BAR} rx={BAR / 2} fill={accent[11]} />
       ))}
-      <Path d="M350 254l14 14-14 14-14-14z" fill={accent[11]} stroke={accent[11]} strokeWidth={4} strokeLinejoin="round" />
+      <Path
+        d="M350 254l14 14-14 14-14-14z"
+        fill={accent[11]}
+        stroke={accent[11]}
+        strokeWidth={4}
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

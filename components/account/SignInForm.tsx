@@ -45,7 +45,12 @@ export function SignInForm() {
         {expired === undefined ? t.greetingHint : t.expired}
       </Text>
       {isNew && (
-        <Field label={common.name} {...field('displayName')} autoComplete="name" onSubmitEditing={() => email.current?.focus()} />
+        <Field
+          label={common.name}
+          {...field('displayName')}
+          autoComplete="name"
+          onSubmitEditing={() => email.current?.focus()}
+        />
       )}
       <Field
         ref={email}
@@ -83,9 +88,21 @@ export function SignInForm() {
       <Column $gap={8}>
         <Button tall look="solid" label={isNew ? t.createAccount : t.signIn} disabled={busy} onPress={form.submit} />
         {form.providers.map((provider) => (
-          <Button key={provider.id} tall label={t.continueWith(provider.name)} disabled={busy} onPress={() => void form.continueWith(provider)} />
+          <Button
+            key={provider.id}
+            tall
+            label={t.continueWith(provider.name)}
+            disabled={busy}
+            onPress={() => void form.continueWith(provider)}
+          />
         ))}
-        <Button tall look="outlined" label={isNew ? t.haveAccount : t.createAccount} disabled={busy} onPress={form.switchMode} />
+        <Button
+          tall
+          look="outlined"
+          label={isNew ? t.haveAccount : t.createAccount}
+          disabled={busy}
+          onPress={form.switchMode}
+        />
       </Column>
     </Column>
   );

@@ -28,7 +28,10 @@ function useProviders(server: string | undefined): readonly Provider[] {
     session
       .backend(server)
       .fetchProviders()
-      .then((providers) => wanted && setOffer({ server, providers }), () => {});
+      .then(
+        (providers) => wanted && setOffer({ server, providers }),
+        () => {},
+      );
     return () => void (wanted = false);
   }, [server]);
   return offer && offer.server === server ? offer.providers : [];

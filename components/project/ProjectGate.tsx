@@ -10,6 +10,7 @@ import { LoadFailed } from '../projects/LoadFailed';
 import { useWorkspaceState } from '../projects/workspace';
 import { openProjectList } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
+import { useAwaitsServer } from '../sync/context';
 import { ProjectContext } from './context';
 
 function Missing() {
@@ -36,7 +37,8 @@ function Opened({ project, children }: { project: ProjectStore; children: ReactN
 export function ProjectGate({ id, children }: { id: string; children: ReactNode }) {
   const t = useMessages(shellMessages);
   const project = useWorkspaceState((state) => state.projects.get(id));
-  const status = useWorkspaceState((state) => (state.unreadable.includes(id) ? 'failed' : state.status));
+  const stored = useWorkspaceState((state) => (state.unreadable.includes(id) ? 'failed' : state.status));
+  const status = useAwaitsServer() && stored === 'ready' ? 'loading' : stored;
   if (project) {
     return (
       <Opened key={id} project={project}>

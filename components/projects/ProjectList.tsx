@@ -15,6 +15,7 @@ import { ProjectContext } from '../project/context';
 import { startingZone } from '../settings/zones';
 import { openProject } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
+import { useAwaitsServer } from '../sync/context';
 import { exampleProject } from './example';
 import { LoadFailed } from './LoadFailed';
 import { NewProjectSheet } from './NewProjectSheet';
@@ -53,12 +54,13 @@ export function ProjectList() {
   const status = useWorkspaceState((state) => state.status);
   const unreadable = useWorkspaceState((state) => state.unreadable.length);
   const projects = useLiveProjects();
+  const awaitsServer = useAwaitsServer();
   const create = () => present(<NewProjectSheet workspace={workspace} />);
 
   function content() {
     if (status === 'loading') return <Skeleton />;
     if (status === 'failed' || (unreadable && !projects.length)) return <LoadFailed />;
-    if (projects.length === 0) return <NoProjects onNew={create} />;
+    if (projects.length === 0) return awaitsServer ? <Skeleton /> : <NoProjects onNew={create} />;
     return (
       <ScrollView>
         {unreadable > 0 && (

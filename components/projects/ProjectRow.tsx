@@ -18,6 +18,7 @@ import { Touchable } from '@/ui/Touchable';
 import { usePlan, usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { openProject, openSettings } from '../shell/navigation';
+import { SyncBadge } from '../sync/SyncBadge';
 
 function ProjectMenu({ anchor }: { anchor: Anchor }) {
   const t = useMessages(projectMessages);
@@ -68,6 +69,7 @@ export function ProjectRow() {
           <Text variant="secondary" tone="accent">
             {extent ? `${formats.days(extent)} · ${fields.tasks(tasks.length)}` : t.noTasks}
           </Text>
+          <SyncBadge projectId={project.id} />
         </Fill>
       </Touchable>
       <IconButton

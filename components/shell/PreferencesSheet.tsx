@@ -3,16 +3,21 @@ import { useMessages } from '@/i18n';
 import { LANGUAGE_NAMES } from '@/i18n/language';
 import { shellMessages } from '@/i18n/messages/shell';
 import { setPreferences, usePreferences, type Preferences } from '@/store/preferences';
+import { session } from '@/store/session/current';
 import { Choices } from '@/ui/Chip/Choices';
 import { Section } from '@/ui/Layout';
 import { Sheet } from '@/ui/Sheet';
 import { showToast } from '@/ui/Toast';
+import { useChosenLocale } from '../account/context';
 
 export function PreferencesSheet() {
   const t = useMessages(shellMessages);
-  const { locale, appearance } = usePreferences();
+  const locale = useChosenLocale();
+  const appearance = usePreferences((preferences) => preferences.appearance);
   const choose = (patch: Partial<Preferences>) =>
-    void setPreferences(patch).catch(() => showToast({ text: t.preferenceNotSaved, error: true }));
+    void Promise.all([setPreferences(patch), patch.locale !== undefined && session.chooseLocale(patch.locale)]).catch(
+      () => showToast({ text: t.preferenceNotSaved, error: true }),
+    );
   const device = { value: null, label: t.followDevice };
   return (
     <Sheet title={t.preferences}>

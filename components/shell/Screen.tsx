@@ -10,6 +10,8 @@ import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { useIsWide, useTheme } from '@/ui/theme';
+import { SyncBadge } from '../sync/SyncBadge';
+import { SyncNotice } from '../sync/SyncNotice';
 import { setDrawerOpen } from './navigation';
 import { SaveWarning } from './SaveWarning';
 
@@ -60,6 +62,7 @@ export function Screen({ title, overline, subtitle, leading, actions, children }
                 {subtitle}
               </Text>
             )}
+            {!wide && <SyncBadge discreet />}
           </Fill>
           {subtitle && wide && (
             <Text variant="secondary" tone="accent" style={styles.aside}>
@@ -70,6 +73,7 @@ export function Screen({ title, overline, subtitle, leading, actions, children }
         </View>
       </LinearGradient>
       <SaveWarning />
+      <SyncNotice />
       {children}
     </View>
   );

@@ -8,7 +8,9 @@ import { Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
+import { SignOut } from '../account/SignOut';
 import { useLiveProjects } from '../projects/workspace';
+import { SyncBadge } from '../sync/SyncBadge';
 import { Logo } from './Logo';
 import { openProject, openProjectList, openSettings, TAB_ICONS, TABS, usePlace, type Tab } from './navigation';
 import { PreferencesSheet } from './PreferencesSheet';
@@ -78,7 +80,13 @@ export const Sidebar = memo(function Sidebar() {
         {!wide &&
           projects.map((project) => <ProjectShortcut key={project.id} project={project} active={project === open} />)}
       </ScrollView>
+      {wide && (
+        <View style={styles.badge}>
+          <SyncBadge />
+        </View>
+      )}
       <SidebarItem label={t.preferences} icon="language" onPress={openPreferences} />
+      <SignOut />
     </View>
   );
 });
@@ -86,5 +94,6 @@ export const Sidebar = memo(function Sidebar() {
 const styles = StyleSheet.create({
   sidebar: { flex: 1, padding: 10, gap: 5 },
   brand: { minHeight: 56, paddingHorizontal: 10 },
+  badge: { paddingHorizontal: 14, paddingBottom: 5 },
   section: { paddingHorizontal: 12, paddingTop: 20, paddingBottom: 6 },
 });

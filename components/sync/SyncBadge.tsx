@@ -31,7 +31,11 @@ export function SyncBadge({ projectId, discreet }: SyncBadgeProps) {
   const color = offline ? theme.warn[12] : theme.accent[11];
   const pill = { backgroundColor: theme.warn[4], paddingHorizontal: discreet ? 5 : 8 };
   return (
-    <View testID="sync-badge" role={offline && !projectId ? 'status' : undefined} style={[styles.badge, offline && pill]}>
+    <View
+      testID="sync-badge"
+      role={offline && !projectId ? 'status' : undefined}
+      style={[styles.badge, offline && pill]}
+    >
       {!discreet && <Icon name={ICONS[status]} size={16} colour={color} />}
       <Text variant={discreet ? 'tiny' : 'chip'} style={[styles.text, { color }]}>
         {t.status[status]}
@@ -41,6 +45,14 @@ export function SyncBadge({ projectId, discreet }: SyncBadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingVertical: 1, borderRadius: 10, alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 5 },
+  badge: {
+    maxWidth: '100%',
+    paddingVertical: 1,
+    borderRadius: 10,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+  },
   text: { flexShrink: 1 },
 });

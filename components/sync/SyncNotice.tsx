@@ -24,5 +24,7 @@ export function SyncNotice() {
     if (await project?.commit(restoring(subjects), t.restored(what))) dismiss();
   }
   const action = subjects.some(({ table }) => table === 'project') ? t.keepCopy : t.restore;
-  return <Banner text={t.deleted(what)} action={action} onPress={restore} onDismiss={dismiss} />;
+  return (
+    <Banner text={t.deleted(what)} action={action} onPress={restore} decline={{ label: t.dismiss, onPress: dismiss }} />
+  );
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { groupsOf } from '../../core/model/groups';
-import { TABLES } from '../../core/model/records';
+import { NO_FACTS } from '../../core/model/records';
+import { missingChanges } from '../../core/sync/missing-changes';
+import { toPending } from '../../core/sync/wire';
 import { planWith } from '../../core/testing/plans';
+import { signUp } from '../../server/testing/client.mjs';
 import { newDatabase, spawnServer } from '../../server/testing/processes.mjs';
+import { writeSession } from '../../store/session/stored-session';
 import { touchFor } from './touch';
 
 export { expect };
@@ -23,34 +26,41 @@ function shiftClock(offset) {
   };
 }
 
-async function store(page, plan) {
-  const fieldsOf = (table, record) =>
-    Object.fromEntries(Object.keys(groupsOf(table)).map((field) => [field, record[field]]));
-  const changes = TABLES.flatMap((table) =>
-    [...plan.facts[table].values()].map((record) => [table, record.id, fieldsOf(table, record), 0]),
-  );
-  const key = `local/projects/${plan.project.id}/queue/000000000000001-seed`;
-  await page.goto('/metadata.json');
-  await page.evaluate(
-    ([key, value]) =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('gantry');
-        opening.onupgradeneeded = () => opening.result.createObjectStore('values');
-        opening.onsuccess = () => {
-          const transaction = opening.result.transaction('values', 'readwrite');
-          transaction.objectStore('values').put(value, key);
-          transaction.oncomplete = resolve;
-        };
-      }),
-    [key, JSON.stringify({ format: 1, body: { id: 'seed', queuedAt: 1, changes } })],
+/** Puts a plan on the server, exactly as it is. */
+async function upload(account, plan) {
+  const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
+  const { body } = await account.call('PUT', `/projects/${plan.project.id}/changes?form=stored`, { changes });
+  expect(body.results.filter(({ status }) => status !== 200)).toEqual([]);
+}
+
+/** Leaves the account's session in the browser, as signing in does. */
+async function signIn(page, { address, token, user }) {
+  await page.goto('/health');
+  await writeSession(
+    { write: (text) => page.evaluate((text) => (localStorage['gantry.session'] ??= text), text) },
+    { account: { server: address, token, user } },
   );
 }
 
-function gantryFor(page) {
+/** Any error in the page fails the test, as does a request to any other host. */
+async function watch(page, today, faults) {
+  page.on('pageerror', (error) => faults.push(error.stack));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      faults.push(message.text());
+  });
+  page.on('request', (request) => {
+    if (/^https?:/.test(request.url()) && !request.url().startsWith('http://127.0.0.1:')) faults.push(request.url());
+  });
+  await page.context().addInitScript(shiftClock, Date.parse(today) - Date.now());
+}
+
+function gantryFor(page, account) {
   const gantry = {
-    /** Opens the app on a new account's Project List. */
-    async start() {
-      await page.goto('/');
+    /** Opens the app, signed in to the test's account, on its Project List or at another address. */
+    async start(path = '/') {
+      await signIn(page, account);
+      await page.goto(path);
     },
     /**
      * Opens a new project at a view, and gives its id. The tasks and the settings are those of `planWith`, where a
@@ -58,9 +68,11 @@ function gantryFor(page) {
      */
     async open(tasks, { view = 'tasks', ...settings } = {}) {
       const plan = planWith(tasks, { id: randomUUID(), ...settings });
-      await store(page, plan);
-      await page.goto(`/p/${plan.project.id}/${view}`);
-      await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
+      await upload(account, plan);
+      await gantry.start(`/p/${plan.project.id}/${view}`);
+      await expect(
+        page.getByRole('heading', { level: 1, name: plan.project.name }).or(page.getByRole('textbox')).first(),
+      ).toBeVisible();
       return plan.project.id;
     },
     button: (name) => page.getByRole('button', { name, exact: true }),
@@ -119,21 +131,24 @@ export const test = base.extend({
   baseURL: ({ server }, provide) => provide(server.address),
   today: [TODAY, { option: true }],
 
-  /** Any error in the page fails the test, as does a request to any other host. */
+  /** A new account for each test, with a client for the API. */
+  account: async ({ server }, provide) => provide({ ...(await signUp(server.address)), address: server.address }),
+
   page: async ({ page, today }, provide) => {
     const faults = [];
-    page.on('pageerror', (error) => faults.push(error.stack));
-    page.on('console', (message) => {
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
-        faults.push(message.text());
-    });
-    page.on('request', (request) => {
-      if (/^https?:/.test(request.url()) && !request.url().startsWith('http://127.0.0.1:')) faults.push(request.url());
-    });
-    await page.context().addInitScript(shiftClock, Date.parse(today) - Date.now());
+    await watch(page, today, faults);
     await provide(page);
     expect(faults).toEqual([]);
   },
-  gantry: ({ page }, provide) => provide(gantryFor(page)),
+  gantry: ({ page, account }, provide) => provide(gantryFor(page, account)),
+  /** A second browser with storage of its own, as `{page, gantry}` for the same account. */
+  otherDevice: async ({ browser, today, account }, provide) => {
+    const faults = [];
+    const page = await browser.newPage();
+    await watch(page, today, faults);
+    await provide({ page, gantry: gantryFor(page, account) });
+    await page.close();
+    expect(faults).toEqual([]);
+  },
   touch: async ({ page }, provide) => provide(await touchFor(page)),
 });

@@ -19,8 +19,16 @@ const Box = styled.View`
 
 const TEXT = { minWidth: 200 };
 
+interface BannerProps {
+  text: string;
+  action: string;
+  onPress(): void;
+  /** Where the action is an offer, the way to decline it. */
+  decline?: { label: string; onPress(): void };
+}
+
 /** A failure that stays on screen until it is mended. */
-export function Banner({ text, action, onPress }: { text: string; action: string; onPress(): void }) {
+export function Banner({ text, action, onPress, decline }: BannerProps) {
   const { danger } = useTheme();
   return (
     <Box role="alert">
@@ -30,6 +38,7 @@ export function Banner({ text, action, onPress }: { text: string; action: string
           {text}
         </Text>
       </Fill>
+      {decline && <Button hue="danger" look="text" {...decline} />}
       <Button hue="danger" look="outlined" label={action} onPress={onPress} />
     </Box>
   );

@@ -10,10 +10,12 @@ interface ButtonProps extends SpringyProps {
   /** An icon after the label, such as a chevron. */
   trailing?: IconName;
   large?: boolean;
+  /** For a screen that holds little but its buttons. */
+  tall?: boolean;
 }
 
 /** A pill. `solid` is for the one main action of a screen. */
-export function Button({ label, icon, trailing, large, look = 'filled', hue = 'accent', ...props }: ButtonProps) {
+export function Button({ label, icon, trailing, large, tall, look = 'filled', hue = 'accent', ...props }: ButtonProps) {
   const ink = useInk(look, hue);
   return (
     <Springy
@@ -21,7 +23,7 @@ export function Button({ label, icon, trailing, large, look = 'filled', hue = 'a
       hue={hue}
       {...props}
       style={[styles.target, props.style]}
-      face={[styles.pill, large && styles.large]}
+      face={[styles.pill, large && styles.large, tall && styles.tall]}
     >
       {icon && <Icon name={icon} size={20} colour={ink} />}
       <Text variant="medium" style={[styles.label, look === 'solid' && styles.main, { color: ink }]}>
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     gap: 7,
   },
   large: { minHeight: 50, paddingHorizontal: 22 },
+  tall: { minHeight: 60, borderRadius: 20 },
   label: { flexShrink: 1, textAlign: 'center' },
   main: { fontFamily: FONTS.semibold },
   round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },

@@ -58,3 +58,7 @@ export { default as accountTree } from '@material-symbols/svg-300/rounded/accoun
 export { default as selectCheckBox } from '@material-symbols/svg-300/rounded/select_check_box.svg';
 export { default as warning } from '@material-symbols/svg-300/rounded/warning.svg';
 export { default as schedule } from '@material-symbols/svg-300/rounded/schedule.svg';
+export { default as cloudDone } from '@material-symbols/svg-300/rounded/cloud_done.svg';
+export { default as cloudOff } from '@material-symbols/svg-300/rounded/cloud_off.svg';
+export { default as sync } from '@material-symbols/svg-300/rounded/sync.svg';
+export { default as logout } from '@material-symbols/svg-300/rounded/logout.svg';

@@ -42,6 +42,9 @@ export function closeLayer(id: number): void {
 
 export const removeLayer = (id: number): void => update((layers) => layers.filter((layer) => layer.id !== id));
 
+/** At once, and without asking. */
+export const removeAllLayers = (): void => update(() => []);
+
 /** Dismisses every layer, from the top down. One with unsaved input asks first. */
 export function dismissLayers(): void {
   for (const layer of [...useLayers.getState().layers].reverse()) if (!layer.closing) layer.dismiss.current();
