@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { coveredProps } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
 import { useIsWide, useTheme } from '@/ui/theme';
+import { dismissToast } from '@/ui/Toast';
 import { setDrawerOpen, usePlace } from './navigation';
 import { Sidebar } from './Sidebar';
 
@@ -30,6 +31,8 @@ export function Shell({ children }: { children: ReactNode }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const open = usePlace((place) => place.drawerOpen) && !wide;
   useBack(() => setDrawerOpen(false), open);
+  // A toast would lie on the drawer's last items.
+  useEffect(() => void (open && dismissToast()), [open]);
   const inset = { marginTop: top + INSET, marginBottom: bottom + INSET, marginRight: INSET, borderColor: accent[5] };
   return (
     <KeyboardAvoidingView

@@ -1,3 +1,4 @@
+import { TASK_DEFAULTS } from '../model/defaults';
 import { LIMITS } from '../model/limits';
 import { refuse, type Refusal } from '../model/problems';
 import type { Stored, TaskFields } from '../model/records';
@@ -22,21 +23,10 @@ function taskAfter(plan: Plan, id: string, start: Wall, last?: Predecessor): Tas
   const record: Stored<'tasks'> = {
     id,
     name: '',
-    notes: '',
     start,
-    durationValue: 1,
-    durationUnit: 'day',
-    durationMode: 'working',
-    milestone: false,
-    status: 'notStarted',
-    percent: 0,
-    colour: null,
-    flagged: false,
+    ...TASK_DEFAULTS,
     phaseId: last?.phaseId ?? null,
-    resourceIds: [],
-    parentId: null,
     order: (last?.order ?? 0) + ORDER_GAP,
-    deleted: false,
     updatedAt: 0,
     stamps: { created: [0, ''] },
   };

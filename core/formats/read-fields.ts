@@ -2,6 +2,7 @@ import { manualProgress } from '../edits/progress';
 import { OFFICE_WEEK } from '../edits/project';
 import { resolveTiming } from '../edits/timing';
 import { PALETTE, STATUS_COLOURS } from '../model/colours';
+import { TASK_DEFAULTS } from '../model/defaults';
 import { groupMembers, groupsOf, type Values } from '../model/groups';
 import { refuse, type Refusal } from '../model/problems';
 import type { Fields, ProjectFields, Table, TaskFields } from '../model/records';
@@ -27,22 +28,7 @@ const DEFAULTS: { [T in Table]: Partial<Fields[T]> } = {
   project: { ...OFFICE_WEEK, deleted: false },
   phases: { order: 0, deleted: false },
   resources: { colour: PALETTE.violet, deleted: false },
-  tasks: {
-    notes: '',
-    durationValue: 1,
-    durationUnit: 'day',
-    durationMode: 'working',
-    milestone: false,
-    status: 'notStarted',
-    percent: 0,
-    colour: null,
-    flagged: false,
-    phaseId: null,
-    resourceIds: [],
-    parentId: null,
-    order: 0,
-    deleted: false,
-  },
+  tasks: TASK_DEFAULTS,
   todos: { done: false, order: 0, deleted: false },
 };
 

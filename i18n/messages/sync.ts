@@ -12,7 +12,7 @@ export const syncMessages = defineMessages({
     restored: (what: string) => `Restored ${what}`,
   },
   fr: {
-    status: { synced: 'Synchronisé', syncing: 'Synchronisation', offline: 'Hors ligne – modifications enregistrées' },
+    status: { synced: 'Synchronisé', syncing: 'Synchronisation', offline: 'Hors ligne – tout est enregistré' },
     named: (name, more) => (more ? `« ${name} » et ${fr(more, '# autre', '# autres')}` : `« ${name} »`),
     refused: (what) => `Non enregistré : le serveur a refusé vos modifications de ${what}.`,
     deleted: (what) => `Supprimé sur un autre appareil pendant vos modifications : ${what}.`,
@@ -22,7 +22,7 @@ export const syncMessages = defineMessages({
     restored: (what) => `Restauré : ${what}`,
   },
   de: {
-    status: { synced: 'Synchronisiert', syncing: 'Wird synchronisiert', offline: 'Offline – Änderungen gespeichert' },
+    status: { synced: 'Synchronisiert', syncing: 'Wird synchronisiert', offline: 'Offline – alles gespeichert' },
     named: (name, more) => (more ? `„${name}“ (+${de(more, '#')})` : `„${name}“`),
     refused: (what) => `Nicht gespeichert: Der Server hat Ihre Änderungen an ${what} abgelehnt.`,
     deleted: (what) => `Während Ihrer Bearbeitung auf einem anderen Gerät gelöscht: ${what}.`,
@@ -32,7 +32,7 @@ export const syncMessages = defineMessages({
     restored: (what) => `${what} wiederhergestellt`,
   },
   es: {
-    status: { synced: 'Sincronizado', syncing: 'Sincronizando', offline: 'Sin conexión – cambios guardados' },
+    status: { synced: 'Sincronizado', syncing: 'Sincronizando', offline: 'Sin conexión – todo guardado' },
     named: (name, more) => (more ? `«${name}» y ${es(more, '# más')}` : `«${name}»`),
     refused: (what) => `No se ha guardado: el servidor rechazó tus cambios en ${what}.`,
     deleted: (what) => `Eliminado en otro dispositivo mientras editabas: ${what}.`,

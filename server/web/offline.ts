@@ -6,7 +6,7 @@ import { digest } from '../accounts/sessions';
 export async function serviceWorkerFor(root: string): Promise<string> {
   const entries = await readdir(root, { recursive: true, withFileTypes: true });
   const files = entries
-    .filter((entry) => entry.isFile() && !entry.name.startsWith('.') && !entry.name.endsWith('.map'))
+    .filter((entry) => entry.isFile() && !/^\.|\.(map|gz)$/.test(entry.name))
     .map((entry) => encodeURI(`/${path.relative(root, path.join(entry.parentPath, entry.name)).replaceAll('\\', '/')}`))
     .sort();
   // Bundles and fonts have a hash in their names, so any new build makes this a new script, which browsers install.

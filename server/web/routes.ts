@@ -13,8 +13,7 @@ const HASHED_FILE = /[.-][\da-f]{32}[.@]/;
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(serveFiles, {
     root,
-    // The bundler keeps fonts under the folder names of their packages, which may start with a dot.
-    dotfiles: 'allow',
+    preCompressed: true,
     cacheControl: false,
   });
   app.addHook('onSend', async ({ url }, reply) => {
