@@ -11,6 +11,7 @@ import { Column, Page } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
+import { ImportButton } from '../files/ImportButton';
 import { ProjectContext } from '../project/context';
 import { startingZone } from '../settings/zones';
 import { openProject } from '../shell/navigation';
@@ -41,6 +42,7 @@ function NoProjects({ onNew }: { onNew(): void }) {
   return (
     <Empty icon="viewTimeline" title={t.empty} hint={t.emptyHint}>
       <Button large look="solid" icon="add" label={t.newProject} onPress={onNew} />
+      <ImportButton large />
       <Button large look="outlined" label={t.example} disabled={busy} onPress={openExample} />
     </Empty>
   );
@@ -80,7 +82,17 @@ export function ProjectList() {
   }
 
   return (
-    <Screen title={shell.projects} actions={status === 'ready' && <Button icon="add" label={t.new} onPress={create} />}>
+    <Screen
+      title={shell.projects}
+      actions={
+        status === 'ready' && (
+          <>
+            <ImportButton />
+            <Button icon="add" label={t.new} onPress={create} />
+          </>
+        )
+      }
+    >
       {content()}
     </Screen>
   );

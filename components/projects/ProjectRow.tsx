@@ -15,6 +15,7 @@ import { Ring } from '@/ui/Ring';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { ExportItem } from '../files/ExportItem';
 import { usePlan, usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { openProject, openSettings } from '../shell/navigation';
@@ -38,6 +39,7 @@ function ProjectMenu({ anchor }: { anchor: Anchor }) {
   return (
     <Menu anchor={anchor} label={t.actionsFor(name)}>
       <MenuItem icon="settings" label={shell.settings} onPress={() => openSettings(project.id)} />
+      <ExportItem />
       <MenuItem icon="trash" label={common.delete} danger onPress={confirmDelete} />
     </Menu>
   );

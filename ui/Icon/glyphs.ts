@@ -20,6 +20,13 @@ export { default as arrowUpward } from '@material-symbols/svg-300/rounded/arrow_
 export { default as dragIndicator } from '@material-symbols/svg-300/rounded/drag_indicator.svg';
 export { default as error } from '@material-symbols/svg-300/rounded/error.svg';
 export { default as eventAvailable } from '@material-symbols/svg-300/rounded/event_available.svg';
+export { default as fileOpen } from '@material-symbols/svg-300/rounded/file_open.svg';
+export { default as iosShare } from '@material-symbols/svg-300/rounded/ios_share.svg';
+export { default as mail } from '@material-symbols/svg-300/rounded/mail.svg';
+export { default as print } from '@material-symbols/svg-300/rounded/print.svg';
+export { default as pictureAsPdf } from '@material-symbols/svg-300/rounded/picture_as_pdf.svg';
+export { default as pageview } from '@material-symbols/svg-300/rounded/pageview.svg';
+export { default as fitPage } from '@material-symbols/svg-300/rounded/fit_page.svg';
 export { default as filterList } from '@material-symbols/svg-300/rounded/filter_list.svg';
 export { default as flag } from '@material-symbols/svg-300/rounded/flag.svg';
 export { default as flagFill } from '@material-symbols/svg-300/rounded/flag-fill.svg';

@@ -1,0 +1,51 @@
+import { LIMITS } from '../model/limits';
+import type { Problem } from '../model/problems';
+import type { Table } from '../model/records';
+import { SYNC_LIMITS } from '../sync/protocol';
+
+export const FORMAT_VERSION = 1;
+
+/** Twice the app's own counts, since a merge of two devices' edits can take a plan past those. */
+export const FILE_LIMITS = {
+  megabytes: 100,
+  tasks: 2 * LIMITS.tasks,
+  todosPerTask: 2 * LIMITS.todosPerTask,
+  records: SYNC_LIMITS.recordsPerProject,
+  depth: 32,
+} as const;
+
+export type FileLimit = keyof typeof FILE_LIMITS;
+
+/** A place in a file: a field of the file itself, or of a record, which is counted from 1 in its list. */
+export interface Place {
+  readonly table?: Table;
+  readonly number?: number;
+  readonly field?: string;
+}
+
+/** Why a file was refused. */
+export type Cause =
+  | { readonly kind: 'empty' | 'notText' | 'truncated' | 'notJson' | 'foreign' | 'newer' }
+  | { readonly kind: 'limit'; readonly limit: FileLimit }
+  | {
+      readonly kind: 'value';
+      readonly place: Place;
+      readonly value: unknown;
+      readonly problem: Problem | 'notADate' | 'repeatedId';
+    };
+
+export class RefusedFile extends Error {
+  constructor(readonly why: Cause) {
+    super(`The file was refused: ${why.kind}`);
+  }
+}
+
+export function checkLimit(limit: FileLimit, amount: number): void {
+  if (amount > FILE_LIMITS[limit]) throw new RefusedFile({ kind: 'limit', limit });
+}
+
+export const checkSize = (bytes: number): void => checkLimit('megabytes', bytes / 2 ** 20);
+
+export function refusedValue(place: Place, value: unknown, code: Problem['code'] = 'invalid'): RefusedFile {
+  return new RefusedFile({ kind: 'value', place, value, problem: { field: place.field ?? '', code } });
+}

@@ -1,0 +1,91 @@
+import { groupsOf, type Values } from '../model/groups';
+import { LIMITS } from '../model/limits';
+import { TABLES, type Table } from '../model/records';
+import { sharePercent } from '../plan/progress';
+import { readPercent } from '../typed/values';
+import { checkLimit, FORMAT_VERSION, RefusedFile, refusedValue } from './causes';
+import { isObject, keyPicker } from './json';
+
+/** A file's records in their public shape, whichever format it has. Their values are not checked yet. */
+export type Contents = Record<Table, readonly Values[]>;
+
+/** What a legacy file does not say. */
+export interface Surroundings {
+  fileName: string;
+  timeZone: string;
+}
+
+const pickTop = keyPicker(['formatVersion', 'name', ...TABLES]);
+const pickLegacyTask = keyPicker(['name', 'start', 'end', 'percent', 'notes']);
+const pickerFor = (table: Table) => keyPicker(['id', 'end', 'colourFollowsStatus', ...Object.keys(groupsOf(table))]);
+
+function recordsIn(list: unknown, table: Table, pick = pickerFor(table)): Values[] {
+  if (!Array.isArray(list)) throw refusedValue({ field: table }, list, list === undefined ? 'required' : 'invalid');
+  checkLimit(table === 'tasks' ? 'tasks' : 'records', list.length);
+  return list.map((record: unknown, index) => {
+    if (!isObject(record)) throw refusedValue({ table, number: index + 1 }, record);
+    return pick(record);
+  });
+}
+
+function currentContents({ formatVersion, project, phases = [], resources = [], tasks, todos = [] }: Values): Contents {
+  const version = typeof formatVersion === 'string' ? Number(formatVersion) : formatVersion;
+  if (typeof version === 'number' && version > FORMAT_VERSION) throw new RefusedFile({ kind: 'newer' });
+  if (version !== FORMAT_VERSION) throw refusedValue({ field: 'formatVersion' }, formatVersion);
+  if (!isObject(project)) throw refusedValue({ field: 'project' }, project, project ? 'invalid' : 'required');
+  return {
+    project: [{ ...pickerFor('project')(project), deleted: false }],
+    phases: recordsIn(phases, 'phases'),
+    resources: recordsIn(resources, 'resources'),
+    tasks: recordsIn(tasks, 'tasks'),
+    todos: recordsIn(todos, 'todos'),
+  };
+}
+
+/** A number stands for its digits, and blank text for nothing. */
+function legacyText(value: unknown): unknown {
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() || undefined : value;
+}
+
+/** What cannot be read is left for the rules to refuse. So is 0.5, which may mean a half or half a percent. */
+function legacyPercent(value: unknown): unknown {
+  const percent = typeof value === 'string' ? readPercent(value) : value;
+  const isPercent = typeof percent === 'number' && (percent === 0 || (percent >= 1 && percent <= 100));
+  return isPercent ? sharePercent(percent, 100) : legacyText(value) && value;
+}
+
+function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }: Surroundings): Contents {
+  const records = recordsIn(tasks, 'tasks', pickLegacyTask);
+  if (records.length > 0 && !records.some((task) => 'start' in task)) throw new RefusedFile({ kind: 'foreign' });
+  const ownName = fileName.replace(/(\S)\.\w+$/, '$1').slice(0, LIMITS.projectName);
+  return {
+    project: [{ name: legacyText(name) ?? ownName, timeZone }],
+    phases: [],
+    resources: [],
+    todos: [],
+    tasks: records.map((task) => ({
+      name: legacyText(task.name),
+      notes: typeof task.notes === 'number' ? String(task.notes) : task.notes,
+      start: legacyText(task.start),
+      end: legacyText(task.end),
+      percent: legacyPercent(task.percent),
+      // In working time, a date on a weekend would move.
+      durationMode: 'elapsed',
+    })),
+  };
+}
+
+/** The format is told by what the file holds, never by its name. */
+export function contentsOf(json: object, surroundings: Surroundings): Contents {
+  if (Array.isArray(json) && json.length === 0) throw new RefusedFile({ kind: 'empty' });
+  if (Array.isArray(json) && !json.some(isObject)) throw new RefusedFile({ kind: 'foreign' });
+  if (Array.isArray(json)) return legacyContents(undefined, json, surroundings);
+  const top = pickTop(json as Values);
+  if ('formatVersion' in top) return currentContents(top);
+  // Read as a legacy file, it would lose its links and to-dos.
+  if (isObject(top.project) && 'timeZone' in top.project) {
+    throw refusedValue({ field: 'formatVersion' }, undefined, 'required');
+  }
+  if (!Array.isArray(top.tasks)) throw new RefusedFile({ kind: 'foreign' });
+  return legacyContents(top.name, top.tasks, surroundings);
+}

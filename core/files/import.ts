@@ -1,0 +1,189 @@
+import type { EditContext } from '../edits/draft';
+import { assignOrders } from '../edits/order';
+import { planAfter } from '../edits/preview';
+import { readFields } from '../formats/read-fields';
+import type { Change } from '../model/changes';
+import type { Values } from '../model/groups';
+import { TABLES, type Fields, type Table } from '../model/records';
+import { createCalendar, type Calendar } from '../time/calendar';
+import { readIso } from '../time/iso';
+import { isWithinYears, spanOf, type Timing } from '../time/schedule';
+import { checkLimit, RefusedFile, refusedValue, type Place } from './causes';
+import { contentsOf, type Contents, type Surroundings } from './contents';
+import { parseFile } from './json';
+
+/** How much had to be mended. */
+export interface Repairs {
+  /** References to a parent, phase or resource that the file lacks. */
+  references: number;
+  /** Links that closed a cycle. */
+  cycles: number;
+  /** To-dos whose task the file lacks. */
+  todos: number;
+}
+
+export interface Imported {
+  id: string;
+  name: string;
+  /** They create the project. */
+  changes: Change[];
+  repairs: Repairs;
+}
+
+interface Creation<T extends Table> {
+  table: T;
+  recordId: string;
+  fields: Fields[T];
+}
+
+const RECORDS_PER_STEP = 200;
+
+const isKey = (value: unknown) => typeof value === 'string' || typeof value === 'number';
+
+/** Numbers a list so that no two records tie, since their new ids would break a tie differently. */
+function separateOrders(list: readonly { fields: { order: number } }[]): void {
+  const sorted = list.map(({ fields }) => fields).sort((a, b) => a.order - b.order);
+  assignOrders(sorted.map(({ order }) => order)).forEach((order, index) => (sorted[index]!.order = order));
+}
+
+/** Turns a file's records into new ones. */
+class Importer {
+  readonly repairs: Repairs = { references: 0, cycles: 0, todos: 0 };
+  private readonly newIds = { phases: new Map(), resources: new Map(), tasks: new Map() } as {
+    [T in Table]?: Map<string, string>;
+  };
+  private readonly now: number;
+  private readonly total: number;
+  private done = 0;
+  private calendar?: Calendar;
+
+  constructor(
+    private readonly contents: Contents,
+    private readonly context: EditContext,
+  ) {
+    this.now = context.now();
+    this.total = TABLES.reduce((sum, table) => sum + contents[table].length, 0);
+    checkLimit('records', this.total);
+  }
+
+  *run(): Generator<number, Imported> {
+    const project = (yield* this.create('project', (record) => record))[0]!;
+    this.calendar = createCalendar(project.fields);
+    project.fields.workDays = this.calendar.workDays;
+    const phases = yield* this.create('phases', (record) => record);
+    const resources = yield* this.create('resources', (record) => record);
+    const tasks = yield* this.create('tasks', (record, place) => this.relinkTask(record, place));
+    const todos = yield* this.create('todos', (record, place) => this.relinkTodo(record, place));
+
+    const checklists = new Map<string, Creation<'todos'>[]>(tasks.map(({ recordId }) => [recordId, []]));
+    for (const todo of todos) checkLimit('todosPerTask', checklists.get(todo.fields.taskId)!.push(todo));
+    for (const list of [phases, tasks, ...checklists.values()]) separateOrders(list);
+
+    const { ignoredLinks } = planAfter(undefined, [project, ...tasks]).outline;
+    for (const { recordId, fields } of tasks) if (ignoredLinks.has(recordId)) fields.parentId = null;
+    this.repairs.cycles = ignoredLinks.size;
+
+    const changes = [project, ...phases, ...resources, ...tasks, ...todos];
+    return { id: project.recordId, name: project.fields.name, changes, repairs: this.repairs };
+  }
+
+  /** `relink` gives a record with its references renewed, or nothing to leave it out. */
+  private *create<T extends Table>(
+    table: T,
+    relink: (record: Values, place: Place) => Values | undefined,
+  ): Generator<number, Creation<T>[]> {
+    const records = this.contents[table];
+    // A link may point at a task further down, so these get their ids first.
+    const ids = this.newIds[table] && records.map((record, index) => this.renew(table, record, index + 1));
+    const created: Creation<T>[] = [];
+    let order: unknown = 0;
+    for (const [index, record] of records.entries()) {
+      if (++this.done % RECORDS_PER_STEP === 0) yield this.done / this.total;
+      const place = { table, number: index + 1 };
+      const relinked = record.deleted === true ? undefined : relink(record, place);
+      if (!relinked) continue;
+      // Without an order, a record stays behind the one before it.
+      order = record.order ?? order;
+      const fields = this.read(table, { ...relinked, order }, place);
+      created.push({ table, recordId: ids?.[index] ?? this.context.newId(), fields });
+    }
+    return created;
+  }
+
+  private renew(table: Table, { id, deleted }: Values, number: number): string {
+    const fresh = this.context.newId();
+    if (id === undefined || deleted === true) return fresh;
+    const place = { table, number, field: 'id' };
+    const known = this.newIds[table]!;
+    if (!isKey(id)) throw refusedValue(place, id);
+    if (known.has(String(id))) throw new RefusedFile({ kind: 'value', place, value: id, problem: 'repeatedId' });
+    known.set(String(id), fresh);
+    return fresh;
+  }
+
+  private find(table: Table, id: unknown, place: Place, field: string): string | undefined {
+    if (!isKey(id)) throw refusedValue({ ...place, field }, id, id === undefined ? 'required' : 'invalid');
+    return this.newIds[table]!.get(String(id));
+  }
+
+  private relinkTask(task: Values, place: Place): Values {
+    const follow = (table: Table, field: string, id = task[field]) => {
+      if (id === undefined || id === null || id === '') return null;
+      const found = this.find(table, id, place, field);
+      if (!found) this.repairs.references++;
+      return found ?? null;
+    };
+    const { resourceIds = [] } = task;
+    if (!Array.isArray(resourceIds)) throw refusedValue({ ...place, field: 'resourceIds' }, resourceIds);
+    return {
+      ...task,
+      phaseId: follow('phases', 'phaseId'),
+      parentId: follow('tasks', 'parentId'),
+      resourceIds: [...new Set(resourceIds.flatMap((id) => follow('resources', 'resourceIds', id) ?? []))],
+    };
+  }
+
+  private relinkTodo(todo: Values, place: Place): Values | undefined {
+    const taskId = this.find('tasks', todo.taskId, place, 'taskId');
+    if (taskId) return { ...todo, taskId };
+    this.repairs.todos++;
+    return undefined;
+  }
+
+  private read<T extends Table>(table: T, record: Values, place: Place): Fields[T] {
+    const reading = readFields(table, record, { calendar: this.calendar, now: this.now });
+    if (!reading.ok) {
+      const problem = reading.problems[0]!;
+      const { field, code } = problem;
+      const isDate = code === 'invalid' && ['start', 'end', 'createdAt'].includes(field);
+      const value = record[field];
+      throw new RefusedFile({
+        kind: 'value',
+        place: { ...place, field },
+        value,
+        problem: isDate ? 'notADate' : problem,
+      });
+    }
+    if (table === 'tasks') this.checkYears(reading.fields as unknown as Timing, record.end, place);
+    return reading.fields as Fields[T];
+  }
+
+  /** A merge can push an end past the last year. Its export then states that end, which a damaged duration misses. */
+  private checkYears(task: Timing, end: unknown, place: Place): void {
+    const span = spanOf(this.calendar!, task);
+    if (isWithinYears(span) || (typeof end === 'string' && readIso(end)?.wall === span.end)) return;
+    throw refusedValue({ ...place, field: 'durationValue' }, task.durationValue, 'outsideYears');
+  }
+}
+
+/**
+ * Reads a `.pj2` or legacy file into the changes that create its project, with new ids. It yields the share that is
+ * done, so that the caller can let the screen draw. A file that is at fault throws a `RefusedFile`.
+ */
+export function* importFile(
+  bytes: Uint8Array,
+  surroundings: Surroundings,
+  context: EditContext,
+): Generator<number, Imported> {
+  return yield* new Importer(contentsOf(parseFile(bytes), surroundings), context).run();
+}
