@@ -11,16 +11,15 @@ import { ColourMenu, colourName } from '../pickers/ColourButton';
 import { PickerRow } from './fields/AttributeRow';
 import type { Editor } from './useEditor';
 
-/** Flag, milestone and colour. */
+/** Flag and colour. */
 export function MarkFields({ editor: { task, form, progress, set } }: { editor: Editor }) {
   const t = useMessages(fieldMessages);
-  const { colour = task.colour, flagged = task.flagged, milestone = task.milestone } = form;
+  const { colour = task.colour, flagged = task.flagged } = form;
   const name = colour === null ? undefined : colourName(colour);
   const words = name ? t.colours[name] : (colour ?? t.statusColour);
   return (
     <View>
       <Toggle icon="flag" label={t.flag} on={flagged} onChange={(on) => set({ flagged: on })} />
-      <Toggle icon="milestone" label={t.milestone} on={milestone} onChange={(on) => set({ milestone: on })} />
       <PickerRow
         icon="palette"
         label={t.colour}

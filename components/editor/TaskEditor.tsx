@@ -145,7 +145,6 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
       <Rule />
       <AssignmentFields task={task} form={form} parentError={errorAt('parentId')} onChange={set} />
       <Rule />
-      <MarkFields editor={editor} />
       <Field
         multiline
         label={fields.notes}
@@ -155,6 +154,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
         style={styles.notes}
       />
       <TodoField editor={editor} />
+      <MarkFields editor={editor} />
     </Sheet>
   );
 }

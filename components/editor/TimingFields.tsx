@@ -9,6 +9,7 @@ import { fieldMessages } from '@/i18n/messages/fields';
 import { timeMessages } from '@/i18n/messages/time';
 import { Choices } from '@/ui/Chip/Choices';
 import { FieldMessage } from '@/ui/Field';
+import { Toggle } from '@/ui/Toggle';
 import { useForeignZone } from '../project/useForeignZone';
 import { AttributeRow } from './fields/AttributeRow';
 import { DateButton, NumberInput, UnitButton } from './fields/inputs';
@@ -97,6 +98,12 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
           onChange={setMode}
         />
       </AttributeRow>
+      <Toggle
+        icon="milestone"
+        label={t.milestone}
+        on={milestone}
+        onChange={(on) => onChange((current) => ({ ...current, milestone: on }))}
+      />
       <FieldMessage hint={zone && time.timesIn(zone)} />
     </View>
   );

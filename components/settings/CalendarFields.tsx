@@ -20,6 +20,7 @@ interface Props {
 }
 
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
+const WEEK = { marginHorizontal: -5 };
 const TOP = { alignItems: 'flex-start' } as const;
 
 export function CalendarFields({ form, errorAt, onChange }: Props) {
@@ -46,10 +47,11 @@ export function CalendarFields({ form, errorAt, onChange }: Props) {
         <Text variant="chip" tone="accent">
           {t.workDays}
         </Text>
-        <Pills role="group" aria-label={t.workDays}>
+        <Pills role="group" aria-label={t.workDays} $even style={WEEK}>
           {MONDAY_TO_SUNDAY.map((day) => (
             <Choice
               key={day}
+              columns={7}
               label={formats.weekday(day, 'short')}
               fullLabel={formats.weekday(day, 'long')}
               chosen={workDays.includes(day)}

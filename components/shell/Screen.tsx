@@ -54,7 +54,12 @@ export function Screen({ title, overline, subtitle, leading, actions, children }
                 {overline}
               </Text>
             )}
-            <Text variant={overline || !wide ? 'heading' : 'title'} numberOfLines={1} role="heading" aria-level={1}>
+            <Text
+              variant={overline || !wide ? 'heading' : 'title'}
+              numberOfLines={wide || subtitle ? 1 : 2}
+              role="heading"
+              aria-level={1}
+            >
               {title}
             </Text>
             {subtitle && !wide && (

@@ -50,7 +50,7 @@ export function ProgressMenu({ anchor, task }: { anchor: Anchor; task: Task }) {
             </Text>
           ) : (
             <Choices
-              even
+              columns={4}
               label={t.percent}
               options={PERCENTS.map((value) => ({ value, label: formats.percent(value) }))}
               value={task.percent}

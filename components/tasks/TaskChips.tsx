@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { STATUS_COLOURS } from '@/core/model/colours';
 import { findTask, type Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Chip } from '@/ui/Chip';
 import { useProjectState } from '../project/context';
 
-/** The detail of an expanded row: status in words, phase, resources, to-dos and parent. */
+/** The detail of an expanded row: a hold, phase, resources, to-dos and parent. */
 export function TaskChips({ task }: { task: Task }) {
   const t = useMessages(fieldMessages);
   const facts = useProjectState((state) => state.plan.facts.resources);
@@ -14,11 +15,11 @@ export function TaskChips({ task }: { task: Task }) {
   );
   const parent = useProjectState((state) => findTask(state.plan, task.parentId)?.name);
   const { status, todos, resourceIds } = task;
-  const started = status === 'inProgress' || status === 'onHold';
-  if (!started && !phase && !parent && !todos.length && !resourceIds.length) return null;
+  const onHold = status === 'onHold';
+  if (!onHold && !phase && !parent && !todos.length && !resourceIds.length) return null;
   return (
     <View style={styles.chips}>
-      {started && <Chip label={t.statuses[status]} />}
+      {onHold && <Chip colour={STATUS_COLOURS.onHold} label={t.statuses.onHold} />}
       {phase && <Chip icon="layers" label={phase} />}
       {resourceIds.map((id) => (
         <Chip key={id} label={facts.get(id)?.name ?? ''} colour={facts.get(id)?.colour} />

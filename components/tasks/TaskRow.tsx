@@ -49,27 +49,41 @@ function Summary({ task, overdue, display, selected }: Omit<Props, 'actions'> & 
   const { compact, columns } = display;
   const done = task.status === 'complete';
   const quiet = selected ? 'select' : 'accent';
-  const span = formats.span(task, display.calendar);
-  const dates = overdue ? `${t.overdue} · ${span}` : span;
+  const plain = selected ? 'select' : 'plain';
+  const late = overdue && !selected ? 'danger' : quiet;
+  const dates = formats.span(task, display.calendar);
   const duration = task.milestone ? t.milestone : formats.duration(task.durationValue, task.durationUnit);
   const percent = formats.percent(task.percent);
-  const name = (
-    <Text
-      variant={done ? 'body' : 'strong'}
-      tone={done || selected ? quiet : 'plain'}
-      numberOfLines={compact ? 1 : 2}
-      style={[columns && styles.nameColumn, done && styles.struck]}
-    >
-      {task.name}
-    </Text>
-  );
-  const datesTone = overdue && !selected ? 'danger' : quiet;
+  const lines = compact ? 1 : 2;
   return (
     <>
-      {columns ? (
-        <View style={styles.columns}>
-          {name}
-          <Text variant="secondary" tone={datesTone} style={styles.dates}>
+      <View style={styles.words}>
+        <View style={styles.nameLine}>
+          <Text
+            variant={done ? 'body' : 'strong'}
+            tone={done ? quiet : plain}
+            numberOfLines={lines}
+            style={[styles.name, done && styles.struck]}
+          >
+            {task.name}
+          </Text>
+          {overdue && (
+            <Text variant="tiny" tone={late}>
+              {t.overdue}
+            </Text>
+          )}
+        </View>
+        {!columns && <Text variant="secondary" tone={late}>{`${dates} · ${duration} · ${percent}`}</Text>}
+        {display.showNotes && task.notes !== '' && (
+          <Text variant="secondary" tone={plain} numberOfLines={lines}>
+            {task.notes.slice(0, NOTE_PREVIEW).replace(/\s+/g, ' ')}
+          </Text>
+        )}
+        {!compact && <TaskChips task={task} />}
+      </View>
+      {columns && (
+        <>
+          <Text variant="secondary" tone={late} style={styles.dates}>
             {dates}
           </Text>
           <Text variant="secondary" tone={quiet} style={styles.duration}>
@@ -78,19 +92,8 @@ function Summary({ task, overdue, display, selected }: Omit<Props, 'actions'> & 
           <Text variant="secondary" tone={quiet} style={styles.percent}>
             {percent}
           </Text>
-        </View>
-      ) : (
-        <>
-          {name}
-          <Text variant="secondary" tone={datesTone}>{`${dates} · ${duration} · ${percent}`}</Text>
         </>
       )}
-      {display.showNotes && task.notes !== '' && (
-        <Text variant="secondary" tone={selected ? 'select' : 'plain'} numberOfLines={compact ? 1 : 2}>
-          {task.notes.slice(0, NOTE_PREVIEW).replace(/\s+/g, ' ')}
-        </Text>
-      )}
-      {!compact && <TaskChips task={task} />}
     </>
   );
 }
@@ -155,7 +158,15 @@ const HANDLE_ROOM = TOUCH - 6;
 const styles = StyleSheet.create({
   row: { paddingVertical: 1 },
   selected: { transform: [{ scale: 0.97 }] },
-  main: { minHeight: TOUCH + 2, paddingVertical: 2, paddingRight: TOUCH, borderRadius: 20, justifyContent: 'center' },
+  main: {
+    minHeight: TOUCH + 2,
+    paddingVertical: 2,
+    paddingRight: TOUCH,
+    borderRadius: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   roomy: { paddingVertical: 8 },
   controls: {
     position: 'absolute',
@@ -173,9 +184,10 @@ const styles = StyleSheet.create({
   first: { marginLeft: 6 },
   flag: { marginLeft: 'auto' },
   struck: { textDecorationLine: 'line-through' },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  nameColumn: { flex: 1 },
-  dates: { width: '32%' },
-  duration: { width: '13%' },
+  words: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexShrink: 1 },
+  dates: { width: '24%' },
+  duration: { width: '12%' },
   percent: { width: '7%', textAlign: 'right' },
 });

@@ -138,7 +138,7 @@ export const test = base.extend({
     const faults = [];
     await watch(page, today, faults);
     await provide(page);
-    expect(faults).toEqual([]);
+    expect([...new Set(faults)]).toEqual([]);
   },
   gantry: ({ page, account }, provide) => provide(gantryFor(page, account)),
   /** A second browser with storage of its own, as `{page, gantry}` for the same account. */

@@ -4,11 +4,11 @@ import type { Hue } from '../theme';
 import { Choice } from '.';
 
 /** Pills that wrap. Their touch targets give the rows their gap. */
-export const Pills = styled.View`
+export const Pills = styled.View<{ $even?: boolean }>`
   flex-direction: row;
   flex-wrap: wrap;
   flex-shrink: 1;
-  column-gap: 6px;
+  column-gap: ${({ $even }) => ($even ? 0 : 6)}px;
 `;
 
 interface ChoicesProps<Value> {
@@ -19,14 +19,13 @@ interface ChoicesProps<Value> {
   onChange(value: Value): void;
   hue?: Hue;
   disabled?: boolean;
-  /** Lays the pills out in four even columns. */
-  even?: boolean;
+  columns?: number;
 }
 
 /** Pills of which one is chosen. */
 export function Choices<Value>({ label, options, value, onChange, ...props }: ChoicesProps<Value>) {
   return (
-    <Pills role="radiogroup" aria-label={label}>
+    <Pills role="radiogroup" aria-label={label} $even={props.columns !== undefined}>
       {options.map(({ value: own, ...option }) => (
         <Choice
           key={option.label}

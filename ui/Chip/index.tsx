@@ -37,7 +37,8 @@ interface ChoiceProps extends ChipProps {
   /** Read out in place of a shortened label. */
   fullLabel?: string;
   disabled?: boolean;
-  even?: boolean;
+  /** Shares its line evenly with the others, this many to a line. */
+  columns?: number;
 }
 
 /** A pill that is on or off. */
@@ -47,7 +48,7 @@ export function Choice({
   icon,
   colour,
   chosen,
-  even,
+  columns,
   role = 'checkbox',
   hue = 'accent',
   ...props
@@ -61,8 +62,8 @@ export function Choice({
       aria-label={fullLabel}
       look={look}
       hue={hue}
-      style={[styles.target, even && styles.even]}
-      face={[styles.pill, even && styles.evenPill]}
+      style={[styles.target, columns !== undefined && [styles.even, { width: `${100 / columns}%` }]]}
+      face={[styles.pill, columns !== undefined && styles.evenPill]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} colour={ink} />}
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  even: { flexGrow: 1, flexBasis: '21%' },
+  even: { minWidth: 0, paddingHorizontal: 2 },
   evenPill: { paddingHorizontal: 0 },
   choiceText: { flexShrink: 1, fontSize: 14 },
 });

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGestureHandlerEventPayload as PanEvent } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Text } from '../Text';
@@ -40,16 +40,21 @@ class Controller {
   }
 
   gesture(enabled: boolean, inset: number) {
+    // Handlers written inline here would be compiled into worklets, and lose `this`.
     return Gesture.Pan()
       .runOnJS(true)
       .enabled(enabled)
       .hitSlop({ left: -inset, width: TOUCH })
       .activeOffsetY([-3, 3])
-      .onBegin((event) => (this.startY = event.y))
-      .onStart(() => this.lift())
-      .onUpdate((event) => this.drag?.move(event.translationY, event.absoluteY))
-      .onFinalize((_event, success) => this.drop(success));
+      .onBegin(this.touch)
+      .onStart(this.lift)
+      .onUpdate(this.move)
+      .onFinalize(this.release);
   }
+
+  private readonly touch = (event: PanEvent) => void (this.startY = event.y);
+  private readonly move = (event: PanEvent) => this.drag?.move(event.translationY, event.absoluteY);
+  private readonly release = (_event: PanEvent, success: boolean) => this.drop(success);
 
   drop(success: boolean): void {
     const { drag } = this;
@@ -60,12 +65,12 @@ class Controller {
     if (success && drag.gap !== drag.index && drag.gap !== drag.index + 1) this.source.onMove(drag.index, drag.gap);
   }
 
-  private lift(): void {
+  private readonly lift = () => {
     this.drag = Drag.lift(this.source.list, this.startY, (frame) => this.frame.set(frame));
     if (!this.drag) return;
     haptics.lift();
     this.showLabel(this.source.labelOf(this.drag.index));
-  }
+  };
 }
 
 /** Lets rows be dragged by their handles. One gesture serves the whole list, so rows may be recycled meanwhile. */

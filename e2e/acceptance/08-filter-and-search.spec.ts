@@ -1,0 +1,27 @@
+import { expect, test } from '../support';
+
+/** Leaves the Task List filtered by the phase Plan and searched for "design". */
+async function filterAndSearch({ page, gantry }) {
+  await gantry.open(
+    [
+      { name: 'Design kitchen', phaseId: 'Plan' },
+      { name: 'Permit', phaseId: 'Plan', notes: 'Attach the DESIGN' },
+      { name: 'Budget', phaseId: 'Plan' },
+      { name: 'Design tiles', phaseId: 'Build' },
+      { name: 'Walls', phaseId: 'Build' },
+    ],
+    { phases: ['Plan', 'Build'] },
+  );
+  await gantry.tap('Filter');
+  await gantry.tap('Plan', 'checkbox');
+  await gantry.tap('Show 3 tasks');
+  await gantry.field('Search').fill('design');
+  await expect(page.getByText('2 of 5 tasks · Plan')).toBeVisible();
+}
+
+test('the Task List shows only the matches in the filtered phase @both', async ({ page, gantry }) => {
+  await filterAndSearch({ page, gantry });
+  await expect.poll(gantry.rowIds).toEqual(['Design kitchen', 'Permit']);
+  await gantry.tap('Clear');
+  await expect.poll(gantry.rowIds).toEqual(['Design kitchen', 'Permit', 'Design tiles']);
+});

@@ -1,0 +1,98 @@
+import { days, expect, test } from './support';
+
+const FAMILY = [
+  { name: 'Walls', start: '2027-03-01 09:00', duration: days(2) },
+  { name: 'Roof', parentId: 'Walls' },
+  { name: 'Gutters', parentId: 'Roof' },
+  { name: 'Garden' },
+];
+
+test('the third value follows as the user types, and bad input stays at its field', async ({ page, gantry }) => {
+  await gantry.open(FAMILY);
+  await gantry.edit('Garden');
+  await gantry.field('Duration').fill('1,5');
+  await expect(gantry.button('End: Mon 8 Mar')).toBeVisible();
+  await expect(gantry.field('End time')).toHaveValue('13:00');
+  await gantry.pickDate('Start', /Saturday,? 6 March/);
+  await expect(page.getByText('Moves to the next working time: Mon 8 Mar, 09:00')).toBeVisible();
+  await gantry.pickDate('End', /Wednesday,? 10 March/);
+  await expect(gantry.field('Duration')).toHaveValue('2.5');
+
+  const errorIn = (group) => page.getByRole('group', { name: group, exact: true }).getByRole('alert');
+  await gantry.pickDate('End', /Monday,? 1 March/);
+  await expect(errorIn('End')).toHaveText('The end cannot be before the start');
+  await gantry.field('Duration').fill('-1');
+  await expect(errorIn('Duration')).toHaveText('A duration cannot be negative');
+  await gantry.field('Duration').fill('99999999');
+  await gantry.field('Name').fill(' ');
+  await gantry.tap('Save');
+  await expect(errorIn('Duration')).toHaveText('Dates must stay between 1900 and 2200');
+  await expect(page.getByText('This cannot be empty')).toBeVisible();
+
+  await gantry.tap('Close');
+  await gantry.tap('Keep editing');
+  await expect(gantry.field('Duration')).toHaveValue('99999999');
+  await page.keyboard.press('Escape');
+  await gantry.tap('Discard');
+  await expect(gantry.row('Garden')).toContainText('5 Mar · 1 day');
+});
+
+test('pickers link, and create phases and resources @both', async ({ page, gantry }) => {
+  await gantry.open(FAMILY);
+  await gantry.edit('Roof');
+  await gantry.tap('Parent task: Walls');
+  await expect(page.getByRole('radio')).toHaveText([/No parent/, /Walls/, /Garden/]);
+  await gantry.field('Search').fill('gard');
+  await page.keyboard.press('Enter');
+  await gantry.tap('Phase: No phase');
+  await gantry.field('Search').fill('Shell');
+  await gantry.tap('Create “Shell”');
+  await gantry.tap('Resources: No resource');
+  await gantry.field('Search').tap();
+  await page.keyboard.type('Ana\nBen\n');
+  await gantry.tap('Done');
+  await gantry.field('Add to-do').fill('Typed, not added');
+  await gantry.save();
+  await expect(gantry.row('Roof')).toContainText(/Shell.*Ana.*Ben.*0\/1.*Garden/);
+});
+
+test('children may follow a parent’s end; a parent is duplicated, or deleted with or without them', async ({
+  page,
+  gantry,
+}) => {
+  await gantry.open(FAMILY);
+  await gantry.edit('Walls');
+  await gantry.field('Duration').fill('3');
+  await gantry.tap('Move 2 children with the end', 'switch');
+  await gantry.save();
+  await expect(gantry.row('Gutters')).toContainText('5 Mar');
+
+  await gantry.edit('Walls');
+  await gantry.tap('Delete');
+  await gantry.tap('Delete all 3 tasks');
+  await expect.poll(gantry.rowIds).toEqual(['Garden']);
+  await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
+  await gantry.edit('Walls');
+  await gantry.tap('Delete');
+  await gantry.tap('Unlink and keep the children');
+  await expect.poll(gantry.rowIds).toEqual(['Roof', 'Gutters', 'Garden']);
+
+  await gantry.edit('Roof');
+  await gantry.tap('Duplicate');
+  await expect(page.getByRole('button', { name: /^Update Roof/ })).toHaveCount(2);
+});
+
+test('the 101st to-do is refused, and the field stays in sight when a keyboard takes half the window', async ({
+  page,
+  gantry,
+}) => {
+  await gantry.open([{ name: 'Full', todos: Array.from({ length: 100 }, (_, n) => `Item ${n}`) }]);
+  await gantry.edit('Full');
+  await gantry.field('Add to-do').fill('One more');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('A task holds up to 100 to-dos')).toBeVisible();
+  await expect(gantry.field('Add to-do')).toHaveValue('One more');
+  await page.setViewportSize({ width: 360, height: 400 });
+  await expect(gantry.field('Add to-do')).toBeInViewport({ ratio: 1 });
+  await expect(gantry.button('Save')).toBeInViewport({ ratio: 1 });
+});
