@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { STATUSES } from '../model/records';
+import { DEFAULT_REPORT, reportSchema } from '../reports/config';
 
 export const SORT_KEYS = ['manual', 'name', 'start', 'end'] as const;
 export const GANTT_SCALES = ['day', 'week', 'month', 'quarter'] as const;
@@ -35,6 +36,7 @@ const prefsSchema = v.object({
   ganttLabels: v.fallback(v.array(v.picklist(GANTT_LABELS)), ['name']),
   calendarLayout: v.fallback(v.picklist(CALENDAR_LAYOUTS), 'time'),
   todoMode: v.fallback(v.picklist(TODO_MODES), 'withTodos'),
+  report: v.fallback(reportSchema, DEFAULT_REPORT),
 });
 
 /** How one device shows one project. */

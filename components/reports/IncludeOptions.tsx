@@ -1,0 +1,102 @@
+import { StyleSheet } from 'react-native';
+import { extentOf } from '@/core/queries/summary';
+import { includesOf, type ReportConfig } from '@/core/reports/config';
+import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
+import { wallAt } from '@/core/time/zone';
+import { useFormats, useMessages } from '@/i18n';
+import { reportMessages } from '@/i18n/messages/reports';
+import { CheckMark } from '@/ui/Checkbox';
+import { Card } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { TOUCH } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { PickerRow } from '../editor/fields/AttributeRow';
+import { DatePicker } from '../pickers/DatePicker';
+import { usePresent, useProject } from '../project/context';
+
+interface Props {
+  config: ReportConfig;
+  onChange(patch: Partial<ReportConfig>): void;
+}
+
+const CHOICES = ['includeNotes', 'includeCompleted', 'includeTodos'] as const;
+
+function CheckRow({ label, checked, onPress }: { label: string; checked: boolean; onPress(): void }) {
+  return (
+    <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
+      <Text style={styles.label}>{label}</Text>
+      <CheckMark checked={checked} />
+    </Touchable>
+  );
+}
+
+function DayRow({ label, day, onPick }: { label: string; day: Day; onPick(day: Day): void }) {
+  const formats = useFormats();
+  const present = usePresent();
+  return (
+    <PickerRow
+      icon="calendarToday"
+      label={label}
+      value={formats.dateWithYear(day)}
+      onPress={() => present(<DatePicker title={label} value={day} onPick={onPick} />)}
+    />
+  );
+}
+
+export function IncludeOptions({ config, onChange }: Props) {
+  const t = useMessages(reportMessages);
+  const project = useProject();
+  const includes = includesOf(config);
+  const { rangeStart: first, rangeEnd: last } = config;
+  const hasRange = first !== null && last !== null;
+
+  function toggleRange() {
+    if (hasRange) return onChange({ rangeStart: null, rangeEnd: null });
+    const { tasks, calendar } = project.plan;
+    const now = wallAt(calendar.zone, Date.now());
+    const extent = extentOf(tasks) ?? { start: now, end: now };
+    onChange({ rangeStart: dayOf(extent.start), rangeEnd: lastDayOf(extent) });
+  }
+
+  // An edge that passes the other takes it along, so the range is never backwards.
+  return (
+    <Card style={styles.card}>
+      {CHOICES.map((choice) => (
+        <CheckRow
+          key={choice}
+          label={t.includes[choice]}
+          checked={includes[choice]}
+          onPress={() => onChange({ [choice]: !includes[choice] })}
+        />
+      ))}
+      <CheckRow label={t.dateRange} checked={hasRange} onPress={toggleRange} />
+      {hasRange && (
+        <>
+          <DayRow
+            label={t.from}
+            day={first}
+            onPick={(day) => onChange({ rangeStart: day, rangeEnd: Math.max(day, last) })}
+          />
+          <DayRow
+            label={t.to}
+            day={last}
+            onPick={(day) => onChange({ rangeStart: Math.min(day, first), rangeEnd: day })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6, paddingBottom: 6, rowGap: 0 },
+  row: {
+    minHeight: TOUCH,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: 15,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { DAY, dayOf, fromDayjs, toDayjs, weekdayOf, type Day } from '../time/wall';
+import type { Range, ReportFormats } from './parts';
+
+/** A stretch of the date header, from its first day up to but without `to`. */
+export interface Cell {
+  from: Day;
+  to: Day;
+  label: string;
+}
+
+interface Scale {
+  /** The mean length of a cell, and the pixels that its label needs. */
+  days: number;
+  pixels: number;
+  /** The first day of the cell that holds a day. */
+  floor(day: Day): Day;
+  label(day: Day): string;
+}
+
+const dateOf = (day: Day) => toDayjs(day * DAY);
+const dayOfMonth = (day: Day) => String(dateOf(day).date());
+const yearLabel = (day: Day) => String(dateOf(day).year());
+
+function everyMonths(count: number, pixels: number, label: Scale['label']): Scale {
+  const floor = (day: Day) => {
+    const date = dateOf(day).startOf('month');
+    return dayOf(fromDayjs(date.subtract((date.year() * 12 + date.month()) % count, 'month')));
+  };
+  return { days: count * 30.44, pixels, floor, label };
+}
+
+/** The cells at the edges are cut to the range, and lose their label if it would not fit or would name a day outside. */
+function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Cell[] {
+  const cells: Cell[] = [];
+  for (let start = scale.floor(first); start <= last;) {
+    const next = scale.floor(start + Math.floor(scale.days * 1.5));
+    const [from, to] = [Math.max(start, first), Math.min(next, last + 1)];
+    const isCut = to - from < next - start;
+    const misleads = from !== start && scale.label(from) !== scale.label(start);
+    const shown = !misleads && (!isCut || (to - from) * pixelsPerDay >= scale.pixels);
+    cells.push({ from, to, label: shown ? scale.label(start) : '' });
+    start = next;
+  }
+  return cells;
+}
+
+/** The two tiers of the date header: the finest whose labels fit the width, below a coarser one. */
+export function axisOf(range: Range, width: number, formats: ReportFormats): { upper: Cell[]; lower: Cell[] } {
+  const weekStart = (day: Day) => day - ((weekdayOf(day) - formats.firstWeekday + 7) % 7);
+  const months = everyMonths(1, 78, formats.monthYear);
+  const years = (count: number) => everyMonths(12 * count, 28, yearLabel);
+  const tiers: [lower: Scale, upper?: Scale][] = [
+    [{ days: 1, pixels: 14, floor: (day) => day, label: dayOfMonth }, months],
+    [{ days: 7, pixels: 19, floor: weekStart, label: dayOfMonth }, months],
+    [everyMonths(1, 28, formats.month), years(1)],
+    [everyMonths(3, 28, formats.month), years(1)],
+    ...[1, 2, 5, 10, 20, 50].map((count): [Scale] => [years(count)]),
+  ];
+  const pixelsPerDay = width / (range.last + 1 - range.first);
+  const [lower, upper] = tiers.find(([{ days, pixels }]) => days * pixelsPerDay >= pixels) ?? tiers.at(-1)!;
+  return { upper: upper ? cellsOf(upper, range, pixelsPerDay) : [], lower: cellsOf(lower, range, pixelsPerDay) };
+}

@@ -1,0 +1,88 @@
+import { STATUS_COLOURS, taskColour } from '../model/colours';
+import { fieldProblems } from '../model/rules';
+import type { Task } from '../plan/plan';
+import { isWorkDay } from '../time/calendar';
+import { DAY, dayOf, lastDayOf, type Wall } from '../time/wall';
+import { axisOf, type Cell } from './axis';
+import { markup, type Html } from './html';
+import { roomOf } from './paper';
+import { detailsOf, DIAMOND, entry, linesOf, sheet, typed, type Material } from './parts';
+import { GANTT } from './styles';
+
+export const ganttLegend = ({ words }: Material): Html =>
+  markup`<p class="legend"><span class="bar"><i style="width:60%"></i></span>${words.workDone}${DIAMOND}${words.milestone}</p>`;
+
+/** Escaping does not guard a style, so only a value that passes as a colour goes into one. */
+const barColour = (task: Task) =>
+  fieldProblems('tasks', { colour: task.colour }).length ? STATUS_COLOURS[task.status] : taskColour(task);
+
+const percentage = (share: number) => `${Math.round(share * 10_000) / 100}%`;
+
+function heightOf(task: Task, material: Material, width: number): number {
+  const { notes, todos } = detailsOf(task, material);
+  const lines = (text: string, room: number) => linesOf(text, room - GANTT.indent, GANTT.font);
+  const below = todos.reduce(
+    (sum, { text }) => sum + lines(text, width - GANTT.indent),
+    notes ? lines(notes, width) : 0,
+  );
+  return GANTT.padding + (lines(task.name, width * GANTT.name) + below) * GANTT.line;
+}
+
+/** WebKit repeats no table head, so the rows are dealt out to pages here, and each page gets a head of its own. */
+function paginate(material: Material, titleHeight: number): Task[][] {
+  const room = roomOf(material.page);
+  const pages: Task[][] = [[]];
+  let used = titleHeight + GANTT.head;
+  for (const task of material.tasks) {
+    const height = heightOf(task, material, room.width);
+    if (used + height > room.height && pages.at(-1)!.length > 0) {
+      pages.push([]);
+      used = GANTT.head;
+    }
+    pages.at(-1)!.push(task);
+    used += height;
+  }
+  return pages;
+}
+
+export function gantt(material: Material, titleHeight: number): Html {
+  const { range, calendar, words, formats } = material;
+  const days = range.last + 1 - range.first;
+  const shareAt = (wall: Wall) => Math.min(Math.max((wall / DAY - range.first) / days, 0), 1);
+  const between = (start: Wall, end: Wall) =>
+    `left:${percentage(shareAt(start))};width:${percentage(shareAt(end) - shareAt(start))}`;
+
+  function mark(task: Task): Html {
+    const { start, end } = task;
+    if (task.milestone) return markup`<i class="diamond" style="left:${percentage(shareAt(start))}"></i>`;
+    const shown = shareAt(end) - shareAt(start);
+    const done = shareAt(start + ((end - start) * task.percent) / 100) - shareAt(start);
+    const cut = [start < range.first * DAY && ' before', end > (range.last + 1) * DAY && ' after'];
+    const progress = percentage(shown ? done / shown : task.percent / 100);
+    return markup`<span class="bar${cut}" style="${between(start, end)};color:${barColour(task)}"><i style="width:${progress}"></i></span>`;
+  }
+
+  const columns = (name: Html | string, start: string, end: string, state: string, chart: Html) =>
+    markup`<div class="name">${name}</div><div class="date">${start}</div><div class="date">${end}</div><div class="state">${state}</div><div class="chart">${chart}</div>`;
+  const row = (task: Task) =>
+    columns(
+      typed(task.name),
+      formats.numericDate(dayOf(task.start)),
+      formats.numericDate(lastDayOf(task)),
+      task.status === 'inProgress' ? formats.percent(task.percent) : words.statuses[task.status],
+      mark(task),
+    );
+
+  const { upper, lower } = axisOf(range, roomOf(material.page).width * GANTT.chart, formats);
+  const place = ({ from, to }: Cell) => between(from * DAY, to * DAY);
+  const tier = (cells: Cell[]) =>
+    markup`<div class="tier">${cells.map((cell) => markup`<span style="${place(cell)}">${cell.label}</span>`)}</div>`;
+  const head = columns(words.task, words.start, words.end, words.status, markup`${tier(upper)}${tier(lower)}`);
+  const isFree = ({ from }: Cell) => lower.length === days && !isWorkDay(calendar, from);
+  const grid = markup`<div class="grid">${lower.map(
+    (cell) => markup`<i${isFree(cell) && markup` class="free"`} style="${place(cell)}"></i>`,
+  )}</div>`;
+  return markup`${paginate(material, titleHeight).map((tasks) =>
+    sheet(head, [grid, ...tasks.map((task) => entry(task, row(task), material))]),
+  )}`;
+}

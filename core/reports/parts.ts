@@ -1,0 +1,107 @@
+import type { Locale, Status } from '../model/records';
+import type { Task, Todo } from '../plan/plan';
+import type { Extent } from '../queries/summary';
+import type { Calendar } from '../time/calendar';
+import type { DurationUnit } from '../time/duration';
+import type { Day, Wall } from '../time/wall';
+import type { Template } from './config';
+import { markup, type Html } from './html';
+import type { Page } from './paper';
+
+export interface ReportWords {
+  templates: Record<Template, string>;
+  statuses: Record<Status, string>;
+  task: string;
+  start: string;
+  end: string;
+  duration: string;
+  status: string;
+  milestone: string;
+  workDone: string;
+  tasks(count: number): string;
+  timesIn(zone: string): string;
+}
+
+export interface ReportFormats {
+  locale: Locale;
+  firstWeekday: number;
+  dateWithYear(day: Day): string;
+  numericDate(day: Day): string;
+  monthYear(day: Day): string;
+  month(day: Day): string;
+  time(wall: Wall): string;
+  endTime(span: Extent): string;
+  duration(value: number, unit: DurationUnit): string;
+  percent(percent: number): string;
+}
+
+/** The first and the last day, both included. */
+export interface Range {
+  first: Day;
+  last: Day;
+}
+
+/** What a template lays out. */
+export interface Material {
+  tasks: readonly Task[];
+  range: Range;
+  calendar: Calendar;
+  includeNotes: boolean;
+  includeTodos: boolean;
+  page: Page;
+  words: ReportWords;
+  formats: ReportFormats;
+}
+
+/** Users' text, which may run in either direction. */
+export const typed = (text: string): Html => markup`<bdi>${text}</bdi>`;
+
+/** Drawn with borders, so that it needs no font. */
+export const tickBox = (done: boolean): Html => markup`<i class="box${done && ' ticked'}"></i>`;
+
+export const DIAMOND = markup`<i class="diamond"></i>`;
+
+export const daysText = ({ first, last }: Range, { dateWithYear }: ReportFormats): string =>
+  first === last ? dateWithYear(first) : `${dateWithYear(first)} – ${dateWithYear(last)}`;
+
+export function statusText({ status, percent }: Task, { words, formats }: Material): string {
+  const goesWithoutSaying = percent === (status === 'complete' ? 100 : 0);
+  return goesWithoutSaying ? words.statuses[status] : `${words.statuses[status]} · ${formats.percent(percent)}`;
+}
+
+/** The notes and to-dos that the report shows of a task. */
+export function detailsOf(task: Task, material: Material): { notes: string; todos: readonly Todo[] } {
+  return { notes: material.includeNotes ? task.notes.trim() : '', todos: material.includeTodos ? task.todos : [] };
+}
+
+/** Lines of text, of which wide scripts and capitals take more. It errs on the high side. */
+export function linesOf(text: string, width: number, fontSize: number): number {
+  let lines = 0;
+  for (const paragraph of text.split('\n')) {
+    let ems = 0;
+    for (let at = 0; at < paragraph.length; at++) {
+      const code = paragraph.charCodeAt(at);
+      ems += code >= 0x2e80 ? 1.05 : code >= 65 && code <= 90 ? 0.72 : 0.49;
+    }
+    const filled = (ems * fontSize) / width;
+    // Wrapping leaves the end of each line unused.
+    lines += filled <= 1 ? 1 : Math.ceil(filled * 1.08);
+  }
+  return lines;
+}
+
+/** A task with more lines than this may continue on the next page, rather than leave most of one empty. */
+const MOST_LINES_KEPT = 24;
+
+/** A task's row with its notes and to-dos. Blocks, since WebKit lets a page break cut a table's row. */
+export function entry(task: Task, row: Html, material: Material): Html {
+  const { notes, todos } = detailsOf(task, material);
+  const isLong = todos.length + linesOf(notes, material.page.width, 10) > MOST_LINES_KEPT;
+  const noteBlock = notes !== '' && markup`<p class="notes" dir="auto">${notes}</p>`;
+  const items = todos.map(({ done, text }) => markup`<p class="item">${tickBox(done)}${typed(text)}</p>`);
+  return markup`<div class="entry${isLong && ' long'}"><div class="row">${row}</div>${noteBlock}${items}</div>`;
+}
+
+/** A table of one cell, whose head Chromium repeats on each page that it runs over. */
+export const sheet = (head: Html, body: Html | readonly Html[]): Html =>
+  markup`<table role="presentation"><thead><tr><td><div class="row head">${head}</div></td></tr></thead><tbody><tr><td class="body">${body}</td></tr></tbody></table>`;

@@ -1,0 +1,77 @@
+import { Html } from './html';
+import type { Page, Paper } from './paper';
+
+/** Sizes in CSS pixels, and columns as shares of the width. The Gantt's page breaks are worked out from them. */
+export const GANTT = { font: 10, line: 13, padding: 7, indent: 14, head: 36, name: 0.24, chart: 0.54 } as const;
+export const TITLE = { font: 22, line: 27, rest: 44 } as const;
+
+const INK = '#1c2024';
+const SOFT_INK = '#555b63';
+const RULE = '#d5d7da';
+
+const COMMON = `
+*{box-sizing:border-box;margin:0}
+html{background:#fff;color:${INK};color-scheme:only light;-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+body{font:11px/15px "Helvetica Neue",Helvetica,Roboto,Arial,sans-serif}
+header{margin-bottom:12px}
+header p{color:${SOFT_INK};font-size:11px;line-height:15px}
+.line{display:flex;justify-content:space-between;gap:16px}
+.kind{font-weight:700;letter-spacing:.4px}
+h1{font-size:${TITLE.font}px;line-height:${TITLE.line}px;margin:1px 0}
+bdi,.notes{white-space:pre-wrap;overflow-wrap:anywhere}
+table{width:100%;border-spacing:0;table-layout:fixed}
+td{padding:0}
+.row{display:flex;break-inside:avoid}
+.row>div{flex:none;min-width:0;padding-right:6px}
+.row>.name{flex:1;padding-right:10px;font-weight:600}
+.head{align-items:flex-end;padding-bottom:4px;border-bottom:1.5px solid ${INK}}
+.head,.head>.name{font-weight:700}
+.entry{padding:6px 0;border-bottom:1px solid ${RULE};break-inside:avoid}
+.long{break-inside:auto}
+.long>.row{break-after:avoid}
+.notes{color:${SOFT_INK};text-align:left;padding-top:2px}
+.item{display:flex;padding-top:3px;break-inside:avoid}
+.box{flex:none;position:relative;width:11px;height:11px;margin:2px 7px 0 0;border:1px solid ${INK};border-radius:2px}
+.ticked:after{content:"";position:absolute;left:2.5px;top:0;width:3px;height:6px;border:solid ${INK};border-width:0 1.5px 1.5px 0;transform:rotate(45deg)}
+.diamond{display:inline-block;width:7px;height:7px;margin:0 6px 0 2px;background:${INK};transform:rotate(45deg)}
+small{font-size:inherit;color:${SOFT_INK}}
+.when{width:17.5%}.length{width:11.5%}.days{width:27%}.state{width:17%}
+.todo .item,.todo .notes,.todo .head>.name{padding-left:18px}
+`;
+
+const CHART = `
+.gantt table{font-size:${GANTT.font}px;line-height:${GANTT.line}px}
+.gantt table+table{break-before:page}
+.gantt .body{position:relative}
+.gantt .entry{position:relative;padding:${(GANTT.padding - 1) / 2}px 0}
+.gantt .entry .name{font-weight:400}
+.gantt .notes,.gantt .item{padding:0 0 0 ${GANTT.indent}px;width:fit-content;background:#fff}
+.gantt .box{width:9px;height:9px;margin-right:5px}
+.gantt .ticked:after{left:1.5px;top:-1px}
+.gantt .head{height:${GANTT.head - 2}px;padding:0}
+.gantt .head>div{padding-bottom:3px}
+.date{width:6.6%}.gantt .state{width:8.8%;white-space:nowrap}
+.gantt .row>.chart{position:relative;width:${GANTT.chart * 100}%;padding:0}
+.tier{position:relative;height:16px;line-height:16px;font-size:9px}
+.tier+.tier{font-weight:400}
+.tier span{position:absolute;height:100%;padding-left:2px;border-left:1px solid ${RULE};white-space:nowrap;overflow:hidden}
+.grid{position:absolute;top:0;right:0;bottom:0;width:${GANTT.chart * 100}%;border-right:1px solid ${RULE}}
+.grid i{position:absolute;top:0;bottom:0;border-left:1px solid #e6e7e9}
+.free{background:#f3f3f4}
+.bar{position:absolute;top:1px;height:11px;min-width:3px;border:1px solid ${INK};border-radius:2px;background:#fff}
+.bar:before{content:"";position:absolute;top:0;right:0;bottom:0;left:0;background:currentColor;opacity:.5}
+.bar i{position:absolute;left:0;top:3px;height:3px;background:${INK}}
+.before{border-left:0;border-top-left-radius:0;border-bottom-left-radius:0}
+.after{border-right:0;border-top-right-radius:0;border-bottom-right-radius:0}
+.chart .diamond{position:absolute;top:2.5px;width:8px;height:8px;margin:0 0 0 -4px}
+.legend{flex:none}
+.legend .bar{position:relative;display:inline-block;top:2px;width:28px;margin:-2px 6px 0 0;color:#aaa}
+.legend .diamond{margin-left:16px}
+`;
+
+/** iOS takes its margins from the print call. Where the engine can, it numbers the pages. */
+export const stylesFor = (paper: Paper, { width, height, margin }: Page): Html =>
+  new Html(`
+@page{size:${paper} ${width > height ? 'landscape' : 'portrait'};@bottom-right{content:counter(page) " / " counter(pages);font:9px Helvetica,Roboto,Arial,sans-serif;color:${SOFT_INK}}}
+@supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}}
+@media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}}${COMMON}${CHART}`);
