@@ -13,7 +13,7 @@ export function withDescendants(plan: Plan, ids: Iterable<string>): Set<string> 
 }
 
 /** The task and its ancestors, from the task upward. */
-export function lineage({ outline }: Plan, id: string): string[] {
+export function lineage({ outline }: Pick<Plan, 'outline'>, id: string): string[] {
   const line = [id];
   for (let up = outline.parentOf.get(id); up !== undefined; up = outline.parentOf.get(up)) line.push(up);
   return line;

@@ -70,3 +70,8 @@ export { default as cloudDone } from '@material-symbols/svg-300/rounded/cloud_do
 export { default as cloudOff } from '@material-symbols/svg-300/rounded/cloud_off.svg';
 export { default as sync } from '@material-symbols/svg-300/rounded/sync.svg';
 export { default as logout } from '@material-symbols/svg-300/rounded/logout.svg';
+export { default as addLink } from '@material-symbols/svg-300/rounded/add_link.svg';
+export { default as linkOff } from '@material-symbols/svg-300/rounded/link_off.svg';
+export { default as fitWidth } from '@material-symbols/svg-300/rounded/arrow_range.svg';
+export { default as edit } from '@material-symbols/svg-300/rounded/edit.svg';
+export { default as today } from '@material-symbols/svg-300/rounded/today.svg';

@@ -1,0 +1,143 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { barPaths, linkPaths } from '@/core/gantt/drawing';
+import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
+import type { Task } from '@/core/plan/plan';
+import { Box, Words } from '@/platform/marks';
+import { FONTS, translucent, useTheme } from '@/ui/theme';
+import { columnsOf, fromTo, rowsOf, useAttention, useChart, useLayout, useScene } from './context';
+import { LABEL_GAP, labelWidth, useLabelOf } from './labels';
+
+interface Drawn {
+  zoom: number;
+  origin: number;
+}
+
+const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+const Tile = memo(function Tile(props: Drawn & { column: number; band: number; litRow?: number }) {
+  const { column, band, zoom, origin, litRow } = props;
+  const { tileWidth: width, tileRows: rowCount, rowHeight } = useChart().metrics;
+  const layout = useLayout();
+  const { accent, select, dark } = useTheme();
+  const tile = { left: column * width, width, firstRow: band * rowCount, rowCount, rowHeight, zoom };
+  const { shapes, ticks, pauses } = barPaths(layout, tile);
+  const { plain, lit } = linkPaths(layout, tile, litRow);
+  if (shapes.size === 0 && !plain && !lit) return null;
+  return (
+    <Box look={styles.tile} place={{ left: tile.left - origin, top: tile.firstRow * rowHeight }}>
+      <Svg width={width} height={rowCount * rowHeight}>
+        {plain !== '' && <Path d={plain} stroke={accent[dark ? 8 : 11]} {...LINE} />}
+        {lit !== '' && <Path d={lit} stroke={select[9]} strokeWidth={2} {...LINE} />}
+        {[...shapes].flatMap(([colour, { whole, done }]) => [
+          <Path key={colour} d={whole} fill={translucent(colour, 0.3)} stroke={colour} />,
+          done !== '' && <Path key={`${colour} done`} d={done} fill={colour} />,
+        ])}
+        {ticks !== '' && <Path d={ticks} stroke="#fff" strokeWidth={1.8} {...LINE} />}
+        {pauses !== '' && <Path d={pauses} stroke={accent[12]} strokeWidth={1.8} {...LINE} />}
+      </Svg>
+    </Box>
+  );
+});
+
+/** The bars and the links, as a few merged paths in each tile. */
+export function Tiles() {
+  const { metrics } = useChart();
+  const layout = useLayout();
+  const litRow = layout.rowOf.get(useAttention((attention) => attention.focusId) ?? '');
+  const [zoom, origin, firstColumn, lastColumn, firstBand, lastBand] = useScene((scene) => [
+    scene.zoom,
+    scene.origin,
+    ...columnsOf(scene, metrics.tileWidth),
+    ...rowsOf(scene, layout, metrics).map((row) => Math.floor(row / metrics.tileRows)),
+  ]) as [number, number, number, number, number, number];
+  return fromTo(firstBand, lastBand).flatMap((band) =>
+    fromTo(firstColumn, lastColumn).map((column) => (
+      <Tile key={`${band} ${column}`} band={band} column={column} zoom={zoom} origin={origin} litRow={litRow} />
+    )),
+  );
+}
+
+interface BarProps extends Drawn {
+  task: Task;
+  row: number;
+  labelOf(task: Task): string;
+  look: 'plain' | 'kin' | 'focused' | 'lifted';
+}
+
+/** The box of a bar, which carries its label and its highlight. */
+const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarProps) {
+  const { rowHeight, fontScale } = useChart().metrics;
+  const { accent, select } = useTheme();
+  const { left, right } = barOf(task, zoom);
+  const label = labelOf(task);
+  return (
+    <Box
+      testID={`gantt-bar-${task.id}`}
+      look={styles[look]}
+      place={{
+        left: left - origin,
+        top: (row + 0.5) * rowHeight - BAR_HEIGHT / 2,
+        width: right - left,
+        outlineColor: look === 'plain' ? undefined : select[look === 'kin' ? 7 : 9],
+      }}
+    >
+      {label !== '' && (
+        <Words
+          look={styles.label}
+          lines={1}
+          place={{
+            left: right - left + LABEL_GAP,
+            top: (BAR_HEIGHT * (1 - fontScale)) / 2,
+            width: 2 * labelWidth(label, fontScale),
+            color: accent[12],
+          }}
+        >
+          {label}
+        </Words>
+      )}
+    </Box>
+  );
+});
+
+export function Bars() {
+  const { metrics } = useChart();
+  const layout = useLayout();
+  const labelOf = useLabelOf();
+  const [focusId, lifted] = useAttention(({ focusId, linking }) => [focusId, linking !== null] as const);
+  const [zoom, origin, first, last] = useScene(
+    (scene) => [scene.zoom, scene.origin, ...rowsOf(scene, layout, metrics)] as const,
+  );
+  const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
+  return fromTo(first, last).map((row) => {
+    const task = layout.rows[row]!;
+    const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
+    const look = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
+    return <Bar key={task.id} task={task} row={row} zoom={zoom} origin={origin} labelOf={labelOf} look={look} />;
+  });
+}
+
+const BAR = { position: 'absolute', height: BAR_HEIGHT, cursor: 'pointer' } as const;
+const RINGED = {
+  ...BAR,
+  borderRadius: BAR_HEIGHT / 2,
+  outlineStyle: 'solid',
+  outlineWidth: 2,
+  outlineOffset: 2,
+} as const;
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', pointerEvents: 'none' },
+  plain: BAR,
+  kin: { ...RINGED, outlineWidth: 1.5 },
+  focused: RINGED,
+  lifted: { ...RINGED, outlineWidth: 3, boxShadow: '0 6px 14px 3px rgba(0, 0, 0, 0.35)' },
+  label: {
+    position: 'absolute',
+    fontFamily: FONTS.regular,
+    fontSize: 13,
+    lineHeight: BAR_HEIGHT,
+    pointerEvents: 'none',
+  },
+});

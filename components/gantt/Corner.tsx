@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMessages } from '@/i18n';
+import { ganttMessages } from '@/i18n/messages/gantt';
+import { IconButton } from '@/ui/Button';
+import type { IconName } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { useAttention, useChart, useLayout } from './context';
+
+interface ActionProps {
+  action: 'edit' | 'link' | 'unlink';
+  icon: IconName;
+  disabled?: boolean;
+}
+
+const Action = memo(function Action({ action, icon, disabled }: ActionProps) {
+  const t = useMessages(ganttMessages);
+  const { interaction } = useChart();
+  const press = () => interaction.focused && interaction.act(interaction.focused, action);
+  return <IconButton hue="select" icon={icon} label={t[action]} disabled={disabled} onPress={press} />;
+});
+
+/** Above the names: what can be done with the highlighted task or, without one, how to link. */
+export function Corner() {
+  const t = useMessages(ganttMessages);
+  const { nameWidth, headerHeight } = useChart().metrics;
+  const { rows, rowOf } = useLayout();
+  const task = useAttention(({ focusId, linking }) => (linking ? undefined : rows[rowOf.get(focusId ?? '') ?? -1]));
+  return (
+    <View style={[styles.corner, { width: nameWidth, height: headerHeight }]}>
+      {task ? (
+        <>
+          <Action action="edit" icon="edit" />
+          <Action action="link" icon="addLink" />
+          <Action action="unlink" icon="linkOff" disabled={task.parentId === null} />
+        </>
+      ) : (
+        <Text variant="chip" tone="accent" numberOfLines={2} style={styles.hint}>
+          {t.holdHint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
+  hint: { paddingLeft: 12, paddingRight: 6 },
+});

@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  clamp,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useFrameCallback,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { edgeSpeed } from '@/core/gantt/view';
+import { SPRING, translucent, useTheme } from '@/ui/theme';
+import { panBy, positionOf, rowAt, type Point } from './camera';
+import { useChart } from './context';
+
+const LINE_LENGTH = 100;
+const RING = 52;
+const LONGEST_FRAME_MS = 50;
+
+/** Scrolls while the finger rests at an edge. A drag down the names has no need to move through time. */
+function useEdgeScroll() {
+  const { viewport, interaction } = useChart();
+  const { camera } = viewport;
+  const { finger } = interaction.drag;
+  const waited = useSharedValue(0);
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    const point = finger.get();
+    if (!point) return;
+    const { left, top, width, height } = camera.bounds.get();
+    const seconds = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS) / 1000;
+    const across = (after: number) => (point.x < left ? 0 : edgeSpeed(point.x - left, width, after));
+    const down = (after: number) => edgeSpeed(point.y - top, height, after);
+    waited.set(across(1) || down(1) ? waited.get() + seconds : 0);
+    if (waited.get()) panBy(camera, (across(waited.get()) * seconds) / 2, down(waited.get()) * seconds);
+  });
+}
+
+/** The line from the place that was held to the finger. It is mounted for the length of a drag. */
+export function LinkLine({ heldAt }: { heldAt: Point }) {
+  const { select } = useTheme();
+  const { viewport, interaction } = useChart();
+  const { camera } = viewport;
+  const { x, y, bounds } = camera;
+  const { aim } = interaction;
+  const { finger } = interaction.drag;
+  const [from] = useState(() => positionOf(camera));
+  const grown = useSharedValue(0.3);
+  useEffect(() => grown.set(withSpring(1, SPRING)), [grown]);
+  useEdgeScroll();
+  useAnimatedReaction(
+    () => (y.get() >= 0 ? rowAt(camera, finger.get() ?? heldAt) : -1),
+    (row, before) => {
+      if (row !== before) scheduleOnRN(aim, row);
+    },
+  );
+
+  const line = useAnimatedStyle(() => {
+    const { left, top, width, height } = bounds.get();
+    const startX = heldAt.x < left ? heldAt.x : clamp(heldAt.x + from.x - x.get(), left, left + width);
+    const startY = clamp(heldAt.y + from.y - y.get(), top, top + height);
+    const end = finger.get() ?? heldAt;
+    return {
+      transform: [
+        { translateX: (startX + end.x) / 2 },
+        { translateY: (startY + end.y) / 2 },
+        { rotate: `${Math.atan2(end.y - startY, end.x - startX)}rad` },
+        { scaleX: Math.max(Math.hypot(end.x - startX, end.y - startY), 1) / LINE_LENGTH },
+      ],
+    };
+  });
+  const ring = useAnimatedStyle(() => {
+    const end = finger.get() ?? heldAt;
+    return { transform: [{ translateX: end.x }, { translateY: end.y }, { scale: grown.get() }] };
+  });
+  return (
+    <>
+      <Animated.View testID="gantt-link-line" style={[styles.line, { backgroundColor: select[9] }, line]} />
+      <Animated.View
+        style={[styles.ring, { borderColor: select[9], backgroundColor: translucent(select[9], 0.18) }, ring]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    left: -LINE_LENGTH / 2,
+    top: -1.5,
+    width: LINE_LENGTH,
+    height: 3,
+    pointerEvents: 'none',
+  },
+  ring: {
+    position: 'absolute',
+    left: -RING / 2,
+    top: -RING / 2,
+    width: RING,
+    height: RING,
+    borderRadius: RING / 2,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
+});

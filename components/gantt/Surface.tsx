@@ -1,0 +1,95 @@
+import { memo, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useMessages } from '@/i18n';
+import { ganttMessages } from '@/i18n/messages/gantt';
+import { MOVING, PORTHOLE, useSurfaceInput } from '@/platform/surface';
+import { translucent, useTheme } from '@/ui/theme';
+import { Bars, Tiles } from './Bars';
+import { lowestY, THUMB_HEIGHT, thumbTop } from './camera';
+import { useAttention, useChart } from './context';
+import { Corner } from './Corner';
+import { Backdrop, DateCells, PinnedTitle } from './Dates';
+import { chartGesture } from './gestures';
+import { LinkLine } from './LinkLine';
+import { Names } from './Names';
+import { RowPlane, TimePlane } from './Planes';
+import { useScenes } from './scene';
+
+function Thumb() {
+  const { accent } = useTheme();
+  const { camera } = useChart().viewport;
+  const placed = useAnimatedStyle(() => ({
+    opacity: lowestY(camera.bounds.get()) > 0 ? 1 : 0,
+    transform: [{ translateY: thumbTop(camera) }],
+  }));
+  return <Animated.View style={[styles.thumb, { backgroundColor: translucent(accent[11], 0.5) }, placed]} />;
+}
+
+function Dragging() {
+  const heldAt = useAttention((attention) => attention.heldAt);
+  return heldAt && <LinkLine heldAt={heldAt} />;
+}
+
+/** The chart's three layers under one gesture: dates that move across, names that move down, and bars that do both. */
+export const Surface = memo(function Surface({ rowCount }: { rowCount: number }) {
+  const t = useMessages(ganttMessages);
+  const { accent } = useTheme();
+  const { viewport, interaction, metrics } = useChart();
+  const { nameWidth: left, headerHeight: top, rowHeight } = metrics;
+  const view = useRef<View>(null);
+  const gesture = useMemo(
+    () => chartGesture(viewport.camera, interaction.drag, interaction.touches),
+    [viewport, interaction],
+  );
+  useSurfaceInput(view, viewport);
+  useScenes(viewport.camera, viewport.scene.getState(), viewport.draw);
+  return (
+    <View style={styles.fill} onLayout={(event) => viewport.resize(event.nativeEvent.layout.height)}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={view}
+          testID="gantt"
+          role="group"
+          aria-label={t.chart}
+          tabIndex={-1}
+          collapsable={false}
+          style={styles.porthole}
+        >
+          <View aria-hidden style={[styles.porthole, { left }]}>
+            <TimePlane>
+              <Backdrop />
+              <DateCells />
+            </TimePlane>
+            <PinnedTitle />
+          </View>
+          <View aria-hidden testID="gantt-bars" style={[styles.porthole, { left, top }]}>
+            <TimePlane withRows>
+              <Tiles />
+              <Bars />
+            </TimePlane>
+          </View>
+          <View style={[styles.porthole, styles.passive, { top }]}>
+            <RowPlane height={rowCount * rowHeight}>
+              <Names />
+            </RowPlane>
+            <Thumb />
+          </View>
+          <View style={[styles.rule, { top: top - 1, right: 0, height: 1, backgroundColor: accent[6] }]} />
+          <View style={[styles.rule, { top, left: left - 1, bottom: 0, width: 1, backgroundColor: accent[6] }]} />
+          <Dragging />
+        </View>
+      </GestureDetector>
+      <Corner />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  porthole: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, ...PORTHOLE },
+  passive: { pointerEvents: 'none' },
+  rule: { position: 'absolute', left: 0, pointerEvents: 'none' },
+  thumb: { position: 'absolute', right: 2, width: 4, height: THUMB_HEIGHT, borderRadius: 2, ...MOVING },
+});

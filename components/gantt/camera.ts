@@ -1,0 +1,147 @@
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  withDecay,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { MAX_ZOOM } from '@/core/gantt/scale';
+import { MARGIN } from '@/core/gantt/view';
+
+export interface Position {
+  /** The view's corner, in pixels from 1970 at this zoom and from the first row. */
+  x: number;
+  y: number;
+  zoom: number;
+}
+
+/** The view's place in the chart and its size, and what there is to see. */
+export interface Bounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+  rowHeight: number;
+  rowCount: number;
+  firstDay: number;
+  lastDay: number;
+  minZoom: number;
+}
+
+/** What the chart looks at. It lives on the UI thread, and every layer takes its place from it in the same frame. */
+export interface Camera {
+  x: SharedValue<number>;
+  y: SharedValue<number>;
+  zoom: SharedValue<number>;
+  bounds: SharedValue<Bounds>;
+  pinching: SharedValue<boolean>;
+  /** Until when it moves by itself so fast that a touch is meant to stop it. */
+  rushesUntil: SharedValue<number>;
+}
+
+export const createCamera = ({ x, y, zoom }: Position, bounds: Bounds): Camera => ({
+  x: makeMutable(x),
+  y: makeMutable(y),
+  zoom: makeMutable(zoom),
+  bounds: makeMutable(bounds),
+  pinching: makeMutable(false),
+  rushesUntil: makeMutable(0),
+});
+
+export function positionOf({ x, y, zoom }: Camera): Position {
+  'worklet';
+  return { x: x.get(), y: y.get(), zoom: zoom.get() };
+}
+
+/** The last row can be pulled a little clear of the edge. */
+export function lowestY({ rowCount, rowHeight, height }: Bounds): number {
+  'worklet';
+  return rowCount * rowHeight > height ? (rowCount + 1) * rowHeight - height : 0;
+}
+
+/** A zoom or an edit may leave the view outside the plan. It then goes no further, but is not pulled back. */
+function rangeOfX(camera: Camera): [number, number] {
+  'worklet';
+  const { firstDay, lastDay, width } = camera.bounds.get();
+  const { x, zoom } = positionOf(camera);
+  return [Math.min(firstDay * zoom - width + 2 * MARGIN, x), Math.max(lastDay * zoom - MARGIN, x)];
+}
+
+export function halt(camera: Camera): void {
+  'worklet';
+  cancelAnimation(camera.x);
+  cancelAnimation(camera.y);
+  camera.rushesUntil.set(0);
+}
+
+export function panBy(camera: Camera, x: number, y: number): void {
+  'worklet';
+  const [least, most] = rangeOfX(camera);
+  camera.x.set(clamp(camera.x.get() + x, least, most));
+  camera.y.set(clamp(camera.y.get() + y, 0, lowestY(camera.bounds.get())));
+}
+
+/** The time at `focus`, which counts from the view's left edge, stays where it is. */
+export function zoomBy(camera: Camera, factor: number, focus: number): void {
+  'worklet';
+  const { x, zoom } = positionOf(camera);
+  const next = clamp(zoom * factor, Math.min(camera.bounds.get().minZoom, zoom), MAX_ZOOM);
+  camera.zoom.set(next);
+  camera.x.set(((x + focus) * next) / zoom - focus);
+}
+
+export function jumpTo(camera: Camera, { x, y, zoom }: Position): void {
+  'worklet';
+  camera.zoom.set(zoom);
+  camera.x.set(x);
+  camera.y.set(clamp(y, 0, lowestY(camera.bounds.get())));
+}
+
+const GLIDE = { duration: 480, easing: Easing.out(Easing.poly(4)) };
+
+export function glideTo(camera: Camera, x: number, y: number): void {
+  'worklet';
+  camera.x.set(withTiming(x, GLIDE));
+  camera.y.set(withTiming(clamp(y, 0, lowestY(camera.bounds.get())), GLIDE));
+  camera.rushesUntil.set(Date.now() + GLIDE.duration * 0.6);
+}
+
+/** Like the system's own lists, it keeps its momentum under reduced motion. */
+export function fling(camera: Camera, velocityX: number, velocityY: number): void {
+  'worklet';
+  const decay = (velocity: number, range: [number, number]) =>
+    withDecay({ velocity, clamp: range, reduceMotion: ReduceMotion.Never }, (finished) => {
+      if (finished && Math.abs(velocity) >= Math.max(Math.abs(velocityX), Math.abs(velocityY))) {
+        camera.rushesUntil.set(0);
+      }
+    });
+  camera.rushesUntil.set(Date.now() + Math.min(Math.hypot(velocityX, velocityY), 1200));
+  if (velocityX) camera.x.set(decay(velocityX, rangeOfX(camera)));
+  if (velocityY) camera.y.set(decay(velocityY, [0, lowestY(camera.bounds.get())]));
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The row at a point of the chart, or −1. */
+export function rowAt(camera: Camera, point: Point): number {
+  'worklet';
+  const { left, top, width, height, rowHeight, rowCount } = camera.bounds.get();
+  const inside = point.x >= 0 && point.x <= left + width && point.y >= top && point.y <= top + height;
+  const row = Math.floor((point.y - top + camera.y.get()) / rowHeight);
+  return inside && row < rowCount ? row : -1;
+}
+
+export const THUMB_HEIGHT = 48;
+
+/** Where the scroll thumb stands below the header. */
+export function thumbTop(camera: Camera): number {
+  'worklet';
+  const bounds = camera.bounds.get();
+  return (camera.y.get() / Math.max(lowestY(bounds), 1)) * (bounds.height - THUMB_HEIGHT);
+}

@@ -1,0 +1,42 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { Layout } from '@/core/gantt/layout';
+import { blocksOver } from '@/core/gantt/view';
+import { DRAW_AHEAD } from '@/platform/surface';
+import type { Attention, Interaction } from './interaction';
+import type { Metrics } from './metrics';
+import type { Scene } from './scene';
+import type { Viewport } from './viewport';
+
+export interface Chart {
+  viewport: Viewport;
+  interaction: Interaction;
+  metrics: Metrics;
+}
+
+export const ChartContext = createContext<Chart | null>(null);
+/** Apart from the rest, since every edit changes it. */
+export const LayoutContext = createContext<Layout | null>(null);
+
+export const useChart = (): Chart => use(ChartContext)!;
+export const useLayout = (): Layout => use(LayoutContext)!;
+
+export const useScene = <Part>(select: (scene: Scene) => Part): Part =>
+  useStore(useChart().viewport.scene, useShallow(select));
+
+export const useAttention = <Part>(select: (attention: Attention) => Part): Part =>
+  useStore(useChart().interaction.attention, useShallow(select));
+
+export const fromTo = (first: number, last: number): number[] =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+/** The first and the last stretch of the time axis to draw, if it is cut into stretches of this width. */
+export const columnsOf = ({ left, right }: Scene, width: number): [number, number] =>
+  blocksOver(left - DRAW_AHEAD, right + DRAW_AHEAD, width);
+
+/** The first and the last row to draw. */
+export function rowsOf({ firstRow, lastRow }: Scene, { rows }: Layout, { rowHeight }: Metrics): [number, number] {
+  const ahead = Math.ceil(DRAW_AHEAD / rowHeight);
+  return [Math.max(firstRow - ahead, 0), Math.min(lastRow + ahead, rows.length - 1)];
+}

@@ -1,0 +1,153 @@
+import { Gesture, type TouchData } from 'react-native-gesture-handler';
+import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fling, halt, lowestY, panBy, THUMB_HEIGHT, thumbTop, zoomBy, type Camera, type Point } from './camera';
+
+/** What touches come to. Points count from the chart's corner. */
+export interface TouchHandlers {
+  /** A finger has come down at the point, or has stopped being a possible tap. */
+  press(point: Point | null): void;
+  /** `braked` if the touch stopped the chart. */
+  tap(point: Point, braked: boolean): void;
+  hold(point: Point): void;
+  /** The end of a hold: where it was let go, unless it never moved. */
+  drop(point: Point | null): void;
+  abandon(): void;
+}
+
+/** While `on`, the finger draws a link and does not pan. */
+export interface LinkDrag {
+  on: SharedValue<boolean>;
+  /** Null until it has moved. */
+  finger: SharedValue<Point | null>;
+}
+
+interface Grip extends Point {
+  fingers: number;
+  spread: number;
+}
+
+interface Touch {
+  phase: 'over' | 'pressed' | 'panning' | 'scrubbing' | 'pinched';
+  held: boolean;
+  braked: boolean;
+  start: Point;
+  last: Grip;
+  /** A swipe along one axis stays on it. */
+  freeX: number;
+  freeY: number;
+}
+
+const SLOP = 8;
+const HOLD_MS = 350;
+/** Fingers that stand one above the other would make the zoom jump. */
+const LEAST_SPREAD = 30;
+const THUMB_REACH = 22;
+
+function gripOf(touches: readonly TouchData[]): Grip {
+  'worklet';
+  const [first, second = first] = touches as [TouchData, TouchData?];
+  const spread = Math.max(Math.hypot(first.x - second.x, first.y - second.y), LEAST_SPREAD);
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, spread, fingers: touches.length };
+}
+
+function isOnThumb(camera: Camera, { x, y }: Point): boolean {
+  'worklet';
+  const bounds = camera.bounds.get();
+  const along = y - bounds.top - thumbTop(camera);
+  const isLong = lowestY(bounds) > 2 * bounds.height;
+  return isLong && x > bounds.left + bounds.width - THUMB_REACH && along >= 0 && along <= THUMB_HEIGHT;
+}
+
+function startMoving(camera: Camera, touch: Touch, grip: Grip): Touch {
+  'worklet';
+  const [across, down] = [Math.abs(grip.x - touch.start.x), Math.abs(grip.y - touch.start.y)];
+  const phase = down > across && isOnThumb(camera, touch.start) ? 'scrubbing' : 'panning';
+  return { ...touch, phase, freeX: Number(across * 4 > down), freeY: Number(down * 4 > across) };
+}
+
+function follow(camera: Camera, { phase, last, freeX, freeY }: Touch, grip: Grip): void {
+  'worklet';
+  const bounds = camera.bounds.get();
+  if (phase === 'scrubbing') {
+    panBy(camera, 0, ((grip.y - last.y) * lowestY(bounds)) / (bounds.height - THUMB_HEIGHT));
+  } else if (grip.fingers === last.fingers) {
+    if (grip.fingers > 1) zoomBy(camera, grip.spread / last.spread, last.x - bounds.left);
+    panBy(camera, (last.x - grip.x) * freeX, (last.y - grip.y) * freeY);
+  }
+}
+
+/**
+ * One gesture for the whole chart, since rows come and go under the finger. Pan and pinch both follow the touches
+ * themselves, so that one runs into the other and whatever is under the fingers stays there.
+ */
+export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold, drop, abandon }: TouchHandlers) {
+  const nowhere = { x: 0, y: 0, fingers: 0, spread: 0 };
+  const rest: Touch = { phase: 'over', held: false, braked: false, start: nowhere, last: nowhere, freeX: 1, freeY: 1 };
+  const state = makeMutable(rest);
+
+  const end = () => {
+    'worklet';
+    state.set(rest);
+    camera.pinching.set(false);
+  };
+
+  const pan = Gesture.Pan()
+    .minDistance(SLOP)
+    .averageTouches(true)
+    .onTouchesDown(({ allTouches }) => {
+      const grip = gripOf(allTouches);
+      const braked = Date.now() < camera.rushesUntil.get();
+      halt(camera);
+      if (grip.fingers === 1) {
+        state.set({ ...rest, phase: 'pressed', braked, start: grip, last: grip });
+        scheduleOnRN(press, grip);
+      } else {
+        state.set({ ...rest, phase: 'pinched', last: grip });
+        camera.pinching.set(true);
+        scheduleOnRN(abandon);
+      }
+    })
+    .onTouchesMove(({ allTouches }) => {
+      let touch = state.get();
+      if (touch.phase === 'over') return;
+      const grip = gripOf(allTouches);
+      if (touch.phase === 'pressed') {
+        if (Math.hypot(grip.x - touch.start.x, grip.y - touch.start.y) < SLOP) return;
+        touch = startMoving(camera, touch, grip);
+        scheduleOnRN(press, null);
+      }
+      if (touch.held && link.on.get()) link.finger.set(grip);
+      else follow(camera, touch, grip);
+      state.set({ ...touch, last: grip });
+    })
+    .onTouchesUp(({ changedTouches }) => {
+      const { phase, held, braked, start } = state.get();
+      if (held) scheduleOnRN(drop, phase === 'pressed' ? null : gripOf(changedTouches));
+      else if (phase === 'pressed') scheduleOnRN(tap, start, braked);
+      if (held || phase === 'pressed') end();
+    })
+    .onEnd(({ velocityX, velocityY }, success) => {
+      const { phase, freeX, freeY } = state.get();
+      if (success && phase === 'panning') fling(camera, -velocityX * freeX, -velocityY * freeY);
+    })
+    .onTouchesCancelled(() => {
+      if (state.get().phase === 'over') return;
+      scheduleOnRN(abandon);
+      end();
+    })
+    .onFinalize(() => {
+      camera.pinching.set(false);
+    });
+
+  const longPress = Gesture.LongPress()
+    .minDuration(HOLD_MS)
+    .onStart(() => {
+      const touch = state.get();
+      if (touch.phase !== 'pressed') return;
+      state.set({ ...touch, held: true });
+      scheduleOnRN(hold, touch.start);
+    });
+
+  return Gesture.Simultaneous(pan, longPress);
+}

@@ -1,0 +1,34 @@
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { layOut, type Layout } from '@/core/gantt/layout';
+import { useOpenEditor } from '../editor/useOpenEditor';
+import { useProject, useProjectState } from '../project/context';
+import { useNow } from '../project/useNow';
+import { useShownTasks } from '../project/useShownTasks';
+import type { Chart } from './context';
+import { Interaction } from './interaction';
+import { useLabelOf } from './labels';
+import { useMetrics } from './metrics';
+import { useLinkCommands } from './useLinkCommands';
+import { Viewport } from './viewport';
+
+/** The chart's controllers, which outlive its renders and are handed the plan as it changes. */
+export function useChartState(): { chart: Chart; layout: Layout } {
+  const project = useProject();
+  const rows = useShownTasks();
+  const tasks = useProjectState((state) => state.plan.tasks);
+  const outline = useProjectState((state) => state.plan.outline);
+  const layout = useMemo(() => layOut({ tasks, outline }, rows), [tasks, outline, rows]);
+  const metrics = useMetrics();
+  const content = { layout, metrics, now: useNow() };
+  const abilities = { ...useLinkCommands(), edit: useOpenEditor(), labelOf: useLabelOf() };
+  const still = useReducedMotion();
+  const [viewport] = useState(() => new Viewport(project, content, still));
+  const [interaction] = useState(() => new Interaction(viewport, content, abilities));
+  useLayoutEffect(() => {
+    viewport.show(content);
+    interaction.use(content, abilities);
+  });
+  useEffect(() => () => viewport.leave(), [viewport]);
+  return { chart: useMemo(() => ({ viewport, interaction, metrics }), [viewport, interaction, metrics]), layout };
+}

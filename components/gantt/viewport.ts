@@ -1,0 +1,171 @@
+import { scheduleOnUI } from 'react-native-worklets';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { barOf, type Extent, type Layout } from '@/core/gantt/layout';
+import { MIN_ZOOM, scaleAt, ZOOMS, type Scale } from '@/core/gantt/scale';
+import { firstInView, fitted, openingAt, revealAt, todayAt } from '@/core/gantt/view';
+import type { Task } from '@/core/plan/plan';
+import { DAY, type Wall } from '@/core/time/wall';
+import type { SurfaceInput } from '@/platform/surface';
+import type { ProjectStore } from '@/store/project-store';
+import {
+  createCamera,
+  glideTo,
+  halt,
+  jumpTo,
+  panBy,
+  positionOf,
+  zoomBy,
+  type Bounds,
+  type Camera,
+  type Position,
+} from './camera';
+import type { Metrics } from './metrics';
+import { sceneOf, type Scene } from './scene';
+
+export interface Content {
+  layout: Layout;
+  metrics: Metrics;
+  now: Wall;
+}
+
+/** Where each project's chart was left, for coming back from another view. */
+const lastPositions = new WeakMap<ProjectStore, Position>();
+
+/** Moves the camera on the user's commands, and keeps the scene that is drawn. */
+export class Viewport implements SurfaceInput {
+  readonly camera: Camera;
+  readonly scene: StoreApi<Scene>;
+  private height: number;
+
+  constructor(
+    private readonly project: ProjectStore,
+    private content: Content,
+    /** Reduced motion. */
+    private readonly still: boolean,
+  ) {
+    const { layout, metrics, now } = content;
+    this.height = metrics.maxHeight;
+    const zoom = ZOOMS[project.state.getState().prefs.ganttScale];
+    const x = Math.round(openingAt(this.rowsFrom(0), now, zoom, metrics.width));
+    const last = lastPositions.get(project);
+    const fits = last && last.y < layout.rows.length * metrics.rowHeight;
+    this.camera = createCamera(fits ? last : { x, y: 0, zoom }, this.bounds());
+    this.scene = createStore(() => sceneOf(this.camera));
+  }
+
+  /** The part of the time axis that is in view. */
+  get view(): Extent {
+    const left = this.camera.x.get();
+    return { left, right: left + this.content.metrics.width };
+  }
+
+  show(content: Content, height = this.height): void {
+    this.content = content;
+    this.height = height;
+    const { camera } = this;
+    const bounds = this.bounds();
+    const before = camera.bounds.get();
+    if ((Object.keys(bounds) as (keyof Bounds)[]).every((key) => bounds[key] === before[key])) return;
+    camera.bounds.set(bounds);
+    if (bounds.rowCount < before.rowCount || bounds.height > before.height) this.scrollBy(0, 0);
+  }
+
+  resize(chartHeight: number): void {
+    this.show(this.content, Math.max(chartHeight - this.content.metrics.headerHeight, 1));
+  }
+
+  readonly draw = (scene: Scene): void => {
+    this.scene.setState(scene);
+    const ganttScale = scaleAt(scene.zoom);
+    if (ganttScale !== this.project.state.getState().prefs.ganttScale) this.project.setPrefs({ ganttScale });
+  };
+
+  leave(): void {
+    lastPositions.set(this.project, positionOf(this.camera));
+    scheduleOnUI(halt, this.camera);
+  }
+
+  scrollBy(x: number, y: number): void {
+    this.run(panBy, x, y);
+  }
+
+  zoomBy(factor: number, x: number): void {
+    this.run(zoomBy, factor, Math.max(x - this.content.metrics.nameWidth, 0));
+  }
+
+  turnPage(direction: 1 | -1): void {
+    this.scrollBy(0, direction * (this.height - this.content.metrics.rowHeight));
+  }
+
+  /** Scrolls no more than it takes to show a row and its two neighbours. */
+  showRow(row: number): void {
+    const { rowHeight } = this.content.metrics;
+    const y = this.camera.y.get();
+    this.scrollBy(0, Math.min((row - 1) * rowHeight - y, 0) + Math.max((row + 2) * rowHeight - y - this.height, 0));
+  }
+
+  reveal(task: Task, labelWidth: number, again: boolean): void {
+    const { y, zoom } = positionOf(this.camera);
+    this.moveTo(revealAt(barOf(task, zoom), labelWidth, this.view, again), y);
+  }
+
+  /** Goes to the first row that is under way about today, unless one of those in view is. */
+  showToday(): void {
+    const { layout, metrics, now } = this.content;
+    const { y, zoom } = positionOf(this.camera);
+    const left = todayAt(now, zoom, metrics.width);
+    const view = { left, right: left + metrics.width };
+    const row = firstInView(this.rowsFrom(y), zoom, view) < 0 ? firstInView(layout.rows, zoom, view) : -1;
+    this.moveTo(left, row < 0 ? y : row * metrics.rowHeight);
+  }
+
+  fit(): void {
+    const { zoom, left } = fitted(this.content.layout, this.content.metrics.width);
+    this.run(jumpTo, { x: left, y: this.camera.y.get(), zoom });
+  }
+
+  /** One bar keeps its place: the preferred task's if it is in view, else the first that is. */
+  setScale(scale: Scale, preferred?: Task): void {
+    const { x, y, zoom } = positionOf(this.camera);
+    const tasks = [...(preferred ? [preferred] : []), ...this.rowsFrom(y)];
+    const anchor = tasks[firstInView(tasks, zoom, this.view)];
+    const focus = anchor ? Math.max(barOf(anchor, zoom).left - x, 0) : this.content.metrics.width / 2;
+    this.run(jumpTo, { x: ((x + focus) * ZOOMS[scale]) / zoom - focus, y, zoom: ZOOMS[scale] });
+  }
+
+  private moveTo(x: number, y: number): void {
+    const from = positionOf(this.camera);
+    if (this.still || (x === from.x && y === from.y)) this.run(jumpTo, { ...from, x, y });
+    else this.run(glideTo, x, y);
+  }
+
+  /** Stops the camera and moves it, on the UI thread. */
+  private run<Values extends unknown[]>(move: (camera: Camera, ...values: Values) => void, ...values: Values): void {
+    const { camera } = this;
+    scheduleOnUI(() => {
+      'worklet';
+      halt(camera);
+      move(camera, ...values);
+    });
+  }
+
+  private rowsFrom(y: number): readonly Task[] {
+    const { layout, metrics } = this.content;
+    return layout.rows.slice(Math.floor(y / metrics.rowHeight), Math.ceil((y + this.height) / metrics.rowHeight));
+  }
+
+  private bounds(): Bounds {
+    const { layout, metrics, now } = this.content;
+    return {
+      left: metrics.nameWidth,
+      top: metrics.headerHeight,
+      width: metrics.width,
+      height: this.height,
+      rowHeight: metrics.rowHeight,
+      rowCount: layout.rows.length,
+      firstDay: Math.floor(Math.min(layout.start, now) / DAY),
+      lastDay: Math.ceil(Math.max(layout.end, now) / DAY),
+      minZoom: Math.min(MIN_ZOOM, fitted(layout, metrics.width).zoom),
+    };
+  }
+}

@@ -1,0 +1,79 @@
+import type { ViewPrefs } from '../queries/prefs';
+import { isWorkDay, type Calendar } from '../time/calendar';
+import { DAY, dayOf, fromDayjs, toDayjs, weekdayOf, type Day, type Wall } from '../time/wall';
+
+export type Scale = ViewPrefs['ganttScale'];
+export type Unit = Scale | 'year';
+
+/** A zoom is in pixels per day. The time axis is the project's wall clock, so every day is equally wide. */
+export const ZOOMS: Record<Scale, number> = { day: 34, week: 15, month: 120 / 30.4375, quarter: 120 / 91.3125 };
+export const MAX_ZOOM = 240;
+/** The end of a pinch, unless the plan needs less to fit. */
+export const MIN_ZOOM = 0.5;
+
+export const xOf = (wall: Wall, zoom: number): number => (wall / DAY) * zoom;
+
+export const scaleAt = (zoom: number): Scale =>
+  zoom >= 22 ? 'day' : zoom >= 7 ? 'week' : zoom >= 1.6 ? 'month' : 'quarter';
+
+/** A row of the date header: a cell for every `count` units. */
+export interface Tier {
+  unit: Unit;
+  count: number;
+}
+
+const NARROWEST_YEARS = 44;
+const one = (unit: Unit): Tier => ({ unit, count: 1 });
+
+/** The header's rows. Years have none above them. */
+export function tiersAt(zoom: number): { upper?: Tier; lower: Tier } {
+  const scale = scaleAt(zoom);
+  if (zoom >= 0.3) return { upper: one(scale === 'day' || scale === 'week' ? 'month' : 'year'), lower: one(scale) };
+  const count = [1, 2, 5, 10, 20, 50].find((years) => years * 365 * zoom >= NARROWEST_YEARS) ?? 100;
+  return { lower: { unit: 'year', count } };
+}
+
+export interface Cell {
+  first: Day;
+  /** The first day of the next cell. */
+  next: Day;
+}
+
+const MONTHS = { month: 1, quarter: 3, year: 12 };
+
+export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): Cell {
+  if (unit === 'day') return { first: day, next: day + 1 };
+  if (unit === 'week') {
+    const first = day - ((weekdayOf(day) - firstWeekday + 7) % 7);
+    return { first, next: first + 7 };
+  }
+  const months = MONTHS[unit] * count;
+  const date = toDayjs(day * DAY).date(1);
+  const first = date.subtract((date.year() * 12 + date.month()) % months, 'month');
+  return { first: dayOf(fromDayjs(first)), next: dayOf(fromDayjs(first.add(months, 'month'))) };
+}
+
+/** The cells that lie between two positions, wholly or in part. */
+export function cellsBetween(tier: Tier, left: number, right: number, zoom: number, firstWeekday: number): Cell[] {
+  const cells: Cell[] = [];
+  for (let day = Math.floor(left / zoom); day * zoom < right; day = cells.at(-1)!.next) {
+    cells.push(cellAt(tier, day, firstWeekday));
+  }
+  return cells;
+}
+
+/** Narrower days would turn their shading into noise. */
+const NARROWEST_SHADE = 3;
+
+/** The runs of non-working days between two positions. */
+export function daysOffBetween(calendar: Calendar, left: number, right: number, zoom: number): Cell[] {
+  const runs: Cell[] = [];
+  if (zoom < NARROWEST_SHADE) return runs;
+  for (let day = Math.floor(left / zoom); day * zoom < right; day++) {
+    if (isWorkDay(calendar, day)) continue;
+    const last = runs.at(-1);
+    if (last?.next === day) last.next++;
+    else runs.push({ first: day, next: day + 1 });
+  }
+  return runs;
+}

@@ -1,0 +1,64 @@
+import type { Task } from '../plan/plan';
+import { DAY, type Wall } from '../time/wall';
+import { barOf, sideOf, type Extent, type Layout } from './layout';
+import { xOf, ZOOMS } from './scale';
+
+/** The room between a bar that is brought into view and the view's edge. */
+export const MARGIN = 24;
+
+/**
+ * Where the view's left edge goes to show a bar with its label. If both do not fit it shows the start and, asked
+ * `again`, the end and the start in turn. A bar in full view stays where it is.
+ */
+export function revealAt(bar: Extent, labelWidth: number, view: Extent, again: boolean): number {
+  const width = view.right - view.left;
+  const shows = (x: number) => x >= view.left && x <= view.right;
+  const end = bar.right + Math.min(labelWidth, width - 2 * MARGIN);
+  const spare = width - (end - bar.left);
+  if (shows(bar.left) && shows(bar.right) && (!again || shows(end))) return view.left;
+  if (spare >= MARGIN) return bar.left - Math.min(spare / 2, width / 4);
+  const atStart = bar.left - Math.min(MARGIN, Math.max((width - (bar.right - bar.left)) / 2, MARGIN / 4));
+  return again && shows(bar.left) && !shows(end) ? end + MARGIN / 2 - width : atStart;
+}
+
+/** The zoom and the left edge that show all rows' bars, with some room for the last label. */
+export function fitted({ start, end }: Pick<Layout, 'start' | 'end'>, width: number): { zoom: number; left: number } {
+  const room = width - MARGIN - Math.min(width / 5, 130);
+  const zoom = Math.min(room / Math.max((end - start) / DAY, 1), 3 * ZOOMS.day);
+  return { zoom, left: xOf(start, zoom) - MARGIN };
+}
+
+export const todayAt = (now: Wall, zoom: number, width: number): number => xOf(now, zoom) - width / 3;
+
+/** The first of the tasks whose bar shows in a view, or −1. */
+export const firstInView = (tasks: readonly Task[], zoom: number, view: Extent): number =>
+  tasks.findIndex((task) => sideOf(barOf(task, zoom), view) === 0);
+
+/** Where the chart opens: at today if one of the top rows is under way about then, else at the first of them. */
+export function openingAt(topRows: readonly Task[], now: Wall, zoom: number, width: number): number {
+  const today = todayAt(now, zoom, width);
+  if (!topRows[0]) return today;
+  const first = barOf(topRows[0], zoom).left - MARGIN;
+  const showsToday = xOf(now, zoom) >= first && xOf(now, zoom) < first + width - MARGIN;
+  return showsToday || firstInView(topRows, zoom, { left: today, right: today + width }) < 0 ? first : today;
+}
+
+/** The numbers of the first and the last block of a given size that a stretch touches. */
+export const blocksOver = (from: number, to: number, size: number): [number, number] => [
+  Math.floor(from / size),
+  Math.ceil(to / size) - 1,
+];
+
+const EDGE = 30;
+const EDGE_SPEED = 700;
+
+/**
+ * Pixels a second by which a drag scrolls, at a position on a side of the given size. It starts gently, so that a row
+ * at the edge can be hit, and gathers pace, so that one far away can be reached.
+ */
+export function edgeSpeed(position: number, size: number, seconds: number): number {
+  'worklet';
+  const depth = Math.min(Math.max(EDGE - position, position - size + EDGE, 0) / EDGE, 1.5);
+  const pace = Math.min(Math.max(seconds - 0.15, 0) * 2.5, 7);
+  return (position < size / 2 ? -1 : 1) * depth * pace * EDGE_SPEED;
+}

@@ -1,0 +1,51 @@
+import type { CSSProperties } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import type * as Native from './marks';
+
+// Plain elements: React Native for Web's View and Text each run a dozen hooks that a drawing has no use for.
+
+const base = StyleSheet.create({
+  box: { display: 'flex', flexDirection: 'column', boxSizing: 'border-box', borderWidth: 0, borderStyle: 'solid' },
+  words: { whiteSpace: 'pre' } as TextStyle,
+  1: { whiteSpace: 'nowrap', overflow: 'hidden', textOverflow: 'ellipsis' } as TextStyle,
+  2: {
+    display: '-webkit-box',
+    WebkitBoxOrient: 'vertical',
+    WebkitLineClamp: 2,
+    overflow: 'hidden',
+    overflowWrap: 'anywhere',
+  } as unknown as TextStyle,
+});
+
+/** On the web, StyleSheet is also the function that turns styles into class names. */
+const classOf = (...styles: object[]) => (StyleSheet as unknown as (styles: object[]) => [string])(styles)[0];
+
+export const Box: typeof Native.Box = ({ look, place, testID, children }) => (
+  <div className={classOf(base.box, look)} style={place as CSSProperties} data-testid={testID}>
+    {children}
+  </div>
+);
+
+export const Words: typeof Native.Words = ({ look, place, lines, testID, children }) => (
+  <div className={classOf(base[lines ?? 'words'], look)} style={place as CSSProperties} data-testid={testID}>
+    {children}
+  </div>
+);
+
+export const Control: typeof Native.Control = ({ look, place, label, checked, onAction, testID, children }) => (
+  <div
+    role={checked === undefined ? 'button' : 'checkbox'}
+    tabIndex={0}
+    aria-label={label}
+    aria-checked={checked}
+    // A click that no pointer made comes from a screen reader.
+    onClick={(event) => event.detail === 0 && onAction('activate')}
+    onKeyDown={(event) => (event.key === 'Enter' || event.key === ' ') && onAction('activate')}
+    onFocus={(event) => event.target.matches(':focus-visible') && onAction('focus')}
+    className={classOf(base.box, look)}
+    style={place as CSSProperties}
+    data-testid={testID}
+  >
+    {children}
+  </div>
+);

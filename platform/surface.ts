@@ -1,0 +1,22 @@
+import type { RefObject } from 'react';
+import type { View, ViewStyle } from 'react-native';
+
+/** How far beyond its edges a surface is drawn. Phones move it on one thread and draw it, later, on another. */
+export const DRAW_AHEAD: number = 260;
+
+/** Whether there is a mouse and no touch screen, so that targets may be smaller than a thumb. */
+export const hasOnlyMouse = (): boolean => false;
+
+/** For a view that shows a part of something larger. */
+export const PORTHOLE: ViewStyle = { overflow: 'hidden' };
+/** For a view whose transform changes on every frame. */
+export const MOVING: ViewStyle = {};
+
+export interface SurfaceInput {
+  scrollBy(x: number, y: number): void;
+  /** `x` counts from the view's left edge. */
+  zoomBy(factor: number, x: number): void;
+}
+
+/** The wheel, the trackpad and the scroll keys, for a view that pans and zooms by gestures. */
+export function useSurfaceInput(_view: RefObject<View | null>, _input: SurfaceInput): void {}

@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+import type { ViewStyle } from 'react-native';
+import type * as Native from './surface';
+
+export const DRAW_AHEAD: typeof Native.DRAW_AHEAD = 0;
+
+export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-pointer: coarse)').matches;
+
+// Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
+export const PORTHOLE: typeof Native.PORTHOLE = { contain: 'strict' } as ViewStyle;
+export const MOVING: typeof Native.MOVING = { willChange: 'transform' } as ViewStyle;
+
+const LINE = 40;
+/** A notch of a mouse wheel is far larger than a step of a trackpad's pinch. */
+const LARGEST_ZOOM_STEP = 25;
+
+function keySteps(page: number): Record<string, [number, number] | undefined> {
+  return {
+    ArrowLeft: [-2 * LINE, 0],
+    ArrowRight: [2 * LINE, 0],
+    ArrowUp: [0, -LINE],
+    ArrowDown: [0, LINE],
+    PageUp: [0, -page],
+    PageDown: [0, page],
+    Home: [0, -Infinity],
+    End: [0, Infinity],
+  };
+}
+
+export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
+  useEffect(() => {
+    const element = view.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    const options = { signal: listening.signal, passive: false };
+    const page = () => element.clientHeight - 3 * LINE;
+
+    function onWheel(event: WheelEvent) {
+      event.preventDefault();
+      const unit = event.deltaMode === 0 ? 1 : event.deltaMode === 1 ? LINE : page();
+      const [x, y] = [event.deltaX * unit, event.deltaY * unit];
+      if (event.ctrlKey || event.metaKey) {
+        const step = Math.min(Math.max(y, -LARGEST_ZOOM_STEP), LARGEST_ZOOM_STEP);
+        input.zoomBy(Math.exp(-step / 100), event.clientX - element.getBoundingClientRect().left);
+      } else if (event.shiftKey) input.scrollBy(x + y, 0);
+      else input.scrollBy(x, y);
+    }
+
+    function onKey(event: KeyboardEvent) {
+      const step = keySteps(page())[event.key];
+      if (!step || event.altKey || event.metaKey) return;
+      event.preventDefault();
+      // The focused child may be about to go.
+      element.focus({ preventScroll: true });
+      input.scrollBy(...step);
+    }
+
+    // The gesture library gives the pointer to the child under it, which may be gone before the gesture ends.
+    function keepPointer(event: PointerEvent) {
+      if (event.isTrusted && element.contains(event.target as Node)) element.setPointerCapture(event.pointerId);
+    }
+
+    element.addEventListener('wheel', onWheel, options);
+    element.addEventListener('keydown', onKey, options);
+    element.parentElement!.addEventListener('pointerdown', keepPointer, options);
+    return () => listening.abort();
+  }, [view, input]);
+};
