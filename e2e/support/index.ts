@@ -29,7 +29,7 @@ function shiftClock(offset) {
 /** Puts a plan on the server, exactly as it is. */
 async function upload(account, plan) {
   const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
-  const { body } = await account.call('PUT', `/projects/${plan.project.id}/changes?form=stored`, { changes });
+  const { body } = await account.push(plan.project.id, changes);
   expect(body.results.filter(({ status }) => status !== 200)).toEqual([]);
 }
 

@@ -15,14 +15,18 @@ const querySchema = v.object({
   since: v.pipe(v.optional(v.string(), '0'), v.regex(/^\d{1,9}$/), v.transform(Number)),
   mark: v.optional(v.string(), ''),
 });
-const pushBody = v.object({ changes: v.array(v.unknown()) });
+const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(999_999_999));
+const pushBody = v.object({
+  changes: v.array(v.unknown()),
+  /** Asks for the stored form. */
+  since: v.optional(v.object({ version: versionSchema, mark: v.string() })),
+});
 
-function readRequest({ params, query }: { params: unknown; query: unknown }) {
+function readProjectId(params: unknown): string {
   const { id } = params as { id: string };
   // An address cannot hold an id of dots alone.
   if (!isRecordId(id) || /^\.+$/.test(id)) throw noSuchProject();
-  const { form, since, mark } = readInput(querySchema, query);
-  return { id, stored: form === 'stored', since: { version: since, mark } };
+  return id;
 }
 
 const timed = (reply: object) => ({ ...reply, serverTime: timestamp(Date.now()) });
@@ -43,8 +47,10 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
 
   app.get('/projects/:id', async (request) => {
     const { userId } = request;
-    const { id, stored, since } = readRequest(request);
-    if (stored) return timed(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
+    const id = readProjectId(request.params);
+    const { form, since: version, mark } = readInput(querySchema, request.query);
+    const since = { version, mark };
+    if (form === 'stored') return timed(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
     const [head] = await readHeads(db, userId, id);
     if (!head || head.project.deleted) throw noSuchProject();
     const reply =
@@ -55,14 +61,14 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
   });
 
   app.put('/projects/:id/changes', { bodyLimit: SYNC_LIMITS.bodyBytes }, async (request) => {
-    const { id, stored, since } = readRequest(request);
-    const { changes } = readInput(pushBody, request.body);
+    const id = readProjectId(request.params);
+    const { changes, since } = readInput(pushBody, request.body);
     if (changes.length > SYNC_LIMITS.changesPerPush) {
       throw new ApiError(413, 'tooLarge', `A push holds at most ${SYNC_LIMITS.changesPerPush} changes.`);
     }
     const items = changes.map((item) => receive(id, item));
     const push = (ledger: Ledger): Promise<object> =>
-      stored ? answerPush(ledger, since, items) : publicPush(ledger, items);
+      since ? answerPush(ledger, since, items) : publicPush(ledger, items);
     return timed(await Ledger.write(db, request.userId, id, push));
   });
 }

@@ -31,6 +31,19 @@ test.each([
   expect(app.device.storage.values).toEqual(stored);
 });
 
+test.each([
+  [200, 1],
+  [422, 0],
+])('a bare result of %i leaves %i in the queue', async (status, unsent) => {
+  const { session, apps } = await devicesInStep(1, ['Roof']);
+  await apps[0].edit((plan) => saveTask(plan, 'Roof', { flagged: true }));
+  const results = [{ id: apps[0].project.journal.queue[0].changes[0].id, status }];
+  const backend = await backendThat((response) => response.end(JSON.stringify({ results, records: [], version: 2 })));
+  const app = await launch(backend, session, apps[0].device);
+  await app.round();
+  expect([app.workspace.unsent, app.project.plan.tasks[0].flagged]).toEqual([unsent, unsent === 1]);
+});
+
 test('a call that hangs is given up, and gets twice as long the next time', async () => {
   const backend = await backendThat(() => {});
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });

@@ -26,7 +26,7 @@ const user = v.object({
 const cursor = { version: v.number(), mark: v.string() };
 const heads = v.array(v.object({ id: v.string(), ...cursor }));
 const stored = v.record(v.picklist(TABLES), v.custom(Array.isArray));
-const results = v.array(v.looseObject({ id: v.unknown(), status: v.picklist([200, 409, 422]) }));
+const results = (...statuses: number[]) => v.array(v.object({ id: v.unknown(), status: v.picklist(statuses) }));
 const provider = v.object({
   id: v.string(),
   name: v.string(),
@@ -40,7 +40,11 @@ const REPLIES = {
   providers: v.object({ providers: v.array(provider) }),
   listing: v.object({ projects: heads, deleted: heads, serverTime: v.string() }),
   delta: v.object({ ...cursor, stored, rewound: v.boolean() }),
-  push: v.object({ ...cursor, stored, rewound: v.boolean(), results }),
+  // A change counts as taken only together with the records that cover it. Refusals need none.
+  push: v.union([
+    v.object({ ...cursor, stored, rewound: v.boolean(), results: results(200, 409, 422) }),
+    v.object({ results: results(409, 422) }),
+  ]),
   error: v.object({ error: v.string(), message: v.string() }),
 };
 
@@ -102,9 +106,18 @@ export class HttpBackend implements Backend {
     return this.call('GET', projectPath(id), REPLIES.delta, { token, query: sinceQuery(since) }) as Promise<Delta>;
   }
 
-  pushChanges(token: string, id: string, since: Cursor, changes: readonly PendingChange[]): Promise<PushReply> {
-    const call = { token, query: sinceQuery(since), body: { changes } };
-    return this.call('PUT', `${projectPath(id)}/changes`, REPLIES.push, call) as Promise<PushReply>;
+  async pushChanges(
+    token: string,
+    id: string,
+    { version, mark }: Cursor,
+    changes: readonly PendingChange[],
+  ): Promise<PushReply> {
+    const since = { version, mark };
+    const reply = await this.call('PUT', `${projectPath(id)}/changes`, REPLIES.push, {
+      token,
+      body: { changes, since },
+    });
+    return { ...since, stored: {}, rewound: false, ...reply } as PushReply;
   }
 
   private async call<Reply>(method: string, path: string, shape: v.GenericSchema<Reply>, call: Call): Promise<Reply> {

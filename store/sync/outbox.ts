@@ -45,7 +45,7 @@ export class Outbox {
   }
 
   finished(queue: readonly Action[]): { actions: Action[]; someRefused: boolean } {
-    const actions = queue.filter(({ id, changes }) => this.answered.get(id) === changes.length);
+    const actions = queue.filter(({ id, changes }) => (this.answered.get(id) ?? 0) >= changes.length);
     return { actions, someRefused: actions.some(({ id }) => this.refused.has(id)) };
   }
 
