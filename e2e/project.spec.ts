@@ -28,7 +28,7 @@ test('settings refuse a bad calendar, recalculate tasks, and manage phases and r
   await gantry.button('Move Build').scrollIntoViewIfNeeded();
   const build = await touch.down(gantry.button('Move Build'));
   await touch.move({ x: build.x, y: build.y - 60 });
-  await touch.up();
+  await touch.drop();
   await expect(gantry.field('Phase name').first()).toHaveValue('Build');
 
   await gantry.tap('Close');

@@ -48,20 +48,20 @@ test('a row changes status, percent and flag, and the top bar undoes and redoes 
 test('sorting, grouping and display options are kept for the project', async ({ page, gantry }) => {
   await gantry.open(
     [
-      { name: 'Step 10', notes: 'A note', resourceIds: ['Ana'] },
-      { name: 'Step 2', percent: 10 },
-      { name: 'Step 1', status: 'complete' },
+      { id: 's10', name: 'Step 10', notes: 'A note', resourceIds: ['Ana'] },
+      { id: 's2', name: 'Step 2', percent: 10 },
+      { id: 's1', name: 'Step 1', status: 'complete' },
     ],
     { resources: ['Ana'] },
   );
   await gantry.display('Name');
-  await expect.poll(gantry.rowIds).toEqual(['Step 1', 'Step 2', 'Step 10']);
+  await expect.poll(gantry.rowIds).toEqual(['s1', 's2', 's10']);
   await gantry.field('Search').fill('an');
   await gantry.tap('Filter by Ana');
-  await expect.poll(gantry.rowIds).toEqual(['Step 10']);
+  await expect.poll(gantry.rowIds).toEqual(['s10']);
   await gantry.tap('Clear');
 
-  await expect(gantry.row('Step 10')).toContainText(/A note.*Ana/);
+  await expect(gantry.row('s10')).toContainText(/A note.*Ana/);
   for (const option of ['Group by status', 'Show completed tasks', 'Show notes', 'Compact'])
     await gantry.display(option);
   // A toast shows that everything before it has been stored.
@@ -69,9 +69,9 @@ test('sorting, grouping and display options are kept for the project', async ({ 
   await gantry.tap('20%', 'radio');
   await expect(gantry.toast()).toBeVisible();
   await page.reload();
-  await expect.poll(gantry.rowIds).toEqual(['Step 10', 'Step 2']);
+  await expect.poll(gantry.rowIds).toEqual(['s10', 's2']);
   await expect(page.getByRole('heading', { name: 'In progress' })).toBeVisible();
-  await expect(gantry.row('Step 10')).not.toContainText(/A note|Ana/);
+  await expect(gantry.row('s10')).not.toContainText(/A note|Ana/);
 });
 
 test('a phone shows ten compact rows', async ({ gantry }) => {
@@ -94,7 +94,7 @@ test('in 2,000 rows: few are mounted, a drag scrolls at the edge, and edits keep
   await touch.move({ x: handle.x, y: list.y + list.height - 4 });
   await expect.poll(async () => Number((await gantry.rowIds()).at(-1).slice(1))).toBeGreaterThan(60);
   await touch.move({ x: handle.x, y: list.y + list.height / 2 });
-  await touch.up();
+  await touch.drop();
   await expect(gantry.toast()).toContainText('Moved “T2”');
   await expect(gantry.row('T2')).toBeInViewport();
   const ids = await gantry.rowIds();

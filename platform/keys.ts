@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, type GestureResponderEvent } from 'react-native';
 
 /** Android's Back, or Esc in a browser. Of the enabled handlers, only the one enabled last is called. */
 export function useBack(handler: () => void, enabled = true): void {
@@ -23,3 +23,9 @@ export function useShortcut(
   _handler: () => void,
   _options?: { enabled?: boolean; whileTyping?: boolean },
 ): void {}
+
+/** The keys that were held during a click. */
+export const modifiersOf = (_event: GestureResponderEvent): { shift: boolean; mod: boolean } => ({
+  shift: false,
+  mod: false,
+});

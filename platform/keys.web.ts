@@ -37,3 +37,8 @@ export const useShortcut: typeof Native.useShortcut = (keys, handler, { enabled 
     return () => removeEventListener('keydown', listener, true);
   }, [keys, enabled, whileTyping]);
 };
+
+export const modifiersOf: typeof Native.modifiersOf = (event) => {
+  const { shiftKey, ctrlKey, metaKey } = event as unknown as MouseEvent;
+  return { shift: shiftKey, mod: ctrlKey || metaKey };
+};

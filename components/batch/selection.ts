@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { haptics } from '@/platform/haptics';
+import type { Exceptions } from './exceptions';
 
 interface Selection {
   /** Null outside selection mode. It may hold tasks that are hidden, or that have been deleted since. */
   ids: ReadonlySet<string> | null;
   /** The task tapped last, from which a range starts. */
   anchorId: string | null;
+  /** What the last batch left undone, until the selection changes. */
+  exceptions?: Exceptions;
 }
 
 /** The tasks chosen for a batch edit. The Task List and the Gantt chart share it. */
@@ -15,11 +18,11 @@ export const useIsSelecting = (): boolean => useSelection((selection) => selecti
 export const useIsSelected = (id: string): boolean => useSelection((selection) => selection.ids?.has(id) ?? false);
 export const isSelecting = (): boolean => useSelection.getState().ids !== null;
 
-export const endSelection = (): void => useSelection.setState({ ids: null, anchorId: null });
+export const endSelection = (): void => useSelection.setState({ ids: null, anchorId: null, exceptions: undefined });
 
 /** Enters selection mode with exactly these tasks. */
-export function selectOnly(ids: Iterable<string>): void {
-  useSelection.setState({ ids: new Set(ids) });
+export function selectOnly(ids: Iterable<string>, exceptions?: Exceptions): void {
+  useSelection.setState({ ids: new Set(ids), exceptions });
 }
 
 export function selectMore(ids: Iterable<string>): void {

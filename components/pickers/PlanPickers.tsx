@@ -69,17 +69,20 @@ export function PhasePicker({ value, onPick }: SingleProps) {
 interface ResourcePickerProps {
   title: string;
   value: readonly string[];
+  /** Offers only these, and no new ones. */
+  among?: ReadonlySet<string>;
   onChange(ids: readonly string[]): void;
 }
 
-export function ResourcePicker({ title, value, onChange }: ResourcePickerProps) {
-  const resources = sortByName(usePlan().resources, useFormats().locale);
+export function ResourcePicker({ title, value, among, onChange }: ResourcePickerProps) {
+  const resources = sortByName(usePlan().resources, useFormats().locale).filter(({ id }) => among?.has(id) ?? true);
   const [ids, setIds] = useState(value);
   const toggle = (id: string) => {
     const next = ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
     setIds(next);
     onChange(next);
   };
+  const creation = useCreation(resources, addResource, toggle);
   return (
     <Picker
       multiple
@@ -87,7 +90,7 @@ export function ResourcePicker({ title, value, onChange }: ResourcePickerProps) 
       search={(text) => matchingNames(resources, text)}
       chosenIds={ids}
       onPick={toggle}
-      creation={useCreation(resources, addResource, toggle)}
+      creation={among ? undefined : creation}
     />
   );
 }

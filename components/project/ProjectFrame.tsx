@@ -8,6 +8,9 @@ import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
 import { useIsCovered } from '@/ui/Overlay';
 import { useIsWide } from '@/ui/theme';
+import { ExceptionsNotice } from '../batch/ExceptionsNotice';
+import { SelectionBar } from '../batch/SelectionBar';
+import { useSelectionMode } from '../batch/useSelectionMode';
 import { openSettings, type Tab } from '../shell/navigation';
 import { Screen } from '../shell/Screen';
 import { TabStrip } from '../shell/TabStrip';
@@ -40,11 +43,13 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
   const name = useProjectState((state) => state.plan.project.name);
   const zone = useForeignZone();
   const wide = useIsWide();
+  const selecting = useSelectionMode(tab);
   return (
     <Screen
       title={name}
       overline={wide ? t.tabs[tab] : undefined}
       subtitle={zone && time.timesIn(zone)}
+      cover={selecting && <SelectionBar tab={tab} />}
       actions={
         <>
           <HistoryButtons />
@@ -53,6 +58,7 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
       }
     >
       {!wide && <TabStrip projectId={id} current={tab} />}
+      <ExceptionsNotice />
       <Fill>{children}</Fill>
     </Screen>
   );

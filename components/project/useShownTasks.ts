@@ -1,10 +1,15 @@
 import { useMemo } from 'react';
-import type { Task } from '@/core/plan/plan';
-import { filterTasks } from '@/core/queries/filter';
+import type { Plan, Task } from '@/core/plan/plan';
+import { filterTasks, type TaskQuery } from '@/core/queries/filter';
 import { sortTasks } from '@/core/queries/sort';
+import { wallAt } from '@/core/time/zone';
 import { useFormats } from '@/i18n';
 import { usePref, useProjectState } from './context';
 import { useNow } from './useNow';
+
+/** For a handler, which needs the answer once. */
+export const tasksShownNow = (plan: Plan, query: TaskQuery): readonly Task[] =>
+  filterTasks(plan, query, wallAt(plan.calendar.zone, Date.now()));
 
 /** The tasks that pass the shared filter and, unless `searched` is false, the search. In manual order. */
 export function useFilteredTasks({ searched = true } = {}): readonly Task[] {

@@ -30,11 +30,13 @@ interface ScreenProps {
   /** Stands in the place of the menu button. */
   leading?: ReactNode;
   actions?: ReactNode;
+  /** Lies over the top bar, and takes its place. */
+  cover?: ReactNode;
   children: ReactNode;
 }
 
 /** A top bar over a screen's content. */
-export function Screen({ title, overline, subtitle, leading, actions, children }: ScreenProps) {
+export function Screen({ title, overline, subtitle, leading, actions, cover, children }: ScreenProps) {
   const t = useMessages(shellMessages);
   const { accent } = useTheme();
   const wide = useIsWide();
@@ -46,7 +48,7 @@ export function Screen({ title, overline, subtitle, leading, actions, children }
       {...coveredProps(!useIsFocused())}
     >
       <LinearGradient colors={[accent[wide ? 2 : 3], accent[1]]} style={{ paddingTop: insets.top }}>
-        <View style={[styles.bar, wide && styles.wideBar, !first && styles.indented]}>
+        <View style={[styles.bar, wide && styles.wideBar, !first && styles.indented]} {...coveredProps(Boolean(cover))}>
           {first}
           <Fill style={styles.titles}>
             {overline && (
@@ -76,6 +78,7 @@ export function Screen({ title, overline, subtitle, leading, actions, children }
           )}
           {actions}
         </View>
+        {cover}
       </LinearGradient>
       <SaveWarning />
       <SyncNotice />

@@ -2,14 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_COLOURS } from '@/core/model/colours';
 import type { StatusGroup } from '@/core/queries/sort';
 import { useFormats, useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { Checkbox } from '@/ui/Checkbox';
 import { Dot } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
+import { deselect, selectMore, useIsSelecting, useSelection } from '../batch/selection';
 
 export function GroupHeader({ group: { status, tasks } }: { group: StatusGroup }) {
   const t = useMessages(fieldMessages);
+  const batch = useMessages(batchMessages);
   const formats = useFormats();
+  const selecting = useIsSelecting();
+  const allSelected = useSelection(({ ids }) => ids !== null && tasks.every((task) => ids.has(task.id)));
   return (
     <View style={[styles.header, { backgroundColor: useTheme().accent[1] }]}>
       <Dot colour={STATUS_COLOURS[status]} size={10} />
@@ -19,6 +25,14 @@ export function GroupHeader({ group: { status, tasks } }: { group: StatusGroup }
       <Text variant="secondary" tone="accent" style={styles.count}>
         {formats.number(tasks.length)}
       </Text>
+      {selecting && (
+        <Checkbox
+          hue="select"
+          label={batch.selectGroup(t.statuses[status])}
+          checked={allSelected}
+          onChange={(on) => (on ? selectMore : deselect)(tasks.map((task) => task.id))}
+        />
+      )}
     </View>
   );
 }

@@ -4,9 +4,8 @@ import { addTasks } from '@/core/edits/add-tasks';
 import { planAfter } from '@/core/edits/preview';
 import type { TaskPatch } from '@/core/edits/save-task';
 import type { Plan } from '@/core/plan/plan';
-import { filterTasks, liveFilter, UNASSIGNED } from '@/core/queries/filter';
+import { liveFilter, UNASSIGNED } from '@/core/queries/filter';
 import type { Filter } from '@/core/queries/prefs';
-import { wallAt } from '@/core/time/zone';
 import { readTaskLines } from '@/core/typed/task-lines';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -24,6 +23,7 @@ import { useIsCovered } from '@/ui/Overlay';
 import { TaskEditor } from '../editor/TaskEditor';
 import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
+import { tasksShownNow } from '../project/useShownTasks';
 import { LIST_WIDTH } from './TaskRows';
 
 /** While the list shows one phase or one resource, new tasks belong there. */
@@ -68,9 +68,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
     }
     const lastId = outcome.ids.at(-1)!;
     const after = planAfter(plan, outcome.changes);
-    const hidden = !filterTasks(after, prefs, wallAt(plan.calendar.zone, thisDevice.now())).some(
-      (task) => task.id === lastId,
-    );
+    const hidden = !tasksShownNow(after, prefs).some((task) => task.id === lastId);
     const label = lines.length === 1 ? t.added(first.name ?? '') : t.addedMany(lines.length);
     const quiet = lines.length === 1 && !hidden;
     apply(outcome, label, { quiet, detail: hidden ? t.addedHidden : undefined });

@@ -5,6 +5,7 @@ import { viewMessages } from '@/i18n/messages/views';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
 import { MenuGroup, MenuItem } from '@/ui/Menu';
+import { SelectButton } from '../batch/SelectButton';
 import { NoMatches } from '../filter/NoMatches';
 import { PrefSwitch, SortOptions } from '../filter/options';
 import { ViewToolbar } from '../filter/ViewToolbar';
@@ -46,7 +47,9 @@ export function TaskList() {
   const [addedId, setAddedId] = useState<string>();
   return (
     <Fill>
-      <ViewToolbar options={<ListOptions />} maxWidth={LIST_WIDTH} />
+      <ViewToolbar options={<ListOptions />} maxWidth={LIST_WIDTH}>
+        <SelectButton />
+      </ViewToolbar>
       <Fill>
         <Content addedId={addedId} onAdded={setAddedId} />
       </Fill>

@@ -5,13 +5,15 @@ import type { Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { haptics } from '@/platform/haptics';
+import { modifiersOf } from '@/platform/keys';
 import { anchorOf } from '@/ui/Menu';
 import { gapForStep } from '@/ui/Reorder';
+import { isSelecting, selectRangeTo, toggleSelected } from '../batch/selection';
 import { TaskEditor } from '../editor/TaskEditor';
 import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { ProgressMenu } from './ProgressMenu';
-import { gapsAround, type ListRow } from './rows';
+import { gapsAround, isHeader, type ListRow } from './rows';
 import type { RowActions } from './TaskRow';
 import { useTaskCommands } from './useTaskCommands';
 
@@ -37,10 +39,20 @@ export function useRowActions(
     const gap = gaps && gapForStep(direction, index, gaps);
     if (gap !== null) move(index, gap);
   });
-  const press: RowActions['press'] = useLatestCallback((task) =>
-    present(<TaskEditor taskId={task.id} onAdded={onAdded} />),
+  const selectRange = (task: Task) =>
+    selectRangeTo(
+      task.id,
+      rows.filter((row): row is Task => !isHeader(row)),
+    );
+  const press: RowActions['press'] = useLatestCallback((task, event) => {
+    const { shift, mod } = modifiersOf(event);
+    if (shift) selectRange(task);
+    else if (mod || isSelecting()) toggleSelected(task.id);
+    else present(<TaskEditor taskId={task.id} onAdded={onAdded} />);
+  });
+  const hold: RowActions['hold'] = useLatestCallback((task) =>
+    isSelecting() ? selectRange(task) : toggleSelected(task.id),
   );
-  const hold: RowActions['hold'] = useLatestCallback(() => {});
   const toggleFlag: RowActions['toggleFlag'] = useLatestCallback((task) => {
     haptics.select();
     commands.update(task.id, { flagged: !task.flagged }, { quiet: true });

@@ -4,10 +4,10 @@ import { expect, test } from '../support';
 async function filterAndSearch({ page, gantry }) {
   await gantry.open(
     [
-      { name: 'Design kitchen', phaseId: 'Plan' },
+      { id: 'Kitchen', name: 'Design kitchen', phaseId: 'Plan' },
       { name: 'Permit', phaseId: 'Plan', notes: 'Attach the DESIGN' },
       { name: 'Budget', phaseId: 'Plan' },
-      { name: 'Design tiles', phaseId: 'Build' },
+      { id: 'Tiles', name: 'Design tiles', phaseId: 'Build' },
       { name: 'Walls', phaseId: 'Build' },
     ],
     { phases: ['Plan', 'Build'] },
@@ -21,7 +21,7 @@ async function filterAndSearch({ page, gantry }) {
 
 test('the Task List shows only the matches in the filtered phase @both', async ({ page, gantry }) => {
   await filterAndSearch({ page, gantry });
-  await expect.poll(gantry.rowIds).toEqual(['Design kitchen', 'Permit']);
+  await expect.poll(gantry.rowIds).toEqual(['Kitchen', 'Permit']);
   await gantry.tap('Clear');
-  await expect.poll(gantry.rowIds).toEqual(['Design kitchen', 'Permit', 'Design tiles']);
+  await expect.poll(gantry.rowIds).toEqual(['Kitchen', 'Permit', 'Tiles']);
 });

@@ -32,6 +32,11 @@ export async function touchFor(page) {
         await frame();
       }
     },
+    /** Lifts the fingers after they have come to rest. A lift in motion is a fling, which swallows the next tap. */
+    async drop() {
+      await page.waitForTimeout(120);
+      await touch.up();
+    },
     async up() {
       fingers = [];
       await send('touchEnd');

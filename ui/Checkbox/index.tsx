@@ -16,10 +16,12 @@ export function CheckMark({ checked, hue = 'accent' }: { checked: boolean; hue?:
 export function Checkbox({
   label,
   checked,
+  hue,
   onChange,
 }: {
   label: string;
   checked: boolean;
+  hue?: Hue;
   onChange(checked: boolean): void;
 }) {
   return (
@@ -30,7 +32,7 @@ export function Checkbox({
       onPress={() => onChange(!checked)}
       style={styles.target}
     >
-      <CheckMark checked={checked} />
+      <CheckMark checked={checked} hue={hue} />
     </Touchable>
   );
 }

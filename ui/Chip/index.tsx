@@ -54,14 +54,16 @@ export function Choice({
   ...props
 }: ChoiceProps) {
   const look = chosen ? 'solid' : 'filled';
-  const ink = useInk(look, hue);
+  // Only a chosen pill takes the hue.
+  const shownHue = chosen ? hue : 'accent';
+  const ink = useInk(look, shownHue);
   return (
     <Springy
       role={role}
       aria-checked={chosen}
       aria-label={fullLabel}
       look={look}
-      hue={hue}
+      hue={shownHue}
       style={[styles.target, columns !== undefined && [styles.even, { width: `${100 / columns}%` }]]}
       face={[styles.pill, columns !== undefined && styles.evenPill]}
       {...props}

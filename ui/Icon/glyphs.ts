@@ -75,3 +75,8 @@ export { default as linkOff } from '@material-symbols/svg-300/rounded/link_off.s
 export { default as fitWidth } from '@material-symbols/svg-300/rounded/arrow_range.svg';
 export { default as edit } from '@material-symbols/svg-300/rounded/edit.svg';
 export { default as today } from '@material-symbols/svg-300/rounded/today.svg';
+export { default as remove } from '@material-symbols/svg-300/rounded/remove.svg';
+export { default as playlistAddCheck } from '@material-symbols/svg-300/rounded/playlist_add_check.svg';
+export { default as keyboardTab } from '@material-symbols/svg-300/rounded/keyboard_tab.svg';
+export { default as groupAdd } from '@material-symbols/svg-300/rounded/group_add.svg';
+export { default as groupRemove } from '@material-symbols/svg-300/rounded/group_remove.svg';

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { FieldMessage } from '@/ui/Field';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface RowProps {
@@ -32,14 +32,29 @@ function Heading({ icon, label, note }: Pick<RowProps, 'icon' | 'label' | 'note'
   );
 }
 
+interface AttributeRowProps extends RowProps {
+  /** A button at the end of the label's line. */
+  action?: ReactNode;
+  /** Controls that need a line of their own on a phone. */
+  below?: ReactNode;
+}
+
 /** An icon and a label, with controls on the right or, where there is no room, below. */
-export function AttributeRow({ error, hint, children, ...heading }: RowProps) {
+export function AttributeRow({ error, hint, action, below, children, ...heading }: AttributeRowProps) {
+  const wide = useIsWide();
   return (
     <View role="group" aria-label={heading.label}>
-      <View style={styles.row}>
-        <Heading {...heading} />
-        <View style={styles.controls}>{children}</View>
+      <View style={styles.line}>
+        <View style={styles.row}>
+          <Heading {...heading} />
+          <View style={styles.controls}>
+            {children}
+            {wide && below}
+          </View>
+        </View>
+        {action}
       </View>
+      {!wide && below ? <View style={styles.below}>{below}</View> : null}
       <FieldMessage error={error} hint={hint} />
     </View>
   );
@@ -72,7 +87,9 @@ export function PickerRow({ error, hint, value, onPress, children, ...heading }:
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH + 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, marginTop: -2 },
+  row: { flex: 1, minHeight: TOUCH + 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 30, flexShrink: 1 },
   words: { flexShrink: 1 },
   note: { marginTop: -3 },

@@ -1,0 +1,42 @@
+import type { ComponentProps } from 'react';
+import type { Task } from '@/core/plan/plan';
+import { useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
+import { IconButton } from '@/ui/Button';
+import { AttributeRow } from '../editor/fields/AttributeRow';
+import { sharedBy, type BatchForm } from './form';
+
+/** What each group of the sheet's fields is given. */
+export interface BatchFieldsProps {
+  /** The selected tasks. */
+  tasks: readonly Task[];
+  form: BatchForm;
+  set(change: Partial<BatchForm>): void;
+  errorAt(field: string): string | undefined;
+}
+
+/** Says what the selected tasks have now: their shared value, or "mixed". */
+export function useNowNote(
+  tasks: readonly Task[],
+): (key: (task: Task) => unknown, words: (task: Task) => string) => string {
+  const t = useMessages(batchMessages);
+  return (key, words) => {
+    const shared = sharedBy(tasks, key);
+    return shared ? t.now(words(shared)) : t.mixed;
+  };
+}
+
+/** A field of the batch sheet. Once it is set, a blue button unsets it again. */
+export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow> & { onClear: false | (() => void) }) {
+  const t = useMessages(batchMessages);
+  return (
+    <AttributeRow
+      {...row}
+      action={
+        onClear && (
+          <IconButton hue="select" look="filled" icon="close" label={t.clearField(row.label)} onPress={onClear} />
+        )
+      }
+    />
+  );
+}

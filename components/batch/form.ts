@@ -1,0 +1,38 @@
+import type { BatchPatch } from '@/core/edits/batch';
+import type { Problem } from '@/core/model/problems';
+import type { Task } from '@/core/plan/plan';
+import type { Calendar } from '@/core/time/calendar';
+import { readNumber, readPercent } from '@/core/typed/values';
+import { readTiming, type DurationValue, type TypedTiming } from '../editor/fields/typed';
+
+/** The sheet as typed. A field is unset while it is undefined, or its text is empty. */
+export interface BatchForm extends TypedTiming, Omit<BatchPatch, keyof TypedTiming | 'percent' | 'shift'> {
+  percent: string;
+  duration: DurationValue;
+  shift: DurationValue;
+}
+
+export const UNSET: BatchForm = { percent: '', duration: { text: '', unit: 'day' }, shift: { text: '', unit: 'day' } };
+
+export const hasText = ({ text }: { text: string }): boolean => text.trim() !== '';
+
+export function readBatchForm(calendar: Calendar, form: BatchForm): { patch: BatchPatch; problems: Problem[] } {
+  const { start, end, duration, percent, shift, ...chosen } = form;
+  const { timing, problems } = readTiming(calendar, { start, end, duration: hasText(duration) ? duration : undefined });
+  const patch = {
+    ...chosen,
+    ...timing,
+    percent: percent.trim() ? readPercent(percent) : undefined,
+    shift: hasText(shift) ? { value: readNumber(shift.text), unit: shift.unit } : undefined,
+  };
+  return { patch, problems };
+}
+
+export const setsAnything = ({ leaveCompleted: _option, ...fields }: BatchPatch): boolean =>
+  Object.values(fields).some((value) => value !== undefined);
+
+/** One of the tasks, if they all have the same of what `key` gives. */
+export function sharedBy(tasks: readonly Task[], key: (task: Task) => unknown): Task | undefined {
+  const [first] = tasks;
+  return first && tasks.every((task) => key(task) === key(first)) ? first : undefined;
+}

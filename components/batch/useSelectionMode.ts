@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useShortcut } from '@/platform/keys';
+import { useIsCovered } from '@/ui/Overlay';
+import { useProject } from '../project/context';
+import { tasksShownNow } from '../project/useShownTasks';
+import type { Tab } from '../shell/navigation';
+import { endSelection, selectMore, useIsSelecting } from './selection';
+
+/** Whether the open view is in selection mode. A selection lasts while the user stays in the list or the chart. */
+export function useSelectionMode(tab: Tab): boolean {
+  const project = useProject();
+  const hasRows = tab === 'tasks' || tab === 'gantt';
+  const covered = useIsCovered();
+  useEffect(() => (hasRows ? endSelection : undefined), [hasRows]);
+  const selectAllShown = () => {
+    const { plan, prefs } = project.state.getState();
+    selectMore(tasksShownNow(plan, prefs).map((task) => task.id));
+  };
+  useShortcut('mod+a', selectAllShown, { enabled: hasRows && !covered });
+  return useIsSelecting() && hasRows;
+}
