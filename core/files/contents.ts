@@ -47,6 +47,11 @@ function legacyText(value: unknown): unknown {
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() || undefined : value;
 }
 
+/** With the year first, slashes and dots leave no doubt about the order. */
+function legacyDate(value: unknown): unknown {
+  return legacyText(typeof value === 'string' ? value.replace(/^(\s*\d{4})[/.](\d\d)[/.](?=\d\d)/, '$1-$2-') : value);
+}
+
 /** What cannot be read is left for the rules to refuse. So is 0.5, which may mean a half or half a percent. */
 function legacyPercent(value: unknown): unknown {
   const percent = typeof value === 'string' ? readPercent(value) : value;
@@ -66,8 +71,8 @@ function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }:
     tasks: records.map((task) => ({
       name: legacyText(task.name),
       notes: typeof task.notes === 'number' ? String(task.notes) : task.notes,
-      start: legacyText(task.start),
-      end: legacyText(task.end),
+      start: legacyDate(task.start),
+      end: legacyDate(task.end),
       percent: legacyPercent(task.percent),
       // In working time, a date on a weekend would move.
       durationMode: 'elapsed',

@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { planAfter } from '@/core/edits/preview';
+import { axisOf } from '@/core/reports/axis';
+import { DEFAULT_REPORT, reportedTasks, TEMPLATES } from '@/core/reports/config';
+import { paperFor } from '@/core/reports/paper';
+import { buildReport } from '@/core/reports/report';
+import { at, days, planWith } from '@/core/testing/plans';
+import { dayOf } from '@/core/time/wall';
+import { createFormats } from '@/i18n/formats';
+import { reportWords } from '@/i18n/report-words';
+
+const day = (text) => dayOf(at(text));
+const formatsFor = (tag) => createFormats({ locale: tag.slice(0, 2), tag, firstWeekday: 1 }, 2027);
+const BRITISH = formatsFor('en-GB');
+
+function report(plan, config, formats = BRITISH, paper = 'A4') {
+  const setting = { paper, today: day('2027-03-01'), words: reportWords(formats.locale), formats };
+  return buildReport(plan, { ...DEFAULT_REPORT, ...config }, setting);
+}
+
+const PLAN = planWith([
+  { name: 'Dig', start: '2027-03-01 09:00', duration: days(2), percent: 100 },
+  { name: 'Pour', start: '2027-03-03 00:00', duration: days(2), durationMode: 'elapsed', percent: 50, notes: 'Wet' },
+  { name: 'Build', start: '2027-03-05 09:00', todos: ['Order bricks'] },
+]);
+
+test.each([
+  [{}, 'Dig Pour Build'],
+  [{ includeCompleted: false }, 'Pour Build'],
+  [{ rangeStart: day('2027-03-02'), rangeEnd: day('2027-03-03') }, 'Dig Pour'],
+  // An end at midnight leaves the next day free.
+  [{ rangeStart: day('2027-03-05'), rangeEnd: day('2027-03-05') }, 'Build'],
+  [{ rangeEnd: day('2027-02-28') }, ''],
+])('%j reports “%s”', (config, names) => {
+  const tasks = reportedTasks(PLAN.tasks, { ...DEFAULT_REPORT, ...config });
+  expect(tasks.map(({ name }) => name).join(' ')).toBe(names);
+  expect(report(PLAN, config) === undefined).toBe(names === '');
+});
+
+describe.each(TEMPLATES)('the %s template', (template) => {
+  test.each([true, false])('follows the choices of notes (%s) and to-dos', (choice) => {
+    const { html } = report(PLAN, { template, includeNotes: choice, includeTodos: !choice });
+    expect([html.includes('Wet'), html.includes('Order bricks')]).toEqual([choice, !choice]);
+  });
+
+  test('keeps markup in any field as text', () => {
+    const evil = '</title></style>"\'><img src=x>';
+    const named = planWith([{ id: 'a', name: evil, notes: evil, todos: [evil] }], { name: evil });
+    const plan = planAfter(named, [{ table: 'tasks', recordId: 'a', fields: { colour: `red;x:url(y)${evil}` } }]);
+    const { html } = report(plan, { template, includeNotes: true, includeTodos: true });
+    expect(html).not.toMatch(/<img|url\(/);
+    expect(html.split('&lt;img src=x&gt;')).toHaveLength(6);
+  });
+
+  test('speaks the user’s language, on their region’s paper', () => {
+    const { html, page } = report(PLAN, { template }, formatsFor('de-DE'), paperFor('US'));
+    for (const text of ['lang="de"', '1. März 2027', 'Europe/Berlin', 'Erledigt', 'size:letter'])
+      expect(html).toContain(text);
+    expect([page.width, page.height]).toEqual(template === 'gantt' ? [792, 612] : [612, 792]);
+  });
+});
+
+test('a bar stands at its dates, and is cut to the range with its progress in place', () => {
+  const pour = (first, last) =>
+    /Pour.*?class="(bar.*?)" style="(.*?);color.*?width:(.*?)"/
+      .exec(report(PLAN, { rangeStart: day(first), rangeEnd: day(last) }).html)
+      .slice(1);
+  expect(pour('2027-03-01', '2027-03-10')).toEqual(['bar', 'left:20%;width:20%', '50%']);
+  expect(pour('2027-03-04', '2027-03-05')).toEqual(['bar before', 'left:0%;width:50%', '0%']);
+  expect(pour('2027-03-02', '2027-03-03')).toEqual(['bar after', 'left:50%;width:50%', '100%']);
+});
+
+test('the date header covers any range without gaps, in cells that can be read', () => {
+  const first = fc.integer({ min: day('1900-01-01'), max: day('2100-01-01') });
+  const length = fc.nat(45).map((step) => Math.floor(1.26 ** step));
+  fc.assert(
+    fc.property(first, length, (first, length) => {
+      const { upper, lower } = axisOf({ first, last: first + length - 1 }, 480, BRITISH);
+      for (const cells of upper.length ? [upper, lower] : [lower]) {
+        expect([...cells.map(({ from }) => from), first + length]).toEqual([first, ...cells.map(({ to }) => to)]);
+        expect(cells.length).toBeLessThanOrEqual(35);
+        expect(cells.some(({ label }) => label)).toBe(true);
+      }
+    }),
+  );
+});

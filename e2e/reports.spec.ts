@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import { buildingTasks } from '../core/testing/building-plan';
+import { expect, pointOf, test } from './support';
+import { pdfPages, preview, printed } from './support/documents';
+
+const squeezed = (text) => text.replace(/\s/g, '');
+
+test('each template’s PDF holds all of 150 tasks, each whole on one page, under a repeated head @tablet', async ({
+  page,
+  gantry,
+  browser,
+}) => {
+  const tasks = buildingTasks(150).map((task, n) => ({ ...task, notes: `${task.notes}\nEnd of ${n}.` }));
+  await gantry.open(tasks, { view: 'reports' });
+  await gantry.tap('Notes', 'checkbox');
+  for (const [template, size, head] of [
+    ['Gantt', [842, 595], 'February 2027'],
+    ['Tasks & Notes', [595, 842], 'Duration'],
+    ['To Do List', [595, 842], 'Start – End'],
+  ]) {
+    await preview(page, template);
+    const pages = await pdfPages(browser, (await printed(page, 'Print')).html);
+    expect(pages.length).toBeGreaterThan(3);
+    for (const one of pages) expect(one).toEqual({ size, text: expect.stringContaining(head) });
+    const pagesWith = (text) => pages.flatMap((one, n) => (squeezed(one.text).includes(squeezed(text)) ? [n] : []));
+    for (const [n, { name }] of tasks.entries()) {
+      expect(pagesWith(name), name).toHaveLength(1);
+      expect(pagesWith(`End of ${n}.`), name).toEqual(pagesWith(name));
+    }
+    await gantry.tap('Close');
+  }
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('names appear as typed, and notes longer than a Letter page lose no line', async ({ page, gantry, browser }) => {
+    const names = ['安装橱柜', 'تركيب الحوض', 'Tür <b> & Öl', 'W'.repeat(200)];
+    const lines = Array.from({ length: 150 }, (_, n) => `Line ${n}.`);
+    await gantry.open([...names.map((name, n) => ({ id: `t${n}`, name })), { name: 'Long', notes: lines.join('\n') }], {
+      view: 'reports',
+    });
+    await gantry.tap('Notes', 'checkbox');
+    for (const template of ['Gantt', 'Tasks & Notes', 'To Do List']) {
+      const frame = await preview(page, template);
+      await expect(frame.locator('.entry .name')).toHaveText([...names, 'Long']);
+      expect(await frame.locator('html').evaluate((root) => root.scrollWidth - root.clientWidth)).toBe(0);
+      const pages = await pdfPages(browser, await page.getByTitle('Preview').getAttribute('srcdoc'));
+      expect(pages[0].size.sort()).toEqual([612, 792]);
+      expect(pages.flatMap(({ text }) => text.match(/Line \d+\./g) ?? [])).toEqual(lines);
+      await gantry.tap('Close');
+    }
+  });
+});
+
+test('the choices narrow a report down to nothing, and outlast a reload', async ({ page, gantry }) => {
+  const tasks = [
+    { name: 'Dig', start: '2027-03-01 09:00', percent: 100 },
+    { name: 'Pour', start: '2027-03-03 09:00' },
+    { name: 'Build', start: '2027-03-04 09:00' },
+  ];
+  await gantry.open(tasks, { view: 'reports' });
+  await gantry.tap('Date range', 'checkbox');
+  await gantry.pickDate('To', 'Wednesday, 3 March 2027');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expect((await preview(page, 'Tasks & Notes')).locator('.entry .name')).toHaveText(['Dig', 'Pour']);
+
+  await page.reload();
+  await gantry.tap('Completed tasks', 'checkbox');
+  await expect(page.getByText('1 task', { exact: true })).toBeVisible();
+  await gantry.pickDate('To', 'Tuesday, 2 March 2027');
+  await gantry.tap('Preview');
+  await expect(page.getByRole('heading', { name: 'Nothing to report' })).toBeVisible();
+  await expect(gantry.button('Print')).toHaveCount(0);
+});
+
+test('a finger scrolls the preview both ways at its actual size', async ({ page, gantry, touch }) => {
+  await gantry.open(buildingTasks(60), { view: 'reports' });
+  const frame = await preview(page, 'Gantt');
+  await gantry.tap('Actual size');
+  const title = () => frame.getByRole('heading').boundingBox();
+  const before = await title();
+  const from = await pointOf(page.getByRole('dialog'));
+  await touch.drag(from, { ...from, x: from.x - 150 });
+  await expect.poll(async () => (await title()).x).toBeLessThan(before.x - 100);
+  await touch.drag(from, { ...from, y: from.y - 150 });
+  await expect.poll(async () => (await title()).y).toBeLessThan(before.y - 100);
+});
