@@ -17,6 +17,8 @@ export class OpenAccount {
     this.sync = new AccountSync(this.workspace, backend, token);
     this.loop = new SyncLoop(this.sync, events);
     this.workspace.onEdited = () => this.loop.noteEdit();
+    // A project that was just made or imported must not read as synced.
+    this.workspace.state.subscribe((state, before) => state.projects !== before.projects && this.sync.publish());
     // Until the stored projects are read, the server's would all look new.
     this.workspace.state.subscribe((state, before) => state.status !== before.status && this.wake());
   }
