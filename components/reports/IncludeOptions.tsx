@@ -1,15 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { extentOf } from '@/core/queries/summary';
 import { includesOf, type ReportConfig } from '@/core/reports/config';
 import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { reportMessages } from '@/i18n/messages/reports';
-import { CheckMark } from '@/ui/Checkbox';
 import { Card } from '@/ui/Layout';
-import { Text } from '@/ui/Text';
-import { TOUCH } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { Toggle } from '@/ui/Toggle';
 import { PickerRow } from '../editor/fields/AttributeRow';
 import { DatePicker } from '../pickers/DatePicker';
 import { usePresent, useProject } from '../project/context';
@@ -19,16 +15,8 @@ interface Props {
   onChange(patch: Partial<ReportConfig>): void;
 }
 
+const TIGHT = { paddingTop: 6, paddingBottom: 6, rowGap: 0 };
 const CHOICES = ['includeNotes', 'includeCompleted', 'includeTodos'] as const;
-
-function CheckRow({ label, checked, onPress }: { label: string; checked: boolean; onPress(): void }) {
-  return (
-    <Touchable role="checkbox" aria-checked={checked} onPress={onPress} style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
-      <CheckMark checked={checked} />
-    </Touchable>
-  );
-}
 
 function DayRow({ label, day, onPick }: { label: string; day: Day; onPick(day: Day): void }) {
   const formats = useFormats();
@@ -60,16 +48,17 @@ export function IncludeOptions({ config, onChange }: Props) {
 
   // An edge that passes the other takes it along, so the range is never backwards.
   return (
-    <Card style={styles.card}>
+    <Card style={TIGHT}>
       {CHOICES.map((choice) => (
-        <CheckRow
+        <Toggle
+          role="checkbox"
           key={choice}
           label={t.includes[choice]}
-          checked={includes[choice]}
-          onPress={() => onChange({ [choice]: !includes[choice] })}
+          on={includes[choice]}
+          onChange={(on) => onChange({ [choice]: on })}
         />
       ))}
-      <CheckRow label={t.dateRange} checked={hasRange} onPress={toggleRange} />
+      <Toggle role="checkbox" label={t.dateRange} on={hasRange} onChange={toggleRange} />
       {hasRange && (
         <>
           <DayRow
@@ -87,16 +76,3 @@ export function IncludeOptions({ config, onChange }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: 6, paddingBottom: 6, rowGap: 0 },
-  row: {
-    minHeight: TOUCH,
-    marginHorizontal: -8,
-    paddingHorizontal: 8,
-    borderRadius: 15,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  label: { flex: 1 },
-});

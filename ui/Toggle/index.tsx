@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { CheckMark } from '../Checkbox';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { TOUCH, useTheme } from '../theme';
@@ -8,21 +9,29 @@ interface ToggleProps {
   label: string;
   icon?: IconName;
   on: boolean;
+  /** A `checkbox` has a tick in the switch's place. */
+  role?: 'switch' | 'checkbox';
   onChange(on: boolean): void;
 }
 
 /** A row with its label on the left and a switch on the right. The whole row can be tapped. */
-export function Toggle({ label, icon, on, onChange }: ToggleProps) {
+export function Toggle({ label, icon, on, role = 'switch', onChange }: ToggleProps) {
   const { accent } = useTheme();
   return (
-    <Touchable role="switch" aria-checked={on} onPress={() => onChange(!on)} style={styles.row}>
+    <Touchable role={role} aria-checked={on} onPress={() => onChange(!on)} style={styles.row}>
       {icon && <Icon name={icon} size={22} />}
       <Text tone={icon ? 'accent' : 'plain'} style={styles.label}>
         {label}
       </Text>
-      <View style={[styles.track, on && styles.on, { backgroundColor: accent[on ? 11 : 4], borderColor: accent[11] }]}>
-        <View style={[styles.knob, { backgroundColor: accent[on ? 1 : 11] }]} />
-      </View>
+      {role === 'checkbox' ? (
+        <CheckMark checked={on} />
+      ) : (
+        <View
+          style={[styles.track, on && styles.on, { backgroundColor: accent[on ? 11 : 4], borderColor: accent[11] }]}
+        >
+          <View style={[styles.knob, { backgroundColor: accent[on ? 1 : 11] }]} />
+        </View>
+      )}
     </Touchable>
   );
 }
