@@ -60,6 +60,8 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
     }
 
     element.addEventListener('wheel', onWheel, options);
+    // The click that follows a tap would land on whatever the tap has opened.
+    element.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
     element.addEventListener('keydown', onKey, options);
     element.parentElement!.addEventListener('pointerdown', keepPointer, options);
     return () => listening.abort();

@@ -6,7 +6,7 @@ import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
 import type { Task } from '@/core/plan/plan';
 import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
-import { columnsOf, fromTo, rowsOf, useAttention, useChart, useLayout, useScene } from './context';
+import { columnsOf, fromTo, rowsOf, useAttention, useChart, useLayout, useRowsInView, useScene } from './context';
 import { LABEL_GAP, labelWidth, useLabelOf } from './labels';
 
 interface Drawn {
@@ -62,7 +62,8 @@ export function Tiles() {
 interface BarProps extends Drawn {
   task: Task;
   row: number;
-  labelOf(task: Task): string;
+  /** Left out once the bar has gone by, when an arrow takes the label's place. */
+  labelOf?(task: Task): string;
   look: 'plain' | 'kin' | 'focused' | 'lifted';
 }
 
@@ -71,7 +72,7 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
   const { rowHeight, fontScale } = useChart().metrics;
   const { accent, select } = useTheme();
   const { left, right } = barOf(task, zoom);
-  const label = labelOf(task);
+  const label = labelOf?.(task) ?? '';
   return (
     <Box
       testID={`gantt-bar-${task.id}`}
@@ -102,19 +103,28 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
 });
 
 export function Bars() {
-  const { metrics } = useChart();
   const layout = useLayout();
   const labelOf = useLabelOf();
   const [focusId, lifted] = useAttention(({ focusId, linking }) => [focusId, linking !== null] as const);
-  const [zoom, origin, first, last] = useScene(
-    (scene) => [scene.zoom, scene.origin, ...rowsOf(scene, layout, metrics)] as const,
-  );
+  const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
+  const { first, sides } = useRowsInView();
   const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
-  return fromTo(first, last).map((row) => {
+  return sides.map((side, index) => {
+    const row = first + index;
     const task = layout.rows[row]!;
     const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
     const look = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
-    return <Bar key={task.id} task={task} row={row} zoom={zoom} origin={origin} labelOf={labelOf} look={look} />;
+    return (
+      <Bar
+        key={task.id}
+        task={task}
+        row={row}
+        zoom={zoom}
+        origin={origin}
+        labelOf={side < 0 ? undefined : labelOf}
+        look={look}
+      />
+    );
   });
 }
 

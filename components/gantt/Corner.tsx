@@ -5,6 +5,7 @@ import { ganttMessages } from '@/i18n/messages/gantt';
 import { IconButton } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+import { useIsSelecting } from '../batch/selection';
 import { useAttention, useChart, useLayout } from './context';
 
 interface ActionProps {
@@ -25,7 +26,10 @@ export function Corner() {
   const t = useMessages(ganttMessages);
   const { nameWidth, headerHeight } = useChart().metrics;
   const { rows, rowOf } = useLayout();
-  const task = useAttention(({ focusId, linking }) => (linking ? undefined : rows[rowOf.get(focusId ?? '') ?? -1]));
+  const [task, linking] = useAttention(
+    ({ focusId, linking }) => [rows[rowOf.get(focusId ?? '') ?? -1], linking] as const,
+  );
+  if (useIsSelecting() || linking) return null;
   return (
     <View style={[styles.corner, { width: nameWidth, height: headerHeight }]}>
       {task ? (

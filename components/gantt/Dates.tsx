@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { cellAt, cellsBetween, daysOffBetween, tiersAt, xOf, type Cell, type Unit } from '@/core/gantt/scale';
+import { cellAt, cellsBetween, daysOffBetween, scaleAt, tiersAt, xOf, type Cell, type Unit } from '@/core/gantt/scale';
 import { DAY, dayOf, MS_PER_MINUTE, weekdayOf, type Day } from '@/core/time/wall';
 import { useFormats, useMessages, type Formats } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
@@ -24,7 +24,7 @@ interface Drawn {
 /** Shaded days off and a line at each cell of the header, down the whole view. */
 const Stripes = memo(function Stripes({ column, zoom, origin }: Drawn & { column: number }) {
   const { tileWidth, maxHeight, headerHeight } = useChart().metrics;
-  const { accent, dark } = useTheme();
+  const { accent } = useTheme();
   const { firstWeekday } = useFormats();
   const calendar = useProjectState((state) => state.plan.calendar);
   const [left, right] = [column * tileWidth, (column + 1) * tileWidth];
@@ -38,7 +38,7 @@ const Stripes = memo(function Stripes({ column, zoom, origin }: Drawn & { column
   return (
     <Box look={styles.placed} place={{ left: left - origin, top: headerHeight }}>
       <Svg width={tileWidth} height={maxHeight}>
-        <Path d={shades.join('')} fill={translucent(accent[11], dark ? 0.045 : 0.06)} />
+        <Path d={shades.join('')} fill={translucent(accent[11], scaleAt(zoom) === 'month' ? 0.035 : 0.055)} />
         <Path d={lines.join('')} fill={translucent(accent[11], 0.08)} />
       </Svg>
     </Box>
@@ -62,7 +62,7 @@ export function Backdrop() {
         <Box
           testID="gantt-today"
           look={styles.today}
-          place={{ left: today - origin - 1, top: headerHeight, height: maxHeight, backgroundColor: accent[10] }}
+          place={{ left: today - origin - 1, top: headerHeight, height: maxHeight, backgroundColor: accent[8] }}
         />
       )}
     </>

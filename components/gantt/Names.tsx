@@ -1,6 +1,5 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { barOf, sideOf } from '@/core/gantt/layout';
 import { lineage } from '@/core/plan/family';
 import { findTask, type Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
@@ -12,7 +11,7 @@ import { Icon } from '@/ui/Icon';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useSelection } from '../batch/selection';
 import { useProject, useProjectState } from '../project/context';
-import { fromTo, rowsOf, useAttention, useChart, useLayout, useScene } from './context';
+import { useAttention, useChart, useLayout, useRowsInView } from './context';
 import type { RowAction } from './interaction';
 
 /** The opacity of a row's blue. A barred row would close a cycle, and is dimmed. */
@@ -108,16 +107,12 @@ const Name = memo(function Name({ task, row, state, side, isParent, parentName, 
 
 /** Each row across the whole chart: its name, its rule, its tint, and an arrow toward a bar that is out of sight. */
 export function Names() {
-  const { metrics } = useChart();
   const layout = useLayout();
   const { plan } = useProject();
   const outline = useProjectState((state) => state.plan.outline);
   const selected = useSelection((selection) => selection.ids);
   const { focusId, pressedId, targetId, linking } = useAttention((attention) => attention);
-  const [first, ...sides] = useScene((scene) => {
-    const [from, to] = rowsOf(scene, layout, metrics);
-    return [from, ...fromTo(from, to).map((row) => sideOf(barOf(layout.rows[row]!, scene.zoom), scene))] as const;
-  });
+  const { first, sides } = useRowsInView();
   const barred = useMemo(
     () => new Set(linking && focusId ? lineage({ outline }, focusId).slice(1) : []),
     [outline, linking, focusId],

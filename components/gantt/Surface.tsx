@@ -64,7 +64,7 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
             </TimePlane>
             <PinnedTitle />
           </View>
-          <View aria-hidden testID="gantt-bars" style={[styles.porthole, { left, top }]}>
+          <View aria-hidden testID="gantt-view" style={[styles.porthole, { left, top }]}>
             <TimePlane withRows>
               <Tiles />
               <Bars />

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Layout } from '@/core/gantt/layout';
+import { barOf, sideOf, type Layout } from '@/core/gantt/layout';
 import { blocksOver } from '@/core/gantt/view';
 import { DRAW_AHEAD } from '@/platform/surface';
 import type { Attention, Interaction } from './interaction';
@@ -39,4 +39,15 @@ export const columnsOf = ({ left, right }: Scene, width: number): [number, numbe
 export function rowsOf({ firstRow, lastRow }: Scene, { rows }: Layout, { rowHeight }: Metrics): [number, number] {
   const ahead = Math.ceil(DRAW_AHEAD / rowHeight);
   return [Math.max(firstRow - ahead, 0), Math.min(lastRow + ahead, rows.length - 1)];
+}
+
+/** The rows to draw: the number of the first and, for each, where its bar lies from the view. */
+export function useRowsInView(): { first: number; sides: number[] } {
+  const { metrics } = useChart();
+  const layout = useLayout();
+  const [first, ...sides] = useScene((scene) => {
+    const [from, to] = rowsOf(scene, layout, metrics);
+    return [from, ...fromTo(from, to).map((row) => sideOf(barOf(layout.rows[row]!, scene.zoom), scene))] as const;
+  });
+  return { first, sides };
 }

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 import { barOf, sideOf } from '@/core/gantt/layout';
@@ -46,6 +47,7 @@ export class Interaction {
   private pressTimer?: ReturnType<typeof setTimeout>;
   /** The parent whose children were being tapped when a drag began. */
   private resumeId: string | null = null;
+  private hasLeftRow = false;
 
   constructor(
     private readonly viewport: Viewport,
@@ -67,6 +69,7 @@ export class Interaction {
     press: (point) => {
       clearTimeout(this.pressTimer);
       if (this.attention.getState().pressedId) this.attention.setState({ pressedId: null });
+      if (point) Keyboard.dismiss();
       const hit = point && this.hit(point);
       if (!hit || hit.part === 'row') return;
       this.pressTimer = setTimeout(() => this.attention.setState({ pressedId: hit.task.id }), PRESS_DELAY_MS);
@@ -108,8 +111,6 @@ export class Interaction {
       this.attention.setState({ focusId: this.resumeId });
     },
   };
-
-  private hasLeftRow = false;
 
   /** The drag has come over another row. */
   readonly aim = (row: number): void => {

@@ -12,6 +12,9 @@ import { useMetrics } from './metrics';
 import { useLinkCommands } from './useLinkCommands';
 import { Viewport } from './viewport';
 
+/** A change of these makes a new list, which is shown from its top. */
+const ROW_PREFS = ['searchText', 'filter', 'sortKey'] as const;
+
 /** The chart's controllers, which outlive its renders and are handed the plan as it changes. */
 export function useChartState(): { chart: Chart; layout: Layout } {
   const project = useProject();
@@ -29,6 +32,13 @@ export function useChartState(): { chart: Chart; layout: Layout } {
     viewport.show(content);
     interaction.use(content, abilities);
   });
+  useEffect(
+    () =>
+      project.state.subscribe(({ prefs }, { prefs: before }) => {
+        if (ROW_PREFS.some((key) => prefs[key] !== before[key])) viewport.scrollBy(0, -Infinity);
+      }),
+    [project, viewport],
+  );
   useEffect(() => () => viewport.leave(), [viewport]);
   return { chart: useMemo(() => ({ viewport, interaction, metrics }), [viewport, interaction, metrics]), layout };
 }

@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { chartOn } from '../support/gantt';
 
 /** Leaves the Task List filtered by the phase Plan and searched for "design". */
 async function filterAndSearch({ page, gantry }) {
@@ -24,4 +25,15 @@ test('the Task List shows only the matches in the filtered phase @both', async (
   await expect.poll(gantry.rowIds).toEqual(['Kitchen', 'Permit']);
   await gantry.tap('Clear');
   await expect.poll(gantry.rowIds).toEqual(['Kitchen', 'Permit', 'Tiles']);
+});
+
+test('the Gantt chart shows only the matches in the filtered phase @both', async ({ page, gantry }) => {
+  await filterAndSearch({ page, gantry });
+  await gantry.goTo('Gantt');
+  const chart = chartOn(page);
+  await expect.poll(chart.ids).toEqual(['Design kitchen', 'Permit']);
+  await expect(page.getByTestId(/^gantt-bar-/)).toHaveCount(2);
+  await gantry.field('Search').fill('nothing like it');
+  await gantry.tap('Show all tasks');
+  await expect.poll(chart.ids).toEqual(['Design kitchen', 'Permit', 'Budget', 'Design tiles', 'Walls']);
 });

@@ -47,6 +47,18 @@ export async function touchFor(page) {
       await until();
       await touch.up();
     },
+    /** A quick swipe. Its events carry their own times, so its speed does not depend on the machine's. */
+    async flick(from, to) {
+      const began = Date.now() / 1000;
+      const at = (step) => ({ x: from.x + ((to.x - from.x) * step) / 8, y: from.y + ((to.y - from.y) * step) / 8 });
+      const steps = [1, 2, 3, 4, 5, 6, 7, 8].map((step) => ['touchMove', [at(step)]]);
+      const events = [['touchStart', [from]], ...steps, ['touchEnd', []]];
+      await Promise.all(
+        events.map(([type, touchPoints], n) =>
+          cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: began + n * 0.012 }),
+        ),
+      );
+    },
     async drag(from, to, steps) {
       await touch.down(from);
       await touch.move(to, steps);

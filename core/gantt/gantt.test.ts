@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { anyCalendar } from '../testing/arbitraries';
+import { at, days, planWith, show } from '../testing/plans';
+import { createCalendar, isWorkDay } from '../time/calendar';
+import { DAY, dayOf } from '../time/wall';
+import { barPaths, linkPaths, routeOf } from './drawing';
+import { barOf, layOut, sideOf } from './layout';
+import { cellAt, cellsBetween, daysOffBetween, MAX_ZOOM, scaleAt, tiersAt, xOf, ZOOMS } from './scale';
+import { edgeSpeed, fitted, openingAt, revealAt } from './view';
+
+const between = (min, max) => fc.double({ min, max, noNaN: true });
+const anyZoom = between(Math.log(0.001), Math.log(MAX_ZOOM)).map(Math.exp);
+const anyDay = fc.integer({ min: dayOf(at('1900-01-01')), max: dayOf(at('2200-12-31')) });
+const anyWidth = fc.integer({ min: 180, max: 2000 });
+
+describe('the date header', () => {
+  test('each scale is named by its own zoom', () => {
+    for (const [scale, zoom] of Object.entries(ZOOMS)) expect(scaleAt(zoom)).toBe(scale);
+  });
+
+  test.each([
+    ['week', 1, 1, '2027-03-29', '2027-04-05'],
+    ['week', 1, 0, '2027-03-28', '2027-04-04'],
+    ['month', 1, 1, '2027-03-01', '2027-04-01'],
+    ['quarter', 1, 1, '2027-01-01', '2027-04-01'],
+    ['year', 5, 1, '2025-01-01', '2030-01-01'],
+  ])('31 March lies in its %s', (unit, count, firstWeekday, ...dates) => {
+    const { first, next } = cellAt({ unit, count }, dayOf(at('2027-03-31')), firstWeekday);
+    expect([first, next].map((day) => show(day * DAY).slice(0, 10))).toEqual(dates);
+  });
+
+  test('cells cover a view without gaps, and have room for their text', () =>
+    fc.assert(
+      fc.property(anyZoom, anyDay, anyWidth, (zoom, day, width) => {
+        const left = day * zoom;
+        const cells = cellsBetween(tiersAt(zoom).lower, left, left + width, zoom, 1);
+        expect(cells[0].first * zoom).toBeLessThanOrEqual(left);
+        expect(cells.at(-1).next * zoom).toBeGreaterThanOrEqual(left + width);
+        expect(cells.slice(1).map((cell) => cell.first)).toEqual(cells.slice(0, -1).map((cell) => cell.next));
+        expect(Math.min(...cells.map(({ first, next }) => (next - first) * zoom))).toBeGreaterThanOrEqual(22);
+      }),
+    ));
+
+  test('exactly the days off are shaded', () =>
+    fc.assert(
+      fc.property(anyCalendar, anyDay, (settings, day) => {
+        const calendar = createCalendar({ timeZone: 'UTC', ...settings });
+        const runs = daysOffBetween(calendar, day * 10, (day + 20) * 10, 10);
+        for (let one = day; one < day + 20; one++) {
+          expect(runs.some(({ first, next }) => first <= one && one < next)).toBe(!isWorkDay(calendar, one));
+        }
+      }),
+    ));
+});
+
+describe('bars', () => {
+  test('a bar starts at its time, can be seen, and grows with its task', () =>
+    fc.assert(
+      fc.property(anyZoom, anyDay, fc.nat(500_000), (zoom, day, minutes) => {
+        const start = day * DAY;
+        const [bar, longer] = [minutes, minutes + 30].map((length) => barOf({ start, end: start + length }, zoom));
+        expect(bar.left).toBeCloseTo(day * zoom);
+        expect(bar.right - bar.left).toBeGreaterThan(5.99);
+        expect(longer.right).toBeGreaterThan(bar.right);
+      }),
+    ));
+
+  const elapsed = { durationMode: 'elapsed' };
+  const plan = planWith([
+    { name: 'Years', start: '2027-03-01 00:00', duration: days(3000), percent: 50, ...elapsed },
+    { name: 'Stone', start: '2027-03-03 00:00', milestone: true, parentId: 'Years', ...elapsed },
+    ...Array.from({ length: 40 }, (_, n) => ({ name: `Later ${n}`, start: '2030-01-07 09:00' })),
+    { name: 'Last', start: '2027-03-10 00:00', parentId: 'Years', ...elapsed },
+  ]);
+  const layout = layOut(plan, plan.tasks);
+  const tileAt = (date, firstRow) => ({
+    left: xOf(at(date), 34),
+    width: 400,
+    firstRow,
+    rowCount: 10,
+    rowHeight: 44,
+    zoom: 34,
+  });
+
+  test('a tile shows the part of a long bar that crosses it, finished or not', () => {
+    const shapeAt = (date) => barPaths(layout, tileAt(date, 0)).shapes.get('#0090ff');
+    expect(shapeAt('2028-01-01').done).toBe(shapeAt('2028-01-01').whole);
+    expect(shapeAt('2034-01-01')).toEqual({ whole: shapeAt('2028-01-01').whole, done: '' });
+    expect(shapeAt('2040-01-01')).toBeUndefined();
+  });
+
+  test('a link is drawn with its direction where neither end is, and nowhere else', () => {
+    const middle = linkPaths(layout, tileAt('2027-03-01', 20));
+    expect(middle.plain).toMatch(/^M10.5 -40V480(M7.5 \d+l3 3l3 -3)+$/);
+    expect(linkPaths(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', lit: middle.plain });
+    expect(linkPaths(layout, tileAt('2027-04-01', 20)).plain).toBe('');
+    const upward = layOut(plan, [...plan.tasks].reverse());
+    expect(linkPaths(upward, tileAt('2027-03-01', 20)).plain).toContain('l3 -3l3 3');
+  });
+
+  test('a hidden parent has no line', () => {
+    expect(linkPaths(layOut(plan, plan.tasks.slice(1)), tileAt('2027-03-01', 0)).plain).toBe('');
+  });
+
+  test('a link always enters its child from the left, with room for the arrowhead', () =>
+    fc.assert(
+      fc.property(between(-500, 500), between(6, 500), (left, width) => {
+        expect(routeOf({ left: 0, right: width }, { left, right: left + 50 }).x).toBeLessThan(left - 10);
+      }),
+    ));
+
+  test('the chart opens on a bar', () => {
+    for (const now of ['2020-01-01', '2027-03-02', '2029-01-01', '2050-01-01']) {
+      const left = openingAt(plan.tasks, at(now), 34, 228);
+      expect(sideOf(barOf(plan.tasks[0], 34), { left, right: left + 228 })).toBe(0);
+    }
+  });
+});
+
+describe('bringing a bar into view', () => {
+  const anyCase = fc.record({
+    left: fc.oneof(fc.integer({ min: -300, max: 2300 }), fc.integer({ min: -1e6, max: 1e6 })),
+    length: fc.integer({ min: 6, max: 3000 }),
+    label: fc.nat(400),
+    width: anyWidth,
+  });
+  const tap = ({ left, length, label, width }, from, again) =>
+    revealAt({ left, right: left + length }, label, { left: from, right: from + width }, again);
+
+  test('the first tap shows its start, and as much more as fits', () =>
+    fc.assert(
+      fc.property(anyCase, (bar) => {
+        const { left, length, label, width } = bar;
+        const view = tap(bar, 0, false);
+        if (left >= 0 && left + length <= width) return view === 0;
+        expect(left - view).toBeGreaterThanOrEqual(0);
+        expect(left - view).toBeLessThanOrEqual(width / 4);
+        if (length + label + 24 <= width) expect(left + length + label).toBeLessThanOrEqual(view + width);
+        if (length + 12 <= width) expect(left + length).toBeLessThanOrEqual(view + width);
+      }),
+    ));
+
+  test('the second tap shows its end, and moves nothing if that and the label show already', () =>
+    fc.assert(
+      fc.property(anyCase, (bar) => {
+        const first = tap(bar, 0, false);
+        const second = tap(bar, first, true);
+        const end = bar.left + bar.length;
+        expect(end).toBeGreaterThan(second);
+        expect(end).toBeLessThanOrEqual(second + bar.width);
+        if (end + bar.label <= first + bar.width) expect(second).toBe(first);
+      }),
+    ));
+
+  test('Fit shows any plan whole', () =>
+    fc.assert(
+      fc.property(anyDay, anyDay, anyWidth, (one, other, width) => {
+        const span = { start: Math.min(one, other) * DAY, end: Math.max(one, other) * DAY };
+        const { zoom, left } = fitted(span, width);
+        expect(barOf(span, zoom).left).toBeGreaterThan(left);
+        expect(barOf(span, zoom).right).toBeLessThan(left + width);
+      }),
+    ));
+});
+
+test('a drag scrolls only after resting at an edge, and gathers pace', () => {
+  expect([edgeSpeed(250, 500, 5), edgeSpeed(499, 500, 0.1)].map(Math.abs)).toEqual([0, 0]);
+  expect(edgeSpeed(5, 500, 1)).toBeLessThan(0);
+  expect(edgeSpeed(495, 500, 2)).toBeGreaterThan(edgeSpeed(495, 500, 1));
+});

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { at, days } from '../../core/testing/plans';
+import { DAY } from '../../core/time/wall';
+
+/** Elapsed tasks "Task 0", "Task 1" and so on, each a day after the one before. */
+export const staircase = (count) =>
+  Array.from({ length: count }, (_, n) => ({
+    name: `Task ${n}`,
+    start: at('2027-03-01') + n * DAY,
+    duration: days(3),
+    durationMode: 'elapsed',
+  }));
+
+/** The Gantt chart's parts. */
+export function chartOn(page) {
+  const chart = {
+    name: (id) => page.getByTestId(`gantt-name-${id}`),
+    bar: (id) => page.getByTestId(`gantt-bar-${id}`),
+    arrow: (id) => page.getByTestId(`gantt-arrow-${id}`),
+    /** The header's cell that begins on a date such as "2027-03-01". */
+    date: (date) => page.getByTestId(`gantt-date-${date}`),
+    caption: page.getByTestId('gantt-caption'),
+    linkBar: page.getByTestId('gantt-link-bar'),
+    /** The box in which bars show. */
+    view: () => page.getByTestId('gantt-view').boundingBox(),
+    box: (id) => chart.bar(id).boundingBox(),
+    /** The ids of the drawn rows, from the top. */
+    ids: () =>
+      page
+        .getByTestId(/^gantt-name-/)
+        .evaluateAll((names) => names.map((name) => name.dataset.testid.slice('gantt-name-'.length))),
+    /** Whether the start and the end of a bar are in view. */
+    async ends(id) {
+      const [view, { x, width }] = [await chart.view(), await chart.box(id)];
+      return [x, x + width].map((edge) => edge >= view.x && edge <= view.x + view.width);
+    },
+    expectInView: (id) => expect.poll(() => chart.ends(id)).toEqual([true, true]),
+    expectParent: (id, parent) =>
+      parent
+        ? expect(chart.name(id)).toHaveAccessibleName(new RegExp(`child of ${parent}$`))
+        : expect(chart.name(id)).not.toHaveAccessibleName(/child of/),
+    lifted: () => expect(chart.caption).toBeVisible(),
+    /** Waits until the chart has stood still for some frames. */
+    settled: () =>
+      page.evaluate(async () => {
+        const place = () =>
+          JSON.stringify(document.querySelector('[data-testid^="gantt-bar-"]').getBoundingClientRect());
+        for (let still = 0, last; still < 8;) {
+          await new Promise(requestAnimationFrame);
+          still = place() === last ? still + 1 : 0;
+          last = place();
+        }
+      }),
+  };
+  return chart;
+}
