@@ -6,7 +6,7 @@ const view = 'gantt';
 test('a drag links, replaces a parent, cancels, unlinks and moves no date @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(4), { view });
   const chart = chartOn(page);
-  const boxes = () => Promise.all([0, 1, 2, 3].map((n) => chart.box(`Task ${n}`)));
+  const boxes = () => Promise.all([0, 1, 2, 3].map((n) => chart.box(`Task${n}`)));
   const before = await boxes();
   const box = await chart.view();
   const lift = async (target) => {
@@ -15,41 +15,41 @@ test('a drag links, replaces a parent, cancels, unlinks and moves no date @both'
   };
 
   // The target's row takes the drop, also where it has no bar.
-  await lift(chart.bar('Task 0'));
-  await expect(chart.caption).toHaveText('Drag to a child of “Task 0”');
-  const beside = { x: box.x + 45, y: (await pointOf(chart.name('Task 3'))).y };
+  await lift(chart.bar('Task0'));
+  await expect(chart.caption).toHaveText('Drag to a child of “Task0”');
+  const beside = { x: box.x + 45, y: (await pointOf(chart.name('Task3'))).y };
   await touch.move(beside);
-  await expect(chart.caption).toHaveText('“Task 0” becomes the parent of “Task 3”');
+  await expect(chart.caption).toHaveText('“Task0” becomes the parent of “Task3”');
   const line = await page.getByTestId('gantt-link-line').boundingBox();
   expect(Math.abs(line.y + line.height - beside.y)).toBeLessThan(3);
   await touch.up();
-  await expect(gantry.toast()).toContainText('“Task 0” is now the parent of “Task 3”');
-  await chart.expectParent('Task 3', 'Task 0');
+  await expect(gantry.toast()).toContainText('“Task0” is now the parent of “Task3”');
+  await chart.expectParent('Task3', 'Task0');
 
-  await lift(chart.name('Task 1'));
-  await touch.move(chart.name('Task 3'));
-  await expect(chart.caption).toHaveText('“Task 1” becomes the parent of “Task 3”, in place of “Task 0”');
+  await lift(chart.name('Task1'));
+  await touch.move(chart.name('Task3'));
+  await expect(chart.caption).toHaveText('“Task1” becomes the parent of “Task3”, in place of “Task0”');
   await touch.up();
-  await expect(gantry.toast()).toContainText('in place of “Task 0”');
-  await chart.expectParent('Task 3', 'Task 1');
+  await expect(gantry.toast()).toContainText('in place of “Task0”');
+  await chart.expectParent('Task3', 'Task1');
   await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
-  await chart.expectParent('Task 3', 'Task 0');
+  await chart.expectParent('Task3', 'Task0');
 
-  await lift(chart.bar('Task 1'));
+  await lift(chart.bar('Task1'));
   await touch.move({ x: box.x + 100, y: box.y + 260 });
   await touch.up();
   await expect(chart.caption.or(chart.linkBar)).toHaveCount(0);
-  await lift(chart.bar('Task 1'));
-  await touch.move(chart.name('Task 2'));
+  await lift(chart.bar('Task1'));
+  await touch.move(chart.name('Task2'));
   await page.keyboard.press('Escape');
   await expect(chart.caption).toBeHidden();
   await touch.up();
-  await chart.expectParent('Task 2', null);
+  await chart.expectParent('Task2', null);
 
-  await chart.name('Task 3').tap();
+  await chart.name('Task3').tap();
   await gantry.tap('Unlink from parent');
-  await expect(gantry.toast()).toContainText('Unlinked “Task 3” from “Task 0”');
-  await chart.expectParent('Task 3', null);
+  await expect(gantry.toast()).toContainText('Unlinked “Task3” from “Task0”');
+  await chart.expectParent('Task3', null);
   const after = await boxes();
   const shapes = (all) => all.map(({ x, width }) => [Math.round(x - all[0].x), width]);
   expect(shapes(after)).toEqual(shapes(before));
@@ -59,41 +59,41 @@ test('a drag scrolls at the edge to a row hundreds away @both', async ({ page, g
   await gantry.open(staircase(300), { view });
   const chart = chartOn(page);
   const box = await chart.view();
-  await touch.down(chart.bar('Task 0'));
+  await touch.down(chart.bar('Task0'));
   await chart.lifted();
   await touch.move({ x: box.x + 100, y: box.y + box.height + 20 });
-  await expect(chart.name('Task 299')).toBeAttached();
+  await expect(chart.name('Task299')).toBeAttached();
   await chart.settled();
-  await touch.move(chart.name('Task 297'));
-  await expect(chart.caption).toHaveText('“Task 0” becomes the parent of “Task 297”');
+  await touch.move(chart.name('Task297'));
+  await expect(chart.caption).toHaveText('“Task0” becomes the parent of “Task297”');
   await touch.up();
-  await chart.expectParent('Task 297', 'Task 0');
+  await chart.expectParent('Task297', 'Task0');
 });
 
 test('after a hold, children are tapped, also after a scroll or a search @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(60), { view });
   const chart = chartOn(page);
-  await touch.hold(chart.bar('Task 0'), chart.lifted);
-  await expect(chart.linkBar).toContainText('Tap the children of “Task 0”');
-  await chart.bar('Task 1').tap();
-  await chart.name('Task 2').tap();
-  await expect(chart.name('Task 1')).toBeChecked();
-  await chart.expectParent('Task 2', 'Task 0');
-  await chart.name('Task 2').tap();
-  await chart.expectParent('Task 2', null);
+  await touch.hold(chart.bar('Task0'), chart.lifted);
+  await expect(chart.linkBar).toContainText('Tap the children of “Task0”');
+  await chart.bar('Task1').tap();
+  await chart.name('Task2').tap();
+  await expect(chart.name('Task1')).toBeChecked();
+  await chart.expectParent('Task2', 'Task0');
+  await chart.name('Task2').tap();
+  await chart.expectParent('Task2', null);
 
-  await touch.drag(chart.name('Task 5'), chart.name('Task 1'));
+  await touch.drag(chart.name('Task5'), chart.name('Task1'));
   await chart.settled();
-  await gantry.field('Search').fill('Task 57');
-  await chart.name('Task 57').tap();
-  await chart.expectParent('Task 57', 'Task 0');
+  await gantry.field('Search').fill('Task57');
+  await chart.name('Task57').tap();
+  await chart.expectParent('Task57', 'Task0');
   await gantry.tap('Done');
   await expect(chart.linkBar).toBeHidden();
   await gantry.tap('Clear search');
-  await chart.expectParent('Task 1', 'Task 0');
-  await chart.expectParent('Task 5', null);
+  await chart.expectParent('Task1', 'Task0');
+  await chart.expectParent('Task5', null);
 
-  await touch.hold(chart.name('Task 3'), chart.lifted);
+  await touch.hold(chart.name('Task3'), chart.lifted);
   await expect(chart.linkBar).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(chart.linkBar).toBeHidden();
@@ -102,7 +102,7 @@ test('after a hold, children are tapped, also after a scroll or a search @both',
 test('a slow pinch never links @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(5), { view });
   const chart = chartOn(page);
-  const [first, second] = [await pointOf(chart.bar('Task 0')), await pointOf(chart.bar('Task 2'))];
+  const [first, second] = [await pointOf(chart.bar('Task0')), await pointOf(chart.bar('Task2'))];
   const apart = [first, { x: second.x + 30, y: second.y + 44 }];
 
   // Both fingers rest for far longer than a hold.
@@ -110,17 +110,17 @@ test('a slow pinch never links @both', async ({ page, gantry, touch }) => {
   await touch.move(apart, 50);
   await expect(chart.caption).toBeHidden();
   await touch.up();
-  const zoomed = (await chart.box('Task 0')).width;
+  const zoomed = (await chart.box('Task0')).width;
   expect(zoomed).toBeGreaterThan(3 * 34);
 
   // The second finger comes so late that the first has lifted its bar.
-  const held = await touch.down(chart.bar('Task 0'));
+  const held = await touch.down(chart.bar('Task0'));
   await chart.lifted();
   await touch.down(held, second);
   await expect(chart.caption).toBeHidden();
   await touch.move([held, apart[1]]);
   await touch.up();
-  await expect.poll(async () => (await chart.box('Task 0')).width).toBeGreaterThan(zoomed);
+  await expect.poll(async () => (await chart.box('Task0')).width).toBeGreaterThan(zoomed);
   await expect(chart.linkBar).toBeHidden();
   await expect(gantry.button('Undo')).toBeDisabled();
 });

@@ -106,9 +106,9 @@ test('the keyboard shows, links and unlinks, and reaches rows out of view', asyn
 
   await chart.name('Long').focus();
   for (let row = 0; row <= 20; row++) {
-    await expect(chart.name(`Task ${row}`)).toBeAttached();
+    await expect(chart.name(`Task${row}`)).toBeAttached();
     await page.keyboard.press('Tab');
   }
-  await expect(chart.name('Task 20')).toBeFocused();
-  await expect(chart.name('Task 20')).toBeInViewport({ ratio: 1 });
+  await expect(chart.name('Task20')).toBeFocused();
+  await expect(chart.name('Task20')).toBeInViewport({ ratio: 1 });
 });

@@ -99,7 +99,7 @@ test('pan and pinch keep names, dates and bars together, and draw only the view 
     globalThis.slips = [];
     (function watch() {
       const bar = find('gantt-bar-');
-      const day = new Date(Date.UTC(2027, 2, 1 + Number(bar.dataset.testid.split(' ')[1]))).toISOString();
+      const day = new Date(Date.UTC(2027, 2, 1 + Number(bar.dataset.testid.split('Task')[1]))).toISOString();
       const parts = [bar, find(bar.dataset.testid.replace('bar', 'name')), find(`gantt-date-${day.slice(0, 10)}`)];
       const [drawn, name, date] = parts.map((part) => part?.getBoundingClientRect());
       globalThis.slips.push(Math.abs(drawn.y + drawn.height / 2 - name.y - name.height / 2));
@@ -109,25 +109,25 @@ test('pan and pinch keep names, dates and bars together, and draw only the view 
   });
 
   // The bar under the fingers stays there, while the scale changes round it.
-  const centre = await pointOf(chart.bar('Task 2'));
+  const centre = await pointOf(chart.bar('Task2'));
   const fingers = (spread) => [-spread, spread].map((offset) => ({ x: centre.x + offset, y: centre.y }));
   await touch.down(...fingers(80));
   await touch.move(fingers(30), 20);
   await touch.up();
   await expect(scale(page, 'Week')).toBeChecked();
-  expect((await chart.box('Task 2')).width).toBeCloseTo((3 * 34 * 30) / 80, 0);
-  expect(Math.abs((await pointOf(chart.bar('Task 2'))).x - centre.x)).toBeLessThan(2);
+  expect((await chart.box('Task2')).width).toBeCloseTo((3 * 34 * 30) / 80, 0);
+  expect(Math.abs((await pointOf(chart.bar('Task2'))).x - centre.x)).toBeLessThan(2);
 
   // A swipe from a bar follows the finger, and does nothing else.
-  const start = await touch.down(chart.bar('Task 8'));
+  const start = await touch.down(chart.bar('Task8'));
   await touch.move({ x: start.x - 60, y: start.y - 150 });
-  const moved = await pointOf(chart.bar('Task 8'));
+  const moved = await pointOf(chart.bar('Task8'));
   expect([moved.x - start.x, moved.y - start.y].map(Math.round)).toEqual([-60, -150]);
   await touch.up();
   await chart.settled();
   await expect(page.getByRole('dialog').or(chart.caption).or(chart.linkBar)).toHaveCount(0);
 
-  const firstRow = async () => Number((await chart.ids())[0].split(' ')[1]);
+  const firstRow = async () => Number((await chart.ids())[0].split('Task')[1]);
   const before = await firstRow();
   await touch.flick({ x: box.x + 100, y: box.y + 400 }, { x: box.x + 100, y: box.y + 100 });
   await chart.settled();
@@ -148,19 +148,19 @@ test('the scroll thumb reaches the last row, and the range grows with an edit', 
   const box = await chart.view();
   const x = box.x + box.width - 6;
   await touch.drag({ x, y: box.y + 20 }, { x, y: box.y + box.height });
-  await chart.name('Task 199').tap();
+  await chart.name('Task199').tap();
   await gantry.tap('Edit task');
   await gantry.field('Duration').fill('900');
   await gantry.save();
   await page.mouse.move(box.x + 50, box.y + 50);
   await page.mouse.wheel(100_000, 0);
-  await expect.poll(() => chart.ends('Task 199')).toEqual([false, true]);
-  expect((await chart.box('Task 199')).width).toBeCloseTo(900 * 34, 0);
+  await expect.poll(() => chart.ends('Task199')).toEqual([false, true]);
+  expect((await chart.box('Task199')).width).toBeCloseTo(900 * 34, 0);
 
   // It is found as it was left.
   await gantry.goTo('Tasks');
   await gantry.goTo('Gantt');
-  await expect.poll(() => chart.ends('Task 199')).toEqual([false, true]);
+  await expect.poll(() => chart.ends('Task199')).toEqual([false, true]);
 });
 
 test.describe('with a mouse', () => {
@@ -170,9 +170,9 @@ test.describe('with a mouse', () => {
     await gantry.open(staircase(100), { view });
     const chart = chartOn(page);
     const { mouse, keyboard } = page;
-    const start = await pointOf(chart.bar('Task 8'));
+    const start = await pointOf(chart.bar('Task8'));
     const offset = async () => {
-      const { x, y } = await pointOf(chart.bar('Task 8'));
+      const { x, y } = await pointOf(chart.bar('Task8'));
       return [x - start.x, y - start.y].map((value) => Math.round(value) + 0);
     };
     await mouse.move(start.x, start.y);
@@ -181,30 +181,32 @@ test.describe('with a mouse', () => {
     await mouse.down();
     await mouse.move(start.x + 40, start.y + 72, { steps: 4 });
     await expect.poll(offset).toEqual([0, 0]);
-    await mouse.move(start.x + 40, start.y + 73, { steps: 12 });
+    // A drag that has come to rest has no momentum.
+    for (let wait = 0; wait < 2; wait++) await chart.settled();
     await mouse.up();
     await chart.settled();
+    expect(await offset()).toEqual([0, 0]);
 
-    const centre = await pointOf(chart.bar('Task 8'));
+    const centre = await pointOf(chart.bar('Task8'));
     await mouse.move(centre.x, centre.y);
     await keyboard.down('Control');
     for (let notch = 0; notch < 3; notch++) await mouse.wheel(0, 100);
     await keyboard.up('Control');
     await expect(scale(page, 'Week')).toBeChecked();
     await chart.settled();
-    expect(Math.abs((await pointOf(chart.bar('Task 8'))).x - centre.x)).toBeLessThan(2);
+    expect(Math.abs((await pointOf(chart.bar('Task8'))).x - centre.x)).toBeLessThan(2);
 
     await mouse.down();
     await chart.lifted();
-    await chart.name('Task 10').hover({ force: true });
+    await chart.name('Task10').hover({ force: true });
     await mouse.up();
-    await chart.expectParent('Task 10', 'Task 8');
+    await chart.expectParent('Task10', 'Task8');
 
     await keyboard.press('End');
-    await chart.name('Task 99').click();
-    await chart.expectInView('Task 99');
-    await chart.bar('Task 99').click();
-    await expect(gantry.field('Name')).toHaveValue('Task 99');
+    await chart.name('Task99').click();
+    await chart.expectInView('Task99');
+    await chart.bar('Task99').click();
+    await expect(gantry.field('Name')).toHaveValue('Task99');
   });
 });
 

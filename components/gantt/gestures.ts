@@ -1,4 +1,4 @@
-import { Gesture, type TouchData } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fling, halt, lowestY, panBy, THUMB_HEIGHT, thumbTop, zoomBy, type Camera, type Point } from './camera';
@@ -25,6 +25,7 @@ export interface LinkDrag {
 interface Grip extends Point {
   fingers: number;
   spread: number;
+  time: number;
 }
 
 interface Touch {
@@ -42,13 +43,21 @@ const SLOP = 8;
 const HOLD_MS = 350;
 /** Fingers that stand one above the other would make the zoom jump. */
 const LEAST_SPREAD = 30;
+/** A finger that has rested this long flings nothing, although browsers still give its last speed. */
+const REST_MS = 120;
 const THUMB_REACH = 22;
 
-function gripOf(touches: readonly TouchData[]): Grip {
+function gripOf(touches: readonly Point[]): Grip {
   'worklet';
-  const [first, second = first] = touches as [TouchData, TouchData?];
+  const [first, second = first] = touches as [Point, Point?];
   const spread = Math.max(Math.hypot(first.x - second.x, first.y - second.y), LEAST_SPREAD);
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, spread, fingers: touches.length };
+  return {
+    x: (first.x + second.x) / 2,
+    y: (first.y + second.y) / 2,
+    spread,
+    fingers: touches.length,
+    time: Date.now(),
+  };
 }
 
 function isOnThumb(camera: Camera, { x, y }: Point): boolean {
@@ -82,7 +91,7 @@ function follow(camera: Camera, { phase, last, freeX, freeY }: Touch, grip: Grip
  * themselves, so that one runs into the other and whatever is under the fingers stays there.
  */
 export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold, drop, abandon }: TouchHandlers) {
-  const nowhere = { x: 0, y: 0, fingers: 0, spread: 0 };
+  const nowhere = { x: 0, y: 0, fingers: 0, spread: 0, time: 0 };
   const rest: Touch = { phase: 'over', held: false, braked: false, start: nowhere, last: nowhere, freeX: 1, freeY: 1 };
   const state = makeMutable(rest);
 
@@ -90,6 +99,20 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
     'worklet';
     state.set(rest);
     camera.pinching.set(false);
+  };
+
+  const move = (grip: Grip) => {
+    'worklet';
+    let touch = state.get();
+    if (touch.phase === 'over' || (grip.x === touch.last.x && grip.y === touch.last.y && grip.fingers === 1)) return;
+    if (touch.phase === 'pressed') {
+      if (Math.hypot(grip.x - touch.start.x, grip.y - touch.start.y) < SLOP) return;
+      touch = startMoving(camera, touch, grip);
+      scheduleOnRN(press, null);
+    }
+    if (touch.held && link.on.get()) link.finger.set(grip);
+    else follow(camera, touch, grip);
+    state.set({ ...touch, last: grip });
   };
 
   const pan = Gesture.Pan()
@@ -108,18 +131,10 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
         scheduleOnRN(abandon);
       }
     })
-    .onTouchesMove(({ allTouches }) => {
-      let touch = state.get();
-      if (touch.phase === 'over') return;
-      const grip = gripOf(allTouches);
-      if (touch.phase === 'pressed') {
-        if (Math.hypot(grip.x - touch.start.x, grip.y - touch.start.y) < SLOP) return;
-        touch = startMoving(camera, touch, grip);
-        scheduleOnRN(press, null);
-      }
-      if (touch.held && link.on.get()) link.finger.set(grip);
-      else follow(camera, touch, grip);
-      state.set({ ...touch, last: grip });
+    .onTouchesMove(({ allTouches }) => move(gripOf(allTouches)))
+    // Browsers report no touches outside the chart, where a drag may well go.
+    .onUpdate((event) => {
+      if (event.numberOfPointers === 1) move(gripOf([event]));
     })
     .onTouchesUp(({ changedTouches }) => {
       const { phase, held, braked, start } = state.get();
@@ -128,8 +143,9 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
       if (held || phase === 'pressed') end();
     })
     .onEnd(({ velocityX, velocityY }, success) => {
-      const { phase, freeX, freeY } = state.get();
-      if (success && phase === 'panning') fling(camera, -velocityX * freeX, -velocityY * freeY);
+      const { phase, last, freeX, freeY } = state.get();
+      if (success && phase === 'panning' && Date.now() - last.time < REST_MS)
+        fling(camera, -velocityX * freeX, -velocityY * freeY);
     })
     .onTouchesCancelled(() => {
       if (state.get().phase === 'over') return;

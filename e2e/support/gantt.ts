@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { at, days } from '../../core/testing/plans';
 import { DAY } from '../../core/time/wall';
 
-/** Elapsed tasks "Task 0", "Task 1" and so on, each a day after the one before. */
+/** Elapsed tasks "Task0", "Task1" and so on, each a day after the one before. */
 export const staircase = (count) =>
   Array.from({ length: count }, (_, n) => ({
-    name: `Task ${n}`,
+    name: `Task${n}`,
     start: at('2027-03-01') + n * DAY,
     duration: days(3),
     durationMode: 'elapsed',

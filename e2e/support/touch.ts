@@ -51,13 +51,10 @@ export async function touchFor(page) {
     async flick(from, to) {
       const began = Date.now() / 1000;
       const at = (step) => ({ x: from.x + ((to.x - from.x) * step) / 8, y: from.y + ((to.y - from.y) * step) / 8 });
-      const steps = [1, 2, 3, 4, 5, 6, 7, 8].map((step) => ['touchMove', [at(step)]]);
-      const events = [['touchStart', [from]], ...steps, ['touchEnd', []]];
-      await Promise.all(
-        events.map(([type, touchPoints], n) =>
-          cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: began + n * 0.012 }),
-        ),
-      );
+      const sendAt = (step, type, touchPoints = [at(step)]) =>
+        cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: began + step * 0.012 });
+      for (let step = 0; step < 8; step++) await sendAt(step, step ? 'touchMove' : 'touchStart');
+      await Promise.all([sendAt(8, 'touchMove'), sendAt(8, 'touchEnd', [])]);
     },
     async drag(from, to, steps) {
       await touch.down(from);
