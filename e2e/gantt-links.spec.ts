@@ -61,7 +61,7 @@ test('a drag scrolls at the edge to a row hundreds away @both', async ({ page, g
   const box = await chart.view();
   await touch.down(chart.bar('Task0'));
   await chart.lifted();
-  await touch.move({ x: box.x + 100, y: box.y + box.height + 20 });
+  await touch.move({ x: box.x + 100, y: box.y + box.height + 20 }, 40);
   await expect(chart.name('Task299')).toBeAttached();
   await chart.settled();
   await touch.move(chart.name('Task297'));
