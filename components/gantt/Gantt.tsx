@@ -6,6 +6,7 @@ import { useBack } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
+import { SelectButton } from '../batch/SelectButton';
 import { useIsSelecting } from '../batch/selection';
 import { NoMatches } from '../filter/NoMatches';
 import { ViewToolbar } from '../filter/ViewToolbar';
@@ -44,7 +45,10 @@ const Frame = memo(function Frame({ rowCount }: { rowCount: number }) {
   const roomy = nameWidth + width >= ROOMY * fontScale;
   return (
     <Fill>
-      <ViewToolbar options={<GanttOptions />}>{roomy && <TimeControls inToolbar />}</ViewToolbar>
+      <ViewToolbar options={<GanttOptions />}>
+        <SelectButton />
+        {roomy && <TimeControls inToolbar />}
+      </ViewToolbar>
       {rowCount > 0 ? <Surface rowCount={rowCount} /> : <NoMatches />}
       <Bars roomy={roomy} />
     </Fill>
