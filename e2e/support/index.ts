@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { NO_FACTS } from '../../core/model/records';
-import { missingChanges } from '../../core/sync/missing-changes';
-import { toPending } from '../../core/sync/wire';
 import { planWith } from '../../core/testing/plans';
 import { signUp } from '../../server/testing/client.mjs';
 import { newDatabase, spawnServer } from '../../server/testing/processes.mjs';
-import { writeSession } from '../../store/session/stored-session';
+import { signIn, upload } from './seed';
 import { touchFor } from './touch';
 
 export { expect };
@@ -24,22 +21,6 @@ function shiftClock(offset) {
     }
     static now = () => Real.now() + offset;
   };
-}
-
-/** Puts a plan on the server, exactly as it is. */
-async function upload(account, plan) {
-  const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
-  const { body } = await account.push(plan.project.id, changes);
-  expect(body.results.filter(({ status }) => status !== 200)).toEqual([]);
-}
-
-/** Leaves the account's session in the browser, as signing in does. */
-async function signIn(page, { address, token, user }) {
-  await page.goto('/health');
-  await writeSession(
-    { write: (text) => page.evaluate((text) => (localStorage['gantry.session'] ??= text), text) },
-    { account: { server: address, token, user } },
-  );
 }
 
 /** Any error in the page fails the test, as does a request to any other host. */

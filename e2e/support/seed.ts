@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import { NO_FACTS } from '../../core/model/records';
+import { missingChanges } from '../../core/sync/missing-changes';
+import { toPending } from '../../core/sync/wire';
+import { writeSession } from '../../store/session/stored-session';
+
+/** Puts a plan on the server, exactly as it is. */
+export async function upload(account, plan) {
+  const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
+  const { body } = await account.push(plan.project.id, changes);
+  assert.deepEqual(
+    body.results.filter(({ status }) => status !== 200),
+    [],
+  );
+}
+
+/** Leaves the account's session in the browser, as signing in does. */
+export async function signIn(page, { address, token, user }) {
+  await page.goto(`${address}/health`);
+  await writeSession(
+    { write: (text) => page.evaluate((text) => (localStorage['gantry.session'] ??= text), text) },
+    { account: { server: address, token, user } },
+  );
+}
