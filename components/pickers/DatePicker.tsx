@@ -1,9 +1,10 @@
 import { useCalendar } from '@marceloterreiro/flash-calendar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isSupportedDay, monthStart } from '@/core/calendar/periods';
 import { isWorkDay } from '@/core/time/calendar';
 import { dayIso, readIso } from '@/core/time/iso';
-import { DAY, dayOf, FIRST_WALL, fromDayjs, LAST_WALL, toDayjs, type Day } from '@/core/time/wall';
+import { dayOf, type Day } from '@/core/time/wall';
 import { readDate } from '@/core/typed/values';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
@@ -20,8 +21,6 @@ import { TOUCH, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
-
-const isSupported = (day: Day) => day * DAY >= FIRST_WALL && day * DAY < LAST_WALL;
 
 function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day; today: Day; onPick(day: Day): void }) {
   const formats = useFormats();
@@ -88,17 +87,17 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
     onPick(day);
   };
   const step = (months: number) => () => {
-    const day = dayOf(fromDayjs(toDayjs(month * DAY).add(months, 'month')));
-    if (isSupported(day)) setMonth(day);
+    const day = monthStart(month, months);
+    if (isSupportedDay(day)) setMonth(day);
   };
   const type = (typed: string) => {
     setText(typed);
     setError(undefined);
-    if (isSupported(read(typed)) && /\d{4}/.test(typed)) setMonth(read(typed));
+    if (isSupportedDay(read(typed)) && /\d{4}/.test(typed)) setMonth(read(typed));
   };
   const submit = () => {
     const day = read(text);
-    if (isSupported(day)) pick(day);
+    if (isSupportedDay(day)) pick(day);
     else setError(Number.isNaN(day) ? t.dateLike(sample) : problemText({ field: 'date', code: 'outsideYears' }));
   };
 
@@ -133,7 +132,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
         <IconButton icon="chevronRight" label={t.nextMonth} onPress={step(1)} />
         <IconButton icon="keyboardDoubleArrowRight" label={t.nextYear} onPress={step(12)} />
       </Row>
-      <MonthGrid month={month} chosen={isSupported(read(text)) ? read(text) : value} today={today} onPick={pick} />
+      <MonthGrid month={month} chosen={isSupportedDay(read(text)) ? read(text) : value} today={today} onPick={pick} />
     </Sheet>
   );
 }

@@ -31,7 +31,20 @@ export const isRealTime = (unit: DurationUnit, mode: DurationMode): boolean =>
 export const minutesBetween = (calendar: Calendar, from: Wall, to: Wall, mode: DurationMode): number =>
   mode === 'working' ? workCount(calendar, to) - workCount(calendar, from) : to - from;
 
-/** In the given unit where that is exact to two decimals, else in the largest smaller unit that is. */
+/** In the preferred unit where that is exact to two decimals, else in the largest smaller unit that is. */
+export function exactDuration(
+  calendar: Calendar,
+  minutesIn: (unit: DurationUnit) => number,
+  preferred: DurationUnit,
+  mode: DurationMode,
+): Duration {
+  for (let index = DURATION_UNITS.indexOf(preferred); ; index--) {
+    const unit = DURATION_UNITS[index]!;
+    const hundredths = (minutesIn(unit) * 100) / unitMinutes(calendar, unit, mode);
+    if (Number.isInteger(hundredths)) return { value: hundredths / 100, unit };
+  }
+}
+
 export function durationBetween(
   calendar: Calendar,
   start: Wall,
@@ -40,12 +53,7 @@ export function durationBetween(
   mode: DurationMode,
 ): Duration {
   const { zone } = calendar;
-  for (let index = DURATION_UNITS.indexOf(preferred); ; index--) {
-    const unit = DURATION_UNITS[index]!;
-    const minutes = isRealTime(unit, mode)
-      ? zone.toInstant(end) - zone.toInstant(start)
-      : minutesBetween(calendar, start, end, mode);
-    const hundredths = (minutes * 100) / unitMinutes(calendar, unit, mode);
-    if (Number.isInteger(hundredths)) return { value: hundredths / 100, unit };
-  }
+  const minutesIn = (unit: DurationUnit) =>
+    isRealTime(unit, mode) ? zone.toInstant(end) - zone.toInstant(start) : minutesBetween(calendar, start, end, mode);
+  return exactDuration(calendar, minutesIn, preferred, mode);
 }

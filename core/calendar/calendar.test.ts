@@ -1,0 +1,230 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { anyPlan, anyWall } from '../testing/arbitraries';
+import { at, datesOf, days, edited, hours, planWith, task } from '../testing/plans';
+import { dayIso } from '../time/iso';
+import { clockText, dayOf, lastDayOf } from '../time/wall';
+import { layOutDay, partsOn, timeOff } from './day';
+import { dragPatch, snapDrag } from './drag';
+import { overlap } from './lanes';
+import { ganttWeek, tasksWithin, timeWeek, weeksOf } from './month';
+import { periodParams, readPeriod, stepPeriod } from './periods';
+
+const day = (text) => dayOf(at(text));
+const minutes = (value) => ({ value, unit: 'min' });
+const partsOf = (plan, date) => partsOn(plan.calendar, plan.tasks, day(date));
+const hoursOf = (parts) => parts.map(({ from, to }) => `${clockText(from)}-${clockText(to)}`);
+
+describe('periods', () => {
+  const today = day('2027-03-10');
+  const read = (params) => periodParams(readPeriod(params, today));
+
+  test('an address names a day or a month, and anything else is this month', () => {
+    expect(read({ day: '2027-03-29' })).toEqual({ day: '2027-03-29' });
+    expect(read({ month: '2028-02' })).toEqual({ month: '2028-02' });
+    for (const bad of ['', 'soon', '2027-02-30', '1899-12-31', '2201-01-01', '2027-03-29T09:00', ['a', 'b']]) {
+      expect(read({ day: bad, month: bad })).toEqual({ month: '2027-03' });
+    }
+    expect(read(undefined)).toEqual({ month: '2027-03' });
+  });
+
+  test('steps stop at the supported years', () => {
+    const step = (params, by) => stepPeriod(readPeriod(params, today), by);
+    expect(periodParams(step({ month: '2027-12' }, 1))).toEqual({ month: '2028-01' });
+    expect(periodParams(step({ day: '2027-03-01' }, -1))).toEqual({ day: '2027-02-28' });
+    expect(step({ day: '1900-01-01' }, -1)).toBeUndefined();
+    expect(step({ month: '2200-12' }, 1)).toBeUndefined();
+  });
+
+  test('weeks start on the given weekday and cover the month', () => {
+    const weeks = (month, weekday) => weeksOf(day(month), weekday).map((first) => dayIso(first).slice(5));
+    expect(weeks('2027-02-01', 1)).toEqual(['02-01', '02-08', '02-15', '02-22']);
+    expect(weeks('2027-02-01', 0)).toEqual(['01-31', '02-07', '02-14', '02-21', '02-28']);
+    expect(weeks('2027-05-20', 1)).toHaveLength(6);
+  });
+});
+
+describe('a day', () => {
+  test('a task in working time shows its working hours of each day, and ends in its last part', () => {
+    const plan = planWith([{ name: 'A', start: '2027-03-05 15:00', duration: hours(4) }]);
+    expect(partsOf(plan, '2027-03-05')).toMatchObject([{ from: 900, to: 1020, first: true, last: false }]);
+    expect(partsOf(plan, '2027-03-06')).toEqual([]);
+    expect(partsOf(plan, '2027-03-08')).toMatchObject([{ from: 540, to: 660, first: false, last: true }]);
+  });
+
+  test('an elapsed task runs through the night, and its end at midnight leaves the next day free', () => {
+    const plan = planWith([{ name: 'A', start: '2027-03-05 15:00', duration: hours(33), durationMode: 'elapsed' }]);
+    expect(hoursOf(partsOf(plan, '2027-03-05'))).toEqual(['15:00-24:00']);
+    expect(partsOf(plan, '2027-03-06')).toMatchObject([{ from: 0, to: 1440, last: true }]);
+    expect(partsOf(plan, '2027-03-07')).toEqual([]);
+  });
+
+  test('time off lies round the working hours, or fills the day', () => {
+    const { calendar } = planWith();
+    expect(hoursOf(timeOff(calendar, day('2027-03-05')))).toEqual(['00:00-09:00', '17:00-24:00']);
+    expect(hoursOf(timeOff(calendar, day('2027-03-06')))).toEqual(['00:00-24:00']);
+  });
+
+  test('overlapping blocks share the width, and the others keep all of it', () => {
+    const plan = planWith([
+      { name: 'A', start: '2027-03-05 09:00', duration: hours(2) },
+      { name: 'B', start: '2027-03-05 10:00', duration: hours(2) },
+      { name: 'C', start: '2027-03-05 12:00', duration: hours(1) },
+    ]);
+    const { blocks } = layOutDay(partsOf(plan, '2027-03-05'), { mostLanes: 4, shortest: 30 });
+    expect(blocks.map((block) => [block.task.id, block.left, block.width])).toEqual([
+      ['A', 0, 0.5],
+      ['B', 0.5, 0.5],
+      ['C', 0, 1],
+    ]);
+  });
+
+  test('where lanes run out, tasks that only pass through give way, but never the one to keep', () => {
+    const plan = planWith([
+      { name: 'Long', start: '2027-03-01 09:00', duration: days(10) },
+      { name: 'Meeting', start: '2027-03-05 14:00', duration: hours(1) },
+    ]);
+    const hidden = (keep) => layOutDay(partsOf(plan, '2027-03-05'), { mostLanes: 1, shortest: 30, keep }).hidden;
+    expect(hidden(undefined)).toMatchObject([{ task: { id: 'Long' } }]);
+    expect(hidden('Long')).toMatchObject([{ task: { id: 'Meeting' } }]);
+  });
+
+  test('no two blocks cover each other, and each part is drawn or counted', () => {
+    fc.assert(
+      fc.property(anyPlan(), fc.integer({ min: 1, max: 6 }), (plan, mostLanes) => {
+        const parts = partsOn(plan.calendar, plan.tasks, dayOf(plan.tasks[0].start));
+        const { blocks, hidden } = layOutDay(parts, { mostLanes, shortest: 30 });
+        const across = ({ left, width }) => ({ from: left + 1e-9, to: left + width });
+        expect(parts.length).toBeGreaterThan(0);
+        expect(blocks.length + hidden.length).toBe(parts.length);
+        for (const a of blocks) {
+          expect(a.width >= 1 / mostLanes && a.left + a.width < 1 + 1e-9).toBe(true);
+          expect(blocks.filter((b) => overlap(a, b) && overlap(across(a), across(b)))).toHaveLength(1);
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+
+  test('the parts of a task in working time add up to its duration', () => {
+    const calendar = fc.constant({ workDays: [1, 2, 4], workStart: '08:30', workEnd: '24:00' });
+    fc.assert(
+      fc.property(anyPlan({ calendar, durationMode: 'working' }), (plan) => {
+        const [first] = plan.tasks;
+        let sum = 0;
+        for (let date = dayOf(first.start) - 1; date <= lastDayOf(first) + 1; date++) {
+          for (const { from, to } of partsOn(plan.calendar, [first], date)) sum += to - from;
+        }
+        expect(sum).toBe(first.minutes);
+      }),
+      { numRuns: 40 },
+    );
+  });
+});
+
+describe('a month', () => {
+  const plan = planWith([
+    { name: 'Long', start: '2027-03-04 09:00', duration: days(3) },
+    { name: 'Late', start: '2027-03-05 14:00', duration: hours(1) },
+    { name: 'Early', start: '2027-03-05 10:00', duration: hours(1) },
+  ]);
+  const monday = day('2027-03-01');
+  const tasks = tasksWithin(plan.tasks, { from: monday, to: monday + 7 });
+  const listed = ({ pills }) => pills.map((pill) => `${pill.task.id} ${pill.from}-${pill.to} at ${pill.line}`);
+
+  test('by time, a day lists what starts on it first, and counts what has no room', () => {
+    const roomy = timeWeek(plan.calendar, tasks, monday, { lines: 3, timedLines: 1 });
+    expect(listed(roomy)).toEqual(['Long 3-4 at 0', 'Early 4-5 at 0', 'Late 4-5 at 1', 'Long 4-5 at 2']);
+    const tight = timeWeek(plan.calendar, tasks, monday, { lines: 4, timedLines: 2 });
+    expect(tight.cells[4]).toMatchObject({ count: 3, more: 2 });
+  });
+
+  test('as a Gantt chart, a bar crosses its days', () => {
+    const week = ganttWeek(tasks, monday, { lines: 3, timedLines: 1 });
+    expect(listed(week)).toEqual(['Long 3-7 at 0', 'Early 4-5 at 1', 'Late 4-5 at 2']);
+  });
+
+  test('pills fit their cells, and each task of a day has a pill or is counted', () => {
+    const anyRoom = fc.record({ lines: fc.integer({ min: 1, max: 5 }), timedLines: fc.constantFrom(1, 2) });
+    fc.assert(
+      fc.property(anyPlan(), anyRoom, (some, room) => {
+        const first = dayOf(some.tasks[0].start) - 2;
+        const within = tasksWithin(some.tasks, { from: first, to: first + 7 });
+        for (const { cells, pills } of [timeWeek(some.calendar, within, first, room), ganttWeek(within, first, room)]) {
+          cells.forEach(({ count, more }, column) => {
+            const own = pills.filter((pill) => pill.from <= column && column < pill.to);
+            expect(own.length + more).toBe(count);
+            expect(new Set(own.map((pill) => pill.task)).size).toBe(own.length);
+            expect(own.every((pill) => pill.line + pill.lines <= room.lines - Math.sign(more))).toBe(true);
+          });
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+});
+
+describe('a drag', () => {
+  function dragged(values, grip, distance) {
+    const plan = planWith([{ name: 'A', ...values }]);
+    const before = task(plan, 'A');
+    return edited(plan, 'A', dragPatch(plan.calendar, before, grip, snapDrag(before, grip, distance)));
+  }
+  const elapsed = (start, duration) => ({ start, duration, durationMode: 'elapsed' });
+
+  test.each([
+    ['snaps its distance', { start: '2027-03-05 10:05', duration: hours(1) }, 'move', 37, '03-05 10:35', '03-05 11:35'],
+    [
+      'moves in working time',
+      { start: '2027-03-08 09:00', duration: hours(1) },
+      'move',
+      -60,
+      '03-05 16:00',
+      '03-05 17:00',
+    ],
+    [
+      'grows past the close',
+      { start: '2027-03-05 09:00', duration: days(1) },
+      'resize',
+      30,
+      '03-05 09:00',
+      '03-08 09:30',
+    ],
+    [
+      'stops at one step',
+      { start: '2027-03-05 10:00', duration: hours(1) },
+      'resize',
+      -300,
+      '03-05 10:00',
+      '03-05 10:15',
+    ],
+    [
+      'leaves a shorter task',
+      { start: '2027-03-05 10:00', duration: minutes(5) },
+      'resize',
+      -60,
+      '03-05 10:00',
+      '03-05 10:05',
+    ],
+    ['grows over a skipped hour', elapsed('2027-03-28 01:00', minutes(45)), 'resize', 30, '03-28 01:00', '03-28 03:15'],
+    ['grows into a repeated hour', elapsed('2027-10-31 01:45', hours(1)), 'resize', 30, '10-31 01:45', '10-31 02:15'],
+    ['keeps the wall clock of days', elapsed('2027-03-27 12:00', days(1)), 'resize', 30, '03-27 12:00', '03-28 12:30'],
+  ])('%s', (_name, values, grip, distance, start, end) => {
+    expect(datesOf(dragged(values, grip, distance), 'A')).toEqual([`2027-${start}`, `2027-${end}`]);
+  });
+
+  test('a resize changes the duration by its snapped distance and keeps the start; a move keeps the duration', () => {
+    const anyMode = fc.constantFrom('working', 'elapsed');
+    fc.assert(
+      fc.property(anyWall, fc.nat(40), anyMode, fc.integer({ min: -900, max: 900 }), (start, n, durationMode, by) => {
+        const values = { start, duration: hours(n / 4 + 0.25), durationMode };
+        const before = task(planWith([{ name: 'A', ...values }]), 'A');
+        const resized = task(dragged(values, 'resize', by), 'A');
+        expect(resized.start).toBe(before.start);
+        expect(resized.minutes).toBe(Math.max(15, before.minutes + Math.round(by / 15) * 15));
+        expect(task(dragged(values, 'move', by), 'A').minutes).toBe(before.minutes);
+      }),
+      { numRuns: 60 },
+    );
+  });
+});

@@ -1,0 +1,23 @@
+/** From `from` up to, but not including, `to`. */
+export interface Stretch {
+  from: number;
+  to: number;
+}
+
+export const overlap = (a: Stretch, b: Stretch): boolean => a.from < b.to && b.from < a.to;
+
+/** Puts each item, in the order given, into the first lane where it overlaps none. Those without a lane are left. */
+export function packLanes<Item extends Stretch>(
+  items: readonly Item[],
+  most: number,
+): { lanes: Item[][]; left: Item[] } {
+  const lanes: Item[][] = [];
+  const left: Item[] = [];
+  for (const item of items) {
+    const free = lanes.find((lane) => !lane.some((other) => overlap(item, other)));
+    if (free) free.push(item);
+    else if (lanes.length < most) lanes.push([item]);
+    else left.push(item);
+  }
+  return { lanes, left };
+}
