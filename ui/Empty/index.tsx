@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
+import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { Text } from '../Text';
@@ -27,7 +28,7 @@ interface EmptyProps {
 /** Fills a screen that has nothing to show, or that failed. */
 export function Empty({ icon, title, hint, children }: EmptyProps) {
   return (
-    <ScrollView contentContainerStyle={styles.room} keyboardShouldPersistTaps="handled">
+    <ScrollView style={SCROLLS_VERTICALLY} contentContainerStyle={styles.room} keyboardShouldPersistTaps="handled">
       <Box>
         <Icon name={icon} size={40} />
         <Text variant="title" tone="accent" role="heading" aria-level={2}>

@@ -11,7 +11,7 @@ export interface Scroller {
   viewport(): Measurable | null;
 }
 
-const ScrollerContext = createContext<Scroller | null>(null);
+export const ScrollerContext = createContext<Scroller | null>(null);
 
 /** The nearest ScrollArea above. */
 export const useScroller = (): Scroller | null => use(ScrollerContext);

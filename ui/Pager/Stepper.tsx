@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../Button';
+import { Text } from '../Text';
+import { TOUCH } from '../theme';
+import type { Turns } from '.';
+
+interface StepperProps extends Turns {
+  title: string;
+  previousLabel: string;
+  nextLabel: string;
+  /** Buttons before the arrows. */
+  children?: ReactNode;
+}
+
+/** A page's title, and arrows that do what swiping it does. */
+export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, children }: StepperProps) {
+  return (
+    <View style={styles.line}>
+      <Text
+        variant="heading"
+        tone="accent"
+        role="heading"
+        aria-level={2}
+        aria-live="polite"
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+      {(onPrevious ?? onNext) && (
+        <>
+          <IconButton icon="chevronLeft" label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
+          <IconButton icon="chevronRight" label={nextLabel} disabled={!onNext} onPress={onNext} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: TOUCH, paddingLeft: 16, paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginRight: 4 },
+});
