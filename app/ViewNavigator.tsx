@@ -10,9 +10,22 @@ import { ProjectFrame } from '@/components/project/ProjectFrame';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import type { Tab, TabParams } from '@/components/shell/navigation';
 
+/** A view may jump to itself with other params, as the Calendar does from a month to a day. That is a step too. */
+const ViewRouter: typeof TabRouter = (options) => {
+  const tabs = TabRouter(options);
+  return {
+    ...tabs,
+    getStateForAction(state, action, config) {
+      const next = tabs.getStateForAction(state, action, config);
+      if (action.type !== 'JUMP_TO' || next?.stale !== false || next.index !== state.index) return next;
+      return { ...next, history: [...state.history, next.history.at(-1)!] };
+    },
+  };
+};
+
 /** Tabs that mount only the view in sight, so that an edit redraws one view. Back retraces the user's steps. */
 function ViewNavigator({ children }: { children: ReactNode }) {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(TabRouter, {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(ViewRouter, {
     children,
     backBehavior: 'fullHistory',
   });

@@ -15,7 +15,9 @@ export const TAB_ICONS: Record<Tab, [resting: IconName, active: IconName]> = {
   reports: ['description', 'descriptionFill'],
 };
 
-export type TabParams = Record<Exclude<Tab, 'calendar'>, undefined> & { calendar: { day?: string } | undefined };
+export type TabParams = Record<Exclude<Tab, 'calendar'>, undefined> & {
+  calendar: { day?: string; month?: string } | undefined;
+};
 
 export type StackParams = {
   projects: undefined;

@@ -13,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { TOUCH, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useIsSelected } from '../batch/selection';
+import { notesPreview } from './notes';
 import { StatusMark } from './StatusMark';
 import { TaskChips } from './TaskChips';
 
@@ -40,8 +41,6 @@ interface Props {
   display: RowDisplay;
   actions: RowActions;
 }
-
-const NOTE_PREVIEW = 200;
 
 function Summary({ task, overdue, display, selected }: Omit<Props, 'actions'> & { selected: boolean }) {
   const t = useMessages(fieldMessages);
@@ -76,7 +75,7 @@ function Summary({ task, overdue, display, selected }: Omit<Props, 'actions'> & 
         {!columns && <Text variant="secondary" tone={late}>{`${dates} · ${duration} · ${percent}`}</Text>}
         {display.showNotes && task.notes !== '' && (
           <Text variant="secondary" tone={plain} numberOfLines={lines}>
-            {task.notes.slice(0, NOTE_PREVIEW).replace(/\s+/g, ' ')}
+            {notesPreview(task.notes)}
           </Text>
         )}
         {!compact && <TaskChips task={task} />}

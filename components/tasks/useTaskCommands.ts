@@ -29,12 +29,14 @@ export function useTaskCommands() {
         apply(followed, t.childrenMoved(followed.ok ? followed.childrenMoved : 0));
       };
       return apply(outcome, t.updated(nameOf(id)), {
-        detail: outcome.childrenMoved ? t.childrenMoved(outcome.childrenMoved) : undefined,
         action:
           outcome.onlyEndMoved && childIds(plan, id).length
             ? { label: t.moveChildren, onPress: moveChildren }
             : undefined,
         ...options,
+        detail: [options?.detail, outcome.childrenMoved && t.childrenMoved(outcome.childrenMoved)]
+          .filter(Boolean)
+          .join(' · '),
       });
     },
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { chartOn } from '../support/gantt';
+import { shownIds } from '../support/calendar';
 
 /** Leaves the Task List filtered by the phase Plan and searched for "design". */
 async function filterAndSearch({ page, gantry }) {
@@ -31,9 +32,19 @@ test('the Gantt chart shows only the matches in the filtered phase @both', async
   await filterAndSearch({ page, gantry });
   await gantry.goTo('Gantt');
   const chart = chartOn(page);
-  await expect.poll(chart.ids).toEqual(['Design kitchen', 'Permit']);
+  await expect.poll(chart.ids).toEqual(['Kitchen', 'Permit']);
   await expect(page.getByTestId(/^gantt-bar-/)).toHaveCount(2);
   await gantry.field('Search').fill('nothing like it');
   await gantry.tap('Show all tasks');
-  await expect.poll(chart.ids).toEqual(['Design kitchen', 'Permit', 'Budget', 'Design tiles', 'Walls']);
+  await expect.poll(chart.ids).toEqual(['Kitchen', 'Permit', 'Budget', 'Tiles', 'Walls']);
+});
+
+test('the Calendar honours the filter, and not the keywords @both', async ({ page, gantry }) => {
+  await filterAndSearch({ page, gantry });
+  await gantry.goTo('Calendar');
+  await expect.poll(() => shownIds(page)).toEqual(['Budget', 'Kitchen', 'Permit']);
+  await page.getByRole('button', { name: /\b4 March 2027/ }).tap();
+  await expect(page.getByText('No tasks on this day')).toBeVisible();
+  await gantry.tap('Clear');
+  await expect.poll(() => shownIds(page)).toEqual(['Tiles']);
 });

@@ -1,0 +1,153 @@
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Block } from '@/core/calendar/day';
+import { dragResult, STEP_MINUTES } from '@/core/calendar/drag';
+import { useFormats } from '@/i18n';
+import { useScrollLock } from '@/platform/pointer';
+import { Text } from '@/ui/Text';
+import { OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
+import { useOpenEditor } from '../editor/useOpenEditor';
+import { useProjectState } from '../project/context';
+import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
+import { boxOf, EDGE_REACH, GUTTER, hasHandle, heightOf } from './geometry';
+import { useTaskLook, type TaskLook } from './look';
+
+const LINE = 18;
+
+interface BlockProps {
+  block: Block;
+  gridWidth: number;
+  look: TaskLook;
+  lifted: boolean;
+  onOpen(id: string): void;
+}
+
+const BlockView = memo(function BlockView({ block, gridWidth, look, lifted, onOpen }: BlockProps) {
+  const { accent } = useTheme();
+  const { task } = block;
+  const box = boxOf(block, gridWidth);
+  const lines = Math.max(1, Math.floor((box.height - 6) / (LINE * useWindowDimensions().fontScale)));
+  const nameLines = lines > 3 ? 2 : 1;
+  const details = [look.when(task), look.notes(task)].filter(Boolean);
+  const roomy = box.width > 200;
+  return (
+    <>
+      {hasHandle(block) && <View style={[styles.reach, box, { top: box.top + box.height, height: EDGE_REACH }]} />}
+      <Pressable
+        testID={`calendar-block-${task.id}`}
+        role="button"
+        aria-label={look.label(task)}
+        onPress={() => onOpen(task.id)}
+        style={[styles.block, box, { backgroundColor: accent[1] }, lifted && styles.lifted]}
+      >
+        {({ pressed }) => (
+          <View
+            style={[
+              styles.face,
+              !block.first && styles.cutTop,
+              !block.last && styles.cutBottom,
+              look.ground(task, pressed),
+            ]}
+          >
+            <Text variant="chip" numberOfLines={nameLines} style={look.nameStyle(task)}>
+              {lines === 1 && roomy ? [look.name(task), ...details].join(' · ') : look.name(task)}
+            </Text>
+            {lines > 1 && (
+              <Text variant="secondary" numberOfLines={lines - nameLines} style={styles.details}>
+                {details.join(lines > 2 ? '\n' : ' · ')}
+              </Text>
+            )}
+            {hasHandle(block) && (
+              <View testID={`calendar-handle-${task.id}`} style={[styles.handle, { backgroundColor: accent[11] }]} />
+            )}
+          </View>
+        )}
+      </Pressable>
+    </>
+  );
+});
+
+/** Where the block would land, and the times that it would get. */
+function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDrag; gridWidth: number }) {
+  const { select } = useTheme();
+  const formats = useFormats();
+  const look = useTaskLook();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const { task } = block;
+  const { after, changesDay } = dragResult(calendar, task, grip, minutes);
+  const from = grip === 'move' ? block.from + minutes : block.from;
+  const to = grip === 'move' ? block.to + minutes : Math.max(block.to + minutes, from + STEP_MINUTES);
+  const box = boxOf({ ...block, from, to }, gridWidth);
+  const when = changesDay ? formats.span(after, calendar) : look.when(after);
+  const labelAt = grip === 'move' && block.first ? from : to;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.passive]}>
+      <View style={[styles.preview, box, { backgroundColor: translucent(select[9], 0.2), borderColor: select[9] }]} />
+      <Text
+        testID="calendar-drag"
+        variant="chip"
+        tone="select"
+        style={[styles.times, { top: Math.max(0, heightOf(labelAt) - 30), backgroundColor: select[4] }]}
+      >
+        {grip === 'move' ? when : `${when} · ${formats.duration(after.durationValue, after.durationUnit)}`}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * Blocks over the hour grid, with one gesture for all of them. Touches between them reach the grid and scroll it.
+ * With `afterHold`, a touch on a block scrolls too, unless it rests first.
+ */
+export function BlockLayer({ afterHold = false, ...source }: DragSource & { afterHold?: boolean }) {
+  const look = useTaskLook();
+  const openEditor = useOpenEditor();
+  const view = useRef<View>(null);
+  const [drag, setDrag] = useState<BlockDrag>();
+  const [dragger] = useState(() => new BlockDragger(source, setDrag));
+  useLayoutEffect(() => dragger.use(source));
+  const gesture = useMemo(() => dragger.gesture(afterHold), [dragger, afterHold]);
+  useScrollLock(view, () => dragger.drag !== undefined);
+  const { blocks, width } = source;
+  return (
+    <GestureDetector gesture={gesture} touchAction={afterHold ? 'pan-y' : 'none'}>
+      <View ref={view} collapsable={false} style={[styles.layer, { width }]}>
+        {blocks.map((block) => (
+          <BlockView
+            key={block.task.id}
+            block={block}
+            gridWidth={width}
+            look={look}
+            lifted={block.task.id === drag?.block.task.id}
+            onOpen={openEditor}
+          />
+        ))}
+        {drag && <Preview drag={drag} gridWidth={width} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none', zIndex: 2 },
+  // A ground, though clear, is what makes Android hit a view.
+  reach: { position: 'absolute', backgroundColor: 'transparent' },
+  block: { position: 'absolute', paddingRight: 2, paddingBottom: 1, borderRadius: 6, zIndex: 1 },
+  lifted: { opacity: 0.45 },
+  face: { flex: 1, paddingHorizontal: 5, paddingTop: 1, borderLeftWidth: 3, borderRadius: 6, overflow: 'hidden' },
+  cutTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  cutBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  details: { fontSize: 12, lineHeight: LINE },
+  handle: { position: 'absolute', bottom: 0, alignSelf: 'center', width: 24, height: 3, borderRadius: 2 },
+  preview: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
+  times: {
+    position: 'absolute',
+    left: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: 12,
+    boxShadow: OVERLAY_SHADOW,
+  },
+});

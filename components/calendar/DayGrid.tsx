@@ -1,0 +1,102 @@
+import { memo, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { layOutDay, passesThrough, timeOff, type Part } from '@/core/calendar/day';
+import { dragPatch, dragResult, snapDrag } from '@/core/calendar/drag';
+import { findTask } from '@/core/plan/plan';
+import { clockText, DAY, dayOf, HOUR, minuteOfDay, type Day } from '@/core/time/wall';
+import { useFormats } from '@/i18n';
+import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { useProject, useProjectState } from '../project/context';
+import { useNow } from '../project/useNow';
+import { usePanelWidth } from '../shell/Shell';
+import { useTaskCommands } from '../tasks/useTaskCommands';
+import { BlockLayer } from './BlockLayer';
+import type { BlockDrag } from './BlockDragger';
+import { MOST_TEXT_SCALE } from './DateMark';
+import { EDGE_REACH, GUTTER, heightOf, HOUR_HEIGHT, MARGIN, SHORTEST } from './geometry';
+import { MoreTasks } from './MoreTasks';
+
+const NARROWEST_LANE = 58;
+const MOST_LANES = 8;
+
+const HourLines = memo(function HourLines() {
+  const { accent } = useTheme();
+  return Array.from({ length: DAY / HOUR }, (_, hour) => (
+    <View key={hour} aria-hidden style={[styles.hour, { borderColor: accent[5] }]}>
+      <Text variant="tiny" tone="accent" maxFontSizeMultiplier={MOST_TEXT_SCALE} style={styles.clock}>
+        {clockText(hour * HOUR)}
+      </Text>
+    </View>
+  ));
+});
+
+function NowLine({ day }: { day: Day }) {
+  const { danger } = useTheme();
+  const now = useNow();
+  if (dayOf(now) !== day) return null;
+  return <View style={[styles.now, { top: heightOf(minuteOfDay(now)) - 1, backgroundColor: danger[9] }]} />;
+}
+
+/** The time layout of a day: blocks on a grid of hours. */
+export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
+  const { accent } = useTheme();
+  const formats = useFormats();
+  const project = useProject();
+  const commands = useTaskCommands();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const width = usePanelWidth() - GUTTER - MARGIN;
+  const mostLanes = Math.min(Math.floor(width / NARROWEST_LANE), MOST_LANES);
+  const [lastDragged, setLastDragged] = useState<string>();
+  const { blocks, hidden } = useMemo(
+    () => layOutDay(parts, { mostLanes, shortest: SHORTEST, keep: lastDragged }),
+    [parts, mostLanes, lastDragged],
+  );
+
+  const scroll = useRef<ScrollView>(null);
+  const showFirstEdge = useEffectEvent(() => {
+    const edges = parts.map((part) => (part.first || part.from > 0 ? part.from : part.to)).filter((edge) => edge < DAY);
+    const first = edges.length ? Math.min(...edges) : calendar.opens;
+    scroll.current?.scrollTo({ y: heightOf(Math.max(0, first - HOUR)), animated: false });
+  });
+  useLayoutEffect(() => showFirstEdge(), [day]);
+
+  function drop({ block, grip, minutes }: BlockDrag) {
+    // Another device may have changed the task under the finger.
+    const task = findTask(project.plan, block.task.id) ?? block.task;
+    setLastDragged(task.id);
+    const snapped = snapDrag(task, grip, minutes);
+    const { after, changesDay } = dragResult(calendar, task, grip, snapped);
+    commands.update(task.id, dragPatch(calendar, task, grip, snapped), {
+      detail: changesDay ? formats.span(after, calendar) : undefined,
+    });
+  }
+
+  return (
+    <>
+      <ScrollView ref={scroll} testID="calendar-day" style={SCROLLS_VERTICALLY} contentContainerStyle={styles.content}>
+        {timeOff(calendar, day).map(({ from, to }) => (
+          <View
+            key={from}
+            testID="calendar-time-off"
+            style={[styles.off, { top: heightOf(from), height: heightOf(to - from), backgroundColor: accent[3] }]}
+          />
+        ))}
+        <HourLines />
+        <BlockLayer afterHold blocks={blocks.filter(passesThrough)} width={width} onDrop={drop} />
+        <BlockLayer blocks={blocks.filter((block) => !passesThrough(block))} width={width} onDrop={drop} />
+        <NowLine day={day} />
+      </ScrollView>
+      {hidden.length > 0 && <MoreTasks tasks={hidden.map((part) => part.task)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: heightOf(SHORTEST) + EDGE_REACH },
+  off: { position: 'absolute', left: 0, right: 0, opacity: 0.7 },
+  hour: { height: HOUR_HEIGHT, borderBottomWidth: StyleSheet.hairlineWidth },
+  clock: { width: GUTTER, paddingTop: 2, textAlign: 'center' },
+  now: { position: 'absolute', left: GUTTER - 4, right: 0, height: 2, borderRadius: 1, pointerEvents: 'none' },
+});

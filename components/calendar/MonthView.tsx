@@ -1,0 +1,77 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { daysOfWeek, ganttWeek, tasksWithin, timeWeek, weeksOf } from '@/core/calendar/month';
+import { monthStart } from '@/core/calendar/periods';
+import { weekdayOf } from '@/core/time/wall';
+import { useFormats } from '@/i18n';
+import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { Pager } from '@/ui/Pager';
+import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
+import { usePref, useProjectState } from '../project/context';
+import { MOST_TEXT_SCALE } from './DateMark';
+import { MonthWeek } from './MonthWeek';
+import type { FormProps } from './usePeriod';
+
+const DATE_HEIGHT = 25;
+const FEWEST_LINES = 2;
+
+export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }: FormProps) {
+  const formats = useFormats();
+  const wide = useIsWide();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const layout = usePref('calendarLayout');
+  const scale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
+  const frame = useRef<View>(null);
+  const [height, setHeight] = useState<number>();
+  // Measured before the first paint, so that the weeks come with it.
+  useLayoutEffect(() => setHeight((frame.current as unknown as Element).getBoundingClientRect().height), []);
+
+  const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
+  const sizes = { date: DATE_HEIGHT * scale, line: (wide ? 24 : 15) * scale };
+  const share = (height ?? 0) / firsts.length;
+  const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
+  const lines = Math.floor((weekHeight - sizes.date) / sizes.line);
+  const weeks = useMemo(() => {
+    if (height === undefined) return [];
+    const within = tasksWithin(tasks, { from: firsts[0]!, to: firsts.at(-1)! + 7 });
+    const room = { lines, timedLines: wide || lines < 3 ? 1 : 2 };
+    return firsts.map((first) =>
+      layout === 'time' ? timeWeek(calendar, within, first, room) : ganttWeek(within, first, room),
+    );
+  }, [height, tasks, firsts, lines, wide, layout, calendar]);
+
+  const fits = weekHeight === share;
+  const days = { from: month, to: monthStart(month, 1) };
+  const rows = weeks.map((week, index) => (
+    <MonthWeek key={index} week={week} month={days} today={today} sizes={{ ...sizes, week: weekHeight }} show={show} />
+  ));
+  return (
+    <>
+      <View style={styles.weekdays} aria-hidden>
+        {daysOfWeek(firsts[0]!).map((day) => (
+          <Text
+            key={weekdayOf(day)}
+            variant="label"
+            tone="accent"
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            style={styles.weekday}
+          >
+            {formats.weekday(weekdayOf(day), 'short')}
+          </Text>
+        ))}
+      </View>
+      <View ref={frame} style={styles.fill} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+        <Pager vertical={fits} onPrevious={onPrevious} onNext={onNext}>
+          {fits ? rows : <ScrollView style={SCROLLS_VERTICALLY}>{rows}</ScrollView>}
+        </Pager>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  weekdays: { flexDirection: 'row', paddingVertical: 4 },
+  weekday: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,106 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import type { Stretch } from '@/core/calendar/lanes';
+import type { Pill, Week } from '@/core/calendar/month';
+import { isWorkDay } from '@/core/time/calendar';
+import type { Day } from '@/core/time/wall';
+import { useFormats, useMessages } from '@/i18n';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { Text } from '@/ui/Text';
+import { useIsWide, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { useOpenEditor } from '../editor/useOpenEditor';
+import { useProjectState } from '../project/context';
+import { DateMark, MOST_TEXT_SCALE } from './DateMark';
+import { useTaskLook } from './look';
+import type { Show } from './usePeriod';
+
+interface Props {
+  week: Week;
+  /** The month's own days. */
+  month: Stretch;
+  today: Day;
+  /** The heights of the week, of its dates and of a line of pills. */
+  sizes: Record<'week' | 'date' | 'line', number>;
+  show: Show;
+}
+
+const columns = (count: number) => `${(100 * count) / 7}%` as const;
+
+/** On a phone the pills are too small to aim at, so a tap anywhere opens the day. */
+export function MonthWeek({ week, month, today, sizes, show }: Props) {
+  const fields = useMessages(fieldMessages);
+  const formats = useFormats();
+  const { accent } = useTheme();
+  const wide = useIsWide();
+  const look = useTaskLook();
+  const openEditor = useOpenEditor();
+  const calendar = useProjectState((state) => state.plan.calendar);
+
+  function renderPill({ task, from, to, line, lines, timed }: Pill) {
+    const place = {
+      left: columns(from),
+      width: columns(to - from),
+      top: sizes.date + line * sizes.line,
+      height: lines * sizes.line,
+    };
+    const time = timed && (wide || lines > 1) ? `${formats.time(task.start)}${wide ? ' ' : '\n'}` : '';
+    const notes = wide && look.notes(task);
+    const face = (pressed: boolean) => (
+      <View style={[styles.face, wide && styles.wideFace, look.ground(task, pressed)]}>
+        <Text
+          variant={wide ? 'chip' : 'tiny'}
+          numberOfLines={wide ? 1 : undefined}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          style={[!wide && styles.clipped, look.nameStyle(task)]}
+        >
+          {`${time}${look.name(task)}${notes ? ` · ${notes}` : ''}`}
+        </Text>
+      </View>
+    );
+    const shared = { testID: `calendar-pill-${task.id}`, style: [styles.pill, place, !wide && styles.passive] };
+    const key = `${from} ${line}`;
+    return wide ? (
+      <Pressable key={key} role="button" aria-label={look.label(task)} onPress={() => openEditor(task.id)} {...shared}>
+        {({ pressed }) => face(pressed)}
+      </Pressable>
+    ) : (
+      <View key={key} aria-hidden {...shared}>
+        {face(false)}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.week, { height: sizes.week, borderColor: accent[4] }]}>
+      {week.cells.map(({ day, count, more }, column) => (
+        <Touchable
+          key={column}
+          aria-label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
+          step={isWorkDay(calendar, day) ? undefined : 2}
+          onPress={() => show('day', day)}
+          style={[styles.cell, column > 0 && styles.ruled, { borderColor: accent[4] }]}
+        >
+          <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
+          {more > 0 && (
+            <Text variant="tiny" tone="accent" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+              {`+${formats.number(more)}`}
+            </Text>
+          )}
+        </Touchable>
+      ))}
+      {week.pills.map(renderPill)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', borderTopWidth: 1 },
+  cell: { width: columns(1), paddingVertical: 2, alignItems: 'center', justifyContent: 'space-between' },
+  ruled: { borderLeftWidth: 1 },
+  pill: { position: 'absolute', paddingLeft: 2, paddingRight: 1, paddingBottom: 1 },
+  passive: { pointerEvents: 'none' },
+  face: { flex: 1, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4, justifyContent: 'center', overflow: 'hidden' },
+  wideFace: { marginHorizontal: 2, marginBottom: 1, paddingHorizontal: 5, borderLeftWidth: 3, borderRadius: 7 },
+  // Cut off rather than ended in dots, which would take a third of the room.
+  clipped: { width: 4000, fontSize: 10 },
+});

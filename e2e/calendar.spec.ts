@@ -1,0 +1,183 @@
+import { days, expect, hours, test } from './support';
+import { block, dragPoints, HOUR, pageTitle, shownIds, swipe } from './support/calendar';
+
+const DAY = 'calendar?day=2027-03-03';
+const at = (time, length, more) => ({ start: `2027-03-03 ${time}`, duration: hours(length), ...more });
+const scrollTop = (page) => page.getByTestId('calendar-day').evaluate((grid) => grid.scrollTop);
+
+async function dragByMouse(page, from, to) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 4 });
+  await page.mouse.up();
+}
+
+test('months and days are paged by swipe, wheel and buttons, and survive reload and Back', async ({
+  page,
+  gantry,
+  touch,
+}) => {
+  await gantry.open([{ name: 'Launch', start: '2027-04-07 14:00', duration: hours(1) }], { view: 'calendar?day=soon' });
+  const title = pageTitle(page);
+  await expect(title).toHaveText('March 2027');
+  await expect(page.getByRole('button', { name: /2027/ }).first()).toHaveAccessibleName(/^Monday,? 1 March/);
+  await gantry.tap('Go to 7 Apr');
+  await expect(page.getByTestId('calendar-pill-Launch')).toHaveText(/14:00\sLaunch/);
+  await swipe(page, touch, 1);
+  await expect(title).toHaveText('May 2027');
+  await touch.drag({ x: 180, y: 350 }, { x: 180, y: 520 }, 5);
+  await expect(title).toHaveText('April 2027');
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 100);
+  await expect(title).toHaveText('May 2027');
+  await gantry.tap('Previous month');
+
+  await page.getByRole('button', { name: /7 April 2027, 1 task/ }).tap();
+  await expect(block(page, 'Launch')).toBeInViewport();
+  await swipe(page, touch, 1);
+  await expect(page).toHaveURL(/calendar\?day=2027-04-08$/);
+  await page.goBack();
+  await expect(title).toHaveText('April 2027');
+  await page.goForward();
+  await page.reload();
+  await expect(title).toHaveText(/Thu,? 8 Apr/);
+  await gantry.tap('Today');
+  await expect(title).toHaveText(/Mon,? 1 Mar/);
+  await gantry.tap('Month');
+  await expect(title).toHaveText('March 2027');
+});
+
+test('blocks move and resize by touch and mouse, children follow, and the grid still scrolls', async ({
+  page,
+  gantry,
+  touch,
+}) => {
+  await gantry.open(
+    [
+      { name: 'Parent', ...at('10:00', 1) },
+      { name: 'Child', ...at('13:00', 1), parentId: 'Parent' },
+    ],
+    {
+      view: DAY,
+    },
+  );
+  const [parent, child] = [block(page, 'Parent'), block(page, 'Child')];
+  await expect(parent).toBeVisible();
+  const top = await scrollTop(page);
+
+  const [from, to] = await dragPoints(parent, 'body', 0.8);
+  await touch.down(from);
+  await touch.move(to);
+  await expect(page.getByTestId('calendar-drag')).toHaveText('10:45 – 11:45');
+  await touch.up();
+  await expect(child).toContainText('13:45 – 14:45');
+  await expect(gantry.toast()).toContainText('1 child moved');
+  await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
+  await expect(child).toContainText('13:00 – 14:00');
+
+  // One step is less than a tap may wander, and must not open the editor as well.
+  await touch.drag(...(await dragPoints(parent, 'edge', 0.25)));
+  await gantry.tap('Move children too');
+  await expect(child).toContainText('13:15 – 14:15');
+
+  await dragByMouse(page, ...(await dragPoints(parent, 'edge', -2)));
+  await expect(parent).toHaveAccessibleName(/10:00 – 10:15/);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await scrollTop(page)).toBe(top);
+
+  await parent.tap();
+  await expect(page.getByRole('dialog', { name: 'Edit task' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await touch.drag({ x: 200, y: 420 }, { x: 200, y: 300 });
+  await expect.poll(() => scrollTop(page)).toBeGreaterThan(top + HOUR);
+});
+
+test('a long task shows its part of each day, and scrolls unless it is held first', async ({ page, gantry, touch }) => {
+  await gantry.open([{ name: 'Long', start: '2027-03-02 11:00', duration: days(2) }], { view: DAY });
+  const long = block(page, 'Long');
+  const handle = page.getByTestId('calendar-handle-Long');
+  const [from, to] = await dragPoints(long, 'body', 1);
+  expect((await long.boundingBox()).height).toBe(8 * HOUR);
+  await expect(handle).toHaveCount(0);
+  await expect(page.getByTestId('calendar-time-off')).toHaveCount(2);
+
+  await touch.down(from);
+  await expect(page.getByTestId('calendar-drag')).toBeVisible();
+  await touch.move(to);
+  await touch.up();
+  await expect(long).toHaveAccessibleName(/2 Mar, 12:00 – 4 Mar, 12:00/);
+
+  await gantry.tap('Next day');
+  await expect(handle).toBeVisible();
+  const [edge, lower] = await dragPoints(long, 'edge', 0.5);
+  await touch.down(edge);
+  await page.waitForTimeout(600);
+  await touch.move(lower);
+  await touch.up();
+  await expect(long).toHaveAccessibleName(/2 Mar, 12:00 – 4 Mar, 12:30/);
+
+  await touch.drag(...(await dragPoints(long, 'edge', 5)));
+  await expect(gantry.toast()).toContainText('2 Mar, 12:00 – 5 Mar, 09:30');
+
+  await expect(handle).toHaveCount(0);
+  await dragByMouse(page, from, to);
+  await expect(long).toHaveAccessibleName(/2 Mar, 13:00 – 5 Mar, 10:30/);
+  const top = await scrollTop(page);
+  await touch.drag(from, { x: from.x, y: from.y - 150 }, 3);
+  await expect.poll(() => scrollTop(page)).toBeGreaterThan(top + HOUR);
+  await expect(long).toHaveAccessibleName(/2 Mar, 13:00 – 5 Mar, 10:30/);
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('the week starts on Sunday, and the display options apply to both forms @tablet', async ({ page, gantry }) => {
+    await gantry.open(
+      [
+        { name: 'Brief', ...at('10:00', 2), notes: 'Bring the samples' },
+        { name: 'Closed', ...at('11:00', 2), status: 'complete' },
+        { name: 'Fit', start: '2027-03-09 09:00', duration: days(3) },
+      ],
+      { view: DAY },
+    );
+    const brief = block(page, 'Brief');
+    await expect(brief).toContainText('Bring the samples');
+    const [left, right] = [await brief.boundingBox(), await block(page, 'Closed').boundingBox()];
+    expect(right).toEqual({ ...left, x: left.x + left.width, y: left.y + HOUR });
+
+    await gantry.display('Show notes');
+    await expect(brief).not.toContainText('Bring the samples');
+    await gantry.display('Show completed tasks');
+    expect(await shownIds(page)).toEqual(['Brief']);
+    await gantry.display('Gantt layout');
+    await expect.poll(async () => (await brief.boundingBox())?.height).toBe(10);
+
+    await gantry.tap('Month');
+    await expect(page.getByRole('button', { name: /2027/ }).first()).toHaveAccessibleName(/^Sunday, February 28/);
+    const fit = page.getByTestId('calendar-pill-Fit');
+    await expect(fit).toHaveCount(1);
+    await gantry.display('Time layout');
+    await expect(fit).toHaveText(['09:00 Fit', 'Fit', 'Fit']);
+    await fit.first().tap();
+    await expect(page.getByRole('dialog', { name: 'Edit task' })).toBeVisible();
+  });
+});
+
+test('a crowded day mounts few blocks, and lists the rest', async ({ page, gantry, touch }) => {
+  const crowd = Array.from({ length: 200 }, (_, n) => ({ id: `job${n}`, name: `Job ${n}`, ...at('10:00', 2) }));
+  await gantry.open(crowd, { view: DAY });
+  await gantry.tap('195 more tasks');
+  expect(await shownIds(page)).toHaveLength(5);
+  await page.getByRole('dialog').getByRole('textbox').fill('job 199');
+  await page.getByRole('radio', { name: /Job 199/ }).tap();
+  await expect(gantry.field('Name')).toHaveValue('Job 199');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await gantry.display('Gantt layout');
+  await expect(block(page, 'job6')).toBeVisible();
+  expect((await shownIds(page)).length).toBeLessThan(30);
+  await swipe(page, touch, 1);
+  await expect(page.getByText('No tasks on this day')).toBeVisible();
+});
