@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { TodoItem } from '@/core/edits/progress';
 import { useMessages } from '@/i18n';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -13,17 +15,44 @@ interface Props {
   onChange(items: readonly TodoItem[]): void;
   /** The field for the next item. */
   next: { text: string; error?: string; onChangeText(text: string): void; onAdd(): void };
+  /** Keeps typed text apart from the items until its field is left. Without it each keystroke is a change. */
+  renaming?: { textOf(id: string): string | undefined; onType(id: string, text: string): void; onLeave(): void };
 }
 
+type ItemEvent = { done: boolean } | { text: string } | 'left' | 'deleted';
+
+interface ItemProps {
+  item: TodoItem;
+  text: string;
+  error?: string;
+  onEvent(item: TodoItem, event: ItemEvent): void;
+}
+
+const Item = memo(function Item({ item, text, error, onEvent }: ItemProps) {
+  return (
+    <ItemEditor
+      label={useMessages(editorMessages).todoText}
+      text={text}
+      error={error}
+      struck={item.done}
+      leading={<Checkbox label={item.text} checked={item.done} onChange={(done) => onEvent(item, { done })} />}
+      onChangeText={(typed) => onEvent(item, { text: typed })}
+      onBlur={() => onEvent(item, 'left')}
+      onDelete={() => onEvent(item, 'deleted')}
+    />
+  );
+});
+
 /** A task's to-do list: tick, rename, delete, drag to move, and add. */
-export function TodoItems({ items, errorOf, onChange, next }: Props) {
+export function TodoItems({ items, errorOf, onChange, next, renaming }: Props) {
   const t = useMessages(editorMessages);
-  const update = (item: TodoItem, change: Partial<TodoItem>) =>
-    onChange(items.map((other) => (other === item ? { ...item, ...change } : other)));
-  const tick = (item: TodoItem, done: boolean) => {
-    haptics.select();
-    update(item, { done });
-  };
+  const onEvent = useLatestCallback(({ id }: TodoItem, event: ItemEvent) => {
+    if (event === 'left') return renaming?.onLeave();
+    if (event === 'deleted') return onChange(items.filter((item) => item.id !== id));
+    if ('done' in event) haptics.select();
+    else if (renaming) return renaming.onType(id, event.text);
+    onChange(items.map((item) => (item.id === id ? { ...item, ...event } : item)));
+  });
   return (
     <View>
       <ShortList
@@ -31,15 +60,7 @@ export function TodoItems({ items, errorOf, onChange, next }: Props) {
         labelOf={(item) => item.text}
         onChange={onChange}
         renderItem={(item) => (
-          <ItemEditor
-            label={t.todoText}
-            text={item.text}
-            error={errorOf(item.id)}
-            struck={item.done}
-            leading={<Checkbox label={item.text} checked={item.done} onChange={(done) => tick(item, done)} />}
-            onChangeText={(text) => update(item, { text })}
-            onDelete={() => onChange(items.filter((other) => other !== item))}
-          />
+          <Item item={item} text={renaming?.textOf(item.id) ?? item.text} error={errorOf(item.id)} onEvent={onEvent} />
         )}
       />
       <ItemAdder label={t.addTodo} {...next} />

@@ -1,0 +1,115 @@
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import type { TodoItem } from '@/core/edits/progress';
+import { saveTask } from '@/core/edits/save-task';
+import type { Problem } from '@/core/model/problems';
+import { fieldProblems } from '@/core/model/rules';
+import { findTask, type Plan, type Task } from '@/core/plan/plan';
+import { allDone } from '@/core/plan/progress';
+import { useMessages } from '@/i18n';
+import { todoMessages } from '@/i18n/messages/todo';
+import { haptics } from '@/platform/haptics';
+import { newId } from '@/platform/ids';
+import { guardClosing } from '@/platform/page';
+import { useProject } from '../project/context';
+import { useTaskCommands } from '../tasks/useTaskCommands';
+import { NOTHING_TYPED, useTodoStore, type Typed } from './state';
+
+export const renameProblem = (text: string | undefined): Problem | undefined =>
+  fieldProblems('todos', { text: text?.trim() })[0];
+
+const withItem = (task: Task, text: string, id: string) => [...task.todos, { id, text, done: false }];
+
+/** Why the text cannot become the task's next item. */
+export function nextProblem(plan: Plan, task: Task, text: string): Problem | undefined {
+  if (text.trim() === '') return undefined;
+  const outcome = saveTask(plan, task.id, { todos: { from: task.todos, to: withItem(task, text, 'next') } });
+  return outcome.ok ? undefined : outcome.problems[0];
+}
+
+/** The edits of the To Do view. Each is saved at once, but typed text only when it is finished. */
+export function useTodoActions() {
+  const t = useMessages(todoMessages);
+  const project = useProject();
+  const store = useTodoStore();
+  const commands = useTaskCommands();
+
+  const change = useLatestCallback((task: Task, to: readonly TodoItem[]) => {
+    const gone = to.length < task.todos.length && task.todos.find((todo) => !to.some(({ id }) => id === todo.id));
+    const { editing, edited } = store.getState();
+    if (editing && !edited.has(task.id)) store.setState({ edited: new Set(edited).add(task.id) });
+    if (allDone(to) && !allDone(task.todos)) haptics.complete();
+    const options = gone ? { detail: t.deleted(gone.text) } : { quiet: true };
+    commands.update(task.id, { todos: { from: task.todos, to } }, options);
+  });
+
+  const actions = useMemo(() => {
+    const typedIn = (id: string) => store.getState().typed.get(id) ?? NOTHING_TYPED;
+
+    function type(id: string, patch: Partial<Typed>) {
+      const own = { ...typedIn(id), ...patch };
+      const typed = new Map(store.getState().typed).set(id, own);
+      if (own.next === '' && Object.keys(own.renames).length === 0) typed.delete(id);
+      store.setState({ typed });
+    }
+
+    /** Text that cannot be saved stays in its field, with the reason. */
+    function saveRenames(id: string) {
+      const task = findTask(project.plan, id);
+      if (!task) return type(id, NOTHING_TYPED);
+      const { renames } = typedIn(id);
+      const refused: Record<string, string> = {};
+      const to = task.todos.map((todo) => {
+        const text = renames[todo.id];
+        if (text === undefined) return todo;
+        if (!renameProblem(text)) return { ...todo, text };
+        refused[todo.id] = text;
+        return todo;
+      });
+      change(task, to);
+      type(id, { renames: refused });
+    }
+
+    function saveNext(id: string) {
+      const task = findTask(project.plan, id);
+      const { next } = typedIn(id);
+      if (task && nextProblem(project.plan, task, next)) return haptics.refuse();
+      if (task && next.trim()) change(task, withItem(task, next, newId()));
+      type(id, { next: '' });
+    }
+
+    return {
+      change,
+      type,
+      saveRenames,
+      saveNext,
+      /** Saves all typed text that can be saved. */
+      saveTyped() {
+        for (const id of store.getState().typed.keys()) {
+          saveRenames(id);
+          saveNext(id);
+        }
+      },
+      flip(id: string) {
+        const flipped = new Set(store.getState().flipped);
+        if (!flipped.delete(id)) flipped.add(id);
+        haptics.select();
+        store.setState({ flipped });
+      },
+    };
+  }, [project, store, change]);
+
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', (state) => state === 'background' && actions.saveTyped());
+    const unguard = guardClosing(() => store.getState().typed.size > 0);
+    return () => {
+      leaving.remove();
+      unguard();
+      actions.saveTyped();
+    };
+  }, [actions, store]);
+  return actions;
+}
+
+export type TodoActions = ReturnType<typeof useTodoActions>;

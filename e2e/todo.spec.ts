@@ -1,0 +1,112 @@
+import { expect, pointOf, test } from './support';
+import { pageTitle, swipe } from './support/calendar';
+
+const section = (page, id) => page.getByTestId(`todo-task-${id}`);
+const heading = (page, id) => section(page, id).getByRole('button').first();
+const sections = (page) => page.getByTestId(/^todo-task-/);
+const texts = (page) =>
+  page.getByRole('textbox', { name: 'To-do', exact: true }).evaluateAll((all) => all.map((one) => one.value));
+
+test.describe('with motion', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
+  test('modes and headings fold the lists, and swipes step through the phases', async ({ page, gantry, touch }) => {
+    await gantry.open(
+      [
+        { name: 'Sketch', phaseId: 'Design', todos: ['Measure', 'Draw'] },
+        { name: 'Frame', phaseId: 'Build', todos: ['Saw'] },
+        { name: 'Party', phaseId: null },
+      ],
+      { view: 'todo', phases: ['Design', 'Build'] },
+    );
+    const items = page.getByRole('checkbox');
+    const top = async (id) => (await section(page, id).boundingBox()).y;
+    await expect(items).toHaveText(['Measure', 'Draw', 'Saw']);
+    await expect(sections(page)).toHaveCount(2);
+    const open = await top('Frame');
+    await heading(page, 'Sketch').tap();
+    await expect(items).toHaveText(['Saw']);
+    await expect.poll(() => top('Frame')).toBeCloseTo(open - 2 * 44, -1);
+    await heading(page, 'Sketch').tap();
+    await expect.poll(() => top('Frame')).toBeCloseTo(open, -1);
+
+    await gantry.tap('All collapsed', 'radio');
+    await expect(sections(page)).toHaveCount(3);
+    await expect(items).toHaveCount(0);
+    await heading(page, 'Frame').tap();
+    await expect(items).toHaveText(['Saw']);
+    await gantry.tap('All tasks', 'radio');
+    await expect(items).toHaveCount(3);
+
+    await swipe(page, touch, 1);
+    await expect(pageTitle(page)).toHaveText('Design');
+    await expect(items).toHaveText(['Measure', 'Draw']);
+    await gantry.tap('Next phase');
+    await swipe(page, touch, 1);
+    await expect(pageTitle(page)).toHaveText('No phase');
+    await expect(sections(page)).toHaveText([/Party/]);
+    await expect(gantry.button('Next phase')).toBeDisabled();
+    await swipe(page, touch, -1);
+    await expect(items).toHaveText(['Saw']);
+  });
+});
+
+test('edit mode adds, renames, moves and deletes, each as one step @both', async ({ page, gantry, touch }) => {
+  await gantry.open([{ name: 'Pack', todos: ['Tent', 'Stove'] }], { view: 'todo' });
+  const fields = gantry.field('To-do');
+  const undo = () => gantry.button('Undo').first().tap();
+  await gantry.tap('Edit');
+  await gantry.field('Add to-do').tap();
+  await page.keyboard.type('Map\n');
+  await expect.poll(() => texts(page)).toEqual(['Tent', 'Stove', 'Map']);
+  await expect(gantry.field('Add to-do')).toBeFocused();
+
+  await fields.first().tap();
+  await page.keyboard.press('End');
+  await page.keyboard.type(' pegs\n');
+  await expect(page.getByRole('checkbox', { name: 'Tent pegs' })).toBeVisible();
+  await undo();
+  await expect.poll(() => texts(page)).toEqual(['Tent', 'Stove', 'Map']);
+
+  const first = await pointOf(gantry.button('Move Tent'));
+  await touch.down(gantry.button('Move Map'));
+  await touch.move({ x: first.x, y: first.y - 15 });
+  await touch.drop();
+  await expect.poll(() => texts(page)).toEqual(['Map', 'Tent', 'Stove']);
+  for (const text of ['Map', 'Tent', 'Stove']) await gantry.tap(`Delete ${text}`);
+  await expect(gantry.toast()).toContainText('Deleted to-do “Stove”');
+  await undo();
+
+  // Text that is still in its field is saved by Done, and by leaving the view.
+  await gantry.field('Add to-do').fill('Rope');
+  await gantry.tap('Done');
+  await expect(page.getByRole('checkbox')).toHaveText(['Stove', 'Rope']);
+  await gantry.tap('Edit');
+  await gantry.field('Add to-do').fill('Lamp');
+  await gantry.goTo('Tasks');
+  await gantry.edit('Pack');
+  expect(await texts(page)).toEqual(['Stove', 'Rope', 'Lamp']);
+});
+
+test('an empty, over-long or 101st item is refused at its field, and its text is kept', async ({ page, gantry }) => {
+  const full = Array.from({ length: 100 }, (_, n) => `Step ${n + 1}`);
+  await gantry.open([{ name: 'Full', todos: full }], { view: 'todo' });
+  await expect(page.getByRole('checkbox')).toHaveCount(100);
+  await gantry.tap('Edit');
+  const fields = gantry.field('To-do');
+  await fields.nth(0).fill(' ');
+  await fields.nth(1).fill('x'.repeat(201));
+  await fields.nth(2).fill('Renamed');
+  await gantry.field('Add to-do').fill('One more');
+  await page.keyboard.press('Enter');
+  const refusals = ['This cannot be empty', 'Use at most 200 characters', 'A task holds up to 100 to-dos'];
+  await expect(section(page, 'Full').getByRole('alert')).toHaveText(refusals);
+
+  await gantry.goTo('Dashboard');
+  await gantry.goTo('To Do');
+  await expect(gantry.field('Add to-do')).toHaveValue('One more');
+  expect((await texts(page)).slice(0, 3)).toEqual([' ', 'x'.repeat(201), 'Renamed']);
+  await gantry.tap('Done');
+  await gantry.tap('Discard');
+  await expect(page.getByRole('checkbox')).toHaveText(full.with(2, 'Renamed'));
+});
