@@ -12,7 +12,7 @@ const bar = (page) => page.getByTestId('selection-bar');
 const preview = (page) => page.getByTestId('batch-preview');
 const selectedIds = (page) =>
   page
-    .locator('[data-testid^="task-row-"]:has(> [aria-checked="true"])')
+    .locator('[data-testid^="task-row-"]:has(> [aria-pressed="true"])')
     .evaluateAll((rows) => rows.map((row) => row.dataset.testid.slice('task-row-'.length)).sort());
 
 async function select(gantry, ...ids) {

@@ -21,7 +21,7 @@ export function useBack(handler: () => void, enabled = true): void {
 export function useShortcut(
   _keys: string,
   _handler: () => void,
-  _options?: { enabled?: boolean; whileTyping?: boolean },
+  _options?: { when?(): boolean; whileTyping?: boolean },
 ): void {}
 
 /** The keys that were held during a click. */

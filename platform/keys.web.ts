@@ -21,21 +21,20 @@ function describe({ key = '', ctrlKey, metaKey, shiftKey }: KeyboardEvent): stri
   return `${mod ? 'mod+' : ''}${mod && shiftKey ? 'shift+' : ''}${key.toLowerCase()}`;
 }
 
-export const useShortcut: typeof Native.useShortcut = (keys, handler, { enabled = true, whileTyping = false } = {}) => {
-  const onKeys = useEffectEvent(handler);
+export const useShortcut: typeof Native.useShortcut = (keys, handler, { when, whileTyping } = {}) => {
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (describe(event) !== keys || when?.() === false) return;
+    const field = (event.target as Element).closest?.<HTMLInputElement>('input, textarea');
+    // An empty field has nothing of its own to undo or select.
+    if (field && (field.value !== '' || !keys.startsWith('mod+')) && !whileTyping) return;
+    event.preventDefault();
+    handler();
+  });
   useEffect(() => {
-    if (!enabled) return;
-    const listener = (event: KeyboardEvent) => {
-      const field = (event.target as Element).closest?.<HTMLInputElement>('input, textarea');
-      // An empty field has nothing of its own to undo or select.
-      const typing = field && (field.value !== '' || !keys.startsWith('mod+'));
-      if (describe(event) !== keys || (typing && !whileTyping)) return;
-      event.preventDefault();
-      onKeys();
-    };
+    const listener = (event: KeyboardEvent) => onKeyDown(event);
     addEventListener('keydown', listener, true);
     return () => removeEventListener('keydown', listener, true);
-  }, [keys, enabled, whileTyping]);
+  }, []);
 };
 
 export const modifiersOf: typeof Native.modifiersOf = (event) => {

@@ -5,3 +5,6 @@ export const menuChoiceProps = (_role: 'menuitemcheckbox' | 'menuitemradio', che
   role: 'menuitem',
   'aria-checked': checked,
 });
+
+/** Makes a button one that is on or off; undefined leaves it a plain one. */
+export const toggleProps = (on: boolean | undefined): ViewProps => ({ 'aria-selected': on });

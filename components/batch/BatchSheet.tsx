@@ -12,7 +12,7 @@ import { useShortcut } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Rule } from '@/ui/Layout';
-import { useIsOnTop, useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { usePlan, usePresent } from '../project/context';
@@ -33,7 +33,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   const present = usePresent();
   const apply = useApply();
   const askToDiscard = useAskToDiscard();
-  const { close, remove } = useOverlay();
+  const { close, remove, isOnTop } = useOverlay();
   const plan = usePlan();
   const [form, setForm] = useState(UNSET);
   const [showsMore, setShowsMore] = useState(false);
@@ -80,7 +80,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
     });
   }
   useOnDismiss(() => (isSet ? askToDiscard(close) : close()));
-  useShortcut('mod+enter', commit, { enabled: useIsOnTop(), whileTyping: true });
+  useShortcut('mod+enter', commit, { when: isOnTop, whileTyping: true });
 
   // Half a number or half a time is no mistake until the user applies it.
   const shown = problems.filter(({ code }) => attempted || (code !== 'notANumber' && code !== 'notATime'));

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useShortcut } from '@/platform/keys';
-import { useIsCovered } from '@/ui/Overlay';
+import { UNCOVERED } from '@/ui/Overlay';
 import { useProject } from '../project/context';
 import { tasksShownNow } from '../project/useShownTasks';
 import type { Tab } from '../shell/navigation';
@@ -10,12 +10,11 @@ import { endSelection, selectMore, useIsSelecting } from './selection';
 export function useSelectionMode(tab: Tab): boolean {
   const project = useProject();
   const hasRows = tab === 'tasks' || tab === 'gantt';
-  const covered = useIsCovered();
   useEffect(() => (hasRows ? endSelection : undefined), [hasRows]);
   const selectAllShown = () => {
     const { plan, prefs } = project.state.getState();
     selectMore(tasksShownNow(plan, prefs).map((task) => task.id));
   };
-  useShortcut('mod+a', selectAllShown, { enabled: hasRows && !covered });
+  useShortcut('mod+a', selectAllShown, { when: () => hasRows && UNCOVERED.when() });
   return useIsSelecting() && hasRows;
 }

@@ -11,7 +11,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage, Input } from '@/ui/Field';
 import { Fill, Row, Rule } from '@/ui/Layout';
-import { useIsOnTop, useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 import { useApply } from '../project/useApply';
@@ -39,7 +39,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const fields = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
   const problemText = useProblemText();
-  const { close } = useOverlay();
+  const { close, isOnTop } = useOverlay();
   const askToDiscard = useAskToDiscard();
   const apply = useApply();
   const commands = useTaskCommands();
@@ -64,7 +64,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     if (id) onAdded?.(id);
   }
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
-  useShortcut('mod+enter', save, { enabled: useIsOnTop(), whileTyping: true });
+  useShortcut('mod+enter', save, { when: isOnTop, whileTyping: true });
 
   const header = (
     <Fill>

@@ -8,7 +8,7 @@ import { useShortcut } from '@/platform/keys';
 import { IconButton } from '@/ui/Button';
 import { Input } from '@/ui/Field';
 import { anchorOf, Menu } from '@/ui/Menu';
-import { useIsCovered } from '@/ui/Overlay';
+import { UNCOVERED } from '@/ui/Overlay';
 import { usePref, usePresent, useProject } from '../project/context';
 import { FilterSheet } from './FilterSheet';
 import { FilterStatus, ResourceSuggestions } from './FilterStatus';
@@ -36,7 +36,7 @@ export function ViewToolbar({ options, children, keywords = true, maxWidth }: Pr
   const [ownText, setOwnText] = useState('');
   const text = keywords ? sharedText : ownText;
   const setText = keywords ? (searchText: string) => project.setPrefs({ searchText }) : setOwnText;
-  useShortcut('/', () => input.current?.focus(), { enabled: !useIsCovered() });
+  useShortcut('/', () => input.current?.focus(), UNCOVERED);
   return (
     <View style={[styles.toolbar, { maxWidth }]}>
       <View style={styles.line}>

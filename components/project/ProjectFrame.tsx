@@ -6,7 +6,7 @@ import { timeMessages } from '@/i18n/messages/time';
 import { useShortcut } from '@/platform/keys';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
-import { useIsCovered } from '@/ui/Overlay';
+import { UNCOVERED } from '@/ui/Overlay';
 import { useIsWide } from '@/ui/theme';
 import { ExceptionsNotice } from '../batch/ExceptionsNotice';
 import { SelectionBar } from '../batch/SelectionBar';
@@ -23,10 +23,9 @@ function HistoryButtons() {
   const { undo, redo } = useHistory();
   const canUndo = useProjectState((state) => state.undoable.length > 0);
   const canRedo = useProjectState((state) => state.redoable.length > 0);
-  const enabled = !useIsCovered();
-  useShortcut('mod+z', undo, { enabled });
-  useShortcut('mod+shift+z', redo, { enabled });
-  useShortcut('mod+y', redo, { enabled });
+  useShortcut('mod+z', undo, UNCOVERED);
+  useShortcut('mod+shift+z', redo, UNCOVERED);
+  useShortcut('mod+y', redo, UNCOVERED);
   return (
     <>
       <IconButton icon="undo" label={t.undo} disabled={!canUndo} onPress={undo} />

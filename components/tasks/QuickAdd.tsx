@@ -19,7 +19,7 @@ import { IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
-import { useIsCovered } from '@/ui/Overlay';
+import { UNCOVERED } from '@/ui/Overlay';
 import { TaskEditor } from '../editor/TaskEditor';
 import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
@@ -50,7 +50,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const [startsFocused] = useState(project.plan.tasks.length === 0);
   const lines = readTaskLines(text);
   const [first] = lines;
-  useShortcut('n', () => input.current?.focus(), { enabled: !useIsCovered() });
+  useShortcut('n', () => input.current?.focus(), UNCOVERED);
 
   function add() {
     if (!first) return;

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import type { Status } from '@/core/model/records';
+import { Drawing, type Stroke } from '@/platform/Drawing';
 import { useTheme } from '@/ui/theme';
 
 const CIRCLE = 'M12 2a10 10 0 1 1 0 20a10 10 0 1 1 0-20Z';
@@ -27,26 +27,12 @@ interface Props {
 export const StatusMark = memo(function StatusMark({ status, percent, colour, milestone, size = 25 }: Props) {
   const { accent } = useTheme();
   const complete = status === 'complete';
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <Path
-        d={milestone ? DIAMOND : CIRCLE}
-        fill={complete ? colour : 'none'}
-        stroke={colour}
-        strokeWidth={1.8}
-        strokeLinejoin="round"
-      />
-      {status === 'inProgress' && <Path d={slice(percent, milestone ? 4.8 : 7)} fill={colour} />}
-      {(complete || status === 'onHold') && (
-        <Path
-          d={complete ? TICK : PAUSE}
-          fill="none"
-          stroke={accent[complete ? 1 : 12]}
-          strokeWidth={1.9}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      )}
-    </Svg>
-  );
+  const paths: Stroke[] = [
+    { d: milestone ? DIAMOND : CIRCLE, fill: complete ? colour : 'none', stroke: colour, strokeWidth: 1.8 },
+  ];
+  if (status === 'inProgress') paths.push({ d: slice(percent, milestone ? 4.8 : 7), fill: colour });
+  if (complete || status === 'onHold') {
+    paths.push({ d: complete ? TICK : PAUSE, fill: 'none', stroke: accent[complete ? 1 : 12], strokeWidth: 1.9 });
+  }
+  return <Drawing size={size} viewBox="0 0 24 24" paths={paths} />;
 });

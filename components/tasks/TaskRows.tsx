@@ -4,13 +4,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isOverdue } from '@/core/queries/filter';
 import type { ProjectStore } from '@/store/project-store';
 import { Reorder, type DragList } from '@/ui/Reorder';
-import { useIsSelecting } from '../batch/selection';
+import { isSelecting } from '../batch/selection';
 import { usePref, useProject, useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
 import { usePanelWidth } from '../shell/Shell';
 import { GroupHeader } from './GroupHeader';
 import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
-import { TaskRow, type RowDisplay } from './TaskRow';
+import type { RowDisplay } from './RowSummary';
+import { TaskRow } from './TaskRow';
 import { useRowActions } from './useRowActions';
 
 export const LIST_WIDTH = 860;
@@ -41,12 +42,11 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
   const compact = usePref('compact');
   const showNotes = usePref('showNotes');
   const draggable = usePref('sortKey') === 'manual';
-  const selecting = useIsSelecting();
   const now = useNow();
   const actions = useRowActions(rows, onAdded);
   const display = useMemo<RowDisplay>(
-    () => ({ calendar, compact, showNotes, columns, draggable, selecting }),
-    [calendar, compact, showNotes, columns, draggable, selecting],
+    () => ({ calendar, compact, showNotes, columns, draggable }),
+    [calendar, compact, showNotes, columns, draggable],
   );
 
   const renderItem = useCallback<ListRenderItem<ListRow>>(
@@ -73,7 +73,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
   const dragList: DragList = {
     count: rows.length,
     boxOf: (index) => (index >= 0 && index < rows.length ? list.current?.getLayout(index) : undefined),
-    gapsFor: (index) => gapsAround(rows, index),
+    gapsFor: (index) => (isSelecting() ? null : gapsAround(rows, index)),
     scrollsInside: true,
     scroller: {
       offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
@@ -86,7 +86,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
     <View ref={viewport} collapsable={false} style={styles.fill}>
       <Reorder
         list={dragList}
-        enabled={draggable && !selecting}
+        enabled={draggable}
         inset={inset}
         labelOf={(index) => (isHeader(rows[index]!) ? '' : rows[index]!.name)}
         onMove={actions.move}

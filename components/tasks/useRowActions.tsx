@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { moveTask } from '@/core/edits/move-task';
-import type { Task } from '@/core/plan/plan';
+import { findTask, type Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { haptics } from '@/platform/haptics';
@@ -13,8 +13,8 @@ import { TaskEditor } from '../editor/TaskEditor';
 import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { ProgressMenu } from './ProgressMenu';
-import { gapsAround, isHeader, type ListRow } from './rows';
-import type { RowActions } from './TaskRow';
+import type { RowActions } from './RowControls';
+import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
 import { useTaskCommands } from './useTaskCommands';
 
 /** What rows do. The result keeps its identity, so that an edit renders only its own row again. */
@@ -27,46 +27,42 @@ export function useRowActions(
   const present = usePresent();
   const apply = useApply();
   const commands = useTaskCommands();
+  const selectRange = (id: string) =>
+    selectRangeTo(
+      id,
+      rows.filter((row): row is Task => !isHeader(row)),
+    );
 
   const move = useLatestCallback((index: number, gap: number) => {
-    const task = rows[index] as Task;
-    const neighbour = rows[gap > index ? gap - 1 : gap] as Task;
+    const [task, neighbour] = [rows[index], rows[gap > index ? gap - 1 : gap]];
+    // Another device may have changed the rows during the drag.
+    if (!task || !neighbour || isHeader(task) || isHeader(neighbour)) return;
     apply(moveTask(project.plan, task.id, gap > index ? 'after' : 'before', neighbour.id), t.moved(task.name));
   });
-  const step: RowActions['step'] = useLatestCallback((task, direction) => {
-    const index = rows.findIndex((row) => (row as Task).id === task.id);
+  const step: RowActions['step'] = useLatestCallback((id, direction) => {
+    const index = rows.findIndex((row) => rowKey(row) === id);
     const gaps = gapsAround(rows, index);
     const gap = gaps && gapForStep(direction, index, gaps);
     if (gap !== null) move(index, gap);
   });
-  const selectRange = (task: Task) =>
-    selectRangeTo(
-      task.id,
-      rows.filter((row): row is Task => !isHeader(row)),
-    );
-  const press: RowActions['press'] = useLatestCallback((task, event) => {
+  const press: RowActions['press'] = useLatestCallback((id, event) => {
     const { shift, mod } = modifiersOf(event);
-    if (shift) selectRange(task);
-    else if (mod || isSelecting()) toggleSelected(task.id);
-    else present(<TaskEditor taskId={task.id} onAdded={onAdded} />);
+    if (shift) selectRange(id);
+    else if (mod || isSelecting()) toggleSelected(id);
+    else present(<TaskEditor taskId={id} onAdded={onAdded} />);
   });
-  const hold: RowActions['hold'] = useLatestCallback((task) =>
-    isSelecting() ? selectRange(task) : toggleSelected(task.id),
-  );
-  const toggleFlag: RowActions['toggleFlag'] = useLatestCallback((task) => {
+  const hold: RowActions['hold'] = useLatestCallback((id) => (isSelecting() ? selectRange(id) : toggleSelected(id)));
+  const offerProgress: RowActions['offerProgress'] = useLatestCallback((id, event) => {
+    const task = findTask(project.plan, id);
+    if (task) present(<ProgressMenu anchor={anchorOf(event)} task={task} />);
+  });
+  const toggleFlag: RowActions['toggleFlag'] = useLatestCallback((id) => {
     haptics.select();
-    commands.update(task.id, { flagged: !task.flagged }, { quiet: true });
+    commands.update(id, { flagged: !findTask(project.plan, id)?.flagged }, { quiet: true });
   });
 
   return useMemo(
-    () => ({
-      move,
-      step,
-      press,
-      hold,
-      toggleFlag,
-      offerProgress: (task, event) => present(<ProgressMenu anchor={anchorOf(event)} task={task} />),
-    }),
-    [move, step, press, hold, toggleFlag, present],
+    () => ({ move, step, press, hold, offerProgress, toggleFlag }),
+    [move, step, press, hold, offerProgress, toggleFlag],
   );
 }

@@ -54,9 +54,10 @@ export function deriveTask(
   before?: Task,
 ): Task {
   const phaseId = record.phaseId !== null && isAlive(facts.phases.get(record.phaseId)) ? record.phaseId : null;
-  const resourceIds = record.resourceIds.length
-    ? record.resourceIds.filter((id) => isAlive(facts.resources.get(id)))
-    : record.resourceIds;
+  const hasResource = (id: string) => isAlive(facts.resources.get(id));
+  const resourceIds = record.resourceIds.every(hasResource)
+    ? record.resourceIds
+    : record.resourceIds.filter(hasResource);
   const sameLinks = before?.parentId === parentId && before.phaseId === phaseId;
   if (sameLinks && before.record === record && before.todos === todos && sameValue(before.resourceIds, resourceIds)) {
     return before;

@@ -1,8 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Springy, useInk } from '../Button/Springy';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { TOUCH, translucent, useTheme, type Hue } from '../theme';
+import { TOUCH, translucent, type Hue } from '../theme';
+import { useGrounds } from '../Touchable';
 
 interface ChipProps {
   label: string;
@@ -16,17 +18,22 @@ export function Dot({ colour, size = 8 }: { colour: string; size?: number }) {
 }
 
 /** A small tag that cannot be tapped. Its text stays readable whatever its colour. */
-export function Chip({ label, icon, colour, hue = 'accent' }: ChipProps & { hue?: Hue }) {
-  const scale = useTheme()[hue];
+export const Chip = memo(function Chip({
+  label,
+  icon,
+  colour,
+  hue = 'accent',
+}: ChipProps & { hue?: 'accent' | 'select' }) {
+  const grounds = useGrounds();
   return (
-    <View style={[styles.tag, { backgroundColor: colour ? translucent(colour, 0.16) : scale[3] }]}>
-      {icon ? <Icon name={icon} size={15} colour={scale[11]} /> : colour && <Dot colour={colour} />}
-      <Text variant="chip" numberOfLines={1} style={[styles.text, { color: scale[colour ? 12 : 11] }]}>
+    <View style={[styles.tag, colour ? { backgroundColor: translucent(colour, 0.16) } : grounds[hue + 3]]}>
+      {icon ? <Icon name={icon} size={15} /> : colour && <Dot colour={colour} />}
+      <Text variant="chip" tone={colour ? 'plain' : hue} numberOfLines={1} style={styles.text}>
         {label}
       </Text>
     </View>
   );
-}
+});
 
 interface ChoiceProps extends ChipProps {
   chosen: boolean;

@@ -1,11 +1,9 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Drawing } from '@/platform/Drawing';
 import { useTheme } from '../theme';
 import * as glyphs from './glyphs';
 
 export type IconName = keyof typeof glyphs;
-
-const NO_SHRINK = { flexShrink: 0 };
 
 /** Decoration only: the control round it carries the label. */
 export const Icon = memo(function Icon({
@@ -19,8 +17,6 @@ export const Icon = memo(function Icon({
 }) {
   const theme = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 -960 960 960" style={NO_SHRINK} aria-hidden>
-      <Path d={glyphs[name]} fill={colour ?? theme.accent[11]} />
-    </Svg>
+    <Drawing size={size} viewBox="0 -960 960 960" paths={[{ d: glyphs[name], fill: colour ?? theme.accent[11] }]} />
   );
 });

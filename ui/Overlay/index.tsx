@@ -4,7 +4,7 @@ import { coveredProps } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
 import { closeLayer, removeLayer, useLayers, type Layer } from './stack';
 
-export { dismissLayers, present, useIsCovered } from './stack';
+export { dismissLayers, present, UNCOVERED, useIsCovered } from './stack';
 
 interface Controls {
   /** Starts the exit. */
@@ -14,18 +14,16 @@ interface Controls {
   /** Ends the exit, or skips it. */
   remove(): void;
   setDismiss(handler: () => void): void;
+  /** Whether the layer takes input, so that its shortcuts may act. */
+  isOnTop(): boolean;
 }
 
 const ControlsContext = createContext<Controls | null>(null);
 const ClosingContext = createContext(false);
-const OnTopContext = createContext(true);
 
 /** For the content of a layer. */
 export const useOverlay = (): Controls => use(ControlsContext)!;
 export const useIsClosing = (): boolean => use(ClosingContext);
-
-/** Whether the layer takes input, so that its shortcuts may act. */
-export const useIsOnTop = (): boolean => use(OnTopContext);
 
 /** Replaces what a tap outside, Back or Esc does to the layer. */
 export function useOnDismiss(handler: () => void): void {
@@ -33,6 +31,8 @@ export function useOnDismiss(handler: () => void): void {
   const onDismiss = useEffectEvent(handler);
   useEffect(() => setDismiss(() => onDismiss()), [setDismiss]);
 }
+
+const topOf = (layers: readonly Layer[]) => layers.filter((layer) => !layer.closing).at(-1);
 
 function controlsOf(id: number, dismiss: Layer['dismiss']): Controls {
   return {
@@ -42,6 +42,7 @@ function controlsOf(id: number, dismiss: Layer['dismiss']): Controls {
       closeLayer(id);
       removeLayer(id);
     },
+    isOnTop: () => topOf(useLayers.getState().layers)?.id === id,
     setDismiss: (handler) => void (dismiss.current = handler),
   };
 }
@@ -53,9 +54,7 @@ const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; co
   return (
     <View style={[StyleSheet.absoluteFill, closing && styles.passive]} {...coveredProps(covered)}>
       <ControlsContext value={controls}>
-        <ClosingContext value={closing}>
-          <OnTopContext value={!covered}>{layer.content}</OnTopContext>
-        </ClosingContext>
+        <ClosingContext value={closing}>{layer.content}</ClosingContext>
       </ControlsContext>
     </View>
   );
@@ -64,7 +63,7 @@ const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; co
 /** The app, and above it the layers that `present` opens. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = useLayers((state) => state.layers);
-  const top = layers.filter((layer) => !layer.closing).at(-1);
+  const top = topOf(layers);
   return (
     <View style={styles.host}>
       <View style={styles.host} {...coveredProps(top !== undefined)}>

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { FONTS, useTheme, type Theme } from '../theme';
+import { FONTS, themedStyles } from '../theme';
 
 export const TYPE = StyleSheet.create({
   page: { fontFamily: FONTS.heading, fontSize: 30, lineHeight: 36 },
@@ -16,12 +16,14 @@ export const TYPE = StyleSheet.create({
 
 export type Tone = 'plain' | 'accent' | 'danger' | 'select' | 'inverse';
 
-export function toneColour(theme: Theme, tone: Tone): string {
-  if (tone === 'inverse') return theme.accent[1];
-  if (tone === 'plain') return theme.accent[12];
+const useTones = themedStyles(({ accent, danger, select }) => ({
+  plain: { color: accent[12] },
+  accent: { color: accent[11] },
+  danger: { color: danger[11] },
   // Blue's step 11 falls short of 4.5:1 on its own tints.
-  return tone === 'select' ? theme.select[12] : theme[tone][11];
-}
+  select: { color: select[12] },
+  inverse: { color: accent[1] },
+}));
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -30,6 +32,6 @@ export interface TextProps extends NativeTextProps {
 
 /** Plain styles rather than a styled component: lists and charts mount hundreds of these. */
 export function Text({ variant = 'body', tone = 'plain', style, ...props }: TextProps) {
-  const color = toneColour(useTheme(), tone);
-  return <NativeText {...props} style={[TYPE[variant], { color }, style]} />;
+  const tones = useTones();
+  return <NativeText {...props} style={[TYPE[variant], tones[tone], style]} />;
 }

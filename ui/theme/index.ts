@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Theme } from './palette';
 
 export { ThemeProvider, useTheme } from 'styled-components/native';
+export { themedStyles } from './styles';
 export { FONT_FILES, FONTS } from './fonts';
 export { DARK, LIGHT, translucent, type Hue, type Scale, type Theme } from './palette';
 
