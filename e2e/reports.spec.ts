@@ -14,7 +14,7 @@ test('each template’s PDF holds all of 150 tasks, each whole on one page, unde
   await gantry.open(tasks, { view: 'reports' });
   await gantry.tap('Notes', 'checkbox');
   for (const [template, size, head] of [
-    ['Gantt', [842, 595], 'February 2027'],
+    ['Gantt', [842, 595], 'Feb 2027'],
     ['Tasks & Notes', [595, 842], 'Duration'],
     ['To Do List', [595, 842], 'Start – End'],
   ]) {

@@ -63,12 +63,12 @@ describe.each(TEMPLATES)('the %s template', (template) => {
 
 test('a bar stands at its dates, and is cut to the range with its progress in place', () => {
   const pour = (first, last) =>
-    /Pour.*?class="(bar.*?)" style="(.*?);color.*?width:(.*?)"/
+    /Pour.*?class="(bar.*?)" style="(.*?);background.*?width:(.*?)"/
       .exec(report(PLAN, { rangeStart: day(first), rangeEnd: day(last) }).html)
       .slice(1);
-  expect(pour('2027-03-01', '2027-03-10')).toEqual(['bar', 'left:20%;width:20%', '50%']);
-  expect(pour('2027-03-04', '2027-03-05')).toEqual(['bar before', 'left:0%;width:50%', '0%']);
-  expect(pour('2027-03-02', '2027-03-03')).toEqual(['bar after', 'left:50%;width:50%', '100%']);
+  expect(pour('2027-03-01', '2027-03-10')).toEqual(['bar', 'margin-left:20%;width:20%', '50%']);
+  expect(pour('2027-03-04', '2027-03-05')).toEqual(['bar before', 'margin-left:0%;width:50%', '0%']);
+  expect(pour('2027-03-02', '2027-03-03')).toEqual(['bar after', 'margin-left:50%;width:50%', '100%']);
 });
 
 test('the date header covers any range without gaps, in cells that can be read', () => {

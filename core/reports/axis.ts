@@ -15,6 +15,8 @@ interface Scale {
   /** The first day of the cell that holds a day. */
   floor(day: Day): Day;
   label(day: Day): string;
+  /** For a cell that is cut too narrow for its label. */
+  shorter?: Scale;
 }
 
 const dateOf = (day: Day) => toDayjs(day * DAY);
@@ -37,8 +39,10 @@ function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Ce
     const [from, to] = [Math.max(start, first), Math.min(next, last + 1)];
     const isCut = to - from < next - start;
     const misleads = from !== start && scale.label(from) !== scale.label(start);
-    const shown = !misleads && (!isCut || (to - from) * pixelsPerDay >= scale.pixels);
-    cells.push({ from, to, label: shown ? scale.label(start) : '' });
+    const fitting = isCut
+      ? [scale, scale.shorter].find((one) => one && (to - from) * pixelsPerDay >= one.pixels)
+      : scale;
+    cells.push({ from, to, label: fitting && !misleads ? fitting.label(start) : '' });
     start = next;
   }
   return cells;
@@ -47,13 +51,14 @@ function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Ce
 /** The two tiers of the date header: the finest whose labels fit the width, below a coarser one. */
 export function axisOf(range: Range, width: number, formats: ReportFormats): { upper: Cell[]; lower: Cell[] } {
   const weekStart = (day: Day) => day - ((weekdayOf(day) - formats.firstWeekday + 7) % 7);
-  const months = everyMonths(1, 78, formats.monthYear);
+  const months = everyMonths(1, 27, formats.month);
+  const datedMonths = { ...everyMonths(1, 52, (day) => `${formats.month(day)} ${yearLabel(day)}`), shorter: months };
   const years = (count: number) => everyMonths(12 * count, 28, yearLabel);
   const tiers: [lower: Scale, upper?: Scale][] = [
-    [{ days: 1, pixels: 14, floor: (day) => day, label: dayOfMonth }, months],
-    [{ days: 7, pixels: 19, floor: weekStart, label: dayOfMonth }, months],
-    [everyMonths(1, 28, formats.month), years(1)],
-    [everyMonths(3, 28, formats.month), years(1)],
+    [{ days: 1, pixels: 14, floor: (day) => day, label: dayOfMonth }, datedMonths],
+    [{ days: 7, pixels: 19, floor: weekStart, label: dayOfMonth }, datedMonths],
+    [months, years(1)],
+    [everyMonths(3, 27, formats.month), years(1)],
     ...[1, 2, 5, 10, 20, 50].map((count): [Scale] => [years(count)]),
   ];
   const pixelsPerDay = width / (range.last + 1 - range.first);

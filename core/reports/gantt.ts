@@ -1,5 +1,4 @@
-import { STATUS_COLOURS, taskColour } from '../model/colours';
-import { fieldProblems } from '../model/rules';
+import { taskColour } from '../model/colours';
 import type { Task } from '../plan/plan';
 import { isWorkDay } from '../time/calendar';
 import { DAY, dayOf, lastDayOf, type Wall } from '../time/wall';
@@ -12,9 +11,11 @@ import { GANTT } from './styles';
 export const ganttLegend = ({ words }: Material): Html =>
   markup`<p class="legend"><span class="bar"><i style="width:60%"></i></span>${words.workDone}${DIAMOND}${words.milestone}</p>`;
 
-/** Escaping does not guard a style, so only a value that passes as a colour goes into one. */
-const barColour = (task: Task) =>
-  fieldProblems('tasks', { colour: task.colour }).length ? STATUS_COLOURS[task.status] : taskColour(task);
+/** Halfway to white, so that the dark stripe shows on any colour. Only numbers come out, which is safe in a style. */
+function tint(hex: string): string {
+  const full = hex.length === 4 ? hex.replace(/\w/g, '$&$&') : hex;
+  return `rgb(${[1, 3, 5].map((at) => (parseInt(full.slice(at, at + 2), 16) + 255) >> 1).join()})`;
+}
 
 const percentage = (share: number) => `${Math.round(share * 10_000) / 100}%`;
 
@@ -49,17 +50,16 @@ export function gantt(material: Material, titleHeight: number): Html {
   const { range, calendar, words, formats } = material;
   const days = range.last + 1 - range.first;
   const shareAt = (wall: Wall) => Math.min(Math.max((wall / DAY - range.first) / days, 0), 1);
-  const between = (start: Wall, end: Wall) =>
-    `left:${percentage(shareAt(start))};width:${percentage(shareAt(end) - shareAt(start))}`;
 
   function mark(task: Task): Html {
     const { start, end } = task;
-    if (task.milestone) return markup`<i class="diamond" style="left:${percentage(shareAt(start))}"></i>`;
+    const left = percentage(shareAt(start));
+    if (task.milestone) return markup`<i class="diamond" style="margin-left:calc(${left} - 4px)"></i>`;
     const shown = shareAt(end) - shareAt(start);
     const done = shareAt(start + ((end - start) * task.percent) / 100) - shareAt(start);
     const cut = [start < range.first * DAY && ' before', end > (range.last + 1) * DAY && ' after'];
     const progress = percentage(shown ? done / shown : task.percent / 100);
-    return markup`<span class="bar${cut}" style="${between(start, end)};color:${barColour(task)}"><i style="width:${progress}"></i></span>`;
+    return markup`<span class="bar${cut}" style="margin-left:${left};width:${percentage(shown)};background:${tint(taskColour(task))}"><i style="width:${progress}"></i></span>`;
   }
 
   const columns = (name: Html | string, start: string, end: string, state: string, chart: Html) =>
@@ -74,7 +74,7 @@ export function gantt(material: Material, titleHeight: number): Html {
     );
 
   const { upper, lower } = axisOf(range, roomOf(material.page).width * GANTT.chart, formats);
-  const place = ({ from, to }: Cell) => between(from * DAY, to * DAY);
+  const place = ({ from, to }: Cell) => `width:${percentage((to - from) / days)}`;
   const tier = (cells: Cell[]) =>
     markup`<div class="tier">${cells.map((cell) => markup`<span style="${place(cell)}">${cell.label}</span>`)}</div>`;
   const head = columns(words.task, words.start, words.end, words.status, markup`${tier(upper)}${tier(lower)}`);

@@ -27,7 +27,6 @@ export interface ReportFormats {
   firstWeekday: number;
   dateWithYear(day: Day): string;
   numericDate(day: Day): string;
-  monthYear(day: Day): string;
   month(day: Day): string;
   time(wall: Wall): string;
   endTime(span: Extent): string;

@@ -42,8 +42,8 @@ small{font-size:inherit;color:${SOFT_INK}}
 const CHART = `
 .gantt table{font-size:${GANTT.font}px;line-height:${GANTT.line}px}
 .gantt table+table{break-before:page}
-.gantt .body{position:relative}
-.gantt .entry{position:relative;padding:${(GANTT.padding - 1) / 2}px 0}
+.gantt .body{position:relative;z-index:0}
+.gantt .entry{padding:${(GANTT.padding - 1) / 2}px 0}
 .gantt .entry .name{font-weight:400}
 .gantt .notes,.gantt .item{padding:0 0 0 ${GANTT.indent}px;width:fit-content;background:#fff}
 .gantt .box{width:9px;height:9px;margin-right:5px}
@@ -51,21 +51,21 @@ const CHART = `
 .gantt .head{height:${GANTT.head - 2}px;padding:0}
 .gantt .head>div{padding-bottom:3px}
 .date{width:6.6%}.gantt .state{width:8.8%;white-space:nowrap}
-.gantt .row>.chart{position:relative;width:${GANTT.chart * 100}%;padding:0}
-.tier{position:relative;height:16px;line-height:16px;font-size:9px}
+.gantt .row>.chart{width:${GANTT.chart * 100}%;padding:0}
+.tier{display:flex;height:16px;line-height:16px;font-size:9px}
 .tier+.tier{font-weight:400}
-.tier span{position:absolute;height:100%;padding-left:2px;border-left:1px solid ${RULE};white-space:nowrap;overflow:hidden}
-.grid{position:absolute;top:0;right:0;bottom:0;width:${GANTT.chart * 100}%;border-right:1px solid ${RULE}}
-.grid i{position:absolute;top:0;bottom:0;border-left:1px solid #e6e7e9}
+.tier span{flex:none;text-indent:2px;border-left:1px solid ${RULE};white-space:nowrap;overflow:hidden}
+.grid{position:absolute;z-index:-1;display:flex;top:0;right:0;bottom:0;width:${GANTT.chart * 100}%}
+.grid i{flex:none;border-left:1px solid #e6e7e9}
+.grid i:last-child{border-right:1px solid #e6e7e9}
 .free{background:#f3f3f4}
-.bar{position:absolute;top:1px;height:11px;min-width:3px;border:1px solid ${INK};border-radius:2px;background:#fff}
-.bar:before{content:"";position:absolute;top:0;right:0;bottom:0;left:0;background:currentColor;opacity:.5}
-.bar i{position:absolute;left:0;top:3px;height:3px;background:${INK}}
+.bar{display:block;margin-top:1px;height:11px;min-width:3px;border:1px solid ${INK};border-radius:2px}
+.bar i{display:block;margin-top:3px;height:3px;background:${INK}}
 .before{border-left:0;border-top-left-radius:0;border-bottom-left-radius:0}
 .after{border-right:0;border-top-right-radius:0;border-bottom-right-radius:0}
-.chart .diamond{position:absolute;top:2.5px;width:8px;height:8px;margin:0 0 0 -4px}
+.chart .diamond{display:block;width:8px;height:8px;margin:2.5px 0 0}
 .legend{flex:none}
-.legend .bar{position:relative;display:inline-block;top:2px;width:28px;margin:-2px 6px 0 0;color:#aaa}
+.legend .bar{display:inline-block;vertical-align:-1px;width:28px;margin:0 6px 0 0;background:#d4d4d4}
 .legend .diamond{margin-left:16px}
 `;
 
