@@ -1,10 +1,14 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { IconButton } from '@/ui/Button';
+import { TOUCH, useIsWide } from '@/ui/theme';
 import { AttributeRow } from '../editor/fields/AttributeRow';
 import { sharedBy, type BatchForm } from './form';
+
+const ROOM = { width: TOUCH };
 
 /** What each group of the sheet's fields is given. */
 export interface BatchFieldsProps {
@@ -29,14 +33,10 @@ export function useNowNote(
 /** A field of the batch sheet. Once it is set, a blue button unsets it again. */
 export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow> & { onClear: false | (() => void) }) {
   const t = useMessages(batchMessages);
-  return (
-    <AttributeRow
-      {...row}
-      action={
-        onClear && (
-          <IconButton hue="select" look="filled" icon="close" label={t.clearField(row.label)} onPress={onClear} />
-        )
-      }
-    />
+  // Where controls share its line, it keeps its room, or they would move under the finger that sets them.
+  const room = useIsWide() && <View style={ROOM} />;
+  const clear = onClear && (
+    <IconButton hue="select" look="filled" icon="close" label={t.clearField(row.label)} onPress={onClear} />
   );
+  return <AttributeRow {...row} action={clear || room} />;
 }

@@ -107,7 +107,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   );
 
   return (
-    <Sheet title={t.title(tasks.length)} width={680} pinned={isSet} footer={footer}>
+    <Sheet title={t.title(tasks.length)} width={720} pinned={isSet} footer={footer}>
       <ProgressRows {...fields} />
       <Rule />
       <TimingRows {...fields} />

@@ -31,7 +31,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
       <IconButton look="filled" icon="remove" label={t.earlier} onPress={step(-1)} />
       <NumberInput
         label={t.shift}
-        placeholder="–"
+        placeholder="±"
         inputMode={undefined}
         keyboardType="numbers-and-punctuation"
         value={shift.text}
@@ -133,21 +133,20 @@ function DurationRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
       note={follows ? editor.calculated : shared}
       error={errorAt('duration')}
       onClear={hasText(duration) && (() => type(''))}
-      below={
-        !follows && (
-          <>
-            <NumberInput
-              label={t.duration}
-              placeholder="–"
-              value={duration.text}
-              invalid={Boolean(errorAt('duration'))}
-              onChangeText={type}
-            />
-            <UnitButton unit={duration.unit} onPick={(unit) => set({ duration: { ...duration, unit } })} />
-          </>
-        )
-      }
-    />
+    >
+      {!follows && (
+        <>
+          <NumberInput
+            label={t.duration}
+            placeholder="–"
+            value={duration.text}
+            invalid={Boolean(errorAt('duration'))}
+            onChangeText={type}
+          />
+          <UnitButton unit={duration.unit} onPick={(unit) => set({ duration: { ...duration, unit } })} />
+        </>
+      )}
+    </BatchRow>
   );
 }
 

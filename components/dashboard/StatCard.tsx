@@ -31,7 +31,7 @@ export function StatCard({ figure, caption, detail, mark, alarming, full, onPres
         {onPress && <Icon name="chevronRight" size={20} colour={theme[hue][11]} />}
       </View>
       <Text variant="secondary" tone={hue}>
-        {detail ? `${caption} · ${detail}` : caption}
+        {detail ? `${caption}\n${detail}` : caption}
       </Text>
     </>
   );

@@ -18,10 +18,11 @@ export function useHistory(): Record<'undo' | 'redo', () => void> {
     haptics.select();
     dismissToast();
     const opposite = direction === 'undo' ? 'redo' : 'undo';
-    const said = (direction === 'undo' ? t.undone : t.redone)(reverted.label);
-    const text = reverted.left ? `${said}. ${t.leftAsIs(reverted.left)}.` : said;
+    const text = (direction === 'undo' ? t.undone : t.redone)(reverted.label);
+    const detail = reverted.left ? t.leftAsIs(reverted.left) : undefined;
     void reverted.saved.then(
-      (saved) => saved && showToast({ text, actions: [{ label: common[opposite], onPress: () => step(opposite) }] }),
+      (saved) =>
+        saved && showToast({ text, detail, actions: [{ label: common[opposite], onPress: () => step(opposite) }] }),
     );
   }
   return { undo: () => step('undo'), redo: () => step('redo') };
@@ -60,7 +61,7 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
     void saving.then((saved) => {
       if (!saved || quiet || latest() !== own) return;
       const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
-      showToast({ text: detail ? `${label} · ${detail}` : label, actions });
+      showToast({ text: label, detail, actions });
     });
     return true;
   };

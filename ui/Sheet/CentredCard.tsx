@@ -6,11 +6,25 @@ import { OVERLAY_SHADOW, useTheme } from '../theme';
 
 const MARGIN = 15;
 
-export function CentredCard({ width, children }: { width: number; children: ReactNode }) {
+interface Props {
+  width: number;
+  /** Hangs from the top, so that controls stay where they are when the card grows. */
+  hanging?: boolean;
+  children: ReactNode;
+}
+
+export function CentredCard({ width, hanging, children }: Props) {
   const { accent } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.room, { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }]}>
+    <View
+      style={[
+        styles.room,
+        hanging && styles.hanging,
+        { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN },
+      ]}
+    >
+      {hanging && <View style={styles.headroom} />}
       <Grow style={[styles.card, { maxWidth: width, backgroundColor: accent[2], borderColor: accent[5] }]}>
         {children}
       </Grow>
@@ -26,5 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  hanging: { justifyContent: 'flex-start' },
+  headroom: { height: '7%', flexShrink: 100_000, pointerEvents: 'none' },
   card: { width: '100%', flexShrink: 1, paddingTop: 12, borderRadius: 32, borderWidth: 1, boxShadow: OVERLAY_SHADOW },
 });

@@ -59,7 +59,13 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
     <>
       <Backdrop />
       <KeyboardAvoidingView behavior="padding" style={styles.room}>
-        {wide ? <CentredCard width={width}>{card}</CentredCard> : <BottomCard pinned={pinned}>{card}</BottomCard>}
+        {wide ? (
+          <CentredCard hanging width={width}>
+            {card}
+          </CentredCard>
+        ) : (
+          <BottomCard pinned={pinned}>{card}</BottomCard>
+        )}
       </KeyboardAvoidingView>
     </>
   );

@@ -16,6 +16,8 @@ export interface ToastAction {
 
 interface Notice {
   text: string;
+  /** A second, smaller line. */
+  detail?: string;
   error?: boolean;
   actions?: readonly ToastAction[];
 }
@@ -34,19 +36,27 @@ export function dismissToast(): void {
 export function showToast(notice: Notice): void {
   dismissToast();
   shownId = toast.custom(<ToastCard {...notice} />, { duration: notice.actions || notice.error ? 7000 : 3500 });
-  announce(notice.text);
+  announce(notice.detail ? `${notice.text}. ${notice.detail}` : notice.text);
 }
 
-function ToastCard({ text, error, actions = [] }: Notice) {
+function ToastCard({ text, detail, error, actions = [] }: Notice) {
   const theme = useTheme();
   const scale = error ? theme.danger : theme.accent;
+  const ink = { color: scale[12] };
   return (
     <View style={styles.lane}>
       <View testID="toast" style={[styles.card, { backgroundColor: scale[4], borderColor: scale[6] }]}>
         {error && <Icon name="error" colour={scale[11]} />}
-        <Text variant="medium" numberOfLines={4} style={[styles.text, { color: scale[12] }]}>
-          {text}
-        </Text>
+        <View style={styles.text}>
+          <Text variant="medium" numberOfLines={error ? undefined : 2} style={ink}>
+            {text}
+          </Text>
+          {detail ? (
+            <Text variant="secondary" style={ink}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         {actions.map(({ label, onPress }) => (
           <Button
             key={label}

@@ -88,8 +88,23 @@ export function PickerRow({ error, hint, value, onPress, children, ...heading }:
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, marginTop: -2 },
-  row: { flex: 1, minHeight: TOUCH + 4, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  below: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginTop: -4,
+    marginBottom: 10,
+  },
+  row: {
+    flex: 1,
+    minHeight: TOUCH + 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 6,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 30, flexShrink: 1 },
   words: { flexShrink: 1 },
   note: { marginTop: -3 },
