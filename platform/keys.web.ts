@@ -6,6 +6,14 @@ const backHandlers: (() => void)[] = [];
 // Listeners capture, because text inputs stop key events from bubbling.
 addEventListener('keydown', (event) => event.key === 'Escape' && !event.isComposing && backHandlers.at(-1)?.(), true);
 
+// React Native for Web lets Space press only buttons, while keyboard users expect it of all these.
+addEventListener('keydown', (event) => {
+  const control = event.target as HTMLElement;
+  if (event.key !== ' ' || !/^(checkbox|radio|switch|tab|menuitem\w*)$/.test(control.role ?? '')) return;
+  event.preventDefault();
+  control.click();
+});
+
 export const useBack: typeof Native.useBack = (handler, enabled = true) => {
   const onBack = useEffectEvent(handler);
   useEffect(() => {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anyCalendar, anyWall } from '../testing/arbitraries';
 import { at, datesOf, days, edited, hours, planWith, show, task } from '../testing/plans';
-import cases from '../testing/schedule-cases.json';
+import { cases, scheduleCase } from '../testing/worked-cases';
 import { createCalendar, isWorkDay, workCount } from './calendar';
-import { instantIso, projectWall, readIso } from './iso';
+import { instantIso, readIso } from './iso';
 import { instantsOf, spanOf } from './schedule';
 import { dayOf, lastDayOf, minuteOfDay } from './wall';
 import { isZoneName, zoneNamed } from './zone';
@@ -15,13 +15,7 @@ const duration = (plan) => [task(plan, 'A').durationValue, task(plan, 'A').durat
 
 test('the 300 worked cases', () => {
   expect(cases).toHaveLength(300);
-  for (const worked of cases) {
-    const calendar = createCalendar(worked.project);
-    const timing = { milestone: false, ...worked.task, start: projectWall(calendar.zone, readIso(worked.task.start)) };
-    const { start, end } = instantsOf(calendar, { ...timing, ...spanOf(calendar, timing) });
-    const iso = (instant) => new Date(instant * 60_000).toISOString();
-    expect({ start: iso(start), end: iso(end) }, JSON.stringify(worked)).toEqual(worked.expected);
-  }
+  for (const worked of cases) expect(scheduleCase(worked), JSON.stringify(worked)).toEqual(worked.expected);
 });
 
 describe('working time', () => {

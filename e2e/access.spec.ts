@@ -1,0 +1,147 @@
+import AxeBuilder from '@axe-core/playwright';
+import { batchMessages } from '../i18n/messages/batch';
+import { exampleMessages } from '../i18n/messages/example';
+import { fieldMessages } from '../i18n/messages/fields';
+import { projectMessages } from '../i18n/messages/projects';
+import { shellMessages } from '../i18n/messages/shell';
+import { viewMessages } from '../i18n/messages/views';
+import { expect, test } from './support';
+
+/** Goes through every screen and the main sheets of the example project, and calls `look` at each. */
+async function tour({ page, gantry }, locale, look) {
+  const [shell, views, batch] = [shellMessages[locale], viewMessages[locale], batchMessages[locale]];
+  const dialog = page.getByRole('dialog');
+  const atSheet = async (name) => {
+    await expect(dialog.last()).toBeInViewport({ ratio: 1 });
+    await look(name);
+    await page.keyboard.press('Escape');
+  };
+  await page.goto('/');
+  await expect(page.getByRole('textbox').first()).toBeVisible();
+  await look('sign-in');
+  await gantry.start();
+  await expect(gantry.button(projectMessages[locale].example)).toBeVisible();
+  await look('no projects');
+  await gantry.tap(projectMessages[locale].example);
+  for (const tab of ['dashboard', 'gantt', 'calendar', 'todo', 'reports', 'tasks']) {
+    await gantry.goTo(shell.tabs[tab]);
+    await expect(page.getByRole('tab', { name: shell.tabs[tab], selected: true })).toBeVisible();
+    await look(tab);
+  }
+  const row = page.locator('[data-testid^="task-row-"]').first();
+  await row.tap();
+  await look('editor');
+  await page.getByRole('button', { name: new RegExp(`^${fieldMessages[locale].start}: `) }).tap();
+  await atSheet('date picker');
+  await page.keyboard.press('Escape');
+  await gantry.tap(views.filter);
+  await atSheet('filter');
+  await gantry.tap(batch.select);
+  await row.tap();
+  await look('selection');
+  await gantry.tap(batch.edit);
+  await gantry.tap(batch.more);
+  await atSheet('batch');
+  await page.keyboard.press('Escape');
+  await gantry.tap(shell.settings);
+  await expect(page.getByRole('heading', { level: 1, name: shell.settings })).toBeVisible();
+  await look('settings');
+  await page.goto('/');
+  await expect(page.locator('[data-testid^="project-row-"]')).toBeVisible();
+  await look('projects');
+}
+
+for (const [colorScheme, tag] of [
+  ['light', ''],
+  ['dark', '@tablet'],
+]) {
+  test.describe(() => {
+    test.use({ colorScheme });
+    test(`no screen has a serious axe-core finding in ${colorScheme} ${tag}`, async ({ page, gantry }) => {
+      test.slow();
+      const findings = [];
+      await tour({ page, gantry }, 'en', async (screen) => {
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ resultTypes: ['violations'] })
+          .analyze();
+        for (const { id, impact, nodes } of violations) {
+          if (impact === 'serious' || impact === 'critical')
+            findings.push(`${screen}: ${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+        }
+      });
+      expect(findings).toEqual([]);
+    });
+  });
+}
+
+/** The app's own words that are cut off, broken inside a word, or outside the window. The user's may be shortened. */
+function clippedTexts(userWords) {
+  const clipped = [];
+  const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    const [text, element] = [node.data.trim(), node.parentElement];
+    if (
+      !text ||
+      element.closest('[inert], svg, textarea, [data-testid^="gantt"]') ||
+      userWords.some((words) => text.includes(words))
+    )
+      continue;
+    const { left, right } = element.getBoundingClientRect();
+    const cut = element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0;
+    const outside = (left < -1 && right > 0) || (right > innerWidth + 1 && left < innerWidth);
+    const broken = [...node.data.matchAll(/\p{L}+/gu)].some(({ index, 0: word }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return range.getClientRects().length > 1;
+    });
+    if (cut || outside || broken) clipped.push(text);
+  }
+  return clipped;
+}
+
+for (const [locale, tag] of Object.entries({ en: 'en-US', fr: 'fr-FR', de: 'de-DE', es: 'es-ES' })) {
+  test.describe(() => {
+    test.use({ locale: tag });
+    test(`no text is clipped in ${tag} at 360 wide`, async ({ page, gantry }) => {
+      const { name, tasks, notes } = exampleMessages[locale];
+      const userWords = [name, ...Object.values(tasks), ...Object.values(notes)];
+      const clipped = [];
+      await tour({ page, gantry }, locale, async (screen) => {
+        clipped.push(...(await page.evaluate(clippedTexts, userWords)).map((text) => `${screen}: ${text}`));
+      });
+      expect(clipped).toEqual([]);
+    });
+  });
+}
+
+test('a task is added, edited and flagged by keyboard alone @tablet', async ({ page, gantry }) => {
+  await gantry.open([{ name: 'Walls' }]);
+  const tabTo = async (target) => {
+    for (
+      let stops = 0;
+      stops < 60 && !(await target.evaluate((element) => element === document.activeElement));
+      stops++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+  };
+  await page.keyboard.press('n');
+  await page.keyboard.type('Roof\n');
+  const roof = page.getByRole('button', { name: /^Roof/ });
+  await tabTo(roof);
+  await page.keyboard.press('Enter');
+  await tabTo(gantry.field('Duration'));
+  await page.keyboard.type('3');
+  await tabTo(page.getByRole('radio', { name: 'On hold' }));
+  await page.keyboard.press('Space');
+  await page.keyboard.press('Control+Enter');
+  await expect(roof).toContainText(/On hold.*3 days/);
+  await expect(roof).toBeFocused();
+  const flag = page.getByRole('checkbox', { name: 'Flag Roof' });
+  await tabTo(flag);
+  await page.keyboard.press('Space');
+  await expect(flag).toBeChecked();
+});
