@@ -54,6 +54,8 @@ export function runOnHermes(source, folder, zones) {
     bundle: true,
     write: false,
     target: 'es2016',
+    // Left as literals, the libraries' unused patterns are dropped rather than built at start-up.
+    supported: { 'regexp-unicode-property-escapes': true },
   }).outputFiles;
   const plugins = ['@babel/plugin-transform-classes', '@babel/plugin-transform-block-scoping'];
   const { code } = transformSync(bundle.text, { plugins, configFile: false, compact: true });
