@@ -11,8 +11,9 @@ export const useGrowingInput: typeof Native.useGrowingInput = (ref, props) => {
   useLayoutEffect(() => {
     if (!multiline) return;
     const area = own.current as unknown as HTMLTextAreaElement;
-    area.style.height = '0';
-    area.style.height = `${area.scrollHeight}px`;
+    // A field of one line is left unwritten, or each of a long list would lay out the page anew.
+    area.style.height = '';
+    if (area.scrollHeight > area.clientHeight) area.style.height = `${area.scrollHeight}px`;
   }, [multiline, value]);
 
   const submitOnEnter: TextInputProps['onKeyPress'] = (event) => {

@@ -4,36 +4,44 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { Block } from '@/core/calendar/day';
 import { dragResult, STEP_MINUTES } from '@/core/calendar/drag';
 import { useFormats } from '@/i18n';
+import { Box, Words } from '@/platform/marks';
 import { useScrollLock } from '@/platform/pointer';
-import { Text } from '@/ui/Text';
+import { Text, TYPE } from '@/ui/Text';
 import { OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
 import { boxOf, EDGE_REACH, GUTTER, hasHandle, heightOf } from './geometry';
-import { useTaskLook, type TaskLook } from './look';
+import { nameStyles, useTaskLook, type TaskLook } from './look';
 
 const LINE = 18;
+const ROOMY = 200;
+const nameStyle = nameStyles(TYPE.chip);
 
 interface BlockProps {
   block: Block;
   gridWidth: number;
+  lineHeight: number;
   look: TaskLook;
   lifted: boolean;
   onOpen(id: string): void;
 }
 
-const BlockView = memo(function BlockView({ block, gridWidth, look, lifted, onOpen }: BlockProps) {
+const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, look, lifted, onOpen }: BlockProps) {
   const { accent } = useTheme();
   const { task } = block;
   const box = boxOf(block, gridWidth);
-  const lines = Math.max(1, Math.floor((box.height - 6) / (LINE * useWindowDimensions().fontScale)));
-  const nameLines = lines > 3 ? 2 : 1;
-  const details = [look.when(task), look.notes(task)].filter(Boolean);
-  const roomy = box.width > 200;
+  const lines = Math.max(1, Math.floor((box.height - 6) / lineHeight));
+  const texts = [look.name(task), look.when(task), look.notes(task)].filter(Boolean);
+  // What has no line of its own follows on the last, where that is wide enough.
+  const shown = texts.slice(0, lines);
+  if (box.width > ROOMY) shown[shown.length - 1] = texts.slice(shown.length - 1).join(' · ');
+  const each = lines >= 2 * shown.length ? 2 : 1;
   return (
     <>
-      {hasHandle(block) && <View style={[styles.reach, box, { top: box.top + box.height, height: EDGE_REACH }]} />}
+      {hasHandle(block) && (
+        <Box look={styles.reach} place={{ ...box, top: box.top + box.height, height: EDGE_REACH }} />
+      )}
       <Pressable
         testID={`calendar-block-${task.id}`}
         role="button"
@@ -42,26 +50,16 @@ const BlockView = memo(function BlockView({ block, gridWidth, look, lifted, onOp
         style={[styles.block, box, { backgroundColor: accent[1] }, lifted && styles.lifted]}
       >
         {({ pressed }) => (
-          <View
-            style={[
-              styles.face,
-              !block.first && styles.cutTop,
-              !block.last && styles.cutBottom,
-              look.ground(task, pressed),
-            ]}
-          >
-            <Text variant="chip" numberOfLines={nameLines} style={look.nameStyle(task)}>
-              {lines === 1 && roomy ? [look.name(task), ...details].join(' · ') : look.name(task)}
-            </Text>
-            {lines > 1 && (
-              <Text variant="secondary" numberOfLines={lines - nameLines} style={styles.details}>
-                {details.join(lines > 2 ? '\n' : ' · ')}
-              </Text>
-            )}
+          <Box look={styles.face} place={look.ground(task, pressed)}>
+            {shown.map((text, index) => (
+              <Words key={index} look={index ? styles.details : nameStyle(task)} place={look.ink} lines={each}>
+                {text}
+              </Words>
+            ))}
             {hasHandle(block) && (
-              <View testID={`calendar-handle-${task.id}`} style={[styles.handle, { backgroundColor: accent[11] }]} />
+              <Box testID={`calendar-handle-${task.id}`} look={styles.handle} place={{ backgroundColor: accent[11] }} />
             )}
-          </View>
+          </Box>
         )}
       </Pressable>
     </>
@@ -87,8 +85,8 @@ function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDra
       <Text
         testID="calendar-drag"
         variant="chip"
-        tone="select"
-        style={[styles.times, { top: Math.max(0, heightOf(labelAt) - 30), backgroundColor: select[4] }]}
+        tone="inverse"
+        style={[styles.times, { top: Math.max(0, heightOf(labelAt) - 30), backgroundColor: select[12] }]}
       >
         {grip === 'move' ? when : `${when} · ${formats.duration(after.durationValue, after.durationUnit)}`}
       </Text>
@@ -103,6 +101,7 @@ function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDra
 export function BlockLayer({ afterHold = false, ...source }: DragSource & { afterHold?: boolean }) {
   const look = useTaskLook();
   const openEditor = useOpenEditor();
+  const { fontScale } = useWindowDimensions();
   const view = useRef<View>(null);
   const [drag, setDrag] = useState<BlockDrag>();
   const [dragger] = useState(() => new BlockDragger(source, setDrag));
@@ -118,6 +117,7 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
             key={block.task.id}
             block={block}
             gridWidth={width}
+            lineHeight={LINE * fontScale}
             look={look}
             lifted={block.task.id === drag?.block.task.id}
             onOpen={openEditor}
@@ -136,11 +136,17 @@ const styles = StyleSheet.create({
   reach: { position: 'absolute', backgroundColor: 'transparent' },
   block: { position: 'absolute', paddingRight: 2, paddingBottom: 1, borderRadius: 6, zIndex: 1 },
   lifted: { opacity: 0.45 },
-  face: { flex: 1, paddingHorizontal: 5, paddingTop: 1, borderLeftWidth: 3, borderRadius: 6, overflow: 'hidden' },
-  cutTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  cutBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  details: { fontSize: 12, lineHeight: LINE },
-  handle: { position: 'absolute', bottom: 0, alignSelf: 'center', width: 24, height: 3, borderRadius: 2 },
+  face: {
+    position: 'relative',
+    flex: 1,
+    paddingHorizontal: 5,
+    paddingTop: 1,
+    borderLeftWidth: 3,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
+  details: { ...TYPE.secondary, fontSize: 12, lineHeight: LINE, textAlign: 'left' },
+  handle: { position: 'absolute', bottom: 0, left: '50%', marginLeft: -12, width: 24, height: 3, borderRadius: 2 },
   preview: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
   times: {
     position: 'absolute',

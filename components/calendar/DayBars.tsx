@@ -10,9 +10,11 @@ import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { MOST_TEXT_SCALE } from './DateMark';
-import { useTaskLook } from './look';
+import { nameStyles, useTaskLook } from './look';
 
 const KEEP_OFFSET = { disabled: true };
+
+const nameStyle = nameStyles({});
 
 const share = (minutes: number) => `${(100 * minutes) / DAY}%` as const;
 const across = ({ from, to }: Stretch) => ({ left: share(from), width: share(to - from) });
@@ -36,7 +38,7 @@ export function DayBars({ day, parts }: { day: Day; parts: readonly Part[] }) {
         style={[styles.row, { borderColor: accent[5] }]}
       >
         <View style={styles.words}>
-          <Text variant="medium" numberOfLines={1} style={look.nameStyle(task)}>
+          <Text variant="medium" numberOfLines={1} style={nameStyle(task)}>
             {look.name(task)}
           </Text>
           <Text variant="secondary" numberOfLines={1}>

@@ -55,11 +55,13 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
   );
 
   const scroll = useRef<ScrollView>(null);
-  const showFirstEdge = useEffectEvent(() => {
+  const firstEdge = () => {
     const edges = parts.map((part) => (part.first || part.from > 0 ? part.from : part.to)).filter((edge) => edge < DAY);
-    const first = edges.length ? Math.min(...edges) : calendar.opens;
-    scroll.current?.scrollTo({ y: heightOf(Math.max(0, first - HOUR)), animated: false });
-  });
+    return { x: 0, y: heightOf(Math.max(0, (edges.length ? Math.min(...edges) : calendar.opens) - HOUR)) };
+  };
+  // A phone cannot scroll a view that it has not laid out yet, and a browser takes no opening offset.
+  const [opensAt] = useState(firstEdge);
+  const showFirstEdge = useEffectEvent(() => scroll.current?.scrollTo({ ...firstEdge(), animated: false }));
   useLayoutEffect(() => showFirstEdge(), [day]);
 
   function drop({ block, grip, minutes }: BlockDrag) {
@@ -75,7 +77,13 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
 
   return (
     <>
-      <ScrollView ref={scroll} testID="calendar-day" style={SCROLLS_VERTICALLY} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroll}
+        testID="calendar-day"
+        contentOffset={opensAt}
+        style={SCROLLS_VERTICALLY}
+        contentContainerStyle={styles.content}
+      >
         {timeOff(calendar, day).map(({ from, to }) => (
           <View
             key={from}

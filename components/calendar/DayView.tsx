@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { partsOn } from '@/core/calendar/day';
 import { daysOfWeek } from '@/core/calendar/month';
 import { weekStart } from '@/core/calendar/periods';
@@ -14,6 +14,9 @@ import { DateMark, MOST_TEXT_SCALE } from './DateMark';
 import { DayBars } from './DayBars';
 import { DayGrid } from './DayGrid';
 import type { FormProps } from './usePeriod';
+
+/** A phone on its side needs the room for the hours. */
+const STRIP_FROM = 500;
 
 function WeekStrip({ day: chosen, today, show }: Pick<FormProps, 'day' | 'today' | 'show'>) {
   const formats = useFormats();
@@ -45,7 +48,7 @@ export function DayView({ day, today, tasks, show, onPrevious, onNext }: FormPro
   const Layout = usePref('calendarLayout') === 'time' ? DayGrid : DayBars;
   return (
     <>
-      <WeekStrip day={day} today={today} show={show} />
+      {useWindowDimensions().height >= STRIP_FROM && <WeekStrip day={day} today={today} show={show} />}
       <Pager onPrevious={onPrevious} onNext={onNext}>
         <Layout day={day} parts={parts} />
       </Pager>

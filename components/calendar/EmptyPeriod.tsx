@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { occupies } from '@/core/calendar/day';
+import { touches } from '@/core/calendar/month';
 import { monthStart, type Period } from '@/core/calendar/periods';
 import type { Task } from '@/core/plan/plan';
 import { dayOf, lastDayOf } from '@/core/time/wall';
@@ -19,7 +20,7 @@ export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: re
   const { form, day } = period;
   const after = form === 'month' ? monthStart(day, 1) : day + 1;
   const isShown = (task: Task) =>
-    form === 'day' ? occupies(calendar, task, day) : dayOf(task.start) < after && lastDayOf(task) >= day;
+    form === 'day' ? occupies(calendar, task, day) : touches(task, { from: day, to: after });
   if (tasks.some(isShown)) return null;
   const starts = tasks.map((task) => dayOf(task.start)).filter((start) => start >= after);
   const nearest = starts.length ? Math.min(...starts) : Math.max(...tasks.map(lastDayOf));

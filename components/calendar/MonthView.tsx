@@ -21,14 +21,14 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   const wide = useIsWide();
   const calendar = useProjectState((state) => state.plan.calendar);
   const layout = usePref('calendarLayout');
-  const scale = Math.min(useWindowDimensions().fontScale, MOST_TEXT_SCALE);
+  const { fontScale } = useWindowDimensions();
   const frame = useRef<View>(null);
   const [height, setHeight] = useState<number>();
   // Measured before the first paint, so that the weeks come with it.
   useLayoutEffect(() => setHeight((frame.current as unknown as Element).getBoundingClientRect().height), []);
 
   const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
-  const sizes = { date: DATE_HEIGHT * scale, line: (wide ? 24 : 15) * scale };
+  const sizes = { date: DATE_HEIGHT * fontScale, line: (wide ? 24 : 15) * fontScale };
   const share = (height ?? 0) / firsts.length;
   const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
   const lines = Math.floor((weekHeight - sizes.date) / sizes.line);

@@ -5,13 +5,14 @@ import { isWorkDay } from '@/core/time/calendar';
 import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Text } from '@/ui/Text';
+import { Box, Words } from '@/platform/marks';
+import { TYPE } from '@/ui/Text';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
-import { DateMark, MOST_TEXT_SCALE } from './DateMark';
-import { useTaskLook } from './look';
+import { DateMark } from './DateMark';
+import { nameStyles, useTaskLook } from './look';
 import type { Show } from './usePeriod';
 
 interface Props {
@@ -23,6 +24,10 @@ interface Props {
   sizes: Record<'week' | 'date' | 'line', number>;
   show: Show;
 }
+
+const wideName = nameStyles(TYPE.chip);
+// Cut off rather than ended in dots, which would take a third of the room.
+const narrowName = nameStyles({ ...TYPE.tiny, width: 4000, fontSize: 10 });
 
 const columns = (count: number) => `${(100 * count) / 7}%` as const;
 
@@ -46,29 +51,31 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
     const time = timed && (wide || lines > 1) ? `${formats.time(task.start)}${wide ? ' ' : '\n'}` : '';
     const notes = wide && look.notes(task);
     const face = (pressed: boolean) => (
-      <View style={[styles.face, wide && styles.wideFace, look.ground(task, pressed)]}>
-        <Text
-          variant={wide ? 'chip' : 'tiny'}
-          numberOfLines={wide ? 1 : undefined}
-          maxFontSizeMultiplier={MOST_TEXT_SCALE}
-          style={[!wide && styles.clipped, look.nameStyle(task)]}
-        >
+      <Box look={wide ? styles.wideFace : styles.face} place={look.ground(task, pressed)}>
+        <Words look={(wide ? wideName : narrowName)(task)} place={look.ink} lines={wide ? 1 : undefined}>
           {`${time}${look.name(task)}${notes ? ` · ${notes}` : ''}`}
-        </Text>
-      </View>
+        </Words>
+      </Box>
     );
-    const shared = { testID: `calendar-pill-${task.id}`, style: [styles.pill, place, !wide && styles.passive] };
-    const key = `${from} ${line}`;
+    const [key, testID] = [`${from} ${line}`, `calendar-pill-${task.id}`];
     return wide ? (
-      <Pressable key={key} role="button" aria-label={look.label(task)} onPress={() => openEditor(task.id)} {...shared}>
+      <Pressable
+        key={key}
+        testID={testID}
+        role="button"
+        aria-label={look.label(task)}
+        onPress={() => openEditor(task.id)}
+        style={[styles.pill, place]}
+      >
         {({ pressed }) => face(pressed)}
       </Pressable>
     ) : (
-      <View key={key} aria-hidden {...shared}>
+      <Box key={key} testID={testID} look={styles.pill} place={place}>
         {face(false)}
-      </View>
+      </Box>
     );
   }
+  const pills = week.pills.map(renderPill);
 
   return (
     <View style={[styles.week, { height: sizes.week, borderColor: accent[4] }]}>
@@ -82,16 +89,22 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
         >
           <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
           {more > 0 && (
-            <Text variant="tiny" tone="accent" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              {`+${formats.number(more)}`}
-            </Text>
+            <Words look={TYPE.tiny} place={{ color: accent[11] }} lines={1}>{`+${formats.number(more)}`}</Words>
           )}
         </Touchable>
       ))}
-      {week.pills.map(renderPill)}
+      {wide ? (
+        pills
+      ) : (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
+          {pills}
+        </View>
+      )}
     </View>
   );
 }
+
+const FACE = { flex: 1, justifyContent: 'center', overflow: 'hidden' } as const;
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', borderTopWidth: 1 },
@@ -99,8 +112,13 @@ const styles = StyleSheet.create({
   ruled: { borderLeftWidth: 1 },
   pill: { position: 'absolute', paddingLeft: 2, paddingRight: 1, paddingBottom: 1 },
   passive: { pointerEvents: 'none' },
-  face: { flex: 1, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4, justifyContent: 'center', overflow: 'hidden' },
-  wideFace: { marginHorizontal: 2, marginBottom: 1, paddingHorizontal: 5, borderLeftWidth: 3, borderRadius: 7 },
-  // Cut off rather than ended in dots, which would take a third of the room.
-  clipped: { width: 4000, fontSize: 10 },
+  face: { ...FACE, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4 },
+  wideFace: {
+    ...FACE,
+    marginHorizontal: 2,
+    marginBottom: 1,
+    paddingHorizontal: 5,
+    borderLeftWidth: 3,
+    borderRadius: 7,
+  },
 });

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { taskColour } from '@/core/model/colours';
 import type { Task } from '@/core/plan/plan';
 import { dayOf, lastDayOf } from '@/core/time/wall';
@@ -9,13 +9,18 @@ import { translucent, useTheme } from '@/ui/theme';
 import { usePref, useProjectState } from '../project/context';
 import { notesPreview } from '../tasks/notes';
 
-const STRUCK: TextStyle = { textDecorationLine: 'line-through' };
+/** Gives the style of a task's name, which is struck through once the task is complete. */
+export function nameStyles(style: TextStyle): (task: Task) => TextStyle {
+  const plain = { ...style, textAlign: 'left' } as const;
+  const styles = StyleSheet.create({ plain, struck: { ...plain, textDecorationLine: 'line-through' } });
+  return (task) => (task.status === 'complete' ? styles.struck : styles.plain);
+}
 
 /** How a task looks and reads wherever the calendar draws it. */
 export function useTaskLook() {
   const fields = useMessages(fieldMessages);
   const formats = useFormats();
-  const { dark } = useTheme();
+  const { dark, accent } = useTheme();
   const showNotes = usePref('showNotes');
   const calendar = useProjectState((state) => state.plan.calendar);
   return useMemo(
@@ -26,7 +31,7 @@ export function useTaskLook() {
         borderColor: taskColour(task),
       }),
       name: (task: Task) => (task.milestone ? `◆ ${task.name}` : task.name),
-      nameStyle: (task: Task) => (task.status === 'complete' ? STRUCK : undefined),
+      ink: { color: accent[12] },
       /** The hours of a task within one day, and the dates of a longer one. */
       when(task: Task): string {
         if (task.end === task.start) return formats.time(task.start);
@@ -36,7 +41,7 @@ export function useTaskLook() {
       notes: (task: Task) => (showNotes ? notesPreview(task.notes) : ''),
       label: (task: Task) => `${task.name}, ${formats.span(task, calendar)}, ${fields.statuses[task.status]}`,
     }),
-    [fields, formats, dark, showNotes, calendar],
+    [fields, formats, dark, accent, showNotes, calendar],
   );
 }
 

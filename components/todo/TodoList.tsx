@@ -6,17 +6,31 @@ import { focusedInput } from '@/platform/focus';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { useIsCovered } from '@/ui/Overlay';
 import { reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
+import { usePref } from '../project/context';
 import { usePanelWidth } from '../shell/Shell';
-import { TodoTask } from './TodoTask';
+import { todoRows, type TodoRow } from './rows';
+import { isOpen, useTodoState } from './state';
+import { Checklist, TodoTask } from './TodoTask';
 import type { TodoActions } from './useTodoActions';
 
 export const LIST_WIDTH = 680;
 const KEEP_OFFSET = { disabled: true };
 
+const keyOf = ({ task, from }: TodoRow) => `${task.id} ${from}`;
+const typeOf = ({ from }: TodoRow) => (from ? 'items' : 'task');
+
 export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: TodoActions }) {
-  const list = useRef<FlashListRef<Task>>(null);
+  const list = useRef<FlashListRef<TodoRow>>(null);
   const viewport = useRef<View>(null);
-  const inset = Math.max(0, (usePanelWidth() - LIST_WIDTH) / 2);
+  const inset = 8 + Math.max(0, (usePanelWidth() - LIST_WIDTH) / 2);
+  const mode = usePref('todoMode');
+  const editing = useTodoState((state) => state.editing);
+  const flipped = useTodoState((state) => state.flipped);
+  // In edit mode a list stays in one row, so that its items can be dragged from end to end.
+  const rows = useMemo(
+    () => todoRows(tasks, (task) => !editing && isOpen(flipped, mode, task.id)),
+    [tasks, editing, flipped, mode],
+  );
   const covered = useIsCovered();
   const scroller = useMemo<Scroller>(
     () => ({
@@ -28,8 +42,9 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
   );
   // The keyboard takes the list's room, and each added item pushes its field down.
   const revealFocus = () => void (covered || reveal(scroller, focusedInput()));
-  const renderItem = useCallback<ListRenderItem<Task>>(
-    ({ item }) => <TodoTask task={item} actions={actions} />,
+  const renderItem = useCallback<ListRenderItem<TodoRow>>(
+    ({ item: { task, from } }) =>
+      from ? <Checklist task={task} from={from} actions={actions} /> : <TodoTask task={task} actions={actions} />,
     [actions],
   );
   return (
@@ -38,9 +53,10 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
         <FlashList
           ref={list}
           testID="todo-list"
-          data={tasks}
+          data={rows}
           renderItem={renderItem}
-          keyExtractor={(task) => task.id}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { taskColour } from '@/core/model/colours';
@@ -17,7 +17,8 @@ import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { usePref, useProject } from '../project/context';
 import { StatusMark } from '../tasks/StatusMark';
-import { NOTHING_TYPED, useTodoState } from './state';
+import { ITEMS_PER_ROW } from './rows';
+import { isOpen, NOTHING_TYPED, useTodoState } from './state';
 import { TodoItems } from './TodoItems';
 import { nextProblem, renameProblem, type TodoActions } from './useTodoActions';
 
@@ -25,9 +26,6 @@ interface Props {
   task: Task;
   actions: TodoActions;
 }
-
-/** A screenful. The rest of a long list follows after the first paint. */
-const FIRST_ITEMS = 16;
 
 const TickRow = memo(function TickRow({ todo, onTick }: { todo: Todo; onTick(todo: Todo): void }) {
   return (
@@ -40,8 +38,8 @@ const TickRow = memo(function TickRow({ todo, onTick }: { todo: Todo; onTick(tod
   );
 });
 
-function Checklist({ task, actions }: Props) {
-  const whole = useDeferredValue(true, task.todos.length <= FIRST_ITEMS);
+/** One row's share of a task's items, to tick. */
+export function Checklist({ task, from = 0, actions }: Props & { from?: number }) {
   const tick = useLatestCallback(({ id, done }: Todo) => {
     haptics.select();
     actions.change(
@@ -49,8 +47,9 @@ function Checklist({ task, actions }: Props) {
       task.todos.map((todo) => (todo.id === id ? { ...todo, done: !done } : todo)),
     );
   });
-  const todos = whole ? task.todos : task.todos.slice(0, FIRST_ITEMS);
-  return todos.map((todo) => <TickRow key={todo.id} todo={todo} onTick={tick} />);
+  return task.todos
+    .slice(from, from + ITEMS_PER_ROW)
+    .map((todo) => <TickRow key={todo.id} todo={todo} onTick={tick} />);
 }
 
 function EditableItems({ task, actions }: Props) {
@@ -85,7 +84,7 @@ export const TodoTask = memo(function TodoTask({ task, actions }: Props) {
   const openEditor = useOpenEditor();
   const editing = useTodoState((state) => state.editing);
   const mode = usePref('todoMode');
-  const open = (mode === 'collapsed') === useTodoState((state) => state.flipped.has(task.id));
+  const open = useTodoState((state) => isOpen(state.flipped, mode, task.id));
   const { id, todos, status, percent } = task;
   const folds = editing || todos.length > 0;
   const count = todos.length > 0 && `${todos.filter((todo) => todo.done).length}/${todos.length}`;
@@ -124,7 +123,7 @@ export const TodoTask = memo(function TodoTask({ task, actions }: Props) {
 });
 
 const styles = StyleSheet.create({
-  task: { paddingHorizontal: 8, paddingBottom: 6 },
+  task: { paddingTop: 6 },
   line: { flexDirection: 'row', alignItems: 'center' },
   heading: {
     flex: 1,

@@ -108,7 +108,7 @@ export function TodoView() {
           />
         </View>
       </View>
-      <Pager {...turns}>
+      <Pager enabled={!editing || tasks.length === 0} {...turns}>
         {tasks.length > 0 ? (
           <TodoList key={`${phaseId} ${mode}`} tasks={tasks} actions={actions} />
         ) : onPage.length > 0 ? (
@@ -126,6 +126,6 @@ export function TodoView() {
 }
 
 const styles = StyleSheet.create({
-  head: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center', paddingVertical: 4 },
+  head: { width: '100%', maxWidth: LIST_WIDTH, alignSelf: 'center', paddingTop: 4 },
   modes: { paddingHorizontal: 12 },
 });

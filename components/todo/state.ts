@@ -1,4 +1,5 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
+import type { ViewPrefs } from '@/core/queries/prefs';
 import type { ProjectStore } from '@/store/project-store';
 import { useProject } from '../project/context';
 
@@ -22,6 +23,9 @@ export interface TodoState {
   /** By the id of the task. */
   typed: ReadonlyMap<string, Typed>;
 }
+
+export const isOpen = (flipped: TodoState['flipped'], mode: ViewPrefs['todoMode'], id: string): boolean =>
+  flipped.has(id) === (mode === 'collapsed');
 
 /** It outlives the view and its recycled rows, so that neither leaving nor scrolling loses typed text. */
 const stores = new WeakMap<ProjectStore, StoreApi<TodoState>>();

@@ -37,17 +37,19 @@ export function weeksOf(month: Day, firstWeekday: number): Day[] {
   return Array.from({ length: Math.ceil((monthStart(month, 1) - first) / 7) }, (_, week) => first + 7 * week);
 }
 
-/** The tasks that touch the days from `from` up to `to`, by start and then the longer first. */
-export const tasksWithin = (tasks: readonly Task[], { from, to }: Stretch): Task[] =>
-  tasks
-    .filter((task) => dayOf(task.start) < to && lastDayOf(task) >= from)
-    .sort((a, b) => a.start - b.start || b.end - a.end);
+export const touches = (task: Task, days: Stretch): boolean =>
+  dayOf(task.start) < days.to && lastDayOf(task) >= days.from;
+
+/** The tasks that touch a stretch of days, by start and then the longer first. */
+export const tasksWithin = (tasks: readonly Task[], days: Stretch): Task[] =>
+  tasks.filter((task) => touches(task, days)).sort((a, b) => a.start - b.start || b.end - a.end);
 
 /** A pill a day for each task, those that start on the day first. The tasks come in order of start. */
 export function timeWeek(calendar: Calendar, tasks: readonly Task[], first: Day, room: Room): Week {
   const pills: Pill[] = [];
+  const ofWeek = tasks.filter((task) => touches(task, { from: first, to: first + 7 }));
   const cells = daysOfWeek(first).map((day, column) => {
-    const own = tasks.filter((task) => occupies(calendar, task, day));
+    const own = ofWeek.filter((task) => occupies(calendar, task, day));
     const starting = own.filter((task) => dayOf(task.start) === day);
     const wanted = own.length + starting.length * (room.timedLines - 1);
     const free = wanted > room.lines ? room.lines - 1 : room.lines;

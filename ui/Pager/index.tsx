@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGestureHandlerEventPayload as PanEvent } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { swallowClick, useScrollLock, useWheel } from '@/platform/pointer';
@@ -17,6 +17,8 @@ export interface Turns {
 interface PagerProps extends Turns {
   /** Up and down turn the page too, for content that does not scroll. */
   vertical?: boolean;
+  /** False while a sideways drag means something else, such as selecting text. */
+  enabled?: boolean;
   children: ReactNode;
 }
 
@@ -28,15 +30,18 @@ const CARRY_SECONDS = 0.1;
 const FOLLOW = 0.4;
 const ENTER_FROM = 60;
 
+const axisOf = ({ translationX, translationY }: PanEvent, vertical: boolean) =>
+  vertical && Math.abs(translationY) > Math.abs(translationX) ? 'y' : 'x';
+
 /** One page, which a swipe or the wheel turns. */
-export function Pager({ onPrevious, onNext, vertical = false, children }: PagerProps) {
+export function Pager({ onPrevious, onNext, vertical = false, enabled = true, children }: PagerProps) {
   const view = useRef<View>(null);
   const still = useReducedMotion();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const turn = useLatestCallback((axis: 'x' | 'y', step: number) => {
     const handler = step > 0 ? onNext : onPrevious;
-    if (!handler || (axis === 'y' && !vertical)) return;
+    if (!enabled || !handler || (axis === 'y' && !vertical)) return;
     handler();
     const offset = axis === 'x' ? x : y;
     offset.set(still ? 0 : step * ENTER_FROM);
@@ -48,30 +53,30 @@ export function Pager({ onPrevious, onNext, vertical = false, children }: PagerP
   useScrollLock(view, () => swiping.get());
 
   const gesture = useMemo(() => {
-    const pan = (axis: 'x' | 'y') => {
-      const offset = axis === 'x' ? x : y;
-      const [translation, velocity] =
-        axis === 'x' ? (['translationX', 'velocityX'] as const) : (['translationY', 'velocityY'] as const);
-      return Gesture.Pan()
-        .runOnJS(true)
-        .maxPointers(1)
-        .onStart(() => swiping.set(true))
-        .onUpdate((event) => offset.set(event[translation] * FOLLOW))
-        .onEnd((event, success) => {
-          swiping.set(false);
-          swallowClick();
-          offset.set(withSpring(0, SPRING));
-          const reach = event[translation] + event[velocity] * CARRY_SECONDS;
-          if (success && Math.abs(reach) >= FAR_ENOUGH) turn(axis, -Math.sign(reach));
-        });
-    };
-    return Gesture.Race(
-      pan('x')
-        .activeOffsetX([-SLOP, SLOP])
-        .failOffsetY([-2 * SLOP, 2 * SLOP]),
-      pan('y').activeOffsetY([-SLOP, SLOP]).enabled(vertical),
-    );
-  }, [x, y, swiping, turn, vertical]);
+    const pan = Gesture.Pan()
+      .runOnJS(true)
+      .enabled(enabled)
+      .maxPointers(1)
+      .activeOffsetX([-SLOP, SLOP])
+      .onStart(() => swiping.set(true))
+      .onUpdate((event) => {
+        const axis = axisOf(event, vertical);
+        x.set(axis === 'x' ? event.translationX * FOLLOW : 0);
+        y.set(axis === 'y' ? event.translationY * FOLLOW : 0);
+      })
+      .onEnd((event, success) => {
+        swiping.set(false);
+        swallowClick();
+        for (const offset of [x, y]) offset.set(withSpring(0, SPRING));
+        const axis = axisOf(event, vertical);
+        const reach =
+          axis === 'x'
+            ? event.translationX + event.velocityX * CARRY_SECONDS
+            : event.translationY + event.velocityY * CARRY_SECONDS;
+        if (success && Math.abs(reach) >= FAR_ENOUGH) turn(axis, -Math.sign(reach));
+      });
+    return vertical ? pan.activeOffsetY([-SLOP, SLOP]) : pan.failOffsetY([-2 * SLOP, 2 * SLOP]);
+  }, [x, y, swiping, turn, vertical, enabled]);
 
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
   return (
