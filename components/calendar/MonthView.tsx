@@ -24,8 +24,11 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   const { fontScale } = useWindowDimensions();
   const frame = useRef<View>(null);
   const [height, setHeight] = useState<number>();
-  // Measured before the first paint, so that the weeks come with it.
-  useLayoutEffect(() => setHeight((frame.current as unknown as Element).getBoundingClientRect().height), []);
+  // Measured before the first paint, so that the weeks come with it. Rounded, so that the layout event agrees.
+  useLayoutEffect(
+    () => setHeight(Math.round((frame.current as unknown as Element).getBoundingClientRect().height)),
+    [],
+  );
 
   const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
   const sizes = { date: DATE_HEIGHT * fontScale, line: (wide ? 24 : 15) * fontScale };
@@ -61,7 +64,11 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
           </Text>
         ))}
       </View>
-      <View ref={frame} style={styles.fill} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <View
+        ref={frame}
+        style={styles.fill}
+        onLayout={(event) => setHeight(Math.round(event.nativeEvent.layout.height))}
+      >
         <Pager vertical={fits} onPrevious={onPrevious} onNext={onNext}>
           {fits ? rows : <ScrollView style={SCROLLS_VERTICALLY}>{rows}</ScrollView>}
         </Pager>
