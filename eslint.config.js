@@ -30,6 +30,11 @@ const missingOnHermes = [
 ].map((rule) => ({ ...rule, message: 'Hermes lacks it.' }));
 
 const platformCheck = { object: 'Platform', message: 'Put what differs into platform/, with a .web.ts twin.' };
+// styled-components hands these to a phone as they are, and only a browser understands them.
+const browserCss = {
+  selector: 'TaggedTemplateExpression TemplateElement[value.raw=/gap: \\S+ [^;\\s]+;|\\d(r?em|vh|vw)\\b|calc\\(/]',
+  message: 'Phones take one length per gap, and only px and %.',
+};
 const ambient = [
   { object: 'Date', property: 'now' },
   { object: 'Math', property: 'random' },
@@ -76,6 +81,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...missingOnHermes, platformCheck],
+      'no-restricted-syntax': ['error', browserCss],
       'react/jsx-no-literals': ['error', { noStrings: false }],
     },
   },

@@ -132,8 +132,8 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none', zIndex: 2 },
-  // A ground, though clear, is what makes Android hit a view.
-  reach: { position: 'absolute', backgroundColor: 'transparent' },
+  // A phone leaves out a view whose ground is quite clear, so that nothing would be there to touch.
+  reach: { position: 'absolute', backgroundColor: 'rgba(128, 128, 128, 0.004)' },
   block: { position: 'absolute', paddingRight: 2, paddingBottom: 1, borderRadius: 6, zIndex: 1 },
   lifted: { opacity: 0.45 },
   face: {

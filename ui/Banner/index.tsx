@@ -12,7 +12,8 @@ const Box = styled.View`
   flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
-  gap: 4px 10px;
+  row-gap: 4px;
+  column-gap: 10px;
   border-radius: 20px;
   background-color: ${({ theme }) => theme.danger[3]};
 `;
