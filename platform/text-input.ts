@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { TextInput, TextInputProps, TextStyle } from 'react-native';
+import type { ScrollViewProps, TextInput, TextInputProps, TextStyle } from 'react-native';
 
 /** For an input whose box shows the focus itself. */
 export const NO_OUTLINE: TextStyle = {};
@@ -14,3 +14,9 @@ export function useGrowingInput(
 ): TextInputProps & { ref?: Ref<TextInput> } {
   return { ref };
 }
+
+/** Whether focusing a field always raises a keyboard, which covers much of the screen. */
+export const FOCUS_RAISES_KEYBOARD: boolean = true;
+
+/** For a list whose rows take every tap: an iPhone's keyboard has no key that puts it away. */
+export const DRAG_HIDES_KEYBOARD: Pick<ScrollViewProps, 'keyboardDismissMode'> = { keyboardDismissMode: 'on-drag' };

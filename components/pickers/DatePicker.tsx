@@ -11,6 +11,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { timeMessages } from '@/i18n/messages/time';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
+import { FOCUS_RAISES_KEYBOARD } from '@/platform/text-input';
 import { Button, IconButton } from '@/ui/Button';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Fill, Row } from '@/ui/Layout';
@@ -109,7 +110,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
           placeholder={sample}
           value={text}
           invalid={Boolean(error)}
-          autoFocus={useIsWide()}
+          autoFocus={useIsWide() && !FOCUS_RAISES_KEYBOARD}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           submitBehavior="submit"

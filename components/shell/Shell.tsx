@@ -1,12 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { coveredProps } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
+import { KeyboardRoom } from '@/ui/Layout/KeyboardRoom';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { dismissToast } from '@/ui/Toast';
 import { setDrawerOpen, usePlace } from './navigation';
@@ -35,10 +35,7 @@ export function Shell({ children }: { children: ReactNode }) {
   useEffect(() => void (open && dismissToast()), [open]);
   const inset = { marginTop: top + INSET, marginBottom: bottom + INSET, marginRight: INSET, borderColor: accent[5] };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}
-    >
+    <KeyboardRoom style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}>
       <Drawer
         open={open}
         onOpen={() => setDrawerOpen(true)}
@@ -63,7 +60,7 @@ export function Shell({ children }: { children: ReactNode }) {
           {children}
         </View>
       </Drawer>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isOverdue } from '@/core/queries/filter';
+import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import type { ProjectStore } from '@/store/project-store';
 import { Reorder, type DragList } from '@/ui/Reorder';
 import { isSelecting } from '../batch/selection';
@@ -103,6 +104,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
+          {...DRAG_HIDES_KEYBOARD}
           contentContainerStyle={{ paddingHorizontal: inset, paddingBottom: 8 }}
           onScroll={() => topRows.set(project, list.current?.getFirstVisibleIndex() ?? 0)}
         />

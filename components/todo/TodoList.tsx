@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { focusedInput } from '@/platform/focus';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useIsCovered } from '@/ui/Overlay';
 import { reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
 import { usePref } from '../project/context';
@@ -60,6 +61,7 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
+          {...DRAG_HIDES_KEYBOARD}
           onContentSizeChange={revealFocus}
           contentContainerStyle={[SCROLLS_VERTICALLY, styles.content, { paddingHorizontal: inset }]}
         />

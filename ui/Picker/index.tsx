@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
+import { DRAG_HIDES_KEYBOARD, FOCUS_RAISES_KEYBOARD } from '@/platform/text-input';
 import { Button } from '../Button';
 import { CheckMark } from '../Checkbox';
 import { Dot } from '../Chip';
@@ -80,7 +81,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
             placeholder={creation?.hint ?? t.search}
             value={text}
             invalid={Boolean(error)}
-            autoFocus={wide}
+            autoFocus={wide && !FOCUS_RAISES_KEYBOARD}
             autoCorrect={false}
             submitBehavior="submit"
             onSubmitEditing={submit}
@@ -99,6 +100,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
           extraData={chosenIds}
           keyExtractor={(option) => option.id}
           keyboardShouldPersistTaps="handled"
+          {...DRAG_HIDES_KEYBOARD}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => {
             const chosen = chosenIds.includes(item.id);

@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
 import { Fill } from '../Layout';
+import { KeyboardRoom } from '../Layout/KeyboardRoom';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
 import { ScrollArea, type Scroller } from '../ScrollArea';
@@ -58,7 +58,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
   return (
     <>
       <Backdrop />
-      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+      <KeyboardRoom style={styles.room}>
         {wide ? (
           <CentredCard hanging width={width}>
             {card}
@@ -66,7 +66,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
         ) : (
           <BottomCard pinned={pinned}>{card}</BottomCard>
         )}
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </>
   );
 }

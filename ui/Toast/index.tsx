@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { announce } from '@/platform/announce';
@@ -76,13 +77,16 @@ function ToastCard({ text, detail, error, actions = [] }: Notice) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const covered = useIsCovered();
   // A toast would lie on the buttons of a sheet that opens.
   useEffect(() => void (covered && dismissToast()), [covered]);
   return (
     <Toaster
       position="bottom-center"
-      offset={insets.bottom + OFFSET}
+      offset={Math.max(insets.bottom, keyboard) + OFFSET}
+      // On iOS that overlay would keep VoiceOver from the rest of the screen while a toast shows.
+      fullWindowOverlay={false}
       visibleToasts={1}
       swipeToDismissDirection="left"
     />
