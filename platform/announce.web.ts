@@ -9,3 +9,5 @@ region.style.cssText = 'position:fixed;width:1px;height:1px;overflow:hidden;clip
 export const announce: typeof Native.announce = (text) => {
   region.textContent = text;
 };
+
+export const useAlert: typeof Native.useAlert = () => {};

@@ -1,7 +1,11 @@
 import { Keyboard, TextInput, type View, type ViewProps } from 'react-native';
 
 /** Props that put a view out of reach of screen readers and the keyboard while something covers it. */
-export const coveredProps = (covered: boolean): ViewProps => ({ 'aria-hidden': covered });
+export const coveredProps = (covered: boolean): ViewProps => ({
+  'aria-hidden': covered,
+  // Otherwise the view exists only while covered, and each change moves its children to another parent.
+  collapsable: false,
+});
 
 /** Lets go of the focus before an overlay opens. The result gives it back, where that is wanted. */
 export function releaseFocus(): () => void {

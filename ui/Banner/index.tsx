@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useAlert } from '@/platform/announce';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Fill } from '../Layout';
@@ -31,6 +32,7 @@ interface BannerProps {
 /** A failure that stays on screen until it is mended. */
 export function Banner({ text, action, onPress, decline }: BannerProps) {
   const { danger } = useTheme();
+  useAlert(text);
   return (
     <Box role="alert">
       <Icon name="warning" colour={danger[11]} />

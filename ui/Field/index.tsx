@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAlert } from '@/platform/announce';
 import { NO_OUTLINE, useGrowingInput } from '@/platform/text-input';
 import { Icon, type IconName } from '../Icon';
 import { Text, TYPE } from '../Text';
@@ -70,6 +71,7 @@ export function Input({
 
 /** Stands right below the field that it is about. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {
+  useAlert(error);
   if (!error && !hint) return null;
   return (
     <Text variant="secondary" tone={error ? 'danger' : 'accent'} role={error ? 'alert' : undefined} aria-live="polite">

@@ -52,7 +52,11 @@ const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; co
   const controls = useMemo(() => controlsOf(id, dismiss), [id, dismiss]);
   useBack(controls.dismiss, !closing);
   return (
-    <View style={[StyleSheet.absoluteFill, closing && styles.passive]} {...coveredProps(covered)}>
+    <View
+      style={[StyleSheet.absoluteFill, closing && styles.passive]}
+      onAccessibilityEscape={controls.dismiss}
+      {...coveredProps(covered)}
+    >
       <ControlsContext value={controls}>
         <ClosingContext value={closing}>{layer.content}</ClosingContext>
       </ControlsContext>

@@ -34,7 +34,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
   const { dismiss } = useOverlay();
   const wide = useIsWide();
   const card = (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.dialog}>
+    <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
       <View style={styles.header}>
         {header ?? (
           <Fill style={styles.title}>
