@@ -42,14 +42,15 @@ export function Menu({ anchor, label, width: wanted = 240, role = 'menu', childr
   const screen = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  const width = Math.min(wanted * screen.fontScale, screen.width - 2 * MARGIN);
+  const side = Math.max(insets.left, insets.right, MARGIN);
+  const width = Math.min(wanted * screen.fontScale, screen.width - 2 * side);
   const highest = insets.top + MARGIN;
   const lowest = screen.height - insets.bottom - MARGIN;
   const below = anchor.y + anchor.height;
   const fitsAbove = anchor.y - height >= highest;
   const top = below + height <= lowest ? below : fitsAbove ? anchor.y - height : Math.max(highest, lowest - height);
   const aligned = anchor.x + anchor.width / 2 < screen.width / 2 ? anchor.x : anchor.x + anchor.width - width;
-  const left = Math.max(MARGIN, Math.min(aligned, screen.width - MARGIN - width));
+  const left = Math.max(side, Math.min(aligned, screen.width - side - width));
   return (
     <>
       <Backdrop clear />

@@ -21,7 +21,11 @@ export function CentredCard({ width, hanging, children }: Props) {
       style={[
         styles.room,
         hanging && styles.hanging,
-        { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN },
+        {
+          paddingTop: insets.top + MARGIN,
+          paddingBottom: insets.bottom + MARGIN,
+          paddingHorizontal: Math.max(insets.left, insets.right, MARGIN),
+        },
       ]}
     >
       {hanging && <View style={styles.headroom} />}
@@ -35,7 +39,6 @@ export function CentredCard({ width, hanging, children }: Props) {
 const styles = StyleSheet.create({
   room: {
     flex: 1,
-    paddingHorizontal: MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
