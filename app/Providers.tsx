@@ -8,7 +8,7 @@ import { useChosenLocale } from '@/components/account/context';
 import { LanguageProvider } from '@/i18n';
 import { resolveLanguage } from '@/i18n/language';
 import { describePage } from '@/platform/page';
-import { deviceLanguageTags } from '@/platform/region';
+import { useDeviceLanguageTags } from '@/platform/region';
 import { usePreferences } from '@/store/preferences';
 import { DARK, LIGHT, ThemeProvider } from '@/ui/theme';
 
@@ -17,7 +17,8 @@ export function Providers({ children }: { children: ReactNode }) {
   const appearance = usePreferences((preferences) => preferences.appearance);
   const system = useColorScheme();
   const theme = (appearance ?? system) === 'dark' ? DARK : LIGHT;
-  const language = useMemo(() => resolveLanguage(locale, deviceLanguageTags()), [locale]);
+  const tags = useDeviceLanguageTags();
+  const language = useMemo(() => resolveLanguage(locale, tags), [locale, tags]);
   useEffect(
     () => describePage({ language: language.locale, dark: theme.dark, ground: theme.accent[2] }),
     [language, theme],
