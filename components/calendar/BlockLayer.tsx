@@ -7,7 +7,7 @@ import { useFormats } from '@/i18n';
 import { Box, Words } from '@/platform/marks';
 import { useScrollLock } from '@/platform/pointer';
 import { Text, TYPE } from '@/ui/Text';
-import { OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
+import { NEARLY_CLEAR, OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
@@ -132,8 +132,7 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none', zIndex: 2 },
-  // A phone leaves out a view whose ground is quite clear, so that nothing would be there to touch.
-  reach: { position: 'absolute', backgroundColor: 'rgba(128, 128, 128, 0.004)' },
+  reach: { position: 'absolute', backgroundColor: NEARLY_CLEAR },
   block: { position: 'absolute', paddingRight: 2, paddingBottom: 1, borderRadius: 6, zIndex: 1 },
   lifted: { opacity: 0.45 },
   face: {

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { useTheme } from '../theme';
+import { NEARLY_CLEAR, useTheme } from '../theme';
 import { useIsClosing, useOverlay } from '.';
 
 /** Dims what is below a layer, and dismisses the layer when tapped. */
@@ -13,7 +13,7 @@ export function Backdrop({ clear }: { clear?: boolean }) {
       accessible={false}
       tabIndex={-1}
       onPress={dismiss}
-      style={[StyleSheet.absoluteFill, !clear && !closing && { backgroundColor: shade }]}
+      style={[StyleSheet.absoluteFill, !closing && { backgroundColor: clear ? NEARLY_CLEAR : shade }]}
     />
   );
 }

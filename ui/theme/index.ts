@@ -19,5 +19,8 @@ export const SPRING = { stiffness: 1500, damping: 125, mass: 4 };
 
 export const OVERLAY_SHADOW = '0 12px 40px rgba(0, 0, 0, 0.18)';
 
+/** For an unseen view that must take touches: a phone's gestures pass through one that is quite clear. */
+export const NEARLY_CLEAR = 'rgba(128, 128, 128, 0.004)';
+
 /** Wide windows have the sidebar and centred cards; the others a drawer and bottom sheets. */
 export const useIsWide = (): boolean => useWindowDimensions().width > 768;
