@@ -46,6 +46,7 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('version', 'integer', required)
       .addColumn('mark', 'text', required)
       .addPrimaryKeyConstraint('writes_key', ['project_id', 'version']),
+    // Ids come first in the indexes. Until it has statistics, PostgreSQL would else scan a project for a few of them.
     table('records')
       .addColumn('project_id', 'text', partOf('projects.id'))
       .addColumn('kind', 'text', required)
@@ -54,10 +55,9 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
       .addColumn('parent_id', 'text')
       .addColumn('task_id', 'text')
       .addColumn('body', 'text', required)
-      .addPrimaryKeyConstraint('records_key', ['project_id', 'kind', 'id']),
+      .addPrimaryKeyConstraint('records_key', ['id', 'project_id', 'kind']),
     index('records', ['project_id', 'version']),
-    // With `kind` in it, PostgreSQL would scan this index for a task by its id, until the table has statistics.
-    index('records', ['project_id', 'task_id']),
+    index('records', ['task_id', 'project_id']),
   ];
   for (const statement of statements) await statement.execute();
 }

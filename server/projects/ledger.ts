@@ -150,7 +150,7 @@ export class Ledger implements ProjectHistory {
         .insertInto('records')
         .values(chunk.map((entry) => ({ project_id, version, ...rowOf(entry) })))
         .onConflict((conflict) =>
-          conflict.columns(['project_id', 'kind', 'id']).doUpdateSet({ version, ...NEW_VALUES }),
+          conflict.columns(['id', 'project_id', 'kind']).doUpdateSet({ version, ...NEW_VALUES }),
         )
         .execute();
     }
