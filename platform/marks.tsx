@@ -5,7 +5,8 @@ import { Text, View, type TextStyle, type ViewStyle } from 'react-native';
 export type Placement = Pick<
   TextStyle,
   | 'left'
-  | 'right'
+  | 'marginLeft'
+  | 'marginTop'
   | 'top'
   | 'width'
   | 'height'

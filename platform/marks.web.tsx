@@ -4,15 +4,18 @@ import type * as Native from './marks';
 
 // Plain elements: React Native for Web's View and Text each run a dozen hooks that a drawing has no use for.
 
+/** Hidden overflow would make each text a scroll container with a layer of its own. */
+const CLIPPED = { overflow: 'clip', minWidth: 0 };
+
 const base = StyleSheet.create({
   box: { display: 'flex', flexDirection: 'column', boxSizing: 'border-box', borderWidth: 0, borderStyle: 'solid' },
-  words: { whiteSpace: 'pre' } as TextStyle,
-  1: { whiteSpace: 'nowrap', overflow: 'hidden', textOverflow: 'ellipsis' } as TextStyle,
+  words: { whiteSpace: 'pre', boxSizing: 'border-box' } as TextStyle,
+  1: { ...CLIPPED, whiteSpace: 'nowrap', textOverflow: 'ellipsis' } as unknown as TextStyle,
   2: {
     display: '-webkit-box',
     WebkitBoxOrient: 'vertical',
     WebkitLineClamp: 2,
-    overflow: 'hidden',
+    ...CLIPPED,
     overflowWrap: 'anywhere',
   } as unknown as TextStyle,
 });

@@ -1,7 +1,7 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { barPaths, linkPaths } from '@/core/gantt/drawing';
+import { barPaths, linkPaths, linksThrough } from '@/core/gantt/drawing';
 import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
 import type { Task } from '@/core/plan/plan';
 import { Box, Words } from '@/platform/marks';
@@ -16,14 +16,14 @@ interface Drawn {
 
 const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-const Tile = memo(function Tile(props: Drawn & { column: number; band: number; litRow?: number }) {
-  const { column, band, zoom, origin, litRow } = props;
+const Tile = memo(function Tile(props: Drawn & { column: number; band: number; links: number[]; litRow?: number }) {
+  const { column, band, links, zoom, origin, litRow } = props;
   const { tileWidth: width, tileRows: rowCount, rowHeight } = useChart().metrics;
   const layout = useLayout();
   const { accent, select, dark } = useTheme();
   const tile = { left: column * width, width, firstRow: band * rowCount, rowCount, rowHeight, zoom };
   const { shapes, ticks, pauses } = barPaths(layout, tile);
-  const { plain, lit } = linkPaths(layout, tile, litRow);
+  const { plain, lit } = linkPaths(layout, links, tile, litRow);
   if (shapes.size === 0 && !plain && !lit) return null;
   return (
     <Box look={styles.tile} place={{ left: tile.left - origin, top: tile.firstRow * rowHeight }}>
@@ -41,22 +41,30 @@ const Tile = memo(function Tile(props: Drawn & { column: number; band: number; l
   );
 });
 
+const Band = memo(function Band({ band }: { band: number }) {
+  const { tileWidth, tileRows } = useChart().metrics;
+  const layout = useLayout();
+  const links = useMemo(() => linksThrough(layout, band * tileRows, tileRows), [layout, band, tileRows]);
+  const litRow = useAttention(({ focusId }) => {
+    const row = layout.rowOf.get(focusId ?? '');
+    return links.some((link) => link === row || layout.parentRows[link] === row) ? row : undefined;
+  });
+  const [zoom, origin, first, last] = useScene(
+    (scene) => [scene.zoom, scene.origin, ...columnsOf(scene, tileWidth)] as const,
+  );
+  return fromTo(first, last).map((column) => (
+    <Tile key={column} band={band} column={column} links={links} zoom={zoom} origin={origin} litRow={litRow} />
+  ));
+});
+
 /** The bars and the links, as a few merged paths in each tile. */
 export function Tiles() {
   const { metrics } = useChart();
   const layout = useLayout();
-  const litRow = layout.rowOf.get(useAttention((attention) => attention.focusId) ?? '');
-  const [zoom, origin, firstColumn, lastColumn, firstBand, lastBand] = useScene((scene) => [
-    scene.zoom,
-    scene.origin,
-    ...columnsOf(scene, metrics.tileWidth),
-    ...rowsOf(scene, layout, metrics).map((row) => Math.floor(row / metrics.tileRows)),
-  ]) as [number, number, number, number, number, number];
-  return fromTo(firstBand, lastBand).flatMap((band) =>
-    fromTo(firstColumn, lastColumn).map((column) => (
-      <Tile key={`${band} ${column}`} band={band} column={column} zoom={zoom} origin={origin} litRow={litRow} />
-    )),
+  const [first, last] = useScene((scene) =>
+    rowsOf(scene, layout, metrics).map((row) => Math.floor(row / metrics.tileRows)),
   );
+  return fromTo(first!, last!).map((band) => <Band key={band} band={band} />);
 }
 
 interface BarProps extends Drawn {
@@ -87,10 +95,9 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
       {label !== '' && (
         <Words
           look={styles.label}
-          lines={1}
           place={{
-            left: right - left + LABEL_GAP,
-            top: (BAR_HEIGHT * (1 - fontScale)) / 2,
+            marginLeft: right - left + LABEL_GAP,
+            marginTop: (BAR_HEIGHT * (1 - fontScale)) / 2,
             width: 2 * labelWidth(label, fontScale),
             color: accent[12],
           }}
@@ -128,7 +135,13 @@ export function Bars() {
   });
 }
 
-const BAR = { position: 'absolute', height: BAR_HEIGHT, cursor: 'pointer' } as const;
+const BAR = {
+  position: 'absolute',
+  flexDirection: 'row',
+  alignItems: 'flex-start',
+  height: BAR_HEIGHT,
+  cursor: 'pointer',
+} as const;
 const RINGED = {
   ...BAR,
   borderRadius: BAR_HEIGHT / 2,
@@ -144,7 +157,7 @@ const styles = StyleSheet.create({
   focused: RINGED,
   lifted: { ...RINGED, outlineWidth: 3, boxShadow: '0 6px 14px 3px rgba(0, 0, 0, 0.35)' },
   label: {
-    position: 'absolute',
+    flexShrink: 0,
     fontFamily: FONTS.regular,
     fontSize: 13,
     lineHeight: BAR_HEIGHT,

@@ -1,8 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { cellAt, cellsBetween, daysOffBetween, scaleAt, tiersAt, xOf, type Cell, type Unit } from '@/core/gantt/scale';
-import { DAY, dayOf, MS_PER_MINUTE, weekdayOf, type Day } from '@/core/time/wall';
+import {
+  cellAt,
+  cellsBetween,
+  dateOf,
+  daysOffBetween,
+  scaleAt,
+  tiersAt,
+  xOf,
+  type Cell,
+  type Unit,
+} from '@/core/gantt/scale';
+import { dayOf, weekdayOf, type Day } from '@/core/time/wall';
 import { useFormats, useMessages, type Formats } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { Box, Words } from '@/platform/marks';
@@ -11,7 +21,6 @@ import { useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
 import { columnsOf, fromTo, useChart, useScene } from './context';
 
-const dateOf = (day: Day) => new Date(day * DAY * MS_PER_MINUTE);
 const yearText = (day: Day) => String(dateOf(day).getUTCFullYear());
 const upperText = (unit: Unit, day: Day, formats: Formats) =>
   unit === 'month' ? formats.monthYear(day) : yearText(day);
@@ -76,7 +85,7 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
   const { first, next, unit, current, zoom, origin } = props;
   const t = useMessages(ganttMessages);
   const formats = useFormats();
-  const { upperHeight, headerHeight } = useChart().metrics;
+  const { upperHeight } = useChart().metrics;
   const { accent } = useTheme();
   const date = dateOf(first);
   const texts: Record<Unit, () => string> = {
@@ -88,21 +97,19 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
   };
   const left = Math.round(first * zoom);
   return (
-    <Box
+    <Words
       testID={`gantt-date-${date.toISOString().slice(0, 10)}`}
-      look={styles.lower}
+      look={unit === 'day' ? styles.twoLines : styles.oneLine}
       place={{
         left: left - origin,
         top: upperHeight,
         width: Math.round(next * zoom) - left,
-        height: headerHeight - upperHeight - 3,
+        color: accent[current ? 12 : 11],
         backgroundColor: current ? accent[unit === 'day' ? 6 : 3] : undefined,
       }}
     >
-      <Words look={styles.lowerText} place={{ color: accent[current ? 12 : 11] }}>
-        {texts[unit]()}
-      </Words>
-    </Box>
+      {texts[unit]()}
+    </Words>
   );
 });
 
@@ -161,10 +168,19 @@ export function PinnedTitle() {
   ) : null;
 }
 
+const CELL = {
+  position: 'absolute',
+  paddingVertical: 1.5,
+  borderRadius: 9,
+  fontFamily: FONTS.medium,
+  fontSize: 12,
+  textAlign: 'center',
+} as const;
+
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },
   today: { position: 'absolute', width: 2 },
   upper: { position: 'absolute', width: 280, paddingLeft: 8, fontFamily: FONTS.heading, fontSize: 14, lineHeight: 21 },
-  lower: { position: 'absolute', justifyContent: 'center', borderRadius: 9 },
-  lowerText: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 14, textAlign: 'center' },
+  oneLine: { ...CELL, lineHeight: 28 },
+  twoLines: { ...CELL, lineHeight: 14 },
 });

@@ -91,9 +91,8 @@ const Name = memo(function Name({ task, row, state, side, isParent, parentName, 
       {side !== 0 && (
         <Words
           testID={`gantt-arrow-${task.id}`}
-          look={styles.arrow}
+          look={side < 0 ? styles.before : styles.after}
           place={{
-            ...(side < 0 ? { left: nameWidth + 4 } : { right: 8 }),
             color: accent[11],
             backgroundColor: accent[3],
           }}
@@ -153,10 +152,27 @@ const nameLooks = (fontSize: number, lineHeight: number) =>
 
 const NAME_LOOKS = { narrow: nameLooks(13.5, 16), wide: nameLooks(15, 22) };
 
+const ARROW = {
+  width: 20,
+  borderRadius: 10,
+  fontFamily: FONTS.medium,
+  fontSize: 18,
+  lineHeight: 20,
+  textAlign: 'center',
+} as const;
+
 const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, pointerEvents: 'none' },
-  cell: {
+  row: {
     position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    pointerEvents: 'none',
+  },
+  cell: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -165,15 +181,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'auto',
     cursor: 'pointer',
   },
-  arrow: {
-    position: 'absolute',
-    top: '50%',
-    marginTop: -10,
-    width: 20,
-    borderRadius: 10,
-    fontFamily: FONTS.medium,
-    fontSize: 18,
-    lineHeight: 20,
-    textAlign: 'center',
-  },
+  before: { ...ARROW, marginLeft: 4 },
+  after: { ...ARROW, marginLeft: 'auto', marginRight: 8 },
 });

@@ -1,8 +1,8 @@
-import { createContext, use } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { createContext, use, useRef, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
 import { barOf, sideOf, type Layout } from '@/core/gantt/layout';
 import { blocksOver } from '@/core/gantt/view';
+import { sameValue } from '@/core/model/groups';
 import { DRAW_AHEAD } from '@/platform/surface';
 import type { Attention, Interaction } from './interaction';
 import type { Metrics } from './metrics';
@@ -22,11 +22,20 @@ export const LayoutContext = createContext<Layout | null>(null);
 export const useChart = (): Chart => use(ChartContext)!;
 export const useLayout = (): Layout => use(LayoutContext)!;
 
-export const useScene = <Part>(select: (scene: Scene) => Part): Part =>
-  useStore(useChart().viewport.scene, useShallow(select));
+/** A selected list counts as unchanged while its items are. This runs on every frame, where `useShallow` is too slow. */
+function usePart<State, Part>(store: StoreApi<State>, select: (state: State) => Part): Part {
+  const last = useRef<Part>(undefined);
+  return useSyncExternalStore(store.subscribe, () => {
+    const part = select(store.getState());
+    if (!sameValue(last.current, part)) last.current = part;
+    return last.current as Part;
+  });
+}
+
+export const useScene = <Part>(select: (scene: Scene) => Part): Part => usePart(useChart().viewport.scene, select);
 
 export const useAttention = <Part>(select: (attention: Attention) => Part): Part =>
-  useStore(useChart().interaction.attention, useShallow(select));
+  usePart(useChart().interaction.attention, select);
 
 export const fromTo = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);

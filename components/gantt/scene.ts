@@ -15,6 +15,8 @@ export interface Scene {
 }
 
 const STEP = 8;
+/** Rows come and go this many at a time, so that most frames of a scroll draw nothing. */
+const ROW_STEP = 3;
 const MOST_STRETCH = 1.12;
 const FARTHEST_FROM_ORIGIN = 100_000;
 
@@ -25,14 +27,14 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
   const stretched = last && camera.pinching.get() && Math.max(wanted / last.zoom, last.zoom / wanted) < MOST_STRETCH;
   const zoom = stretched ? last.zoom : wanted;
   const left = Math.floor((x * zoom) / wanted / STEP) * STEP;
-  const firstRow = Math.floor(y / rowHeight);
+  const firstRow = Math.floor(y / rowHeight / ROW_STEP) * ROW_STEP;
   return {
     zoom,
     origin: last?.zoom === zoom && Math.abs(left - last.origin) < FARTHEST_FROM_ORIGIN ? last.origin : left,
     left,
     right: left + Math.ceil((width * zoom) / wanted) + STEP,
     firstRow,
-    lastRow: firstRow + Math.ceil(height / rowHeight),
+    lastRow: firstRow + Math.ceil(height / rowHeight) + ROW_STEP - 1,
   };
 }
 

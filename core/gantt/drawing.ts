@@ -99,17 +99,31 @@ function arrowStops(from: number, to: number, origin: number, size: number): num
   return stops;
 }
 
-/** The lines that cross a tile: those to and from the row `litRow`, and the others. */
-export function linkPaths({ rows, parentRows }: Layout, tile: Tile, litRow = -1): { plain: string; lit: string } {
+/** The rows whose links pass through a band of rows. All tiles of the band share them. */
+export function linksThrough({ parentRows }: Layout, firstRow: number, rowCount: number): number[] {
+  const pastEnd = firstRow + rowCount;
+  const links: number[] = [];
+  for (let row = 0; row < parentRows.length; row++) {
+    const parent = parentRows[row]!;
+    if (parent >= 0 && (row >= firstRow || parent >= firstRow) && (row < pastEnd || parent < pastEnd)) links.push(row);
+  }
+  return links;
+}
+
+/** Of a band's links, the lines that cross a tile: those to and from the row `litRow`, and the others. */
+export function linkPaths(
+  { rows, parentRows }: Layout,
+  links: readonly number[],
+  tile: Tile,
+  litRow = -1,
+): { plain: string; lit: string } {
   const { firstRow, rowCount, rowHeight, width, zoom } = tile;
   const height = rowCount * rowHeight;
   // Siblings share their upright, which is then drawn once.
   const [plain, lit] = [new Set<string>(), new Set<string>()];
   const yOf = (row: number) => Math.floor((row - firstRow + 0.5) * rowHeight) + 0.5;
-  const pastEnd = firstRow + rowCount;
-  for (let row = 0; row < rows.length; row++) {
+  for (const row of links) {
     const parentRow = parentRows[row]!;
-    if (parentRow < 0 || (row < firstRow && parentRow < firstRow) || (row >= pastEnd && parentRow >= pastEnd)) continue;
     const [parent, child] = [barOf(rows[parentRow]!, zoom), barOf(rows[row]!, zoom)];
     const route = routeOf(parent, child);
     const x = Math.floor(route.x - tile.left) + 0.5;

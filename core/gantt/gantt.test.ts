@@ -4,7 +4,7 @@ import { anyCalendar } from '../testing/arbitraries';
 import { at, days, planWith, show } from '../testing/plans';
 import { createCalendar, isWorkDay } from '../time/calendar';
 import { DAY, dayOf } from '../time/wall';
-import { barPaths, linkPaths, routeOf } from './drawing';
+import { barPaths, linkPaths, linksThrough, routeOf } from './drawing';
 import { barOf, layOut, sideOf } from './layout';
 import { cellAt, cellsBetween, daysOffBetween, MAX_ZOOM, scaleAt, tiersAt, xOf, ZOOMS } from './scale';
 import { edgeSpeed, fitted, openingAt, revealAt } from './view';
@@ -83,6 +83,8 @@ describe('bars', () => {
     zoom: 34,
   });
 
+  const linesOf = (rows, tile, litRow) => linkPaths(rows, linksThrough(rows, tile.firstRow, 10), tile, litRow);
+
   test('a tile shows the part of a long bar that crosses it, finished or not', () => {
     const shapeAt = (date) => barPaths(layout, tileAt(date, 0)).shapes.get('#0090ff');
     expect(shapeAt('2028-01-01').done).toBe(shapeAt('2028-01-01').whole);
@@ -91,16 +93,16 @@ describe('bars', () => {
   });
 
   test('a link is drawn with its direction where neither end is, and nowhere else', () => {
-    const middle = linkPaths(layout, tileAt('2027-03-01', 20));
+    const middle = linesOf(layout, tileAt('2027-03-01', 20));
     expect(middle.plain).toMatch(/^M10.5 -40V480(M7.5 \d+l3 3l3 -3)+$/);
-    expect(linkPaths(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', lit: middle.plain });
-    expect(linkPaths(layout, tileAt('2027-04-01', 20)).plain).toBe('');
+    expect(linesOf(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', lit: middle.plain });
+    expect(linesOf(layout, tileAt('2027-04-01', 20)).plain).toBe('');
     const upward = layOut(plan, [...plan.tasks].reverse());
-    expect(linkPaths(upward, tileAt('2027-03-01', 20)).plain).toContain('l3 -3l3 3');
+    expect(linesOf(upward, tileAt('2027-03-01', 20)).plain).toContain('l3 -3l3 3');
   });
 
   test('a hidden parent has no line', () => {
-    expect(linkPaths(layOut(plan, plan.tasks.slice(1)), tileAt('2027-03-01', 0)).plain).toBe('');
+    expect(linesOf(layOut(plan, plan.tasks.slice(1)), tileAt('2027-03-01', 0)).plain).toBe('');
   });
 
   test('a link always enters its child from the left, with room for the arrowhead', () =>

@@ -1,6 +1,6 @@
 import type { ViewPrefs } from '../queries/prefs';
 import { isWorkDay, type Calendar } from '../time/calendar';
-import { DAY, dayOf, fromDayjs, toDayjs, weekdayOf, type Day, type Wall } from '../time/wall';
+import { DAY, MS_PER_MINUTE, weekdayOf, type Day, type Wall } from '../time/wall';
 
 export type Scale = ViewPrefs['ganttScale'];
 export type Unit = Scale | 'year';
@@ -39,6 +39,12 @@ export interface Cell {
   next: Day;
 }
 
+const MS_PER_DAY = DAY * MS_PER_MINUTE;
+
+/** Its UTC fields are the day's. The header asks on every frame, for which dayjs is too slow. */
+export const dateOf = (day: Day): Date => new Date(day * MS_PER_DAY);
+const firstOfMonth = (months: number): Day => new Date(0).setUTCFullYear(0, months) / MS_PER_DAY;
+
 const MONTHS = { month: 1, quarter: 3, year: 12 };
 
 export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): Cell {
@@ -48,9 +54,9 @@ export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): C
     return { first, next: first + 7 };
   }
   const months = MONTHS[unit] * count;
-  const date = toDayjs(day * DAY).date(1);
-  const first = date.subtract((date.year() * 12 + date.month()) % months, 'month');
-  return { first: dayOf(fromDayjs(first)), next: dayOf(fromDayjs(first.add(months, 'month'))) };
+  const date = dateOf(day);
+  const first = Math.floor((date.getUTCFullYear() * 12 + date.getUTCMonth()) / months) * months;
+  return { first: firstOfMonth(first), next: firstOfMonth(first + months) };
 }
 
 /** The cells that lie between two positions, wholly or in part. */
