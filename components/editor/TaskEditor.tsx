@@ -54,8 +54,8 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
       return false;
     }
     const label = (isNew ? tasks.added : tasks.updated)(name.trim());
-    apply(editor.outcome, label, { detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined });
     close();
+    apply(editor.outcome, label, { detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined });
     if (isNew) onAdded?.(task.id);
     return true;
   }

@@ -16,6 +16,7 @@ interface Controls {
   setDismiss(handler: () => void): void;
   /** Whether the layer takes input, so that its shortcuts may act. */
   isOnTop(): boolean;
+  isOpen(): boolean;
 }
 
 const ControlsContext = createContext<Controls | null>(null);
@@ -43,6 +44,7 @@ function controlsOf(id: number, dismiss: Layer['dismiss']): Controls {
       removeLayer(id);
     },
     isOnTop: () => topOf(useLayers.getState().layers)?.id === id,
+    isOpen: () => useLayers.getState().layers.some((layer) => layer.id === id && !layer.closing),
     setDismiss: (handler) => void (dismiss.current = handler),
   };
 }
