@@ -30,7 +30,7 @@ test('a drag links, replaces a parent, cancels, unlinks and moves no date @both'
   await touch.move(chart.name('Task3'));
   await expect(chart.caption).toHaveText('“Task1” becomes the parent of “Task3”, in place of “Task0”');
   await touch.up();
-  await expect(gantry.toast()).toContainText('in place of “Task0”');
+  await expect(gantry.toast()).toContainText('In place of “Task0”');
   await chart.expectParent('Task3', 'Task1');
   await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
   await chart.expectParent('Task3', 'Task0');
@@ -85,6 +85,7 @@ test('after a hold, children are tapped, also after a scroll or a search @both',
   await touch.drag(chart.name('Task5'), chart.name('Task1'));
   await chart.settled();
   await gantry.field('Search').fill('Task57');
+  await chart.expectInView('Task57');
   await chart.name('Task57').tap();
   await chart.expectParent('Task57', 'Task0');
   await gantry.tap('Done');

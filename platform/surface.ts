@@ -11,6 +11,8 @@ export const hasOnlyMouse = (): boolean => false;
 export const PORTHOLE: ViewStyle = { overflow: 'hidden' };
 /** For a view whose transform changes on every frame. */
 export const MOVING: ViewStyle = {};
+/** For a layer that touches pass through, on which a screen reader must still find controls. */
+export const SEE_THROUGH: ViewStyle = { pointerEvents: 'box-none' };
 
 export interface SurfaceInput {
   scrollBy(x: number, y: number): void;

@@ -9,6 +9,8 @@ export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-
 // Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
 export const PORTHOLE: typeof Native.PORTHOLE = { contain: 'strict' } as ViewStyle;
 export const MOVING: typeof Native.MOVING = { willChange: 'transform' } as ViewStyle;
+// It is inherited here, and controls undo it.
+export const SEE_THROUGH: typeof Native.SEE_THROUGH = { pointerEvents: 'none' };
 
 const LINE = 40;
 /** A notch of a mouse wheel is far larger than a step of a trackpad's pinch. */
@@ -36,6 +38,8 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
 
     function onWheel(event: WheelEvent) {
       event.preventDefault();
+      // The gesture library and React would each measure or search the page for it.
+      event.stopPropagation();
       const unit = event.deltaMode === 0 ? 1 : event.deltaMode === 1 ? LINE : page();
       const [x, y] = [event.deltaX * unit, event.deltaY * unit];
       if (event.ctrlKey || event.metaKey) {
@@ -59,7 +63,7 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
       if (event.isTrusted && element.contains(event.target as Node)) element.setPointerCapture(event.pointerId);
     }
 
-    element.addEventListener('wheel', onWheel, options);
+    element.addEventListener('wheel', onWheel, { ...options, capture: true });
     // The click that follows a tap would land on whatever the tap has opened.
     element.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
     element.addEventListener('keydown', onKey, options);

@@ -85,6 +85,7 @@ export function LinkLine({ heldAt }: { heldAt: Point }) {
 
 const styles = StyleSheet.create({
   line: {
+    zIndex: 2,
     position: 'absolute',
     left: -LINE_LENGTH / 2,
     top: -1.5,
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   ring: {
+    zIndex: 2,
     position: 'absolute',
     left: -RING / 2,
     top: -RING / 2,

@@ -6,6 +6,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { Box, Control, Words } from '@/platform/marks';
+import { SEE_THROUGH } from '@/platform/surface';
 import { CheckMark } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
@@ -169,7 +170,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: 1,
-    pointerEvents: 'none',
+    ...SEE_THROUGH,
   },
   cell: {
     alignSelf: 'flex-start',

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMessages } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
-import { MOVING, PORTHOLE, useSurfaceInput } from '@/platform/surface';
+import { MOVING, PORTHOLE, SEE_THROUGH, useSurfaceInput } from '@/platform/surface';
 import { translucent, useTheme } from '@/ui/theme';
 import { Bars, Tiles } from './Bars';
 import { lowestY, THUMB_HEIGHT, thumbTop } from './camera';
@@ -57,6 +57,12 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
           collapsable={false}
           style={styles.porthole}
         >
+          <View style={[styles.porthole, styles.names, { top }]}>
+            <RowPlane height={rowCount * rowHeight}>
+              <Names />
+            </RowPlane>
+            <Thumb />
+          </View>
           <View aria-hidden style={[styles.porthole, { left }]}>
             <TimePlane>
               <Backdrop />
@@ -69,12 +75,6 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
               <Tiles />
               <Bars />
             </TimePlane>
-          </View>
-          <View style={[styles.porthole, styles.passive, { top }]}>
-            <RowPlane height={rowCount * rowHeight}>
-              <Names />
-            </RowPlane>
-            <Thumb />
           </View>
           <View style={[styles.rule, { top: top - 1, right: 0, height: 1, backgroundColor: accent[6] }]} />
           <View style={[styles.rule, { top, left: left - 1, bottom: 0, width: 1, backgroundColor: accent[6] }]} />
@@ -89,7 +89,7 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   porthole: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, ...PORTHOLE },
-  passive: { pointerEvents: 'none' },
+  names: { zIndex: 1, ...SEE_THROUGH },
   rule: { position: 'absolute', left: 0, pointerEvents: 'none' },
   thumb: { position: 'absolute', right: 2, width: 4, height: THUMB_HEIGHT, borderRadius: 2, ...MOVING },
 });

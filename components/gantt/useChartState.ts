@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layOut, type Layout } from '@/core/gantt/layout';
 import { useOpenEditor } from '../editor/useOpenEditor';
-import { useProject, useProjectState } from '../project/context';
+import { usePref, useProject, useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
 import { useShownTasks } from '../project/useShownTasks';
 import type { Chart } from './context';
@@ -12,9 +12,6 @@ import { useMetrics } from './metrics';
 import { useLinkCommands } from './useLinkCommands';
 import { Viewport } from './viewport';
 
-/** A change of these makes a new list, which is shown from its top. */
-const ROW_PREFS = ['searchText', 'filter', 'sortKey'] as const;
-
 /** The chart's controllers, which outlive its renders and are handed the plan as it changes. */
 export function useChartState(): { chart: Chart; layout: Layout } {
   const project = useProject();
@@ -23,7 +20,12 @@ export function useChartState(): { chart: Chart; layout: Layout } {
   const outline = useProjectState((state) => state.plan.outline);
   const layout = useMemo(() => layOut({ tasks, outline }, rows), [tasks, outline, rows]);
   const metrics = useMetrics();
-  const content = { layout, metrics, now: useNow() };
+  const content = {
+    layout,
+    metrics,
+    now: useNow(),
+    query: [usePref('searchText'), usePref('filter'), usePref('sortKey')],
+  };
   const abilities = { ...useLinkCommands(), edit: useOpenEditor(), labelOf: useLabelOf() };
   const still = useReducedMotion();
   const [viewport] = useState(() => new Viewport(project, content, still));
@@ -32,13 +34,6 @@ export function useChartState(): { chart: Chart; layout: Layout } {
     viewport.show(content);
     interaction.use(content, abilities);
   });
-  useEffect(
-    () =>
-      project.state.subscribe(({ prefs }, { prefs: before }) => {
-        if (ROW_PREFS.some((key) => prefs[key] !== before[key])) viewport.scrollBy(0, -Infinity);
-      }),
-    [project, viewport],
-  );
   useEffect(() => () => viewport.leave(), [viewport]);
   return { chart: useMemo(() => ({ viewport, interaction, metrics }), [viewport, interaction, metrics]), layout };
 }

@@ -20,8 +20,10 @@ export function useLinkCommands(): LinkCommands {
   return {
     link(parentId, childId) {
       const former = parentOf(childId);
-      const label = t.linked(nameOf(parentId), nameOf(childId)) + (former ? t.inPlaceOf(nameOf(former)) : '');
-      const linked = apply(linkTasks(project.plan, parentId, [childId]), label);
+      const label = t.linked(nameOf(parentId), nameOf(childId));
+      const linked = apply(linkTasks(project.plan, parentId, [childId]), label, {
+        detail: former && t.replaced(nameOf(former)),
+      });
       if (linked) haptics.complete();
       return linked;
     },

@@ -2,7 +2,8 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { barOf, type Extent, type Layout } from '@/core/gantt/layout';
 import { MIN_ZOOM, scaleAt, ZOOMS, type Scale } from '@/core/gantt/scale';
-import { firstInView, fitted, openingAt, revealAt, todayAt } from '@/core/gantt/view';
+import { firstInView, fitted, MARGIN, openingAt, revealAt, todayAt } from '@/core/gantt/view';
+import { sameValue } from '@/core/model/groups';
 import type { Task } from '@/core/plan/plan';
 import { DAY, type Wall } from '@/core/time/wall';
 import type { SurfaceInput } from '@/platform/surface';
@@ -12,6 +13,7 @@ import {
   glideTo,
   halt,
   jumpTo,
+  lowestY,
   panBy,
   positionOf,
   zoomBy,
@@ -26,6 +28,8 @@ export interface Content {
   layout: Layout;
   metrics: Metrics;
   now: Wall;
+  /** What chose and ordered the rows. When it changes, they are shown from the top. */
+  query: readonly unknown[];
 }
 
 /** Where each project's chart was left, for coming back from another view. */
@@ -43,13 +47,14 @@ export class Viewport implements SurfaceInput {
     /** Reduced motion. */
     private readonly still: boolean,
   ) {
-    const { layout, metrics, now } = content;
+    const { metrics, now } = content;
     this.height = metrics.maxHeight;
     const zoom = ZOOMS[project.state.getState().prefs.ganttScale];
     const x = Math.round(openingAt(this.rowsFrom(0), now, zoom, metrics.width));
     const last = lastPositions.get(project);
-    const fits = last && last.y < layout.rows.length * metrics.rowHeight;
-    this.camera = createCamera(fits ? last : { x, y: 0, zoom }, this.bounds());
+    const bounds = this.bounds();
+    const position = last ? { ...last, y: Math.min(last.y, lowestY(bounds)) } : { x, y: 0, zoom };
+    this.camera = createCamera(position, bounds);
     this.scene = createStore(() => sceneOf(this.camera));
   }
 
@@ -60,8 +65,10 @@ export class Viewport implements SurfaceInput {
   }
 
   show(content: Content, height = this.height): void {
+    const isNewList = !sameValue(content.query, this.content.query);
     this.content = content;
     this.height = height;
+    if (isNewList) this.rewind();
     const { camera } = this;
     const bounds = this.bounds();
     const before = camera.bounds.get();
@@ -131,6 +138,14 @@ export class Viewport implements SurfaceInput {
     const anchor = tasks[firstInView(tasks, zoom, this.view)];
     const focus = anchor ? Math.max(barOf(anchor, zoom).left - x, 0) : this.content.metrics.width / 2;
     this.run(jumpTo, { x: ((x + focus) * ZOOMS[scale]) / zoom - focus, y, zoom: ZOOMS[scale] });
+  }
+
+  /** Goes to the first row, and to its bar unless another at the top is in view. */
+  private rewind(): void {
+    const { x, zoom } = positionOf(this.camera);
+    const rows = this.rowsFrom(0);
+    const stays = !rows[0] || firstInView(rows, zoom, this.view) >= 0;
+    this.run(jumpTo, { x: stays ? x : barOf(rows[0]!, zoom).left - MARGIN, y: 0, zoom });
   }
 
   private moveTo(x: number, y: number): void {

@@ -25,6 +25,7 @@ export const ganttMessages = defineMessages({
     alreadyLinked: (parent: string, child: string) => `“${parent}” is already the parent of “${child}”`,
     linked: (parent: string, child: string) => `“${parent}” is now the parent of “${child}”`,
     inPlaceOf: (former: string) => `, in place of “${former}”`,
+    replaced: (former: string) => `In place of “${former}”`,
     unlinked: (parent: string, child: string) => `Unlinked “${child}” from “${parent}”`,
   },
   fr: {
@@ -51,6 +52,7 @@ export const ganttMessages = defineMessages({
     alreadyLinked: (parent, child) => `« ${parent} » est déjà le parent de « ${child} »`,
     linked: (parent, child) => `« ${parent} » est maintenant le parent de « ${child} »`,
     inPlaceOf: (former) => `, à la place de « ${former} »`,
+    replaced: (former) => `À la place de « ${former} »`,
     unlinked: (parent, child) => `« ${child} » détachée de « ${parent} »`,
   },
   de: {
@@ -77,6 +79,7 @@ export const ganttMessages = defineMessages({
     alreadyLinked: (parent, child) => `„${parent}“ ist „${child}“ schon übergeordnet`,
     linked: (parent, child) => `„${parent}“ ist jetzt „${child}“ übergeordnet`,
     inPlaceOf: (former) => `, anstelle von „${former}“`,
+    replaced: (former) => `Anstelle von „${former}“`,
     unlinked: (parent, child) => `„${child}“ von „${parent}“ gelöst`,
   },
   es: {
@@ -103,6 +106,7 @@ export const ganttMessages = defineMessages({
     alreadyLinked: (parent, child) => `«${parent}» ya es la tarea principal de «${child}»`,
     linked: (parent, child) => `«${parent}» es ahora la tarea principal de «${child}»`,
     inPlaceOf: (former) => `, en lugar de «${former}»`,
+    replaced: (former) => `En lugar de «${former}»`,
     unlinked: (parent, child) => `«${child}» desvinculada de «${parent}»`,
   },
 });
