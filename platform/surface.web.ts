@@ -64,8 +64,8 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
     }
 
     element.addEventListener('wheel', onWheel, { ...options, capture: true });
-    // The click that follows a tap would land on whatever the tap has opened.
-    element.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
+    // Else a tap's click lands on what the tap has opened, and a swipe starts an unseen fling that eats the next tap.
+    element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault(), options);
     element.addEventListener('keydown', onKey, options);
     element.parentElement!.addEventListener('pointerdown', keepPointer, options);
     return () => listening.abort();

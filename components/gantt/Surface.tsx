@@ -22,7 +22,7 @@ function Thumb() {
   const { camera } = useChart().viewport;
   const placed = useAnimatedStyle(() => ({
     opacity: lowestY(camera.bounds.get()) > 0 ? 1 : 0,
-    transform: [{ translateY: thumbTop(camera) }],
+    transform: [{ translateY: Math.round(thumbTop(camera)) }],
   }));
   return <Animated.View style={[styles.thumb, { backgroundColor: translucent(accent[11], 0.5) }, placed]} />;
 }
