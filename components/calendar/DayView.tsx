@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { partsOn } from '@/core/calendar/day';
 import { daysOfWeek } from '@/core/calendar/month';
 import { weekStart } from '@/core/calendar/periods';
@@ -7,16 +7,13 @@ import { weekdayOf } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
+import { useIsLow, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { usePref, useProjectState } from '../project/context';
 import { DateMark, MOST_TEXT_SCALE } from './DateMark';
 import { DayBars } from './DayBars';
 import { DayGrid } from './DayGrid';
 import type { FormProps } from './usePeriod';
-
-/** A phone on its side needs the room for the hours. */
-const STRIP_FROM = 500;
 
 function WeekStrip({ day: chosen, today, show }: Pick<FormProps, 'day' | 'today' | 'show'>) {
   const formats = useFormats();
@@ -48,7 +45,7 @@ export function DayView({ day, today, tasks, show, onPrevious, onNext }: FormPro
   const Layout = usePref('calendarLayout') === 'time' ? DayGrid : DayBars;
   return (
     <>
-      {useWindowDimensions().height >= STRIP_FROM && <WeekStrip day={day} today={today} show={show} />}
+      {!useIsLow() && <WeekStrip day={day} today={today} show={show} />}
       <Pager onPrevious={onPrevious} onNext={onNext}>
         <Layout day={day} parts={parts} />
       </Pager>

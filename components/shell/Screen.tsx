@@ -8,6 +8,7 @@ import { shellMessages } from '@/i18n/messages/shell';
 import { coveredProps } from '@/platform/focus';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
+import { useIsCramped } from '@/ui/Layout/KeyboardRoom';
 import { Text } from '@/ui/Text';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -41,13 +42,17 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
   const { accent } = useTheme();
   const wide = useIsWide();
   const insets = usePanelInsets();
+  const cramped = useIsCramped();
   const first = leading ?? (!wide && <IconButton icon="menu" label={t.menu} onPress={() => setDrawerOpen(true)} />);
   return (
     <View
       style={[styles.screen, { backgroundColor: accent[1], paddingBottom: insets.bottom }]}
       {...coveredProps(!useIsFocused())}
     >
-      <LinearGradient colors={[accent[wide ? 2 : 3], accent[1]]} style={{ paddingTop: insets.top }}>
+      <LinearGradient
+        colors={[accent[wide ? 2 : 3], accent[1]]}
+        style={[{ paddingTop: insets.top }, cramped && styles.gone]}
+      >
         <View style={[styles.bar, wide && styles.wideBar, !first && styles.indented]} {...coveredProps(Boolean(cover))}>
           {first}
           <Fill style={styles.titles}>
@@ -89,6 +94,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  gone: { display: 'none' },
   bar: { minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
   wideBar: { minHeight: 64, paddingHorizontal: 12 },
   indented: { paddingLeft: 16 },

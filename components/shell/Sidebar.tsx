@@ -7,7 +7,7 @@ import type { ProjectStore } from '@/store/project-store';
 import { Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Text } from '@/ui/Text';
-import { useIsWide } from '@/ui/theme';
+import { useIsLow, useIsWide } from '@/ui/theme';
 import { SignOut } from '../account/SignOut';
 import { useLiveProjects } from '../projects/workspace';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -66,20 +66,10 @@ export const Sidebar = memo(function Sidebar() {
   const projects = useLiveProjects();
   const projectId = usePlace((place) => place.projectId);
   const open = projects.find((project) => project.id === projectId);
-  return (
-    <View role="navigation" style={styles.sidebar}>
-      <Row style={styles.brand}>
-        <Logo size={28} />
-        <Text variant="title" tone="accent">
-          {APP_NAME}
-        </Text>
-      </Row>
-      <ScrollView>
-        <SidebarItem label={t.projects} icon="folderOpen" active={!projectId} onPress={openProjectList} />
-        {wide && open && <OpenProject project={open} />}
-        {!wide &&
-          projects.map((project) => <ProjectShortcut key={project.id} project={project} active={project === open} />)}
-      </ScrollView>
+  // Fixed parts would leave a phone on its side no room for the views.
+  const low = useIsLow();
+  const foot = (
+    <>
       {wide && (
         <View style={styles.badge}>
           <SyncBadge />
@@ -87,6 +77,26 @@ export const Sidebar = memo(function Sidebar() {
       )}
       <SidebarItem label={t.preferences} icon="language" onPress={openPreferences} />
       <SignOut />
+    </>
+  );
+  return (
+    <View role="navigation" style={styles.sidebar}>
+      {!low && (
+        <Row style={styles.brand}>
+          <Logo size={28} />
+          <Text variant="title" tone="accent">
+            {APP_NAME}
+          </Text>
+        </Row>
+      )}
+      <ScrollView>
+        <SidebarItem label={t.projects} icon="folderOpen" active={!projectId} onPress={openProjectList} />
+        {wide && open && <OpenProject project={open} />}
+        {!wide &&
+          projects.map((project) => <ProjectShortcut key={project.id} project={project} active={project === open} />)}
+        {low && foot}
+      </ScrollView>
+      {!low && foot}
     </View>
   );
 });

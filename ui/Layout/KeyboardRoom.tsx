@@ -1,8 +1,15 @@
 import type { ViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLow } from '../theme';
 
 /** Fills the window, less the keyboard. The room that its content keeps for the home bar goes under the keyboard. */
 export function KeyboardRoom(props: ViewProps) {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} {...props} />;
+}
+
+/** Whether the keyboard leaves so little room that bars must give way to the field. */
+export function useIsCramped(): boolean {
+  const typing = useKeyboardState(({ isVisible }) => isVisible);
+  return useIsLow() && typing;
 }

@@ -4,7 +4,7 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
 import { Fill } from '../Layout';
-import { KeyboardRoom } from '../Layout/KeyboardRoom';
+import { KeyboardRoom, useIsCramped } from '../Layout/KeyboardRoom';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
 import { ScrollArea, type Scroller } from '../ScrollArea';
@@ -33,6 +33,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
   const t = useMessages(commonMessages);
   const { dismiss } = useOverlay();
   const wide = useIsWide();
+  const cramped = useIsCramped();
   const card = (
     <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
       <View style={styles.header}>
@@ -52,7 +53,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
           {children}
         </ScrollArea>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, cramped && styles.gone]}>{footer}</View>}
     </View>
   );
   return (
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
   title: { paddingLeft: 12, paddingVertical: 8 },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { paddingHorizontal: 18, paddingBottom: 8, gap: 12 },
+  gone: { display: 'none' },
   footer: { paddingHorizontal: 14, paddingTop: 8, gap: 6 },
 });

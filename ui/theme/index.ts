@@ -24,3 +24,6 @@ export const NEARLY_CLEAR = 'rgba(128, 128, 128, 0.004)';
 
 /** Wide windows have the sidebar and centred cards; the others a drawer and bottom sheets. */
 export const useIsWide = (): boolean => useWindowDimensions().width > 768;
+
+/** As low as a phone on its side. */
+export const useIsLow = (): boolean => useWindowDimensions().height < 500;
