@@ -35,6 +35,7 @@ const Tile = memo(function Tile(props: Drawn & { column: number; band: number; l
           done !== '' && <Path key={`${colour} done`} d={done} fill={colour} />,
         ])}
         {ticks !== '' && <Path d={ticks} stroke="#fff" strokeWidth={1.8} {...LINE} />}
+        {pauses !== '' && <Path d={pauses} stroke={accent[1]} strokeWidth={4.5} {...LINE} />}
         {pauses !== '' && <Path d={pauses} stroke={accent[12]} strokeWidth={1.8} {...LINE} />}
       </Svg>
     </Box>

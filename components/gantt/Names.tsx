@@ -16,7 +16,7 @@ import { useAttention, useChart, useLayout, useRowsInView } from './context';
 import type { RowAction } from './interaction';
 
 /** The opacity of a row's blue. A barred row would close a cycle, and is dimmed. */
-const TINTS = { plain: 0, barred: 0, kin: 0.06, pressed: 0.1, focused: 0.14, target: 0.24 };
+const TINTS = { plain: 0, barred: 0, kin: 0.06, pressed: 0.1, focused: 0.14, chosen: 0.24 };
 
 interface NameProps {
   task: Task;
@@ -87,7 +87,11 @@ const Name = memo(function Name({ task, row, state, side, isParent, parentName, 
         >
           {task.name}
         </Words>
-        {task.flagged && <Icon name="flagFill" size={15} colour={danger[9]} />}
+        {task.flagged && (
+          <Box look={narrow ? styles.cornerFlag : styles.flag}>
+            <Icon name="flagFill" size={narrow ? 13 : 16} colour={danger[9]} />
+          </Box>
+        )}
       </Control>
       {side !== 0 && (
         <Words
@@ -120,8 +124,8 @@ export function Names() {
 
   function stateOf({ id, parentId }: Task): NameProps['state'] {
     if (barred.has(id)) return 'barred';
-    if (id === targetId) return 'target';
-    if (id === focusId || selected?.has(id)) return 'focused';
+    if (id === targetId || selected?.has(id)) return 'chosen';
+    if (id === focusId) return 'focused';
     if (id === pressedId) return 'pressed';
     return focusId && (parentId === focusId || id === outline.parentOf.get(focusId)) ? 'kin' : 'plain';
   }
@@ -182,6 +186,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'auto',
     cursor: 'pointer',
   },
+  flag: { marginRight: 2 },
+  cornerFlag: { position: 'absolute', left: 0, top: 1 },
   before: { ...ARROW, marginLeft: 4 },
   after: { ...ARROW, marginLeft: 'auto', marginRight: 8 },
 });

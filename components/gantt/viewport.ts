@@ -131,12 +131,13 @@ export class Viewport implements SurfaceInput {
     this.run(jumpTo, { x: left, y: this.camera.y.get(), zoom });
   }
 
-  /** One bar keeps its place: the preferred task's if it is in view, else the first that is. */
+  /** A bar's start keeps its place if it shows: the preferred task's, else that of the first bar in view. */
   setScale(scale: Scale, preferred?: Task): void {
     const { x, y, zoom } = positionOf(this.camera);
     const tasks = [...(preferred ? [preferred] : []), ...this.rowsFrom(y)];
     const anchor = tasks[firstInView(tasks, zoom, this.view)];
-    const focus = anchor ? Math.max(barOf(anchor, zoom).left - x, 0) : this.content.metrics.width / 2;
+    const start = anchor ? barOf(anchor, zoom).left - x : -1;
+    const focus = start >= 0 ? start : this.content.metrics.width / 3;
     this.run(jumpTo, { x: ((x + focus) * ZOOMS[scale]) / zoom - focus, y, zoom: ZOOMS[scale] });
   }
 

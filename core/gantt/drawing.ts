@@ -127,9 +127,11 @@ export function linkPaths(
     const [parent, child] = [barOf(rows[parentRow]!, zoom), barOf(rows[row]!, zoom)];
     const route = routeOf(parent, child);
     const x = Math.floor(route.x - tile.left) + 0.5;
-    const tip = child.left - tile.left - 1.5;
+    const isLit = row === litRow || parentRow === litRow;
+    // A highlighted bar has a ring round it.
+    const tip = child.left - tile.left - (isLit ? 5 : 1.5);
     if (x > width + BEND || Math.max(tip, parent.left - tile.left) < -BEND) continue;
-    const parts = row === litRow || parentRow === litRow ? lit : plain;
+    const parts = isLit ? lit : plain;
     const down = row > parentRow ? 1 : -1;
     const [fromY, toY, near] = [yOf(parentRow), yOf(row), cut(x, width)];
     if (route.fromSide && fromY > 0 && fromY < height) {
