@@ -81,6 +81,20 @@ test('a session that has ended leads to sign-in, after which the queued edit is 
   await expect(gantry.row('Roof')).toContainText('Slate roof');
 });
 
+test('a session that ends under an open editor waits until its text is saved', async ({ page, gantry, account }) => {
+  await gantry.open([{ name: 'Roof' }]);
+  await gantry.edit('Roof');
+  await gantry.field('Name').fill('Slate roof');
+  await account.post('/auth/signout', {});
+  await expect(page.getByText('Offline – changes saved').first()).toBeAttached();
+  await expect.poll(() => page.evaluate(() => localStorage['gantry.session'])).toContain('expired');
+  await gantry.tap('Save');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByText('Slate roof')).toHaveCount(0);
+  await signIn(page, account.email);
+  await expect(gantry.row('Roof')).toContainText('Slate roof');
+});
+
 test('signing out warns of unsent edits, which the next account neither sees nor sends @tablet', async ({
   page,
   gantry,

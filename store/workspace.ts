@@ -89,6 +89,11 @@ export class Workspace {
     return this.projects.some((project) => project.hasUnsaved);
   }
 
+  /** Waits for the writes under way, and tries those that failed again. */
+  async save(): Promise<void> {
+    await Promise.all(this.projects.filter((project) => project.hasUnsaved).map((project) => project.save()));
+  }
+
   close(): void {
     this.closed = true;
     this.tabs.close();

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Locale } from '@/core/model/records';
 import { usePreferences } from '@/store/preferences';
@@ -11,4 +12,13 @@ export function useChosenLocale(): Locale | null {
   const user = useSession((state) => state.stored.account?.user);
   const onDevice = usePreferences((preferences) => preferences.locale);
   return user?.localeChosen ? user.locale : onDevice;
+}
+
+/** While a form has unsaved input, the end of the session does not replace it with the sign-in screen. */
+export function useHoldSession(unsaved: boolean): void {
+  useEffect(() => {
+    if (!unsaved) return;
+    const release = session.hold();
+    return () => void release();
+  }, [unsaved]);
 }

@@ -14,6 +14,7 @@ import { Fill, Row, Rule } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
+import { useHoldSession } from '../account/context';
 import { useApply } from '../project/useApply';
 import { useTaskCommands } from '../tasks/useTaskCommands';
 import { AssignmentFields } from './AssignmentFields';
@@ -63,6 +64,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     const id = save() ? commands.duplicate(task.id) : undefined;
     if (id) onAdded?.(id);
   }
+  useHoldSession(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
   useShortcut('mod+enter', save, { when: isOnTop, whileTyping: true });
 

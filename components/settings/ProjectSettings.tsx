@@ -16,6 +16,7 @@ import { ItemAdder } from '@/ui/EditableList';
 import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
+import { useHoldSession } from '../account/context';
 import { usePlan, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { openProject } from '../shell/navigation';
@@ -61,6 +62,7 @@ export function ProjectSettings() {
 
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
   const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
+  useHoldSession(unsaved);
   usePreventRemove(unsaved, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
   useEffect(() => {
     if (stage === 'saved') leave();

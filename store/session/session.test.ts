@@ -160,6 +160,35 @@ describe('accounts', () => {
     expect([app.names(), onServer()]).toEqual([['Barn'], ['Barn']]);
   });
 
+  test('a 401 waits for an unsaved form in each tab, whose edit is sent after signing in', async () => {
+    const { phone, app } = await signedIn();
+    const tab = await phone.start();
+    const release = app.session.hold();
+    const held = app.open();
+    backend.sessions.clear();
+    await pass(2000);
+    expect([app.open() === held, app.status(), tab.open()]).toEqual([true, 'offline', undefined]);
+    await tab.signIn(ANA);
+    expect(app.open()).toBe(held);
+    void app.rename('Barn');
+    await release();
+    await pass(0);
+    expect([app.open().token, onServer()]).toEqual([tab.open().token, ['Barn']]);
+  });
+
+  test('an unsaved form holds off neither a sign-out nor another account', async () => {
+    const { phone, app } = await signedIn();
+    const tab = await phone.start();
+    app.session.hold();
+    backend.sessions.clear();
+    await pass(2000);
+    await tab.signIn(BEN);
+    expect([app.user().email, app.names()]).toEqual([BEN.email, []]);
+    await tab.session.signOut();
+    await pass(0);
+    expect(app.open()).toBeUndefined();
+  });
+
   test('signing out offline removes what is synced, keeps what is not, and ends the session later', async () => {
     const { phone, app } = await signedIn();
     const { token } = app.open();

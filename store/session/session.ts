@@ -30,6 +30,9 @@ export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'loading', stored: {} }));
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private userIsFresh = false;
+  private holds = 0;
+  /** What the state follows once the last hold is released. */
+  private deferred?: StoredSession;
 
   constructor(private readonly environment: SessionEnvironment) {
     environment.vault.watch(() => void this.load());
@@ -72,6 +75,19 @@ export class Session {
     await Promise.all([open?.workspace.discardSent().catch(() => {}), this.revokeEnded()]);
   }
 
+  /**
+   * For a form with unsaved input: until the returned function is called, a session that the server ends stays open,
+   * as if offline. Signing out, and another account's sign-in, still close it at once.
+   */
+  hold(): () => Promise<void> {
+    this.holds++;
+    return async () => {
+      // What the form has just saved is stored before its project is closed.
+      await this.state.getState().open?.workspace.save();
+      if (--this.holds === 0 && this.deferred) this.follow(this.deferred);
+    };
+  }
+
   /** Null follows the device. The server is told as soon as it can be. */
   async chooseLocale(locale: Locale | null): Promise<void> {
     const { open } = this.state.getState();
@@ -102,7 +118,13 @@ export class Session {
 
   private follow(stored: StoredSession): void {
     let { open } = this.state.getState();
-    if (open?.token !== stored.account?.token) {
+    const changes = open?.token !== stored.account?.token;
+    const onlyTokenEnded = stored.account
+      ? stored.account.user.id === open?.workspace.accountId
+      : stored.expired !== undefined;
+    this.deferred = changes && onlyTokenEnded && this.holds > 0 ? stored : undefined;
+    if (this.deferred) return;
+    if (changes) {
       open?.close();
       open = stored.account && this.openAccount(stored.account);
     }

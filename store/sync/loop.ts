@@ -72,7 +72,10 @@ export class SyncLoop {
     const worked = await this.sync.round(this.quiet).catch(() => undefined);
     this.running = false;
     if (this.stopped) return;
-    if (worked === undefined) return this.events.onUnauthorized();
+    if (worked === undefined) {
+      this.sync.publish({ offline: true });
+      return this.events.onUnauthorized();
+    }
     const { offline, waiting } = this.sync.state.getState();
     if (!offline) this.events.onReached();
     if (this.again) return this.run();
