@@ -14,7 +14,7 @@ export interface Device extends EditContext {
 
 export interface WorkspaceState {
   status: 'loading' | 'ready' | 'failed';
-  /** Deleted ones too, so that deleting can be undone. */
+  /** Deleted ones too, until the next launch, so that deleting can be undone. */
   projects: ReadonlyMap<string, ProjectStore>;
   /** The ids of stored projects that could not be read. Their data is left untouched. */
   unreadable: readonly string[];
@@ -46,12 +46,16 @@ export class Workspace {
     };
   }
 
-  /** Reads every project. Call it again to retry after a failure. */
-  async load(): Promise<void> {
+  /**
+   * Reads every project. Call it again to retry after a failure. A deleted project that the server has in full is
+   * removed from the device, unless it `isNeeded`.
+   */
+  async load(isNeeded: (projectId: string) => boolean = () => true): Promise<void> {
     try {
       const [keys] = await Promise.all([this.device.storage.keys(this.prefix), this.clock.load()]);
       const ids = new Set(keys.map((key) => key.slice(this.prefix.length).split('/')[0]!));
       await Promise.all([...ids].map((id) => this.readProject(id)));
+      await this.discardDeleted(isNeeded);
       this.state.setState({ status: 'ready' });
     } catch {
       this.state.setState({ status: 'failed' });
@@ -101,6 +105,17 @@ export class Workspace {
 
   private prefixOf(id: string): string {
     return `${this.prefix}${id}/`;
+  }
+
+  private async discardDeleted(isNeeded: (projectId: string) => boolean): Promise<void> {
+    const spent = this.projects.filter(
+      ({ id, plan, journal }) => plan.project.deleted && journal.queue.length === 0 && !isNeeded(id),
+    );
+    if (spent.length === 0) return;
+    const kept = this.projects.filter((project) => !spent.includes(project));
+    this.state.setState({ projects: new Map(kept.map((project) => [project.id, project])) });
+    // This only frees space, and is tried again at the next launch.
+    await Promise.all(spent.map(({ journal }) => journal.discardIfSent().catch(() => {})));
   }
 
   /** Of two loads that raced, the first stays and catches up. */

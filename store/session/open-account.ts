@@ -23,12 +23,6 @@ export class OpenAccount {
     this.workspace.state.subscribe((state, before) => state.status !== before.status && this.wake());
   }
 
-  /** Shows what the device has, whether or not the server can be reached. */
-  async load(): Promise<void> {
-    // Notices that cannot be read now stay stored for the next launch.
-    await Promise.all([this.sync.notices.load().catch(() => {}), this.workspace.load()]);
-  }
-
   wake(): void {
     if (this.workspace.state.getState().status !== 'ready') return;
     this.sync.publish();

@@ -140,7 +140,7 @@ export class Session {
       // A failure is tried again after the next round.
       onReached: () => void this.exchangeUser().catch(() => {}),
     });
-    void open.load();
+    void open.sync.load();
     return open;
   }
 

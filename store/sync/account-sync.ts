@@ -45,6 +45,13 @@ export class AccountSync {
     this.notices = new Notices(workspace.device.storage, `${workspace.accountId}/notices/`);
   }
 
+  /** Reads what the device has of the account. */
+  async load(): Promise<void> {
+    // Notices that cannot be read now stay stored for the next launch.
+    await this.notices.load().catch(() => {});
+    await this.workspace.load((projectId) => this.notices.concern(projectId));
+  }
+
   /**
    * Pushes every queue, then pulls what has changed, and says whether all of it worked. One project's failure does not
    * hold up the others. Only a 401 rejects. `pause` is awaited before each batch.
@@ -112,7 +119,9 @@ export class AccountSync {
     const { projects, unreadable } = this.workspace.state.getState();
     const marks = new Map([...live, ...deleted].map(({ id, mark }) => [id, mark]));
     const stale = [...projects.values()].filter(({ id, journal }) => journal.position.mark !== (marks.get(id) ?? ''));
-    const unknown = live.filter(({ id }) => !projects.has(id) && !unreadable.includes(id));
+    // An offer to keep a deleted project outlives signing out, and the device's copy does not.
+    const wanted = [...live, ...deleted.filter(({ id }) => this.notices.concern(id))];
+    const unknown = wanted.filter(({ id }) => !projects.has(id) && !unreadable.includes(id));
     return [
       ...stale.map((project): [string, () => Promise<void>] => [project.id, () => this.syncOf(project).pull()]),
       ...unknown.map(({ id }): [string, () => Promise<void>] => [id, () => this.fetchNew(id)]),

@@ -67,6 +67,10 @@ export class Notices {
     this.state.setState({ notices: notices.filter((notice) => notice !== undefined) });
   }
 
+  concern(projectId: string): boolean {
+    return this.state.getState().notices.some((notice) => notice.projectId === projectId);
+  }
+
   async add(notice: Notice): Promise<void> {
     if (this.state.getState().notices.some(({ id }) => id === notice.id)) return;
     await writeDocument(this.storage, this.prefix + notice.id, notice);

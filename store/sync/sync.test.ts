@@ -170,6 +170,32 @@ describe('deleted on another device', () => {
     expect(task(tablet.project.plan, 'Roof').notes).toBe('Still needed');
   });
 
+  test('a deleted project leaves each device at its next launch, once the server knows', async () => {
+    const { phone, tablet, relaunch } = await setUp();
+    const storedKeys = (app) => [...app.device.storage.values.keys()].filter((key) => key.includes('/projects/'));
+    await phone.edit(deleteProject);
+    expect((await relaunch(phone)).workspace.unsent).toBe(1);
+    for (const app of [phone, tablet]) {
+      await app.round();
+      const reopened = await relaunch(app);
+      await reopened.round();
+      expect([reopened.workspace.projects, storedKeys(reopened)]).toEqual([[], []]);
+    }
+  });
+
+  test('the offer to keep a deleted project still works after a launch, and after signing out', async () => {
+    const { phone, tablet, relaunch } = await setUp();
+    await tablet.edit(deleteProject);
+    await tablet.round();
+    await phone.edit(set('Roof', { name: 'Tiles' }));
+    await phone.round();
+    expect(names(await relaunch(phone))).toEqual(['Tiles', 'Walls']);
+    await phone.workspace.discardSent();
+    const reopened = await relaunch(phone);
+    await reopened.round();
+    expect([notices(reopened), names(reopened)]).toEqual([[['deleted', 'House']], ['Tiles', 'Walls']]);
+  });
+
   test('editing and then deleting on one device raises no question', async () => {
     const { phone } = await setUp();
     await phone.edit(set('Roof', { notes: 'Soon gone' }));

@@ -10,9 +10,8 @@ export const ANA = { email: 'ana@example.com', password: 'correct horse battery'
 /** Opens the account on a device, as the app does at launch, but syncs only when the test calls `round`. */
 export async function launch(backend, { token, user }, device = testDevice()) {
   const workspace = new Workspace(user.id, device);
-  await workspace.load();
   const sync = new AccountSync(workspace, backend, token);
-  await sync.notices.load();
+  await sync.load();
   return {
     device,
     workspace,
