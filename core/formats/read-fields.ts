@@ -69,6 +69,7 @@ function convert(table: Table, fields: Record<string, unknown>, payload: Values,
   // A program that sets a colour of its own may well send the mark back as it found it.
   const isStatusColour = !('colour' in fields) || Object.values<unknown>(STATUS_COLOURS).includes(fields.colour);
   if (payload.colourFollowsStatus === true && isStatusColour) fields.colour = null;
+  if (Array.isArray(fields.resourceIds)) fields.resourceIds = [...new Set(fields.resourceIds)];
   if (fields.notes === null) fields.notes = '';
   return undefined;
 }

@@ -3,8 +3,11 @@ import { applyRecords } from '../merge/facts';
 import { mergeChange } from '../merge/records';
 import type { StampedChange } from '../model/changes';
 import type { Values } from '../model/groups';
+import type { Problem } from '../model/problems';
 import { NO_FACTS, type Facts, type Stored, type Table } from '../model/records';
 import { createCalendar, type Calendar } from '../time/calendar';
+import { isWithinYears, spanOf, type Timing } from '../time/schedule';
+import { plainTaskPayload, progressAfter } from './plain-rules';
 import { noSuchProject, SYNC_LIMITS, type ChangeResult } from './protocol';
 import { reasonFor } from './reasons';
 import { isSound, pathOf, type Received, type ReceivedChange } from './wire';
@@ -32,15 +35,25 @@ export interface Merged {
   recordCount: number;
 }
 
+const invalid = (id: string, problem: Problem): ChangeResult => ({
+  id,
+  status: 422,
+  reason: reasonFor(problem),
+  problem,
+});
+
 class PushMerger {
   readonly written = new Map<string, Written>();
   recordCount: number;
   private calendar?: Calendar;
-  private readonly tasksWithTodos = new Set<string>();
+  /** How many live to-dos each task has. Kept for a plain push only. */
+  private readonly todoCounts = new Map<string, number>();
+  /** The tasks whose status this push has set. */
+  private readonly sentTasks = new Set<string>();
 
   constructor(private readonly push: Push) {
     this.recordCount = push.recordCount;
-    if (push.plain) push.facts.todos.forEach((todo) => todo.deleted || this.tasksWithTodos.add(todo.taskId));
+    if (push.plain) push.facts.todos.forEach((todo) => this.countTodo(todo, 1));
   }
 
   merge(change: ReceivedChange): ChangeResult {
@@ -57,10 +70,14 @@ class PushMerger {
     }
     this.calendar ??= project && createCalendar(project);
     const reading = readFields(table, this.payloadOf(change), { calendar: this.calendar, current, now: updatedAt });
-    if (!reading.ok) return { id, status: 422, reason: reasonFor(reading.problems[0]!), problem: reading.problems[0] };
+    if (!reading.ok) return invalid(id, reading.problems[0]!);
+    if (this.push.plain && table === 'tasks' && this.overruns({ ...current, ...reading.fields }, reading.fields)) {
+      return invalid(id, { field: 'end', code: 'outsideYears' });
+    }
 
     this.apply({ id, table, recordId, fields: reading.fields, updatedAt } as StampedChange);
-    if (this.push.plain && table === 'todos' && current) this.resumeAfterTick(change, current as Stored<'todos'>);
+    if (table === 'tasks' && change.payload.status !== undefined) this.sentTasks.add(recordId);
+    if (this.push.plain && table === 'todos') this.followTodo(change, current as Stored<'todos'> | undefined);
     return { id, status: 200 };
   }
 
@@ -78,16 +95,30 @@ class PushMerger {
     if (table === 'project') this.calendar = undefined;
   }
 
-  /** The percent of a task with to-dos is derived. */
   private payloadOf({ table, recordId, payload }: ReceivedChange): Values {
-    return table === 'tasks' && this.tasksWithTodos.has(recordId) ? { ...payload, percent: undefined } : payload;
+    if (!this.push.plain || table !== 'tasks') return payload;
+    return plainTaskPayload(payload, Boolean(this.todoCounts.get(recordId)));
   }
 
-  private resumeAfterTick({ id, recordId, updatedAt }: ReceivedChange, before: Stored<'todos'>): void {
-    const task = this.get('tasks', before.taskId);
-    if (!task || task.status === 'inProgress' || this.get('todos', recordId)!.done === before.done) return;
-    const fields = { status: 'inProgress', percent: task.percent } as const;
-    this.apply({ id, table: 'tasks', recordId: task.id, fields, updatedAt });
+  /** The app checks this itself, and an edit of its that overruns only after a merge must not be lost. */
+  private overruns(task: object, changed: object): boolean {
+    const movesEnd = 'start' in changed || 'durationValue' in changed;
+    return movesEnd && !isWithinYears(spanOf(this.calendar!, task as Timing));
+  }
+
+  private countTodo(todo: Stored<'todos'> | undefined, step: number): void {
+    if (todo && !todo.deleted) this.todoCounts.set(todo.taskId, (this.todoCounts.get(todo.taskId) ?? 0) + step);
+  }
+
+  private followTodo({ id, recordId, updatedAt }: ReceivedChange, before?: Stored<'todos'>): void {
+    const after = this.get('todos', recordId)!;
+    this.countTodo(before, -1);
+    this.countTodo(after, 1);
+    const task = this.get('tasks', after.taskId);
+    // A task that is sent with its items says itself how far it is.
+    if (!task || (!before && this.sentTasks.has(task.id))) return;
+    const fields = progressAfter(task, before, after, this.todoCounts.get(task.id) ?? 0);
+    if (fields) this.apply({ id, table: 'tasks', recordId: task.id, fields, updatedAt });
   }
 }
 

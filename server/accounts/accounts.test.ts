@@ -38,6 +38,11 @@ onEachDatabase((kind) => {
     expect(await post('/auth/signup', body)).toMatchObject({ status: 400, body: { message } });
   });
 
+  test.each([undefined, '', '{}'])('signing out with a body of %j ends the session', async (body) => {
+    const api = await signUp(server.address);
+    expect([(await api.post('/auth/signout', body)).status, (await api.get('/me')).status]).toEqual([200, 401]);
+  });
+
   test('ten wrong passwords stop sign-in to that account for a while, on every copy of the server', async () => {
     const [{ email }, other] = await Promise.all([signUp(server.address), signUp(server.address)]);
     await Promise.all(Array.from({ length: 10 }, () => post('/auth/signin', { email, password: 'a wrong guess' })));

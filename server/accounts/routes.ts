@@ -57,9 +57,14 @@ export function signInRoutes(app: FastifyInstance, db: Database, providers: Prov
     signedIn(await (v.is(namesProvider, body) ? byProvider : byPassword)(body, ip)),
   );
 
-  app.post('/auth/signout', async ({ headers }) => {
-    await closeSession(db, headers.authorization);
-    return { signedOut: true };
+  app.register(async (bodiless) => {
+    // No body, not even an empty one that is declared as JSON, may keep a session alive.
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+    bodiless.post('/auth/signout', async ({ headers }) => {
+      await closeSession(db, headers.authorization);
+      return { signedOut: true };
+    });
   });
 
   app.get('/auth/providers', async () => ({ providers: await providers.list() }));

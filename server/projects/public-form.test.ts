@@ -64,6 +64,53 @@ onEachDatabase((kind) => {
     expect(await task('roof')).toMatchObject({ percent: 100, status: 'complete' });
   });
 
+  test('a whole task without a parent or a phase has none, and a part of one keeps them', async () => {
+    const links = { parentId: 'walls', phaseId: 'build' };
+    const { push, task } = await project(
+      change('phases/build', { name: 'Build' }),
+      newTask('roof', links),
+      newTask('walls'),
+    );
+    await push(change('tasks/roof', { name: 'Tiles' }));
+    const { parentId, phaseId, updatedAt: _updatedAt, ...rest } = await task('roof');
+    expect({ parentId, phaseId }).toEqual(links);
+    await push(change('tasks/roof', rest));
+    expect(await task('roof')).toMatchObject({ parentId: null, phaseId: null });
+  });
+
+  test.each([
+    ['complete', false, 'inProgress'],
+    ['notStarted', true, 'inProgress'],
+    ['notStarted', false, 'notStarted'],
+    ['onHold', true, 'onHold'],
+  ])('a %s task that gets items, the first with done %s, is %s', async (status, done, expected) => {
+    const items = [todo('a', { done }), todo('b')];
+    const later = await project(newTask('roof', { status }));
+    await later.push(items);
+    const together = await project(newTask('roof', { status }), ...items);
+    expect([(await later.task('roof')).status, (await together.task('roof')).status]).toEqual([expected, status]);
+  });
+
+  test('deleting the last item keeps the percent, and unlocks it at once', async () => {
+    const { push, task } = await project(newTask('roof'), todo('a', { done: true }));
+    await push(change('todos/a', { deleted: true }));
+    expect(await task('roof')).toMatchObject({ percent: 100, status: 'complete', percentSource: 'manual' });
+    await push(todo('b'));
+    await push(change('todos/b', { deleted: true }), change('tasks/roof', { percent: 30 }));
+    expect(await task('roof')).toMatchObject({ percent: 30, status: 'inProgress' });
+  });
+
+  test('a task that would end after the last year is refused', async () => {
+    const { first } = await project(newTask('roof', { durationValue: 20_000, durationUnit: 'week' }));
+    expect(first.results[1]).toMatchObject({ status: 422, reason: 'end must stay within the years 1900 to 2200.' });
+  });
+
+  test('a resource that is named twice is assigned once', async () => {
+    const ana = change('resources/ana', { name: 'Ana' });
+    const { task } = await project(ana, newTask('roof', { resourceIds: ['ana', 'ana'] }));
+    expect((await task('roof')).resourceIds).toEqual(['ana']);
+  });
+
   test('a start is read in the zone that the same push has set', async () => {
     const { task } = await project(
       newTask('first'),

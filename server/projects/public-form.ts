@@ -1,5 +1,6 @@
 import { publicPlan, publicProject, publicTodo, timestamp } from '../../core/formats/public-records';
 import { TABLES, type Facts, type Stored } from '../../core/model/records';
+import { isRecordId } from '../../core/model/rules';
 import { derivePlan } from '../../core/plan/derive';
 import { factsOf, listWritten, mergePush, type Written } from '../../core/sync/merge-push';
 import { noSuchProject } from '../../core/sync/protocol';
@@ -69,7 +70,11 @@ export async function publicPull(ledger: Ledger, since: number) {
 export async function publicPush(ledger: Ledger, items: readonly Received[]) {
   const keys = items.filter(isSound);
   const { projectId, recordCount } = ledger;
-  const merged = mergePush({ projectId, items, facts: await neighbourhood(ledger, keys), recordCount, plain: true });
+  const holders = keys.flatMap(({ table, payload: { taskId } }): RecordKey[] =>
+    table === 'todos' && isRecordId(taskId) ? [{ table: 'tasks', recordId: taskId }] : [],
+  );
+  const facts = await neighbourhood(ledger, [...keys, ...holders]);
+  const merged = mergePush({ projectId, items, facts, recordCount, plain: true });
   if (merged.written.length) await ledger.save(merged);
   const { results } = merged;
   const { version } = ledger.head;
