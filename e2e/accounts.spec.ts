@@ -45,11 +45,15 @@ test('creating an account, signing out and signing in again', async ({ page, gan
   await expect(page.getByText(EMPTY)).toBeVisible();
 });
 
-test('a provider’s button signs in through its pop-up', async ({ page, gantry }) => {
+test('a provider’s button appears once the server answers, and signs in through its pop-up', async ({
+  page,
+  gantry,
+}) => {
   const [provider, database] = await Promise.all([startProvider(), newDatabase('SQLite')]);
   const server = await spawnServer({ ...database.env, ...provider.env });
   try {
     provider.allow(`${server.address}/signed-in`);
+    await page.route('**/auth/providers', (route) => route.abort(), { times: 1 });
     await page.goto(server.address);
     await gantry.tap('Continue with Acme');
     await expect(page.getByText(EMPTY)).toBeVisible();

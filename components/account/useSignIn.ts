@@ -9,6 +9,7 @@ import { readServerAddress } from '@/store/session/server-address';
 import type { HttpBackend } from '@/store/sync/http-backend';
 
 const REFUSALS = ['wrongCredentials', 'emailTaken', 'tooManyAttempts', 'providerRefused'] as const;
+const PROVIDERS_RETRY_MS = 3000;
 
 export type SignInProblem = CredentialProblem | (typeof REFUSALS)[number] | 'notAServer' | 'unreachable' | 'notStored';
 export type SignInField = 'server' | 'displayName' | 'email' | 'password';
@@ -19,20 +20,26 @@ function problemsOf(error: unknown): Problems {
   return code === 'emailTaken' ? { email: code } : { form: code };
 }
 
-/** The providers of a server. Without an answer there are none, and passwords still work. */
+/** The providers of a server. Until it answers there are none, and passwords still work. */
 function useProviders(server: string | undefined): readonly Provider[] {
   const [offer, setOffer] = useState<{ server: string; providers: Provider[] }>();
   useEffect(() => {
     if (!server) return;
     let wanted = true;
-    session
-      .backend(server)
-      .fetchProviders()
-      .then(
-        (providers) => wanted && setOffer({ server, providers }),
-        () => {},
-      );
-    return () => void (wanted = false);
+    let retry: ReturnType<typeof setTimeout>;
+    const ask = (): Promise<unknown> =>
+      session
+        .backend(server)
+        .fetchProviders()
+        .then(
+          (providers) => wanted && setOffer({ server, providers }),
+          () => wanted && (retry = setTimeout(ask, PROVIDERS_RETRY_MS)),
+        );
+    void ask();
+    return () => {
+      wanted = false;
+      clearTimeout(retry);
+    };
   }, [server]);
   return offer && offer.server === server ? offer.providers : [];
 }

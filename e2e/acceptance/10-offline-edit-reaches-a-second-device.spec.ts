@@ -19,6 +19,6 @@ test('an edit in airplane mode clears its badge on reconnecting, and shows on an
   await expect(otherDevice.gantry.row('Roof')).not.toContainText('Slate');
 
   await page.context().setOffline(false);
-  await expect(otherDevice.gantry.row('Roof')).toContainText('Slate roof', { timeout: 5000 });
+  await expect(otherDevice.gantry.row('Roof')).toContainText('Slate roof');
   await expect(page.getByText('Offline')).toHaveCount(0);
 });
