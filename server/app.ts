@@ -45,6 +45,8 @@ function asApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
 
 function sendError(error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message } = asApiError(error, request);
+  // Closing the connection under a caller that is still sending would give it a broken pipe in place of the reply.
+  if (status === 413) reply.header('connection', 'keep-alive');
   if (status === 429) reply.header('retry-after', ATTEMPT_WINDOW_MS / 1000);
   return reply.status(status).send({ error: code, message });
 }

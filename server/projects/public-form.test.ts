@@ -202,6 +202,7 @@ onEachDatabase((kind) => {
   ])('a push with %s is refused as a whole', async (_name, body, status, message) => {
     const reply = await api.call('PUT', '/projects/any/changes', body);
     expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(message) } });
+    if (status === 413) expect(reply.headers.get('connection')).toBe('keep-alive');
   });
 
   test.each([
