@@ -47,9 +47,11 @@ function legacyText(value: unknown): unknown {
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() || undefined : value;
 }
 
-/** With the year first, slashes and dots leave no doubt about the order. */
+/** With the year first, slashes, dots and single digits leave no doubt about the order. */
 function legacyDate(value: unknown): unknown {
-  return legacyText(typeof value === 'string' ? value.replace(/^(\s*\d{4})[/.](\d\d)[/.](?=\d\d)/, '$1-$2-') : value);
+  if (typeof value !== 'string') return value;
+  const asIso = (date: string) => date.replace(/\D/g, '-').replace(/\b\d\b/g, '0$&');
+  return legacyText(value.trim().replace(/^\d{4}[-/.]\d\d?[-/.]\d\d?/, asIso));
 }
 
 /** What cannot be read is left for the rules to refuse. So is 0.5, which may mean a half or half a percent. */
@@ -86,10 +88,11 @@ export function contentsOf(json: object, surroundings: Surroundings): Contents {
   if (Array.isArray(json) && !json.some(isObject)) throw new RefusedFile({ kind: 'foreign' });
   if (Array.isArray(json)) return legacyContents(undefined, json, surroundings);
   const top = pickTop(json as Values);
-  if ('formatVersion' in top) return currentContents(top);
+  // The versions count from 1, so 0 can only be the predecessor's.
+  if ('formatVersion' in top && top.formatVersion !== 0) return currentContents(top);
   // Read as a legacy file, it would lose its links and to-dos.
   if (isObject(top.project) && 'timeZone' in top.project) {
-    throw refusedValue({ field: 'formatVersion' }, undefined, 'required');
+    throw refusedValue({ field: 'formatVersion' }, top.formatVersion, 'formatVersion' in top ? 'invalid' : 'required');
   }
   if (!Array.isArray(top.tasks)) throw new RefusedFile({ kind: 'foreign' });
   return legacyContents(top.name, top.tasks, surroundings);

@@ -44,6 +44,22 @@ describe.each([
   });
 });
 
+test('a .pj2 file from another program, with dates in UTC and derived fields, keeps its plan', () => {
+  const task = { durationValue: 4, durationUnit: 'hour', durationMode: 'working', colour: '#9E9E9E', phaseId: null };
+  const { plan } = imported({
+    formatVersion: 1,
+    project: { id: 'p', ownerId: 'u', name: 'P', timeZone: 'America/New_York', version: 3, deleted: false },
+    tasks: [
+      { ...task, id: 'a', name: 'A', start: '2027-03-12T20:00:00.000Z', parentId: null, offsetFromParent: 0 },
+      { ...task, id: 'b', name: 'B', start: '2027-03-15T15:00:00.000Z', parentId: 'a', offsetFromParent: 4020 },
+    ],
+  });
+  expect(plan.tasks.map(({ id, colour, parentId }) => [...datesOf(plan, id), colour, parentId])).toEqual([
+    ['2027-03-12 15:00', '2027-03-15 11:00', '#9E9E9E', null],
+    ['2027-03-15 11:00', '2027-03-15 15:00', '#9E9E9E', plan.tasks[0].id],
+  ]);
+});
+
 describe('the legacy format', () => {
   const only = (fields) => imported([{ name: 'A', start: START, ...fields }]).plan;
 
@@ -57,11 +73,18 @@ describe('the legacy format', () => {
     ]);
   });
 
+  test('may call itself version 0', () => {
+    expect(imported({ formatVersion: 0, tasks: tasksOf(1) }).plan.tasks[0].durationMode).toBe('elapsed');
+    expect(causeOf(file({ formatVersion: 0 }))).toMatchObject({ place: { field: 'formatVersion' } });
+  });
+
   test('names a bare list after its file', () => expect(only().project.name).toBe('Old plan'));
 
   test.each([
     ['2020-03-02T08:15:30.5Z', '2020-03-02 09:15'],
     ['2020/03/02 8:15', '2020-03-02 08:15'],
+    ['2020-3-2', '2020-03-02 09:00'],
+    ['2020.3.12T08:15', '2020-03-12 08:15'],
   ])('reads the start %s', (start, wall) => {
     const plan = only({ start });
     expect(datesOf(plan, plan.tasks[0].id)[0]).toBe(wall);
