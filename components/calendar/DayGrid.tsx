@@ -1,5 +1,5 @@
 import { memo, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layOutDay, passesThrough, timeOff, type Part } from '@/core/calendar/day';
 import { dragPatch, dragResult, snapDrag } from '@/core/calendar/drag';
 import { findTask } from '@/core/plan/plan';
@@ -48,10 +48,11 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
   const calendar = useProjectState((state) => state.plan.calendar);
   const width = usePanelWidth() - GUTTER - MARGIN;
   const mostLanes = Math.min(Math.floor(width / NARROWEST_LANE), MOST_LANES);
+  const shortest = SHORTEST * Math.max(1, useWindowDimensions().fontScale);
   const [lastDragged, setLastDragged] = useState<string>();
   const { blocks, hidden } = useMemo(
-    () => layOutDay(parts, { mostLanes, shortest: SHORTEST, keep: lastDragged }),
-    [parts, mostLanes, lastDragged],
+    () => layOutDay(parts, { mostLanes, shortest, keep: lastDragged }),
+    [parts, mostLanes, shortest, lastDragged],
   );
 
   const scroll = useRef<ScrollView>(null);
@@ -82,7 +83,7 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
         testID="calendar-day"
         contentOffset={opensAt}
         style={SCROLLS_VERTICALLY}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingBottom: heightOf(shortest) + EDGE_REACH }}
       >
         {timeOff(calendar, day).map(({ from, to }) => (
           <View
@@ -102,7 +103,6 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: heightOf(SHORTEST) + EDGE_REACH },
   off: { position: 'absolute', left: 0, right: 0, opacity: 0.7 },
   hour: { height: HOUR_HEIGHT, borderBottomWidth: StyleSheet.hairlineWidth },
   clock: { width: GUTTER, paddingTop: 2, textAlign: 'center' },

@@ -11,7 +11,7 @@ export const HOUR_HEIGHT = 48;
 export const GUTTER = 50;
 /** Stays free of blocks, for a thumb to scroll by. */
 export const MARGIN = 12;
-/** The least that a block is drawn, in minutes. */
+/** The least that a block is drawn, in minutes: a line of text at its usual size. */
 export const SHORTEST = 30;
 
 export const heightOf = (minutes: number): number => (minutes * HOUR_HEIGHT) / HOUR;
