@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScroller } from '../ScrollArea';
+import { TOUCH } from '../theme';
 import { gapForStep, Reorder, ReorderHandle, type DragList } from '.';
 
 interface ShortListProps<Item> {
@@ -11,10 +12,14 @@ interface ShortListProps<Item> {
   onChange(items: Item[]): void;
 }
 
-/** A reorderable list with every row mounted, inside a ScrollArea. */
+/** More than a screen holds. */
+const FIRST_ROWS = 20;
+
+/** A reorderable list with every row mounted, inside a ScrollArea. A long one shows its first rows first. */
 export function ShortList<Item extends { id: string }>({ items, labelOf, renderItem, onChange }: ShortListProps<Item>) {
   // Heights rather than positions: a browser reports no layout for a row that only moved.
   const [heights] = useState(() => new Map<string, number>());
+  const mounted = useDeferredValue(Infinity, items.length > FIRST_ROWS ? FIRST_ROWS : Infinity);
   const heightOf = (item: Item) => heights.get(item.id) ?? 0;
   const gaps: [number, number] = [0, items.length];
   const list: DragList = {
@@ -34,7 +39,7 @@ export function ShortList<Item extends { id: string }>({ items, labelOf, renderI
   };
   return (
     <Reorder list={list} labelOf={(index) => labelOf(items[index]!)} onMove={move}>
-      {items.map((item, index) => (
+      {items.slice(0, mounted).map((item, index) => (
         <View
           key={item.id}
           style={styles.row}
@@ -44,6 +49,7 @@ export function ShortList<Item extends { id: string }>({ items, labelOf, renderI
           {renderItem(item)}
         </View>
       ))}
+      {items.length > mounted && <View style={{ height: (items.length - mounted) * TOUCH }} />}
     </Reorder>
   );
 }
