@@ -1,16 +1,15 @@
-import { resumesWork, type TodoItem } from '@/core/edits/progress';
+import { resumesWork, withTodos, type TodoItem } from '@/core/edits/progress';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { newId } from '@/platform/ids';
 import { Section } from '@/ui/Layout';
+import { NO_NEW_ITEMS } from '../lists/ItemAdder';
 import { TodoItems } from '../todo/TodoItems';
 import type { Editor } from './useEditor';
 
 export function TodoField({ editor: { task, form, progress, set, errorAt } }: { editor: Editor }) {
   const t = useMessages(fieldMessages);
   const items = form.todos ?? task.todos;
-  const { nextTodo } = form;
-  const nextError = errorAt('todos') ?? (nextTodo && errorAt('todos', nextTodo.id));
+  const { nextTodos = NO_NEW_ITEMS } = form;
 
   function change(todos: readonly TodoItem[]) {
     // The last thing that the user did decides the status, and the percent that an emptied list leaves behind.
@@ -23,9 +22,8 @@ export function TodoField({ editor: { task, form, progress, set, errorAt } }: { 
     });
   }
   function add() {
-    if (!nextTodo || nextError) return;
-    change([...items, nextTodo]);
-    set({ nextTodo: undefined });
+    change(withTodos(items, nextTodos.items));
+    set({ nextTodos: undefined });
   }
 
   return (
@@ -35,10 +33,9 @@ export function TodoField({ editor: { task, form, progress, set, errorAt } }: { 
         errorOf={(id) => errorAt('todos', id)}
         onChange={change}
         next={{
-          text: nextTodo?.text ?? '',
-          error: nextError,
-          onChangeText: (text) =>
-            set({ nextTodo: text ? { id: nextTodo?.id ?? newId(), text, done: false } : undefined }),
+          value: nextTodos,
+          errorOf: (id) => errorAt('todos', id),
+          onChange: (value) => set({ nextTodos: value.text ? value : undefined }),
           onAdd: add,
         }}
       />

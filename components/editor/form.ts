@@ -1,10 +1,11 @@
-import type { TodoItem } from '@/core/edits/progress';
+import { withTodos, type TodoItem } from '@/core/edits/progress';
 import type { TaskPatch } from '@/core/edits/save-task';
 import { sameValue } from '@/core/model/groups';
 import type { Problem } from '@/core/model/problems';
 import type { Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
 import { readPercent } from '@/core/typed/values';
+import type { NewItems } from '../lists/ItemAdder';
 import { readTiming, type TypedTiming } from './fields/typed';
 
 const PLAIN_FIELDS = [
@@ -25,7 +26,7 @@ export interface TaskForm
   percent?: string;
   todos?: readonly TodoItem[];
   /** Typed but not yet added. It is saved with the rest. */
-  nextTodo?: TodoItem;
+  nextTodos?: NewItems;
 }
 
 export type Corner = keyof TypedTiming;
@@ -50,7 +51,9 @@ export function readForm(calendar: Calendar, opening: Task, form: TaskForm): { p
     if (form[field] !== undefined && !sameValue(form[field], opening[field]))
       Object.assign(patch, { [field]: form[field] });
   }
-  const todos = form.nextTodo?.text.trim() ? [...(form.todos ?? opening.todos), form.nextTodo] : form.todos;
+  const todos = form.nextTodos?.items.length
+    ? withTodos(form.todos ?? opening.todos, form.nextTodos.items)
+    : form.todos;
   if (todos) patch.todos = { from: opening.todos, to: todos };
   if (form.percent !== undefined && !(todos ?? opening.todos).length) patch.percent = readPercent(form.percent);
   return { patch, problems };

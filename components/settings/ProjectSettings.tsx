@@ -9,14 +9,13 @@ import { fieldMessages } from '@/i18n/messages/fields';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { shellMessages } from '@/i18n/messages/shell';
 import { useProblemText } from '@/i18n/problems';
-import { newId } from '@/platform/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
-import { ItemAdder } from '@/ui/EditableList';
 import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { useHoldSession } from '../account/context';
+import { ItemAdder, NO_NEW_ITEMS } from '../lists/ItemAdder';
 import { usePlan, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { openProject } from '../shell/navigation';
@@ -26,7 +25,6 @@ import { openingForm, settingsPatch, type SettingsForm } from './form';
 import { PhaseList, ResourceList } from './NamedLists';
 
 const LIST_CARD = { padding: 8, gap: 0 };
-const nextItem = () => ({ id: newId(), name: '' });
 
 export function ProjectSettings() {
   const t = useMessages(settingsMessages);
@@ -41,16 +39,16 @@ export function ProjectSettings() {
   const plan = usePlan();
   const [opening] = useState(() => openingForm(plan));
   const [form, setForm] = useState(opening);
-  const [phase, setPhase] = useState(nextItem);
-  const [resource, setResource] = useState(nextItem);
+  const [newPhases, setNewPhases] = useState(NO_NEW_ITEMS);
+  const [newResources, setNewResources] = useState(NO_NEW_ITEMS);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const change = (patch: Partial<SettingsForm>) => setForm((current) => ({ ...current, ...patch }));
 
   // A name that is typed but not yet added is saved with the rest.
-  const phases = phase.name.trim() ? [...form.phases, phase] : form.phases;
-  const resources = resource.name.trim()
-    ? [...form.resources, { ...resource, colour: nextResourceColour(form.resources) }]
-    : form.resources;
+  const phases = [...form.phases, ...newPhases.items.map(({ id, text }) => ({ id, name: text }))];
+  const resources = [...form.resources];
+  for (const { id, text } of newResources.items)
+    resources.push({ id, name: text, colour: nextResourceColour(resources) });
   const outcome = saveSettings(plan, settingsPatch(opening, { ...form, phases, resources }));
   const problems = outcome.ok ? [] : outcome.problems;
   const errorAt = (field: string, item?: string) => {
@@ -100,12 +98,12 @@ export function ProjectSettings() {
               />
               <ItemAdder
                 label={t.addPhase}
-                text={phase.name}
-                error={errorAt('phases', phase.id)}
-                onChangeText={(name) => setPhase({ ...phase, name })}
+                value={newPhases}
+                errorOf={(item) => errorAt('phases', item)}
+                onChange={setNewPhases}
                 onAdd={() => {
                   change({ phases });
-                  setPhase(nextItem());
+                  setNewPhases(NO_NEW_ITEMS);
                 }}
               />
             </Card>
@@ -119,12 +117,12 @@ export function ProjectSettings() {
               />
               <ItemAdder
                 label={t.addResource}
-                text={resource.name}
-                error={errorAt('resources', resource.id)}
-                onChangeText={(name) => setResource({ ...resource, name })}
+                value={newResources}
+                errorOf={(item) => errorAt('resources', item)}
+                onChange={setNewResources}
                 onAdd={() => {
                   change({ resources });
-                  setResource(nextItem());
+                  setNewResources(NO_NEW_ITEMS);
                 }}
               />
             </Card>

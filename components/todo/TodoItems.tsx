@@ -6,15 +6,16 @@ import { useMessages } from '@/i18n';
 import { editorMessages } from '@/i18n/messages/editor';
 import { haptics } from '@/platform/haptics';
 import { Checkbox } from '@/ui/Checkbox';
-import { ItemAdder, ItemEditor } from '@/ui/EditableList';
+import { ItemEditor } from '@/ui/EditableList';
 import { ShortList } from '@/ui/Reorder/ShortList';
+import { ItemAdder, type ItemAdderProps } from '../lists/ItemAdder';
 
 interface Props {
   items: readonly TodoItem[];
   errorOf(id: string): string | undefined;
   onChange(items: readonly TodoItem[]): void;
   /** The field for the next item. */
-  next: { text: string; error?: string; onChangeText(text: string): void; onAdd(): void };
+  next: Omit<ItemAdderProps, 'label'>;
   /** Keeps typed text apart from the items until its field is left. Without it each keystroke is a change. */
   renaming?: { textOf(id: string): string | undefined; onType(id: string, text: string): void; onLeave(): void };
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { taskColour } from '@/core/model/colours';
+import { problemAt } from '@/core/model/problems';
 import type { Task, Todo } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -20,7 +21,7 @@ import { StatusMark } from '../tasks/StatusMark';
 import { ITEMS_PER_ROW } from './rows';
 import { isOpen, NOTHING_TYPED, useTodoState } from './state';
 import { TodoItems } from './TodoItems';
-import { nextProblem, renameProblem, type TodoActions } from './useTodoActions';
+import { nextProblems, renameProblem, type TodoActions } from './useTodoActions';
 
 interface Props {
   task: Task;
@@ -56,6 +57,7 @@ function EditableItems({ task, actions }: Props) {
   const project = useProject();
   const problemText = useProblemText();
   const { renames, next } = useTodoState((state) => state.typed.get(task.id)) ?? NOTHING_TYPED;
+  const problems = nextProblems(project.plan, task, next);
   return (
     <TodoItems
       items={task.todos}
@@ -67,9 +69,9 @@ function EditableItems({ task, actions }: Props) {
         onLeave: () => actions.saveRenames(task.id),
       }}
       next={{
-        text: next,
-        error: problemText(nextProblem(project.plan, task, next)),
-        onChangeText: (text) => actions.type(task.id, { next: text }),
+        value: next,
+        errorOf: (id) => problemText(problemAt(problems, 'todos', id)),
+        onChange: (value) => actions.type(task.id, { next: value }),
         onAdd: () => actions.saveNext(task.id),
       }}
     />

@@ -1,16 +1,17 @@
 import { createStore, useStore, type StoreApi } from 'zustand';
 import type { ViewPrefs } from '@/core/queries/prefs';
 import type { ProjectStore } from '@/store/project-store';
+import { NO_NEW_ITEMS, type NewItems } from '../lists/ItemAdder';
 import { useProject } from '../project/context';
 
 /** What has been typed into a task's list and is not saved yet. */
 export interface Typed {
   /** By the id of the item. */
   renames: Readonly<Record<string, string>>;
-  next: string;
+  next: NewItems;
 }
 
-export const NOTHING_TYPED: Typed = { renames: {}, next: '' };
+export const NOTHING_TYPED: Typed = { renames: {}, next: NO_NEW_ITEMS };
 
 export interface TodoState {
   /** The phase's id, `UNASSIGNED`, or null for all phases. */

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import type { TodoItem } from '@/core/edits/progress';
+import { withTodos, type TodoItem } from '@/core/edits/progress';
 import { saveTask } from '@/core/edits/save-task';
 import type { Problem } from '@/core/model/problems';
 import { fieldProblems } from '@/core/model/rules';
@@ -10,8 +10,8 @@ import { allDone } from '@/core/plan/progress';
 import { useMessages } from '@/i18n';
 import { todoMessages } from '@/i18n/messages/todo';
 import { haptics } from '@/platform/haptics';
-import { newId } from '@/platform/ids';
 import { guardClosing } from '@/platform/page';
+import { NO_NEW_ITEMS, type NewItems } from '../lists/ItemAdder';
 import { useProject } from '../project/context';
 import { useTaskCommands } from '../tasks/useTaskCommands';
 import { NOTHING_TYPED, useTodoStore, type Typed } from './state';
@@ -19,13 +19,11 @@ import { NOTHING_TYPED, useTodoStore, type Typed } from './state';
 export const renameProblem = (text: string | undefined): Problem | undefined =>
   fieldProblems('todos', { text: text?.trim() })[0];
 
-const withItem = (task: Task, text: string, id: string) => [...task.todos, { id, text, done: false }];
-
-/** Why the text cannot become the task's next item. */
-export function nextProblem(plan: Plan, task: Task, text: string): Problem | undefined {
-  if (text.trim() === '') return undefined;
-  const outcome = saveTask(plan, task.id, { todos: { from: task.todos, to: withItem(task, text, 'next') } });
-  return outcome.ok ? undefined : outcome.problems[0];
+/** Why the typed items cannot be added to the task. */
+export function nextProblems(plan: Plan, task: Task, { items }: NewItems): readonly Problem[] {
+  if (items.length === 0) return [];
+  const outcome = saveTask(plan, task.id, { todos: { from: task.todos, to: withTodos(task.todos, items) } });
+  return outcome.ok ? [] : outcome.problems;
 }
 
 /** The edits of the To Do view. Each is saved at once, but typed text only when it is finished. */
@@ -50,7 +48,7 @@ export function useTodoActions() {
     function type(id: string, patch: Partial<Typed>) {
       const own = { ...typedIn(id), ...patch };
       const typed = new Map(store.getState().typed).set(id, own);
-      if (own.next === '' && Object.keys(own.renames).length === 0) typed.delete(id);
+      if (own.next.text === '' && Object.keys(own.renames).length === 0) typed.delete(id);
       store.setState({ typed });
     }
 
@@ -74,9 +72,9 @@ export function useTodoActions() {
     function saveNext(id: string) {
       const task = findTask(project.plan, id);
       const { next } = typedIn(id);
-      if (task && nextProblem(project.plan, task, next)) return haptics.refuse();
-      if (task && next.trim()) change(task, withItem(task, next, newId()));
-      type(id, { next: '' });
+      if (task && nextProblems(project.plan, task, next).length > 0) return haptics.refuse();
+      if (task && next.items.length > 0) change(task, withTodos(task.todos, next.items));
+      type(id, { next: NO_NEW_ITEMS });
     }
 
     return {

@@ -9,6 +9,12 @@ export interface TodoItem {
   readonly done: boolean;
 }
 
+/** The list with new items at its end. */
+export const withTodos = (todos: readonly TodoItem[], added: readonly Omit<TodoItem, 'done'>[]): TodoItem[] => [
+  ...todos,
+  ...added.map((item) => ({ ...item, done: false })),
+];
+
 export interface ProgressPatch {
   status?: Status;
   percent?: number;

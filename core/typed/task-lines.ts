@@ -21,6 +21,13 @@ function readDuration(text: string): Duration | undefined {
   return unit && value >= 0 ? { value, unit } : undefined;
 }
 
+/** The lines that hold text, less a spreadsheet's column of bullets or numbers. */
+const linesOf = (text: string): string[] =>
+  text
+    .split(/[\n\r\u2028\u2029]/)
+    .filter((line) => line.trim())
+    .map((line) => line.trim().replace(/^([-*+•◦▪–—]|\d{1,4}[.)]?)\t/, ''));
+
 function readLine(line: string, inList: boolean): TaskPatch {
   const [first = '', ...cells] = line
     .split('\t')
@@ -45,6 +52,12 @@ function readLine(line: string, inList: boolean): TaskPatch {
  * duration, and the rest become notes.
  */
 export function readTaskLines(text: string): TaskPatch[] {
-  const lines = text.split(/[\n\r\u2028\u2029]/).filter((line) => line.trim());
-  return lines.map((line) => readLine(line.trim().replace(/^([-*+•◦▪–—]|\d{1,4}[.)]?)\t/, ''), lines.length > 1));
+  return linesOf(text).map((line, _index, lines) => readLine(line, lines.length > 1));
+}
+
+/** An item of a short list for each line of typed or pasted text. A pasted list loses its bullets and numbers. */
+export function readItemLines(text: string): string[] {
+  return linesOf(text).map((line, _index, lines) =>
+    (lines.length > 1 ? line.replace(LIST_MARKER, '') : line).replace(/\t+/g, ' ').trim(),
+  );
 }

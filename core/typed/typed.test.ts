@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { at } from '../testing/plans';
 import { dayIso } from '../time/iso';
 import { dayOf } from '../time/wall';
-import { readTaskLines } from './task-lines';
+import { readItemLines, readTaskLines } from './task-lines';
 import { readClock, readDate, readNumber, readPercent } from './values';
 
 test('numbers take a comma or a point', () => {
@@ -41,3 +41,10 @@ test('dates are read in the region’s order, or as ISO', () => {
     Array(4).fill(NaN),
   );
 });
+
+test.each([
+  [' 1. Etage ', ['1. Etage']],
+  ['- [ ] Tent\r\n\r\n2) Stove, 3d\n•\tMap\n', ['Tent', 'Stove, 3d', 'Map']],
+  ['Ana\tSilva\nBen\t\t', ['Ana Silva', 'Ben']],
+  [' \n', []],
+])('%j gives a list its items', (text, items) => expect(readItemLines(text)).toEqual(items));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
@@ -43,40 +43,7 @@ export function ItemEditor({ label, text, error, leading, struck, onChangeText, 
   );
 }
 
-interface ItemAdderProps {
-  label: string;
-  text: string;
-  error?: string;
-  onChangeText(text: string): void;
-  onAdd(): void;
-}
-
-/** The field at the end of a short list. Return adds the item and keeps the focus for the next. */
-export function ItemAdder({ label, text, error, onChangeText, onAdd }: ItemAdderProps) {
-  const add = () => text.trim() && onAdd();
-  return (
-    <View style={styles.adder}>
-      <Row $gap={4}>
-        <Input
-          icon="add"
-          label={label}
-          placeholder={label}
-          value={text}
-          invalid={Boolean(error)}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onChangeText={onChangeText}
-          onSubmitEditing={add}
-        />
-        {text.trim() !== '' && <IconButton look="solid" icon="check" label={`${label}: ${text}`} onPress={add} />}
-      </Row>
-      <FieldMessage error={error} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   struck: { textDecorationLine: 'line-through' },
-  adder: { gap: 4, paddingTop: 4 },
 });
