@@ -85,6 +85,17 @@ export class Drag {
     return this.list.scroller?.offset() ?? 0;
   }
 
+  private rowTop(): number {
+    return this.box.y + this.translation + this.offset() - this.startOffset;
+  }
+
+  /** How far the row is from the last place that it may go to. Scrolling on would take its list out of sight. */
+  private wayLeft(direction: number): number {
+    const end = this.list.boxOf(direction > 0 ? this.gaps[1] - 1 : this.gaps[0]);
+    if (!end) return Infinity;
+    return direction > 0 ? end.y + end.height - this.rowTop() : this.rowTop() + this.box.height - end.y;
+  }
+
   private tick(now: number, elapsed: number): void {
     const { top, bottom } = this.viewport;
     const down = this.translation > 0 || this.offset() !== this.startOffset ? this.fingerY - (bottom - EDGE) : 0;
@@ -92,7 +103,10 @@ export class Drag {
     const depth = down > 0 ? Math.min(down / EDGE, 1) : up > 0 ? -Math.min(up / EDGE, 1) : 0;
     this.atEdgeFor = depth ? this.atEdgeFor + elapsed : 0;
     const boost = Math.min(1 + (this.atEdgeFor / 1000) ** 2, MOST_BOOST);
-    if (depth) this.list.scroller?.scrollTo(Math.max(0, this.offset() + depth * EDGE_SPEED * boost * elapsed));
+    if (depth) {
+      const step = Math.min(Math.abs(depth) * EDGE_SPEED * boost * elapsed, this.wayLeft(depth) + Math.max(down, up));
+      if (step > 0) this.list.scroller?.scrollTo(Math.max(0, this.offset() + Math.sign(depth) * step));
+    }
     this.place();
     this.frame = requestAnimationFrame(() => {
       const next = performance.now();
@@ -102,7 +116,7 @@ export class Drag {
 
   private place(): void {
     const { list, box, gaps } = this;
-    const top = box.y + this.translation + this.offset() - this.startOffset;
+    const top = this.rowTop();
     const centre = top + box.height / 2;
     const over = rowAt(list, centre);
     const overBox = list.boxOf(over) ?? box;
