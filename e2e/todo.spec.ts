@@ -88,6 +88,50 @@ test('edit mode adds, renames, moves and deletes, each as one step @both', async
   expect(await texts(page)).toEqual(['Stove', 'Rope', 'Lamp']);
 });
 
+const manyTasks = Array.from({ length: 60 }, (_, n) => ({
+  id: `t${n}`,
+  name: `Task ${n}`,
+  todos: n ? [...'abc'].slice(n % 3) : [...'abcdef'],
+}));
+const scrollTop = (page) => page.getByTestId('todo-list').evaluate((list) => list.scrollTop);
+
+test('an item held at the edge scrolls to the end of its own list, and lands there', async ({
+  page,
+  gantry,
+  touch,
+}) => {
+  const steps = Array.from({ length: 22 }, (_, n) => `Step ${n + 1}`);
+  await gantry.open([{ name: 'Pack', todos: steps }, ...manyTasks], { view: 'todo' });
+  await gantry.tap('Edit');
+  await expect(gantry.button('Move Step 22')).toBeAttached();
+  const { x } = await touch.down(gantry.button('Move Step 1'));
+  await touch.move({ x, y: 735 });
+  await expect(gantry.button('Move Step 22')).toBeInViewport();
+  await page.waitForTimeout(1500);
+  await touch.up();
+  await expect(section(page, 'Pack').getByRole('checkbox').last()).toHaveAccessibleName('Step 1');
+  await expect(gantry.button('Move Step 1')).toBeInViewport();
+});
+
+test('the list follows the field that adds items, but scrolls away from it freely', async ({ page, gantry }) => {
+  await gantry.open(manyTasks, { view: 'todo' });
+  await gantry.tap('Edit');
+  await section(page, 't0').getByRole('textbox').first().tap();
+  await page.mouse.move(200, 500);
+  for (let top = 60; top <= 720; top += 60) {
+    await page.mouse.wheel(0, 60);
+    await expect.poll(() => scrollTop(page)).toBe(top);
+  }
+
+  await page.mouse.wheel(0, -720);
+  const adder = section(page, 't0').getByRole('textbox', { name: 'Add to-do' });
+  await adder.tap();
+  await page.keyboard.insertText('Item\n'.repeat(10));
+  await page.keyboard.press('Enter');
+  await expect(section(page, 't0').getByRole('checkbox')).toHaveCount(16);
+  await expect(adder).toBeInViewport({ ratio: 1 });
+});
+
 test('a pasted list gives an item a line, in the view, the editor and the settings', async ({ page, gantry }) => {
   const paste = async (field, text) => {
     await gantry.field(field).tap();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { focusedInput } from '@/platform/focus';
@@ -10,7 +10,7 @@ import { reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
 import { usePref } from '../project/context';
 import { usePanelWidth } from '../shell/Shell';
 import { todoRows, type TodoRow } from './rows';
-import { isOpen, useTodoState } from './state';
+import { isOpen, useTodoState, useTodoStore } from './state';
 import { Checklist, TodoTask } from './TodoTask';
 import type { TodoActions } from './useTodoActions';
 
@@ -43,6 +43,13 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
   );
   // The keyboard takes the list's room, and each added item pushes its field down.
   const revealFocus = () => void (covered || reveal(scroller, focusedInput()));
+  // Scrolling changes the content's size too, as rows are measured, and must not lead back to the field.
+  const store = useTodoStore();
+  const typedSinceScroll = useRef(false);
+  useEffect(
+    () => store.subscribe((state, before) => void (typedSinceScroll.current ||= state.typed !== before.typed)),
+    [store],
+  );
   const renderItem = useCallback<ListRenderItem<TodoRow>>(
     ({ item: { task, from } }) =>
       from ? <Checklist task={task} from={from} actions={actions} /> : <TodoTask task={task} actions={actions} />,
@@ -62,7 +69,8 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
           {...DRAG_HIDES_KEYBOARD}
-          onContentSizeChange={revealFocus}
+          onScroll={() => void (typedSinceScroll.current = false)}
+          onContentSizeChange={() => typedSinceScroll.current && revealFocus()}
           contentContainerStyle={[SCROLLS_VERTICALLY, styles.content, { paddingHorizontal: inset }]}
         />
       </View>
