@@ -80,12 +80,12 @@ function ScalePicker() {
 }
 
 /** The scale, Today and Fit: in the toolbar where there is room, else in a bar of their own under the thumb. */
-export function TimeControls({ inToolbar }: { inToolbar: boolean }) {
+export function TimeControls({ inToolbar, worded }: { inToolbar?: boolean; worded?: boolean }) {
   const t = useMessages(ganttMessages);
   const common = useMessages(commonMessages);
   const { accent } = useTheme();
   const { viewport } = useChart();
-  const Command = inToolbar ? Button : IconButton;
+  const Command = worded ? Button : IconButton;
   return (
     <View style={inToolbar ? styles.inline : [styles.bar, { borderColor: accent[5] }]}>
       <ScalePicker />

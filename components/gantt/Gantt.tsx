@@ -6,6 +6,7 @@ import { useBack } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
+import { useIsLow } from '@/ui/theme';
 import { SelectButton } from '../batch/SelectButton';
 import { useIsSelecting } from '../batch/selection';
 import { NoMatches } from '../filter/NoMatches';
@@ -18,11 +19,11 @@ import { DragCaption, TapBar } from './LinkBars';
 import { Surface } from './Surface';
 import { useChartState } from './useChartState';
 
-/** From this width on, the toolbar has room for the time controls. */
-const ROOMY = 760;
+/** From these widths on, the toolbar has room for the time controls. Icons do where no row can be spared. */
+const ROOM_FOR = { words: 760, icons: 590 };
 
 /** What stands below the chart and, during a drag, above it. Back ends linking, as does whatever makes it pointless. */
-function Bars({ roomy }: { roomy: boolean }) {
+function Footer({ roomy }: { roomy: boolean }) {
   const { interaction } = useChart();
   const outline = useProjectState((state) => state.plan.outline);
   const [linking, gone] = useAttention(
@@ -33,7 +34,7 @@ function Bars({ roomy }: { roomy: boolean }) {
   useBack(() => interaction.dismiss(), linking !== null);
   return (
     <>
-      {linking === 'tap' ? <TapBar /> : !roomy && <TimeControls inToolbar={false} />}
+      {linking === 'tap' ? <TapBar /> : !roomy && <TimeControls />}
       {linking === 'drag' && <DragCaption />}
     </>
   );
@@ -42,15 +43,16 @@ function Bars({ roomy }: { roomy: boolean }) {
 /** An edit does not render it again, unless the number of rows changes. */
 const Frame = memo(function Frame({ rowCount }: { rowCount: number }) {
   const { nameWidth, width, fontScale } = useChart().metrics;
-  const roomy = nameWidth + width >= ROOMY * fontScale;
+  const room = (nameWidth + width) / fontScale;
+  const roomy = room >= ROOM_FOR[useIsLow() ? 'icons' : 'words'];
   return (
     <Fill>
       <ViewToolbar options={<GanttOptions />}>
         <SelectButton />
-        {roomy && <TimeControls inToolbar />}
+        {roomy && <TimeControls inToolbar worded={room >= ROOM_FOR.words} />}
       </ViewToolbar>
       {rowCount > 0 ? <Surface rowCount={rowCount} /> : <NoMatches />}
-      <Bars roomy={roomy} />
+      <Footer roomy={roomy} />
     </Fill>
   );
 });

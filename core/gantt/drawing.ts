@@ -121,6 +121,7 @@ export function linkPaths(
   const height = rowCount * rowHeight;
   // Siblings share their upright, which is then drawn once.
   const [plain, lit] = [new Set<string>(), new Set<string>()];
+  const passing = new Set<number>();
   const yOf = (row: number) => Math.floor((row - firstRow + 0.5) * rowHeight) + 0.5;
   for (const row of links) {
     const parentRow = parentRows[row]!;
@@ -134,6 +135,11 @@ export function linkPaths(
     const parts = isLit ? lit : plain;
     const down = row > parentRow ? 1 : -1;
     const [fromY, toY, near] = [yOf(parentRow), yOf(row), cut(x, width)];
+    // Sorted by name, a large plan has a thousand links that only pass through, on far fewer uprights.
+    if (!isLit && Math.min(fromY, toY) < -2 * BLEED && Math.max(fromY, toY) > height + 2 * BLEED) {
+      if (x < -BEND || passing.has(x + down / 4)) continue;
+      passing.add(x + down / 4);
+    }
     if (route.fromSide && fromY > 0 && fromY < height) {
       parts.add(`M${cut(parent.left - tile.left, width)} ${fromY}H${near + BEND}q-${BEND} 0 -${BEND} ${down * BEND}`);
     }
