@@ -39,13 +39,15 @@ function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: Tas
   return { outline: { indexOf, parentOf, childrenOf, ignoredLinks }, ordered };
 }
 
+const standsAlike = (a: TaskRecord, b: TaskRecord) =>
+  a.deleted === b.deleted && a.order === b.order && a.parentId === b.parentId && a.stamps.parentId === b.stamps.parentId;
+
 /** The current records in the previous order, if no task came, went, moved or was linked. */
 function sameShape(records: Facts['tasks'], previous: Plan): TaskRecord[] | undefined {
   const ordered: TaskRecord[] = [];
   for (const { id, record: before } of previous.tasks) {
     const record = records.get(id);
-    if (!record || record.deleted || record.order !== before.order) return undefined;
-    if (record.parentId !== before.parentId || record.stamps.parentId !== before.stamps.parentId) return undefined;
+    if (!record || (record !== before && !standsAlike(record, before))) return undefined;
     ordered.push(record);
   }
   let live = 0;
