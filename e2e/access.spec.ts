@@ -83,7 +83,7 @@ function clippedTexts(userWords) {
     const [text, element] = [node.data.trim(), node.parentElement];
     if (
       !text ||
-      element.closest('[inert], svg, textarea, [data-testid^="gantt"]') ||
+      element.closest('[aria-hidden="true"], svg, textarea, [data-testid^="gantt"]') ||
       userWords.some((words) => text.includes(words))
     )
       continue;

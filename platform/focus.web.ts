@@ -16,3 +16,18 @@ export const releaseFocus: typeof Native.releaseFocus = () => {
 
 export const focusedInput: typeof Native.focusedInput = () =>
   document.activeElement?.matches('input, textarea') ? (document.activeElement as unknown as View) : null;
+
+// Making the rest of the page inert would do the same, at the price of styling all of it anew.
+export const trapFocus: typeof Native.trapFocus = (view) => {
+  const listener = (event: KeyboardEvent) => {
+    if (event.key !== 'Tab') return;
+    const inside = (view as unknown as HTMLElement).querySelectorAll<HTMLElement>('input, textarea, [tabindex="0"]');
+    const stops = event.shiftKey ? [...inside].reverse() : [...inside];
+    const index = stops.indexOf(document.activeElement as HTMLElement);
+    event.preventDefault();
+    stops[(index + 1) % stops.length]?.focus();
+    if (document.activeElement instanceof HTMLInputElement) document.activeElement.select();
+  };
+  addEventListener('keydown', listener, true);
+  return () => removeEventListener('keydown', listener, true);
+};

@@ -45,6 +45,11 @@
       * {
         scrollbar-width: thin;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #0f1b1b;

@@ -1,8 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { NATIVE_DRIVER } from '@/platform/animation';
-import { SPRING, useTheme, type Hue } from '../theme';
+import type { ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { Squeeze } from '@/platform/Squeeze';
+import { SPRING, themedStyles, useTheme, type Hue } from '../theme';
+import { useGrounds } from '../Touchable';
 
 export type Look = 'filled' | 'outlined' | 'text' | 'solid';
 
@@ -30,25 +30,35 @@ export function Springy({
   children,
   ...props
 }: SpringyProps & { face: StyleProp<ViewStyle>; children: ReactNode }) {
-  const colours = useTheme()[hue];
-  const still = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
-  const springTo = (toValue: number) => () => {
-    if (!still) Animated.spring(scale, { ...SPRING, toValue, useNativeDriver: NATIVE_DRIVER }).start();
-  };
+  const grounds = useGrounds();
+  const styles = useStyles();
   return (
-    <Pressable role="button" onPressIn={springTo(0.95)} onPressOut={springTo(1)} {...props}>
+    <Pressable role="button" {...props}>
       {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => {
         const step = STEPS[look][props.disabled ? 0 : pressed ? 2 : hovered ? 1 : 0];
-        const ground = {
-          backgroundColor: step ? colours[step] : 'transparent',
-          borderWidth: look === 'outlined' ? 1 : 0,
-          borderColor: colours[7],
-          opacity: props.disabled ? 0.4 : 1,
-          transform: [{ scale }],
-        };
-        return <Animated.View style={[face, ground]}>{children}</Animated.View>;
+        const style = [
+          face,
+          grounds[hue + step],
+          look === 'outlined' && styles[hue],
+          props.disabled && styles.disabled,
+        ];
+        return (
+          <Squeeze pressed={pressed} spring={SPRING} style={style}>
+            {children}
+          </Squeeze>
+        );
       }}
     </Pressable>
   );
 }
+
+const useStyles = themedStyles((theme) => {
+  const outline = (hue: Hue) => ({ borderWidth: 1, borderColor: theme[hue][7] });
+  return {
+    accent: outline('accent'),
+    select: outline('select'),
+    danger: outline('danger'),
+    warn: outline('warn'),
+    disabled: { opacity: 0.4 },
+  };
+});

@@ -1,6 +1,6 @@
-import { createContext, memo, use, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { createContext, memo, use, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { coveredProps } from '@/platform/focus';
+import { trapFocus } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
 import { closeLayer, removeLayer, useLayers, type Layer } from './stack';
 
@@ -52,12 +52,15 @@ function controlsOf(id: number, dismiss: Layer['dismiss']): Controls {
 const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; covered: boolean }) {
   const { id, dismiss, closing } = layer;
   const controls = useMemo(() => controlsOf(id, dismiss), [id, dismiss]);
+  const view = useRef<View>(null);
   useBack(controls.dismiss, !closing);
+  useEffect(() => (covered ? undefined : trapFocus(view.current!)), [covered]);
   return (
     <View
+      ref={view}
       style={[StyleSheet.absoluteFill, closing && styles.passive]}
       onAccessibilityEscape={controls.dismiss}
-      {...coveredProps(covered)}
+      aria-hidden={covered}
     >
       <ControlsContext value={controls}>
         <ClosingContext value={closing}>{layer.content}</ClosingContext>
@@ -72,7 +75,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const top = topOf(layers);
   return (
     <View style={styles.host}>
-      <View style={styles.host} {...coveredProps(top !== undefined)}>
+      <View style={styles.host} aria-hidden={top !== undefined}>
         {children}
       </View>
       {layers.map((layer) => (

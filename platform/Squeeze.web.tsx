@@ -1,0 +1,12 @@
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type * as Native from './Squeeze';
+
+const styles = StyleSheet.create({
+  face: { transition: 'transform 250ms cubic-bezier(0.2, 1.2, 0.4, 1)' } as ViewStyle,
+  pressed: { transform: [{ scale: 0.95 }] },
+});
+
+// A browser runs this off the main thread, while an animated view would cost every button time to mount.
+export const Squeeze: typeof Native.Squeeze = ({ pressed, style, children }) => (
+  <View style={[style, styles.face, pressed && styles.pressed]}>{children}</View>
+);
