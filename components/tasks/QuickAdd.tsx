@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { addTasks } from '@/core/edits/add-tasks';
 import { planAfter } from '@/core/edits/preview';
@@ -15,6 +15,7 @@ import { announce } from '@/platform/announce';
 import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { thisDevice } from '@/store/device';
+import type { ProjectStore } from '@/store/project-store';
 import { IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { FieldMessage, Input } from '@/ui/Field';
@@ -25,6 +26,9 @@ import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { tasksShownNow } from '../project/useShownTasks';
 import { LIST_WIDTH } from './TaskRows';
+
+/** What is typed and not yet added outlasts a look at another view. */
+const drafts = new WeakMap<ProjectStore, string>();
 
 /** While the list shows one phase or one resource, new tasks belong there. */
 function placedByFilter(plan: Plan, filter: Filter): Pick<TaskPatch, 'phaseId' | 'resourceIds'> {
@@ -45,10 +49,15 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const present = usePresent();
   const apply = useApply();
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(drafts.get(project) ?? '');
+  useEffect(() => void drafts.set(project, text), [project, text]);
   const [error, setError] = useState<string>();
   const [startsFocused] = useState(project.plan.tasks.length === 0);
-  const lines = readTaskLines(text);
+  const lines = readTaskLines(text, {
+    locale: formats.locale,
+    dateOrder: formats.dateOrder(),
+    calendar: project.plan.calendar,
+  });
   const [first] = lines;
   useShortcut('n', () => input.current?.focus(), UNCOVERED);
 
@@ -104,6 +113,11 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   return (
     <View style={styles.bar}>
       <FieldMessage error={error} />
+      {understood && !error ? (
+        <View style={styles.understood}>
+          <Chip hue="select" label={understood} />
+        </View>
+      ) : null}
       <Row $gap={6} style={styles.line}>
         <Input
           ref={input}
@@ -121,14 +135,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
             setError(undefined);
           }}
           style={styles.input}
-          trailing={
-            first && (
-              <Row $gap={0}>
-                {understood && <Chip hue="select" label={understood} />}
-                <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />
-              </Row>
-            )
-          }
+          trailing={first && <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />}
         />
         <IconButton look="solid" icon="add" label={t.addTask} onPress={openEditor} />
       </Row>
@@ -146,6 +153,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     gap: 4,
   },
+  understood: { position: 'absolute', top: -16, right: 64, pointerEvents: 'none' },
   line: { alignItems: 'flex-end' },
   input: { maxHeight: 130 },
   send: { marginVertical: -1 },

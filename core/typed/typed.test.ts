@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { at } from '../testing/plans';
+import { at, days, planWith } from '../testing/plans';
 import { dayIso } from '../time/iso';
 import { dayOf } from '../time/wall';
 import { readItemLines, readTaskLines } from './task-lines';
@@ -23,11 +23,30 @@ test.each([
   ['Handover, 0d', [{ name: 'Handover', milestone: true }]],
   ['Render in 3d', [{ name: 'Render in 3d' }]],
   ['Order cable, 30m', [{ name: 'Order cable, 30m' }]],
+  ['Fit lamps, 60 W', [{ name: 'Fit lamps, 60 W' }]],
+  ['Order steel, 3 t', [{ name: 'Order steel, 3 t' }]],
+  ['Peindre, 3j', [{ name: 'Peindre, 3j' }]],
+  ['Streichen,3t', [{ name: 'Streichen', duration: days(3) }]],
+  ['2027', [{ name: '2027' }]],
+  [
+    '1.1\tDig\t5 days?\nA-10\tFill\t3',
+    [
+      { name: 'Dig', duration: days(5) },
+      { name: 'Fill', notes: '3' },
+    ],
+  ],
+  ['Task\tDays\tStart\r\nDig\t3\t2027-04-05\r\n', [{ name: 'Dig', duration: days(3), start: at('2027-04-05 09:00') }]],
+  ['Dig\t5.4.2027\t07.04.2027', [{ name: 'Dig', start: at('2027-04-05 09:00'), end: at('2027-04-07 17:00') }]],
+  [
+    'Dig\t"Mind the\n""old"" pipe"\n"Big" door\t',
+    [{ name: 'Dig', notes: 'Mind the\n"old" pipe' }, { name: '"Big" door' }],
+  ],
   ['1. floor', [{ name: '1. floor' }]],
   ['- One\r\n\r\n2) Two\n- [x] Three\n•\tFour\n', ['One', 'Two', 'Three', 'Four'].map((name) => ({ name }))],
   ['7\tRoof\tAna\t2 weeks', [{ name: 'Roof', notes: 'Ana', duration: { value: 2, unit: 'week' } }]],
 ])('lines: %j', (text, expected) => {
-  expect(readTaskLines(text)).toEqual(expected);
+  const habits = { locale: 'de', dateOrder: 'dmy', calendar: planWith().calendar };
+  expect(readTaskLines(text, habits)).toEqual(expected);
 });
 
 test('dates are read in the region’s order, or as ISO', () => {
