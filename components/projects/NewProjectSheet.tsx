@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { createProject } from '@/core/edits/project';
+import { createProject, OFFICE_WEEK } from '@/core/edits/project';
+import { problemAt, type Problem } from '@/core/model/problems';
+import type { CalendarSettings } from '@/core/time/calendar';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { projectMessages } from '@/i18n/messages/projects';
@@ -11,22 +13,27 @@ import { Field } from '@/ui/Field';
 import { useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { openProject } from '../shell/navigation';
+import { CalendarFields } from '../settings/CalendarFields';
+import { readHours } from '../settings/form';
 import { startingZone } from '../settings/zones';
 
-/** Asks for the name only. The calendar starts as an office week in the device's zone. */
+/** A name is enough: the calendar starts as an office week in the device's zone. */
 export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
   const t = useMessages(projectMessages);
   const common = useMessages(commonMessages);
   const problemText = useProblemText();
   const { close } = useOverlay();
   const [name, setName] = useState('');
-  const [error, setError] = useState<string>();
+  const [calendar, setCalendar] = useState<CalendarSettings>(() => ({ ...OFFICE_WEEK, timeZone: startingZone() }));
+  const [problems, setProblems] = useState<readonly Problem[]>([]);
+  const [failed, setFailed] = useState(false);
+  const errorAt = (field: string) => problemText(problemAt(problems, field));
   const [saving, setSaving] = useState(false);
 
   async function create() {
     if (saving) return;
-    const outcome = createProject({ name, timeZone: startingZone() }, workspace.device);
-    if (!outcome.ok) return setError(problemText(outcome.problems[0]));
+    const outcome = createProject({ name, ...calendar, ...readHours(calendar) }, workspace.device);
+    if (!outcome.ok) return setProblems(outcome.problems);
     setSaving(true);
     try {
       await workspace.createProject(outcome.id, outcome.changes);
@@ -34,7 +41,7 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
       close();
       openProject(outcome.id, 'tasks');
     } catch {
-      setError(t.notCreated);
+      setFailed(true);
       setSaving(false);
     }
   }
@@ -49,14 +56,22 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
       <Field
         label={common.name}
         value={name}
-        error={error}
+        error={failed ? t.notCreated : errorAt('name')}
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"
         onSubmitEditing={create}
         onChangeText={(text) => {
           setName(text);
-          setError(undefined);
+          setProblems([]);
+        }}
+      />
+      <CalendarFields
+        form={calendar}
+        errorAt={errorAt}
+        onChange={(change) => {
+          setCalendar((current) => ({ ...current, ...change }));
+          setProblems([]);
         }}
       />
     </Sheet>

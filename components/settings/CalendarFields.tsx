@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { CalendarSettings } from '@/core/time/calendar';
 import { useFormats, useMessages } from '@/i18n';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { Button } from '@/ui/Button';
@@ -10,13 +11,13 @@ import { present } from '@/ui/Overlay';
 import { Picker } from '@/ui/Picker';
 import { Text } from '@/ui/Text';
 import { zoneLabel } from '../project/useForeignZone';
-import { tidyClock, type SettingsForm } from './form';
+import { tidyClock } from './form';
 import { searchZones, startingZone } from './zones';
 
 interface Props {
-  form: SettingsForm;
+  form: CalendarSettings;
   errorAt(field: string): string | undefined;
-  onChange(patch: Partial<SettingsForm>): void;
+  onChange(patch: Partial<CalendarSettings>): void;
 }
 
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];

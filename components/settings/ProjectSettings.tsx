@@ -14,6 +14,7 @@ import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
+import { Toggle } from '@/ui/Toggle';
 import { useHoldSession } from '../account/context';
 import { ItemAdder, NO_NEW_ITEMS } from '../lists/ItemAdder';
 import { usePlan, useProject } from '../project/context';
@@ -41,6 +42,7 @@ export function ProjectSettings() {
   const [form, setForm] = useState(opening);
   const [newPhases, setNewPhases] = useState(NO_NEW_ITEMS);
   const [newResources, setNewResources] = useState(NO_NEW_ITEMS);
+  const [followHours, setFollowHours] = useState(false);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const change = (patch: Partial<SettingsForm>) => setForm((current) => ({ ...current, ...patch }));
 
@@ -49,7 +51,7 @@ export function ProjectSettings() {
   const resources = [...form.resources];
   for (const { id, text } of newResources.items)
     resources.push({ id, name: text, colour: nextResourceColour(resources) });
-  const outcome = saveSettings(plan, settingsPatch(opening, { ...form, phases, resources }));
+  const outcome = saveSettings(plan, { ...settingsPatch(opening, { ...form, phases, resources }), followHours });
   const problems = outcome.ok ? [] : outcome.problems;
   const errorAt = (field: string, item?: string) => {
     const problem = problemAt(problems, field, item);
@@ -86,6 +88,9 @@ export function ProjectSettings() {
           <Section title={t.calendar}>
             <Card>
               <CalendarFields form={form} errorAt={errorAt} onChange={change} />
+              {outcome.ok && outcome.tasksAtEdges > 0 && (
+                <Toggle label={t.followHours(outcome.tasksAtEdges)} on={followHours} onChange={setFollowHours} />
+              )}
               <FieldMessage hint={outcome.ok && outcome.tasksMoved ? t.recalculates(outcome.tasksMoved) : undefined} />
             </Card>
           </Section>

@@ -1,16 +1,13 @@
 import type { PhaseItem, ResourceItem, SettingsPatch } from '@/core/edits/project';
 import { sameValue } from '@/core/model/groups';
 import type { Plan } from '@/core/plan/plan';
+import type { CalendarSettings } from '@/core/time/calendar';
 import { clockText } from '@/core/time/wall';
 import { readClock } from '@/core/typed/values';
 
 /** Project settings as they are typed. */
-export interface SettingsForm {
+export interface SettingsForm extends CalendarSettings {
   name: string;
-  timeZone: string;
-  workDays: readonly number[];
-  workStart: string;
-  workEnd: string;
   phases: readonly PhaseItem[];
   resources: readonly ResourceItem[];
 }
@@ -26,16 +23,21 @@ export function tidyClock(text: string): string {
   return Number.isNaN(minutes) ? text : clockText(minutes);
 }
 
+/** The hours as the rules take them. A day that ends at 00:00 ends at midnight. */
+export function readHours({ workStart, workEnd }: CalendarSettings): Pick<CalendarSettings, 'workStart' | 'workEnd'> {
+  return { workStart: tidyClock(workStart), workEnd: tidyClock(workEnd).replace('00:00', '24:00') };
+}
+
 /** Only what differs from the opening values, so that saving overwrites nothing that another device changed. */
 export function settingsPatch(opening: SettingsForm, form: SettingsForm): SettingsPatch {
   const changed = <Value>(before: Value, after: Value) => (sameValue(before, after) ? undefined : after);
-  const closes = tidyClock(form.workEnd);
+  const hours = readHours(form);
   return {
     name: changed(opening.name, form.name),
     timeZone: changed(opening.timeZone, form.timeZone),
     workDays: changed(opening.workDays, form.workDays),
-    workStart: changed(opening.workStart, tidyClock(form.workStart)),
-    workEnd: changed(opening.workEnd, closes === '00:00' ? '24:00' : closes),
+    workStart: changed(opening.workStart, hours.workStart),
+    workEnd: changed(opening.workEnd, hours.workEnd),
     phases: { from: opening.phases, to: form.phases },
     resources: { from: opening.resources, to: form.resources },
   };

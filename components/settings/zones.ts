@@ -5,6 +5,9 @@ import { deviceTimeZone } from '@/platform/region';
 import type { Option } from '@/ui/Picker';
 import { zoneLabel } from '../project/useForeignZone';
 
+/** The list has this one under a name that no engine knows. */
+const MISNAMED = 'Europe/Zaporizhzhia';
+
 /** The zone of a new project. */
 export function startingZone(): string {
   const name = deviceTimeZone();
@@ -16,6 +19,7 @@ export function searchZones(text: string, first: readonly string[]): Option[] {
   const cities = new Map(zoneList.map((zone) => [zone.tzCode, zone.name]));
   const needle = foldText(text);
   return [...new Set([...first, 'UTC', ...cities.keys()])]
+    .filter((id) => id !== MISNAMED)
     .map((id) => ({ id, name: zoneLabel(id), detail: cities.get(id) }))
     .filter(({ name, detail = '' }) => foldText(`${name} ${detail}`).includes(needle));
 }

@@ -90,6 +90,18 @@ describe('settings', () => {
     expect(datesOf(after(plan, outcome), 'A')).toEqual(['2027-03-02 09:00', '2027-03-04 13:00']);
   });
 
+  test('tasks keep their start under new hours, unless they are to follow them', () => {
+    const day = planWith([{ name: 'A' }, { name: 'M', milestone: true }]);
+    const hours = { workStart: '07:00', workEnd: '16:00' };
+    expect(datesOf(after(day, saveSettings(day, hours)), 'A')).toEqual(['2027-03-01 09:00', '2027-03-02 09:00']);
+    const followed = after(day, saveSettings(day, { ...hours, followHours: true }));
+    expect([...datesOf(followed, 'A'), datesOf(followed, 'M')[0]]).toEqual([
+      '2027-03-01 07:00',
+      '2027-03-01 16:00',
+      '2027-03-01 16:00',
+    ]);
+  });
+
   test('the tasks of a deleted phase or resource stay', () => {
     const gone = { phases: { from: plan.phases, to: [] }, resources: { from: plan.resources, to: [] } };
     expect(after(plan, saveSettings(plan, gone)).tasks).toMatchObject([{ phaseId: null, resourceIds: [] }]);

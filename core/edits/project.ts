@@ -2,9 +2,10 @@ import { nextResourceColour } from '../model/colours';
 import { refuse } from '../model/problems';
 import { NO_FACTS } from '../model/records';
 import { calendarProblems, fieldProblems } from '../model/rules';
-import type { Plan } from '../plan/plan';
-import { createCalendar, type CalendarSettings } from '../time/calendar';
+import type { Plan, Task } from '../plan/plan';
+import { createCalendar, isAtClose, type Calendar, type CalendarSettings } from '../time/calendar';
 import { isWithinYears, spanOf } from '../time/schedule';
+import { minuteOfDay, type Wall } from '../time/wall';
 import { Draft, type EditContext, type Outcome } from './draft';
 import { listProblems, writeList, type ListEdit } from './lists';
 
@@ -22,6 +23,8 @@ export interface SettingsPatch extends Partial<CalendarSettings> {
   name?: string;
   phases?: ListEdit<PhaseItem>;
   resources?: ListEdit<ResourceItem>;
+  /** Working tasks that start at the opening, and milestones at the close, go to the new ones. */
+  followHours?: boolean;
 }
 
 export const OFFICE_WEEK = { workDays: [1, 2, 3, 4, 5], workStart: '09:00', workEnd: '17:00' };
@@ -49,8 +52,15 @@ export function createProject(
   return draft.doneWith({ id });
 }
 
+/** The same edge of the day under new hours, for a working task that stands at one. */
+function startAtNewEdge(task: Task, former: Calendar, calendar: Calendar): Wall {
+  if (task.durationMode !== 'working') return task.start;
+  if (task.milestone && isAtClose(former, task.start)) return task.start + calendar.closes - former.closes;
+  return minuteOfDay(task.start) === former.opens ? task.start + calendar.opens - former.opens : task.start;
+}
+
 /** A new calendar is one change: every task's dates are derived from it. */
-export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<{ tasksMoved: number }> {
+export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<{ tasksMoved: number; tasksAtEdges: number }> {
   const name = patch.name?.trim();
   const settings = calendarWith(plan.project, patch);
   const problems = [
@@ -64,10 +74,15 @@ export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<{ tasksM
   const draft = new Draft(plan.facts);
   draft.update('project', plan.project.id, settings);
   let tasksMoved = 0;
+  let tasksAtEdges = 0;
   if (draft.touches('project', plan.project.id)) {
     const calendar = createCalendar(settings);
     for (const task of plan.tasks) {
-      const span = spanOf(calendar, task.record);
+      const start = startAtNewEdge(task, plan.calendar, calendar);
+      const follows = patch.followHours && start !== task.start;
+      const span = spanOf(calendar, follows ? { ...task.record, start } : task.record);
+      if (follows) draft.update('tasks', task.id, { start: span.start });
+      if (start !== task.start) tasksAtEdges++;
       if (!isWithinYears(span) && isWithinYears(task)) return refuse('workEnd', 'outsideYears');
       if (span.start !== task.start || span.end !== task.end) tasksMoved++;
     }
@@ -75,7 +90,7 @@ export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<{ tasksM
   draft.update('project', plan.project.id, { name });
   if (patch.phases) writeList(plan.facts, draft, 'phases', patch.phases);
   if (patch.resources) writeList(plan.facts, draft, 'resources', patch.resources);
-  return draft.doneWith({ tasksMoved });
+  return draft.doneWith({ tasksMoved, tasksAtEdges });
 }
 
 export function addPhase(plan: Plan, id: string, name: string): Outcome {
