@@ -33,7 +33,14 @@ const LINKING: LinkingOptions<StackParams> = {
 };
 
 // Without a bounded card, a list in a browser would mount all its rows. Swiping back would fight the charts.
-const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  gestureEnabled: false,
+
+  cardStyle: { flex: 1 },
+};
+// A detached list would do the same, and lose its place.
+const OVER_THE_VIEW = { detachPreviousScreen: false };
 const DOCUMENT_TITLE = { formatter: () => 'Gantry' };
 
 let lastRouteKey: string | undefined;
@@ -64,7 +71,7 @@ export function Navigator() {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="projects" component={ProjectsScreen} />
         <Stack.Screen name="project" component={ProjectScreen} />
-        <Stack.Screen name="settings" component={SettingsScreen} />
+        <Stack.Screen name="settings" component={SettingsScreen} options={OVER_THE_VIEW} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,6 +10,7 @@ import { resolveLanguage } from '@/i18n/language';
 import { describePage } from '@/platform/page';
 import { useDeviceLanguageTags } from '@/platform/region';
 import { usePreferences } from '@/store/preferences';
+import { TapShield } from '@/ui/Overlay/TapShield';
 import { DARK, LIGHT, ThemeProvider } from '@/ui/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
@@ -30,7 +31,7 @@ export function Providers({ children }: { children: ReactNode }) {
           <ThemeProvider theme={theme}>
             <LanguageProvider language={language}>
               <StatusBar style={theme.dark ? 'light' : 'dark'} />
-              {children}
+              <TapShield>{children}</TapShield>
             </LanguageProvider>
           </ThemeProvider>
         </KeyboardProvider>

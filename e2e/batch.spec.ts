@@ -64,6 +64,10 @@ test('tasks that would end before they start are skipped, named and left selecte
   await expect(gantry.row('Garden')).toContainText(/1 day( · )?0%/);
   await gantry.tap('Details');
   await expect(page.getByRole('dialog')).toContainText(/GuttersIt would end before its start.*RoofPercent left out/);
+  await gantry.tap('Close');
+  await bar(page).getByRole('button', { name: 'Undo' }).tap();
+  await expect(gantry.row('Walls')).toContainText('1 day');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('hidden rows stay selected and are edited, and the whole plan slips past completed tasks', async ({

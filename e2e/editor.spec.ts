@@ -49,11 +49,11 @@ test('pickers link, and create phases and resources @both', async ({ page, gantr
   await gantry.tap('Create “Shell”');
   await gantry.tap('Resources: No resource');
   await gantry.field('Search').tap();
-  await page.keyboard.type('Ana\nBen\n');
+  await page.keyboard.type('Anabel\nAna\nana\nBen');
   await gantry.tap('Done');
   await gantry.field('Add to-do').fill('Typed, not added');
   await gantry.save();
-  await expect(gantry.row('Roof')).toContainText(/Shell.*Ana.*Ben.*0\/1.*Garden/);
+  await expect(gantry.row('Roof')).toContainText(/Shell.*AnabelAnaBen.*0\/1.*Garden/);
 });
 
 test('children may follow a parent’s end; a parent is duplicated, or deleted with or without them', async ({
@@ -95,4 +95,25 @@ test('the 101st to-do is refused, and the field stays in sight when a keyboard t
   await page.setViewportSize({ width: 360, height: 400 });
   await expect(gantry.field('Add to-do')).toBeInViewport({ ratio: 1 });
   await expect(gantry.button('Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('Back, a swipe down and a reload each ask before unsaved input goes', async ({ page, gantry, touch }) => {
+  await gantry.open(FAMILY, { view: '' });
+  await gantry.goTo('Tasks');
+  await gantry.edit('Garden');
+  await gantry.field('Duration').fill('4');
+  const cdp = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory');
+  await cdp.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await gantry.tap('Keep editing');
+  await expect(page).toHaveURL(/tasks$/);
+
+  const title = await touch.down(gantry.field('Name'));
+  await touch.move({ x: title.x, y: title.y + 120 });
+  await touch.drop();
+  await gantry.tap('Keep editing');
+  const holdsPage = () => !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+  expect(await page.evaluate(holdsPage)).toBe(true);
+  await gantry.save();
+  expect(await page.evaluate(holdsPage)).toBe(false);
 });

@@ -107,11 +107,17 @@ test('in 2,000 rows: few are mounted, a drag scrolls at the edge, and edits keep
   await gantry.field('% complete').fill('30');
   await gantry.save();
   expect(await pointOf(gantry.row('T2'))).toEqual(place);
+  await gantry.tap('Project settings');
+  await gantry.tap('Close');
+  await expect(gantry.row('T2')).toBeInViewport();
+  expect((await gantry.rowIds()).length).toBeLessThan(40);
+  await gantry.field('Quick add').fill('One too many');
   await gantry.goTo('Dashboard');
   await gantry.goTo('Tasks');
   await expect(gantry.row('T2')).toBeInViewport();
 
-  await gantry.field('Quick add').fill('One too many');
+  await gantry.field('Search').fill('T1');
+  await expect(gantry.row('T1')).toBeInViewport();
   await gantry.tap('Add');
   await expect(page.getByText('A project holds up to 2,000 tasks')).toBeVisible();
   await expect(gantry.field('Quick add')).toHaveValue('One too many');

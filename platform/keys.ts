@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, type GestureResponderEvent } from 'react-native';
 
-/** Android's Back, or Esc in a browser. Of the enabled handlers, only the one enabled last is called. */
+/** Android's Back, or a browser's Back and Esc. Of the enabled handlers, only the one enabled last is called. */
 export function useBack(handler: () => void, enabled = true): void {
   const onBack = useEffectEvent(handler);
   useEffect(() => {

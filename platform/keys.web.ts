@@ -6,6 +6,14 @@ const backHandlers: (() => void)[] = [];
 // Listeners capture, because text inputs stop key events from bubbling.
 addEventListener('keydown', (event) => event.key === 'Escape' && !event.isComposing && backHandlers.at(-1)?.(), true);
 
+// The browser's Back button too, where the browser lets a page answer it.
+(globalThis as { navigation?: EventTarget }).navigation?.addEventListener('navigate', (event) => {
+  const { navigationType, userInitiated } = event as Event & { navigationType: string; userInitiated: boolean };
+  if (navigationType !== 'traverse' || !userInitiated || !event.cancelable || backHandlers.length === 0) return;
+  event.preventDefault();
+  backHandlers.at(-1)?.();
+});
+
 // React Native for Web lets Space press only buttons, while keyboard users expect it of all these.
 addEventListener('keydown', (event) => {
   const control = event.target as HTMLElement;

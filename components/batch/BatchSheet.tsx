@@ -59,7 +59,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
     // Without an exit, the first frame after Apply shows the result.
     remove();
     haptics.complete();
-    const exceptions = { skipped, leftOut };
+    const exceptions = { skipped, leftOut, changed };
     const undone = skipped.length ? skipped : changed ? [] : leftOut.map(({ task }) => task);
     if (undone.length)
       selectOnly(

@@ -13,6 +13,7 @@ import { anchorOf } from '@/ui/Menu';
 import { Text } from '@/ui/Text';
 import { SPRING, useTheme } from '@/ui/theme';
 import { usePref, usePresent, useProjectState } from '../project/context';
+import { useHistory } from '../project/useApply';
 import { useFilteredTasks } from '../project/useShownTasks';
 import type { Tab } from '../shell/navigation';
 import { TOP_BAR_HEIGHT, usePanelInsets } from '../shell/Screen';
@@ -39,6 +40,9 @@ export function SelectionBar({ tab }: { tab: Tab }) {
   const said = hidden ? `${t.selected(selected)}, ${t.hidden(hidden)}` : t.selected(selected);
   useEffect(() => announce(said), [said]);
   useBack(endSelection);
+  const { undo } = useHistory();
+  // The bar hides the top bar's Undo, just when a partial result may call for it.
+  const offersUndo = useSelection(({ exceptions }) => Boolean(exceptions?.changed));
 
   const lift = useSharedValue(-TOP_BAR_HEIGHT - top);
   useEffect(() => lift.set(withSpring(0, { ...SPRING, energyThreshold: 1e-5 })), [lift]);
@@ -58,6 +62,7 @@ export function SelectionBar({ tab }: { tab: Tab }) {
             </Text>
           )}
         </Fill>
+        {offersUndo && <IconButton hue="select" icon="undo" label={common.undo} onPress={undo} />}
         <IconButton
           hue="select"
           icon="playlistAddCheck"

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { extentOf } from '@/core/queries/summary';
+import { snapStart } from '@/core/time/schedule';
 import { clockText, dayOf, lastDayOf } from '@/core/time/wall';
 import { readNumber } from '@/core/typed/values';
 import { useFormats, useMessages } from '@/i18n';
@@ -9,6 +10,7 @@ import { fieldMessages } from '@/i18n/messages/fields';
 import { IconButton } from '@/ui/Button';
 import { Toggle } from '@/ui/Toggle';
 import { DateButton, NumberInput, UnitButton } from '../editor/fields/inputs';
+import { readTiming } from '../editor/fields/typed';
 import { useProjectState } from '../project/context';
 import { BatchRow, useNowNote, type BatchFieldsProps } from './BatchRow';
 import { hasText } from './form';
@@ -69,7 +71,13 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
   const editor = useMessages(editorMessages);
   const formats = useFormats();
   const now = useNowNote(tasks);
-  const usualTime = useProjectState(({ plan }) => plan.calendar[field === 'start' ? 'opens' : 'closes']);
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const usualTime = calendar[field === 'start' ? 'opens' : 'closes'];
+  const { start } = readTiming(calendar, { start: field === 'start' ? form.start : undefined }).timing;
+  const snapped =
+    start === undefined
+      ? undefined
+      : tasks.map((task) => snapStart(calendar, start, task)).find((wall) => wall !== start);
   const value = form[field];
   const extent = extentOf(tasks);
   const follows = form[field === 'start' ? 'end' : 'start'] && hasText(form.duration);
@@ -94,6 +102,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
       label={t[field]}
       note={blocked ?? shared}
       error={errorAt(field)}
+      hint={snapped === undefined ? undefined : editor.startMoved(formats.dateTime(snapped))}
       onClear={value !== undefined && (() => set({ [field]: undefined }))}
       below={
         value && (

@@ -4,7 +4,7 @@ import type { batchMessages } from '@/i18n/messages/batch';
 type Words = (typeof batchMessages)['en'];
 
 /** The tasks that a batch does not change as asked. */
-export type Exceptions = Pick<BatchReport, 'skipped' | 'leftOut'>;
+export type Exceptions = Pick<BatchReport, 'skipped' | 'leftOut' | 'changed'>;
 
 export const partlyChanged = ({ leftOut }: Exceptions): number => new Set(leftOut.map(({ task }) => task)).size;
 

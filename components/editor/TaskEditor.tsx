@@ -7,6 +7,7 @@ import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
+import { DRAG_HANDLE } from '@/platform/touch';
 import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage, Input } from '@/ui/Field';
@@ -82,7 +83,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
           autoFocus={isNew && name === ''}
           submitBehavior="blurAndSubmit"
           onChangeText={(text) => set({ name: text.replace(/\s*\n\s*/g, ' ') })}
-          style={styles.name}
+          style={[DRAG_HANDLE, styles.name]}
         />
       </Row>
       <Row style={styles.nameMessage}>
@@ -162,7 +163,8 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
 }
 
 const styles = StyleSheet.create({
-  name: { maxHeight: 104, paddingVertical: 7 },
+  // A swipe on the name is the sheet's.
+  name: { cursor: 'auto', maxHeight: 104, paddingVertical: 7 },
   nameMessage: { paddingHorizontal: 12 },
   notes: { minHeight: 66, textAlignVertical: 'top' },
 });

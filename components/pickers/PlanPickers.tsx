@@ -17,18 +17,14 @@ import { usePlan, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 
 /** Lets a picker's search text become a new phase or resource, which is then picked. */
-function useCreation(
-  existing: readonly Option[],
-  add: (plan: Plan, id: string, name: string) => Outcome,
-  onPick: (id: string) => void,
-) {
+function useCreation(add: (plan: Plan, id: string, name: string) => Outcome, onPick: (id: string) => void) {
   const t = useMessages(settingsMessages);
   const project = useProject();
   const apply = useApply();
   const problemText = useProblemText();
   return {
     hint: t.findOrCreate,
-    exists: (name: string) => existing.some((option) => foldText(option.name) === foldText(name)),
+    isNamed: (option: Option, name: string) => foldText(option.name) === foldText(name),
     create(name: string) {
       const id = newId();
       const outcome = add(project.plan, id, name);
@@ -61,7 +57,7 @@ export function PhasePicker({ value, onPick }: SingleProps) {
       search={(text) => withNone(t.noPhase, phases, text)}
       chosenIds={chosen(value)}
       onPick={(id) => onPick(id || null)}
-      creation={useCreation(phases, addPhase, onPick)}
+      creation={useCreation(addPhase, onPick)}
     />
   );
 }
@@ -82,7 +78,7 @@ export function ResourcePicker({ title, value, among, onChange }: ResourcePicker
     setIds(next);
     onChange(next);
   };
-  const creation = useCreation(resources, addResource, toggle);
+  const creation = useCreation(addResource, toggle);
   return (
     <Picker
       multiple

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   sidebar: { flex: 1, padding: 10, gap: 5 },
   brand: { minHeight: 56, paddingHorizontal: 10 },
   badge: { paddingHorizontal: 14, paddingBottom: 5 },
-  section: { paddingHorizontal: 12, paddingTop: 20, paddingBottom: 6 },
+  section: { paddingHorizontal: 12, marginTop: 20, marginBottom: 6 },
 });

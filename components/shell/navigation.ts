@@ -2,6 +2,7 @@ import { createNavigationContainerRef, type NavigatorScreenParams } from '@react
 import { create } from 'zustand';
 import { haptics } from '@/platform/haptics';
 import type { IconName } from '@/ui/Icon';
+import { dismissToast } from '@/ui/Toast';
 
 export const TABS = ['dashboard', 'tasks', 'gantt', 'calendar', 'todo', 'reports'] as const;
 export type Tab = (typeof TABS)[number];
@@ -55,6 +56,8 @@ export function openProject(projectId: string, tab: Tab = 'dashboard'): void {
 }
 
 export function openSettings(projectId: string): void {
+  // It would lie on the form.
+  dismissToast();
   leave();
   navigation.navigate('settings', { projectId }, { pop: true });
 }

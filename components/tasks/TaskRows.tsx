@@ -16,6 +16,9 @@ import { TaskRow } from './TaskRow';
 import { useRowActions } from './useRowActions';
 
 export const LIST_WIDTH = 860;
+const NEW_LIST_ON = ['searchText', 'filter', 'sortKey', 'groupByStatus'] as const;
+/** Lets the last row scroll clear of a toast. */
+const TOAST_ROOM = 70;
 const COLUMNS_FROM = 700;
 /** FlashList would otherwise follow a row that an edit sorts elsewhere. */
 const KEEP_OFFSET = { disabled: true };
@@ -68,8 +71,18 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
     const index = rows.findIndex((row) => rowKey(row) === addedId);
     const visible = list.current?.computeVisibleIndices();
     if (index < 0 || !visible || (index > visible.startIndex && index < visible.endIndex)) return;
-    void list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+    void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
   }, [addedId, rows]);
+
+  // Another search, filter or order is another list, read from its top.
+  useEffect(
+    () =>
+      project.state.subscribe(({ prefs }, before) => {
+        if (NEW_LIST_ON.some((key) => prefs[key] !== before.prefs[key]))
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
+    [project],
+  );
 
   const dragList: DragList = {
     count: rows.length,
@@ -105,7 +118,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
           {...DRAG_HIDES_KEYBOARD}
-          contentContainerStyle={{ paddingHorizontal: inset, paddingBottom: 8 }}
+          contentContainerStyle={{ paddingHorizontal: inset, paddingBottom: TOAST_ROOM }}
           onScroll={() => topRows.set(project, list.current?.getFirstVisibleIndex() ?? 0)}
         />
       </Reorder>

@@ -32,7 +32,7 @@ export const batchMessages = defineMessages({
     deleteTasks: (n: number) => en(n, 'Delete # task', 'Delete # tasks'),
     nothingYet: 'Only what you set is applied',
     noChange: 'Nothing would change',
-    willChange: (n: number) => en(n, '# changes', '# change'),
+    willChange: (n: number) => en(n, '# task changes', '# change'),
     willMove: (n: number) => en(n, '# child moves', '# children move'),
     willSkip: (n: number) => en(n, '# skipped'),
     changed: (n: number) => en(n, 'Changed # task', 'Changed # tasks'),

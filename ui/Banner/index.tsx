@@ -19,7 +19,7 @@ const Box = styled.View`
   background-color: ${({ theme }) => theme.danger[3]};
 `;
 
-const TEXT = { minWidth: 200 };
+const TEXT = { minWidth: 150 };
 
 interface BannerProps {
   text: string;

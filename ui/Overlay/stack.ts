@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 import { releaseFocus } from '@/platform/focus';
+import { shieldLastTap } from './TapShield';
 
 export interface Layer {
   id: number;
@@ -29,6 +30,7 @@ export function present(content: ReactNode): void {
     restoreFocus: releaseFocus(),
     dismiss: { current: () => closeLayer(id) },
   };
+  shieldLastTap();
   update((layers) => [...layers, layer]);
 }
 
@@ -37,6 +39,7 @@ export function closeLayer(id: number): void {
   if (!layer || layer.closing) return;
   releaseFocus();
   layer.restoreFocus();
+  shieldLastTap();
   update((layers) => layers.map((other) => (other === layer ? { ...layer, closing: true } : other)));
 }
 

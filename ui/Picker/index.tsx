@@ -32,7 +32,7 @@ interface PickerProps {
   multiple?: boolean;
   onPick(id: string): void;
   /** Lets the search text become a new option. `create` gives an error message, or nothing if it worked. */
-  creation?: { hint: string; exists(name: string): boolean; create(name: string): string | undefined };
+  creation?: { hint: string; isNamed(option: Option, name: string): boolean; create(name: string): string | undefined };
 }
 
 const ROW_HEIGHT = 48;
@@ -47,31 +47,37 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
   const options = useMemo(() => search(text), [search, text]);
   const [height] = useState(() => Math.max(3, Math.min(options.length + 1, 7.5)) * ROW_HEIGHT);
   const name = text.trim();
-  const creatable = creation && name !== '' && !creation.exists(name);
+  const creatable = creation && name !== '' && !options.some((option) => creation.isNamed(option, name));
 
-  const finish = () => (multiple ? setText('') : close());
   const pick = (id: string) => {
     onPick(id);
     if (!multiple) close();
   };
-  const create = () => {
+  /** Each says whether it worked. */
+  const create = (): boolean => {
     const refusal = creation?.create(name);
     setError(refusal);
-    if (!refusal) finish();
+    if (refusal) return false;
+    setText('');
+    if (!multiple) close();
+    return true;
   };
-  const submit = () => {
-    if (name && options[0]) {
-      onPick(options[0].id);
-      finish();
-    } else if (creatable) create();
+  const takeTyped = (): boolean => {
+    if (creatable) return create();
+    const match = name ? (options.find((option) => creation?.isNamed(option, name)) ?? options[0]) : undefined;
+    if (match && !(multiple && chosenIds.includes(match.id))) pick(match.id);
+    if (match) setText('');
+    return true;
   };
+  // Text that finds options was a search; text that finds none is a name to keep.
+  const done = () => (options.length > 0 || takeTyped()) && close();
 
   return (
     <Sheet
       title={title}
       width={440}
       unscrolled
-      footer={multiple && <Button large look="solid" label={t.done} onPress={close} />}
+      footer={multiple && <Button large look="solid" label={t.done} onPress={done} />}
     >
       <View style={styles.search}>
         <Row>
@@ -84,7 +90,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
             autoFocus={wide && !FOCUS_RAISES_KEYBOARD}
             autoCorrect={false}
             submitBehavior="submit"
-            onSubmitEditing={submit}
+            onSubmitEditing={takeTyped}
             onChangeText={(typed) => {
               setText(typed);
               setError(undefined);

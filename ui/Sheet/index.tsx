@@ -1,13 +1,15 @@
-import type { ReactNode, Ref } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
+import { useClosingGuard } from '../Confirm/useClosingGuard';
 import { Fill } from '../Layout';
 import { KeyboardRoom, useIsCramped } from '../Layout/KeyboardRoom';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
-import { ScrollArea, type Scroller } from '../ScrollArea';
+import { ScrollArea } from '../ScrollArea';
 import { Text } from '../Text';
 import { useIsWide } from '../theme';
 import { BottomCard } from './BottomCard';
@@ -20,36 +22,49 @@ interface SheetProps {
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
   width?: number;
-  /** The content holds unsaved input, so the sheet cannot be swiped away. */
+  /** The content holds unsaved input, so a swipe or a reload asks first. */
   pinned?: boolean;
   /** The content brings its own list. */
   unscrolled?: boolean;
-  scroller?: Ref<Scroller>;
   children: ReactNode;
 }
 
+const SWIPE = 50;
+
 /** The floating card for `present`: a bottom sheet on phones, and centred in wide windows. */
-export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, scroller, children }: SheetProps) {
+export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, children }: SheetProps) {
   const t = useMessages(commonMessages);
   const { dismiss } = useOverlay();
   const wide = useIsWide();
   const cramped = useIsCramped();
+  useClosingGuard(pinned ?? false);
+  const swipeDown = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .enabled(!wide)
+        .activeOffsetY(12)
+        .onEnd(({ translationY }, success) => void (success && translationY > SWIPE && dismiss())),
+    [wide, dismiss],
+  );
   const card = (
     <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-      <View style={styles.header}>
-        {header ?? (
-          <Fill style={styles.title}>
-            <Text variant="title" tone="accent" role="heading" aria-level={2}>
-              {title}
-            </Text>
-          </Fill>
-        )}
-        <IconButton icon="close" label={t.close} onPress={dismiss} />
-      </View>
+      <GestureDetector gesture={swipeDown} userSelect="auto">
+        <View collapsable={false} style={styles.header}>
+          {header ?? (
+            <Fill style={styles.title}>
+              <Text variant="title" tone="accent" role="heading" aria-level={2}>
+                {title}
+              </Text>
+            </Fill>
+          )}
+          <IconButton icon="close" label={t.close} onPress={dismiss} />
+        </View>
+      </GestureDetector>
       {unscrolled ? (
         children
       ) : (
-        <ScrollArea ref={scroller} style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollArea style={styles.scroll} contentContainerStyle={styles.content}>
           {children}
         </ScrollArea>
       )}

@@ -7,6 +7,7 @@ import { announce } from '@/platform/announce';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { useIsCovered } from '../Overlay';
+import { shieldLastTap } from '../Overlay/TapShield';
 import { Text } from '../Text';
 import { OVERLAY_SHADOW, useTheme } from '../theme';
 
@@ -65,6 +66,7 @@ function ToastCard({ text, detail, error, actions = [] }: Notice) {
             look="outlined"
             hue={error ? 'danger' : 'accent'}
             onPress={() => {
+              shieldLastTap();
               dismissToast();
               onPress();
             }}
