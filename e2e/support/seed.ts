@@ -4,14 +4,18 @@ import { missingChanges } from '../../core/sync/missing-changes';
 import { toPending } from '../../core/sync/wire';
 import { writeSession } from '../../store/session/stored-session';
 
+const BATCH = 2500;
+
 /** Puts a plan on the server, exactly as it is. */
 export async function upload(account, plan) {
   const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
-  const { body } = await account.push(plan.project.id, changes);
-  assert.deepEqual(
-    body.results.filter(({ status }) => status !== 200),
-    [],
-  );
+  for (let from = 0; from < changes.length; from += BATCH) {
+    const { body } = await account.push(plan.project.id, changes.slice(from, from + BATCH));
+    assert.deepEqual(
+      body.results.filter(({ status }) => status !== 200),
+      [],
+    );
+  }
 }
 
 /** Leaves the account's session in the browser, as signing in does. */
