@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { Locale } from '@/core/model/records';
+import { guardClosing } from '@/platform/page';
 import { usePreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import type { SessionState } from '@/store/session/session';
@@ -14,11 +15,11 @@ export function useChosenLocale(): Locale | null {
   return user?.localeChosen ? user.locale : onDevice;
 }
 
-/** While a form has unsaved input, the end of the session does not replace it with the sign-in screen. */
-export function useHoldSession(unsaved: boolean): void {
+/** While a form has unsaved input, a reload asks first, and the end of the session does not replace it with sign-in. */
+export function useKeepInput(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
-    const release = session.hold();
-    return () => void release();
+    const releases = [session.hold(), guardClosing(() => true)];
+    return () => releases.forEach((release) => release());
   }, [unsaved]);
 }

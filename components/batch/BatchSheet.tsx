@@ -15,7 +15,7 @@ import { Rule } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { useHoldSession } from '../account/context';
+import { useKeepInput } from '../account/context';
 import { usePlan, usePresent } from '../project/context';
 import { useApply } from '../project/useApply';
 import { exceptionsTitle, partlyChanged, previewText } from './exceptions';
@@ -80,7 +80,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
         : undefined,
     });
   }
-  useHoldSession(isSet);
+  useKeepInput(isSet);
   useOnDismiss(() => (isSet ? askToDiscard(close) : close()));
   useShortcut('mod+enter', commit, { when: isOnTop, whileTyping: true });
 

@@ -15,7 +15,7 @@ import { Fill, Row, Rule } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
-import { useHoldSession } from '../account/context';
+import { useKeepInput } from '../account/context';
 import { useApply } from '../project/useApply';
 import { useTaskCommands } from '../tasks/useTaskCommands';
 import { AssignmentFields } from './AssignmentFields';
@@ -65,7 +65,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     const id = save() ? commands.duplicate(task.id) : undefined;
     if (id) onAdded?.(id);
   }
-  useHoldSession(unsaved);
+  useKeepInput(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
   useShortcut('mod+enter', save, { when: isOnTop, whileTyping: true });
 

@@ -15,7 +15,7 @@ import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { Toggle } from '@/ui/Toggle';
-import { useHoldSession } from '../account/context';
+import { useKeepInput } from '../account/context';
 import { ItemAdder, NO_NEW_ITEMS } from '../lists/ItemAdder';
 import { usePlan, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
@@ -62,7 +62,7 @@ export function ProjectSettings() {
 
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
   const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
-  useHoldSession(unsaved);
+  useKeepInput(unsaved);
   usePreventRemove(unsaved, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
   useEffect(() => {
     if (stage === 'saved') leave();

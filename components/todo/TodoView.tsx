@@ -13,7 +13,7 @@ import { ask } from '@/ui/Confirm';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
 import { Pager, Stepper } from '@/ui/Pager';
-import { useHoldSession } from '../account/context';
+import { useKeepInput } from '../account/context';
 import { usePref, useProject, useProjectState } from '../project/context';
 import { openProject } from '../shell/navigation';
 import { useTodoState, useTodoStore } from './state';
@@ -57,7 +57,7 @@ export function TodoView() {
   const mode = usePref('todoMode');
   const editing = useTodoState((state) => state.editing);
   const edited = useTodoState((state) => state.edited);
-  useHoldSession(useTodoState((state) => state.typed.size > 0));
+  useKeepInput(useTodoState((state) => state.typed.size > 0));
   const all = useProjectState((state) => state.plan.tasks);
   const phaseId = page.id;
   const onPage = useMemo(

@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
-import { useClosingGuard } from '../Confirm/useClosingGuard';
 import { Fill } from '../Layout';
 import { KeyboardRoom, useIsCramped } from '../Layout/KeyboardRoom';
 import { useOverlay } from '../Overlay';
@@ -22,7 +21,7 @@ interface SheetProps {
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
   width?: number;
-  /** The content holds unsaved input, so a swipe or a reload asks first. */
+  /** The content holds unsaved input, so the sheet stays in place under a swipe. */
   pinned?: boolean;
   /** The content brings its own list. */
   unscrolled?: boolean;
@@ -37,7 +36,6 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
   const { dismiss } = useOverlay();
   const wide = useIsWide();
   const cramped = useIsCramped();
-  useClosingGuard(pinned ?? false);
   const swipeDown = useMemo(
     () =>
       Gesture.Pan()
