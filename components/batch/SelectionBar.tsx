@@ -53,11 +53,11 @@ export function SelectionBar({ tab }: { tab: Tab }) {
       <LinearGradient colors={[select[5], select[3]]} style={[styles.bar, { paddingTop: top }]}>
         <IconButton hue="select" icon="close" label={common.cancel} onPress={endSelection} />
         <Fill style={styles.count}>
-          <Text variant="heading" tone="select" numberOfLines={1}>
+          <Text variant="heading" tone="select" maxFontSizeMultiplier={1.3} numberOfLines={1}>
             {t.selected(selected)}
           </Text>
           {hidden > 0 && (
-            <Text variant="chip" tone="select" numberOfLines={1}>
+            <Text variant="chip" tone="select" maxFontSizeMultiplier={1.3} numberOfLines={1}>
               {t.hidden(hidden)}
             </Text>
           )}

@@ -1,11 +1,12 @@
 import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Block } from '@/core/calendar/day';
 import { dragResult, STEP_MINUTES } from '@/core/calendar/drag';
 import { useFormats } from '@/i18n';
 import { Box, Words } from '@/platform/marks';
 import { useScrollLock } from '@/platform/pointer';
+import { useFontScale } from '@/platform/text-size';
 import { Text, TYPE } from '@/ui/Text';
 import { NEARLY_CLEAR, OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '../editor/useOpenEditor';
@@ -101,7 +102,7 @@ function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDra
 export function BlockLayer({ afterHold = false, ...source }: DragSource & { afterHold?: boolean }) {
   const look = useTaskLook();
   const openEditor = useOpenEditor();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const view = useRef<View>(null);
   const [drag, setDrag] = useState<BlockDrag>();
   const [dragger] = useState(() => new BlockDragger(source, setDrag));

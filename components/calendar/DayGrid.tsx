@@ -1,11 +1,12 @@
 import { memo, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { layOutDay, passesThrough, timeOff, type Part } from '@/core/calendar/day';
 import { dragPatch, dragResult, snapDrag } from '@/core/calendar/drag';
 import { findTask } from '@/core/plan/plan';
 import { clockText, DAY, dayOf, HOUR, minuteOfDay, type Day } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { useFontScale } from '@/platform/text-size';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useProject, useProjectState } from '../project/context';
@@ -48,7 +49,7 @@ export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
   const calendar = useProjectState((state) => state.plan.calendar);
   const width = usePanelWidth() - GUTTER - MARGIN;
   const mostLanes = Math.min(Math.floor(width / NARROWEST_LANE), MOST_LANES);
-  const shortest = SHORTEST * Math.max(1, useWindowDimensions().fontScale);
+  const shortest = SHORTEST * Math.max(1, useFontScale());
   const [lastDragged, setLastDragged] = useState<string>();
   const { blocks, hidden } = useMemo(
     () => layOutDay(parts, { mostLanes, shortest, keep: lastDragged }),

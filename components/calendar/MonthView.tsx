@@ -1,10 +1,11 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { daysOfWeek, ganttWeek, tasksWithin, timeWeek, weeksOf } from '@/core/calendar/month';
 import { monthStart } from '@/core/calendar/periods';
 import { weekdayOf } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { useFontScale } from '@/platform/text-size';
 import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
@@ -21,7 +22,7 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   const wide = useIsWide();
   const calendar = useProjectState((state) => state.plan.calendar);
   const layout = usePref('calendarLayout');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const frame = useRef<View>(null);
   const [height, setHeight] = useState<number>();
   // Measured before the first paint, so that the weeks come with it. Rounded, so that the layout event agrees.

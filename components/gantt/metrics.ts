@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { hasOnlyMouse } from '@/platform/surface';
+import { useFontScale } from '@/platform/text-size';
 import { TOUCH } from '@/ui/theme';
 import { usePanelWidth } from '../shell/Shell';
 
@@ -25,7 +26,8 @@ const LEAST_ABOVE = 108;
 
 export function useMetrics(): Metrics {
   const panelWidth = usePanelWidth();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   return useMemo(() => {
     const scaled = (size: number) => 2 * Math.round((size * Math.max(fontScale, 1)) / 2);
     const nameWidth = Math.round(Math.min(Math.max(panelWidth * 0.31, 3 * TOUCH), 240));

@@ -64,6 +64,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
             <Text
               variant={overline || !wide ? 'heading' : 'title'}
               numberOfLines={wide || subtitle ? 1 : 2}
+              maxFontSizeMultiplier={1.4}
               role="heading"
               aria-level={1}
             >

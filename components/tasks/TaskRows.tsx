@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '@/core/queries/filter';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
+import { useFontScale } from '@/platform/text-size';
 import type { ProjectStore } from '@/store/project-store';
 import { Reorder, type DragList } from '@/ui/Reorder';
 import { isSelecting } from '../batch/selection';
@@ -40,7 +41,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
   const list = useRef<FlashListRef<ListRow>>(null);
   const viewport = useRef<View>(null);
   const width = usePanelWidth();
-  const columns = width / useWindowDimensions().fontScale >= COLUMNS_FROM;
+  const columns = width / useFontScale() >= COLUMNS_FROM;
   const inset = Math.max(0, (width - LIST_WIDTH) / 2);
   const calendar = useProjectState((state) => state.plan.calendar);
   const compact = usePref('compact');

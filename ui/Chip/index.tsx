@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/platform/text-size';
 import { Springy, useInk } from '../Button/Springy';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -60,6 +61,7 @@ export function Choice({
   hue = 'accent',
   ...props
 }: ChoiceProps) {
+  const fontScale = useFontScale();
   const look = chosen ? 'solid' : 'filled';
   // Only a chosen pill takes the hue.
   const shownHue = chosen ? hue : 'accent';
@@ -71,7 +73,10 @@ export function Choice({
       aria-label={fullLabel}
       look={look}
       hue={shownHue}
-      style={[styles.target, columns !== undefined && [styles.even, { width: `${100 / columns}%` }]]}
+      style={[
+        styles.target,
+        columns !== undefined && [styles.even, { width: `${100 / Math.ceil(columns / fontScale)}%` }],
+      ]}
       face={[styles.pill, columns !== undefined && styles.evenPill]}
       {...props}
     >

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAlert } from '@/platform/announce';
 import { NO_OUTLINE, useGrowingInput } from '@/platform/text-input';
+import { scaledText } from '@/platform/text-size';
 import { Icon, type IconName } from '../Icon';
 import { Text, TYPE } from '../Text';
 import { TOUCH, useTheme } from '../theme';
@@ -62,7 +63,7 @@ export function Input({
           setFocused(false);
           props.onBlur?.(event);
         }}
-        style={[TYPE[variant], styles.input, NO_OUTLINE, { color: theme.accent[12] }, style]}
+        style={scaledText([TYPE[variant], styles.input, NO_OUTLINE, { color: theme.accent[12] }, style])}
       />
       {trailing}
     </View>

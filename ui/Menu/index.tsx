@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { menuChoiceProps } from '@/platform/roles';
+import { useFontScale } from '@/platform/text-size';
 import { Dot } from '../Chip';
 import { Icon, type IconName } from '../Icon';
 import { useOverlay } from '../Overlay';
@@ -43,7 +44,7 @@ export function Menu({ anchor, label, width: wanted = 240, role = 'menu', childr
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   const side = Math.max(insets.left, insets.right, MARGIN);
-  const width = Math.min(wanted * screen.fontScale, screen.width - 2 * side);
+  const width = Math.min(wanted * useFontScale(), screen.width - 2 * side);
   const highest = insets.top + MARGIN;
   const lowest = screen.height - insets.bottom - MARGIN;
   const below = anchor.y + anchor.height;

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { scaledText } from '@/platform/text-size';
 import { FONTS, themedStyles } from '../theme';
 
 export const TYPE = StyleSheet.create({
@@ -33,5 +34,5 @@ export interface TextProps extends NativeTextProps {
 /** Plain styles rather than a styled component: lists and charts mount hundreds of these. */
 export function Text({ variant = 'body', tone = 'plain', style, ...props }: TextProps) {
   const tones = useTones();
-  return <NativeText {...props} style={[TYPE[variant], tones[tone], style]} />;
+  return <NativeText {...props} style={scaledText([TYPE[variant], tones[tone], style], props.maxFontSizeMultiplier)} />;
 }

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   note: { marginTop: -3 },
   controls: {
+    flexWrap: 'wrap',
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { STATUS_COLOURS } from '@/core/model/colours';
 import { STATUSES, type Status } from '@/core/model/records';
 import { DURATION_UNITS, type DurationUnit } from '@/core/time/duration';
@@ -6,6 +6,7 @@ import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { timeMessages } from '@/i18n/messages/time';
+import { useFontScale } from '@/platform/text-size';
 import { Button } from '@/ui/Button';
 import { Choices } from '@/ui/Chip/Choices';
 import { Input, type InputProps } from '@/ui/Field';
@@ -17,7 +18,7 @@ import { usePresent } from '../../project/context';
 
 /** A short box for a number or a time. */
 export function NumberInput({ width = 68, ...props }: InputProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Input
       inputMode="decimal"
