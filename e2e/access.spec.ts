@@ -101,10 +101,19 @@ function clippedTexts(userWords) {
   return clipped;
 }
 
-for (const [locale, tag] of Object.entries({ en: 'en-US', fr: 'fr-FR', de: 'de-DE', es: 'es-ES' })) {
+for (const [tag, textSize] of [
+  ['en-US', 200],
+  ['en-US', 100],
+  ['fr-FR', 100],
+  ['de-DE', 100],
+  ['es-ES', 100],
+]) {
+  const locale = tag.slice(0, 2);
   test.describe(() => {
     test.use({ locale: tag });
-    test(`no text is clipped in ${tag} at 360 wide`, async ({ page, gantry }) => {
+    test(`no text is clipped in ${tag} at 360 wide and ${textSize}% text size`, async ({ page, gantry }) => {
+      const cdp = await page.context().newCDPSession(page);
+      await cdp.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
       const { name, tasks, notes } = exampleMessages[locale];
       const userWords = [name, ...Object.values(tasks), ...Object.values(notes)];
       const clipped = [];

@@ -17,7 +17,12 @@ addEventListener('keydown', (event) => event.key === 'Escape' && !event.isCompos
 // React Native for Web lets Space press only buttons, while keyboard users expect it of all these.
 addEventListener('keydown', (event) => {
   const control = event.target as HTMLElement;
-  if (event.key !== ' ' || !/^(checkbox|radio|switch|tab|menuitem\w*)$/.test(control.role ?? '')) return;
+  if (
+    event.key !== ' ' ||
+    event.defaultPrevented ||
+    !/^(checkbox|radio|switch|tab|menuitem\w*)$/.test(control.role ?? '')
+  )
+    return;
   event.preventDefault();
   control.click();
 });

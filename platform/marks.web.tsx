@@ -1,6 +1,7 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import type * as Native from './marks';
+import { scaledText } from './text-size';
 
 // Plain elements: React Native for Web's View and Text each run a dozen hooks that a drawing has no use for.
 
@@ -23,6 +24,14 @@ const base = StyleSheet.create({
 /** On the web, StyleSheet is also the function that turns styles into class names. */
 const classOf = (...styles: object[]) => (StyleSheet as unknown as (styles: object[]) => [string])(styles)[0];
 
+/** A text's own style, at the size that the user has set. */
+function sized(look: TextStyle, place?: Native.Placement): CSSProperties {
+  const scaled = scaledText(look);
+  if (scaled === look) return place as CSSProperties;
+  const { fontSize, lineHeight } = StyleSheet.flatten(scaled);
+  return { ...place, fontSize, lineHeight: lineHeight && `${lineHeight}px` } as CSSProperties;
+}
+
 export const Box: typeof Native.Box = ({ look, place, testID, children }) => (
   <div className={classOf(base.box, look)} style={place as CSSProperties} data-testid={testID}>
     {children}
@@ -30,7 +39,7 @@ export const Box: typeof Native.Box = ({ look, place, testID, children }) => (
 );
 
 export const Words: typeof Native.Words = ({ look, place, lines, testID, children }) => (
-  <div className={classOf(base[lines ?? 'words'], look)} style={place as CSSProperties} data-testid={testID}>
+  <div className={classOf(base[lines ?? 'words'], look)} style={sized(look, place)} data-testid={testID}>
     {children}
   </div>
 );
@@ -43,7 +52,11 @@ export const Control: typeof Native.Control = ({ look, place, label, checked, on
     aria-checked={checked}
     // A click that no pointer made comes from a screen reader.
     onClick={(event) => event.detail === 0 && onAction('activate')}
-    onKeyDown={(event) => (event.key === 'Enter' || event.key === ' ') && onAction('activate')}
+    onKeyDown={(event) => {
+      if (event.key !== 'Enter' && event.key !== ' ') return;
+      event.preventDefault();
+      onAction('activate');
+    }}
     onFocus={(event) => event.target.matches(':focus-visible') && onAction('focus')}
     className={classOf(base.box, look)}
     style={place as CSSProperties}

@@ -5,7 +5,7 @@ import { run } from './run.mjs';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser named by CHROMIUM or found on the PATH. Undefined leaves it to Playwright's own. */
-export function chromiumPath() {
+function chromiumPath() {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   return (
     process.env.CHROMIUM || NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync)

@@ -15,7 +15,6 @@ interface Selection {
 export const useSelection = create<Selection>(() => ({ ids: null, anchorId: null }));
 
 export const useIsSelecting = (): boolean => useSelection((selection) => selection.ids !== null);
-export const useIsSelected = (id: string): boolean => useSelection((selection) => selection.ids?.has(id) ?? false);
 export const isSelecting = (): boolean => useSelection.getState().ids !== null;
 
 export const endSelection = (): void => useSelection.setState({ ids: null, anchorId: null, exceptions: undefined });

@@ -164,7 +164,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
 
 const styles = StyleSheet.create({
   // A swipe on the name is the sheet's.
-  name: { cursor: 'auto', maxHeight: 104, paddingVertical: 7 },
+  name: { cursor: 'auto', maxHeight: 130, paddingVertical: 7 },
   nameMessage: { paddingHorizontal: 12 },
   notes: { minHeight: 66, textAlignVertical: 'top' },
 });

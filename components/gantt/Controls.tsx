@@ -58,7 +58,13 @@ const Segment = memo(function Segment({ scale, chosen }: { scale: Scale; chosen:
       style={styles.segment}
       face={styles.face}
     >
-      <Text variant="chip" tone={chosen ? 'inverse' : 'accent'} numberOfLines={1} style={styles.word}>
+      <Text
+        variant="chip"
+        tone={chosen ? 'inverse' : 'accent'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.word}
+      >
         {t.scales[scale]}
       </Text>
     </Springy>

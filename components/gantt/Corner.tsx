@@ -39,7 +39,7 @@ export function Corner() {
           <Action action="unlink" icon="linkOff" disabled={task.parentId === null} />
         </>
       ) : (
-        <Text variant="chip" tone="accent" numberOfLines={2} style={styles.hint}>
+        <Text variant="chip" tone="accent" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.hint}>
           {t.holdHint}
         </Text>
       )}

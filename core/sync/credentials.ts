@@ -22,7 +22,7 @@ const password = v.pipe(
   v.maxLength(PASSWORD_LENGTH.most, problem('passwordLength')),
 );
 
-export const newPassword = v.pipe(password, v.minLength(PASSWORD_LENGTH.least, problem('passwordLength')));
+const newPassword = v.pipe(password, v.minLength(PASSWORD_LENGTH.least, problem('passwordLength')));
 
 export const displayName = v.pipe(
   v.string(problem('badName')),

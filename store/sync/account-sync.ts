@@ -28,7 +28,7 @@ export function statusOf({ offline, waiting, failing, asked }: SyncState, projec
 /** A call that takes longer than this reads as offline, while it goes on. */
 const SLOW_MS = 3000;
 
-export const isUnauthorized = (error: unknown): boolean => error instanceof ApiError && error.status === 401;
+const isUnauthorized = (error: unknown): boolean => error instanceof ApiError && error.status === 401;
 
 /** Exchanges all of an account's projects with the server, a round at a time. `SyncLoop` decides when. */
 export class AccountSync {

@@ -24,7 +24,6 @@ export { default as fileOpen } from '@material-symbols/svg-300/rounded/file_open
 export { default as iosShare } from '@material-symbols/svg-300/rounded/ios_share.svg';
 export { default as mail } from '@material-symbols/svg-300/rounded/mail.svg';
 export { default as print } from '@material-symbols/svg-300/rounded/print.svg';
-export { default as pictureAsPdf } from '@material-symbols/svg-300/rounded/picture_as_pdf.svg';
 export { default as pageview } from '@material-symbols/svg-300/rounded/pageview.svg';
 export { default as magnify } from '@material-symbols/svg-300/rounded/zoom_in.svg';
 export { default as shrink } from '@material-symbols/svg-300/rounded/zoom_out.svg';
@@ -34,7 +33,6 @@ export { default as flagFill } from '@material-symbols/svg-300/rounded/flag-fill
 export { default as folderOpen } from '@material-symbols/svg-300/rounded/folder_open.svg';
 export { default as group } from '@material-symbols/svg-300/rounded/group.svg';
 export { default as hourglass } from '@material-symbols/svg-300/rounded/hourglass.svg';
-export { default as info } from '@material-symbols/svg-300/rounded/info.svg';
 export { default as keyboardArrowDown } from '@material-symbols/svg-300/rounded/keyboard_arrow_down.svg';
 export { default as keyboardDoubleArrowLeft } from '@material-symbols/svg-300/rounded/keyboard_double_arrow_left.svg';
 export { default as keyboardDoubleArrowRight } from '@material-symbols/svg-300/rounded/keyboard_double_arrow_right.svg';
@@ -46,9 +44,7 @@ export { default as menu } from '@material-symbols/svg-300/rounded/menu.svg';
 export { default as moreHoriz } from '@material-symbols/svg-300/rounded/more_horiz.svg';
 export { default as notes } from '@material-symbols/svg-300/rounded/notes.svg';
 export { default as palette } from '@material-symbols/svg-300/rounded/palette.svg';
-export { default as pause } from '@material-symbols/svg-300/rounded/pause.svg';
 export { default as percent } from '@material-symbols/svg-300/rounded/percent.svg';
-export { default as playArrow } from '@material-symbols/svg-300/rounded/play_arrow.svg';
 export { default as radioButtonUnchecked } from '@material-symbols/svg-300/rounded/radio_button_unchecked.svg';
 export { default as redo } from '@material-symbols/svg-300/rounded/redo.svg';
 export { default as search } from '@material-symbols/svg-300/rounded/search.svg';
@@ -57,7 +53,6 @@ export { default as settingsFill } from '@material-symbols/svg-300/rounded/setti
 export { default as spaceDashboard } from '@material-symbols/svg-300/rounded/space_dashboard.svg';
 export { default as spaceDashboardFill } from '@material-symbols/svg-300/rounded/space_dashboard-fill.svg';
 export { default as subdirectoryArrowRight } from '@material-symbols/svg-300/rounded/subdirectory_arrow_right.svg';
-export { default as swapVert } from '@material-symbols/svg-300/rounded/swap_vert.svg';
 export { default as tune } from '@material-symbols/svg-300/rounded/tune.svg';
 export { default as undo } from '@material-symbols/svg-300/rounded/undo.svg';
 export { default as viewTimeline } from '@material-symbols/svg-300/rounded/view_timeline.svg';
