@@ -6,7 +6,17 @@ import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
 import type { Task } from '@/core/plan/plan';
 import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
-import { columnsOf, fromTo, rowsOf, useAttention, useChart, useLayout, useRowsInView, useScene } from './context';
+import {
+  columnsOf,
+  mostColumns,
+  recycled,
+  rowsOf,
+  useAttention,
+  useChart,
+  useLayout,
+  useRowsInView,
+  useScene,
+} from './context';
 import { LABEL_GAP, labelWidth, useLabelOf } from './labels';
 
 interface Drawn {
@@ -43,7 +53,8 @@ const Tile = memo(function Tile(props: Drawn & { column: number; band: number; l
 });
 
 const Band = memo(function Band({ band }: { band: number }) {
-  const { tileWidth, tileRows } = useChart().metrics;
+  const { metrics } = useChart();
+  const { tileWidth, tileRows } = metrics;
   const layout = useLayout();
   const links = useMemo(() => linksThrough(layout, band * tileRows, tileRows), [layout, band, tileRows]);
   const litRow = useAttention(({ focusId }) => {
@@ -53,8 +64,8 @@ const Band = memo(function Band({ band }: { band: number }) {
   const [zoom, origin, first, last] = useScene(
     (scene) => [scene.zoom, scene.origin, ...columnsOf(scene, tileWidth)] as const,
   );
-  return fromTo(first, last).map((column) => (
-    <Tile key={column} band={band} column={column} links={links} zoom={zoom} origin={origin} litRow={litRow} />
+  return recycled(first, last, mostColumns(metrics, tileWidth), (column, key) => (
+    <Tile key={key} band={band} column={column} links={links} zoom={zoom} origin={origin} litRow={litRow} />
   ));
 });
 
@@ -65,7 +76,8 @@ export function Tiles() {
   const [first, last] = useScene((scene) =>
     rowsOf(scene, layout, metrics).map((row) => Math.floor(row / metrics.tileRows)),
   );
-  return fromTo(first!, last!).map((band) => <Band key={band} band={band} />);
+  const most = Math.ceil(metrics.maxHeight / (metrics.tileRows * metrics.rowHeight)) + 1;
+  return recycled(first!, last!, most, (band, key) => <Band key={key} band={band} />);
 }
 
 interface BarProps extends Drawn {
@@ -117,19 +129,18 @@ export function Bars() {
   const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
   const { first, sides } = useRowsInView();
   const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
-  return sides.map((side, index) => {
-    const row = first + index;
+  return recycled(first, first + sides.length - 1, 0, (row, key) => {
     const task = layout.rows[row]!;
     const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
     const look = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
     return (
       <Bar
-        key={task.id}
+        key={key}
         task={task}
         row={row}
         zoom={zoom}
         origin={origin}
-        labelOf={side < 0 ? undefined : labelOf}
+        labelOf={sides[row - first]! < 0 ? undefined : labelOf}
         look={look}
       />
     );

@@ -19,7 +19,7 @@ import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
-import { columnsOf, fromTo, useChart, useScene } from './context';
+import { columnsOf, mostColumns, recycled, useChart, useScene } from './context';
 
 const yearText = (day: Day) => String(dateOf(day).getUTCFullYear());
 const upperText = (unit: Unit, day: Day, formats: Formats) =>
@@ -55,7 +55,8 @@ const Stripes = memo(function Stripes({ column, zoom, origin }: Drawn & { column
 });
 
 export function Backdrop() {
-  const { tileWidth, maxHeight, headerHeight } = useChart().metrics;
+  const { metrics } = useChart();
+  const { tileWidth, maxHeight, headerHeight } = metrics;
   const { accent } = useTheme();
   const now = useNow();
   const [zoom, origin, first, last] = useScene(
@@ -64,8 +65,8 @@ export function Backdrop() {
   const today = Math.round(xOf(now, zoom));
   return (
     <>
-      {fromTo(first, last).map((column) => (
-        <Stripes key={column} column={column} zoom={zoom} origin={origin} />
+      {recycled(first, last, mostColumns(metrics, tileWidth), (column, key) => (
+        <Stripes key={key} column={column} zoom={zoom} origin={origin} />
       ))}
       {today >= first * tileWidth && today <= (last + 1) * tileWidth && (
         <Box
@@ -115,8 +116,10 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
 
 /** The header is drawn in stretches of this width. */
 const STRETCH = 128;
+const MEAN_DAYS: Record<Unit, number> = { day: 1, week: 7, month: 30.44, quarter: 91.31, year: 365.25 };
 
 export function DateCells() {
+  const { metrics } = useChart();
   const formats = useFormats();
   const { accent } = useTheme();
   const today = dayOf(useNow());
@@ -125,6 +128,11 @@ export function DateCells() {
   );
   const { upper, lower } = tiersAt(zoom);
   const [left, right] = [first * STRETCH, (last + 1) * STRETCH];
+  const cells = cellsBetween(lower, left, right, zoom, formats.firstWeekday);
+  const meanDays = MEAN_DAYS[lower.unit] * lower.count;
+  // Numbers the cells one by one, whatever the lengths of the months.
+  const firstCell = Math.round(cells[0]!.first / meanDays);
+  const mostCells = Math.ceil((mostColumns(metrics, STRETCH) * STRETCH) / (meanDays * zoom)) + 1;
   const titles = upper ? cellsBetween(upper, left, right, zoom, formats.firstWeekday) : [];
   return (
     <>
@@ -133,16 +141,11 @@ export function DateCells() {
           {upperText(upper!.unit, day, formats)}
         </Words>
       ))}
-      {cellsBetween(lower, left, right, zoom, formats.firstWeekday).map((cell) => (
-        <LowerCell
-          key={cell.first}
-          {...cell}
-          unit={lower.unit}
-          current={today >= cell.first && today < cell.next}
-          zoom={zoom}
-          origin={origin}
-        />
-      ))}
+      {recycled(firstCell, firstCell + cells.length - 1, mostCells, (n, key) => {
+        const cell = cells[n - firstCell]!;
+        const current = today >= cell.first && today < cell.next;
+        return <LowerCell key={key} {...cell} unit={lower.unit} current={current} zoom={zoom} origin={origin} />;
+      })}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useSyncExternalStore } from 'react';
+import { createContext, use, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 import { barOf, sideOf, type Layout } from '@/core/gantt/layout';
 import { blocksOver } from '@/core/gantt/view';
@@ -60,3 +60,19 @@ export function useRowsInView(): { first: number; sides: number[] } {
   });
   return { first, sides };
 }
+
+/**
+ * Draws a run of numbers in a ring of keys, so that one that comes takes over the views of one that has gone. That
+ * jumbles their order, so it is only for what screen readers skip.
+ */
+export function recycled(first: number, last: number, keys: number, draw: (n: number, key: number) => ReactNode) {
+  const ring = new Array<ReactNode>(Math.max(keys, last - first + 1)).fill(null);
+  for (let n = first; n <= last; n++) {
+    const key = ((n % ring.length) + ring.length) % ring.length;
+    ring[key] = draw(n, key);
+  }
+  return ring;
+}
+
+/** How many stretches of this width are drawn at most, unless a pinch is under way. */
+export const mostColumns = ({ width }: Metrics, size: number): number => Math.ceil((width + 2 * DRAW_AHEAD) / size) + 1;
