@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteProject } from '@/core/edits/project';
@@ -16,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { ExportItem } from '../files/ExportItem';
-import { usePlan, usePresent, useProject } from '../project/context';
+import { usePresent, useProject, useProjectState } from '../project/context';
 import { useApply } from '../project/useApply';
 import { openProject, openSettings } from '../shell/navigation';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -51,7 +52,10 @@ export function ProjectRow() {
   const formats = useFormats();
   const { accent } = useTheme();
   const present = usePresent();
-  const { project, tasks } = usePlan();
+  // The list stays mounted below an open project, whose edits need not redraw it.
+  const inSight = useIsFocused();
+  const store = useProject();
+  const { project, tasks } = useProjectState((state) => (inSight ? state.plan : undefined)) ?? store.plan;
   const [extent, percent] = useMemo(() => [extentOf(tasks), overallPercent(tasks)] as const, [tasks]);
   return (
     <View
