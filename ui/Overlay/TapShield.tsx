@@ -17,6 +17,7 @@ const useShield = create<{ touch?: Touch }>(() => ({}));
 /** Call it when a tap changes what lies under the finger, so that the second half of a double tap hits nothing. */
 export function shieldLastTap(): void {
   if (lastTouch && Date.now() - lastTouch.at < 2 * DOUBLE_TAP_MS) useShield.setState({ touch: lastTouch });
+  lastTouch = undefined;
 }
 
 function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {

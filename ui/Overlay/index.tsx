@@ -1,6 +1,6 @@
 import { createContext, memo, use, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { trapFocus } from '@/platform/focus';
+import { coveredProps, trapFocus } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
 import { closeLayer, removeLayer, useLayers, type Layer } from './stack';
 
@@ -61,6 +61,7 @@ const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; co
       style={[StyleSheet.absoluteFill, closing && styles.passive]}
       onAccessibilityEscape={controls.dismiss}
       aria-hidden={covered}
+      {...(closing && coveredProps(true))}
     >
       <ControlsContext value={controls}>
         <ClosingContext value={closing}>{layer.content}</ClosingContext>
