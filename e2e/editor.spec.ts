@@ -1,4 +1,4 @@
-import { days, expect, test } from './support';
+import { days, expect, pressBack, test } from './support';
 
 const FAMILY = [
   { name: 'Walls', start: '2027-03-01 09:00', duration: days(2) },
@@ -102,9 +102,7 @@ test('Back, a swipe down and a reload each ask before unsaved input goes', async
   await gantry.goTo('Tasks');
   await gantry.edit('Garden');
   await gantry.field('Duration').fill('4');
-  const cdp = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory');
-  await cdp.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await pressBack(page);
   await gantry.tap('Keep editing');
   await expect(page).toHaveURL(/tasks$/);
 

@@ -1,4 +1,4 @@
-import { expect, pointOf, test } from './support';
+import { expect, pointOf, pressBack, test } from './support';
 import { chartOn, staircase } from './support/gantt';
 
 const view = 'gantt';
@@ -124,4 +124,57 @@ test('a slow pinch never links @both', async ({ page, gantry, touch }) => {
   await expect.poll(async () => (await chart.box('Task0')).width).toBeGreaterThan(zoomed);
   await expect(chart.linkBar).toBeHidden();
   await expect(gantry.button('Undo')).toBeDisabled();
+});
+
+test.describe('with motion', () => {
+  test.use({ reducedMotion: 'no-preference' });
+
+  test('while children are tapped, a slow tap is a tap, the bar has Undo, and Back ends it @both', async ({
+    page,
+    gantry,
+    touch,
+  }) => {
+    await gantry.open(staircase(11), { view: '' });
+    await gantry.goTo('Gantt');
+    const chart = chartOn(page);
+    await touch.hold(chart.name('Task0'), chart.lifted);
+    await chart.name('Task8').tap();
+    await expect(chart.linkBar).toContainText('“Task0” is now the parent of “Task8”');
+    await touch.hold(chart.name('Task2'), chart.lifted);
+    await chart.expectParent('Task2', 'Task0');
+    await chart.linkBar.getByRole('button', { name: 'Undo' }).tap();
+    await chart.expectParent('Task2', null);
+    await expect(chart.linkBar).toContainText('Tap the children of “Task0”');
+    await expect(gantry.toast()).toHaveCount(0);
+    await pressBack(page);
+    await expect(chart.linkBar).toBeHidden();
+    await chart.expectParent('Task8', 'Task0');
+  });
+});
+
+test('the caption follows rows that change under the finger', async ({ page, gantry, touch }) => {
+  await gantry.open(staircase(6), { view });
+  const chart = chartOn(page);
+  await chart.name('Task2').tap();
+  await gantry.tap('Edit task');
+  await gantry.tap('Delete');
+  await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
+  await expect(chart.name('Task2')).toBeVisible();
+  await touch.down(chart.name('Task0'));
+  await chart.lifted();
+  await touch.move(chart.name('Task3'));
+  await page.keyboard.press('Control+y');
+  await expect(chart.caption).toHaveText('“Task0” becomes the parent of “Task4”');
+  await touch.up();
+  await chart.expectParent('Task4', 'Task0');
+});
+
+test('clearing a search keeps the task that was found in view', async ({ page, gantry }) => {
+  await gantry.open(staircase(400), { view });
+  const chart = chartOn(page);
+  await gantry.field('Search').fill('Task300');
+  await chart.name('Task300').tap();
+  await gantry.tap('Clear search');
+  await expect(chart.name('Task299')).toBeInViewport();
+  await chart.expectInView('Task300');
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { barPaths, linkPaths, linksThrough } from '@/core/gantt/drawing';
 import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
+import { MARGIN } from '@/core/gantt/view';
 import type { Task } from '@/core/plan/plan';
 import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
@@ -90,7 +91,7 @@ interface BarProps extends Drawn {
 
 /** The box of a bar, which carries its label and its highlight. */
 const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarProps) {
-  const { rowHeight, fontScale } = useChart().metrics;
+  const { rowHeight, fontScale, width } = useChart().metrics;
   const { accent, select } = useTheme();
   const { left, right } = barOf(task, zoom);
   const label = labelOf?.(task) ?? '';
@@ -105,6 +106,14 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
         outlineColor: look === 'plain' ? undefined : select[look === 'kin' ? 7 : 9],
       }}
     >
+      {/* A bar whose start and label are never in view together carries the label at its start as well. */}
+      {label !== '' &&
+        right - left + labelWidth(label, fontScale) > width - MARGIN &&
+        right - left > labelWidth(label, fontScale) + MARGIN && (
+          <Words look={styles.innerLabel} place={{ color: accent[12], backgroundColor: accent[1] }}>
+            {label}
+          </Words>
+        )}
       {label !== '' && (
         <Words
           look={styles.label}
@@ -168,6 +177,17 @@ const styles = StyleSheet.create({
   kin: { ...RINGED, outlineWidth: 1.5 },
   focused: RINGED,
   lifted: { ...RINGED, outlineWidth: 3, boxShadow: '0 6px 14px 3px rgba(0, 0, 0, 0.35)' },
+  innerLabel: {
+    position: 'absolute',
+    left: MARGIN,
+    top: 3,
+    paddingHorizontal: 6,
+    borderRadius: 8,
+    fontFamily: FONTS.regular,
+    fontSize: 12,
+    lineHeight: BAR_HEIGHT - 6,
+    pointerEvents: 'none',
+  },
   label: {
     flexShrink: 0,
     fontFamily: FONTS.regular,

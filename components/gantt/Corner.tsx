@@ -6,7 +6,7 @@ import { IconButton } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useIsSelecting } from '../batch/selection';
-import { useAttention, useChart, useLayout } from './context';
+import { useAttention, useChart, useLayout, useScene } from './context';
 
 interface ActionProps {
   action: 'edit' | 'link' | 'unlink';
@@ -29,10 +29,12 @@ export function Corner() {
   const [task, linking] = useAttention(
     ({ focusId, linking }) => [rows[rowOf.get(focusId ?? '') ?? -1], linking] as const,
   );
+  const row = rowOf.get(task?.id ?? '') ?? -1;
+  const inSight = useScene(({ firstRow, lastRow }) => row >= firstRow && row <= lastRow);
   if (useIsSelecting() || linking) return null;
   return (
     <View style={[styles.corner, { width: nameWidth, height: headerHeight }]}>
-      {task ? (
+      {task && inSight ? (
         <>
           <Action action="edit" icon="edit" />
           <Action action="link" icon="addLink" />
@@ -49,5 +51,5 @@ export function Corner() {
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
-  hint: { paddingLeft: 12, paddingRight: 6 },
+  hint: { paddingLeft: 12, paddingRight: 14 },
 });

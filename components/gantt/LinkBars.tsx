@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lineage } from '@/core/plan/family';
 import { findTask } from '@/core/plan/plan';
@@ -7,11 +7,11 @@ import { commonMessages } from '@/i18n/messages/common';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { useProblemText } from '@/i18n/problems';
 import { announce } from '@/platform/announce';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { usePlan } from '../project/context';
+import { usePlan, useProject } from '../project/context';
 import { useAttention, useChart } from './context';
 
 /** Says what letting go will do. It lies over the toolbar, clear of the hand. */
@@ -51,13 +51,21 @@ export function TapBar() {
   const { interaction } = useChart();
   const plan = usePlan();
   const hint = t.tapHint(useAttention(({ focusId }) => findTask(plan, focusId)?.name ?? ''));
-  useEffect(() => announce(hint), [hint]);
+  const project = useProject();
+  const result = useAttention((attention) => attention.result);
+  const clearResult = useCallback(() => interaction.attention.setState({ result: null }), [interaction]);
+  useEffect(() => announce(result ?? hint), [result, hint]);
+  useEffect(
+    () => project.state.subscribe((now, before) => now.redoable.length > before.redoable.length && clearResult()),
+    [project, clearResult],
+  );
   return (
     <View testID="gantt-link-bar" style={[styles.bar, { backgroundColor: select[4] }]}>
-      <Icon name="addLink" colour={select[12]} />
-      <Text variant="medium" tone="select" numberOfLines={2} style={styles.text}>
-        {hint}
+      {!result && <Icon name="addLink" colour={select[12]} />}
+      <Text variant={result ? 'secondary' : 'medium'} tone="select" numberOfLines={3} style={styles.text}>
+        {result ?? hint}
       </Text>
+      {result && <IconButton hue="select" icon="undo" label={common.undo} onPress={() => project.undo()} />}
       <Button hue="select" look="solid" label={common.done} onPress={() => interaction.stopLinking()} />
     </View>
   );

@@ -16,10 +16,12 @@ import { useChart } from './context';
 
 const LINE_LENGTH = 100;
 const RING = 52;
+/** A drag that goes straight down scrolls only down, also at the side of the view. */
+const SIDEWAYS_FROM = 30;
 const LONGEST_FRAME_MS = 50;
 
 /** Scrolls while the finger rests at an edge. A drag down the names has no need to move through time. */
-function useEdgeScroll() {
+function useEdgeScroll(heldAt: Point) {
   const { viewport, interaction } = useChart();
   const { camera } = viewport;
   const { finger } = interaction.drag;
@@ -29,7 +31,8 @@ function useEdgeScroll() {
     if (!point) return;
     const { left, top, width, height } = camera.bounds.get();
     const seconds = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS) / 1000;
-    const across = (after: number) => (point.x < left ? 0 : edgeSpeed(point.x - left, width, after));
+    const across = (after: number) =>
+      point.x < left || Math.abs(point.x - heldAt.x) < SIDEWAYS_FROM ? 0 : edgeSpeed(point.x - left, width, after);
     const down = (after: number) => edgeSpeed(point.y - top, height, after);
     waited.set(across(1) || down(1) ? waited.get() + seconds : 0);
     if (waited.get()) panBy(camera, (across(waited.get()) * seconds) / 2, down(waited.get()) * seconds);
@@ -47,7 +50,7 @@ export function LinkLine({ heldAt }: { heldAt: Point }) {
   const [from] = useState(() => positionOf(camera));
   const grown = useSharedValue(0.3);
   useEffect(() => grown.set(withSpring(1, SPRING)), [grown]);
-  useEdgeScroll();
+  useEdgeScroll(heldAt);
   useAnimatedReaction(
     () => (y.get() >= 0 ? rowAt(camera, finger.get() ?? heldAt) : -1),
     (row, before) => {

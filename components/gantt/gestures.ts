@@ -160,7 +160,7 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
     .minDuration(HOLD_MS)
     .onStart(() => {
       const touch = state.get();
-      if (touch.phase !== 'pressed') return;
+      if (touch.phase !== 'pressed' || touch.braked) return;
       state.set({ ...touch, held: true });
       scheduleOnRN(hold, touch.start);
     });

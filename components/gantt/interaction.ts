@@ -22,6 +22,8 @@ export interface Attention {
   /** Where the drag began, and the task that it is over. */
   heldAt: Point | null;
   targetId: string | null;
+  /** What the last tap on a child did. */
+  result: string | null;
 }
 
 export interface Abilities extends LinkCommands {
@@ -42,12 +44,14 @@ export class Interaction {
     linking: null,
     heldAt: null,
     targetId: null,
+    result: null,
   }));
   readonly drag: LinkDrag = { on: makeMutable(false), finger: makeMutable<Point | null>(null) };
   private pressTimer?: ReturnType<typeof setTimeout>;
   /** The parent whose children were being tapped when a drag began. */
   private resumeId: string | null = null;
   private hasLeftRow = false;
+  private aimedRow = -1;
 
   constructor(
     private readonly viewport: Viewport,
@@ -56,8 +60,11 @@ export class Interaction {
   ) {}
 
   use(content: Content, abilities: Abilities): void {
+    const rowsChanged = content.layout.rows !== this.content.layout.rows;
     this.content = content;
     this.abilities = abilities;
+    // Another task may now be under the finger, and the caption must name the one that a drop would take.
+    if (rowsChanged && this.hasLeftRow) this.aim(this.aimedRow);
   }
 
   get focused(): Task | undefined {
@@ -100,9 +107,13 @@ export class Interaction {
       if (linking !== 'drag') return;
       const child = point && this.hit(point)?.task;
       // A finger that has only strayed within its own row has not moved.
-      if (!point || (child?.id === focusId && !this.hasLeftRow)) return this.stopLinking('tap');
-      this.stopLinking();
-      if (child && child.id !== focusId) this.abilities.link(focusId!, child.id);
+      const stayed = !point || (child?.id === focusId && !this.hasLeftRow);
+      const held = this.focused;
+      if (this.resumeId) this.touches.abandon();
+      else this.stopLinking(stayed ? 'tap' : null);
+      // While children are being tapped, a hold without a drag is only a slow tap.
+      if (stayed && this.resumeId && held) this.activate(held);
+      else if (!stayed && child && child.id !== focusId) this.abilities.link(focusId!, child.id, this.report);
     },
     abandon: () => {
       this.touches.press(null);
@@ -116,6 +127,7 @@ export class Interaction {
   readonly aim = (row: number): void => {
     const { linking, focusId } = this.attention.getState();
     if (linking !== 'drag') return;
+    this.aimedRow = row;
     const id = this.content.layout.rows[row]?.id ?? null;
     const targetId = id === focusId ? null : id;
     this.hasLeftRow ||= id !== focusId;
@@ -141,7 +153,7 @@ export class Interaction {
   stopLinking(linking: 'tap' | null = null): void {
     this.drag.on.set(false);
     this.hasLeftRow = false;
-    this.attention.setState({ linking, heldAt: null, targetId: null });
+    this.attention.setState({ linking, heldAt: null, targetId: null, result: null });
   }
 
   /** Ends linking, and drops the highlight. */
@@ -150,12 +162,17 @@ export class Interaction {
     this.attention.setState({ focusId: null });
   }
 
+  /** While children are being tapped, results go to the link bar: a toast would lie on the next rows. */
+  private get report(): ((result: string) => void) | undefined {
+    return this.attention.getState().linking === 'tap' ? (result) => this.attention.setState({ result }) : undefined;
+  }
+
   private activate(task: Task): void {
     const { linking, focusId } = this.attention.getState();
     if (isSelecting()) toggleSelected(task.id);
     else if (!linking || task.id === focusId) this.reveal(task);
-    else if (task.parentId === focusId) this.abilities.unlink(task.id);
-    else this.abilities.link(focusId!, task.id);
+    else if (task.parentId === focusId) this.abilities.unlink(task.id, this.report);
+    else this.abilities.link(focusId!, task.id, this.report);
   }
 
   private reveal(task: Task): void {
@@ -178,7 +195,7 @@ export class Interaction {
     const side = sideOf(bar, view);
     if (x < view.left + (side < 0 ? TOUCH : 0) || (side > 0 && x > view.right - TOUCH)) return { task, part: 'name' };
     const reach = Math.max((TOUCH - (bar.right - bar.left)) / 2, 6);
-    const onBar = x >= bar.left - reach && x <= bar.right + Math.max(reach, this.labelWidthOf(task));
+    const onBar = side >= 0 && x >= bar.left - reach && x <= bar.right + Math.max(reach, this.labelWidthOf(task));
     return { task, part: onBar ? 'bar' : 'row' };
   }
 }

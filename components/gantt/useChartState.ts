@@ -31,7 +31,8 @@ export function useChartState(): { chart: Chart; layout: Layout } {
   const [viewport] = useState(() => new Viewport(project, content, still));
   const [interaction] = useState(() => new Interaction(viewport, content, abilities));
   useLayoutEffect(() => {
-    viewport.show(content);
+    const { focusId, linking } = interaction.attention.getState();
+    viewport.show(content, linking ? null : focusId);
     interaction.use(content, abilities);
   });
   useEffect(() => () => viewport.leave(), [viewport]);

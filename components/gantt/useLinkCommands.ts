@@ -6,9 +6,12 @@ import { haptics } from '@/platform/haptics';
 import { useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 
+/** Takes the result in words, in place of a toast. */
+type Report = (result: string) => void;
+
 export interface LinkCommands {
-  link(parentId: string, childId: string): boolean;
-  unlink(childId: string): void;
+  link(parentId: string, childId: string, report?: Report): void;
+  unlink(childId: string, report?: Report): void;
 }
 
 export function useLinkCommands(): LinkCommands {
@@ -18,20 +21,21 @@ export function useLinkCommands(): LinkCommands {
   const nameOf = (id: string) => findTask(project.plan, id)?.name ?? '';
   const parentOf = (id: string) => project.plan.outline.parentOf.get(id);
   return {
-    link(parentId, childId) {
+    link(parentId, childId, report) {
       const former = parentOf(childId);
       const label = t.linked(nameOf(parentId), nameOf(childId));
-      const linked = apply(linkTasks(project.plan, parentId, [childId]), label, {
-        detail: former && t.replaced(nameOf(former)),
-      });
-      if (linked) haptics.complete();
-      return linked;
+      const options = { detail: former && t.replaced(nameOf(former)), quiet: Boolean(report) };
+      if (!apply(linkTasks(project.plan, parentId, [childId]), label, options)) return;
+      haptics.complete();
+      report?.(label + (former ? t.inPlaceOf(nameOf(former)) : ''));
     },
-    unlink(childId) {
+    unlink(childId, report) {
       const former = parentOf(childId);
       if (!former) return;
+      const label = t.unlinked(nameOf(former), nameOf(childId));
       haptics.select();
-      apply(linkTasks(project.plan, null, [childId]), t.unlinked(nameOf(former), nameOf(childId)));
+      apply(linkTasks(project.plan, null, [childId]), label, { quiet: Boolean(report) });
+      report?.(label);
     },
   };
 }

@@ -33,7 +33,7 @@ export interface Content {
 }
 
 /** Where each project's chart was left, for coming back from another view. */
-const lastPositions = new WeakMap<ProjectStore, Position>();
+const lastPositions = new WeakMap<ProjectStore, Position & Pick<Content, 'query'>>();
 
 /** Moves the camera on the user's commands, and keeps the scene that is drawn. */
 export class Viewport implements SurfaceInput {
@@ -53,7 +53,10 @@ export class Viewport implements SurfaceInput {
     const x = Math.round(openingAt(this.rowsFrom(0), now, zoom, metrics.width));
     const last = lastPositions.get(project);
     const bounds = this.bounds();
-    const position = last ? { ...last, y: Math.min(last.y, lowestY(bounds)) } : { x, y: 0, zoom };
+    const position =
+      last && sameValue(last.query, content.query)
+        ? { x: last.x, y: Math.min(last.y, lowestY(bounds)), zoom: last.zoom }
+        : { x, y: 0, zoom };
     this.camera = createCamera(position, bounds);
     this.scene = createStore(() => sceneOf(this.camera));
   }
@@ -64,21 +67,22 @@ export class Viewport implements SurfaceInput {
     return { left, right: left + this.content.metrics.width };
   }
 
-  show(content: Content, height = this.height): void {
+  /** `keptId` is a task to keep in view if the rows are chosen anew. */
+  show(content: Content, keptId: string | null = null, height = this.height): void {
     const isNewList = !sameValue(content.query, this.content.query);
     this.content = content;
     this.height = height;
-    if (isNewList) this.rewind();
     const { camera } = this;
     const bounds = this.bounds();
     const before = camera.bounds.get();
-    if ((Object.keys(bounds) as (keyof Bounds)[]).every((key) => bounds[key] === before[key])) return;
-    camera.bounds.set(bounds);
-    if (bounds.rowCount < before.rowCount || bounds.height > before.height) this.scrollBy(0, 0);
+    if (!(Object.keys(bounds) as (keyof Bounds)[]).every((key) => bounds[key] === before[key]))
+      camera.bounds.set(bounds);
+    if (isNewList) this.rewind(content.layout.rowOf.get(keptId ?? ''));
+    else if (bounds.rowCount < before.rowCount || bounds.height > before.height) this.scrollBy(0, 0);
   }
 
   resize(chartHeight: number): void {
-    this.show(this.content, Math.max(chartHeight - this.content.metrics.headerHeight, 1));
+    this.show(this.content, null, Math.max(chartHeight - this.content.metrics.headerHeight, 1));
   }
 
   readonly draw = (scene: Scene): void => {
@@ -88,7 +92,7 @@ export class Viewport implements SurfaceInput {
   };
 
   leave(): void {
-    lastPositions.set(this.project, positionOf(this.camera));
+    lastPositions.set(this.project, { ...positionOf(this.camera), query: this.content.query });
     scheduleOnUI(halt, this.camera);
   }
 
@@ -134,19 +138,22 @@ export class Viewport implements SurfaceInput {
   /** A bar's start keeps its place if it shows: the preferred task's, else that of the first bar in view. */
   setScale(scale: Scale, preferred?: Task): void {
     const { x, y, zoom } = positionOf(this.camera);
-    const tasks = [...(preferred ? [preferred] : []), ...this.rowsFrom(y)];
+    const shown = this.rowsFrom(y);
+    const tasks = preferred && shown.includes(preferred) ? [preferred, ...shown] : shown;
     const anchor = tasks[firstInView(tasks, zoom, this.view)];
     const start = anchor ? barOf(anchor, zoom).left - x : -1;
     const focus = start >= 0 ? start : this.content.metrics.width / 3;
     this.run(jumpTo, { x: ((x + focus) * ZOOMS[scale]) / zoom - focus, y, zoom: ZOOMS[scale] });
   }
 
-  /** Goes to the first row, and to its bar unless another at the top is in view. */
-  private rewind(): void {
+  /** Goes to a row or else the first, and to its bar unless that or another at the top is in view. */
+  private rewind(row?: number): void {
+    const { layout, metrics } = this.content;
     const { x, zoom } = positionOf(this.camera);
-    const rows = this.rowsFrom(0);
+    const y = Math.min(Math.max((row ?? 0) - 2, 0) * metrics.rowHeight, lowestY(this.bounds()));
+    const rows = row === undefined ? this.rowsFrom(0) : [layout.rows[row]!];
     const stays = !rows[0] || firstInView(rows, zoom, this.view) >= 0;
-    this.run(jumpTo, { x: stays ? x : barOf(rows[0]!, zoom).left - MARGIN, y: 0, zoom });
+    this.run(jumpTo, { x: stays ? x : barOf(rows[0]!, zoom).left - MARGIN, y, zoom });
   }
 
   private moveTo(x: number, y: number): void {

@@ -49,7 +49,8 @@ export const blocksOver = (from: number, to: number, size: number): [number, num
   Math.ceil(to / size) - 1,
 ];
 
-const EDGE = 30;
+/** Narrow, so that the middle of the first and the last row, and a row's arrow, can be rested on. */
+const EDGE = 12;
 const EDGE_SPEED = 700;
 
 /**

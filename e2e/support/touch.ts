@@ -64,3 +64,10 @@ export async function touchFor(page) {
   };
   return touch;
 }
+
+/** The browser's Back button. Unlike `page.goBack`, it does not wait for a navigation, which the app may decline. */
+export async function pressBack(page) {
+  const cdp = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory');
+  await cdp.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
