@@ -5,7 +5,6 @@ import type { Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
-import { coveredProps } from '@/platform/focus';
 import { Icon } from '@/ui/Icon';
 import { ReorderHandle, type Step } from '@/ui/Reorder';
 import { TOUCH, useTheme } from '@/ui/theme';
@@ -69,24 +68,19 @@ interface Props {
   task: Task;
   actions: RowActions;
   draggable: boolean;
-  /** In selection mode a tap anywhere goes through to the row. */
-  resting: boolean;
 }
 
 /** The handle, the status mark and the flag. They lie over the row, since a button cannot hold buttons. */
-export function RowControls({ task, actions, draggable, resting }: Props) {
+export const RowControls = memo(function RowControls({ task, actions, draggable }: Props) {
   const own = { id: task.id, name: task.name, actions };
   return (
-    <View
-      style={[styles.controls, !draggable && styles.indented, resting && styles.resting]}
-      {...coveredProps(resting)}
-    >
+    <View style={[styles.controls, !draggable && styles.indented]}>
       {draggable && <Handle {...own} />}
       <Progress task={task} actions={actions} />
       <Flag {...own} flagged={task.flagged} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {
@@ -100,7 +94,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   indented: { paddingLeft: markLeft(false) },
-  resting: { pointerEvents: 'none' },
   target: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
   flag: { marginLeft: 'auto' },
 });

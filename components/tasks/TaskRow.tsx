@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { toggleProps } from '@/platform/roles';
 import { CheckMark } from '@/ui/Checkbox';
 import { themedStyles, TOUCH, translucent } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
 import { useSelection } from '../batch/selection';
 import { markLeft, RowControls, type RowActions } from './RowControls';
 import { RowSummary, type RowDisplay } from './RowSummary';
@@ -24,17 +23,25 @@ export const TaskRow = memo(function TaskRow({ task, overdue, display, actions }
   const selected = useSelection(({ ids }) => ids?.has(id));
   return (
     <View testID={`task-row-${id}`} style={[styles.row, selected && styles.shrunk]}>
-      <Touchable
+      <Pressable
+        role="button"
         {...toggleProps(selected)}
-        hue={selected === undefined ? 'accent' : 'select'}
         delayLongPress={350}
         onPress={(event) => actions.press(id, event)}
         onLongPress={() => actions.hold(id)}
-        style={[styles.main, draggable && styles.afterHandle, !compact && styles.roomy, selected && styles.selected]}
+        style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+          styles.main,
+          draggable && styles.afterHandle,
+          !compact && styles.roomy,
+          hovered && styles.hovered,
+          pressed && styles.pressed,
+          selected !== undefined && styles.overControls,
+          selected && styles.selected,
+        ]}
       >
         <RowSummary task={task} overdue={overdue} display={display} />
-      </Touchable>
-      <RowControls task={task} actions={actions} draggable={draggable} resting={selected !== undefined} />
+      </Pressable>
+      <RowControls task={task} actions={actions} draggable={draggable} />
       {selected && (
         <View style={[styles.tick, draggable && styles.tickAfterHandle]}>
           <CheckMark checked hue="select" />
@@ -44,7 +51,7 @@ export const TaskRow = memo(function TaskRow({ task, overdue, display, actions }
   );
 });
 
-const useStyles = themedStyles(({ select, dark }) => ({
+const useStyles = themedStyles(({ accent, select, dark }) => ({
   row: { paddingVertical: 1 },
   shrunk: { transform: [{ scale: 0.97 }] },
   main: {
@@ -59,9 +66,14 @@ const useStyles = themedStyles(({ select, dark }) => ({
   },
   afterHandle: { paddingLeft: markLeft(true) + TOUCH },
   roomy: { paddingVertical: 8 },
+  // In selection mode a tap anywhere is the row's, so it lies over its controls, and every ground lets them show.
+  overControls: { zIndex: 1 },
+  hovered: { backgroundColor: translucent(accent[8], 0.12) },
+  pressed: { backgroundColor: translucent(accent[8], 0.22) },
   // The strongest blue on which the row's own text keeps 4.5:1.
   selected: { backgroundColor: translucent(select[9], dark ? 0.25 : 0.11) },
   tick: {
+    zIndex: 2,
     position: 'absolute',
     top: 0,
     bottom: 0,

@@ -102,11 +102,14 @@ export function derivePlan(facts: Facts, previous?: Plan): Plan {
   const todos = todosByTask(facts.todos, previous?.facts.todos);
   const reusable = previous?.calendar === calendar ? previous : undefined;
   const onlyTasksChanged =
-    reusable?.outline === outline && (['phases', 'resources', 'todos'] as const).every((table) => reusable.facts[table] === facts[table]);
+    reusable?.outline === outline &&
+    (['phases', 'resources', 'todos'] as const).every((table) => reusable.facts[table] === facts[table]);
   const tasks = ordered.map((record, index) => {
     const before = reusable && (reusable.outline === outline ? reusable.tasks[index] : findTask(reusable, record.id));
     if (onlyTasksChanged && before) {
-      return before.record === record ? before : deriveTask(facts, calendar, record, before.parentId, before.todos, before);
+      return before.record === record
+        ? before
+        : deriveTask(facts, calendar, record, before.parentId, before.todos, before);
     }
     const parentId = outline.parentOf.get(record.id) ?? null;
     return deriveTask(facts, calendar, record, parentId, todos.get(record.id) ?? NO_TODOS, before);

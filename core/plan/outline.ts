@@ -36,23 +36,27 @@ function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: Tas
     if (siblings) siblings.push(id);
     else childrenOf.set(parentId, [id]);
   });
-  return { outline: { indexOf, parentOf, childrenOf, ignoredLinks }, ordered };
+  const deletedIds = [...records.keys()].filter((id) => !indexOf.has(id));
+  return { outline: { indexOf, parentOf, childrenOf, ignoredLinks, deletedIds }, ordered };
 }
 
 const standsAlike = (a: TaskRecord, b: TaskRecord) =>
-  a.deleted === b.deleted && a.order === b.order && a.parentId === b.parentId && a.stamps.parentId === b.stamps.parentId;
+  a.deleted === b.deleted &&
+  a.order === b.order &&
+  a.parentId === b.parentId &&
+  a.stamps.parentId === b.stamps.parentId;
 
 /** The current records in the previous order, if no task came, went, moved or was linked. */
 function sameShape(records: Facts['tasks'], previous: Plan): TaskRecord[] | undefined {
+  const cameBack = (id: string) => !records.get(id)?.deleted;
+  if (records.size !== previous.facts.tasks.size || previous.outline.deletedIds.some(cameBack)) return undefined;
   const ordered: TaskRecord[] = [];
   for (const { id, record: before } of previous.tasks) {
     const record = records.get(id);
     if (!record || (record !== before && !standsAlike(record, before))) return undefined;
     ordered.push(record);
   }
-  let live = 0;
-  records.forEach((record) => (live += record.deleted ? 0 : 1));
-  return live === ordered.length ? ordered : undefined;
+  return ordered;
 }
 
 /** The live task records in manual order, and their outline. */
