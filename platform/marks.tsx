@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { Pressable, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 
 /** What may differ from one mark to the next. These mean the same in React Native and in CSS. */
 export type Placement = Pick<
@@ -56,6 +56,23 @@ export const Control = ({ look, place, label, checked, actions, onAction, ...pro
     onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName)}
     onAccessibilityTap={() => onAction('activate')}
     style={[look as ViewStyle, place]}
+    {...props}
+  />
+);
+
+const PRESSED = { opacity: 0.6 };
+
+/** A button for such drawings. */
+export const Tappable = ({
+  look,
+  place,
+  label,
+  ...props
+}: MarkProps & { label: string; onPress(): void }): ReactNode => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    style={({ pressed }) => [look as ViewStyle, place, pressed && PRESSED]}
     {...props}
   />
 );

@@ -65,3 +65,18 @@ export const Control: typeof Native.Control = ({ look, place, label, checked, on
     {children}
   </div>
 );
+
+/** The page's style sheet dims it while it is pressed. */
+export const Tappable: typeof Native.Tappable = ({ look, place, label, onPress, testID, children }) => (
+  <button
+    type="button"
+    tabIndex={0}
+    aria-label={label}
+    onClick={onPress}
+    className={`tappable ${classOf(base.box, look)}`}
+    style={place as CSSProperties}
+    data-testid={testID}
+  >
+    {children}
+  </button>
+);

@@ -38,6 +38,15 @@
         user-select: text !important;
         -webkit-user-select: text !important;
       }
+      :where(.tappable) {
+        padding: 0;
+        background: none;
+        text-align: start;
+        cursor: pointer;
+      }
+      .tappable:active {
+        opacity: 0.6;
+      }
       :focus-visible {
         outline: 2px solid #0090ff;
         outline-offset: -2px;

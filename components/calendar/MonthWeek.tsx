@@ -1,14 +1,13 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Stretch } from '@/core/calendar/lanes';
 import type { Pill, Week } from '@/core/calendar/month';
 import { isWorkDay } from '@/core/time/calendar';
 import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Box, Words } from '@/platform/marks';
+import { Box, Tappable, Words } from '@/platform/marks';
 import { TYPE } from '@/ui/Text';
 import { useIsWide, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { DateMark } from './DateMark';
@@ -50,8 +49,8 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
     };
     const time = timed && (wide || lines > 1) ? `${formats.time(task.start)}${wide ? ' ' : '\n'}` : '';
     const notes = wide && look.notes(task);
-    const face = (pressed: boolean) => (
-      <Box look={wide ? styles.wideFace : styles.face} place={look.ground(task, pressed)}>
+    const face = (
+      <Box look={wide ? styles.wideFace : styles.face} place={look.ground(task)}>
         <Words look={(wide ? wideName : narrowName)(task)} place={look.ink} lines={wide ? 1 : undefined}>
           {`${time}${look.name(task)}${notes ? ` · ${notes}` : ''}`}
         </Words>
@@ -59,19 +58,19 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
     );
     const [key, testID] = [`${from} ${line}`, `calendar-pill-${task.id}`];
     return wide ? (
-      <Pressable
+      <Tappable
         key={key}
         testID={testID}
-        role="button"
-        aria-label={look.label(task)}
+        label={look.label(task)}
         onPress={() => openEditor(task.id)}
-        style={[styles.pill, place]}
+        look={styles.pill}
+        place={place}
       >
-        {({ pressed }) => face(pressed)}
-      </Pressable>
+        {face}
+      </Tappable>
     ) : (
       <Box key={key} testID={testID} look={styles.pill} place={place}>
-        {face(false)}
+        {face}
       </Box>
     );
   }
@@ -80,18 +79,18 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
   return (
     <View style={[styles.week, { height: sizes.week, borderColor: accent[4] }]}>
       {week.cells.map(({ day, count, more }, column) => (
-        <Touchable
+        <Tappable
           key={column}
-          aria-label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
-          step={isWorkDay(calendar, day) ? undefined : 2}
+          label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
           onPress={() => show('day', day)}
-          style={[styles.cell, column > 0 && styles.ruled, { borderColor: accent[4] }]}
+          look={column > 0 ? styles.ruledCell : styles.cell}
+          place={{ borderColor: accent[4], backgroundColor: isWorkDay(calendar, day) ? undefined : accent[2] }}
         >
           <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
           {more > 0 && (
             <Words look={TYPE.tiny} place={{ color: accent[11] }} lines={1}>{`+${formats.number(more)}`}</Words>
           )}
-        </Touchable>
+        </Tappable>
       ))}
       {wide ? (
         pills
@@ -104,12 +103,13 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
   );
 }
 
+const CELL = { width: columns(1), paddingVertical: 2, alignItems: 'center', justifyContent: 'space-between' } as const;
 const FACE = { flex: 1, justifyContent: 'center', overflow: 'hidden' } as const;
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', borderTopWidth: 1 },
-  cell: { width: columns(1), paddingVertical: 2, alignItems: 'center', justifyContent: 'space-between' },
-  ruled: { borderLeftWidth: 1 },
+  cell: CELL,
+  ruledCell: { ...CELL, borderLeftWidth: 1 },
   pill: { position: 'absolute', paddingLeft: 2, paddingRight: 1, paddingBottom: 1 },
   passive: { pointerEvents: 'none' },
   face: { ...FACE, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4 },
