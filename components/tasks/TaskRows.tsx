@@ -64,7 +64,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
     [display, actions, now],
   );
 
-  const [topRow] = useState(() => Math.min(topRows.get(project) ?? 0, rows.length - 1));
+  const [topRow, setTopRow] = useState(() => Math.min(topRows.get(project) ?? 0, rows.length - 1));
   const revealed = useRef<string | undefined>(undefined);
   useEffect(() => {
     if (addedId === revealed.current) return;
@@ -79,8 +79,10 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
   useEffect(
     () =>
       project.state.subscribe(({ prefs }, before) => {
-        if (NEW_LIST_ON.some((key) => prefs[key] !== before.prefs[key]))
-          list.current?.scrollToOffset({ offset: 0, animated: false });
+        if (!NEW_LIST_ON.some((key) => prefs[key] !== before.prefs[key])) return;
+        // FlashList keeps going back to its initial row for a moment after it mounts.
+        setTopRow(0);
+        list.current?.scrollToOffset({ offset: 0, animated: false });
       }),
     [project],
   );

@@ -15,6 +15,8 @@ import { Checklist, TodoTask } from './TodoTask';
 import type { TodoActions } from './useTodoActions';
 
 export const LIST_WIDTH = 680;
+/** A scroll this soon after typing is the system following the caret, not the user leaving the field. */
+const CARET_SCROLL_MS = 1000;
 const KEEP_OFFSET = { disabled: true };
 
 const keyOf = ({ task, from }: TodoRow) => `${task.id} ${from}`;
@@ -45,11 +47,14 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
   const revealFocus = () => void (covered || reveal(scroller, focusedInput()));
   // Scrolling changes the content's size too, as rows are measured, and must not lead back to the field.
   const store = useTodoStore();
-  const typedSinceScroll = useRef(false);
+  const typedAt = useRef<number | null>(null);
   useEffect(
-    () => store.subscribe((state, before) => void (typedSinceScroll.current ||= state.typed !== before.typed)),
+    () => store.subscribe((state, before) => void (state.typed !== before.typed && (typedAt.current = Date.now()))),
     [store],
   );
+  const onScroll = () => {
+    if (typedAt.current !== null && Date.now() - typedAt.current > CARET_SCROLL_MS) typedAt.current = null;
+  };
   const renderItem = useCallback<ListRenderItem<TodoRow>>(
     ({ item: { task, from } }) =>
       from ? <Checklist task={task} from={from} actions={actions} /> : <TodoTask task={task} actions={actions} />,
@@ -69,8 +74,8 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
           {...DRAG_HIDES_KEYBOARD}
-          onScroll={() => void (typedSinceScroll.current = false)}
-          onContentSizeChange={() => typedSinceScroll.current && revealFocus()}
+          onScroll={onScroll}
+          onContentSizeChange={() => typedAt.current !== null && revealFocus()}
           contentContainerStyle={[SCROLLS_VERTICALLY, styles.content, { paddingHorizontal: inset }]}
         />
       </View>
