@@ -4,6 +4,7 @@ import { timeOff, type Part } from '@/core/calendar/day';
 import type { Stretch } from '@/core/calendar/lanes';
 import { clockText, DAY, HOUR, type Day } from '@/core/time/wall';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 import { TOUCH, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -11,8 +12,6 @@ import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { MOST_TEXT_SCALE } from './DateMark';
 import { nameStyles, useTaskLook } from './look';
-
-const KEEP_OFFSET = { disabled: true };
 
 const nameStyle = nameStyles({});
 

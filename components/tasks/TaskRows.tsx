@@ -6,6 +6,7 @@ import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useFontScale } from '@/platform/text-size';
 import type { ProjectStore } from '@/store/project-store';
 import { Reorder, type DragList } from '@/ui/Reorder';
+import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { isSelecting } from '../batch/selection';
 import { usePref, useProject, useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
@@ -21,8 +22,6 @@ const NEW_LIST_ON = ['searchText', 'filter', 'sortKey', 'groupByStatus'] as cons
 /** Lets the last row scroll clear of a toast. */
 const TOAST_ROOM = 70;
 const COLUMNS_FROM = 700;
-/** FlashList would otherwise follow a row that an edit sorts elsewhere. */
-const KEEP_OFFSET = { disabled: true };
 
 /** The top row of each project's list, so that coming back from another view finds the same place. */
 const topRows = new WeakMap<ProjectStore, number>();

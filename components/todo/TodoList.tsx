@@ -6,7 +6,7 @@ import { focusedInput } from '@/platform/focus';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useIsCovered } from '@/ui/Overlay';
-import { reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
+import { KEEP_OFFSET, reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
 import { usePref } from '../project/context';
 import { usePanelWidth } from '../shell/Shell';
 import { todoRows, type TodoRow } from './rows';
@@ -17,7 +17,6 @@ import type { TodoActions } from './useTodoActions';
 export const LIST_WIDTH = 680;
 /** A scroll this soon after typing is the system following the caret, not the user leaving the field. */
 const CARET_SCROLL_MS = 1000;
-const KEEP_OFFSET = { disabled: true };
 
 const keyOf = ({ task, from }: TodoRow) => `${task.id} ${from}`;
 const typeOf = ({ from }: TodoRow) => (from ? 'items' : 'task');

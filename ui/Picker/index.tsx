@@ -11,6 +11,7 @@ import { FieldMessage, Input } from '../Field';
 import { Icon } from '../Icon';
 import { Fill, Row } from '../Layout';
 import { useOverlay } from '../Overlay';
+import { KEEP_OFFSET } from '../ScrollArea';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { useIsWide } from '../theme';
@@ -107,7 +108,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
           keyExtractor={(option) => option.id}
           keyboardShouldPersistTaps="handled"
           {...DRAG_HIDES_KEYBOARD}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={KEEP_OFFSET}
           renderItem={({ item }) => {
             const chosen = chosenIds.includes(item.id);
             return (

@@ -63,3 +63,6 @@ export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
     </ScrollerContext>
   );
 }
+
+/** For a FlashList's `maintainVisibleContentPosition`, which would otherwise follow a row that an edit sorts elsewhere. */
+export const KEEP_OFFSET = { disabled: true };
