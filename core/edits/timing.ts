@@ -30,10 +30,14 @@ export function timingRefusal({ start, end, duration }: TimingPatch): Refusal | 
   return undefined;
 }
 
+/** The duration of a task that stops being a milestone, unless it is given one. */
+export const AFTER_MILESTONE = { durationValue: 1, durationUnit: 'day' } as const;
+
 function durationAfter(current: Timing, milestone: boolean, given?: Duration): Duration {
   if (milestone) return { value: 0, unit: current.durationUnit };
   if (given) return given;
-  return current.milestone ? { value: 1, unit: 'day' } : { value: current.durationValue, unit: current.durationUnit };
+  const { durationValue, durationUnit } = current.milestone ? AFTER_MILESTONE : current;
+  return { value: durationValue, unit: durationUnit };
 }
 
 /**

@@ -1,10 +1,10 @@
-import { groupsOf, type Values } from '../model/groups';
+import { groupsOf, isObject, type Values } from '../model/groups';
 import { LIMITS } from '../model/limits';
 import { TABLES, type Table } from '../model/records';
 import { sharePercent } from '../plan/progress';
 import { readPercent } from '../typed/values';
 import { checkLimit, FORMAT_VERSION, RefusedFile, refusedValue } from './causes';
-import { isObject, keyPicker } from './json';
+import { keyPicker } from './json';
 
 /** A file's records in their public shape, whichever format it has. Their values are not checked yet. */
 export type Contents = Record<Table, readonly Values[]>;

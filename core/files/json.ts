@@ -52,9 +52,6 @@ export function parseFile(bytes: Uint8Array): object {
   }
 }
 
-export const isObject = (value: unknown): value is Values =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
-
 /** Makes a function that takes the named keys of an object, in any letter case. A null counts as absent. */
 export function keyPicker(names: readonly string[]): (record: Values) => Record<string, unknown> {
   const byLowerCase = new Map(names.map((name) => [name.toLowerCase(), name]));

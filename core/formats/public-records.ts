@@ -72,5 +72,3 @@ export function publicPlan(plan: Plan, ownership: Ownership) {
     todos: plan.tasks.flatMap((task) => task.todos.map(publicTodo)),
   };
 }
-
-export type PublicPlan = ReturnType<typeof publicPlan>;

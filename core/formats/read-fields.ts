@@ -1,6 +1,6 @@
 import { manualProgress } from '../edits/progress';
 import { OFFICE_WEEK } from '../edits/project';
-import { resolveTiming } from '../edits/timing';
+import { AFTER_MILESTONE, resolveTiming } from '../edits/timing';
 import { PALETTE, STATUS_COLOURS } from '../model/colours';
 import { TASK_DEFAULTS } from '../model/defaults';
 import { groupMembers, groupsOf, type Values } from '../model/groups';
@@ -9,7 +9,7 @@ import type { Fields, ProjectFields, Table, TaskFields } from '../model/records'
 import { calendarProblems, fieldProblems } from '../model/rules';
 import { closeOf, openingOf, type Calendar } from '../time/calendar';
 import { projectWall, readIso } from '../time/iso';
-import { dayOf, type Wall } from '../time/wall';
+import { dayOf, MS_PER_MINUTE, type Wall } from '../time/wall';
 import { timestamp } from './public-records';
 
 export interface ReadContext<T extends Table> {
@@ -41,7 +41,8 @@ export function readTimestamp(value: unknown): number | undefined {
   const reading = typeof value === 'string' ? readIso(value) : null;
   const seconds = reading && /[T ]\d\d?:\d\d:(\d\d(?:[.,]\d+)?)/i.exec(value as string)?.[1];
   const ms = reading
-    ? (reading.wall - (reading.offset ?? 0)) * 60_000 + Math.round(Number((seconds ?? '0').replace(',', '.')) * 1000)
+    ? (reading.wall - (reading.offset ?? 0)) * MS_PER_MINUTE +
+      Math.round(Number((seconds ?? '0').replace(',', '.')) * 1000)
     : value;
   return typeof ms === 'number' && ms >= 0 && ms < Date.UTC(9000, 0) ? Math.floor(ms) : undefined;
 }
@@ -79,7 +80,7 @@ function completeTask(fields: Partial<TaskFields>, before: TaskFields, end: unkn
   if (fields.status !== undefined || fields.percent !== undefined)
     Object.assign(fields, manualProgress(before, fields));
   if (fields.durationValue !== undefined) return undefined;
-  if (before.milestone && fields.milestone === false) Object.assign(fields, { durationValue: 1, durationUnit: 'day' });
+  if (before.milestone && fields.milestone === false) Object.assign(fields, AFTER_MILESTONE);
   const timing = { ...before, ...fields };
   if (end === undefined || end === null || timing.milestone) return undefined;
   const wall = readWall(calendar, end, 'end');

@@ -40,6 +40,9 @@ const GROUPS: { [T in Table]: Record<keyof Fields[T], string> } = {
 /** A record or part of one, for the code that treats all tables alike. */
 export type Values = Readonly<Record<string, unknown>>;
 
+export const isObject = (value: unknown): value is Values =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
 export const groupsOf = (table: Table): Readonly<Record<string, string>> => GROUPS[table];
 
 const MEMBERS = new Map<string, Map<string, string[]>>();

@@ -1,4 +1,5 @@
-import { DAY, dayOf, fromDayjs, toDayjs, weekdayOf, type Day } from '../time/wall';
+import { dayOfMonth, weekStart } from '../calendar/periods';
+import { DAY, dayOf, fromDayjs, toDayjs, type Day } from '../time/wall';
 import type { Range, ReportFormats } from './parts';
 
 /** A stretch of the date header, from its first day up to but without `to`. */
@@ -20,7 +21,7 @@ interface Scale {
 }
 
 const dateOf = (day: Day) => toDayjs(day * DAY);
-const dayOfMonth = (day: Day) => String(dateOf(day).date());
+const dayLabel = (day: Day) => String(dayOfMonth(day));
 const yearLabel = (day: Day) => String(dateOf(day).year());
 
 function everyMonths(count: number, pixels: number, label: Scale['label']): Scale {
@@ -50,13 +51,12 @@ function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Ce
 
 /** The two tiers of the date header: the finest whose labels fit the width, below a coarser one. */
 export function axisOf(range: Range, width: number, formats: ReportFormats): { upper: Cell[]; lower: Cell[] } {
-  const weekStart = (day: Day) => day - ((weekdayOf(day) - formats.firstWeekday + 7) % 7);
   const months = everyMonths(1, 27, formats.month);
   const datedMonths = { ...everyMonths(1, 52, (day) => `${formats.month(day)} ${yearLabel(day)}`), shorter: months };
   const years = (count: number) => everyMonths(12 * count, 28, yearLabel);
   const tiers: [lower: Scale, upper?: Scale][] = [
-    [{ days: 1, pixels: 14, floor: (day) => day, label: dayOfMonth }, datedMonths],
-    [{ days: 7, pixels: 19, floor: weekStart, label: dayOfMonth }, datedMonths],
+    [{ days: 1, pixels: 14, floor: (day) => day, label: dayLabel }, datedMonths],
+    [{ days: 7, pixels: 19, floor: (day) => weekStart(day, formats.firstWeekday), label: dayLabel }, datedMonths],
     [months, years(1)],
     [everyMonths(3, 27, formats.month), years(1)],
     ...[1, 2, 5, 10, 20, 50].map((count): [Scale] => [years(count)]),

@@ -18,6 +18,13 @@ export interface User {
   readonly email: string | null;
 }
 
+export interface NewAccount {
+  email: string;
+  password: string;
+  displayName: string;
+  locale?: Locale;
+}
+
 export interface SignedIn {
   readonly token: string;
   readonly user: User;
@@ -89,7 +96,6 @@ export interface PushReply extends Delta {
 
 export type ErrorCode =
   | 'badRequest'
-  | 'invalid'
   | 'tooLarge'
   | 'notFound'
   | 'unauthorized'

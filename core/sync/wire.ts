@@ -1,7 +1,7 @@
 import { timestamp } from '../formats/public-records';
 import { readTimestamp } from '../formats/read-fields';
 import type { StampedChange } from '../model/changes';
-import type { Values } from '../model/groups';
+import { isObject, type Values } from '../model/groups';
 import { TABLES, type Table } from '../model/records';
 import { isRecordId } from '../model/rules';
 import { wallIso } from '../time/iso';
@@ -34,9 +34,6 @@ export function toPending({ id, table, recordId, fields, updatedAt }: StampedCha
   if (typeof payload.start === 'number') payload.start = wallIso(payload.start);
   return { id, path: pathOf(table, recordId), payload, queuedAt: timestamp(queuedAt) };
 }
-
-const isObject = (value: unknown): value is Values =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function readPath(projectId: string, path: unknown): RecordKey | undefined {
   if (path === 'project') return { table: path, recordId: projectId };

@@ -1,6 +1,6 @@
 import { ApiError } from '../../core/sync/protocol';
 import type { Database } from '../db/schema';
-import { digest } from './sessions';
+import { digest } from '../digest';
 
 export const ATTEMPT_WINDOW_MS = 15 * 60_000;
 

@@ -1,12 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { ApiError } from '../../core/sync/protocol';
 import type { Database } from '../db/schema';
+import { digest } from '../digest';
 
 const DAY_MS = 86_400_000;
 /** A session ends after this long without use. */
 const LIFETIME_MS = 180 * DAY_MS;
-
-export const digest = (text: string): string => createHash('sha256').update(text).digest('base64url');
 
 const bearerToken = (authorization = '') => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
 

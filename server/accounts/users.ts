@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Locale } from '../../core/model/records';
 import { LONGEST_DISPLAY_NAME } from '../../core/sync/credentials';
-import { ApiError, type User } from '../../core/sync/protocol';
+import { ApiError, type NewAccount, type User } from '../../core/sync/protocol';
 import type { Database, Schema } from '../db/schema';
 import { hashPassword, matchesPassword } from './passwords';
 
@@ -15,13 +15,6 @@ const toUser = ({ id, display_name, locale, email }: Schema['users']): User => (
 
 const userWhere = (db: Database, column: 'id' | 'email' | 'identity', value: string) =>
   db.selectFrom('users').selectAll().where(column, '=', value);
-
-export interface NewAccount {
-  email: string;
-  password: string;
-  displayName: string;
-  locale?: Locale;
-}
 
 export async function createUser(db: Database, { email, password, displayName, locale }: NewAccount): Promise<User> {
   const row = await db

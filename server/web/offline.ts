@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { digest } from '../accounts/sessions';
+import { digest } from '../digest';
 
 /** The script that keeps the web app for offline use, preceded by the list of the build's files. */
 export async function serviceWorkerFor(root: string): Promise<string> {

@@ -8,6 +8,7 @@ import {
   type Delta,
   type ErrorCode,
   type Listing,
+  type NewAccount,
   type PendingChange,
   type Provider,
   type PushReply,
@@ -50,13 +51,6 @@ const REPLIES = {
 
 const FIRST_TIMEOUT_MS = 10_000;
 const LONGEST_TIMEOUT_MS = 320_000;
-
-export interface NewAccount {
-  email: string;
-  password: string;
-  displayName: string;
-  locale?: Locale;
-}
 
 interface Call {
   token?: string;
