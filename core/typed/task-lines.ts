@@ -29,6 +29,9 @@ const DAYS_HEADING = /^(DURATION|DUREE|DAUER|DURACION|DAYS|JOURS|TAGE|DIAS)( \((
 const LIST_MARKER = /^(?:[-*+•◦▪–—]\s+(?:\[[ xX]?\]\s+)?|\[[ xX]?\]\s+|\d{1,4}[.)]\s+)/;
 /** A cell that only numbers or marks its row: "•", "7", "1.2" or "A-10". */
 const ROW_MARK = /^(?:[-*+•◦▪–—]|[A-Z]{0,4}-?\d+(?:[.-]\d+)*[.)]?)$/;
+const OUTLINE_NUMBER = /^\d{1,3}(?:\.\d{1,3})*$/;
+/** Only a date with its year counts, since "1.5" is a number. */
+const FULL_DATE = /^\d+\D\d+\D\d\d+$/;
 const TRAILING_DURATION = /(?:,\s+|;\s*|(?<=\D),)(\d{1,9}(?:[.,]\d{1,6})?\s?[^\s\d,;]{1,9})$/;
 /** Spreadsheets put a cell in quotes if it holds a line break. */
 const QUOTED_CELL = /(^|\t)"((?:[^"\t]|"")*)"(?=\t|\r?$)/gm;
@@ -52,13 +55,33 @@ const cellsOf = (text: string): string[][] =>
     .filter((line) => line.trim())
     .map((line) => line.split('\t').map((cell) => cell.trim()));
 
-/** Only a date with its year, since "1.5" is a number. */
-const readDateCell = (cell: string, order: DateOrder) =>
-  /^\d+\D\d+\D\d\d+$/.test(cell) ? readDate(cell, order, 0) : NaN;
+/** What the rows of a paste tell about their columns. One that no heading names is −1. */
+interface Columns {
+  name: number;
+  days: number;
+  /** Those that hold outline numbers, where "1.2.10" is no date. */
+  numbered: ReadonlySet<number>;
+}
 
-function readRow(cells: readonly string[], daysColumn: number, inList: boolean, habits: Habits): TaskPatch {
+function columnsOf(headings: readonly string[], rows: readonly string[][]): Columns {
+  const name = headings.findIndex((heading) => NAME_HEADING.test(heading));
+  const numbers = (cell: string, column: number) => (OUTLINE_NUMBER.test(cell) && !FULL_DATE.test(cell) ? column : []);
+  return {
+    name,
+    days: name < 0 ? -1 : headings.findIndex((heading) => DAYS_HEADING.test(heading)),
+    numbered: new Set(rows.flatMap((cells) => cells.flatMap(numbers))),
+  };
+}
+
+function readRow(cells: readonly string[], columns: Columns, inList: boolean, habits: Habits): TaskPatch {
   const { locale, dateOrder, calendar } = habits;
-  const nameColumn = cells.findIndex((cell) => cell !== '' && !ROW_MARK.test(cell) && !readDuration(cell, locale));
+  const dates = cells.map((cell, column) => {
+    const isNumber = columns.numbered.has(column) && OUTLINE_NUMBER.test(cell);
+    return FULL_DATE.test(cell) && !isNumber ? readDate(cell, dateOrder, 0) : NaN;
+  });
+  const isText = (cell: string, column: number) =>
+    cell !== '' && !ROW_MARK.test(cell) && !readDuration(cell, locale) && Number.isNaN(dates[column]);
+  const nameColumn = cells[columns.name] ? columns.name : cells.findIndex(isText);
   const named = nameColumn < 0 ? cells.findIndex(Boolean) : nameColumn;
   const text = cells[named]!.replace(/\v/g, ' ').replace(inList ? LIST_MARKER : '', '');
   const trailing = TRAILING_DURATION.exec(text);
@@ -68,14 +91,14 @@ function readRow(cells: readonly string[], daysColumn: number, inList: boolean, 
   const days: number[] = [];
   const notes: string[] = [];
   cells.forEach((cell, column) => {
-    const day = days.length < 2 ? readDateCell(cell, dateOrder) : NaN;
+    const day = days.length < 2 ? dates[column]! : NaN;
     const length = duration
       ? undefined
-      : readDuration(column === daysColumn && readNumber(cell) >= 0 ? `${cell}d` : cell, locale);
+      : readDuration(column === columns.days && readNumber(cell) >= 0 ? `${cell}d` : cell, locale);
     if (column === named || cell === '') return;
     if (length) duration = length;
     else if (!Number.isNaN(day)) days.push(day);
-    else if (column > named) notes.push(cell.replace(/\v/g, '\n'));
+    else if (column > named || !ROW_MARK.test(cell)) notes.push(cell.replace(/\v/g, '\n'));
   });
 
   const [first, last] = days;
@@ -91,16 +114,15 @@ function readRow(cells: readonly string[], daysColumn: number, inList: boolean, 
 /**
  * A task for each line of typed or pasted text. "Paint walls, 3d" sets a duration, and a duration of 0 makes a
  * milestone. A pasted list loses its bullets and numbers, and spreadsheet rows their heading and numbering. Their
- * further cells give the duration, the start and the end, and what is left of them becomes notes.
+ * other cells give the duration, the start and the end, and what is left of them becomes notes.
  */
 export function readTaskLines(text: string, habits: Habits): TaskPatch[] {
   const joinCell = (whole: string, before: string, cell: string) =>
     cell.includes('\n') ? before + cell.replace(/""/g, '"').replace(/\r?\n/g, BREAK_IN_CELL) : whole;
   const rows = cellsOf(text.includes('\t') ? text.replace(QUOTED_CELL, joinCell) : text);
   const headings = rows.length > 1 && rows[0]!.length > 1 ? rows[0]!.map(foldText) : [];
-  const hasHeading = headings.some((heading) => NAME_HEADING.test(heading));
-  const daysColumn = hasHeading ? headings.findIndex((heading) => DAYS_HEADING.test(heading)) : -1;
-  return rows.slice(Number(hasHeading)).map((cells) => readRow(cells, daysColumn, rows.length > 1, habits));
+  const columns = columnsOf(headings, rows);
+  return rows.slice(columns.name < 0 ? 0 : 1).map((cells) => readRow(cells, columns, rows.length > 1, habits));
 }
 
 /** An item of a short list for each line of typed or pasted text. A pasted list loses its bullets and numbers. */
