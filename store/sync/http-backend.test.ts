@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { saveTask } from '@/core/edits/save-task';
+import { START } from '@/core/sync/protocol';
 import { devicesInStep, launch } from '../testing/synced';
 import { HttpBackend } from './http-backend';
 
@@ -44,15 +45,31 @@ test.each([
   expect([app.workspace.unsent, app.project.plan.tasks[0].flagged]).toEqual([unsent, unsent === 1]);
 });
 
-test('a call that hangs is given up, and gets twice as long the next time', async () => {
-  const backend = await backendThat(() => {});
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
-  for (const patience of [10_000, 20_000]) {
-    let outcome = 'waiting';
-    const call = backend.fetchProjects('token').catch(({ name }) => (outcome = name));
-    await vi.advanceTimersByTimeAsync(patience - 1);
-    expect(outcome).toBe('waiting');
-    await vi.advanceTimersByTimeAsync(1);
-    expect(await call).toBe('AbortError');
+describe('a call that hangs is given up', () => {
+  async function secondsWaited(call) {
+    const began = Date.now();
+    const outcome = call.catch(({ name }) => name);
+    vi.advanceTimersToNextTimer();
+    expect(await outcome).toBe('AbortError');
+    return (Date.now() - began) / 1000;
   }
+
+  async function waitsFor(round) {
+    const backend = await backendThat(() => {});
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+    const waits = [];
+    for (let n = 0; n < 5; n++) waits.push(await round(backend));
+    return waits;
+  }
+
+  const pull = (backend) => secondsWaited(backend.fetchProject('token', 'house', START));
+
+  test('and gets twice as long the next time', async () => {
+    expect(await waitsFor(pull)).toEqual([10, 20, 40, 80, 160]);
+  });
+
+  test('within 40 seconds while the listing hangs too', async () => {
+    const round = async (backend) => [await pull(backend), await secondsWaited(backend.fetchProjects('token'))];
+    expect(await waitsFor(round)).toEqual([10, 20, 40, 40, 40].map((seconds) => [seconds, seconds]));
+  });
 });

@@ -51,6 +51,7 @@ const REPLIES = {
 
 const FIRST_TIMEOUT_MS = 10_000;
 const LONGEST_TIMEOUT_MS = 320_000;
+const DEAD_LINE_TIMEOUT_MS = 40_000;
 
 interface Call {
   token?: string;
@@ -92,8 +93,14 @@ export class HttpBackend implements Backend {
     return (await this.call('PATCH', '/me', REPLIES.me, { token, body: { locale } })).user;
   }
 
-  fetchProjects(token: string): Promise<Listing> {
-    return this.call('GET', '/projects', REPLIES.listing, { token });
+  async fetchProjects(token: string): Promise<Listing> {
+    try {
+      return await this.call('GET', '/projects', REPLIES.listing, { token });
+    } catch (error) {
+      // This call is small, so the line is dead rather than slow. A long wait would only hide that it is back.
+      this.timeouts.forEach((timeout, path) => this.timeouts.set(path, Math.min(timeout, DEAD_LINE_TIMEOUT_MS)));
+      throw error;
+    }
   }
 
   fetchProject(token: string, id: string, since: Cursor): Promise<Delta> {
