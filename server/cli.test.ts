@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { copyFileSync, mkdirSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { change, clientFor, newProject, newTask, PASSWORD, signUp } from './testing/client.mjs';
@@ -48,6 +48,15 @@ onEachDatabase((kind) => {
     expect(half('-a')).toEqual(expect.arrayContaining(acknowledged));
     expect(half('-b')).toEqual(half('-a'));
   });
+});
+
+test('only the server’s user can read the database and its backup', async () => {
+  const { env, drop } = await newDatabase('SQLite');
+  const { stop } = await spawnServer(env);
+  onTestFinished(() => stop().then(drop));
+  await gantry(env, 'backup', path.join(env.DATA_DIR, 'backup.db'));
+  const modes = readdirSync(env.DATA_DIR).map((name) => statSync(path.join(env.DATA_DIR, name)).mode & 0o777);
+  expect(modes).toEqual(Array(4).fill(0o600));
 });
 
 const server = serverForSuite('SQLite');

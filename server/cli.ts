@@ -51,7 +51,6 @@ async function giveNewPassword(db: Database, typed: string): Promise<string> {
 
 async function backUp(db: Database, file: string): Promise<string> {
   if (existsSync(file)) throw new UsageError(`${file} exists already.`);
-  process.umask(0o077);
   await sql`vacuum into ${file}`.execute(db);
   return `Wrote ${file}`;
 }
@@ -59,6 +58,8 @@ async function backUp(db: Database, file: string): Promise<string> {
 async function run([command = 'serve', argument, ...rest]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(command)) return console.log(USAGE);
   const settings = readSettings(process.env);
+  // The database and its backups are for this user alone, also in a folder that others can read.
+  process.umask(0o077);
   if (command === 'serve' && !argument) return serve(settings);
   if (!argument || rest.length) throw new UsageError(USAGE);
   if (command === 'reset-password') return withExistingDatabase(settings, (db) => giveNewPassword(db, argument));
