@@ -45,7 +45,11 @@ function readPath(projectId: string, path: unknown): RecordKey | undefined {
 /** Reads the envelope of one pushed item, or gives the result that refuses it. */
 export function receive(projectId: string, item: unknown): Received {
   const { id, path, payload, queuedAt } = isObject(item) ? item : ({} as Values);
-  const refused = (reason: string): ChangeResult => ({ id: isObject(id) ? null : (id ?? null), status: 422, reason });
+  const refused = (reason: string): ChangeResult => ({
+    id: typeof id === 'object' ? null : (id ?? null),
+    status: 422,
+    reason,
+  });
   if (typeof id !== 'string' || id.length === 0 || id.length > LONGEST_CHANGE_ID) {
     return refused(`id must be text of 1 to ${LONGEST_CHANGE_ID} characters.`);
   }

@@ -1,7 +1,7 @@
 import { clockText, DAY, HOUR, MS_PER_MINUTE, type Day, type Wall } from './wall';
 import type { Instant, Zone } from './zone';
 
-const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d?):(\d\d)(?::[0-5]\d(?:[.,]\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?)?$/i;
+const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:[T ](\d\d?):(\d\d)(?::[0-5]\d(?:[.,]\d+)?)? ?(Z|[+-][01]\d(?::?[0-5]\d)?)?)?$/i;
 
 export interface IsoReading {
   /** The date and time as written. Seconds are dropped. */

@@ -131,7 +131,15 @@ describe('zones', () => {
   });
 
   test('ISO text that names no real date is not read', () => {
-    for (const text of ['2027-02-30', '2027-13-01', '2027-03-01T25:00', '03/04/2020']) expect(readIso(text)).toBeNull();
+    for (const text of [
+      '2027-02-30',
+      '2027-13-01',
+      '2027-03-01T25:00',
+      '2027-03-01T09:00+99',
+      '2027-03-01T09:00+01:75',
+      '03/04/2020',
+    ])
+      expect(readIso(text)).toBeNull();
     expect(readIso('2027-03-01 9:05:59.5-0330')).toEqual({ wall: at('2027-03-01 09:05'), hasTime: true, offset: -210 });
   });
 });

@@ -193,6 +193,14 @@ onEachDatabase((kind) => {
     expect(reply.version).toBe(1);
   });
 
+  test('an id that is a list, however deep, fails only its own item', async () => {
+    const { id } = await project();
+    const deep = '['.repeat(50_000) + ']'.repeat(50_000);
+    const body = `{"changes": [{"id": ${deep}}, ${JSON.stringify(newTask('roof'))}]}`;
+    const reply = await api.call('PUT', `/projects/${id}/changes`, body);
+    expect(reply.body.results).toMatchObject([{ id: null, status: 422 }, { status: 200 }]);
+  });
+
   test.each([
     ['malformed JSON', '{"changes": [', 400, /JSON/],
     ['no object', 'null', 400, /object/],
