@@ -6,7 +6,7 @@ import { START } from '@/core/sync/protocol';
 import { devicesInStep, launch } from '../testing/synced';
 import { HttpBackend } from './http-backend';
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => vi.useRealTimers().unstubAllGlobals());
 
 async function backendThat(answer) {
   const server = createServer((_request, response) => answer(response)).listen(0, '127.0.0.1');
@@ -55,8 +55,10 @@ describe('a call that hangs is given up', () => {
   }
 
   async function waitsFor(round) {
-    const backend = await backendThat(() => {});
-    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+    // The real fetch has timers of its own, which the fake clock would run too.
+    vi.stubGlobal('fetch', (_url, { signal }) => once(signal, 'abort').then(() => signal.throwIfAborted()));
+    vi.useFakeTimers();
+    const backend = new HttpBackend('');
     const waits = [];
     for (let n = 0; n < 5; n++) waits.push(await round(backend));
     return waits;
