@@ -164,6 +164,42 @@ test.describe('in the United States', () => {
   });
 });
 
+test('a thumb reaches a full day of the month, and its short blocks @tablet', async ({ page, gantry, touch }) => {
+  await gantry.open(
+    [
+      { name: 'Call', ...at('10:00', 0.5) },
+      { name: 'Notes', ...at('10:30', 0.5) },
+      { name: 'Sign', start: '2027-03-03 13:00', milestone: true },
+      { name: 'Lunch', ...at('15:00', 1) },
+      { name: 'Tour', ...at('16:00', 1) },
+    ],
+    { view: 'calendar' },
+  );
+  const tapBelowTop = async (target, depth) => {
+    const { x, y, width } = await target.boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + depth);
+  };
+  const day = page.getByRole('button', { name: / 3 March 2027, 5 tasks/ });
+  await expect(day).toContainText('+2');
+  const [cell, pill] = [await day.boundingBox(), await page.getByTestId('calendar-pill-Call').boundingBox()];
+  expect(pill.y - cell.y).toBeGreaterThanOrEqual(44);
+  await tapBelowTop(day, 22);
+
+  for (const [target, depth, opens] of [
+    ['Notes', 42, 'Notes'],
+    ['Sign', 42, 'Sign'],
+    ['Call', 36, 'Notes'],
+  ]) {
+    await tapBelowTop(block(page, target), depth);
+    await expect(gantry.field('Name')).toHaveValue(opens);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  const { x, y } = await block(page, 'Sign').boundingBox();
+  await touch.drag({ x: x + 50, y: y + 40 }, { x: x + 50, y: y + 40 + HOUR });
+  await expect(block(page, 'Sign')).toContainText('14:00');
+});
+
 test('a crowded day mounts few blocks, and lists the rest', async ({ page, gantry, touch }) => {
   const crowd = Array.from({ length: 200 }, (_, n) => ({ id: `job${n}`, name: `Job ${n}`, ...at('10:00', 2) }));
   await gantry.open(crowd, { view: DAY });

@@ -8,7 +8,7 @@ import { Box, Words } from '@/platform/marks';
 import { useScrollLock } from '@/platform/pointer';
 import { useFontScale } from '@/platform/text-size';
 import { Text, TYPE } from '@/ui/Text';
-import { NEARLY_CLEAR, OVERLAY_SHADOW, translucent, useTheme } from '@/ui/theme';
+import { NEARLY_CLEAR, OVERLAY_SHADOW, TOUCH, translucent, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '../editor/useOpenEditor';
 import { useProjectState } from '../project/context';
 import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
@@ -48,18 +48,25 @@ const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, look, 
         role="button"
         aria-label={look.label(task)}
         onPress={() => onOpen(task.id)}
-        style={[styles.block, box, { backgroundColor: accent[1] }, lifted && styles.lifted]}
+        // A short block takes taps below itself too. Blocks come in order of start, so the next one lies on top.
+        style={[styles.target, box, lifted && styles.lifted]}
       >
         {({ pressed }) => (
-          <Box look={styles.face} place={look.ground(task, pressed)}>
-            {shown.map((text, index) => (
-              <Words key={index} look={index ? styles.details : nameStyle(task)} place={look.ink} lines={each}>
-                {text}
-              </Words>
-            ))}
-            {hasHandle(block) && (
-              <Box testID={`calendar-handle-${task.id}`} look={styles.handle} place={{ backgroundColor: accent[11] }} />
-            )}
+          <Box look={styles.block} place={{ height: box.height, backgroundColor: accent[1] }}>
+            <Box look={styles.face} place={look.ground(task, pressed)}>
+              {shown.map((text, index) => (
+                <Words key={index} look={index ? styles.details : nameStyle(task)} place={look.ink} lines={each}>
+                  {text}
+                </Words>
+              ))}
+              {hasHandle(block) && (
+                <Box
+                  testID={`calendar-handle-${task.id}`}
+                  look={styles.handle}
+                  place={{ backgroundColor: accent[11] }}
+                />
+              )}
+            </Box>
           </Box>
         )}
       </Pressable>
@@ -134,7 +141,8 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none', zIndex: 2 },
   reach: { position: 'absolute', backgroundColor: NEARLY_CLEAR },
-  block: { position: 'absolute', paddingRight: 2, paddingBottom: 1, borderRadius: 6, zIndex: 1 },
+  target: { position: 'absolute', minHeight: TOUCH, borderRadius: 6, zIndex: 1, backgroundColor: NEARLY_CLEAR },
+  block: { paddingRight: 2, paddingBottom: 1, borderRadius: 6 },
   lifted: { opacity: 0.45 },
   face: {
     position: 'relative',

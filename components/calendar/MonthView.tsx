@@ -8,7 +8,7 @@ import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { useFontScale } from '@/platform/text-size';
 import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
-import { useIsWide } from '@/ui/theme';
+import { TOUCH, useIsWide } from '@/ui/theme';
 import { usePref, useProjectState } from '../project/context';
 import { MOST_TEXT_SCALE } from './DateMark';
 import { MonthWeek } from './MonthWeek';
@@ -32,14 +32,15 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   );
 
   const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
-  const sizes = { date: DATE_HEIGHT * fontScale, line: (wide ? 24 : 15) * fontScale };
+  // Where pills take taps, the strip of dates is what is left for a thumb to open a day by.
+  const sizes = { date: Math.max(DATE_HEIGHT * fontScale, wide ? TOUCH : 0), line: (wide ? 24 : 15) * fontScale };
   const share = (height ?? 0) / firsts.length;
   const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
   const lines = Math.floor((weekHeight - sizes.date) / sizes.line);
   const weeks = useMemo(() => {
     if (height === undefined) return [];
     const within = tasksWithin(tasks, { from: firsts[0]!, to: firsts.at(-1)! + 7 });
-    const room = { lines, timedLines: wide || lines < 3 ? 1 : 2 };
+    const room = { lines, timedLines: wide || lines < 3 ? 1 : 2, countLines: wide ? 0 : 1 } as const;
     return firsts.map((first) =>
       layout === 'time' ? timeWeek(calendar, within, first, room) : ganttWeek(within, first, room),
     );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Stretch } from '@/core/calendar/lanes';
 import type { Pill, Week } from '@/core/calendar/month';
 import { isWorkDay } from '@/core/time/calendar';
@@ -75,6 +75,7 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
     );
   }
   const pills = week.pills.map(renderPill);
+  const cellLooks = wide ? wideCells : narrowCells;
 
   return (
     <View style={[styles.week, { height: sizes.week, borderColor: accent[4] }]}>
@@ -83,7 +84,7 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
           key={column}
           label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
           onPress={() => show('day', day)}
-          look={column > 0 ? styles.ruledCell : styles.cell}
+          look={cellLooks[column > 0 ? 'ruled' : 'first']}
           place={{ borderColor: accent[4], backgroundColor: isWorkDay(calendar, day) ? undefined : accent[2] }}
         >
           <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
@@ -103,13 +104,23 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
   );
 }
 
-const CELL = { width: columns(1), paddingVertical: 2, alignItems: 'center', justifyContent: 'space-between' } as const;
+function cellStyles(style: ViewStyle) {
+  const first = { ...style, width: columns(1) };
+  return StyleSheet.create({ first, ruled: { ...first, borderLeftWidth: 1 } });
+}
+const narrowCells = cellStyles({ paddingVertical: 2, alignItems: 'center', justifyContent: 'space-between' });
+const wideCells = cellStyles({
+  paddingTop: 11,
+  flexDirection: 'row',
+  alignItems: 'baseline',
+  justifyContent: 'center',
+  gap: 4,
+});
+
 const FACE = { flex: 1, justifyContent: 'center', overflow: 'hidden' } as const;
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', borderTopWidth: 1 },
-  cell: CELL,
-  ruledCell: { ...CELL, borderLeftWidth: 1 },
   pill: { position: 'absolute', paddingLeft: 2, paddingRight: 1, paddingBottom: 1 },
   passive: { pointerEvents: 'none' },
   face: { ...FACE, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4 },

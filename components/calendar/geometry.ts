@@ -1,6 +1,7 @@
 import type { Block } from '@/core/calendar/day';
 import type { Grip } from '@/core/calendar/drag';
 import { HOUR } from '@/core/time/wall';
+import { TOUCH } from '@/ui/theme';
 
 export interface Point {
   x: number;
@@ -29,7 +30,7 @@ export const boxOf = (block: Block, gridWidth: number) => ({
   height: heightOf(block.to - block.from),
 });
 
-/** What lies under a point of the grid. A block comes before the reach of another's edge. */
+/** What lies under a point of the grid. A block comes before the reach of another's edge, or of a short one. */
 export function gripAt(
   blocks: readonly Block[],
   gridWidth: number,
@@ -43,7 +44,7 @@ export function gripAt(
     if (toEdge >= 0) {
       return { block, grip: hasHandle(block) && toEdge <= Math.min(EDGE_REACH, height / 3) ? 'resize' : 'move' };
     }
-    if (hasHandle(block) && -toEdge <= EDGE_REACH) below = block;
+    if (hasHandle(block) ? -toEdge <= EDGE_REACH : y - top <= TOUCH) below = block;
   }
-  return below && { block: below, grip: 'resize' };
+  return below && { block: below, grip: hasHandle(below) ? 'resize' : 'move' };
 }

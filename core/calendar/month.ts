@@ -20,12 +20,16 @@ export interface Week {
   pills: Pill[];
 }
 
-/** A cell's room in lines of text, of which a count of further tasks takes the last. */
+/** A cell's room in lines of text. */
 export interface Room {
   lines: number;
   /** How many lines a pill with a start time takes. */
   timedLines: number;
+  /** How many lines a count of further tasks takes: one, unless it stands elsewhere. */
+  countLines?: 0 | 1;
 }
+
+const linesBesideCount = ({ lines, countLines = 1 }: Room) => lines - countLines;
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -52,7 +56,7 @@ export function timeWeek(calendar: Calendar, tasks: readonly Task[], first: Day,
     const own = ofWeek.filter((task) => occupies(calendar, task, day));
     const starting = own.filter((task) => dayOf(task.start) === day);
     const wanted = own.length + starting.length * (room.timedLines - 1);
-    const free = wanted > room.lines ? room.lines - 1 : room.lines;
+    const free = wanted > room.lines ? linesBesideCount(room) : room.lines;
     let [line, shown] = [0, 0];
     for (const task of [...starting, ...own.slice(0, own.length - starting.length)]) {
       const timed = shown < starting.length;
@@ -77,7 +81,7 @@ export function ganttWeek(tasks: readonly Task[], first: Day, room: Room): Week 
     }))
     .filter(({ from, to }) => from < to);
   let packed = packLanes(bars, room.lines);
-  if (packed.left.length) packed = packLanes(bars, room.lines - 1);
+  if (packed.left.length) packed = packLanes(bars, linesBesideCount(room));
   const countIn = (some: readonly Stretch[], column: number) =>
     some.filter(({ from, to }) => from <= column && column < to).length;
   return {
