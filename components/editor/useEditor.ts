@@ -9,12 +9,13 @@ import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
 import { newId } from '@/platform/ids';
 import { usePlan } from '../project/context';
+import { shownProblems } from './fields/unfinished';
 import { readForm, type TaskForm } from './form';
 
-/** How many children would follow if only the end moved and the user asked for it; 0 where that is no question. */
+/** How many children would follow, if the user asked for it, a patch that moves only the end. */
 function childrenBehindEnd(plan: Plan, id: string, patch: TaskPatch): number {
   const outcome = saveTask(plan, id, { ...patch, childrenFollowEnd: true });
-  return outcome.ok && outcome.onlyEndMoved ? outcome.childrenMoved : 0;
+  return outcome.ok ? outcome.childrenMoved : 0;
 }
 
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
@@ -23,6 +24,7 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
   const problemText = useProblemText();
   const [opening] = useState(() => findTask(plan, taskId ?? null) ?? blankTask(plan, taskId ?? newId(), Date.now()));
   const [openedAt] = useState(Date.now);
+  const [openingForm] = useState(initial);
   const [form, setForm] = useState(initial);
   const [attempted, setAttempted] = useState(false);
   const task = findTask(plan, opening.id) ?? opening;
@@ -48,12 +50,15 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
       problems: [...typed.problems, ...(outcome.ok ? [] : outcome.problems)],
       progress: shownProgress(resolveProgress(task, patch), patch.todos?.to ?? task.todos),
       childrenMoved: saved?.ok ? saved.childrenMoved : 0,
-      childrenBehindEnd: timing.ok && !isNew && placed.end !== task.end ? childrenBehindEnd(plan, task.id, patch) : 0,
+      childrenBehindEnd: saved?.ok && saved.onlyEndMoved ? childrenBehindEnd(plan, task.id, patch) : 0,
     };
   }, [plan, opening, openedAt, task, form, isNew]);
 
   const { outcome, problems } = preview;
-  const touched = Object.values(form).some((value) => value !== undefined && value !== '');
+  const touched = (Object.keys(form) as (keyof TaskForm)[]).some(
+    (field) => form[field] !== openingForm[field] && !(isNew && form[field] === ''),
+  );
+  const shown = shownProblems(problems, attempted);
   return {
     ...preview,
     task,
@@ -61,17 +66,11 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
     form,
     setForm,
     set: (change: TaskForm) => setForm((current) => ({ ...current, ...change })),
-    unsaved: touched && (isNew || problems.length > 0 || !outcome.ok || outcome.changes.length > 0),
+    unsaved: touched && (isNew || problems.length > 0 || (outcome.ok && outcome.changes.length > 0)),
     /** From here on, fields that are still empty count as mistakes too. */
     markAttempted: () => setAttempted(true),
     attempted,
-    errorAt(field: string, item?: string) {
-      const problem = problemAt(problems, field, item);
-      const unfinished =
-        problem && (problem.code === 'required' || problem.code === 'notANumber' || problem.code === 'notATime');
-      const cleared = field === 'percent' && form.percent === '';
-      return !attempted && (unfinished || cleared) ? undefined : problemText(problem);
-    },
+    errorAt: (field: string, item?: string) => problemText(problemAt(shown, field, item)),
   };
 }
 

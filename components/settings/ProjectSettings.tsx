@@ -16,6 +16,7 @@ import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { Toggle } from '@/ui/Toggle';
 import { useKeepInput } from '../account/context';
+import { shownProblems } from '../editor/fields/unfinished';
 import { ItemAdder, NO_NEW_ITEMS } from '../lists/ItemAdder';
 import { usePlan, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
@@ -52,13 +53,8 @@ export function ProjectSettings() {
   for (const { id, text } of newResources.items)
     resources.push({ id, name: text, colour: nextResourceColour(resources) });
   const outcome = saveSettings(plan, { ...settingsPatch(opening, { ...form, phases, resources }), followHours });
-  const problems = outcome.ok ? [] : outcome.problems;
-  const errorAt = (field: string, item?: string) => {
-    const problem = problemAt(problems, field, item);
-    // Half a time, or a name cleared to type another, is no mistake until the user saves.
-    const unfinished = problem?.code === 'required' || field === 'workStart' || field === 'workEnd';
-    return stage === 'editing' && unfinished ? undefined : problemText(problem);
-  };
+  const problems = shownProblems(outcome.ok ? [] : outcome.problems, stage !== 'editing');
+  const errorAt = (field: string, item?: string) => problemText(problemAt(problems, field, item));
 
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
   const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
