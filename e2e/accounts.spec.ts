@@ -99,6 +99,15 @@ test('a session that ends under an open editor waits until its text is saved', a
   await expect(gantry.row('Roof')).toContainText('Slate roof');
 });
 
+test('text in the quick-add line is still there after the session has ended', async ({ page, gantry, account }) => {
+  await gantry.open([{ name: 'Roof' }]);
+  await gantry.field('Quick add').fill('Gutters, 2d');
+  await account.post('/auth/signout', {});
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await signIn(page, account.email);
+  await expect(gantry.field('Quick add')).toHaveValue('Gutters, 2d');
+});
+
 test('signing out warns of unsent edits, which the next account neither sees nor sends @tablet', async ({
   page,
   gantry,

@@ -3,11 +3,15 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { addTasks } from '@/core/edits/add-tasks';
 import { planAfter } from '@/core/edits/preview';
 import type { TaskPatch } from '@/core/edits/save-task';
+import type { Change } from '@/core/model/changes';
+import { NO_FACTS } from '@/core/model/records';
+import { derivePlan } from '@/core/plan/derive';
 import type { Plan } from '@/core/plan/plan';
 import { liveFilter, UNASSIGNED } from '@/core/queries/filter';
 import type { Filter } from '@/core/queries/prefs';
+import { dayOf, lastDayOf } from '@/core/time/wall';
 import { readTaskLines } from '@/core/typed/task-lines';
-import { useFormats, useMessages } from '@/i18n';
+import { useFormats, useMessages, type Formats } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
@@ -15,20 +19,29 @@ import { announce } from '@/platform/announce';
 import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { thisDevice } from '@/store/device';
-import type { ProjectStore } from '@/store/project-store';
 import { IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
 import { UNCOVERED } from '@/ui/Overlay';
+import type { TaskForm } from '../editor/form';
 import { TaskEditor } from '../editor/TaskEditor';
 import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { tasksShownNow } from '../project/useShownTasks';
+import { useWorkspace } from '../projects/workspace';
 import { LIST_WIDTH } from './TaskRows';
 
-/** What is typed and not yet added outlasts a look at another view. */
-const drafts = new WeakMap<ProjectStore, string>();
+/** By account and project. */
+const drafts = new Map<string, string>();
+
+/** What is typed and not yet added outlasts a look at another view, and signing in again after a session has ended. */
+function useDraft(): [string, (text: string) => void] {
+  const key = `${useWorkspace().accountId} ${useProject().id}`;
+  const [text, setText] = useState(drafts.get(key) ?? '');
+  useEffect(() => void drafts.set(key, text), [key, text]);
+  return [text, setText];
+}
 
 /** While the list shows one phase or one resource, new tasks belong there. */
 function placedByFilter(plan: Plan, filter: Filter): Pick<TaskPatch, 'phaseId' | 'resourceIds'> {
@@ -36,6 +49,23 @@ function placedByFilter(plan: Plan, filter: Filter): Pick<TaskPatch, 'phaseId' |
   return {
     ...(phaseIds.length === 1 && { phaseId: phaseIds[0] || null }),
     ...(resourceIds.length === 1 && resourceIds[0] !== UNASSIGNED && { resourceIds }),
+  };
+}
+
+/** The new tasks in a plan of their own. That tells whether the list will show them, however large it is. */
+const addedAlone = ({ facts }: Plan, changes: readonly Change[]): Plan =>
+  planAfter(derivePlan({ ...facts, tasks: NO_FACTS.tasks, todos: NO_FACTS.todos }), changes);
+
+/** A line as it would be typed into the editor. */
+function asForm({ name, notes, milestone, start, end, duration }: TaskPatch, formats: Formats): TaskForm {
+  const span = start !== undefined && end !== undefined ? { start, end } : undefined;
+  return {
+    name,
+    notes,
+    milestone,
+    start: start === undefined ? undefined : { day: dayOf(start), time: formats.time(start) },
+    end: span && { day: lastDayOf(span), time: formats.endTime(span) },
+    duration: duration && { text: formats.typedNumber(duration.value), unit: duration.unit },
   };
 }
 
@@ -49,8 +79,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const present = usePresent();
   const apply = useApply();
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState(drafts.get(project) ?? '');
-  useEffect(() => void drafts.set(project, text), [project, text]);
+  const [text, setText] = useDraft();
   const [error, setError] = useState<string>();
   const [startsFocused] = useState(project.plan.tasks.length === 0);
   const lines = readTaskLines(text, {
@@ -76,8 +105,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
       return setError(problem.item ? t.inLine(problem.item, problemText(problem)) : problemText(problem));
     }
     const lastId = outcome.ids.at(-1)!;
-    const after = planAfter(plan, outcome.changes);
-    const hidden = !tasksShownNow(after, prefs).some((task) => task.id === lastId);
+    const hidden = !tasksShownNow(addedAlone(plan, outcome.changes), prefs).some((task) => task.id === lastId);
     const label = lines.length === 1 ? t.added(first.name ?? '') : t.addedMany(lines.length);
     const quiet = lines.length === 1 && !hidden;
     apply(outcome, label, { quiet, detail: hidden ? t.addedHidden : undefined });
@@ -89,15 +117,9 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
 
   function openEditor() {
     const { plan, prefs } = project.state.getState();
-    const { name, notes, milestone, duration } = (lines.length === 1 && first) || {};
-    const typed = {
-      name,
-      notes,
-      milestone,
-      duration: duration && { text: formats.typedNumber(duration.value), unit: duration.unit },
-    };
+    const typed = first && lines.length === 1 ? asForm(first, formats) : undefined;
     const added = (id: string) => {
-      if (name) setText('');
+      if (typed) setText('');
       onAdded(id);
     };
     present(<TaskEditor initial={{ ...typed, ...placedByFilter(plan, prefs.filter) }} onAdded={added} />);
