@@ -59,6 +59,7 @@ test('the dashboard sums up the plan, a count opens its tasks, and Back returns'
   await expect(page.getByText('17 days', { exact: true })).toBeVisible();
   await gantry.tap('Overdue: 1');
   await expect.poll(gantry.rowIds).toEqual(['Late']);
+  await expect(page.locator('#announcements')).toHaveText('1 of 3 tasks');
   await expect(gantry.row('Late')).toContainText('Overdue');
   await page.goBack();
   await expect(gantry.button('Complete: 1')).toBeVisible();
@@ -83,6 +84,16 @@ test('the example opens in the chosen language, and a project is deleted only wh
   await expect(page.getByText('Noch keine Projekte')).toBeVisible();
   await gantry.tap('Rückgängig');
   await expect(page.locator('[data-testid^="project-row-"]')).toContainText('19 Aufgaben');
+});
+
+test('a new project’s name is not dropped without a question', async ({ page, gantry }) => {
+  await gantry.start();
+  await gantry.tap('New project');
+  await gantry.field('Name').fill('Loft');
+  await page.keyboard.press('Escape');
+  await gantry.tap('Keep editing');
+  await gantry.tap('Create');
+  await expect(page.getByRole('heading', { level: 1, name: 'Loft' })).toBeVisible();
 });
 
 test('a full store is reported, loses nothing, and recovers', async ({ page, gantry }) => {

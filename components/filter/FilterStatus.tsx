@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { filterSize } from '@/core/queries/filter';
 import { NO_FILTER } from '@/core/queries/prefs';
@@ -6,6 +7,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { viewMessages } from '@/i18n/messages/views';
+import { announce } from '@/platform/announce';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -48,8 +50,13 @@ function Summary({ searched }: { searched: boolean }) {
   const [filter, change] = useFilter();
   const { phases, resources } = useProjectState((state) => state.plan.facts);
   const total = useProjectState((state) => state.plan.tasks.length);
+  const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
+  const count = t.shownOf(formats.number(useFilteredTasks({ searched }).length), total);
+  // An edit may change the count too, but has words of its own.
+  const sayCount = useEffectEvent(() => announce(count));
+  useEffect(() => sayCount(), [filter, searchText]);
   const words = [
-    t.shownOf(formats.number(useFilteredTasks({ searched }).length), total),
+    count,
     filter.overdue && fields.overdue,
     filter.flagged !== null && (filter.flagged ? fields.flagged : fields.notFlagged),
     filter.milestone !== null && (filter.milestone ? fields.milestone : fields.notMilestone),
@@ -59,7 +66,7 @@ function Summary({ searched }: { searched: boolean }) {
   ];
   return (
     <Row $gap={4} style={styles.summary}>
-      <Text variant="secondary" tone="accent" numberOfLines={2} aria-live="polite" style={styles.words}>
+      <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.words}>
         {words.filter(Boolean).join(' · ')}
       </Text>
       <Button look="text" label={common.clear} onPress={() => change(NO_FILTER)} />

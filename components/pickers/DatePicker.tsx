@@ -10,6 +10,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { timeMessages } from '@/i18n/messages/time';
 import { useProblemText } from '@/i18n/problems';
+import { useAlert } from '@/platform/announce';
 import { haptics } from '@/platform/haptics';
 import { FOCUS_RAISES_KEYBOARD } from '@/platform/text-input';
 import { Button, IconButton } from '@/ui/Button';
@@ -81,6 +82,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
   const [error, setError] = useState<string>();
   const sample = formats.numericDate(value ?? today);
   const read = (typed: string) => readDate(typed, formats.dateOrder(), month);
+  useAlert(formats.monthYear(month));
 
   const pick = (day: Day) => {
     haptics.select();

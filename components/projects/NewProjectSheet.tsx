@@ -9,9 +9,11 @@ import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
 import type { Workspace } from '@/store/workspace';
 import { Button } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
 import { Field } from '@/ui/Field';
-import { useOverlay } from '@/ui/Overlay';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
+import { useKeepInput } from '../account/context';
 import { openProject } from '../shell/navigation';
 import { CalendarFields } from '../settings/CalendarFields';
 import { readHours } from '../settings/form';
@@ -23,15 +25,20 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
   const common = useMessages(commonMessages);
   const problemText = useProblemText();
   const { close } = useOverlay();
+  const askToDiscard = useAskToDiscard();
   const [name, setName] = useState('');
   const [calendar, setCalendar] = useState<CalendarSettings>(() => ({ ...OFFICE_WEEK, timeZone: startingZone() }));
   const [problems, setProblems] = useState<readonly Problem[]>([]);
   const [failed, setFailed] = useState(false);
-  const errorAt = (field: string) => problemText(problemAt(problems, field));
   const [saving, setSaving] = useState(false);
+  const errorAt = (field: string) => problemText(problemAt(problems, field));
+  const unsaved = name !== '';
+  useKeepInput(unsaved);
+  useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
 
   async function create() {
     if (saving) return;
+    setFailed(false);
     const outcome = createProject({ name, ...calendar, ...readHours(calendar) }, workspace.device);
     if (!outcome.ok) return setProblems(outcome.problems);
     setSaving(true);
@@ -50,7 +57,7 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
     <Sheet
       title={t.newProject}
       width={440}
-      pinned={name !== ''}
+      pinned={unsaved}
       footer={<Button large look="solid" label={t.create} onPress={create} />}
     >
       <Field

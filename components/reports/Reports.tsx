@@ -4,6 +4,7 @@ import { reportedTasks, type ReportConfig } from '@/core/reports/config';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { reportMessages } from '@/i18n/messages/reports';
+import { useAlert } from '@/platform/announce';
 import { Button } from '@/ui/Button';
 import { Fill, Page, Row, Rule, Section } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -22,6 +23,8 @@ export function Reports() {
   const config = usePref('report');
   const tasks = useProjectState((state) => state.plan.tasks);
   const count = useMemo(() => reportedTasks(tasks, config).length, [tasks, config]);
+  const countText = count ? fields.tasks(count) : t.nothing;
+  useAlert(countText);
   const change = (patch: Partial<ReportConfig>) => project.setPrefs({ report: { ...config, ...patch } });
   return (
     <Fill>
@@ -38,7 +41,7 @@ export function Reports() {
       <Rule />
       <Row style={styles.footer}>
         <Text variant="medium" tone="accent" aria-live="polite" style={styles.count}>
-          {count ? fields.tasks(count) : t.nothing}
+          {countText}
         </Text>
         <Button
           large
