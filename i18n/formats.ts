@@ -58,7 +58,6 @@ export function createFormats({ locale, tag, firstWeekday }: Language, thisYear:
 
   return {
     locale,
-    tag,
     firstWeekday,
     /** "5 Mar", with the year unless it is this one. */
     date,

@@ -13,7 +13,7 @@ export interface Typed {
 
 export const NOTHING_TYPED: Typed = { renames: {}, next: NO_NEW_ITEMS };
 
-export interface TodoState {
+interface TodoState {
   /** The phase's id, `UNASSIGNED`, or null for all phases. */
   page: string | null;
   editing: boolean;

@@ -10,7 +10,6 @@ import { allDone } from '@/core/plan/progress';
 import { useMessages } from '@/i18n';
 import { todoMessages } from '@/i18n/messages/todo';
 import { haptics } from '@/platform/haptics';
-import { guardClosing } from '@/platform/page';
 import { NO_NEW_ITEMS, type NewItems } from '../lists/ItemAdder';
 import { useProject } from '../project/context';
 import { useTaskCommands } from '../tasks/useTaskCommands';
@@ -100,13 +99,11 @@ export function useTodoActions() {
 
   useEffect(() => {
     const leaving = AppState.addEventListener('change', (state) => state === 'background' && actions.saveTyped());
-    const unguard = guardClosing(() => store.getState().typed.size > 0);
     return () => {
       leaving.remove();
-      unguard();
       actions.saveTyped();
     };
-  }, [actions, store]);
+  }, [actions]);
   return actions;
 }
 

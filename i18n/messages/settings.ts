@@ -2,7 +2,6 @@ import { de, defineMessages, en, es, fr } from '../catalogue';
 
 export const settingsMessages = defineMessages({
   en: {
-    project: 'Project',
     timeZone: 'Time zone',
     calendar: 'Working time',
     workDays: 'Working days',
@@ -21,7 +20,6 @@ export const settingsMessages = defineMessages({
     findOrCreate: 'Search, or type a new name',
   },
   fr: {
-    project: 'Projet',
     timeZone: 'Fuseau horaire',
     calendar: 'Temps de travail',
     workDays: 'Jours ouvrés',
@@ -40,7 +38,6 @@ export const settingsMessages = defineMessages({
     findOrCreate: 'Chercher ou créer',
   },
   de: {
-    project: 'Projekt',
     timeZone: 'Zeitzone',
     calendar: 'Arbeitszeit',
     workDays: 'Arbeitstage',
@@ -60,7 +57,6 @@ export const settingsMessages = defineMessages({
     findOrCreate: 'Suchen oder neu anlegen',
   },
   es: {
-    project: 'Proyecto',
     timeZone: 'Zona horaria',
     calendar: 'Horario laboral',
     workDays: 'Días laborables',
