@@ -31,9 +31,7 @@ export function manualProgress(current: Progress, { status, percent }: ProgressP
   if (percent !== undefined) return { percent, status: status ?? statusForPercent(current.status, percent) };
   if (status === 'complete') return { status, percent: 100 };
   if (status === 'notStarted') return { status, percent: 0 };
-  // 100 is kept for work that is finished, and how much is left only the user knows.
-  const reopened = status !== undefined && current.status === 'complete' && current.percent === 100;
-  return { status: status ?? current.status, percent: reopened ? 99 : current.percent };
+  return { status: status ?? current.status, percent: current.percent };
 }
 
 /** A tick or an untick means work is under way, and so does a new item on a complete task. */
