@@ -1,9 +1,9 @@
 import { groupMembers, sameValue, type Values } from '../model/groups';
-import type { Facts, Stored } from '../model/records';
+import type { Facts, Stored, Table } from '../model/records';
 import { createCalendar, type Calendar } from '../time/calendar';
 import { spanOf } from '../time/schedule';
-import { outlineOf } from './outline';
-import { byNameCodes, byOrder, findTask, type Plan, type Project, type Task, type Todo } from './plan';
+import { buildOutline, editedInPlace } from './outline';
+import { byNameCodes, byOrder, findTask, type Outline, type Plan, type Project, type Task, type Todo } from './plan';
 import { shownProgress } from './progress';
 
 const NO_TODOS: readonly Todo[] = [];
@@ -89,6 +89,37 @@ export function deriveTask(
   };
 }
 
+/** The plan's tasks, with only the edited ones derived anew. */
+function withEdited(plan: Plan, facts: Facts, edited: readonly Stored<'tasks'>[]): readonly Task[] {
+  if (edited.length === 0) return plan.tasks;
+  const tasks = plan.tasks.slice();
+  for (const record of edited) {
+    const index = plan.outline.indexOf.get(record.id)!;
+    const before = tasks[index]!;
+    tasks[index] = deriveTask(facts, plan.calendar, record, before.parentId, before.todos, before);
+  }
+  return tasks;
+}
+
+function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): { outline: Outline; tasks: readonly Task[] } {
+  const edited = previous && editedInPlace(facts.tasks, previous.facts.tasks);
+  const reusable = previous?.calendar === calendar ? previous : undefined;
+  const isAsBefore = (table: Table) => reusable?.facts[table] === facts[table];
+  if (edited && isAsBefore('phases') && isAsBefore('resources') && isAsBefore('todos')) {
+    return { outline: previous.outline, tasks: withEdited(previous, facts, edited) };
+  }
+  const { outline, ordered } = edited
+    ? { outline: previous.outline, ordered: previous.tasks.map((task) => facts.tasks.get(task.id)!) }
+    : buildOutline(facts.tasks);
+  const todos = todosByTask(facts.todos, previous?.facts.todos);
+  const tasks = ordered.map((record, index) => {
+    const before = reusable && (edited ? reusable.tasks[index] : findTask(reusable, record.id));
+    const parentId = outline.parentOf.get(record.id) ?? null;
+    return deriveTask(facts, calendar, record, parentId, todos.get(record.id) ?? NO_TODOS, before);
+  });
+  return { outline, tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks };
+}
+
 /**
  * The plan that the facts describe. Any merge of valid changes gives a valid plan, and nothing is written for that:
  * dead references read as unset, and a cycle's oldest link is ignored. `previous` only saves work.
@@ -98,28 +129,11 @@ export function derivePlan(facts: Facts, previous?: Plan): Plan {
   const [project] = facts.project.values();
   if (!project) throw new Error('The facts hold no project record.');
   const calendar = previous && sameCalendar(previous.project, project) ? previous.calendar : createCalendar(project);
-  const { outline, ordered } = outlineOf(facts.tasks, previous);
-  const todos = todosByTask(facts.todos, previous?.facts.todos);
-  const reusable = previous?.calendar === calendar ? previous : undefined;
-  const onlyTasksChanged =
-    reusable?.outline === outline &&
-    (['phases', 'resources', 'todos'] as const).every((table) => reusable.facts[table] === facts[table]);
-  const tasks = ordered.map((record, index) => {
-    const before = reusable && (reusable.outline === outline ? reusable.tasks[index] : findTask(reusable, record.id));
-    if (onlyTasksChanged && before) {
-      return before.record === record
-        ? before
-        : deriveTask(facts, calendar, record, before.parentId, before.todos, before);
-    }
-    const parentId = outline.parentOf.get(record.id) ?? null;
-    return deriveTask(facts, calendar, record, parentId, todos.get(record.id) ?? NO_TODOS, before);
-  });
   return {
     facts,
     project,
     calendar,
-    outline,
-    tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks,
+    ...deriveTasks(facts, calendar, previous),
     phases: previous?.facts.phases === facts.phases ? previous.phases : live(facts.phases).sort(byOrder),
     resources:
       previous?.facts.resources === facts.resources ? previous.resources : live(facts.resources).sort(byNameCodes),

@@ -1,6 +1,6 @@
 import { isLater, stampOf } from '../merge/stamps';
 import type { Facts, Stored } from '../model/records';
-import { byOrder, type Outline, type Plan } from './plan';
+import { byOrder, type Outline } from './plan';
 
 type TaskRecord = Stored<'tasks'>;
 
@@ -23,7 +23,8 @@ function breakCycles(records: Facts['tasks'], parentOf: Map<string, string>): Se
   return ignored;
 }
 
-function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: TaskRecord[] } {
+/** The live task records in manual order, and their outline. */
+export function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: TaskRecord[] } {
   const ordered = [...records.values()].filter((record) => !record.deleted).sort(byOrder);
   const indexOf = new Map<string, number>();
   ordered.forEach((record, index) => indexOf.set(record.id, index));
@@ -36,31 +37,30 @@ function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: Tas
     if (siblings) siblings.push(id);
     else childrenOf.set(parentId, [id]);
   });
-  const deletedIds = [...records.keys()].filter((id) => !indexOf.has(id));
-  return { outline: { indexOf, parentOf, childrenOf, ignoredLinks, deletedIds }, ordered };
+  return { outline: { indexOf, parentOf, childrenOf, ignoredLinks }, ordered };
 }
 
 const standsAlike = (a: TaskRecord, b: TaskRecord) =>
+  a.id === b.id &&
   a.deleted === b.deleted &&
   a.order === b.order &&
   a.parentId === b.parentId &&
   a.stamps.parentId === b.stamps.parentId;
 
-/** The current records in the previous order, if no task came, went, moved or was linked. */
-function sameShape(records: Facts['tasks'], previous: Plan): TaskRecord[] | undefined {
-  const cameBack = (id: string) => !records.get(id)?.deleted;
-  if (records.size !== previous.facts.tasks.size || previous.outline.deletedIds.some(cameBack)) return undefined;
-  const ordered: TaskRecord[] = [];
-  for (const { id, record: before } of previous.tasks) {
-    const record = records.get(id);
-    if (!record || (record !== before && !standsAlike(record, before))) return undefined;
-    ordered.push(record);
+/**
+ * The live records that differ, if the outline still holds: no task came, went, moved or was linked. A merge keeps a
+ * table's order, so the two are read side by side.
+ */
+export function editedInPlace(records: Facts['tasks'], former: Facts['tasks']): TaskRecord[] | undefined {
+  if (records === former) return [];
+  if (records.size !== former.size) return undefined;
+  const [now, before] = [Array.from(records.values()), Array.from(former.values())];
+  const edited: TaskRecord[] = [];
+  for (let index = 0; index < now.length; index++) {
+    const record = now[index]!;
+    if (record === before[index]) continue;
+    if (!standsAlike(record, before[index]!)) return undefined;
+    if (!record.deleted) edited.push(record);
   }
-  return ordered;
-}
-
-/** The live task records in manual order, and their outline. */
-export function outlineOf(records: Facts['tasks'], previous?: Plan): { outline: Outline; ordered: TaskRecord[] } {
-  const ordered = previous && sameShape(records, previous);
-  return ordered ? { outline: previous.outline, ordered } : buildOutline(records);
+  return edited;
 }

@@ -25,7 +25,6 @@ export interface Outline {
   readonly childrenOf: ReadonlyMap<string, readonly string[]>;
   /** Tasks whose stored link is ignored, because a merge closed a cycle and theirs was its oldest link. */
   readonly ignoredLinks: ReadonlySet<string>;
-  readonly deletedIds: readonly string[];
 }
 
 /** A project as every view sees it. Whatever an edit leaves alone keeps its identity. */
