@@ -8,7 +8,7 @@ import { Shell } from '@/components/shell/Shell';
 import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { FONT_FILES } from '@/ui/theme';
-import { ToastHost } from '@/ui/Toast';
+import { ToastHost } from '@/ui/Toast/ToastHost';
 import { Navigator } from './Navigator';
 import { Providers } from './Providers';
 import { SignInScreen } from './screens/SignInScreen';

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withSpring, type WithSpringConfig } from 'r
 interface Props {
   pressed: boolean;
   spring: WithSpringConfig;
+  /** From `StyleSheet.create`. */
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from './marks';
 import type * as Native from './Squeeze';
 
 const styles = StyleSheet.create({
@@ -8,5 +9,5 @@ const styles = StyleSheet.create({
 
 // A browser runs this off the main thread, while an animated view would cost every button time to mount.
 export const Squeeze: typeof Native.Squeeze = ({ pressed, style, children }) => (
-  <View style={[style, styles.face, pressed && styles.pressed]}>{children}</View>
+  <Box look={[style, styles.face, pressed && styles.pressed]}>{children}</Box>
 );

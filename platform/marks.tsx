@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, Text, View, type TextStyle, type ViewStyle } from 'react-native';
+import { Pressable, Text, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 /** What may differ from one mark to the next. These mean the same in React Native and in CSS. */
 export type Placement = Pick<
@@ -19,7 +19,7 @@ export type Placement = Pick<
 
 export interface MarkProps {
   /** From `StyleSheet.create`. */
-  look: TextStyle | ViewStyle;
+  look: StyleProp<TextStyle>;
   place?: Placement;
   testID?: string;
   children?: ReactNode;
@@ -35,7 +35,7 @@ export interface ControlProps extends MarkProps {
   onAction(name: string): void;
 }
 
-/** A view for drawings that mount hundreds of them. */
+/** A view that only lays out and paints, for the rows and drawings that mount hundreds of them. */
 export const Box = ({ look, place, ...props }: MarkProps): ReactNode => (
   <View style={[look as ViewStyle, place]} {...props} />
 );

@@ -1,31 +1,31 @@
 import type { CSSProperties } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { clampedTo, cssOf } from './css.web';
 import type * as Native from './marks';
 import { scaledText } from './text-size';
 
 // Plain elements: React Native for Web's View and Text each run a dozen hooks that a drawing has no use for.
 
-/** Hidden overflow would make each text a scroll container with a layer of its own. */
-const CLIPPED = { overflow: 'clip', minWidth: 0 };
-
+// A name that ends in $raw gives one class, which any other style overrides.
 const base = StyleSheet.create({
-  box: { display: 'flex', flexDirection: 'column', boxSizing: 'border-box', borderWidth: 0, borderStyle: 'solid' },
-  words: { whiteSpace: 'pre', boxSizing: 'border-box' } as TextStyle,
-  1: { ...CLIPPED, whiteSpace: 'nowrap', textOverflow: 'ellipsis' } as unknown as TextStyle,
-  2: {
-    display: '-webkit-box',
-    WebkitBoxOrient: 'vertical',
-    WebkitLineClamp: 2,
-    ...CLIPPED,
-    overflowWrap: 'anywhere',
-  } as unknown as TextStyle,
+  box$raw: {
+    position: 'relative',
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: 0,
+    minWidth: 0,
+    minHeight: 0,
+    boxSizing: 'border-box',
+    borderWidth: 0,
+    borderStyle: 'solid',
+  },
+  words$raw: { whiteSpace: 'pre', boxSizing: 'border-box' } as TextStyle,
 });
 
-/** On the web, StyleSheet is also the function that turns styles into class names. */
-const classOf = (...styles: object[]) => (StyleSheet as unknown as (styles: object[]) => [string])(styles)[0];
+const classOf = (...styles: StyleProp<TextStyle>[]) => cssOf(styles)[0];
 
 /** A text's own style, at the size that the user has set. */
-function sized(look: TextStyle, place?: Native.Placement): CSSProperties {
+function sized(look: StyleProp<TextStyle>, place?: Native.Placement): CSSProperties {
   const scaled = scaledText(look);
   if (scaled === look) return place as CSSProperties;
   const { fontSize, lineHeight } = StyleSheet.flatten(scaled);
@@ -33,13 +33,17 @@ function sized(look: TextStyle, place?: Native.Placement): CSSProperties {
 }
 
 export const Box: typeof Native.Box = ({ look, place, testID, children }) => (
-  <div className={classOf(base.box, look)} style={place as CSSProperties} data-testid={testID}>
+  <div className={classOf(base.box$raw, look)} style={place as CSSProperties} data-testid={testID}>
     {children}
   </div>
 );
 
 export const Words: typeof Native.Words = ({ look, place, lines, testID, children }) => (
-  <div className={classOf(base[lines ?? 'words'], look)} style={sized(look, place)} data-testid={testID}>
+  <div
+    className={classOf(lines ? clampedTo(lines) : base.words$raw, look)}
+    style={sized(look, place)}
+    data-testid={testID}
+  >
     {children}
   </div>
 );
@@ -58,7 +62,7 @@ export const Control: typeof Native.Control = ({ look, place, label, checked, on
       onAction('activate');
     }}
     onFocus={(event) => event.target.matches(':focus-visible') && onAction('focus')}
-    className={classOf(base.box, look)}
+    className={classOf(base.box$raw, look)}
     style={place as CSSProperties}
     data-testid={testID}
   >
@@ -73,7 +77,7 @@ export const Tappable: typeof Native.Tappable = ({ look, place, label, onPress, 
     tabIndex={0}
     aria-label={label}
     onClick={onPress}
-    className={`tappable ${classOf(base.box, look)}`}
+    className={`tappable ${classOf(base.box$raw, look)}`}
     style={place as CSSProperties}
     data-testid={testID}
   >

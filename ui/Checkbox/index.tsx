@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/marks';
 import { Icon } from '../Icon';
 import { TOUCH, useTheme, type Hue } from '../theme';
 import { Touchable } from '../Touchable';
@@ -7,9 +8,9 @@ import { Touchable } from '../Touchable';
 export function CheckMark({ checked, hue = 'accent' }: { checked: boolean; hue?: Hue }) {
   const scale = useTheme()[hue];
   return (
-    <View style={[styles.mark, { borderColor: scale[11] }, checked && { backgroundColor: scale[11] }]}>
+    <Box look={styles.mark} place={{ borderColor: scale[11], backgroundColor: checked ? scale[11] : undefined }}>
       {checked && <Icon name="check" size={20} colour={scale[1]} />}
-    </View>
+    </Box>
   );
 }
 

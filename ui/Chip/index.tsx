@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/marks';
 import { useFontScale } from '@/platform/text-size';
 import { Springy, useInk } from '../Button/Springy';
 import { Icon, type IconName } from '../Icon';
@@ -15,7 +16,7 @@ interface ChipProps {
 }
 
 export function Dot({ colour, size = 8 }: { colour: string; size?: number }) {
-  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: colour }} />;
+  return <Box look={styles.dot} place={{ width: size, height: size, backgroundColor: colour }} />;
 }
 
 /** A small tag that cannot be tapped. Its text stays readable whatever its colour. */
@@ -27,12 +28,15 @@ export const Chip = memo(function Chip({
 }: ChipProps & { hue?: 'accent' | 'select' }) {
   const grounds = useGrounds();
   return (
-    <View style={[styles.tag, colour ? { backgroundColor: translucent(colour, 0.16) } : grounds[hue + 3]]}>
+    <Box
+      look={[styles.tag, grounds[hue + 3]]}
+      place={colour ? { backgroundColor: translucent(colour, 0.16) } : undefined}
+    >
       {icon ? <Icon name={icon} size={15} /> : colour && <Dot colour={colour} />}
       <Text variant="chip" tone={colour ? 'plain' : hue} numberOfLines={1} style={styles.text}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });
 
@@ -90,6 +94,7 @@ export function Choice({
 }
 
 const styles = StyleSheet.create({
+  dot: { borderRadius: 99 },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
-import { createContext, use, useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { createContext, use, useImperativeHandle, useMemo, useRef, type Ref, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { focusedInput } from '@/platform/focus';
 
@@ -61,6 +62,21 @@ export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
         {...props}
       />
     </ScrollerContext>
+  );
+}
+
+/** The Scroller of a FlashList that fills the view `frame`. */
+export function useListScroller<Row>(
+  list: RefObject<FlashListRef<Row> | null>,
+  frame: RefObject<View | null>,
+): Scroller {
+  return useMemo(
+    () => ({
+      offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
+      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
+      viewport: () => frame.current,
+    }),
+    [list, frame],
   );
 }
 

@@ -1,5 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { scaledText } from '@/platform/text-size';
+import { StyleSheet } from 'react-native';
+import { PlainText, type PlainTextProps } from '@/platform/PlainText';
 import { FONTS, themedStyles } from '../theme';
 
 export const TYPE = StyleSheet.create({
@@ -15,7 +15,7 @@ export const TYPE = StyleSheet.create({
   label: { fontFamily: FONTS.heavy, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
 });
 
-export type Tone = 'plain' | 'accent' | 'danger' | 'select' | 'inverse';
+type Tone = 'plain' | 'accent' | 'danger' | 'select' | 'inverse';
 
 const useTones = themedStyles(({ accent, danger, select }) => ({
   plain: { color: accent[12] },
@@ -26,7 +26,7 @@ const useTones = themedStyles(({ accent, danger, select }) => ({
   inverse: { color: accent[1] },
 }));
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends PlainTextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
 }
@@ -34,5 +34,5 @@ export interface TextProps extends NativeTextProps {
 /** Plain styles rather than a styled component: lists and charts mount hundreds of these. */
 export function Text({ variant = 'body', tone = 'plain', style, ...props }: TextProps) {
   const tones = useTones();
-  return <NativeText {...props} style={scaledText([TYPE[variant], tones[tone], style], props.maxFontSizeMultiplier)} />;
+  return <PlainText {...props} style={[TYPE[variant], tones[tone], style]} />;
 }
