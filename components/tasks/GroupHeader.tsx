@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { STATUS_COLOURS } from '@/core/model/colours';
-import type { StatusGroup } from '@/core/queries/sort';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -9,8 +8,9 @@ import { Dot } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { deselect, selectMore, useIsSelecting, useSelection } from '../batch/selection';
+import type { Group } from './rows';
 
-export function GroupHeader({ group: { status, tasks } }: { group: StatusGroup }) {
+export function GroupHeader({ group: { status, tasks } }: { group: Group }) {
   const t = useMessages(fieldMessages);
   const batch = useMessages(batchMessages);
   const formats = useFormats();

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { taskColour } from '@/core/model/colours';
 import type { Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
+import { Box } from '@/platform/marks';
 import { Icon } from '@/ui/Icon';
 import { ReorderHandle, type Step } from '@/ui/Reorder';
 import { TOUCH, useTheme } from '@/ui/theme';
@@ -74,11 +75,11 @@ interface Props {
 export const RowControls = memo(function RowControls({ task, actions, draggable }: Props) {
   const own = { id: task.id, name: task.name, actions };
   return (
-    <View style={[styles.controls, !draggable && styles.indented]}>
+    <Box look={[styles.controls, !draggable && styles.indented]}>
       {draggable && <Handle {...own} />}
       <Progress task={task} actions={actions} />
       <Flag {...own} flagged={task.flagged} />
-    </View>
+    </Box>
   );
 });
 

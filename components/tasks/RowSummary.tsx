@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { Box } from '@/platform/marks';
 import { Text as PlainText } from '@/ui/Text';
 import { TaskChips } from './TaskChips';
 
@@ -51,14 +52,14 @@ export const RowSummary = memo(function RowSummary({
   );
   return (
     <>
-      <View style={styles.words}>
+      <Box look={styles.words}>
         {overdue ? (
-          <View style={styles.nameLine}>
+          <Box look={styles.nameLine}>
             {name}
             <Text variant="tiny" tone="danger">
               {t.overdue}
             </Text>
-          </View>
+          </Box>
         ) : (
           name
         )}
@@ -77,7 +78,7 @@ export const RowSummary = memo(function RowSummary({
             todos={task.todos}
           />
         )}
-      </View>
+      </Box>
       {columns && (
         <>
           <Text variant="secondary" tone={late} style={styles.dates}>

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { STATUS_COLOURS } from '@/core/model/colours';
 import { findTask, type Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { Box } from '@/platform/marks';
 import { Chip } from '@/ui/Chip';
 import { useProjectState } from '../project/context';
 
@@ -21,7 +22,7 @@ export const TaskChips = memo(function TaskChips({ onHold, phaseId, parentId, re
   );
   if (!onHold && !phase && !parent && !todos.length && !resourceIds.length) return null;
   return (
-    <View style={styles.chips}>
+    <Box look={styles.chips}>
       {onHold && <Chip colour={STATUS_COLOURS.onHold} label={t.statuses.onHold} />}
       {phase && <Chip icon="layers" label={phase} />}
       {resourceIds.map((id, index) => (
@@ -32,7 +33,7 @@ export const TaskChips = memo(function TaskChips({ onHold, phaseId, parentId, re
         <Chip icon="checklist" label={`${todos.filter((todo) => todo.done).length}/${todos.length}`} />
       )}
       {parent && <Chip icon="subdirectoryArrowRight" label={parent} />}
-    </View>
+    </Box>
   );
 });
 

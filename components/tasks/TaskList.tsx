@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { viewMessages } from '@/i18n/messages/views';
@@ -12,7 +12,7 @@ import { ViewToolbar } from '../filter/ViewToolbar';
 import { usePref, useProject, useProjectState } from '../project/context';
 import { useShownTasks } from '../project/useShownTasks';
 import { QuickAdd } from './QuickAdd';
-import { listRows } from './rows';
+import { useListRows } from './rows';
 import { LIST_WIDTH, TaskRows } from './TaskRows';
 
 function ListOptions() {
@@ -35,9 +35,7 @@ function ListOptions() {
 
 function Content({ addedId, onAdded }: { addedId?: string; onAdded(id: string): void }) {
   const t = useMessages(taskMessages);
-  const tasks = useShownTasks();
-  const grouped = usePref('groupByStatus');
-  const rows = useMemo(() => listRows(tasks, grouped), [tasks, grouped]);
+  const rows = useListRows(useShownTasks(), usePref('groupByStatus'));
   const isEmpty = useProjectState((state) => state.plan.tasks.length === 0);
   if (isEmpty) return <Empty icon="listAlt" title={t.empty} hint={t.emptyHint} />;
   return rows.length ? <TaskRows rows={rows} addedId={addedId} onAdded={onAdded} /> : <NoMatches />;

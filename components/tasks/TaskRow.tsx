@@ -1,28 +1,33 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
-import type { Task } from '@/core/plan/plan';
+import { Pressable } from 'react-native';
+import { findTask } from '@/core/plan/plan';
+import { isOverdue } from '@/core/queries/filter';
+import type { Wall } from '@/core/time/wall';
+import { Box } from '@/platform/marks';
 import { toggleProps } from '@/platform/roles';
 import { CheckMark } from '@/ui/Checkbox';
 import { themedStyles, TOUCH, translucent } from '@/ui/theme';
 import { useSelection } from '../batch/selection';
+import { useProjectState } from '../project/context';
 import { markLeft, RowControls, type RowActions } from './RowControls';
 import { RowSummary, type RowDisplay } from './RowSummary';
 
 interface Props {
-  task: Task;
-  overdue: boolean;
+  id: string;
+  now: Wall;
   display: RowDisplay;
   actions: RowActions;
 }
 
-export const TaskRow = memo(function TaskRow({ task, overdue, display, actions }: Props) {
+export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Props) {
   const styles = useStyles();
-  const { id } = task;
+  const task = useProjectState((state) => findTask(state.plan, id));
   const { draggable, compact } = display;
   /** Undefined outside selection mode. */
   const selected = useSelection(({ ids }) => ids?.has(id));
+  if (!task) return null;
   return (
-    <View testID={`task-row-${id}`} style={[styles.row, selected && styles.shrunk]}>
+    <Box testID={`task-row-${id}`} look={[styles.row, selected && styles.shrunk]}>
       <Pressable
         role="button"
         {...toggleProps(selected)}
@@ -39,15 +44,15 @@ export const TaskRow = memo(function TaskRow({ task, overdue, display, actions }
           selected && styles.selected,
         ]}
       >
-        <RowSummary task={task} overdue={overdue} display={display} />
+        <RowSummary task={task} overdue={isOverdue(task, now)} display={display} />
       </Pressable>
       <RowControls task={task} actions={actions} draggable={draggable} />
       {selected && (
-        <View style={[styles.tick, draggable && styles.tickAfterHandle]}>
+        <Box look={[styles.tick, draggable && styles.tickAfterHandle]}>
           <CheckMark checked hue="select" />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isOverdue } from '@/core/queries/filter';
+import { findTask } from '@/core/plan/plan';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useFontScale } from '@/platform/text-size';
 import type { ProjectStore } from '@/store/project-store';
 import { Reorder, type DragList } from '@/ui/Reorder';
-import { KEEP_OFFSET } from '@/ui/ScrollArea';
+import { KEEP_OFFSET, useListScroller } from '@/ui/ScrollArea';
 import { isSelecting } from '../batch/selection';
 import { usePref, useProject, useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
@@ -35,10 +35,11 @@ interface Props {
   onAdded(id: string): void;
 }
 
-export function TaskRows({ rows, addedId, onAdded }: Props) {
+export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props) {
   const project = useProject();
   const list = useRef<FlashListRef<ListRow>>(null);
   const viewport = useRef<View>(null);
+  const scroller = useListScroller(list, viewport);
   const width = usePanelWidth();
   const columns = width / useFontScale() >= COLUMNS_FROM;
   const inset = Math.max(0, (width - LIST_WIDTH) / 2);
@@ -58,7 +59,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
       isHeader(item) ? (
         <GroupHeader group={item} />
       ) : (
-        <TaskRow task={item} overdue={isOverdue(item, now)} display={display} actions={actions} />
+        <TaskRow id={item.id} now={now} display={display} actions={actions} />
       ),
     [display, actions, now],
   );
@@ -91,11 +92,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
     boxOf: (index) => (index >= 0 && index < rows.length ? list.current?.getLayout(index) : undefined),
     gapsFor: (index) => (isSelecting() ? null : gapsAround(rows, index)),
     scrollsInside: true,
-    scroller: {
-      offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
-      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
-      viewport: () => viewport.current,
-    },
+    scroller,
   };
 
   return (
@@ -104,7 +101,7 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
         list={dragList}
         enabled={draggable}
         inset={inset}
-        labelOf={(index) => (isHeader(rows[index]!) ? '' : rows[index]!.name)}
+        labelOf={(index) => findTask(project.plan, rowKey(rows[index]!))?.name ?? ''}
         onMove={actions.move}
         style={styles.fill}
       >
@@ -126,6 +123,6 @@ export function TaskRows({ rows, addedId, onAdded }: Props) {
       </Reorder>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

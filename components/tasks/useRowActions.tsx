@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { moveTask } from '@/core/edits/move-task';
-import { findTask, type Task } from '@/core/plan/plan';
+import { findTask } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { haptics } from '@/platform/haptics';
@@ -14,7 +14,7 @@ import { usePresent, useProject } from '../project/context';
 import { useApply } from '../project/useApply';
 import { ProgressMenu } from './ProgressMenu';
 import type { RowActions } from './RowControls';
-import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
+import { gapsAround, rowKey, type ListRow } from './rows';
 import { useTaskCommands } from './useTaskCommands';
 
 /** What rows do. The result keeps its identity, so that an edit renders only its own row again. */
@@ -30,13 +30,14 @@ export function useRowActions(
   const selectRange = (id: string) =>
     selectRangeTo(
       id,
-      rows.filter((row): row is Task => !isHeader(row)),
+      rows.filter((row) => 'id' in row),
     );
 
   const move = useLatestCallback((index: number, gap: number) => {
-    const [task, neighbour] = [rows[index], rows[gap > index ? gap - 1 : gap]];
+    const taskAt = (at: number) => rows[at] && findTask(project.plan, rowKey(rows[at]));
+    const [task, neighbour] = [taskAt(index), taskAt(gap > index ? gap - 1 : gap)];
     // Another device may have changed the rows during the drag.
-    if (!task || !neighbour || isHeader(task) || isHeader(neighbour)) return;
+    if (!task || !neighbour) return;
     apply(moveTask(project.plan, task.id, gap > index ? 'after' : 'before', neighbour.id), t.moved(task.name));
   });
   const step: RowActions['step'] = useLatestCallback((id, direction) => {

@@ -6,7 +6,7 @@ import { focusedInput } from '@/platform/focus';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useIsCovered } from '@/ui/Overlay';
-import { KEEP_OFFSET, reveal, ScrollerContext, type Scroller } from '@/ui/ScrollArea';
+import { KEEP_OFFSET, reveal, ScrollerContext, useListScroller } from '@/ui/ScrollArea';
 import { usePref } from '../project/context';
 import { usePanelWidth } from '../shell/Shell';
 import { todoRows, type TodoRow } from './rows';
@@ -34,14 +34,7 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
     [tasks, editing, flipped, mode],
   );
   const covered = useIsCovered();
-  const scroller = useMemo<Scroller>(
-    () => ({
-      offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
-      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
-      viewport: () => viewport.current,
-    }),
-    [],
-  );
+  const scroller = useListScroller(list, viewport);
   // The keyboard takes the list's room, and each added item pushes its field down.
   const revealFocus = () => void (covered || reveal(scroller, focusedInput()));
   // Scrolling changes the content's size too, as rows are measured, and must not lead back to the field.
