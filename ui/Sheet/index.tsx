@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useMessages } from '@/i18n';
@@ -30,24 +30,33 @@ interface SheetProps {
 
 const SWIPE = 50;
 
+function SwipeToDismiss({ children }: { children: ReactNode }) {
+  const { dismiss } = useOverlay();
+  const swipeDown = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetY(12)
+        .onEnd(({ translationY }, success) => void (success && translationY > SWIPE && dismiss())),
+    [dismiss],
+  );
+  return (
+    <GestureDetector gesture={swipeDown} userSelect="auto">
+      {children}
+    </GestureDetector>
+  );
+}
+
 /** The floating card for `present`: a bottom sheet on phones, and centred in wide windows. */
 export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, children }: SheetProps) {
   const t = useMessages(commonMessages);
   const { dismiss } = useOverlay();
   const wide = useIsWide();
   const cramped = useIsCramped();
-  const swipeDown = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .enabled(!wide)
-        .activeOffsetY(12)
-        .onEnd(({ translationY }, success) => void (success && translationY > SWIPE && dismiss())),
-    [wide, dismiss],
-  );
+  const Grip = wide ? Fragment : SwipeToDismiss;
   const card = (
     <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-      <GestureDetector gesture={swipeDown} userSelect="auto">
+      <Grip>
         <View collapsable={false} style={styles.header}>
           {header ?? (
             <Fill style={styles.title}>
@@ -58,7 +67,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
           )}
           <IconButton icon="close" label={t.close} onPress={dismiss} />
         </View>
-      </GestureDetector>
+      </Grip>
       {unscrolled ? (
         children
       ) : (
