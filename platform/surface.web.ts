@@ -8,7 +8,8 @@ export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-
 
 // Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
 export const PORTHOLE: typeof Native.PORTHOLE = { contain: 'strict' } as ViewStyle;
-export const MOVING: typeof Native.MOVING = { willChange: 'transform' } as ViewStyle;
+// Chromium sorts the whole page into layers again after each move, unless the view has an animation, even one at rest.
+export const MOVING: typeof Native.MOVING = { willChange: 'transform', animation: 'at-rest 1s 1s paused' } as ViewStyle;
 // It is inherited here, and controls undo it.
 export const SEE_THROUGH: typeof Native.SEE_THROUGH = { pointerEvents: 'none' };
 

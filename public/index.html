@@ -47,6 +47,11 @@
       .tappable:active {
         opacity: 0.6;
       }
+      @keyframes at-rest {
+        to {
+          transform: none;
+        }
+      }
       :focus-visible {
         outline: 2px solid #0090ff;
         outline-offset: -2px;

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { barPaths, linkPaths, linksThrough } from '@/core/gantt/drawing';
 import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
+import { blocksOver } from '@/core/gantt/range';
 import { MARGIN } from '@/core/gantt/view';
 import type { Task } from '@/core/plan/plan';
 import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import {
-  columnsOf,
+  mostBands,
   mostColumns,
   recycled,
   rowsOf,
@@ -63,7 +64,7 @@ const Band = memo(function Band({ band }: { band: number }) {
     return links.some((link) => link === row || layout.parentRows[link] === row) ? row : undefined;
   });
   const [zoom, origin, first, last] = useScene(
-    (scene) => [scene.zoom, scene.origin, ...columnsOf(scene, tileWidth)] as const,
+    (scene) => [scene.zoom, scene.origin, ...blocksOver(scene.drawnTime, tileWidth)] as const,
   );
   return recycled(first, last, mostColumns(metrics, tileWidth), (column, key) => (
     <Tile key={key} band={band} column={column} links={links} zoom={zoom} origin={origin} litRow={litRow} />
@@ -74,11 +75,8 @@ const Band = memo(function Band({ band }: { band: number }) {
 export function Tiles() {
   const { metrics } = useChart();
   const layout = useLayout();
-  const [first, last] = useScene((scene) =>
-    rowsOf(scene, layout, metrics).map((row) => Math.floor(row / metrics.tileRows)),
-  );
-  const most = Math.ceil(metrics.maxHeight / (metrics.tileRows * metrics.rowHeight)) + 1;
-  return recycled(first!, last!, most, (band, key) => <Band key={key} band={band} />);
+  const [first, last] = useScene((scene) => rowsOf(scene, layout).map((row) => Math.floor(row / metrics.tileRows)));
+  return recycled(first!, last!, mostBands(metrics, metrics.tileRows), (band, key) => <Band key={key} band={band} />);
 }
 
 interface BarProps extends Drawn {
@@ -133,12 +131,14 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
 
 export function Bars() {
   const layout = useLayout();
+  const { metrics } = useChart();
   const labelOf = useLabelOf();
   const [focusId, lifted] = useAttention(({ focusId, linking }) => [focusId, linking !== null] as const);
   const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
-  const { first, sides } = useRowsInView();
+  const { first, firstKey, sides } = useRowsInView();
   const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
-  return recycled(first, first + sides.length - 1, 0, (row, key) => {
+  return recycled(firstKey, firstKey + sides.length - 1, mostBands(metrics, 1), (n, key) => {
+    const row = first + n - firstKey;
     const task = layout.rows[row]!;
     const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
     const look = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';

@@ -30,7 +30,7 @@ export function Corner() {
     ({ focusId, linking }) => [rows[rowOf.get(focusId ?? '') ?? -1], linking] as const,
   );
   const row = rowOf.get(task?.id ?? '') ?? -1;
-  const inSight = useScene(({ firstRow, lastRow }) => row >= firstRow && row <= lastRow);
+  const inSight = useScene(({ rows: [first, last] }) => row >= first && row <= last);
   if (useIsSelecting() || linking) return null;
   return (
     <View style={[styles.corner, { width: nameWidth, height: headerHeight }]}>

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { blocksOver } from '@/core/gantt/range';
 import {
   cellAt,
   cellsBetween,
@@ -19,7 +20,7 @@ import { Box, Words } from '@/platform/marks';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useProjectState } from '../project/context';
 import { useNow } from '../project/useNow';
-import { columnsOf, mostColumns, recycled, useChart, useScene } from './context';
+import { mostColumns, recycled, useChart, useScene } from './context';
 
 const yearText = (day: Day) => String(dateOf(day).getUTCFullYear());
 const upperText = (unit: Unit, day: Day, formats: Formats) =>
@@ -60,7 +61,7 @@ export function Backdrop() {
   const { accent } = useTheme();
   const now = useNow();
   const [zoom, origin, first, last] = useScene(
-    (scene) => [scene.zoom, scene.origin, ...columnsOf(scene, tileWidth)] as const,
+    (scene) => [scene.zoom, scene.origin, ...blocksOver(scene.drawnTime, tileWidth)] as const,
   );
   const today = Math.round(xOf(now, zoom));
   return (
@@ -114,8 +115,6 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
   );
 });
 
-/** The header is drawn in stretches of this width. */
-const STRETCH = 128;
 const MEAN_DAYS: Record<Unit, number> = { day: 1, week: 7, month: 30.44, quarter: 91.31, year: 365.25 };
 
 export function DateCells() {
@@ -123,16 +122,13 @@ export function DateCells() {
   const formats = useFormats();
   const { accent } = useTheme();
   const today = dayOf(useNow());
-  const [zoom, origin, first, last] = useScene(
-    (scene) => [scene.zoom, scene.origin, ...columnsOf(scene, STRETCH)] as const,
-  );
+  const [zoom, origin, left, right] = useScene((scene) => [scene.zoom, scene.origin, ...scene.drawnTime] as const);
   const { upper, lower } = tiersAt(zoom);
-  const [left, right] = [first * STRETCH, (last + 1) * STRETCH];
   const cells = cellsBetween(lower, left, right, zoom, formats.firstWeekday);
   const meanDays = MEAN_DAYS[lower.unit] * lower.count;
   // Numbers the cells one by one, whatever the lengths of the months.
   const firstCell = Math.round(cells[0]!.first / meanDays);
-  const mostCells = Math.ceil((mostColumns(metrics, STRETCH) * STRETCH) / (meanDays * zoom)) + 1;
+  const mostCells = mostColumns(metrics, meanDays * zoom);
   const titles = upper ? cellsBetween(upper, left, right, zoom, formats.firstWeekday) : [];
   return (
     <>
@@ -157,7 +153,7 @@ export function PinnedTitle() {
   const formats = useFormats();
   const { accent } = useTheme();
   const { fontScale } = useChart().metrics;
-  const [text, width] = useScene(({ left, zoom }) => {
+  const [text, width] = useScene(({ time: [left], zoom }) => {
     const { upper } = tiersAt(zoom);
     if (!upper) return ['', 0] as const;
     const { first, next } = cellAt(upper, Math.floor(left / zoom), formats.firstWeekday);

@@ -116,7 +116,7 @@ export function Names() {
   const outline = useProjectState((state) => state.plan.outline);
   const selected = useSelection((selection) => selection.ids);
   const { focusId, pressedId, targetId, linking } = useAttention((attention) => attention);
-  const { first, sides } = useRowsInView();
+  const { first, firstKey, sides } = useRowsInView();
   const barred = useMemo(
     () => new Set(linking && focusId ? lineage({ outline }, focusId).slice(1) : []),
     [outline, linking, focusId],
@@ -136,7 +136,7 @@ export function Names() {
     const canBeChild = linking === 'tap' && state !== 'barred' && task.id !== focusId;
     return (
       <Name
-        key={task.id}
+        key={firstKey + index}
         task={task}
         row={first + index}
         state={state}

@@ -1,12 +1,12 @@
 import { createContext, use, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import type { StoreApi } from 'zustand';
 import { barOf, sideOf, type Layout } from '@/core/gantt/layout';
-import { blocksOver } from '@/core/gantt/view';
+import type { Range } from '@/core/gantt/range';
 import { sameValue } from '@/core/model/groups';
 import { DRAW_AHEAD } from '@/platform/surface';
 import type { Attention, Interaction } from './interaction';
 import type { Metrics } from './metrics';
-import type { Scene } from './scene';
+import { LEAD, type Scene } from './scene';
 import type { Viewport } from './viewport';
 
 export interface Chart {
@@ -37,28 +37,22 @@ export const useScene = <Part>(select: (scene: Scene) => Part): Part => usePart(
 export const useAttention = <Part>(select: (attention: Attention) => Part): Part =>
   usePart(useChart().interaction.attention, select);
 
-export const fromTo = (first: number, last: number): number[] =>
-  Array.from({ length: last - first + 1 }, (_, index) => first + index);
-
-/** The first and the last stretch of the time axis to draw, if it is cut into stretches of this width. */
-export const columnsOf = ({ left, right }: Scene, width: number): [number, number] =>
-  blocksOver(left - DRAW_AHEAD, right + DRAW_AHEAD, width);
-
 /** The first and the last row to draw. */
-export function rowsOf({ firstRow, lastRow }: Scene, { rows }: Layout, { rowHeight }: Metrics): [number, number] {
-  const ahead = Math.ceil(DRAW_AHEAD / rowHeight);
-  return [Math.max(firstRow - ahead, 0), Math.min(lastRow + ahead, rows.length - 1)];
-}
+export const rowsOf = ({ drawnRows }: Scene, { rows }: Layout): Range => [
+  Math.max(drawnRows[0], 0),
+  Math.min(drawnRows[1], rows.length - 1),
+];
 
-/** The rows to draw: the number of the first and, for each, where its bar lies from the view. */
-export function useRowsInView(): { first: number; sides: number[] } {
-  const { metrics } = useChart();
+/** The rows to draw: the number and the key of the first and, for each, where its bar lies from the view. */
+export function useRowsInView(): { first: number; firstKey: number; sides: number[] } {
   const layout = useLayout();
-  const [first, ...sides] = useScene((scene) => {
-    const [from, to] = rowsOf(scene, layout, metrics);
-    return [from, ...fromTo(from, to).map((row) => sideOf(barOf(layout.rows[row]!, scene.zoom), scene))] as const;
+  const [first, skipped, ...sides] = useScene((scene) => {
+    const [from, to] = rowsOf(scene, layout);
+    const view = { left: scene.time[0], right: scene.time[1] };
+    const shown = layout.rows.slice(from, to + 1);
+    return [from, scene.skipped, ...shown.map((task) => sideOf(barOf(task, scene.zoom), view))] as const;
   });
-  return { first, sides };
+  return { first, firstKey: first - skipped, sides };
 }
 
 /**
@@ -75,4 +69,9 @@ export function recycled(first: number, last: number, keys: number, draw: (n: nu
 }
 
 /** How many stretches of this width are drawn at most, unless a pinch is under way. */
-export const mostColumns = ({ width }: Metrics, size: number): number => Math.ceil((width + 2 * DRAW_AHEAD) / size) + 1;
+export const mostColumns = ({ width }: Metrics, size: number): number =>
+  Math.ceil((width + 2 * DRAW_AHEAD + LEAD.pixels) / size) + 2;
+
+/** How many bands of this many rows are drawn at most. */
+export const mostBands = ({ maxHeight, rowHeight }: Metrics, size: number): number =>
+  Math.ceil(((maxHeight + 2 * DRAW_AHEAD) / rowHeight + LEAD.rows + 2) / size) + 1;

@@ -26,7 +26,7 @@ export interface Attention {
   result: string | null;
 }
 
-export interface Abilities extends LinkCommands {
+interface Abilities extends LinkCommands {
   edit(id: string): void;
   labelOf(task: Task): string;
 }

@@ -1,5 +1,7 @@
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { holds, rangeToDraw, type Range } from '@/core/gantt/range';
+import { DRAW_AHEAD } from '@/platform/surface';
 import { positionOf, type Camera } from './camera';
 
 /** What React draws: the camera's view in coarse steps. Between two scenes the layers only move. */
@@ -8,15 +10,19 @@ export interface Scene {
   zoom: number;
   /** Views are placed from here, since phones hold positions as 32-bit floats. */
   origin: number;
-  left: number;
-  right: number;
-  firstRow: number;
-  lastRow: number;
+  /** What is in view, in pixels of the time axis and in rows. */
+  time: Range;
+  rows: Range;
+  /** What is drawn. It stays until the view is about to leave it, so that most frames of a scroll draw nothing. */
+  drawnTime: Range;
+  drawnRows: Range;
+  /** The rows that were jumped over. Less these, the rows after a jump have the keys of those before it. */
+  skipped: number;
 }
 
 const STEP = 8;
-/** Rows come and go this many at a time, so that most frames of a scroll draw nothing. */
-const ROW_STEP = 3;
+/** How much more is drawn on the side that the view moves to. */
+export const LEAD = { pixels: 256, rows: 6 };
 const MOST_STRETCH = 1.12;
 const FARTHEST_FROM_ORIGIN = 100_000;
 
@@ -27,14 +33,24 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
   const stretched = last && camera.pinching.get() && Math.max(wanted / last.zoom, last.zoom / wanted) < MOST_STRETCH;
   const zoom = stretched ? last.zoom : wanted;
   const left = Math.floor((x * zoom) / wanted / STEP) * STEP;
-  const firstRow = Math.floor(y / rowHeight / ROW_STEP) * ROW_STEP;
+  const time: Range = [left, left + Math.ceil((width * zoom) / wanted) + STEP];
+  const top = Math.floor(y / rowHeight);
+  const rows: Range = [top, top + Math.ceil(height / rowHeight)];
+  const rowsAhead = Math.ceil(DRAW_AHEAD / rowHeight);
+  const alike = last?.zoom === zoom ? last : undefined;
+  if (alike && holds(alike.drawnTime, time, DRAW_AHEAD) && holds(alike.drawnRows, rows, rowsAhead)) {
+    return { ...alike, time, rows };
+  }
+  const drawnRows = rangeToDraw(rows, rowsAhead, LEAD.rows, last && { view: last.rows, drawn: last.drawnRows });
+  const jumped = last && (drawnRows[0] > last.drawnRows[1] || drawnRows[1] < last.drawnRows[0]);
   return {
     zoom,
-    origin: last?.zoom === zoom && Math.abs(left - last.origin) < FARTHEST_FROM_ORIGIN ? last.origin : left,
-    left,
-    right: left + Math.ceil((width * zoom) / wanted) + STEP,
-    firstRow,
-    lastRow: firstRow + Math.ceil(height / rowHeight) + ROW_STEP - 1,
+    origin: alike && Math.abs(left - alike.origin) < FARTHEST_FROM_ORIGIN ? alike.origin : left,
+    time,
+    rows,
+    drawnTime: rangeToDraw(time, DRAW_AHEAD, LEAD.pixels, alike && { view: alike.time, drawn: alike.drawnTime }),
+    drawnRows,
+    skipped: (last?.skipped ?? 0) + (jumped ? Math.max(drawnRows[0], 0) - Math.max(last.drawnRows[0], 0) : 0),
   };
 }
 
@@ -53,8 +69,8 @@ export function useScenes(camera: Camera, first: Scene, draw: (scene: Scene) => 
       if (busy.get()) return;
       const last = sent.get();
       const next = sceneOf(camera, last);
-      const sameTime = next.zoom === last.zoom && next.left === last.left && next.right === last.right;
-      if (sameTime && next.firstRow === last.firstRow && next.lastRow === last.lastRow) return;
+      const same = (part: 'time' | 'rows') => next[part][0] === last[part][0] && next[part][1] === last[part][1];
+      if (next.zoom === last.zoom && same('time') && same('rows')) return;
       sent.set(next);
       busy.set(true);
       scheduleOnRN(deliver, next);

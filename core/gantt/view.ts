@@ -43,12 +43,6 @@ export function openingAt(topRows: readonly Task[], now: Wall, zoom: number, wid
   return showsToday || firstInView(topRows, zoom, { left: today, right: today + width }) < 0 ? first : today;
 }
 
-/** The numbers of the first and the last block of a given size that a stretch touches. */
-export const blocksOver = (from: number, to: number, size: number): [number, number] => [
-  Math.floor(from / size),
-  Math.ceil(to / size) - 1,
-];
-
 /** Narrow, so that the middle of the first and the last row, and a row's arrow, can be rested on. */
 const EDGE = 12;
 const EDGE_SPEED = 700;
