@@ -7,6 +7,7 @@ import { Box } from '@/platform/marks';
 import { toggleProps } from '@/platform/roles';
 import { CheckMark } from '@/ui/Checkbox';
 import { themedStyles, TOUCH, translucent } from '@/ui/theme';
+import type { PressState } from '@/ui/Touchable';
 import { useSelection } from '../batch/selection';
 import { useProjectState } from '../project/context';
 import { markLeft, RowControls, type RowActions } from './RowControls';
@@ -34,7 +35,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
         delayLongPress={350}
         onPress={(event) => actions.press(id, event)}
         onLongPress={() => actions.hold(id)}
-        style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        style={({ pressed, hovered }: PressState) => [
           styles.main,
           draggable && styles.afterHandle,
           !compact && styles.roomy,

@@ -2,9 +2,9 @@ import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { Squeeze } from '@/platform/Squeeze';
 import { SPRING, themedStyles, useTheme, type Hue } from '../theme';
-import { useGrounds } from '../Touchable';
+import { useGrounds, type PressState } from '../Touchable';
 
-export type Look = 'filled' | 'outlined' | 'text' | 'solid';
+type Look = 'filled' | 'outlined' | 'text' | 'solid';
 
 export interface SpringyProps extends Omit<PressableProps, 'style' | 'children'> {
   ref?: Ref<View>;
@@ -34,7 +34,7 @@ export function Springy({
   const styles = useStyles();
   return (
     <Pressable role="button" {...props}>
-      {({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => {
+      {({ pressed, hovered }: PressState) => {
         const step = STEPS[look][props.disabled ? 0 : pressed ? 2 : hovered ? 1 : 0];
         const style = [
           face,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAlert } from '@/platform/announce';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { TOUCH } from '../theme';
@@ -15,6 +16,7 @@ interface StepperProps extends Turns {
 
 /** A page's title, and arrows that do what swiping it does. */
 export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, children }: StepperProps) {
+  useAlert(title);
   return (
     <View style={styles.line}>
       <Text

@@ -2,7 +2,13 @@ import type { Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { themedStyles, type Hue } from '../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+/** Only browsers tell of hovering. */
+export interface PressState {
+  pressed: boolean;
+  hovered?: boolean;
+}
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
   hue?: Hue;
   /** The step of its ground at rest. Without one it is clear until hovered or pressed. */
@@ -21,7 +27,7 @@ export const useGrounds = themedStyles<Record<string, ViewStyle>>((theme) =>
 /** A surface that darkens by a step when hovered and by two when pressed. */
 export function Touchable({ hue = 'accent', step, style, role = 'button', ...props }: TouchableProps) {
   const grounds = useGrounds();
-  const ground = ({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => {
+  const ground = ({ pressed, hovered }: PressState) => {
     const raise = props.disabled ? 0 : pressed ? 2 : Number(Boolean(hovered));
     return raise === 0 && !step ? undefined : grounds[hue + ((step ?? 2) + raise)];
   };
