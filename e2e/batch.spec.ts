@@ -101,6 +101,18 @@ test('hidden rows stay selected and are edited, and the whole plan slips past co
   await expect(gantry.row('Garden')).not.toContainText('Ana');
 });
 
+test('a new duration offers to move the children with the end', async ({ page, gantry }) => {
+  await gantry.open(PLAN, { resources: ['Ana'] });
+  await select(gantry, 'Walls', 'Garden');
+  await gantry.tap('Edit');
+  await gantry.field('Duration').fill('2');
+  await expect(preview(page)).toHaveText('2 change');
+  await gantry.tap('Move 2 children with the end', 'switch');
+  await expect(preview(page)).toHaveText('2 change, 2 children move');
+  await gantry.tap('Apply');
+  await expect(gantry.row('Gutters')).toContainText('11 Mar');
+});
+
 test('bad input stays at its field, applies nothing and keeps the selection', async ({ page, gantry }) => {
   await gantry.open(PLAN, { resources: ['Ana'] });
   await select(gantry, 'Walls', 'Garden');

@@ -8,7 +8,9 @@ import { TOUCH, useIsWide } from '@/ui/theme';
 import { AttributeRow } from '../editor/fields/AttributeRow';
 import { sharedBy, type BatchForm } from './form';
 
-const ROOM = { width: TOUCH };
+/** The button's disc ends in line with the fields above it. */
+const EDGE = { marginRight: -2, marginLeft: -4 };
+const ROOM = { width: TOUCH, ...EDGE };
 
 /** What each group of the sheet's fields is given. */
 export interface BatchFieldsProps {
@@ -36,7 +38,14 @@ export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow
   // Where controls share its line, it keeps its room, or they would move under the finger that sets them.
   const room = useIsWide() && <View style={ROOM} />;
   const clear = onClear && (
-    <IconButton hue="select" look="filled" icon="close" label={t.clearField(row.label)} onPress={onClear} />
+    <IconButton
+      hue="select"
+      look="filled"
+      icon="close"
+      label={t.clearField(row.label)}
+      onPress={onClear}
+      style={EDGE}
+    />
   );
   return <AttributeRow {...row} action={clear || room} />;
 }

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { batchEdit } from '@/core/edits/batch';
 import { problemAt } from '@/core/model/problems';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
+import { editorMessages } from '@/i18n/messages/editor';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
-import { announce } from '@/platform/announce';
+import { announce, useAlert } from '@/platform/announce';
 import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { Button } from '@/ui/Button';
@@ -15,11 +15,13 @@ import { Rule } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
 import { useKeepInput } from '../account/context';
+import { shownProblems } from '../editor/fields/unfinished';
 import { usePlan, usePresent } from '../project/context';
 import { useApply } from '../project/useApply';
 import { exceptionsTitle, partlyChanged, previewText } from './exceptions';
-import { readBatchForm, setsAnything, UNSET, type BatchForm } from './form';
+import { previewBatch, UNSET, type BatchForm } from './form';
 import { MoreRows } from './MoreRows';
 import { ProgressRows } from './ProgressRows';
 import { ResultSheet } from './ResultSheet';
@@ -30,6 +32,7 @@ import { TimingRows } from './TimingRows';
 export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   const t = useMessages(batchMessages);
   const taskWords = useMessages(taskMessages);
+  const editor = useMessages(editorMessages);
   const problemText = useProblemText();
   const present = usePresent();
   const apply = useApply();
@@ -40,15 +43,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   const [showsMore, setShowsMore] = useState(false);
   const [attempted, setAttempted] = useState(false);
   const tasks = useMemo(() => plan.tasks.filter((task) => ids.has(task.id)), [plan, ids]);
-  const { outcome, problems, isSet } = useMemo(() => {
-    const typed = readBatchForm(plan.calendar, form);
-    const edit = batchEdit(plan, ids, typed.patch);
-    return {
-      outcome: typed.problems.length || !edit.ok ? undefined : edit,
-      problems: [...typed.problems, ...(edit.ok ? [] : edit.problems)],
-      isSet: typed.problems.length > 0 || setsAnything(typed.patch),
-    };
-  }, [plan, ids, form]);
+  const { outcome, problems, isSet, childrenBehind } = useMemo(() => previewBatch(plan, ids, form), [plan, ids, form]);
 
   function commit() {
     if (!outcome) {
@@ -84,8 +79,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   useOnDismiss(() => (isSet ? askToDiscard(close) : close()));
   useShortcut('mod+enter', commit, { when: isOnTop, whileTyping: true });
 
-  // Half a number or half a time is no mistake until the user applies it.
-  const shown = problems.filter(({ code }) => attempted || (code !== 'notANumber' && code !== 'notATime'));
+  const shown = shownProblems(problems, attempted);
   const fields = {
     tasks,
     form,
@@ -93,8 +87,16 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
     errorAt: (field: string) => problemText(problemAt(shown, field)),
   };
   const preview = shown[0] ? problemText(shown[0]) : outcome && isSet ? previewText(t, outcome) : t.nothingYet;
+  useAlert(isSet && !shown[0] ? preview : undefined);
   const footer = (
     <>
+      {childrenBehind > 0 && (
+        <Toggle
+          label={editor.moveChildrenWithEnd(childrenBehind)}
+          on={form.childrenFollowEnd ?? false}
+          onChange={(childrenFollowEnd) => fields.set({ childrenFollowEnd })}
+        />
+      )}
       <Text
         testID="batch-preview"
         variant="medium"

@@ -74,10 +74,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
   const calendar = useProjectState((state) => state.plan.calendar);
   const usualTime = calendar[field === 'start' ? 'opens' : 'closes'];
   const { start } = readTiming(calendar, { start: field === 'start' ? form.start : undefined }).timing;
-  const snapped =
-    start === undefined
-      ? undefined
-      : tasks.map((task) => snapStart(calendar, start, task)).find((wall) => wall !== start);
+  const moved = start === undefined ? undefined : tasks.find((task) => snapStart(calendar, start, task) !== start);
   const value = form[field];
   const extent = extentOf(tasks);
   const follows = form[field === 'start' ? 'end' : 'start'] && hasText(form.duration);
@@ -102,7 +99,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
       label={t[field]}
       note={blocked ?? shared}
       error={errorAt(field)}
-      hint={snapped === undefined ? undefined : editor.startMoved(formats.dateTime(snapped))}
+      hint={moved && editor.startMoved(formats.dateTime(snapStart(calendar, start!, moved)))}
       onClear={value !== undefined && (() => set({ [field]: undefined }))}
       below={
         value && (

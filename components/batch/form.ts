@@ -1,6 +1,6 @@
-import type { BatchPatch } from '@/core/edits/batch';
+import { batchEdit, type BatchPatch } from '@/core/edits/batch';
 import type { Problem } from '@/core/model/problems';
-import type { Task } from '@/core/plan/plan';
+import type { Plan, Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
 import { readNumber, readPercent } from '@/core/typed/values';
 import { readTiming, type DurationValue, type TypedTiming } from '../editor/fields/typed';
@@ -16,7 +16,7 @@ export const UNSET: BatchForm = { percent: '', duration: { text: '', unit: 'day'
 
 export const hasText = ({ text }: { text: string }): boolean => text.trim() !== '';
 
-export function readBatchForm(calendar: Calendar, form: BatchForm): { patch: BatchPatch; problems: Problem[] } {
+function readBatchForm(calendar: Calendar, form: BatchForm): { patch: BatchPatch; problems: Problem[] } {
   const { start, end, duration, percent, shift, ...chosen } = form;
   const { timing, problems } = readTiming(calendar, { start, end, duration: hasText(duration) ? duration : undefined });
   const patch = {
@@ -28,8 +28,27 @@ export function readBatchForm(calendar: Calendar, form: BatchForm): { patch: Bat
   return { patch, problems };
 }
 
-export const setsAnything = ({ leaveCompleted: _option, ...fields }: BatchPatch): boolean =>
+const setsAnything = ({ leaveCompleted: _leave, childrenFollowEnd: _follow, ...fields }: BatchPatch): boolean =>
   Object.values(fields).some((value) => value !== undefined);
+
+/** How many children would follow, if the user asked for it, a patch that moves only ends. */
+function childrenBehindEnds(plan: Plan, ids: ReadonlySet<string>, patch: BatchPatch): number {
+  const onlyEndsMove = (patch.end === undefined) !== !patch.duration && (patch.start ?? patch.shift) === undefined;
+  const outcome = onlyEndsMove ? batchEdit(plan, ids, { ...patch, childrenFollowEnd: true }) : undefined;
+  return outcome?.ok ? outcome.childrenMoved : 0;
+}
+
+/** What applying the form would do. There is an outcome only if there are no problems. */
+export function previewBatch(plan: Plan, ids: ReadonlySet<string>, form: BatchForm) {
+  const { patch, problems } = readBatchForm(plan.calendar, form);
+  const edit = batchEdit(plan, ids, patch);
+  return {
+    outcome: problems.length || !edit.ok ? undefined : edit,
+    problems: [...problems, ...(edit.ok ? [] : edit.problems)],
+    isSet: problems.length > 0 || setsAnything(patch),
+    childrenBehind: childrenBehindEnds(plan, ids, patch),
+  };
+}
 
 /** One of the tasks, if they all have the same of what `key` gives. */
 export function sharedBy(tasks: readonly Task[], key: (task: Task) => unknown): Task | undefined {

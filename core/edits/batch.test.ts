@@ -88,6 +88,13 @@ describe('families', () => {
     expect(starts(after(plan, run(plan, 'PCGME', patch)))).toBe('03-08 03-03 03-17 03-11 03-12');
   });
 
+  test('children follow an end only when asked, and not where their own length is set', () => {
+    expect(run(plan, 'P', { duration: days(3) }).childrenMoved).toBe(0);
+    const patch = { duration: days(3), childrenFollowEnd: true };
+    expect(starts(after(plan, run(plan, 'P', patch)))).toBe('03-01 03-05 03-12 03-08 03-05');
+    expect(starts(after(plan, run(plan, 'PC', patch)))).toBe('03-01 03-03 03-12 03-08 03-05');
+  });
+
   test('a skipped child still follows its parent', () => {
     const mixed = planWith([
       { name: 'P', start: '2027-03-01 09:00', durationMode: 'elapsed' },

@@ -24,6 +24,8 @@ export interface BatchPatch {
   shift?: Duration;
   /** A shift passes over completed tasks, selected or not. */
   leaveCompleted?: boolean;
+  /** Where only a task's end moves, its children move by as much, unless their own length is being set. */
+  childrenFollowEnd?: boolean;
   phaseId?: string | null;
   addResourceIds?: readonly string[];
   removeResourceIds?: readonly string[];
@@ -85,7 +87,7 @@ export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: Batc
   const leads = new Map<string, Lead>();
 
   for (const task of plan.tasks) {
-    const { id } = task;
+    const { id, durationMode: mode } = task;
     if (!selected.has(id)) continue;
     let start = shift && !isHeld(task) ? startAfterShift(calendar, task, shift) : patch.start;
     if (shift && start !== undefined && !fitsAt(calendar, task, start)) return refuse('shift', 'outsideYears');
@@ -100,10 +102,11 @@ export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: Batc
       }
       writeTiming(draft, id, timing.placed);
       if (start !== undefined || (end !== undefined && duration)) start = timing.placed.start;
+      else if (patch.childrenFollowEnd) leads.set(id, { id, from: task.end, to: timing.placed.end, mode });
     } else {
       draft.update('tasks', id, { start });
     }
-    if (start !== undefined) leads.set(id, { id, from: task.start, to: start, mode: task.durationMode });
+    if (start !== undefined) leads.set(id, { id, from: task.start, to: start, mode });
 
     const { status, percent } = resolveProgress(task, patch);
     draft.update('tasks', id, { status, percent, flagged, phaseId, resourceIds: resourcesAfter(task, patch) });
