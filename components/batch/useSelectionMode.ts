@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useShortcut } from '@/platform/keys';
 import { UNCOVERED } from '@/ui/Overlay';
 import { useProject } from '../project/context';
+import { useOnUndo } from '../project/useApply';
 import { tasksShownNow } from '../project/useShownTasks';
 import type { Tab } from '../shell/navigation';
 import { endSelection, selectMore, useIsSelecting, useSelection } from './selection';
@@ -12,14 +13,7 @@ export function useSelectionMode(tab: Tab): boolean {
   const hasRows = tab === 'tasks' || tab === 'gantt';
   useEffect(() => (hasRows ? endSelection : undefined), [hasRows]);
   // Once a batch is undone, its exceptions no longer hold.
-  useEffect(
-    () =>
-      project.state.subscribe(
-        (now, before) =>
-          now.redoable.length > before.redoable.length && useSelection.setState({ exceptions: undefined }),
-      ),
-    [project],
-  );
+  useOnUndo(() => useSelection.setState({ exceptions: undefined }));
   const selectAllShown = () => {
     const { plan, prefs } = project.state.getState();
     selectMore(tasksShownNow(plan, prefs).map((task) => task.id));

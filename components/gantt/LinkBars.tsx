@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lineage } from '@/core/plan/family';
 import { findTask } from '@/core/plan/plan';
@@ -12,6 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { usePlan, useProject } from '../project/context';
+import { useOnUndo } from '../project/useApply';
 import { useAttention, useChart } from './context';
 
 /** Says what letting go will do. It lies over the toolbar, clear of the hand. */
@@ -53,12 +54,8 @@ export function TapBar() {
   const hint = t.tapHint(useAttention(({ focusId }) => findTask(plan, focusId)?.name ?? ''));
   const project = useProject();
   const result = useAttention((attention) => attention.result);
-  const clearResult = useCallback(() => interaction.attention.setState({ result: null }), [interaction]);
   useEffect(() => announce(result ?? hint), [result, hint]);
-  useEffect(
-    () => project.state.subscribe((now, before) => now.redoable.length > before.redoable.length && clearResult()),
-    [project, clearResult],
-  );
+  useOnUndo(() => interaction.attention.setState({ result: null }));
   return (
     <View testID="gantt-link-bar" style={[styles.bar, { backgroundColor: select[4] }]}>
       {!result && <Icon name="addLink" colour={select[12]} />}

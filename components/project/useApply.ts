@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { Outcome } from '@/core/edits/draft';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
@@ -26,6 +27,13 @@ export function useHistory(): Record<'undo' | 'redo', () => void> {
     );
   }
   return { undo: () => step('undo'), redo: () => step('redo') };
+}
+
+/** Calls the handler after each undo, from wherever it comes. */
+export function useOnUndo(handler: () => void): void {
+  const { state } = useProject();
+  const onUndo = useEffectEvent(handler);
+  useEffect(() => state.subscribe((now, before) => now.redoable.length > before.redoable.length && onUndo()), [state]);
 }
 
 export interface ApplyOptions {
