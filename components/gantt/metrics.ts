@@ -22,7 +22,7 @@ export interface Metrics {
 }
 
 /** The top bar and the toolbar. */
-const LEAST_ABOVE = 108;
+const LEAST_ABOVE = 100;
 
 export function useMetrics(): Metrics {
   const panelWidth = usePanelWidth();

@@ -7,7 +7,7 @@ import { useShortcut } from '@/platform/keys';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
 import { UNCOVERED } from '@/ui/Overlay';
-import { useIsWide } from '@/ui/theme';
+import { useIsSideways, useIsWide } from '@/ui/theme';
 import { ExceptionsNotice } from '../batch/ExceptionsNotice';
 import { SelectionBar } from '../batch/SelectionBar';
 import { useSelectionMode } from '../batch/useSelectionMode';
@@ -42,6 +42,8 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
   const name = useProjectState((state) => state.plan.project.name);
   const zone = useForeignZone();
   const wide = useIsWide();
+  // A phone on its side has width to spare, and no height.
+  const tabsInBar = useIsSideways() && !wide;
   const selecting = useSelectionMode(tab);
   return (
     <Screen
@@ -51,12 +53,13 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
       cover={selecting && <SelectionBar tab={tab} />}
       actions={
         <>
+          {tabsInBar && <TabStrip projectId={id} current={tab} />}
           <HistoryButtons />
           {!wide && <IconButton icon="settings" label={t.settings} onPress={() => openSettings(id)} />}
         </>
       }
     >
-      {!wide && <TabStrip projectId={id} current={tab} />}
+      {!wide && !tabsInBar && <TabStrip projectId={id} current={tab} />}
       <ExceptionsNotice />
       <Fill>{children}</Fill>
     </Screen>

@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
 import { useIsCramped } from '@/ui/Layout/KeyboardRoom';
 import { Text } from '@/ui/Text';
-import { useIsWide, useTheme } from '@/ui/theme';
+import { useIsSideways, useIsWide, useTheme } from '@/ui/theme';
 import { SyncBadge } from '../sync/SyncBadge';
 import { SyncNotice } from '../sync/SyncNotice';
 import { setDrawerOpen } from './navigation';
@@ -41,6 +41,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
   const t = useMessages(shellMessages);
   const { accent } = useTheme();
   const wide = useIsWide();
+  const sideways = useIsSideways();
   const insets = usePanelInsets();
   const cramped = useIsCramped();
   const first = leading ?? (!wide && <IconButton icon="menu" label={t.menu} onPress={() => setDrawerOpen(true)} />);
@@ -53,7 +54,10 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
         colors={[accent[wide ? 2 : 3], accent[1]]}
         style={[{ paddingTop: insets.top }, cramped && styles.gone]}
       >
-        <View style={[styles.bar, wide && styles.wideBar, !first && styles.indented]} {...coveredProps(Boolean(cover))}>
+        <View
+          style={[styles.bar, wide && styles.wideBar, sideways && styles.lowBar, !first && styles.indented]}
+          {...coveredProps(Boolean(cover))}
+        >
           {first}
           <Fill style={styles.titles}>
             {overline && (
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
   gone: { display: 'none' },
   bar: { minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
   wideBar: { minHeight: 64, paddingHorizontal: 12 },
+  lowBar: { minHeight: 48 },
   indented: { paddingLeft: 16 },
   titles: { paddingHorizontal: 6 },
   aside: { paddingHorizontal: 10 },

@@ -27,3 +27,9 @@ export const useIsWide = (): boolean => useWindowDimensions().width > 768;
 
 /** As low as a phone on its side. */
 export const useIsLow = (): boolean => useWindowDimensions().height < 500;
+
+/** A phone on its side, and not an upright one whose keyboard has left it low. */
+export function useIsSideways(): boolean {
+  const { width } = useWindowDimensions();
+  return useIsLow() && width >= 640;
+}
