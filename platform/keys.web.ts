@@ -4,7 +4,15 @@ import type * as Native from './keys';
 const backHandlers: (() => void)[] = [];
 
 // Listeners capture, because text inputs stop key events from bubbling.
-addEventListener('keydown', (event) => event.key === 'Escape' && !event.isComposing && backHandlers.at(-1)?.(), true);
+addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key !== 'Escape' || event.isComposing || backHandlers.length === 0) return;
+    event.preventDefault();
+    backHandlers.at(-1)?.();
+  },
+  true,
+);
 
 // The browser's Back button too, where the browser lets a page answer it.
 (globalThis as { navigation?: EventTarget }).navigation?.addEventListener('navigate', (event) => {
@@ -44,7 +52,7 @@ function describe({ key = '', ctrlKey, metaKey, shiftKey }: KeyboardEvent): stri
 
 export const useShortcut: typeof Native.useShortcut = (keys, handler, { when, whileTyping } = {}) => {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (describe(event) !== keys || when?.() === false) return;
+    if (describe(event) !== keys || event.defaultPrevented || when?.() === false) return;
     const field = (event.target as Element).closest?.<HTMLInputElement>('input, textarea');
     // An empty field has nothing of its own to undo or select.
     if (field && (field.value !== '' || !keys.startsWith('mod+')) && !whileTyping) return;

@@ -93,6 +93,10 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
   const { accent, select } = useTheme();
   const { left, right } = barOf(task, zoom);
   const label = labelOf?.(task) ?? '';
+  const [length, room] = [right - left, labelWidth(label, fontScale)];
+  // A bar wider than the view has its label at its start as well, and so has a tapped one whose label would be cut off.
+  const labelsStart =
+    label !== '' && length > room + MARGIN && length + (look === 'focused' ? room : 0) > width - MARGIN;
   return (
     <Box
       testID={`gantt-bar-${task.id}`}
@@ -100,25 +104,22 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
       place={{
         left: left - origin,
         top: (row + 0.5) * rowHeight - BAR_HEIGHT / 2,
-        width: right - left,
+        width: length,
         outlineColor: look === 'plain' ? undefined : select[look === 'kin' ? 7 : 9],
       }}
     >
-      {/* A bar whose start and label are never in view together carries the label at its start as well. */}
-      {label !== '' &&
-        right - left + labelWidth(label, fontScale) > width - MARGIN &&
-        right - left > labelWidth(label, fontScale) + MARGIN && (
-          <Words look={styles.innerLabel} place={{ color: accent[12], backgroundColor: accent[1] }}>
-            {label}
-          </Words>
-        )}
+      {labelsStart && (
+        <Words look={styles.innerLabel} place={{ color: accent[12], backgroundColor: accent[1] }}>
+          {label}
+        </Words>
+      )}
       {label !== '' && (
         <Words
           look={styles.label}
           place={{
-            marginLeft: right - left + LABEL_GAP,
+            marginLeft: length + LABEL_GAP,
             marginTop: (BAR_HEIGHT * (1 - fontScale)) / 2,
-            width: 2 * labelWidth(label, fontScale),
+            width: 2 * room,
             color: accent[12],
           }}
         >

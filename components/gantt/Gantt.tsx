@@ -2,7 +2,7 @@ import { memo, useEffect } from 'react';
 import { useMessages } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { taskMessages } from '@/i18n/messages/tasks';
-import { useBack } from '@/platform/keys';
+import { useBack, useShortcut } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
@@ -32,6 +32,7 @@ function Footer({ roomy }: { roomy: boolean }) {
   const selecting = useIsSelecting();
   useEffect(() => void ((gone || selecting) && interaction.dismiss()), [gone, selecting, interaction]);
   useBack(() => interaction.dismiss(), linking !== null);
+  useShortcut('escape', () => interaction.dismiss());
   return (
     <>
       {linking === 'tap' ? <TapBar /> : !roomy && <TimeControls />}

@@ -20,7 +20,8 @@ export interface Scene {
   skipped: number;
 }
 
-const STEP = 8;
+/** A scene's view of the time axis reaches up to this far past each side of the camera's. */
+export const STEP = 8;
 /** How much more is drawn on the side that the view moves to. */
 export const LEAD = { pixels: 256, rows: 6 };
 const MOST_STRETCH = 1.12;
