@@ -50,6 +50,8 @@ test('a drag links, replaces a parent, cancels, unlinks and moves no date @both'
   await gantry.tap('Unlink from parent');
   await expect(gantry.toast()).toContainText('Unlinked “Task3” from “Task0”');
   await chart.expectParent('Task3', null);
+  await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
+  await chart.expectParent('Task3', 'Task0');
   const after = await boxes();
   const shapes = (all) => all.map(({ x, width }) => [Math.round(x - all[0].x), width]);
   expect(shapes(after)).toEqual(shapes(before));
@@ -68,6 +70,26 @@ test('a drag scrolls at the edge to a row hundreds away @both', async ({ page, g
   await expect(chart.caption).toHaveText('“Task0” becomes the parent of “Task297”');
   await touch.up();
   await chart.expectParent('Task297', 'Task0');
+});
+
+test('a drag also scrolls sideways and upward @both', async ({ page, gantry, touch }) => {
+  await gantry.open(staircase(60), { view });
+  const chart = chartOn(page);
+  const box = await chart.view();
+  await page.mouse.move(box.x + 50, box.y + 50);
+  await page.mouse.wheel(0, 100_000);
+  await chart.name('Task57').tap();
+  await chart.expectInView('Task57');
+  await touch.down(chart.bar('Task57'));
+  await chart.lifted();
+  await touch.move({ x: box.x + 3, y: box.y + box.height / 2 }, 20);
+  await expect(chart.date('2027-03-01')).toBeInViewport();
+  await touch.move({ x: box.x + box.width / 2, y: box.y - 10 }, 20);
+  await expect(chart.name('Task0')).toBeAttached();
+  await chart.settled();
+  await touch.move(chart.name('Task1'));
+  await touch.up();
+  await chart.expectParent('Task1', 'Task57');
 });
 
 test('after a hold, children are tapped, also after a scroll or a search @both', async ({ page, gantry, touch }) => {
@@ -152,7 +174,7 @@ test.describe('with motion', () => {
   });
 });
 
-test('the caption follows rows that change under the finger', async ({ page, gantry, touch }) => {
+test('the caption follows rows that change under the finger @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(6), { view });
   const chart = chartOn(page);
   await chart.name('Task2').tap();
@@ -169,7 +191,7 @@ test('the caption follows rows that change under the finger', async ({ page, gan
   await chart.expectParent('Task4', 'Task0');
 });
 
-test('clearing a search keeps the task that was found in view', async ({ page, gantry }) => {
+test('clearing a search keeps the task that was found in view @both', async ({ page, gantry }) => {
   await gantry.open(staircase(400), { view });
   const chart = chartOn(page);
   await gantry.field('Search').fill('Task300');

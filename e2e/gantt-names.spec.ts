@@ -1,3 +1,4 @@
+import { DAY } from '../core/time/wall';
 import { days, expect, pointOf, test } from './support';
 import { chartOn, staircase } from './support/gantt';
 
@@ -55,6 +56,34 @@ test('a tap on a name shows its bar at every scale, and changes nothing else @bo
   }
 });
 
+test('with reduced motion the bar jumps, a long one is labelled at its start, and Esc drops the highlight @both', async ({
+  page,
+  gantry,
+}) => {
+  await gantry.open(PLAN, { view });
+  const chart = chartOn(page);
+  await chart.bar('Long').evaluate((bar) => {
+    globalThis.places = new Set();
+    (function watch() {
+      globalThis.places.add(Math.round(bar.getBoundingClientRect().x));
+      requestAnimationFrame(watch);
+    })();
+  });
+  await chart.name('Long').tap();
+  await expect.poll(() => chart.ends('Long')).toEqual([true, false]);
+  await chart.settled();
+  expect(await page.evaluate(() => globalThis.places.size)).toBe(2);
+  await expect(chart.bar('Long').getByText('Long').first()).toBeInViewport({ ratio: 1 });
+
+  // Esc closes what lies on top first.
+  await gantry.tap('Display');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('menu')).toBeHidden();
+  await expect(chart.bar('Long')).toHaveCSS('outline-style', 'solid');
+  await page.keyboard.press('Escape');
+  await expect(chart.bar('Long')).toHaveCSS('outline-style', 'none');
+});
+
 test.describe('with motion', () => {
   test.use({ reducedMotion: 'no-preference' });
 
@@ -87,6 +116,26 @@ test.describe('with motion', () => {
     await chart.expectInView('Near');
     await chart.settled();
     await chart.expectInView('Near');
+  });
+
+  test('a tap on a name stops the rows, and shows the bar of the one under the finger @both', async ({
+    page,
+    gantry,
+    touch,
+  }) => {
+    const later = staircase(200).map((task) => ({ ...task, start: task.start + 400 * DAY }));
+    await gantry.open([PLAN[0], ...later], { view });
+    const chart = chartOn(page);
+    const box = await chart.view();
+    const finger = { x: box.x - 50, y: box.y + 200 };
+    await touch.flick({ x: box.x + 100, y: box.y + 400 }, { x: box.x + 100, y: box.y + 100 });
+    await touch.down(finger);
+    await touch.up();
+    await expect(gantry.button('Edit task')).toBeVisible();
+    await chart.settled();
+    const name = await page.evaluate(({ x, y }) => document.elementFromPoint(x, y).textContent, finger);
+    await expect(chart.bar(name)).toHaveCSS('outline-style', 'solid');
+    await chart.expectInView(name);
   });
 });
 

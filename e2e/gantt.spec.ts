@@ -36,6 +36,46 @@ test.describe('with the device in another zone', () => {
   });
 });
 
+test('progress, diamonds, links and days off are painted where they belong @both', async ({ page, gantry }) => {
+  await gantry.open(
+    [
+      { name: 'Walls', start: '2027-03-05 00:00', duration: days(2), percent: 50, colour: '#ff0000', ...elapsed },
+      { name: 'Keys', start: '2027-03-08 12:00', milestone: true, parentId: 'Walls', colour: '#0000ff' },
+    ],
+    { view },
+  );
+  const chart = chartOn(page);
+  const [walls, keys] = [await chart.box('Walls'), await chart.box('Keys')];
+  const paintAt = (x, y) =>
+    page.getByTestId('gantt').evaluate(
+      (root, point) =>
+        [...root.querySelectorAll('path')].flatMap((path) => {
+          const own = new DOMPoint(...point).matrixTransform(path.getScreenCTM().inverse());
+          const fill = path.getAttribute('fill');
+          return (fill === 'none' ? path.isPointInStroke(own) : path.isPointInFill(own)) ? [fill] : [];
+        }),
+      [x, y],
+    );
+  const LINE = 'none';
+  expect(await paintAt(walls.x + 30, walls.y + 10)).toContain('#ff0000');
+  expect(await paintAt(walls.x + 38, walls.y + 10)).not.toContain('#ff0000');
+  expect(await paintAt(keys.x + 10, keys.y + 2)).toContain('#0000ff');
+  expect(await paintAt(keys.x + 2, keys.y + 2)).not.toContain('#0000ff');
+  expect(await paintAt(walls.x + 10.5, walls.y + 30)).toContain(LINE);
+  expect(await paintAt(keys.x - 20, keys.y + 10.5)).toContain(LINE);
+  // Friday to Monday, below the rows.
+  const shades = await Promise.all([0, 1, 2, 3].map((day) => paintAt(walls.x + 17 + 34 * day, keys.y + 100)));
+  expect(shades.map((paints) => paints.length)).toEqual([0, 1, 1, 0]);
+});
+
+test('a phone on its side keeps its tabs, and shows four whole rows', async ({ page, gantry }) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  await gantry.open(staircase(20), { view });
+  await expect(chartOn(page).name('Task3')).toBeInViewport({ ratio: 1 });
+  await gantry.goTo('Reports');
+  await expect(page).toHaveURL(/\/reports$/);
+});
+
 test('scales, Fit, Today, labels, sorting and the editor @both', async ({ page, gantry, touch }) => {
   await gantry.open(
     [
@@ -142,7 +182,11 @@ test('pan and pinch keep names, dates and bars together, and draw only the view 
   }
 });
 
-test('the scroll thumb reaches the last row, and the range grows with an edit', async ({ page, gantry, touch }) => {
+test('the scroll thumb reaches the last row, and the range grows with an edit @both', async ({
+  page,
+  gantry,
+  touch,
+}) => {
   await gantry.open(staircase(200), { view });
   const chart = chartOn(page);
   const box = await chart.view();
@@ -210,7 +254,7 @@ test.describe('with a mouse', () => {
   });
 });
 
-test('Select starts a batch on the names, and a hold adds a range', async ({ page, gantry, touch }) => {
+test('Select starts a batch on the names, and a hold adds a range @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(6), { view });
   const chart = chartOn(page);
   await gantry.tap('Select');

@@ -1,0 +1,69 @@
+// What only phones have, a screen reader's actions and haptics, on the real controllers with the native modules faked.
+import { beforeEach, expect, test, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { barOf, layOut, sideOf } from '@/core/gantt/layout';
+import { DEFAULT_PREFS } from '@/core/queries/prefs';
+import { at, planWith } from '@/core/testing/plans';
+import { DAY } from '@/core/time/wall';
+import { Interaction } from './interaction';
+import { Viewport } from './viewport';
+
+const felt = vi.hoisted(() => []);
+vi.mock('@/platform/haptics', () => ({ haptics: new Proxy({}, { get: (_, kind) => () => felt.push(kind) }) }));
+vi.mock('react-native', () => ({ Keyboard: { dismiss() {} } }));
+vi.mock('react-native-worklets', () => ({ scheduleOnUI: (job) => job() }));
+vi.mock('react-native-reanimated', () => ({
+  makeMutable: (value) => ({ get: () => value, set: (next) => void (value = next) }),
+  clamp: (value, least, most) => Math.min(Math.max(value, least), most),
+  cancelAnimation() {},
+  Easing: { out() {}, poly() {} },
+}));
+vi.mock('@/ui/theme', () => ({ TOUCH: 44 }));
+vi.mock('@/ui/Toast', () => ({ dismissToast() {} }));
+vi.mock('./labels', () => ({ labelWidth: () => 0 }));
+
+const now = at('2027-03-01 09:00');
+const plan = planWith(Array.from({ length: 50 }, (_, n) => ({ name: `T${n}`, start: now + n * 30 * DAY })));
+const metrics = { nameWidth: 130, width: 230, maxHeight: 440, rowHeight: 44, headerHeight: 56, fontScale: 1 };
+const nameAt = (row) => ({ x: 50, y: 56 + 44 * row + 22 });
+
+let viewport, interaction, abilities;
+beforeEach(() => {
+  const content = { layout: layOut(plan, plan.tasks), metrics, now, query: [] };
+  abilities = { link: vi.fn(), unlink: vi.fn(), edit: vi.fn(), labelOf: () => '' };
+  viewport = new Viewport({ state: createStore(() => ({ prefs: DEFAULT_PREFS })) }, content, true);
+  interaction = new Interaction(viewport, content, abilities);
+  felt.length = 0;
+});
+
+test('a screen reader shows a bar, edits, links and unlinks', () => {
+  const [, parent, child] = plan.tasks;
+  const side = () => sideOf(barOf(child, viewport.camera.zoom.get()), viewport.view);
+  expect(side()).toBe(1);
+  interaction.act(child, 'show');
+  expect(side()).toBe(0);
+  interaction.act(child, 'edit');
+  expect(abilities.edit).toHaveBeenCalledWith('T2');
+  interaction.act(parent, 'link');
+  interaction.act(child, 'activate');
+  expect(abilities.link).toHaveBeenCalledWith('T1', 'T2', expect.any(Function));
+  interaction.act(child, 'unlink');
+  expect(abilities.unlink).toHaveBeenCalledWith('T2');
+});
+
+test('a screen reader turns pages of rows, each with one row of the last', () => {
+  const places = ['nextRows', 'nextRows', 'previousRows'].map((action) => {
+    interaction.act(plan.tasks[0], action);
+    return viewport.camera.y.get() / 44;
+  });
+  expect(places).toEqual([9, 18, 9]);
+});
+
+test('a name tap, a lift and each new target are felt', () => {
+  interaction.touches.tap(nameAt(3), false);
+  interaction.touches.hold(nameAt(0));
+  for (const row of [0, 1, 2]) interaction.aim(row);
+  interaction.touches.drop(nameAt(2));
+  expect(felt).toEqual(['navigate', 'lift', 'select', 'select']);
+  expect(abilities.link).toHaveBeenCalledWith('T0', 'T2', undefined);
+});

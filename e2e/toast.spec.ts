@@ -1,0 +1,35 @@
+import { expect, test } from './support';
+
+for (const reducedMotion of ['reduce', 'no-preference']) {
+  test.describe(`motion: ${reducedMotion}`, () => {
+    test.use({ reducedMotion });
+
+    test('a toast goes by a swipe, when a sheet opens, or by itself', async ({ page, gantry, touch }) => {
+      await gantry.open([{ name: 'Walls' }]);
+      const opacity = () => gantry.toast().evaluate((card) => Number(getComputedStyle(card.parentElement).opacity));
+      const rename = async (name) => {
+        await gantry.field('Name').fill(name);
+        await gantry.save();
+        await expect.poll(opacity).toBeGreaterThan(0.99);
+      };
+      await gantry.edit('Walls');
+      await rename('Roof');
+      await gantry.edit('Walls');
+      await expect(gantry.toast()).toHaveCount(0);
+
+      await rename('Floor');
+      // The swipe starts on the toast's button, and must not press it.
+      const from = await touch.down(gantry.toast().getByRole('button'));
+      await touch.move({ ...from, x: from.x - 120 });
+      await touch.drop();
+      await expect(gantry.toast()).toHaveCount(0, { timeout: 3000 });
+      await expect(gantry.row('Walls')).toContainText('Floor');
+
+      await page.clock.install();
+      await gantry.tap('Undo');
+      await expect(gantry.toast()).toContainText('Redo');
+      await page.clock.fastForward(8000);
+      await expect(gantry.toast()).toHaveCount(0, { timeout: 3000 });
+    });
+  });
+}
