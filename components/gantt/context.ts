@@ -6,7 +6,7 @@ import { sameValue } from '@/core/model/groups';
 import { DRAW_AHEAD } from '@/platform/surface';
 import type { Attention, Interaction } from './interaction';
 import type { Metrics } from './metrics';
-import { LEAD, STEP, type Scene } from './scene';
+import { LEAD, type Scene } from './scene';
 import type { Viewport } from './viewport';
 
 export interface Chart {
@@ -48,7 +48,7 @@ export function useRowsInView(): { first: number; firstKey: number; sides: numbe
   const layout = useLayout();
   const [first, skipped, ...sides] = useScene((scene) => {
     const [from, to] = rowsOf(scene, layout);
-    const view = { left: scene.time[0] + STEP, right: scene.time[1] - STEP };
+    const view = { left: scene.sight[0], right: scene.sight[1] };
     const shown = layout.rows.slice(from, to + 1);
     return [from, scene.skipped, ...shown.map((task) => sideOf(barOf(task, scene.zoom), view))] as const;
   });

@@ -13,6 +13,8 @@ export interface Scene {
   /** What is in view, in pixels of the time axis and in rows. */
   time: Range;
   rows: Range;
+  /** The time that arrows point away from. It trails while the view rushes by, when nobody could follow them. */
+  sight: Range;
   /** What is drawn. It stays until the view is about to leave it, so that most frames of a scroll draw nothing. */
   drawnTime: Range;
   drawnRows: Range;
@@ -20,8 +22,9 @@ export interface Scene {
   skipped: number;
 }
 
-/** A scene's view of the time axis reaches up to this far past each side of the camera's. */
-export const STEP = 8;
+const STEP = 8;
+/** Pixels from one scene to the next. */
+const RUSH = 40;
 /** How much more is drawn on the side that the view moves to. */
 export const LEAD = { pixels: 256, rows: 6 };
 const MOST_STRETCH = 1.12;
@@ -35,12 +38,13 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
   const zoom = stretched ? last.zoom : wanted;
   const left = Math.floor((x * zoom) / wanted / STEP) * STEP;
   const time: Range = [left, left + Math.ceil((width * zoom) / wanted) + STEP];
+  const sight: Range = [time[0] + STEP, time[1] - STEP];
   const top = Math.floor(y / rowHeight);
   const rows: Range = [top, top + Math.ceil(height / rowHeight)];
   const rowsAhead = Math.ceil(DRAW_AHEAD / rowHeight);
   const alike = last?.zoom === zoom ? last : undefined;
   if (alike && holds(alike.drawnTime, time, DRAW_AHEAD) && holds(alike.drawnRows, rows, rowsAhead)) {
-    return { ...alike, time, rows };
+    return { ...alike, time, rows, sight: Math.abs(left - alike.time[0]) > RUSH ? alike.sight : sight };
   }
   const drawnRows = rangeToDraw(rows, rowsAhead, LEAD.rows, last && { view: last.rows, drawn: last.drawnRows });
   const jumped = last && (drawnRows[0] > last.drawnRows[1] || drawnRows[1] < last.drawnRows[0]);
@@ -49,6 +53,7 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
     origin: alike && Math.abs(left - alike.origin) < FARTHEST_FROM_ORIGIN ? alike.origin : left,
     time,
     rows,
+    sight,
     drawnTime: rangeToDraw(time, DRAW_AHEAD, LEAD.pixels, alike && { view: alike.time, drawn: alike.drawnTime }),
     drawnRows,
     skipped: (last?.skipped ?? 0) + (jumped ? Math.max(drawnRows[0], 0) - Math.max(last.drawnRows[0], 0) : 0),
@@ -70,8 +75,9 @@ export function useScenes(camera: Camera, first: Scene, draw: (scene: Scene) => 
       if (busy.get()) return;
       const last = sent.get();
       const next = sceneOf(camera, last);
-      const same = (part: 'time' | 'rows') => next[part][0] === last[part][0] && next[part][1] === last[part][1];
-      if (next.zoom === last.zoom && same('time') && same('rows')) return;
+      const same = (part: 'time' | 'rows' | 'sight') =>
+        next[part][0] === last[part][0] && next[part][1] === last[part][1];
+      if (next.zoom === last.zoom && same('time') && same('rows') && same('sight')) return;
       sent.set(next);
       busy.set(true);
       scheduleOnRN(deliver, next);
