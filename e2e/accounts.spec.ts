@@ -172,3 +172,14 @@ test.describe('with the app kept for offline use', () => {
     await expect.poll(() => namesOnServer(account, id)).toEqual(['Slate roof']);
   });
 });
+
+test('signing out asks before it drops unsaved settings @tablet', async ({ gantry }) => {
+  await gantry.open([], { view: 'settings' });
+  await gantry.field('Name').fill('Barn');
+  await gantry.tap('Sign out');
+  await gantry.tap('Keep editing');
+  await expect(gantry.field('Name')).toHaveValue('Barn');
+  await gantry.tap('Sign out');
+  await gantry.tap('Discard');
+  await expect(gantry.field('Password')).toBeVisible();
+});

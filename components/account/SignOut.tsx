@@ -2,18 +2,19 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '@/i18n';
 import { accountMessages } from '@/i18n/messages/account';
 import { session } from '@/store/session/current';
-import { ask } from '@/ui/Confirm';
+import { ask, useAskToDiscard } from '@/ui/Confirm';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { useWorkspace } from '../projects/workspace';
 import { openProjectList } from '../shell/navigation';
 import { SidebarItem } from '../shell/SidebarItem';
-import { useSession } from './context';
+import { hasUnsavedInput, useSession } from './context';
 
 /** For the sidebar: who is signed in, and the way out. */
 export function SignOut() {
   const t = useMessages(accountMessages);
   const workspace = useWorkspace();
+  const askToDiscard = useAskToDiscard();
   const user = useSession((state) => state.stored.account?.user);
 
   function signOut() {
@@ -33,7 +34,11 @@ export function SignOut() {
 
   return (
     <>
-      <SidebarItem label={t.signOut} icon="logout" onPress={warnFirst} />
+      <SidebarItem
+        label={t.signOut}
+        icon="logout"
+        onPress={() => (hasUnsavedInput() ? askToDiscard(warnFirst) : warnFirst())}
+      />
       <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.who}>
         {user?.email ?? user?.displayName}
       </Text>
