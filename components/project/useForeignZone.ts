@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { WEEK, MS_PER_MINUTE } from '@/core/time/wall';
-import { isZoneName, zoneNamed, type Zone } from '@/core/time/zone';
+import { isZoneName, zoneLabel, zoneNamed, type Zone } from '@/core/time/zone';
 import { deviceTimeZone } from '@/platform/region';
 import { useProjectState } from './context';
 
@@ -13,8 +13,6 @@ function isDeviceZone(zone: Zone): boolean {
     (weeks) => zoneNamed(name).offsetAt(now + weeks * WEEK) === zone.offsetAt(now + weeks * WEEK),
   );
 }
-
-export const zoneLabel = (name: string): string => name.replace(/_/g, ' ');
 
 /** The name of the project's zone, where the device is in another. */
 export function useForeignZone(): string | undefined {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { CalendarSettings } from '@/core/time/calendar';
+import { zoneLabel } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { Button } from '@/ui/Button';
@@ -10,7 +11,6 @@ import { Column, Fill, Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Picker } from '@/ui/Picker';
 import { Text } from '@/ui/Text';
-import { zoneLabel } from '../project/useForeignZone';
 import { tidyClock } from './form';
 import { searchZones, startingZone } from './zones';
 

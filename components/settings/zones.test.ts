@@ -3,7 +3,6 @@ import { isZoneName } from '@/core/time/zone';
 import { searchZones } from './zones';
 
 vi.mock('@/platform/region', () => ({}));
-vi.mock('../project/context', () => ({}));
 
 test('every zone on offer can be saved, and is found by its cities', () => {
   expect(searchZones('', []).filter(({ id }) => !isZoneName(id))).toEqual([]);

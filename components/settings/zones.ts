@@ -1,9 +1,8 @@
 import zoneList from 'timezones-list';
 import { foldText } from '@/core/queries/search';
-import { isZoneName } from '@/core/time/zone';
+import { isZoneName, zoneLabel } from '@/core/time/zone';
 import { deviceTimeZone } from '@/platform/region';
 import type { Option } from '@/ui/Picker';
-import { zoneLabel } from '../project/useForeignZone';
 
 /** The list has this one under a name that no engine knows. */
 const MISNAMED = 'Europe/Zaporizhzhia';

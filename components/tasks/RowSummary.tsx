@@ -6,6 +6,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Box } from '@/platform/marks';
 import { Text as PlainText } from '@/ui/Text';
+import { notesPreview } from './notes';
 import { TaskChips } from './TaskChips';
 
 export interface RowDisplay {
@@ -16,8 +17,6 @@ export interface RowDisplay {
   columns: boolean;
   draggable: boolean;
 }
-
-const NOTE_PREVIEW = 200;
 
 /** An edit changes few of a row's texts. */
 const Text = memo(PlainText);
@@ -66,7 +65,7 @@ export const RowSummary = memo(function RowSummary({
         {!columns && <Text variant="secondary" tone={late}>{`${dates} · ${duration} · ${percent}`}</Text>}
         {display.showNotes && task.notes !== '' && (
           <Text variant="secondary" numberOfLines={lines}>
-            {task.notes.slice(0, NOTE_PREVIEW).replace(/\s+/g, ' ')}
+            {notesPreview(task.notes)}
           </Text>
         )}
         {!compact && (

@@ -103,6 +103,9 @@ export function isZoneName(name: string): boolean {
   }
 }
 
+/** A zone's name as it is shown. */
+export const zoneLabel = (name: string): string => name.replace(/_/g, ' ');
+
 /** The zone's wall clock at a time given in milliseconds since 1970. */
 export const wallAt = (zone: Zone, epochMs: number): Wall => zone.toWall(Math.floor(epochMs / MS_PER_MINUTE));
 
