@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/chromium.mjs';
 
@@ -9,9 +10,7 @@ export default defineConfig({
   build: { external: ['**/*.mjs'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
-  // A test that passes only on its second try is listed as flaky, and is a fault to mend.
-  retries: process.env.CI ? 1 : 0,
+  workers: availableParallelism(),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

@@ -8,6 +8,6 @@ run('npx eslint --max-warnings 0 .');
 run('npx tsc --noEmit');
 run('npx vitest run');
 // The phone bundles catch imports that only a browser accepts.
-run('npx expo export --platform ios --platform android --no-bytecode --output-dir .expo/phone-bundles');
+run('npx expo export --platform ios --platform android --no-bytecode --no-minify --output-dir .expo/phone-bundles');
 buildWeb();
 run('npx playwright test');
