@@ -28,6 +28,12 @@ for (const reducedMotion of ['reduce', 'no-preference']) {
       await page.clock.install();
       await gantry.tap('Undo');
       await expect(gantry.toast()).toContainText('Redo');
+      // It waits for a finger that rests on it.
+      await touch.down(gantry.toast().getByText(/^Undone/));
+      await page.clock.fastForward(8000);
+      await expect(gantry.toast()).toBeVisible();
+      await touch.up();
+      await page.clock.runFor(100);
       await page.clock.fastForward(8000);
       await expect(gantry.toast()).toHaveCount(0, { timeout: 3000 });
     });

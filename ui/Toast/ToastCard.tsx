@@ -14,7 +14,7 @@ export function ToastCard({ text, detail, error, actions = [] }: Notice) {
     <Box testID="toast" look={[styles.card, error && styles.error]}>
       {error && <Icon name="error" colour={danger[11]} />}
       <Box look={styles.text}>
-        <Text variant="medium" numberOfLines={error ? undefined : 2} style={ink}>
+        <Text variant="medium" numberOfLines={error ? undefined : 4} style={ink}>
           {text}
         </Text>
         {detail ? (

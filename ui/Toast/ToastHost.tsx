@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,10 +11,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
+import { swallowClick } from '@/platform/pointer';
 import { useLayers } from '../Overlay/stack';
 import { SPRING } from '../theme';
-import { dismissToast, useToast } from '.';
+import { dismissToast, useToast, type Notice } from '.';
 import { ToastCard } from './ToastCard';
 
 /** Clears a bar at the bottom of the screen. */
@@ -25,27 +25,66 @@ const FADE_MS = 160;
 /** A toast that offers something, or tells of an error, stays longer. */
 const STAY_MS = { short: 3500, long: 7000 };
 
-/** The toast of the moment, which rises into place and fades when its time is up. */
-function Current({ shown }: { shown: SharedValue<number> }) {
-  const notice = useToast((toast) => toast.notice);
+interface Motion {
+  /** From 0 to 1 as it rises into place. Under reduced motion it stays 1. */
+  shown: SharedValue<number>;
+  pulled: SharedValue<number>;
+}
+
+/** It fades when its time is up. That time starts anew after a finger, the mouse or the focus has been on it. */
+function Toast({ notice, shown, pulled }: Motion & { notice: Notice }) {
   const still = useReducedMotion();
+  const [touched, setTouched] = useState(false);
+  const [attended, setAttended] = useState(false);
+  const held = touched || attended;
   useEffect(() => {
-    if (!notice) return;
     if (!still) shown.set(withSpring(1, { ...SPRING, energyThreshold: 1e-4 }));
+    if (held) return;
     const stay = STAY_MS[notice.actions || notice.error ? 'long' : 'short'];
     const timers = [
       setTimeout(() => still || shown.set(withTiming(0, { duration: FADE_MS })), stay),
       setTimeout(dismissToast, stay + FADE_MS),
     ];
-    return () => {
-      timers.forEach(clearTimeout);
-      if (!still) shown.set(0);
-    };
-  }, [notice, shown, still]);
-  return notice && <ToastCard {...notice} />;
+    return () => timers.forEach(clearTimeout);
+  }, [notice, held, shown, still]);
+  useEffect(
+    () => () => {
+      shown.set(Number(still));
+      pulled.set(0);
+    },
+    [shown, pulled, still],
+  );
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-10, 10])
+        .onBegin(() => setTouched(true))
+        .onUpdate(({ translationX }) => pulled.set(translationX))
+        .onEnd(({ translationX }, success) => {
+          swallowClick();
+          if (success && Math.abs(translationX) > SWIPE) dismissToast();
+          else pulled.set(withSpring(0, SPRING));
+        })
+        .onFinalize(() => setTouched(false)),
+    [pulled],
+  );
+  const [attend, leave] = [() => setAttended(true), () => setAttended(false)];
+  return (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} onPointerMove={attend} onPointerLeave={leave} onFocus={attend} onBlur={leave}>
+        <ToastCard {...notice} />
+      </View>
+    </GestureDetector>
+  );
 }
 
-/** The place of the toasts. Its gesture and its motion stay mounted, so that a toast costs no more than its card. */
+function Current(motion: Motion) {
+  const [notice, count] = [useToast((toast) => toast.notice), useToast((toast) => toast.count)];
+  return notice && <Toast key={count} notice={notice} {...motion} />;
+}
+
+/** The place of the toasts. Its animated view stays mounted, since that costs more to mount than a toast. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -53,28 +92,15 @@ export function ToastHost() {
   const pulled = useSharedValue(0);
   // A toast would lie on the buttons of a sheet that opens.
   useEffect(() => useLayers.subscribe((now, before) => now.layers.length > before.layers.length && dismissToast()), []);
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetX([-10, 10])
-        .onUpdate(({ translationX }) => pulled.set(translationX))
-        .onEnd(({ translationX }, success) => {
-          if (success && Math.abs(translationX) > SWIPE) scheduleOnRN(dismissToast);
-          pulled.set(withSpring(0, SPRING));
-        }),
-    [pulled],
-  );
   const motion = useAnimatedStyle(() => ({
     opacity: Math.min(shown.get(), 1),
     transform: [{ translateX: pulled.get() }, { translateY: (1 - shown.get()) * RISE }],
   }));
   return (
     <View style={[styles.lane, { bottom: Math.max(insets.bottom, keyboard) + OFFSET }]}>
-      <GestureDetector gesture={swipe}>
-        <Animated.View style={[styles.place, motion]}>
-          <Current shown={shown} />
-        </Animated.View>
-      </GestureDetector>
+      <Animated.View style={[styles.place, motion]}>
+        <Current shown={shown} pulled={pulled} />
+      </Animated.View>
     </View>
   );
 }

@@ -14,12 +14,13 @@ export interface Notice {
   actions?: readonly ToastAction[];
 }
 
-export const useToast = create<{ notice?: Notice }>(() => ({}));
+/** The toast that shows, and how many have. */
+export const useToast = create<{ notice?: Notice; count: number }>(() => ({ count: 0 }));
 
 export const dismissToast = (): void => useToast.setState({ notice: undefined });
 
 /** Shows one toast at a time, in place of the last, and reads it out. */
 export function showToast(notice: Notice): void {
-  useToast.setState({ notice });
+  useToast.setState(({ count }) => ({ notice, count: count + 1 }));
   announce(notice.detail ? `${notice.text}. ${notice.detail}` : notice.text);
 }
