@@ -1,4 +1,4 @@
-import { batchEdit, type BatchPatch } from '@/core/edits/batch';
+import { batchEdit, movesOnlyEnds, type BatchPatch } from '@/core/edits/batch';
 import type { Problem } from '@/core/model/problems';
 import type { Plan, Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
@@ -33,8 +33,7 @@ const setsAnything = ({ leaveCompleted: _leave, childrenFollowEnd: _follow, ...f
 
 /** How many children would follow, if the user asked for it, a patch that moves only ends. */
 function childrenBehindEnds(plan: Plan, ids: ReadonlySet<string>, patch: BatchPatch): number {
-  const onlyEndsMove = (patch.end === undefined) !== !patch.duration && (patch.start ?? patch.shift) === undefined;
-  const outcome = onlyEndsMove ? batchEdit(plan, ids, { ...patch, childrenFollowEnd: true }) : undefined;
+  const outcome = movesOnlyEnds(patch) ? batchEdit(plan, ids, { ...patch, childrenFollowEnd: true }) : undefined;
   return outcome?.ok ? outcome.childrenMoved : 0;
 }
 

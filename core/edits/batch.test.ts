@@ -93,6 +93,7 @@ describe('families', () => {
     const patch = { duration: days(3), childrenFollowEnd: true };
     expect(starts(after(plan, run(plan, 'P', patch)))).toBe('03-01 03-05 03-12 03-08 03-05');
     expect(starts(after(plan, run(plan, 'PC', patch)))).toBe('03-01 03-03 03-12 03-08 03-05');
+    expect(run(plan, 'C', { ...patch, shift: days(1), leaveCompleted: true }).childrenMoved).toBe(0);
   });
 
   test('a skipped child still follows its parent', () => {

@@ -44,6 +44,10 @@ export interface BatchReport {
   leftOut: { task: Task; why: Omission }[];
 }
 
+/** Whether the patch sets tasks' lengths and leaves their starts. */
+export const movesOnlyEnds = ({ start, end, duration, shift }: BatchPatch): boolean =>
+  start === undefined && !shift && (end === undefined) !== (duration === undefined);
+
 function patchProblems(patch: BatchPatch): Problem[] {
   const { percent, shift, start, end } = patch;
   const problems = [...fieldProblems('tasks', { percent }), ...(timingRefusal(patch)?.problems ?? [])];
@@ -82,6 +86,7 @@ export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: Batc
   const { shift, end, duration, flagged, phaseId } = patch;
   const startField = shift ? 'shift' : patch.start === undefined ? 'end' : 'start';
   const isHeld = (task: Task) => shift !== undefined && patch.leaveCompleted === true && task.status === 'complete';
+  const followsEnds = patch.childrenFollowEnd && movesOnlyEnds(patch);
   const draft = new Draft(plan.facts);
   const report: BatchReport = { changed: 0, childrenMoved: 0, skipped: [], leftOut: [] };
   const leads = new Map<string, Lead>();
@@ -102,7 +107,7 @@ export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: Batc
       }
       writeTiming(draft, id, timing.placed);
       if (start !== undefined || (end !== undefined && duration)) start = timing.placed.start;
-      else if (patch.childrenFollowEnd) leads.set(id, { id, from: task.end, to: timing.placed.end, mode });
+      if (followsEnds) leads.set(id, { id, from: task.end, to: timing.placed.end, mode });
     } else {
       draft.update('tasks', id, { start });
     }
