@@ -196,6 +196,18 @@ test('undo leaves a field that another device has changed since', () => {
   expect([undo.left, task(planAfter(since, undo.changes), 'A')]).toMatchObject([1, { name: 'Theirs', flagged: false }]);
 });
 
+test('undoing an addition keeps a task that another device has edited', () => {
+  const plan = planWith([]);
+  const ids = ['A', 'B'].values();
+  const { changes } = addTasks(plan, [{ name: 'A' }, { name: 'B' }], {
+    ...testContext(),
+    newId: () => ids.next().value,
+  });
+  const since = edited(planAfter(plan, changes), 'A', { notes: 'Theirs' });
+  const undo = revertStep(since.facts, stepOf(plan.facts, changes));
+  expect([undo.left, planAfter(since, undo.changes).tasks]).toMatchObject([1, [{ notes: 'Theirs' }]]);
+});
+
 test('an edit leaves every other task its identity', () => {
   const plan = planWith([
     { name: 'A', todos: ['x'] },

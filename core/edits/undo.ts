@@ -17,7 +17,8 @@ export const stepOf = (facts: Facts, changes: readonly Change[]): Step => ({
 
 /**
  * Takes a step back, less each field group that no longer holds what the step wrote: another device has changed that
- * since. `left` counts the records where this was so. Reverting the resulting step redoes the first.
+ * since. A record that the step created stays if any of it was changed. `left` counts the records where this was so.
+ * Reverting the resulting step redoes the first.
  */
 export function revertStep(facts: Facts, { changes, found }: Step): { changes: readonly Change[]; left: number } {
   const draft = new Draft(facts);
@@ -27,8 +28,12 @@ export function revertStep(facts: Facts, { changes, found }: Step): { changes: r
     const written: Values = fields;
     const before = found[index];
     if (!current) return;
-    if (!before) return draft.update(table, recordId, { deleted: true });
     const untouched = (field: string) => sameValue(current[field], written[field]);
+    if (!before) {
+      if (current.deleted || Object.keys(written).every(untouched)) draft.update(table, recordId, { deleted: true });
+      else left++;
+      return;
+    }
     const restored: Record<string, unknown> = {};
     let whole = true;
     for (const field in written) {
