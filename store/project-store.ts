@@ -86,7 +86,10 @@ export class ProjectStore {
     arrived?: Arrival,
   ): Promise<ProjectStore | undefined> {
     const journal = new Journal(environment.storage, prefix, environment);
-    const [prefs] = await Promise.all([readDocument<object>(environment.storage, `${prefix}prefs`), journal.read()]);
+    const [prefs] = await Promise.all([
+      readDocument<object>(environment.storage, `${prefix}prefs`),
+      arrived ? journal.readPastDamage() : journal.read(),
+    ]);
     if (arrived) await journal.absorb(arrived.records, arrived.coverage);
     // Sweeping only frees space, and is tried again at the next launch.
     journal.sweep().catch(() => {});

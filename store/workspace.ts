@@ -3,6 +3,7 @@ import type { EditContext } from '@/core/edits/draft';
 import type { Change } from '@/core/model/changes';
 import type { KeyValueStore } from '@/platform/storage.types';
 import type { openTabChannel, TabChannel } from '@/platform/tabs';
+import { DamagedSnapshotError } from './storage/journal';
 import { ServerClock } from './sync/clock';
 import { ProjectStore, type Arrival, type ProjectEnvironment } from './project-store';
 
@@ -29,6 +30,8 @@ export class Workspace {
   private readonly prefix: string;
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
+  /** The unreadable projects that the server's copy would mend. */
+  private readonly damaged = new Set<string>();
   private closed = false;
 
   constructor(
@@ -67,10 +70,19 @@ export class Workspace {
     return this.adopt(await ProjectStore.create(id, this.prefixOf(id), this.environment, changes));
   }
 
-  /** Stores a project that the server has and this device does not. */
+  /** Whether the device lacks a project, or has it damaged. One that it cannot read for another cause is left alone. */
+  needsCopyOf(id: string): boolean {
+    const { projects, unreadable } = this.state.getState();
+    return !projects.has(id) && (!unreadable.includes(id) || this.damaged.has(id));
+  }
+
+  /** Stores the server's copy of such a project. */
   async receiveProject(id: string, arrived: Arrival): Promise<void> {
+    // One try at mending is enough: what fails after it, another copy would not mend.
+    this.damaged.delete(id);
     const project = await ProjectStore.load(id, this.prefixOf(id), this.environment, arrived);
     if (project) await this.adopt(project);
+    this.noteUnreadable(id, false);
     this.environment.onWritten(id);
   }
 
@@ -133,9 +145,14 @@ export class Workspace {
       const open = this.state.getState().projects.get(id);
       const loaded = await (open ? open.refresh() : ProjectStore.load(id, this.prefixOf(id), this.environment));
       if (loaded) await this.adopt(loaded);
-    } catch {
+    } catch (error) {
       failed = true;
+      if (error instanceof DamagedSnapshotError) this.damaged.add(id);
     }
+    this.noteUnreadable(id, failed);
+  }
+
+  private noteUnreadable(id: string, failed: boolean): void {
     const { unreadable } = this.state.getState();
     if (failed === unreadable.includes(id)) return;
     this.state.setState({ unreadable: failed ? [...unreadable, id] : unreadable.filter((other) => other !== id) });

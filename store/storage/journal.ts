@@ -18,6 +18,13 @@ const SPARE_RECORDS = 1000;
 const ABANDONED_AFTER_MS = 3_600_000;
 const TIME_DIGITS = 15;
 
+/** A snapshot is cut short or lacks a part. The server has all that it held. */
+export class DamagedSnapshotError extends Error {
+  constructor(readonly key: string) {
+    super(`${key} is damaged.`);
+  }
+}
+
 const countFacts = (facts: Facts) => TABLES.reduce((sum, table) => sum + facts[table].size, 0);
 const countRecords = (lists: RecordLists) => TABLES.reduce((sum, table) => sum + (lists[table]?.length ?? 0), 0);
 
@@ -52,10 +59,21 @@ export class Journal {
         const stored = await this.storage.keys(this.prefix);
         const result = await this.readListed(stored.filter((key) => key === documentKey(key)).sort());
         if (typeof result === 'boolean') return result;
-        if (result === missing) throw new Error(`A part of ${missing} is missing.`);
+        if (result === missing) throw this.damageOf(missing);
         missing = result;
       }
     });
+  }
+
+  /** `read`, for when the server's whole copy is at hand: damaged snapshots make way for it. */
+  async readPastDamage(): Promise<void> {
+    try {
+      await this.read();
+    } catch (error) {
+      if (!(error instanceof DamagedSnapshotError)) throw error;
+      await removeDocuments(this.storage, this.prefix, [error.key]);
+      await this.readPastDamage();
+    }
   }
 
   append(action: Action): Promise<void> {
@@ -118,10 +136,16 @@ export class Journal {
   /** Gives the key of a document that has vanished, or else whether anything was new. */
   private async readListed(keys: readonly string[]): Promise<string | boolean> {
     const known = new Map(this.queue.map((action) => [this.actionKey(action), action]));
-    const snapshotKeys = keys.filter((key) => key.startsWith(`${this.prefix}snapshot/`));
+    const snapshotKeys = keys.filter((key) => this.isSnapshot(key));
     const actionKeys = keys.filter((key) => key.startsWith(`${this.prefix}queue/`));
     const unread = [...snapshotKeys, ...actionKeys].filter((key) => !this.snapshots.has(key) && !known.has(key));
-    const bodies = await Promise.all(unread.map((key) => readDocument<Snapshot | StoredAction>(this.storage, key)));
+    const bodies = await Promise.all(
+      unread.map((key) =>
+        readDocument<Snapshot | StoredAction>(this.storage, key).catch((error) => {
+          throw error instanceof SyntaxError ? this.damageOf(key) : error;
+        }),
+      ),
+    );
     if (bodies.includes(undefined)) return unread[bodies.indexOf(undefined)]!;
 
     let { base } = this;
@@ -139,6 +163,14 @@ export class Journal {
     this.snapshots = new Map(snapshotKeys.map((key) => [key, this.snapshots.get(key)!]));
     this.queue = actionKeys.map((key) => known.get(key)!);
     return changed;
+  }
+
+  private isSnapshot(key: string): boolean {
+    return key.startsWith(`${this.prefix}snapshot/`);
+  }
+
+  private damageOf(key: string): Error {
+    return this.isSnapshot(key) ? new DamagedSnapshotError(key) : new Error(`${key} is damaged.`);
   }
 
   private keyFor(kind: 'snapshot' | 'queue', time: number, id: string): string {

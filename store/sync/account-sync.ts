@@ -116,12 +116,12 @@ export class AccountSync {
   }
 
   private pullsFor(live: readonly Head[], deleted: readonly Head[]): [id: string, pull: () => Promise<void>][] {
-    const { projects, unreadable } = this.workspace.state.getState();
+    const { projects } = this.workspace.state.getState();
     const marks = new Map([...live, ...deleted].map(({ id, mark }) => [id, mark]));
     const stale = [...projects.values()].filter(({ id, journal }) => journal.position.mark !== (marks.get(id) ?? ''));
     // An offer to keep a deleted project outlives signing out, and the device's copy does not.
     const wanted = [...live, ...deleted.filter(({ id }) => this.notices.concern(id))];
-    const unknown = wanted.filter(({ id }) => !projects.has(id) && !unreadable.includes(id));
+    const unknown = wanted.filter(({ id }) => this.workspace.needsCopyOf(id));
     return [
       ...stale.map((project): [string, () => Promise<void>] => [project.id, () => this.syncOf(project).pull()]),
       ...unknown.map(({ id }): [string, () => Promise<void>] => [id, () => this.fetchNew(id)]),

@@ -35,6 +35,22 @@ test('an offline edit stays queued over a relaunch, and then reaches the other d
   expect(names(tablet)).toEqual(['Tiles', 'Walls']);
 });
 
+test.each([
+  ['cut short', (text) => text.slice(0, 40)],
+  ['without its shards', () => '{"format":1,"shards":2}'],
+])('a snapshot %s is an error until the server has mended it, and unsent edits survive', async (_how, damage) => {
+  const { relaunch, phone, tablet } = await setUp();
+  await tablet.edit(set('Roof', { name: 'Tiles' }));
+  const { values } = tablet.device.storage;
+  for (const [key, text] of values) if (key.includes('/snapshot/')) values.set(key, damage(text));
+  const reopened = await relaunch(tablet);
+  const unreadable = () => reopened.workspace.state.getState().unreadable.length;
+  expect(unreadable()).toBe(1);
+  expect([await reopened.round(), unreadable()]).toEqual([true, 0]);
+  await phone.round();
+  for (const app of [phone, reopened, await relaunch(reopened)]) expect(names(app)).toEqual(['Tiles', 'Walls']);
+});
+
 test('the edit that was made later wins, also against a device whose clock is a day ahead', async () => {
   const { phone, tablet, relaunch } = await setUp();
   phone.device.time += 86_400_000;
