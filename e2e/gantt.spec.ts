@@ -69,7 +69,7 @@ test('progress, diamonds, links and days off are painted where they belong @both
 });
 
 test('a phone on its side keeps its tabs, and shows four whole rows', async ({ page, gantry }) => {
-  await page.setViewportSize({ width: 740, height: 360 });
+  await page.setViewportSize({ width: 800, height: 360 });
   await gantry.open(staircase(20), { view });
   await expect(chartOn(page).name('Task3')).toBeInViewport({ ratio: 1 });
   await gantry.goTo('Reports');

@@ -43,7 +43,7 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
   const zone = useForeignZone();
   const wide = useIsWide();
   // A phone on its side has width to spare, and no height.
-  const tabsInBar = useIsSideways() && !wide;
+  const tabsInBar = useIsSideways();
   const selecting = useSelectionMode(tab);
   return (
     <Screen

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { useWindowDimensions, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLow } from '../theme';
@@ -8,8 +8,12 @@ export function KeyboardRoom(props: ViewProps) {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} {...props} />;
 }
 
+/** A browser tells of no keyboard, but shrinks the window for it. No phone is this low without one. */
+const LEFT_BY_KEYBOARD = 240;
+
 /** Whether the keyboard leaves so little room that bars must give way to the field. */
 export function useIsCramped(): boolean {
   const typing = useKeyboardState(({ isVisible }) => isVisible);
-  return useIsLow() && typing;
+  const { height } = useWindowDimensions();
+  return (useIsLow() && typing) || height < LEFT_BY_KEYBOARD;
 }

@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/platform/text-size';
 import type { Theme } from './palette';
 
 export { ThemeProvider, useTheme } from 'styled-components/native';
@@ -22,14 +23,19 @@ export const OVERLAY_SHADOW = '0 12px 40px rgba(0, 0, 0, 0.18)';
 /** For an unseen view that must take touches: a phone's gestures pass through one that is quite clear. */
 export const NEARLY_CLEAR = 'rgba(128, 128, 128, 0.004)';
 
-/** Wide windows have the sidebar and centred cards; the others a drawer and bottom sheets. */
-export const useIsWide = (): boolean => useWindowDimensions().width > 768;
+const LOW = 500;
+
+/** By its screen, since a keyboard makes any window low. */
+function isPhone(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < LOW;
+}
+
+/** Wide windows have the sidebar and centred cards; the others, and phones held any way, a drawer and bottom sheets. */
+export const useIsWide = (): boolean => useWindowDimensions().width > 768 && !isPhone();
 
 /** As low as a phone on its side. */
-export const useIsLow = (): boolean => useWindowDimensions().height < 500;
+export const useIsLow = (): boolean => useWindowDimensions().height < LOW;
 
-/** A phone on its side, and not an upright one whose keyboard has left it low. */
-export function useIsSideways(): boolean {
-  const { width } = useWindowDimensions();
-  return useIsLow() && width >= 640;
-}
+/** A phone on its side, with room in its top bar for more than the title. */
+export const useIsSideways = (): boolean => useWindowDimensions().width / useFontScale() >= 720 && isPhone();
