@@ -113,6 +113,39 @@ test('a new duration offers to move the children with the end', async ({ page, g
   await expect(gantry.row('Gutters')).toContainText('11 Mar');
 });
 
+test('rows that grow by a batch never overlap', async ({ page, gantry }) => {
+  await gantry.open(PLAN, { resources: ['Ana'] });
+  await select(gantry, 'Walls');
+  await gantry.tap('Edit');
+  await gantry.tap('On hold', 'radio');
+  const [upper, lower] = await Promise.all(['Walls', 'Roof'].map((id) => gantry.row(id).elementHandle()));
+  await page.evaluate(
+    (rows) => {
+      globalThis.overlaps = [];
+      (function watch() {
+        globalThis.overlaps.push(rows[0].getBoundingClientRect().bottom - rows[1].getBoundingClientRect().top);
+        requestAnimationFrame(watch);
+      })();
+    },
+    [upper, lower],
+  );
+  await gantry.tap('Apply');
+  await expect(gantry.toast()).toBeVisible();
+  await expect(gantry.row('Walls')).toContainText('On hold');
+  expect(await page.evaluate(() => Math.max(...globalThis.overlaps))).toBeLessThan(1);
+});
+
+test('on a phone on its side, the keyboard leaves the field in view', async ({ page, gantry }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await gantry.open(PLAN, { resources: ['Ana'] });
+  await select(gantry, 'Walls');
+  await gantry.tap('Edit');
+  await gantry.field('Duration').fill('3');
+  await page.setViewportSize({ width: 844, height: 180 });
+  await expect(gantry.field('Duration')).toBeInViewport({ ratio: 1 });
+  await expect(gantry.field('Duration')).toBeFocused();
+});
+
 test('bad input stays at its field, applies nothing and keeps the selection', async ({ page, gantry }) => {
   await gantry.open(PLAN, { resources: ['Ana'] });
   await select(gantry, 'Walls', 'Garden');

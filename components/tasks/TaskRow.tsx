@@ -1,6 +1,8 @@
-import { memo } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { Pressable } from 'react-native';
-import { findTask } from '@/core/plan/plan';
+import { sameValue } from '@/core/model/groups';
+import { findTask, type Task } from '@/core/plan/plan';
 import { isOverdue } from '@/core/queries/filter';
 import type { Wall } from '@/core/time/wall';
 import { Box } from '@/platform/marks';
@@ -20,12 +22,35 @@ interface Props {
   actions: RowActions;
 }
 
+/** What decides how many lines and chips a row has. */
+const shapeOf = (task: Task) => [
+  task.name,
+  task.notes,
+  task.status === 'onHold',
+  task.phaseId,
+  task.parentId,
+  task.resourceIds,
+  task.todos.length,
+];
+
+/** The list does not render for an edit, and would hear of a row's new height only after a frame of overlap. */
+function useLayoutOnEdit(task: Task | undefined): void {
+  const list = useFlashListContext();
+  const last = useRef(task);
+  useLayoutEffect(() => {
+    const before = last.current;
+    last.current = task;
+    if (task && task !== before && task.id === before?.id && !sameValue(shapeOf(before), shapeOf(task))) list?.layout();
+  }, [task, list]);
+}
+
 export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Props) {
   const styles = useStyles();
   const task = useProjectState((state) => findTask(state.plan, id));
   const { draggable, compact } = display;
   /** Undefined outside selection mode. */
   const selected = useSelection(({ ids }) => ids?.has(id));
+  useLayoutOnEdit(task);
   if (!task) return null;
   return (
     <Box testID={`task-row-${id}`} look={[styles.row, selected && styles.shrunk]}>
