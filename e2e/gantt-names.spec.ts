@@ -98,7 +98,7 @@ test.describe('with motion', () => {
     await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
     await touch.down(far);
     await touch.up();
-    await page.clock.runFor(100);
+    await expect.poll(() => page.clock.runFor(16).then(() => chart.arrow('Near').count())).toBe(1);
     await touch.down(ground);
     await touch.up();
     await page.clock.resume();
@@ -156,8 +156,18 @@ test('the keyboard shows, links and unlinks, and reaches rows out of view', asyn
   await chart.name('Long').focus();
   for (let row = 0; row <= 20; row++) {
     await expect(chart.name(`Task${row}`)).toBeAttached();
-    await page.keyboard.press('Tab');
+    await page.keyboard.press('ArrowDown');
   }
   await expect(chart.name('Task20')).toBeFocused();
   await expect(chart.name('Task20')).toBeInViewport({ ratio: 1 });
+
+  // The names are one stop, and the task's buttons the next.
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(gantry.button('Edit task')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(chart.name('Task20')).toBeFocused();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -2000);
+  await expect(page.getByTestId('gantt')).toBeFocused();
 });

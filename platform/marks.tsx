@@ -29,6 +29,8 @@ export interface ControlProps extends MarkProps {
   label: string;
   /** Makes it a checkbox. */
   checked?: boolean;
+  /** The one control of its surface that the Tab key stops at. The arrow keys lead to the others. */
+  tabStop: boolean;
   /** What a screen reader offers besides activating it. Browsers have no such list. */
   actions: readonly { name: string; label: string }[];
   /** For the keyboard and screen readers only, with `activate`, `focus` or an action's name. */
@@ -46,7 +48,16 @@ export const Words = ({ look, place, lines, ...props }: MarkProps & { lines?: 1 
 );
 
 /** A button whose touches a gesture round it takes. */
-export const Control = ({ look, place, label, checked, actions, onAction, ...props }: ControlProps): ReactNode => (
+export const Control = ({
+  look,
+  place,
+  label,
+  checked,
+  actions,
+  onAction,
+  tabStop: _keyboardOnly,
+  ...props
+}: ControlProps): ReactNode => (
   <View
     accessible
     role={checked === undefined ? 'button' : 'checkbox'}

@@ -48,10 +48,19 @@ export const Words: typeof Native.Words = ({ look, place, lines, testID, childre
   </div>
 );
 
-export const Control: typeof Native.Control = ({ look, place, label, checked, onAction, testID, children }) => (
+export const Control: typeof Native.Control = ({
+  look,
+  place,
+  label,
+  checked,
+  tabStop,
+  onAction,
+  testID,
+  children,
+}) => (
   <div
     role={checked === undefined ? 'button' : 'checkbox'}
-    tabIndex={0}
+    tabIndex={tabStop ? 0 : -1}
     aria-label={label}
     aria-checked={checked}
     // A click that no pointer made comes from a screen reader.

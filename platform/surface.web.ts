@@ -37,7 +37,11 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
     const options = { signal: listening.signal, passive: false };
     const page = () => element.clientHeight - 3 * LINE;
 
+    // A focused child may be about to go, or to stand for something else.
+    const takeFocus = () => element.contains(document.activeElement) && element.focus({ preventScroll: true });
+
     function onWheel(event: WheelEvent) {
+      takeFocus();
       event.preventDefault();
       // The gesture library and React would each measure or search the page for it.
       event.stopPropagation();
@@ -54,14 +58,20 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
       const step = keySteps(page())[event.key];
       if (!step || event.altKey || event.metaKey) return;
       event.preventDefault();
-      // The focused child may be about to go.
-      element.focus({ preventScroll: true });
+      if (event.key === 'ArrowUp' || event.key === 'ArrowDown') {
+        const controls = [...element.querySelectorAll<HTMLElement>('[tabindex]')];
+        const index = controls.indexOf(event.target as HTMLElement);
+        if (index >= 0) return controls[index + Math.sign(step[1])]?.focus({ preventScroll: true });
+      }
+      takeFocus();
       input.scrollBy(...step);
     }
 
     // The gesture library gives the pointer to the child under it, which may be gone before the gesture ends.
     function keepPointer(event: PointerEvent) {
-      if (event.isTrusted && element.contains(event.target as Node)) element.setPointerCapture(event.pointerId);
+      if (!event.isTrusted || !element.contains(event.target as Node)) return;
+      element.setPointerCapture(event.pointerId);
+      takeFocus();
     }
 
     element.addEventListener('wheel', onWheel, { ...options, capture: true });

@@ -27,6 +27,7 @@
       }
       /* A long press is a gesture here, not a way to select a label. */
       [tabindex='0'] > *,
+      [role='button'],
       button,
       [role='checkbox'] {
         user-select: none;

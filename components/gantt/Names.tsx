@@ -25,6 +25,7 @@ interface NameProps {
   /** Where its bar lies from the view. */
   side: number;
   isParent: boolean;
+  tabStop: boolean;
   parentName?: string;
   /** Defined while tasks are being chosen, for a batch or as children. */
   checked?: boolean;
@@ -34,7 +35,7 @@ const ARROWS = { before: '‹', after: '›' };
 /** Narrower columns break names over two lines. */
 const ONE_LINE_WIDTH = 200;
 
-const Name = memo(function Name({ task, row, state, side, isParent, parentName, checked }: NameProps) {
+const Name = memo(function Name({ task, row, state, side, isParent, tabStop, parentName, checked }: NameProps) {
   const t = useMessages(ganttMessages);
   const fields = useMessages(fieldMessages);
   const formats = useFormats();
@@ -74,6 +75,7 @@ const Name = memo(function Name({ task, row, state, side, isParent, parentName, 
         testID={`gantt-name-${task.id}`}
         label={facts.filter(Boolean).join(', ')}
         checked={checked}
+        tabStop={tabStop}
         actions={actions.map((name) => ({ name, label: t[name] }))}
         onAction={(action) => interaction.act(task, action as RowAction)}
         look={styles.cell}
@@ -115,8 +117,10 @@ export function Names() {
   const { plan } = useProject();
   const outline = useProjectState((state) => state.plan.outline);
   const selected = useSelection((selection) => selection.ids);
-  const { focusId, pressedId, targetId, linking } = useAttention((attention) => attention);
+  const { focusId, cursorId, pressedId, targetId, linking } = useAttention((attention) => attention);
   const { first, firstKey, sides } = useRowsInView();
+  const cursor = (layout.rowOf.get(cursorId ?? '') ?? -1) - first;
+  const tabStop = cursor >= 0 && cursor < sides.length ? cursor : 0;
   const barred = useMemo(
     () => new Set(linking && focusId ? lineage({ outline }, focusId).slice(1) : []),
     [outline, linking, focusId],
@@ -142,6 +146,7 @@ export function Names() {
         state={state}
         side={side}
         isParent={outline.childrenOf.has(task.id)}
+        tabStop={index === tabStop}
         parentName={findTask(plan, task.parentId)?.name}
         checked={canBeChild ? task.parentId === focusId : selected?.has(task.id)}
       />

@@ -17,6 +17,8 @@ export interface Attention {
   /** The highlighted task. While linking, it is the parent. */
   focusId: string | null;
   pressedId: string | null;
+  /** Where the keyboard was last, and comes back to. */
+  cursorId: string | null;
   /** Whether children are being chosen, by dragging to one or by tapping them. */
   linking: 'drag' | 'tap' | null;
   /** Where the drag began, and the task that it is over. */
@@ -41,6 +43,7 @@ export class Interaction {
   readonly attention = createStore<Attention>(() => ({
     focusId: null,
     pressedId: null,
+    cursorId: null,
     linking: null,
     heldAt: null,
     targetId: null,
@@ -139,7 +142,10 @@ export class Interaction {
     const { abilities, viewport } = this;
     const actions: Record<RowAction, () => void> = {
       activate: () => this.activate(task),
-      focus: () => viewport.showRow(this.content.layout.rowOf.get(task.id) ?? 0),
+      focus: () => {
+        viewport.showRow(this.content.layout.rowOf.get(task.id) ?? 0);
+        this.attention.setState({ cursorId: task.id });
+      },
       show: () => this.reveal(task),
       edit: () => abilities.edit(task.id),
       link: () => this.attention.setState({ focusId: task.id, linking: 'tap' }),
@@ -178,7 +184,7 @@ export class Interaction {
   private reveal(task: Task): void {
     haptics.navigate();
     this.viewport.reveal(task, this.labelWidthOf(task), this.attention.getState().focusId === task.id);
-    this.attention.setState({ focusId: task.id });
+    this.attention.setState({ focusId: task.id, cursorId: task.id });
   }
 
   private labelWidthOf(task: Task): number {

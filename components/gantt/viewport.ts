@@ -50,7 +50,9 @@ export class Viewport implements SurfaceInput {
     const { metrics, now } = content;
     this.height = metrics.maxHeight;
     const zoom = ZOOMS[project.state.getState().prefs.ganttScale];
-    const x = Math.round(openingAt(this.rowsFrom(0), now, zoom, metrics.width));
+    // The height is not measured yet, and the last rows that may fit may also lie behind other bars.
+    const surelyFit = content.layout.rows.slice(0, Math.max(Math.floor(this.height / metrics.rowHeight) - 2, 1));
+    const x = Math.round(openingAt(surelyFit, now, zoom, metrics.width));
     const last = lastPositions.get(project);
     const bounds = this.bounds();
     const position =

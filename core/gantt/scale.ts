@@ -1,6 +1,7 @@
+import { weekStart } from '../calendar/periods';
 import type { ViewPrefs } from '../queries/prefs';
 import { isWorkDay, type Calendar } from '../time/calendar';
-import { DAY, MS_PER_MINUTE, weekdayOf, type Day, type Wall } from '../time/wall';
+import { DAY, MS_PER_MINUTE, type Day, type Wall } from '../time/wall';
 
 export type Scale = ViewPrefs['ganttScale'];
 export type Unit = Scale | 'year';
@@ -50,7 +51,7 @@ const MONTHS = { month: 1, quarter: 3, year: 12 };
 export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): Cell {
   if (unit === 'day') return { first: day, next: day + 1 };
   if (unit === 'week') {
-    const first = day - ((weekdayOf(day) - firstWeekday + 7) % 7);
+    const first = weekStart(day, firstWeekday);
     return { first, next: first + 7 };
   }
   const months = MONTHS[unit] * count;
