@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Metro would use only one of two cores.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 config.transformer.babelTransformerPath = require.resolve('./scripts/glyph-transformer.js');
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== 'svg');
 config.resolver.sourceExts.push('svg');

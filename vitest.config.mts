@@ -9,6 +9,7 @@ export default defineConfig({
   test: {
     setupFiles: ['core/testing/setup.ts'],
     globalSetup: ['server/testing/announce-skips.ts'],
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
