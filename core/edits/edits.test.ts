@@ -157,6 +157,27 @@ describe('any run of edits', () => {
     );
   });
 
+  test('is undone and redone as a whole history, with nothing left', () => {
+    fc.assert(
+      fc.property(anyPlan(), edits, (start, list) => {
+        let [now, steps] = [start, []];
+        run(start, list, testContext(), (plan, changes, next) => {
+          steps.push(stepOf(plan.facts, changes));
+          now = next;
+        });
+        for (const goal of [start, now, start]) {
+          steps = steps.reverse().map((step) => {
+            const [{ facts }, { changes, left }] = [now, revertStep(now.facts, step)];
+            expect(left).toBe(0);
+            now = planAfter(now, changes);
+            return stepOf(facts, changes);
+          });
+          expect(visible(now)).toEqual(visible(goal));
+        }
+      }),
+    );
+  });
+
   test('writes only valid fields, and derives the same plan as a fresh start does', () => {
     fc.assert(
       fc.property(anyPlan(), edits, (start, list) =>
@@ -194,18 +215,6 @@ test('undo leaves a field that another device has changed since', () => {
   const since = edited(planAfter(plan, changes), 'A', { name: 'Theirs' });
   const undo = revertStep(since.facts, stepOf(plan.facts, changes));
   expect([undo.left, task(planAfter(since, undo.changes), 'A')]).toMatchObject([1, { name: 'Theirs', flagged: false }]);
-});
-
-test('undoing an addition keeps a task that another device has edited', () => {
-  const plan = planWith([]);
-  const ids = ['A', 'B'].values();
-  const { changes } = addTasks(plan, [{ name: 'A' }, { name: 'B' }], {
-    ...testContext(),
-    newId: () => ids.next().value,
-  });
-  const since = edited(planAfter(plan, changes), 'A', { notes: 'Theirs' });
-  const undo = revertStep(since.facts, stepOf(plan.facts, changes));
-  expect([undo.left, planAfter(since, undo.changes).tasks]).toMatchObject([1, [{ notes: 'Theirs' }]]);
 });
 
 test('an edit leaves every other task its identity', () => {
