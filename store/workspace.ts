@@ -31,7 +31,7 @@ export class Workspace {
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
   /** The unreadable projects that the server's copy would mend. */
-  private readonly damaged = new Set<string>();
+  readonly damaged = new Set<string>();
   private closed = false;
 
   constructor(

@@ -119,8 +119,9 @@ export class AccountSync {
     const { projects } = this.workspace.state.getState();
     const marks = new Map([...live, ...deleted].map(({ id, mark }) => [id, mark]));
     const stale = [...projects.values()].filter(({ id, journal }) => journal.position.mark !== (marks.get(id) ?? ''));
-    // An offer to keep a deleted project outlives signing out, and the device's copy does not.
-    const wanted = [...live, ...deleted.filter(({ id }) => this.notices.concern(id))];
+    // An offer to keep a deleted project outlives signing out, and the device's copy does not. A damaged copy
+    // can only be removed once it is mended.
+    const wanted = [...live, ...deleted.filter(({ id }) => this.notices.concern(id) || this.workspace.damaged.has(id))];
     const unknown = wanted.filter(({ id }) => this.workspace.needsCopyOf(id));
     return [
       ...stale.map((project): [string, () => Promise<void>] => [project.id, () => this.syncOf(project).pull()]),

@@ -51,6 +51,17 @@ test.each([
   for (const app of [phone, reopened, await relaunch(reopened)]) expect(names(app)).toEqual(['Tiles', 'Walls']);
 });
 
+test('a damaged project that another device has deleted leaves the device', async () => {
+  const { relaunch, phone, tablet } = await setUp();
+  await phone.edit(deleteProject);
+  await phone.round();
+  const { values } = tablet.device.storage;
+  for (const key of values.keys()) if (key.includes('/snapshot/')) values.set(key, '{');
+  const reopened = await relaunch(tablet);
+  await reopened.round();
+  expect((await relaunch(reopened)).workspace.state.getState()).toMatchObject({ unreadable: [], projects: new Map() });
+});
+
 test('the edit that was made later wins, also against a device whose clock is a day ahead', async () => {
   const { phone, tablet, relaunch } = await setUp();
   phone.device.time += 86_400_000;
