@@ -144,6 +144,11 @@ test('on a phone on its side, the keyboard leaves the field in view', async ({ p
   await page.setViewportSize({ width: 844, height: 180 });
   await expect(gantry.field('Duration')).toBeInViewport({ ratio: 1 });
   await expect(gantry.field('Duration')).toBeFocused();
+
+  // A window that is merely low keeps its buttons.
+  await gantry.field('Duration').blur();
+  await page.setViewportSize({ width: 844, height: 230 });
+  await expect(gantry.button('Apply')).toBeVisible();
 });
 
 test('bad input stays at its field, applies nothing and keeps the selection', async ({ page, gantry }) => {

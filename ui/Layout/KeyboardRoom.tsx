@@ -1,6 +1,8 @@
 import { useWindowDimensions, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { focusedInput } from '@/platform/focus';
+import { hasOnlyMouse } from '@/platform/surface';
 import { useIsLow } from '../theme';
 
 /** Fills the window, less the keyboard. The room that its content keeps for the home bar goes under the keyboard. */
@@ -8,12 +10,12 @@ export function KeyboardRoom(props: ViewProps) {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} {...props} />;
 }
 
-/** A browser tells of no keyboard, but shrinks the window for it. No phone is this low without one. */
+/** A browser tells of no keyboard, but shrinks the window for it. */
 const LEFT_BY_KEYBOARD = 240;
 
 /** Whether the keyboard leaves so little room that bars must give way to the field. */
 export function useIsCramped(): boolean {
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const { height } = useWindowDimensions();
-  return (useIsLow() && typing) || height < LEFT_BY_KEYBOARD;
+  return (useIsLow() && typing) || (height < LEFT_BY_KEYBOARD && !hasOnlyMouse() && focusedInput() !== null);
 }

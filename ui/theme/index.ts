@@ -38,4 +38,4 @@ export const useIsWide = (): boolean => useWindowDimensions().width > 768 && !is
 export const useIsLow = (): boolean => useWindowDimensions().height < LOW;
 
 /** A phone on its side, with room in its top bar for more than the title. */
-export const useIsSideways = (): boolean => useWindowDimensions().width / useFontScale() >= 720 && isPhone();
+export const useIsSideways = (): boolean => useWindowDimensions().width / useFontScale() >= 660 && isPhone();
