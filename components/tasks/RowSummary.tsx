@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flexShrink: 1 },
   doneName: { flexShrink: 1, textDecorationLine: 'line-through' },
-  dates: { width: '24%' },
+  dates: { width: '29%' },
   duration: { width: '12%' },
   percent: { width: '7%', textAlign: 'right' },
 });

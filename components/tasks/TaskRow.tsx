@@ -23,25 +23,29 @@ interface Props {
 }
 
 /** What decides how many lines and chips a row has. */
-const shapeOf = (task: Task) => [
+const shapeOf = (task: Task, { columns }: RowDisplay) => [
   task.name,
   task.notes,
   task.status === 'onHold',
+  task.status === 'complete',
+  task.end,
   task.phaseId,
   task.parentId,
   task.resourceIds,
   task.todos.length,
+  ...(columns ? [] : [task.start, task.durationValue, task.durationUnit, task.percent]),
 ];
 
 /** The list does not render for an edit, and would hear of a row's new height only after a frame of overlap. */
-function useLayoutOnEdit(task: Task | undefined): void {
+function useLayoutOnEdit(task: Task | undefined, display: RowDisplay): void {
   const list = useFlashListContext();
   const last = useRef(task);
   useLayoutEffect(() => {
     const before = last.current;
     last.current = task;
-    if (task && task !== before && task.id === before?.id && !sameValue(shapeOf(before), shapeOf(task))) list?.layout();
-  }, [task, list]);
+    const edited = task && task !== before && task.id === before?.id;
+    if (edited && !sameValue(shapeOf(before, display), shapeOf(task, display))) list?.layout();
+  }, [task, display, list]);
 }
 
 export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Props) {
@@ -50,7 +54,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
   const { draggable, compact } = display;
   /** Undefined outside selection mode. */
   const selected = useSelection(({ ids }) => ids?.has(id));
-  useLayoutOnEdit(task);
+  useLayoutOnEdit(task, display);
   if (!task) return null;
   return (
     <Box testID={`task-row-${id}`} look={[styles.row, selected && styles.shrunk]}>
