@@ -102,7 +102,7 @@ export function Dashboard() {
               alarming={summary.overdue > 0}
               {...counted(summary.overdue, { overdue: true })}
             />
-            <StatCard caption={fields.flagged} {...counted(summary.flagged, { flagged: true })} />
+            <StatCard caption={t.flagged} {...counted(summary.flagged, { flagged: true })} />
           </StatGrid>
         </Section>
         <Section title={t.keyDates}>
