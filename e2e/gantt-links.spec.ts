@@ -57,6 +57,24 @@ test('a drag links, replaces a parent, cancels, unlinks and moves no date @both'
   expect(shapes(after)).toEqual(shapes(before));
 });
 
+test('a chain is linked row by row, with no toast in the way @both', async ({ page, gantry, touch }) => {
+  await gantry.open(staircase(20), { view });
+  const chart = chartOn(page);
+  const { y } = await chart.view();
+  for (const row of [7, 8, 9]) {
+    await touch.down(chart.name(`Task${row}`));
+    await chart.lifted();
+    await touch.move(chart.name(`Task${row + 1}`));
+    await touch.up();
+    await expect(gantry.toast()).toContainText(`parent of “Task${row + 1}”`);
+    const toast = await gantry.toast().boundingBox();
+    expect(toast.y + toast.height).toBeLessThanOrEqual(y + 1);
+    await page.getByRole('tab', { name: 'Tasks' }).tap({ trial: true, timeout: 3000 });
+  }
+  await chart.name('Task10').tap();
+  await expect(gantry.toast()).toHaveCount(0, { timeout: 3000 });
+});
+
 test('a drag scrolls at the edge to a row hundreds away @both', async ({ page, gantry, touch }) => {
   await gantry.open(staircase(300), { view });
   const chart = chartOn(page);

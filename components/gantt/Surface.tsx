@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMessages } from '@/i18n';
@@ -45,8 +45,10 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
   );
   useSurfaceInput(view, viewport);
   useScenes(viewport.camera, viewport.scene.getState(), viewport.draw);
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    view.current?.measureInWindow((_x, top) => viewport.place(top, layout.height));
   return (
-    <View style={styles.fill} onLayout={(event) => viewport.resize(event.nativeEvent.layout.height)}>
+    <View style={styles.fill} onLayout={measure}>
       <GestureDetector gesture={gesture}>
         <View
           ref={view}

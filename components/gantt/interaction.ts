@@ -183,6 +183,8 @@ export class Interaction {
 
   private reveal(task: Task): void {
     haptics.navigate();
+    // It may lie where the bar is going.
+    dismissToast();
     this.viewport.reveal(task, this.labelWidthOf(task), this.attention.getState().focusId === task.id);
     this.attention.setState({ focusId: task.id, cursorId: task.id });
   }

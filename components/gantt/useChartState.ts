@@ -26,9 +26,9 @@ export function useChartState(): { chart: Chart; layout: Layout } {
     now: useNow(),
     query: [usePref('searchText'), usePref('filter'), usePref('sortKey')],
   };
-  const abilities = { ...useLinkCommands(), edit: useOpenEditor(), labelOf: useLabelOf() };
   const still = useReducedMotion();
   const [viewport] = useState(() => new Viewport(project, content, still));
+  const abilities = { ...useLinkCommands(viewport), edit: useOpenEditor(), labelOf: useLabelOf() };
   const [interaction] = useState(() => new Interaction(viewport, content, abilities));
   useLayoutEffect(() => {
     const { focusId, linking } = interaction.attention.getState();

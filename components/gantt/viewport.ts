@@ -39,6 +39,8 @@ const lastPositions = new WeakMap<ProjectStore, Position & Pick<Content, 'query'
 export class Viewport implements SurfaceInput {
   readonly camera: Camera;
   readonly scene: StoreApi<Scene>;
+  /** Where the rows begin in the window. */
+  rowsTop = 0;
   private height: number;
 
   constructor(
@@ -83,8 +85,11 @@ export class Viewport implements SurfaceInput {
     else if (bounds.rowCount < before.rowCount || bounds.height > before.height) this.scrollBy(0, 0);
   }
 
-  resize(chartHeight: number): void {
-    this.show(this.content, null, Math.max(chartHeight - this.content.metrics.headerHeight, 1));
+  /** The chart's place in the window. */
+  place(top: number, height: number): void {
+    const { headerHeight } = this.content.metrics;
+    this.rowsTop = top + headerHeight;
+    this.show(this.content, null, Math.max(height - headerHeight, 1));
   }
 
   readonly draw = (scene: Scene): void => {

@@ -5,7 +5,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { shellMessages } from '@/i18n/messages/shell';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
-import { dismissToast, showToast, type ToastAction } from '@/ui/Toast';
+import { dismissToast, showToast, type Notice, type ToastAction } from '@/ui/Toast';
 import { useProject } from './context';
 
 /** Undo and redo, each with a toast that says what it did. */
@@ -43,6 +43,7 @@ export interface ApplyOptions {
   detail?: string;
   /** Offered beside Undo. */
   action?: ToastAction;
+  above?: Notice['above'];
 }
 
 /**
@@ -54,10 +55,10 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
   const t = useMessages(commonMessages);
   const problemText = useProblemText();
   const { undo } = useHistory();
-  return (outcome, label, { quiet, detail, action } = {}) => {
+  return (outcome, label, { quiet, detail, action, above } = {}) => {
     if (!outcome.ok) {
       haptics.refuse();
-      showToast({ text: problemText(outcome.problems[0]!), error: true });
+      showToast({ text: problemText(outcome.problems[0]!), error: true, above });
       return false;
     }
     if (outcome.changes.length === 0) return true;
@@ -69,7 +70,7 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
     void saving.then((saved) => {
       if (!saved || quiet || latest() !== own) return;
       const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
-      showToast({ text: label, detail, actions });
+      showToast({ text: label, detail, actions, above });
     });
     return true;
   };

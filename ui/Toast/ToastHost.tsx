@@ -88,6 +88,7 @@ function Current(motion: Motion) {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const above = useToast((toast) => toast.notice?.above);
   const shown = useSharedValue(Number(useReducedMotion()));
   const pulled = useSharedValue(0);
   // A toast would lie on the buttons of a sheet that opens.
@@ -97,7 +98,9 @@ export function ToastHost() {
     transform: [{ translateX: pulled.get() }, { translateY: (1 - shown.get()) * RISE }],
   }));
   return (
-    <View style={[styles.lane, { bottom: Math.max(insets.bottom, keyboard) + OFFSET }]}>
+    <View
+      style={[styles.lane, above ? { top: 0, height: above } : { bottom: Math.max(insets.bottom, keyboard) + OFFSET }]}
+    >
       <Animated.View style={[styles.place, motion]}>
         <Current shown={shown} pulled={pulled} />
       </Animated.View>
@@ -106,6 +109,13 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', left: 12, right: 12, alignItems: 'center', pointerEvents: 'box-none' },
+  lane: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   place: { width: '100%', maxWidth: 440 },
 });

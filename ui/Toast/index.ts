@@ -11,6 +11,8 @@ export interface Notice {
   /** A second, smaller line. */
   detail?: string;
   error?: boolean;
+  /** A height in the window to stand above, where the screen below it is needed for the next gesture. */
+  above?: number;
   actions?: readonly ToastAction[];
 }
 
