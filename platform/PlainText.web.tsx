@@ -8,6 +8,8 @@ const { text$raw } = StyleSheet.create({
   text$raw: {
     position: 'relative',
     boxSizing: 'border-box',
+    margin: 0,
+    fontWeight: 'normal',
     textAlign: 'start',
     whiteSpace: 'pre-wrap',
     overflowWrap: 'break-word',
@@ -24,5 +26,6 @@ export const PlainText: typeof Native.PlainText = ({
 }: Native.PlainTextProps) => {
   const lines = numberOfLines ? clampedTo(numberOfLines) : null;
   const [className, rules] = cssOf([text$raw, lines, scaledText(style, maxFontSizeMultiplier)]);
-  return <div dir="auto" className={className} style={rules ?? undefined} data-testid={testID} {...props} />;
+  const Tag = props.role === 'heading' ? (`h${props['aria-level'] ?? 1}` as 'h1') : 'div';
+  return <Tag dir="auto" className={className} style={rules ?? undefined} data-testid={testID} {...props} />;
 };
