@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Settings } from '../settings';
 import { migrate } from './migrations';
@@ -9,13 +9,20 @@ import type { Database, Schema } from './schema';
 
 export const sqliteFile = (dataDir: string): string => path.join(dataDir, 'gantry.db');
 
+/** SQLite can roll back a change of the schema. Told so, Kysely runs the migrations in one transaction. */
+class TransactionalSqliteDialect extends SqliteDialect {
+  override createAdapter() {
+    return Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  }
+}
+
 function sqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Sqlite(sqliteFile(dataDir));
   database.pragma('journal_mode = WAL');
   // A commit reaches the disk before its change is acknowledged.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({ database });
+  return new TransactionalSqliteDialect({ database });
 }
 
 function postgres(connectionString: string): Dialect {

@@ -3,14 +3,15 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { readSettings } from '../settings';
-import { change, clientFor, PASSWORD } from '../testing/client.mjs';
-import { newDatabase } from '../testing/processes.mjs';
-import { onEachDatabase, startServer } from '../testing/servers';
-import { openDatabase, sqliteFile } from './open';
+import { readSettings } from '../../settings';
+import { change, clientFor, PASSWORD } from '../../testing/client.mjs';
+import { newDatabase } from '../../testing/processes.mjs';
+import { onEachDatabase, startServer } from '../../testing/servers';
+import { openDatabase, sqliteFile } from '../open';
+import { STEPS } from './0002';
 
 async function loadSample({ DATA_DIR, DATABASE_URL }, version) {
-  const sample = path.join(import.meta.dirname, 'samples', version);
+  const sample = path.join(import.meta.dirname, '..', 'samples', version);
   if (!DATABASE_URL) return copyFileSync(`${sample}.db`, sqliteFile(DATA_DIR));
   const client = new pg.Client(DATABASE_URL);
   await client.connect();
@@ -40,6 +41,15 @@ onEachDatabase((kind) => {
         { name: 'Walls', parentId: 'roof', percent: 30 },
       ],
     });
+  });
+
+  test('an upgrade that fails halfway leaves the database as it was', async () => {
+    const env = await emptyDatabase();
+    await loadSample(env, '0001');
+    STEPS.push(() => Promise.reject(new Error('The power went.')));
+    await expect(openDatabase(readSettings(env)).finally(() => STEPS.pop())).rejects.toThrow('The power went.');
+    // The steps before it would now find their tables in the way.
+    await (await openDatabase(readSettings(env))).destroy();
   });
 
   test('copies that start at once both start, and a newer schema is refused', async () => {

@@ -1,5 +1,4 @@
-import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
-import type { Database } from './schema';
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
@@ -7,8 +6,8 @@ const unique = (column: ColumnDefinitionBuilder) => column.unique();
 const partOf = (owner: string) => (column: ColumnDefinitionBuilder) =>
   column.notNull().references(owner).onDelete('cascade');
 
-/** Every statement may run twice: on SQLite, a first start that is killed halfway keeps what it had created. */
-async function createTables({ schema }: Kysely<unknown>): Promise<void> {
+/** Every statement may run twice: on SQLite, a first start of 0.1 that was killed halfway kept what it had created. */
+export async function createTables({ schema }: Kysely<unknown>): Promise<void> {
   const table = (name: string) => schema.createTable(name).ifNotExists();
   const index = (on: string, columns: string[]) =>
     schema
@@ -60,21 +59,4 @@ async function createTables({ schema }: Kysely<unknown>): Promise<void> {
     index('records', ['task_id', 'project_id']),
   ];
   for (const statement of statements) await statement.execute();
-}
-
-/** The schema's versions, in order. The database lists those that it has had in the table `schema_versions`. */
-const MIGRATIONS: Record<string, Migration> = { '0001': { up: createTables } };
-
-/** Copies that start at once take turns. A database of a newer release is refused. */
-export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({
-    db,
-    provider: { getMigrations: async () => MIGRATIONS },
-    migrationTableName: 'schema_versions',
-    migrationLockTableName: 'schema_lock',
-  }).migrateToLatest();
-  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
-    throw new Error('The database was written by a newer release of Gantry.');
-  }
-  if (error) throw error;
 }

@@ -1,0 +1,12 @@
+import type { Kysely } from 'kysely';
+import { addAccountTables } from './account-tables';
+
+/** In order, and all in one transaction. A step names the tables that it uses with `db.withTables`. */
+export const STEPS: ((db: Kysely<unknown>) => Promise<void>)[] = [
+  // What sign-in and the health check need.
+  addAccountTables,
+];
+
+export async function runSteps(db: Kysely<unknown>): Promise<void> {
+  for (const step of STEPS) await step(db);
+}
