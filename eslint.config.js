@@ -1,18 +1,40 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
 const LAYERS = ['app', 'components', 'ui', 'i18n', 'store', 'platform', 'core', 'server'];
+const BELOW_COMPONENTS = ['ui', 'i18n', 'store', 'platform', 'core'];
+/** The folders of components/shared/, lowest first. Each may import those before it. */
+const SHARED = ['state', 'layout', 'task', 'fields', 'project-form', 'filter', 'editor', 'batch', 'files'];
 const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'bench/**'];
 
 /** Lets a layer import only itself and the named layers. */
-function layer(name, allowed, packages = []) {
+function layer(name, allowed, morePatterns = [], folder = name) {
   const barred = LAYERS.filter((other) => other !== name && !allowed.includes(other));
   const patterns = [
     { regex: `^(@/|(\\.\\./)+)(${barred.join('|')})/`, message: `${name}/ may import only: ${allowed.join(', ')}.` },
     { group: ['dayjs/plugin/timezone'], message: 'It fails on Hermes. Use core/time/zone.' },
-    ...packages,
+    ...morePatterns,
   ];
-  return { files: [`${name}/**`], ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return { files: [`${folder}/**`], ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const foldersIn = (path) =>
+  readdirSync(`${__dirname}/${path}`, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+
+/** Lets a folder of components/ import only its own files and the named folders of components/shared/. */
+function componentFolder(folder, shared) {
+  const allowed = [folder, ...shared.map((name) => `shared/${name}`)];
+  const patterns = [
+    {
+      regex: `^@/components/(?!(${allowed.join('|')})/)`,
+      message: `Only these may be imported: ${allowed.join(', ')}.`,
+    },
+    { regex: '^\\.\\./', message: 'Import from other folders with @/, so that the direction can be checked.' },
+  ];
+  return layer('components', BELOW_COMPONENTS, patterns, `components/${folder}`);
 }
 
 const missingOnHermes = [
@@ -58,8 +80,11 @@ module.exports = defineConfig([
       ),
     ),
   },
-  layer('app', ['components', 'ui', 'i18n', 'store', 'platform', 'core']),
-  layer('components', ['ui', 'i18n', 'store', 'platform', 'core']),
+  layer('app', ['components', ...BELOW_COMPONENTS]),
+  layer('components', BELOW_COMPONENTS, [{ group: ['@/components/*', '../*'], message: 'Add this folder to SHARED.' }]),
+  componentFolder('shell', SHARED),
+  ...foldersIn('components/screens').map((name) => componentFolder(`screens/${name}`, SHARED)),
+  ...SHARED.map((name, index) => componentFolder(`shared/${name}`, SHARED.slice(0, index))),
   layer('ui', ['i18n', 'platform']),
   layer('i18n', ['core']),
   layer('store', ['platform', 'core']),

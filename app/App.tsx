@@ -2,7 +2,8 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { guardClosing } from '@/platform/page';
 import { keepAppOffline } from '@/platform/offline-shell';
-import { AccountGate } from '@/components/account/AccountGate';
+import { SignIn } from '@/components/screens/sign-in/SignIn';
+import { AccountGate } from '@/components/shell/AccountGate';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { Shell } from '@/components/shell/Shell';
 import { loadPreferences } from '@/store/preferences';
@@ -11,7 +12,6 @@ import { FONT_FILES } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast/ToastHost';
 import { Navigator } from './Navigator';
 import { Providers } from './Providers';
-import { SignInScreen } from './screens/SignInScreen';
 
 void session.load();
 guardClosing(() => session.state.getState().open?.workspace.hasUnsaved ?? false);
@@ -27,7 +27,7 @@ export function App() {
   return (
     <Providers>
       <CrashGuard>
-        <AccountGate signIn={<SignInScreen />}>
+        <AccountGate signIn={<SignIn />}>
           <Shell>
             <Navigator />
           </Shell>

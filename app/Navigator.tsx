@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { navigation, notePlace, type StackParams } from '@/components/shell/navigation';
+import { ProjectList } from '@/components/screens/projects/ProjectList';
+import { navigation, notePlace, type StackParams } from '@/components/shared/state/navigation';
 import { dismissLayers } from '@/ui/Overlay';
 import { useTheme } from '@/ui/theme';
-import { ProjectScreen } from './screens/ProjectScreen';
-import { ProjectsScreen } from './screens/ProjectsScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
+import { ProjectRoute } from './routes/ProjectRoute';
+import { SettingsRoute } from './routes/SettingsRoute';
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -69,9 +69,9 @@ export function Navigator() {
       onStateChange={onStateChange}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="projects" component={ProjectsScreen} />
-        <Stack.Screen name="project" component={ProjectScreen} />
-        <Stack.Screen name="settings" component={SettingsScreen} options={OVER_THE_VIEW} />
+        <Stack.Screen name="projects" component={ProjectList} />
+        <Stack.Screen name="project" component={ProjectRoute} />
+        <Stack.Screen name="settings" component={SettingsRoute} options={OVER_THE_VIEW} />
       </Stack.Navigator>
     </NavigationContainer>
   );

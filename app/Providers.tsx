@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useChosenLocale } from '@/components/account/context';
+import { useChosenLocale } from '@/components/shared/state/session';
 import { LanguageProvider } from '@/i18n';
 import { resolveLanguage } from '@/i18n/language';
 import { describePage } from '@/platform/page';

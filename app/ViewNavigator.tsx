@@ -6,9 +6,9 @@ import {
   type TypedNavigator,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ProjectFrame } from '@/components/project/ProjectFrame';
+import { ProjectFrame } from '@/components/shell/ProjectFrame';
 import { CrashGuard } from '@/components/shell/CrashGuard';
-import type { Tab, TabParams } from '@/components/shell/navigation';
+import type { Tab, TabParams } from '@/components/shared/state/navigation';
 
 /** A view may jump to itself with other params, as the Calendar does from a month to a day. That is a step too. */
 const ViewRouter: typeof TabRouter = (options) => {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '@/i18n';
@@ -9,19 +9,9 @@ import { useBack } from '@/platform/keys';
 import { KeyboardRoom } from '@/ui/Layout/KeyboardRoom';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { dismissToast } from '@/ui/Toast';
-import { setDrawerOpen, usePlace } from './navigation';
+import { PANEL_BORDER, PANEL_INSET, SIDEBAR_WIDTH } from '@/components/shared/layout/panel';
+import { setDrawerOpen, usePlace } from '@/components/shared/state/navigation';
 import { Sidebar } from './Sidebar';
-
-const INSET = 10;
-const SIDEBAR_WIDTH = 230;
-const BORDER = 2;
-
-/** The width that a screen has, known before its first layout. */
-export function usePanelWidth(): number {
-  const { width } = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
-  return width - left - right - (useIsWide() ? SIDEBAR_WIDTH + INSET + 2 * BORDER : 0);
-}
 
 /** The sidebar and the inset panel in wide windows; a drawer beside an edge-to-edge panel on phones. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -33,7 +23,12 @@ export function Shell({ children }: { children: ReactNode }) {
   useBack(() => setDrawerOpen(false), open);
   // A toast would lie on the drawer's last items.
   useEffect(() => void (open && dismissToast()), [open]);
-  const inset = { marginTop: top + INSET, marginBottom: bottom + INSET, marginRight: INSET, borderColor: accent[5] };
+  const inset = {
+    marginTop: top + PANEL_INSET,
+    marginBottom: bottom + PANEL_INSET,
+    marginRight: PANEL_INSET,
+    borderColor: accent[5],
+  };
   return (
     <KeyboardRoom style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}>
       <Drawer
@@ -68,5 +63,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   unseen: { pointerEvents: 'none' },
   shade: { backgroundColor: 'rgba(0, 0, 0, 0.2)' },
-  panel: { borderRadius: 20, borderWidth: BORDER, overflow: 'hidden' },
+  panel: { borderRadius: 20, borderWidth: PANEL_BORDER, overflow: 'hidden' },
 });

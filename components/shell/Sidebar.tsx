@@ -8,12 +8,20 @@ import { Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Text } from '@/ui/Text';
 import { useIsLow, useIsWide } from '@/ui/theme';
-import { SignOut } from '../account/SignOut';
-import { useLiveProjects } from '../projects/workspace';
-import { SyncBadge } from '../sync/SyncBadge';
-import { Logo } from './Logo';
-import { openProject, openProjectList, openSettings, TAB_ICONS, TABS, usePlace, type Tab } from './navigation';
-import { PreferencesSheet } from './PreferencesSheet';
+import { SignOut } from './SignOut';
+import { useLiveProjects } from '@/components/shared/state/workspace';
+import { SyncBadge } from '@/components/shared/layout/SyncBadge';
+import { Logo } from '@/components/shared/layout/Logo';
+import {
+  openProject,
+  openProjectList,
+  openSettings,
+  TAB_ICONS,
+  TABS,
+  usePlace,
+  type Tab,
+} from '@/components/shared/state/navigation';
+import { PreferencesSheet } from '@/components/shared/layout/PreferencesSheet';
 import { SidebarItem } from './SidebarItem';
 
 const APP_NAME = 'Gantry';

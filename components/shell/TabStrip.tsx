@@ -5,7 +5,7 @@ import { shellMessages } from '@/i18n/messages/shell';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { openProject, TAB_ICONS, TABS, type Tab } from './navigation';
+import { openProject, TAB_ICONS, TABS, type Tab } from '@/components/shared/state/navigation';
 
 const TabButton = memo(function TabButton({
   projectId,

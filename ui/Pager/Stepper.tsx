@@ -4,9 +4,9 @@ import { useAlert } from '@/platform/announce';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { TOUCH } from '../theme';
-import type { Turns } from '.';
+import type { PageSteps } from './steps';
 
-interface StepperProps extends Turns {
+interface StepperProps extends PageSteps {
   title: string;
   previousLabel: string;
   nextLabel: string;

@@ -5,16 +5,9 @@ import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSprin
 import useLatestCallback from 'use-latest-callback';
 import { swallowClick, useScrollLock, useWheel } from '@/platform/pointer';
 import { SPRING } from '../theme';
+import type { PageSteps } from './steps';
 
-export { Stepper } from './Stepper';
-
-/** What leads to the page before and the page after. There is none at an end. */
-export interface Turns {
-  onPrevious?(): void;
-  onNext?(): void;
-}
-
-interface PagerProps extends Turns {
+interface PagerProps extends PageSteps {
   /** Up and down turn the page too, for content that does not scroll. */
   vertical?: boolean;
   /** False while a sideways drag means something else, such as selecting text. */

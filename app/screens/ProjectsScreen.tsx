@@ -1,1 +1,0 @@
-export { ProjectList as ProjectsScreen } from '@/components/projects/ProjectList';

@@ -1,1 +1,0 @@
-export { SignIn as SignInScreen } from '@/components/account/SignIn';

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { timeOff, type Part } from '@/core/calendar/day';
+import type { Stretch } from '@/core/calendar/lanes';
+import { clockText, DAY, HOUR, type Day } from '@/core/time/wall';
+import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { KEEP_OFFSET } from '@/ui/ScrollArea';
+import { Text } from '@/ui/Text';
+import { TOUCH, useIsWide, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
+import { useProjectState } from '@/components/shared/state/project';
+import { MOST_TEXT_SCALE } from './DateMark';
+import { nameStyles, useTaskLook } from './look';
+
+const nameStyle = nameStyles({});
+
+const share = (minutes: number) => `${(100 * minutes) / DAY}%` as const;
+const across = ({ from, to }: Stretch) => ({ left: share(from), width: share(to - from) });
+
+/** The Gantt layout of a day: a row for each task, with its bar across the hours. */
+export function DayBars({ day, parts }: { day: Day; parts: readonly Part[] }) {
+  const { accent } = useTheme();
+  const look = useTaskLook();
+  const openEditor = useOpenEditor();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const step = (useIsWide() ? 2 : 3) * HOUR;
+  const marks = Array.from({ length: DAY / step }, (_, index) => ({ from: index * step, to: (index + 1) * step }));
+
+  function renderRow({ item: part }: { item: Part }) {
+    const { task } = part;
+    const ground = look.ground(task);
+    return (
+      <Touchable
+        aria-label={look.label(task)}
+        onPress={() => openEditor(task.id)}
+        style={[styles.row, { borderColor: accent[5] }]}
+      >
+        <View style={styles.words}>
+          <Text variant="medium" numberOfLines={1} style={nameStyle(task)}>
+            {look.name(task)}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {[look.when(task), look.notes(task)].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <View
+          testID={`calendar-block-${task.id}`}
+          style={[styles.bar, across(part), { backgroundColor: ground.borderColor }]}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      {timeOff(calendar, day).map((off) => (
+        <View key={off.from} style={[styles.column, styles.off, across(off), { backgroundColor: accent[3] }]} />
+      ))}
+      {marks.map((mark) => (
+        <View
+          key={mark.from}
+          aria-hidden
+          style={[styles.column, styles.ruled, across(mark), { borderColor: accent[5] }]}
+        >
+          <Text variant="tiny" tone="accent" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            {clockText(mark.from)}
+          </Text>
+        </View>
+      ))}
+      <View style={styles.rows}>
+        <FlashList
+          key={day}
+          data={parts}
+          extraData={look}
+          renderItem={renderRow}
+          keyExtractor={(part) => part.task.id}
+          drawDistance={150}
+          maintainVisibleContentPosition={KEEP_OFFSET}
+          contentContainerStyle={[SCROLLS_VERTICALLY, styles.content]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { position: 'absolute', top: 0, bottom: 0 },
+  off: { opacity: 0.7 },
+  ruled: { paddingTop: 4, paddingLeft: 3, borderRightWidth: StyleSheet.hairlineWidth },
+  content: { flexGrow: 1 },
+  rows: { flex: 1, marginTop: 24 },
+  row: { minHeight: TOUCH, paddingTop: 4, paddingBottom: 8, gap: 2, borderTopWidth: 1 },
+  words: { paddingHorizontal: 16 },
+  bar: { minWidth: 10, height: 10, borderRadius: 5 },
+});

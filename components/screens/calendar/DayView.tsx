@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { partsOn } from '@/core/calendar/day';
+import { daysOfWeek } from '@/core/calendar/month';
+import { weekStart } from '@/core/calendar/periods';
+import { weekdayOf } from '@/core/time/wall';
+import { useFormats } from '@/i18n';
+import { Pager } from '@/ui/Pager';
+import { Text } from '@/ui/Text';
+import { useIsLow, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { usePref, useProjectState } from '@/components/shared/state/project';
+import { DateMark, MOST_TEXT_SCALE } from './DateMark';
+import { DayBars } from './DayBars';
+import { DayGrid } from './DayGrid';
+import type { FormProps } from './usePeriod';
+
+function WeekStrip({ day: chosen, today, show }: Pick<FormProps, 'day' | 'today' | 'show'>) {
+  const formats = useFormats();
+  const { accent } = useTheme();
+  return (
+    <View style={[styles.strip, { borderColor: accent[5] }]}>
+      {daysOfWeek(weekStart(chosen, formats.firstWeekday)).map((day, column) => (
+        <Touchable
+          key={column}
+          aria-label={formats.fullDate(day)}
+          aria-current={day === chosen ? 'date' : undefined}
+          step={day === chosen ? 4 : undefined}
+          onPress={() => show('day', day)}
+          style={styles.day}
+        >
+          <Text variant="tiny" tone={day === chosen ? 'plain' : 'accent'} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            {formats.weekday(weekdayOf(day), 'short')}
+          </Text>
+          <DateMark day={day} today={day === today} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+export function DayView({ day, today, tasks, show, onPrevious, onNext }: FormProps) {
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const parts = useMemo(() => partsOn(calendar, tasks, day), [calendar, tasks, day]);
+  const Layout = usePref('calendarLayout') === 'time' ? DayGrid : DayBars;
+  return (
+    <>
+      {!useIsLow() && <WeekStrip day={day} today={today} show={show} />}
+      <Pager onPrevious={onPrevious} onNext={onNext}>
+        <Layout day={day} parts={parts} />
+      </Pager>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', paddingHorizontal: 6, paddingBottom: 4, borderBottomWidth: 1 },
+  day: { flex: 1, minHeight: 46, borderRadius: 15, alignItems: 'center', justifyContent: 'center', gap: 1 },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { occupies } from '@/core/calendar/day';
+import { touches } from '@/core/calendar/month';
+import { monthStart, type Period } from '@/core/calendar/periods';
+import type { Task } from '@/core/plan/plan';
+import { dayOf, lastDayOf } from '@/core/time/wall';
+import { useFormats, useMessages } from '@/i18n';
+import { calendarMessages } from '@/i18n/messages/calendar';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { TOUCH } from '@/ui/theme';
+import { useProjectState } from '@/components/shared/state/project';
+import type { Show } from './usePeriod';
+
+/** Below a period without tasks: says so, and leads to the next start or, failing that, the last end. */
+export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: readonly Task[]; show: Show }) {
+  const t = useMessages(calendarMessages);
+  const formats = useFormats();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const { form, day } = period;
+  const after = form === 'month' ? monthStart(day, 1) : day + 1;
+  const isShown = (task: Task) =>
+    form === 'day' ? occupies(calendar, task, day) : touches(task, { from: day, to: after });
+  if (tasks.some(isShown)) return null;
+  const starts = tasks.map((task) => dayOf(task.start)).filter((start) => start >= after);
+  const nearest = starts.length ? Math.min(...starts) : Math.max(...tasks.map(lastDayOf));
+  return (
+    <View style={styles.line}>
+      <Text variant="secondary" tone="accent" style={styles.text}>
+        {t.nothing[form]}
+      </Text>
+      {tasks.length > 0 && <Button label={t.goTo(formats.date(nearest))} onPress={() => show(form, nearest)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TOUCH + 8,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { daysOfWeek, ganttWeek, tasksWithin, timeWeek, weeksOf } from '@/core/calendar/month';
+import { monthStart } from '@/core/calendar/periods';
+import { weekdayOf } from '@/core/time/wall';
+import { useFormats } from '@/i18n';
+import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { useFontScale } from '@/platform/text-size';
+import { Pager } from '@/ui/Pager';
+import { Text } from '@/ui/Text';
+import { TOUCH, useIsWide } from '@/ui/theme';
+import { usePref, useProjectState } from '@/components/shared/state/project';
+import { MOST_TEXT_SCALE } from './DateMark';
+import { MonthWeek } from './MonthWeek';
+import type { FormProps } from './usePeriod';
+
+const DATE_HEIGHT = 25;
+const FEWEST_LINES = 2;
+
+export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }: FormProps) {
+  const formats = useFormats();
+  const wide = useIsWide();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const layout = usePref('calendarLayout');
+  const fontScale = useFontScale();
+  const frame = useRef<View>(null);
+  const [height, setHeight] = useState<number>();
+  // Measured before the first paint, so that the weeks come with it. Rounded, so that the layout event agrees.
+  useLayoutEffect(
+    () => setHeight(Math.round((frame.current as unknown as Element).getBoundingClientRect().height)),
+    [],
+  );
+
+  const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
+  // Where pills take taps, the strip of dates is what is left for a thumb to open a day by.
+  const sizes = { date: Math.max(DATE_HEIGHT * fontScale, wide ? TOUCH : 0), line: (wide ? 24 : 15) * fontScale };
+  const share = (height ?? 0) / firsts.length;
+  const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
+  const lines = Math.floor((weekHeight - sizes.date) / sizes.line);
+  const weeks = useMemo(() => {
+    if (height === undefined) return [];
+    const within = tasksWithin(tasks, { from: firsts[0]!, to: firsts.at(-1)! + 7 });
+    const room = { lines, timedLines: wide || lines < 3 ? 1 : 2, countLines: wide ? 0 : 1 } as const;
+    return firsts.map((first) =>
+      layout === 'time' ? timeWeek(calendar, within, first, room) : ganttWeek(within, first, room),
+    );
+  }, [height, tasks, firsts, lines, wide, layout, calendar]);
+
+  const fits = weekHeight === share;
+  const days = { from: month, to: monthStart(month, 1) };
+  const rows = weeks.map((week, index) => (
+    <MonthWeek key={index} week={week} month={days} today={today} sizes={{ ...sizes, week: weekHeight }} show={show} />
+  ));
+  return (
+    <>
+      <View style={styles.weekdays} aria-hidden>
+        {daysOfWeek(firsts[0]!).map((day) => (
+          <Text
+            key={weekdayOf(day)}
+            variant="label"
+            tone="accent"
+            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            style={styles.weekday}
+          >
+            {formats.weekday(weekdayOf(day), 'short')}
+          </Text>
+        ))}
+      </View>
+      <View
+        ref={frame}
+        style={styles.fill}
+        onLayout={(event) => setHeight(Math.round(event.nativeEvent.layout.height))}
+      >
+        <Pager vertical={fits} onPrevious={onPrevious} onNext={onNext}>
+          {fits ? rows : <ScrollView style={SCROLLS_VERTICALLY}>{rows}</ScrollView>}
+        </Pager>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  weekdays: { flexDirection: 'row', paddingVertical: 4 },
+  weekday: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,164 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { STATUS_COLOURS, taskColour } from '@/core/model/colours';
+import { STATUSES } from '@/core/model/records';
+import { NO_FILTER, type Filter } from '@/core/queries/prefs';
+import { summarise, type Summary } from '@/core/queries/summary';
+import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
+import { useFormats, useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { dashboardMessages } from '@/i18n/messages/dashboard';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Card, Fill, Page, Section } from '@/ui/Layout';
+import { Ring } from '@/ui/Ring';
+import { Text } from '@/ui/Text';
+import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
+import { usePlan, useProject } from '@/components/shared/state/project';
+import { useNow } from '@/components/shared/state/useNow';
+import { openProject } from '@/components/shared/state/navigation';
+import { StatusMark } from '@/components/shared/task/StatusMark';
+import { StatCard, StatGrid } from './StatCard';
+
+function Progress({ summary: { percent, byStatus }, total }: { summary: Summary; total: number }) {
+  const t = useMessages(dashboardMessages);
+  const formats = useFormats();
+  return (
+    <Card style={styles.progress}>
+      <Ring percent={percent} size={104} thickness={9}>
+        <Text testID="overall-percent" variant="title" maxFontSizeMultiplier={1.1}>
+          {formats.percent(percent)}
+        </Text>
+      </Ring>
+      <Fill>
+        <Text variant="heading">{t.progress}</Text>
+        <Text tone="accent">{t.completeOf(formats.number(byStatus.complete), total)}</Text>
+        <View style={styles.shares}>
+          {[...STATUSES]
+            .reverse()
+            .map(
+              (status) =>
+                byStatus[status] > 0 && (
+                  <View
+                    key={status}
+                    style={[styles.share, { flexGrow: byStatus[status], backgroundColor: STATUS_COLOURS[status] }]}
+                  />
+                ),
+            )}
+        </View>
+      </Fill>
+    </Card>
+  );
+}
+
+export function Dashboard() {
+  const t = useMessages(dashboardMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const taskWords = useMessages(taskMessages);
+  const formats = useFormats();
+  const project = useProject();
+  const openEditor = useOpenEditor();
+  const { tasks, calendar } = usePlan();
+  const now = useNow();
+  const summary = useMemo(() => summarise(tasks, calendar, now), [tasks, calendar, now]);
+  const { extent, nextMilestone: milestone } = summary;
+  if (!extent) {
+    return (
+      <Empty icon="spaceDashboard" title={taskWords.empty} hint={t.emptyHint}>
+        <Button large look="solid" icon="add" label={t.addTasks} onPress={() => openProject(project.id, 'tasks')} />
+      </Empty>
+    );
+  }
+
+  const relative = (day: Day) => {
+    const ahead = day - dayOf(now);
+    return ahead === 0 ? common.today : ahead > 0 ? t.inDays(ahead) : t.daysAgo(-ahead);
+  };
+  /** A count opens exactly the tasks that it counts. */
+  const counted = (count: number, filter: Partial<Filter>) => ({
+    figure: formats.number(count),
+    onPress() {
+      project.setPrefs({
+        filter: { ...NO_FILTER, ...filter },
+        searchText: '',
+        ...(filter.flagged && { showCompleted: true }),
+      });
+      openProject(project.id, 'tasks');
+    },
+  });
+  const [first, last] = [dayOf(extent.start), lastDayOf(extent)];
+
+  return (
+    <ScrollView tabIndex={0}>
+      <Page>
+        <Progress summary={summary} total={tasks.length} />
+        <Section title={t.attention}>
+          <StatGrid>
+            <StatCard
+              caption={t.overdue}
+              alarming={summary.overdue > 0}
+              {...counted(summary.overdue, { overdue: true })}
+            />
+            <StatCard caption={t.flagged} {...counted(summary.flagged, { flagged: true })} />
+          </StatGrid>
+        </Section>
+        <Section title={t.keyDates}>
+          <StatGrid>
+            <StatCard figure={formats.date(first)} caption={fields.start} detail={relative(first)} />
+            <StatCard figure={formats.date(last)} caption={fields.end} detail={relative(last)} />
+            {milestone ? (
+              <StatCard
+                full
+                mark={
+                  <StatusMark
+                    milestone
+                    status={milestone.status}
+                    percent={milestone.percent}
+                    colour={taskColour(milestone)}
+                  />
+                }
+                figure={milestone.name}
+                caption={t.nextMilestone}
+                detail={`${formats.weekdayDate(dayOf(milestone.start))} · ${relative(dayOf(milestone.start))}`}
+                onPress={() => openEditor(milestone.id)}
+              />
+            ) : (
+              <StatCard full figure={t.noMilestone} caption={t.nextMilestone} />
+            )}
+          </StatGrid>
+        </Section>
+        <Section title={fields.status}>
+          <StatGrid>
+            {STATUSES.map((status) => (
+              <StatCard
+                key={status}
+                mark={<StatusMark status={status} percent={40} colour={STATUS_COLOURS[status]} size={22} />}
+                caption={fields.statuses[status]}
+                {...counted(summary.byStatus[status], { statuses: [status] })}
+              />
+            ))}
+          </StatGrid>
+        </Section>
+        <Section title={t.totalDuration}>
+          <StatGrid>
+            <StatCard figure={formats.duration(last - first + 1, 'day')} caption={t.span} />
+            <StatCard
+              figure={formats.duration(summary.taskDays, 'day')}
+              caption={t.sum}
+              detail={formats.duration(summary.taskMinutes / 60, 'hour')}
+            />
+          </StatGrid>
+        </Section>
+      </Page>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 20 },
+  shares: { flexDirection: 'row', gap: 3, marginTop: 10 },
+  share: { height: 8, minWidth: 8, borderRadius: 4 },
+});

@@ -1,0 +1,82 @@
+import { memo, useEffect } from 'react';
+import { useMessages } from '@/i18n';
+import { ganttMessages } from '@/i18n/messages/gantt';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { useBack, useShortcut } from '@/platform/keys';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Fill } from '@/ui/Layout';
+import { useIsLow } from '@/ui/theme';
+import { SelectButton } from '@/components/shared/batch/SelectButton';
+import { useIsSelecting } from '@/components/shared/batch/selection';
+import { NoMatches } from '@/components/shared/filter/NoMatches';
+import { ViewToolbar } from '@/components/shared/filter/ViewToolbar';
+import { useProject, useProjectState } from '@/components/shared/state/project';
+import { openProject } from '@/components/shared/state/navigation';
+import { ChartContext, LayoutContext, useAttention, useChart } from './context';
+import { GanttOptions, TimeControls } from './Controls';
+import { DragCaption, TapBar } from './LinkBars';
+import { Surface } from './Surface';
+import { useChartState } from './useChartState';
+
+/** From these widths on, the toolbar has room for the time controls. Icons do where no row can be spared. */
+const ROOM_FOR = { words: 760, icons: 590 };
+
+/** What stands below the chart and, during a drag, above it. Back ends linking, as does whatever makes it pointless. */
+function Footer({ roomy }: { roomy: boolean }) {
+  const { interaction } = useChart();
+  const outline = useProjectState((state) => state.plan.outline);
+  const [linking, gone] = useAttention(
+    ({ linking, focusId }) => [linking, focusId !== null && !outline.indexOf.has(focusId)] as const,
+  );
+  const selecting = useIsSelecting();
+  useEffect(() => void ((gone || selecting) && interaction.dismiss()), [gone, selecting, interaction]);
+  useBack(() => interaction.dismiss(), linking !== null);
+  useShortcut('escape', () => interaction.dismiss());
+  return (
+    <>
+      {linking === 'tap' ? <TapBar /> : !roomy && <TimeControls />}
+      {linking === 'drag' && <DragCaption />}
+    </>
+  );
+}
+
+/** An edit does not render it again, unless the number of rows changes. */
+const Frame = memo(function Frame({ rowCount }: { rowCount: number }) {
+  const { nameWidth, width, fontScale } = useChart().metrics;
+  const room = (nameWidth + width) / fontScale;
+  const roomy = room >= ROOM_FOR[useIsLow() ? 'icons' : 'words'];
+  return (
+    <Fill>
+      <ViewToolbar options={<GanttOptions />}>
+        <SelectButton />
+        {roomy && <TimeControls inToolbar worded={room >= ROOM_FOR.words} />}
+      </ViewToolbar>
+      {rowCount > 0 ? <Surface rowCount={rowCount} /> : <NoMatches />}
+      <Footer roomy={roomy} />
+    </Fill>
+  );
+});
+
+function Chart() {
+  const { chart, layout } = useChartState();
+  return (
+    <ChartContext value={chart}>
+      <LayoutContext value={layout}>
+        <Frame rowCount={layout.rows.length} />
+      </LayoutContext>
+    </ChartContext>
+  );
+}
+
+export function Gantt() {
+  const t = useMessages(ganttMessages);
+  const tasks = useMessages(taskMessages);
+  const { id } = useProject();
+  if (useProjectState((state) => state.plan.tasks.length > 0)) return <Chart />;
+  return (
+    <Empty icon="viewTimeline" title={tasks.empty} hint={t.emptyHint}>
+      <Button large look="solid" label={t.addTasks} onPress={() => openProject(id, 'tasks')} />
+    </Empty>
+  );
+}

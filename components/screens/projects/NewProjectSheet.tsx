@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { createProject, OFFICE_WEEK } from '@/core/edits/project';
+import { problemAt, type Problem } from '@/core/model/problems';
+import type { CalendarSettings } from '@/core/time/calendar';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { projectMessages } from '@/i18n/messages/projects';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import type { Workspace } from '@/store/workspace';
+import { Button } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
+import { Field } from '@/ui/Field';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { useKeepInput } from '@/components/shared/state/session';
+import { openProject } from '@/components/shared/state/navigation';
+import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
+import { readHours } from '@/components/shared/project-form/form';
+import { startingZone } from '@/components/shared/project-form/zones';
+
+/** A name is enough: the calendar starts as an office week in the device's zone. */
+export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
+  const t = useMessages(projectMessages);
+  const common = useMessages(commonMessages);
+  const problemText = useProblemText();
+  const { close } = useOverlay();
+  const askToDiscard = useAskToDiscard();
+  const [name, setName] = useState('');
+  const [calendar, setCalendar] = useState<CalendarSettings>(() => ({ ...OFFICE_WEEK, timeZone: startingZone() }));
+  const [problems, setProblems] = useState<readonly Problem[]>([]);
+  const [failed, setFailed] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const errorAt = (field: string) => problemText(problemAt(problems, field));
+  const unsaved = name !== '';
+  useKeepInput(unsaved);
+  useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
+
+  async function create() {
+    if (saving) return;
+    setFailed(false);
+    const outcome = createProject({ name, ...calendar, ...readHours(calendar) }, workspace.device);
+    if (!outcome.ok) return setProblems(outcome.problems);
+    setSaving(true);
+    try {
+      await workspace.createProject(outcome.id, outcome.changes);
+      haptics.complete();
+      close();
+      openProject(outcome.id, 'tasks');
+    } catch {
+      setFailed(true);
+      setSaving(false);
+    }
+  }
+
+  return (
+    <Sheet
+      title={t.newProject}
+      width={440}
+      pinned={unsaved}
+      footer={<Button large look="solid" label={t.create} onPress={create} />}
+    >
+      <Field
+        label={common.name}
+        value={name}
+        error={failed ? t.notCreated : errorAt('name')}
+        autoFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={create}
+        onChangeText={(text) => {
+          setName(text);
+          setProblems([]);
+        }}
+      />
+      <CalendarFields
+        form={calendar}
+        errorAt={errorAt}
+        onChange={(change) => {
+          setCalendar((current) => ({ ...current, ...change }));
+          setProblems([]);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useFormats, useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { projectMessages } from '@/i18n/messages/projects';
+import { shellMessages } from '@/i18n/messages/shell';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Column, Page } from '@/ui/Layout';
+import { present } from '@/ui/Overlay';
+import { Skeleton } from '@/ui/Skeleton';
+import { showToast } from '@/ui/Toast';
+import { ImportButton } from '@/components/shared/files/ImportButton';
+import { ProjectContext } from '@/components/shared/state/project';
+import { startingZone } from '@/components/shared/project-form/zones';
+import { openProject } from '@/components/shared/state/navigation';
+import { Screen } from '@/components/shared/layout/Screen';
+import { useAwaitsServer } from '@/components/shared/state/sync';
+import { exampleProject } from './example';
+import { LoadFailed } from '@/components/shared/layout/LoadFailed';
+import { NewProjectSheet } from './NewProjectSheet';
+import { ProjectRow } from './ProjectRow';
+import { useLiveProjects, useWorkspace, useWorkspaceState } from '@/components/shared/state/workspace';
+
+function NoProjects({ onNew }: { onNew(): void }) {
+  const t = useMessages(projectMessages);
+  const { locale } = useFormats();
+  const workspace = useWorkspace();
+  const [busy, setBusy] = useState(false);
+  function openExample() {
+    const { id, changes } = exampleProject(locale, startingZone(), workspace.device);
+    setBusy(true);
+    workspace.createProject(id, changes).then(
+      () => openProject(id),
+      () => {
+        setBusy(false);
+        showToast({ text: t.notCreated, error: true });
+      },
+    );
+  }
+  return (
+    <Empty icon="viewTimeline" title={t.empty} hint={t.emptyHint}>
+      <Button large look="solid" icon="add" label={t.newProject} onPress={onNew} />
+      <ImportButton large />
+      <Button large look="outlined" label={t.example} disabled={busy} onPress={openExample} />
+    </Empty>
+  );
+}
+
+export function ProjectList() {
+  const t = useMessages(projectMessages);
+  const common = useMessages(commonMessages);
+  const shell = useMessages(shellMessages);
+  const workspace = useWorkspace();
+  const status = useWorkspaceState((state) => state.status);
+  const unreadable = useWorkspaceState((state) => state.unreadable.length);
+  const projects = useLiveProjects();
+  const awaitsServer = useAwaitsServer();
+  const create = () => present(<NewProjectSheet workspace={workspace} />);
+
+  function content() {
+    if (status === 'loading') return <Skeleton />;
+    if (status === 'failed' || (unreadable && !projects.length)) return <LoadFailed />;
+    if (projects.length === 0) return awaitsServer ? <Skeleton /> : <NoProjects onNew={create} />;
+    return (
+      <ScrollView>
+        {unreadable > 0 && (
+          <Banner text={t.unreadable(unreadable)} action={common.retry} onPress={() => void workspace.load()} />
+        )}
+        <Page>
+          <Column>
+            {projects.map((project) => (
+              <ProjectContext key={project.id} value={project}>
+                <ProjectRow />
+              </ProjectContext>
+            ))}
+          </Column>
+        </Page>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen
+      title={shell.projects}
+      actions={
+        status === 'ready' && (
+          <>
+            <ImportButton />
+            <Button icon="add" label={t.new} onPress={create} />
+          </>
+        )
+      }
+    >
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { extentOf } from '@/core/queries/summary';
+import { includesOf, type ReportConfig } from '@/core/reports/config';
+import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
+import { wallAt } from '@/core/time/zone';
+import { useFormats, useMessages } from '@/i18n';
+import { reportMessages } from '@/i18n/messages/reports';
+import { Card } from '@/ui/Layout';
+import { Toggle } from '@/ui/Toggle';
+import { PickerRow } from '@/components/shared/fields/AttributeRow';
+import { DatePicker } from '@/components/shared/fields/DatePicker';
+import { usePresent, useProject } from '@/components/shared/state/project';
+
+interface Props {
+  config: ReportConfig;
+  onChange(patch: Partial<ReportConfig>): void;
+}
+
+const TIGHT = { paddingTop: 6, paddingBottom: 6, rowGap: 0 };
+const CHOICES = ['includeNotes', 'includeCompleted', 'includeTodos'] as const;
+
+function DayRow({ label, day, onPick }: { label: string; day: Day; onPick(day: Day): void }) {
+  const formats = useFormats();
+  const present = usePresent();
+  return (
+    <PickerRow
+      icon="calendarToday"
+      label={label}
+      value={formats.dateWithYear(day)}
+      onPress={() => present(<DatePicker title={label} value={day} onPick={onPick} />)}
+    />
+  );
+}
+
+export function IncludeOptions({ config, onChange }: Props) {
+  const t = useMessages(reportMessages);
+  const project = useProject();
+  const includes = includesOf(config);
+  const { rangeStart: first, rangeEnd: last } = config;
+  const hasRange = first !== null && last !== null;
+
+  function toggleRange() {
+    if (hasRange) return onChange({ rangeStart: null, rangeEnd: null });
+    const { tasks, calendar } = project.plan;
+    const now = wallAt(calendar.zone, Date.now());
+    const extent = extentOf(tasks) ?? { start: now, end: now };
+    onChange({ rangeStart: dayOf(extent.start), rangeEnd: lastDayOf(extent) });
+  }
+
+  // An edge that passes the other takes it along, so the range is never backwards.
+  return (
+    <Card style={TIGHT}>
+      {CHOICES.map((choice) => (
+        <Toggle
+          role="checkbox"
+          key={choice}
+          label={t.includes[choice]}
+          on={includes[choice]}
+          onChange={(on) => onChange({ [choice]: on })}
+        />
+      ))}
+      <Toggle role="checkbox" label={t.dateRange} on={hasRange} onChange={toggleRange} />
+      {hasRange && (
+        <>
+          <DayRow
+            label={t.from}
+            day={first}
+            onPick={(day) => onChange({ rangeStart: day, rangeEnd: Math.max(day, last) })}
+          />
+          <DayRow
+            label={t.to}
+            day={last}
+            onPick={(day) => onChange({ rangeStart: Math.min(day, first), rangeEnd: day })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import type { TaskPatch } from '@/core/edits/save-task';
+import { STATUS_COLOURS } from '@/core/model/colours';
+import { STATUSES } from '@/core/model/records';
+import type { Task } from '@/core/plan/plan';
+import { allDone } from '@/core/plan/progress';
+import { useFormats, useMessages } from '@/i18n';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { haptics } from '@/platform/haptics';
+import { Choices } from '@/ui/Chip/Choices';
+import { Menu, MenuGroup, MenuItem, type Anchor } from '@/ui/Menu';
+import { useOverlay } from '@/ui/Overlay';
+import { Text } from '@/ui/Text';
+import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
+
+const PERCENTS = [0, 10, 20, 25, 30, 40, 50, 60, 70, 75, 80, 90];
+
+/** Status and percent in two taps, from a row. */
+export function ProgressMenu({ anchor, task }: { anchor: Anchor; task: Task }) {
+  const t = useMessages(fieldMessages);
+  const tasks = useMessages(taskMessages);
+  const formats = useFormats();
+  const { close } = useOverlay();
+  const commands = useTaskCommands();
+  const update = (patch: TaskPatch) => {
+    haptics[patch.status === 'complete' ? 'complete' : 'select']();
+    close();
+    commands.update(task.id, patch);
+  };
+  return (
+    <Menu anchor={anchor} label={task.name} role="dialog" width={262}>
+      <View role="menu" aria-label={t.status}>
+        {STATUSES.map((status) => (
+          <MenuItem
+            key={status}
+            label={t.statuses[status]}
+            colour={STATUS_COLOURS[status]}
+            chosen={status === task.status}
+            disabled={allDone(task.todos)}
+            onPress={() => update({ status })}
+          />
+        ))}
+      </View>
+      <MenuGroup title={t.percent}>
+        <View style={styles.percents}>
+          {task.percentSource === 'todos' ? (
+            <Text variant="secondary" style={styles.locked}>
+              {tasks.followsTodos}
+            </Text>
+          ) : (
+            <Choices
+              columns={4}
+              label={t.percent}
+              options={PERCENTS.map((value) => ({ value, label: formats.percent(value) }))}
+              value={task.percent}
+              onChange={(percent) => update({ percent })}
+            />
+          )}
+        </View>
+      </MenuGroup>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  percents: { paddingHorizontal: 5 },
+  locked: { paddingHorizontal: 7, paddingBottom: 8 },
+});

@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import { taskColour } from '@/core/model/colours';
+import type { Task } from '@/core/plan/plan';
+import { useFormats, useMessages } from '@/i18n';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { Box } from '@/platform/marks';
+import { Icon } from '@/ui/Icon';
+import { ReorderHandle, type Step } from '@/ui/Reorder';
+import { TOUCH, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { StatusMark } from '@/components/shared/task/StatusMark';
+
+export interface RowActions {
+  press(id: string, event: GestureResponderEvent): void;
+  hold(id: string): void;
+  offerProgress(id: string, event: GestureResponderEvent): void;
+  toggleFlag(id: string): void;
+  step(id: string, step: Step): void;
+}
+
+interface ControlProps {
+  id: string;
+  name: string;
+  actions: RowActions;
+}
+
+/** Where the status mark stands, with and without a handle before it. */
+export const markLeft = (draggable: boolean): number => (draggable ? TOUCH : 6);
+
+const Handle = memo(function Handle({ id, name, actions }: ControlProps) {
+  return <ReorderHandle name={name} onStep={(step) => actions.step(id, step)} />;
+});
+
+const Flag = memo(function Flag({ id, name, actions, flagged }: ControlProps & { flagged: boolean }) {
+  const t = useMessages(taskMessages);
+  const { danger, accent } = useTheme();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t.flagNamed(name)}
+      aria-checked={flagged}
+      onPress={() => actions.toggleFlag(id)}
+      style={[styles.target, styles.flag]}
+    >
+      <Icon name={flagged ? 'flagFill' : 'flag'} size={22} colour={flagged ? danger[9] : accent[8]} />
+    </Touchable>
+  );
+});
+
+const Progress = memo(function Progress({ task, actions }: { task: Task; actions: RowActions }) {
+  const t = useMessages(taskMessages);
+  const fields = useMessages(fieldMessages);
+  const formats = useFormats();
+  const { id, name, status, percent } = task;
+  return (
+    <Touchable
+      aria-label={t.progressOf(name, fields.statuses[status], formats.percent(percent))}
+      onPress={(event) => actions.offerProgress(id, event)}
+      style={styles.target}
+    >
+      <StatusMark status={status} percent={percent} colour={taskColour(task)} milestone={task.milestone} />
+    </Touchable>
+  );
+});
+
+interface Props {
+  task: Task;
+  actions: RowActions;
+  draggable: boolean;
+}
+
+/** The handle, the status mark and the flag. They lie over the row, since a button cannot hold buttons. */
+export const RowControls = memo(function RowControls({ task, actions, draggable }: Props) {
+  const own = { id: task.id, name: task.name, actions };
+  return (
+    <Box look={[styles.controls, !draggable && styles.indented]}>
+      {draggable && <Handle {...own} />}
+      <Progress task={task} actions={actions} />
+      <Flag {...own} flagged={task.flagged} />
+    </Box>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  indented: { paddingLeft: markLeft(false) },
+  target: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  flag: { marginLeft: 'auto' },
+});

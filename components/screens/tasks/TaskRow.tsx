@@ -1,0 +1,122 @@
+import { useFlashListContext } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef } from 'react';
+import { Pressable } from 'react-native';
+import { sameValue } from '@/core/model/groups';
+import { findTask, type Task } from '@/core/plan/plan';
+import { isOverdue } from '@/core/queries/filter';
+import type { Wall } from '@/core/time/wall';
+import { Box } from '@/platform/marks';
+import { toggleProps } from '@/platform/roles';
+import { CheckMark } from '@/ui/Checkbox';
+import { themedStyles, TOUCH, translucent } from '@/ui/theme';
+import type { PressState } from '@/ui/Touchable';
+import { useSelection } from '@/components/shared/batch/selection';
+import { useProjectState } from '@/components/shared/state/project';
+import { markLeft, RowControls, type RowActions } from './RowControls';
+import { RowSummary, type RowDisplay } from './RowSummary';
+
+interface Props {
+  id: string;
+  now: Wall;
+  display: RowDisplay;
+  actions: RowActions;
+}
+
+/** What decides how many lines and chips a row has. */
+const shapeOf = (task: Task, { columns }: RowDisplay) => [
+  task.name,
+  task.notes,
+  task.status === 'onHold',
+  task.status === 'complete',
+  task.end,
+  task.phaseId,
+  task.parentId,
+  task.resourceIds,
+  task.todos.length,
+  ...(columns ? [] : [task.start, task.durationValue, task.durationUnit, task.percent]),
+];
+
+/** The list does not render for an edit, and would hear of a row's new height only after a frame of overlap. */
+function useLayoutOnEdit(task: Task | undefined, display: RowDisplay): void {
+  const list = useFlashListContext();
+  const last = useRef(task);
+  useLayoutEffect(() => {
+    const before = last.current;
+    last.current = task;
+    const edited = task && task !== before && task.id === before?.id;
+    if (edited && !sameValue(shapeOf(before, display), shapeOf(task, display))) list?.layout();
+  }, [task, display, list]);
+}
+
+export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Props) {
+  const styles = useStyles();
+  const task = useProjectState((state) => findTask(state.plan, id));
+  const { draggable, compact } = display;
+  /** Undefined outside selection mode. */
+  const selected = useSelection(({ ids }) => ids?.has(id));
+  useLayoutOnEdit(task, display);
+  if (!task) return null;
+  return (
+    <Box testID={`task-row-${id}`} look={[styles.row, selected && styles.shrunk]}>
+      <Pressable
+        role="button"
+        {...toggleProps(selected)}
+        delayLongPress={350}
+        onPress={(event) => actions.press(id, event)}
+        onLongPress={() => actions.hold(id)}
+        style={({ pressed, hovered }: PressState) => [
+          styles.main,
+          draggable && styles.afterHandle,
+          !compact && styles.roomy,
+          hovered && styles.hovered,
+          pressed && styles.pressed,
+          selected !== undefined && styles.overControls,
+          selected && styles.selected,
+        ]}
+      >
+        <RowSummary task={task} overdue={isOverdue(task, now)} display={display} />
+      </Pressable>
+      <RowControls task={task} actions={actions} draggable={draggable} />
+      {selected && (
+        <Box look={[styles.tick, draggable && styles.tickAfterHandle]}>
+          <CheckMark checked hue="select" />
+        </Box>
+      )}
+    </Box>
+  );
+});
+
+const useStyles = themedStyles(({ accent, select, dark }) => ({
+  row: { paddingVertical: 1 },
+  shrunk: { transform: [{ scale: 0.97 }] },
+  main: {
+    minHeight: TOUCH + 2,
+    paddingVertical: 2,
+    paddingLeft: markLeft(false) + TOUCH,
+    paddingRight: TOUCH,
+    borderRadius: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  afterHandle: { paddingLeft: markLeft(true) + TOUCH },
+  roomy: { paddingVertical: 8 },
+  // In selection mode a tap anywhere is the row's, so it lies over its controls, and every ground lets them show.
+  overControls: { zIndex: 1 },
+  hovered: { backgroundColor: translucent(accent[8], 0.12) },
+  pressed: { backgroundColor: translucent(accent[8], 0.22) },
+  // The strongest blue on which the row's own text keeps 4.5:1.
+  selected: { backgroundColor: translucent(select[9], dark ? 0.25 : 0.11) },
+  tick: {
+    zIndex: 2,
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: markLeft(false),
+    width: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  tickAfterHandle: { left: markLeft(true) },
+}));

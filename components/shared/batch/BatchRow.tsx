@@ -1,0 +1,51 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import type { Task } from '@/core/plan/plan';
+import { useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
+import { IconButton } from '@/ui/Button';
+import { TOUCH, useIsWide } from '@/ui/theme';
+import { AttributeRow } from '@/components/shared/fields/AttributeRow';
+import { sharedBy, type BatchForm } from './form';
+
+/** The button's disc ends in line with the fields above it. */
+const EDGE = { marginRight: -2, marginLeft: -4 };
+const ROOM = { width: TOUCH, ...EDGE };
+
+/** What each group of the sheet's fields is given. */
+export interface BatchFieldsProps {
+  /** The selected tasks. */
+  tasks: readonly Task[];
+  form: BatchForm;
+  set(change: Partial<BatchForm>): void;
+  errorAt(field: string): string | undefined;
+}
+
+/** Says what the selected tasks have now: their shared value, or "mixed". */
+export function useNowNote(
+  tasks: readonly Task[],
+): (key: (task: Task) => unknown, words: (task: Task) => string) => string {
+  const t = useMessages(batchMessages);
+  return (key, words) => {
+    const shared = sharedBy(tasks, key);
+    return shared ? t.now(words(shared)) : t.mixed;
+  };
+}
+
+/** A field of the batch sheet. Once it is set, a blue button unsets it again. */
+export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow> & { onClear: false | (() => void) }) {
+  const t = useMessages(batchMessages);
+  // Where controls share its line, it keeps its room, or they would move under the finger that sets them.
+  const room = useIsWide() && <View style={ROOM} />;
+  const clear = onClear && (
+    <IconButton
+      hue="select"
+      look="filled"
+      icon="close"
+      label={t.clearField(row.label)}
+      onPress={onClear}
+      style={EDGE}
+    />
+  );
+  return <AttributeRow {...row} action={clear || room} />;
+}

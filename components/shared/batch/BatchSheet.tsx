@@ -1,0 +1,134 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { problemAt } from '@/core/model/problems';
+import { useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
+import { editorMessages } from '@/i18n/messages/editor';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { useProblemText } from '@/i18n/problems';
+import { announce, useAlert } from '@/platform/announce';
+import { haptics } from '@/platform/haptics';
+import { useShortcut } from '@/platform/keys';
+import { Button } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
+import { Rule } from '@/ui/Layout';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+import { useKeepInput } from '@/components/shared/state/session';
+import { shownProblems } from '@/components/shared/fields/unfinished';
+import { usePlan, usePresent } from '@/components/shared/state/project';
+import { useApply } from '@/components/shared/state/useApply';
+import { exceptionsTitle, partlyChanged, previewText } from './exceptions';
+import { previewBatch, UNSET, type BatchForm } from './form';
+import { MoreRows } from './MoreRows';
+import { ProgressRows } from './ProgressRows';
+import { ResultSheet } from './ResultSheet';
+import { endSelection, selectOnly } from './selection';
+import { TimingRows } from './TimingRows';
+
+/** The fields for a batch edit of these tasks. Its preview is the very edit that Apply commits. */
+export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
+  const t = useMessages(batchMessages);
+  const taskWords = useMessages(taskMessages);
+  const editor = useMessages(editorMessages);
+  const problemText = useProblemText();
+  const present = usePresent();
+  const apply = useApply();
+  const askToDiscard = useAskToDiscard();
+  const { close, remove, isOnTop } = useOverlay();
+  const plan = usePlan();
+  const [form, setForm] = useState(UNSET);
+  const [showsMore, setShowsMore] = useState(false);
+  const [attempted, setAttempted] = useState(false);
+  const tasks = useMemo(() => plan.tasks.filter((task) => ids.has(task.id)), [plan, ids]);
+  const { outcome, problems, isSet, childrenBehind } = useMemo(() => previewBatch(plan, ids, form), [plan, ids, form]);
+
+  function commit() {
+    if (!outcome) {
+      haptics.refuse();
+      return setAttempted(true);
+    }
+    const { changed, childrenMoved, skipped, leftOut } = outcome;
+    // Without an exit, the first frame after Apply shows the result.
+    remove();
+    haptics.complete();
+    const exceptions = { skipped, leftOut, changed };
+    const undone = skipped.length ? skipped : changed ? [] : leftOut.map(({ task }) => task);
+    if (undone.length)
+      selectOnly(
+        undone.map((task) => task.id),
+        exceptions,
+      );
+    else endSelection();
+    const partly = leftOut.length > 0 && undone.length === 0;
+    const details = [
+      childrenMoved && taskWords.childrenMoved(childrenMoved),
+      partly && t.partly(partlyChanged(exceptions)),
+    ];
+    if (outcome.changes.length === 0) announce(undone.length ? exceptionsTitle(t, exceptions) : t.noChange);
+    apply(outcome, t.changed(changed), {
+      detail: details.filter(Boolean).join(' · '),
+      action: partly
+        ? { label: t.details, onPress: () => present(<ResultSheet exceptions={exceptions} />) }
+        : undefined,
+    });
+  }
+  useKeepInput(isSet);
+  useOnDismiss(() => (isSet ? askToDiscard(close) : close()));
+  useShortcut('mod+enter', commit, { when: isOnTop, whileTyping: true });
+
+  const shown = shownProblems(problems, attempted);
+  const fields = {
+    tasks,
+    form,
+    set: (change: Partial<BatchForm>) => setForm((current) => ({ ...current, ...change })),
+    errorAt: (field: string) => problemText(problemAt(shown, field)),
+  };
+  const preview = shown[0] ? problemText(shown[0]) : outcome && isSet ? previewText(t, outcome) : t.nothingYet;
+  useAlert(isSet && !shown[0] ? preview : undefined);
+  const footer = (
+    <>
+      {childrenBehind > 0 && (
+        <Toggle
+          label={editor.moveChildrenWithEnd(childrenBehind)}
+          on={form.childrenFollowEnd ?? false}
+          onChange={(childrenFollowEnd) => fields.set({ childrenFollowEnd })}
+        />
+      )}
+      <Text
+        testID="batch-preview"
+        variant="medium"
+        tone={shown[0] ? 'danger' : isSet ? 'select' : 'accent'}
+        aria-live="polite"
+        style={styles.preview}
+      >
+        {outcome?.leftOut.length ? `${preview}\n${t.partly(partlyChanged(outcome))}` : preview}
+      </Text>
+      <Button large look="solid" hue="select" label={t.apply} disabled={!isSet} onPress={commit} />
+    </>
+  );
+
+  return (
+    <Sheet title={t.title(tasks.length)} width={720} pinned={isSet} footer={footer}>
+      <ProgressRows {...fields} />
+      <Rule />
+      <TimingRows {...fields} />
+      <Rule />
+      {showsMore ? (
+        <MoreRows {...fields} />
+      ) : (
+        <Button
+          look="text"
+          label={t.more}
+          trailing="keyboardArrowDown"
+          aria-expanded={false}
+          onPress={() => setShowsMore(true)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { textAlign: 'center' } });

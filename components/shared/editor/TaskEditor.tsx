@@ -1,0 +1,170 @@
+import { StyleSheet } from 'react-native';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { editorMessages } from '@/i18n/messages/editor';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import { useShortcut } from '@/platform/keys';
+import { DRAG_HANDLE } from '@/platform/touch';
+import { Button, IconButton } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
+import { Field, FieldMessage, Input } from '@/ui/Field';
+import { Fill, Row, Rule } from '@/ui/Layout';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { Toggle } from '@/ui/Toggle';
+import { useKeepInput } from '@/components/shared/state/session';
+import { useApply } from '@/components/shared/state/useApply';
+import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
+import { AssignmentFields } from './AssignmentFields';
+import type { TaskForm } from './form';
+import { MarkFields } from './MarkFields';
+import { ProgressFields } from './ProgressFields';
+import { TimingFields } from './TimingFields';
+import { TodoField } from './TodoField';
+import { useEditor } from './useEditor';
+
+interface Props {
+  /** Without one, the editor makes a new task. */
+  taskId?: string;
+  initial?: TaskForm;
+  /** Called with the id of a task that the editor added or duplicated. */
+  onAdded?(id: string): void;
+}
+
+/** The floating task card, for `usePresent`. */
+export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
+  const t = useMessages(editorMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const tasks = useMessages(taskMessages);
+  const problemText = useProblemText();
+  const { close, isOnTop } = useOverlay();
+  const askToDiscard = useAskToDiscard();
+  const apply = useApply();
+  const commands = useTaskCommands();
+  const editor = useEditor(taskId, initial);
+  const { task, form, set, errorAt, problems, isNew, unsaved, childrenMoved, childrenBehindEnd } = editor;
+  const name = form.name ?? task.name;
+
+  function save(): boolean {
+    if (problems.length) {
+      haptics.refuse();
+      editor.markAttempted();
+      return false;
+    }
+    const label = (isNew ? tasks.added : tasks.updated)(name.trim());
+    close();
+    apply(editor.outcome, label, { detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined });
+    if (isNew) onAdded?.(task.id);
+    return true;
+  }
+  function duplicate() {
+    const id = save() ? commands.duplicate(task.id) : undefined;
+    if (id) onAdded?.(id);
+  }
+  useKeepInput(unsaved);
+  useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
+  useShortcut('mod+enter', save, { when: isOnTop, whileTyping: true });
+
+  const header = (
+    <Fill>
+      <Row>
+        <Input
+          bare
+          multiline
+          variant="title"
+          label={common.name}
+          placeholder={t.namePlaceholder}
+          value={name}
+          invalid={Boolean(errorAt('name'))}
+          autoFocus={isNew && name === ''}
+          submitBehavior="blurAndSubmit"
+          onChangeText={(text) => set({ name: text.replace(/\s*\n\s*/g, ' ') })}
+          style={[DRAG_HANDLE, styles.name]}
+        />
+      </Row>
+      <Row style={styles.nameMessage}>
+        <FieldMessage error={errorAt('name')} />
+      </Row>
+    </Fill>
+  );
+
+  // Beside Save, where they are seen whatever is scrolled into view.
+  const outOfSight = editor.attempted ? problems.find((problem) => problem.field !== 'name') : undefined;
+  const labels: Record<string, string | undefined> = {
+    start: fields.start,
+    end: fields.end,
+    duration: fields.duration,
+    percent: fields.percent,
+    notes: fields.notes,
+    todos: fields.todos,
+    parentId: fields.parent,
+  };
+  const footer = (
+    <>
+      {childrenBehindEnd > 0 && (
+        <Toggle
+          label={t.moveChildrenWithEnd(childrenBehindEnd)}
+          on={form.childrenFollowEnd ?? false}
+          onChange={(on) => set({ childrenFollowEnd: on })}
+        />
+      )}
+      <FieldMessage
+        error={outOfSight && [labels[outOfSight.field], problemText(outOfSight)].filter(Boolean).join(': ')}
+        hint={childrenMoved && !childrenBehindEnd ? t.childrenWillMove(childrenMoved) : undefined}
+      />
+      <Row $gap={6}>
+        {!isNew && (
+          <IconButton
+            look="filled"
+            hue="danger"
+            icon="trash"
+            label={common.delete}
+            onPress={() => commands.remove([task.id], close)}
+          />
+        )}
+        {!isNew && <IconButton look="filled" icon="contentCopy" label={tasks.duplicate} onPress={duplicate} />}
+        <Fill>
+          <Button large look="solid" label={common.save} onPress={save} />
+        </Fill>
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet title={isNew ? t.newTask : t.editTask} width={590} pinned={unsaved} header={header} footer={footer}>
+      <TimingFields
+        form={form}
+        patch={editor.patch}
+        placed={editor.placed}
+        errorAt={errorAt}
+        onChange={editor.setForm}
+      />
+      <Rule />
+      <ProgressFields editor={editor} />
+      <Rule />
+      <AssignmentFields task={task} form={form} parentError={errorAt('parentId')} onChange={set} />
+      <Rule />
+      <Field
+        multiline
+        label={fields.notes}
+        value={form.notes ?? task.notes}
+        error={errorAt('notes')}
+        onChangeText={(notes) => set({ notes })}
+        style={styles.notes}
+      />
+      <TodoField editor={editor} />
+      <MarkFields editor={editor} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A swipe on the name is the sheet's.
+  name: { cursor: 'auto', maxHeight: 130, paddingVertical: 7 },
+  nameMessage: { paddingHorizontal: 12 },
+  notes: { minHeight: 66, textAlignVertical: 'top' },
+});

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { filterSize } from '@/core/queries/filter';
+import { NO_FILTER } from '@/core/queries/prefs';
+import { matchingNames } from '@/core/queries/search';
+import { useFormats, useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { viewMessages } from '@/i18n/messages/views';
+import { announce } from '@/platform/announce';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { useProjectState } from '@/components/shared/state/project';
+import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
+import { useFilter } from './useFilter';
+
+/** The resources that match the search text. Choosing one filters by it in place of the search. */
+export function ResourceSuggestions({ text, onChosen }: { text: string; onChosen(): void }) {
+  const t = useMessages(viewMessages);
+  const [, change] = useFilter();
+  const matches = matchingNames(
+    useProjectState((state) => state.plan.resources),
+    text,
+  );
+  if (matches.length === 0) return null;
+  const choose = (id: string) => {
+    change({ resourceIds: [id] });
+    onChosen();
+  };
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.suggestions}
+    >
+      {matches.map(({ id, name }) => (
+        <Button key={id} icon="group" label={name} aria-label={t.filterBy(name)} onPress={() => choose(id)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function Summary({ searched }: { searched: boolean }) {
+  const t = useMessages(viewMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const formats = useFormats();
+  const [filter, change] = useFilter();
+  const { phases, resources } = useProjectState((state) => state.plan.facts);
+  const total = useProjectState((state) => state.plan.tasks.length);
+  const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
+  const count = t.shownOf(formats.number(useFilteredTasks({ searched }).length), total);
+  // An edit may change the count too, but has words of its own.
+  const sayCount = useEffectEvent(() => announce(count));
+  useEffect(() => sayCount(), [filter, searchText]);
+  const words = [
+    count,
+    filter.overdue && fields.overdue,
+    filter.flagged !== null && (filter.flagged ? fields.flagged : fields.notFlagged),
+    filter.milestone !== null && (filter.milestone ? fields.milestone : fields.notMilestone),
+    ...filter.statuses.map((status) => fields.statuses[status]),
+    ...filter.phaseIds.map((id) => phases.get(id)?.name ?? fields.noPhase),
+    ...filter.resourceIds.map((id) => resources.get(id)?.name ?? fields.noResource),
+  ];
+  return (
+    <Row $gap={4} style={styles.summary}>
+      <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.words}>
+        {words.filter(Boolean).join(' · ')}
+      </Text>
+      <Button look="text" label={common.clear} onPress={() => change(NO_FILTER)} />
+    </Row>
+  );
+}
+
+/** Says what the filter lets through, so that nobody wonders where their tasks went. */
+export function FilterStatus({ searched }: { searched: boolean }) {
+  const [filter] = useFilter();
+  return filterSize(filter) > 0 ? <Summary searched={searched} /> : null;
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
+  suggestions: { gap: 6 },
+  summary: { paddingLeft: 4 },
+  words: { flex: 1 },
+});

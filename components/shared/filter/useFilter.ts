@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { liveFilter } from '@/core/queries/filter';
+import type { Filter } from '@/core/queries/prefs';
+import { usePref, useProject, useProjectState } from '@/components/shared/state/project';
+
+/** The shared filter, less whatever has been deleted, and a way to change it. */
+export function useFilter(): [Filter, (change: Partial<Filter>) => void] {
+  const project = useProject();
+  const stored = usePref('filter');
+  const phases = useProjectState((state) => state.plan.phases);
+  const resources = useProjectState((state) => state.plan.resources);
+  const filter = useMemo(() => liveFilter({ phases, resources }, stored), [phases, resources, stored]);
+  return [filter, (change) => project.setPrefs({ filter: { ...filter, ...change } })];
+}

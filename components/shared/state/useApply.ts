@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Outcome } from '@/core/edits/draft';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { shellMessages } from '@/i18n/messages/shell';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import { dismissToast, showToast, type Notice, type ToastAction } from '@/ui/Toast';
+import { useProject } from './project';
+
+/** Undo and redo, each with a toast that says what it did. */
+export function useHistory(): Record<'undo' | 'redo', () => void> {
+  const project = useProject();
+  const t = useMessages(shellMessages);
+  const common = useMessages(commonMessages);
+  function step(direction: 'undo' | 'redo') {
+    const reverted = project[direction]();
+    if (!reverted) return;
+    haptics.select();
+    dismissToast();
+    const opposite = direction === 'undo' ? 'redo' : 'undo';
+    const text = (direction === 'undo' ? t.undone : t.redone)(reverted.label);
+    const detail = reverted.left ? t.leftAsIs(reverted.left) : undefined;
+    void reverted.saved.then(
+      (saved) =>
+        saved && showToast({ text, detail, actions: [{ label: common[opposite], onPress: () => step(opposite) }] }),
+    );
+  }
+  return { undo: () => step('undo'), redo: () => step('redo') };
+}
+
+/** Calls the handler after each undo, from wherever it comes. */
+export function useOnUndo(handler: () => void): void {
+  const { state } = useProject();
+  const onUndo = useEffectEvent(handler);
+  useEffect(() => state.subscribe((now, before) => now.redoable.length > before.redoable.length && onUndo()), [state]);
+}
+
+export interface ApplyOptions {
+  /** No toast, for an edit whose result is in plain sight. It can still be undone from the top bar. */
+  quiet?: boolean;
+  /** Follows the label in the toast. */
+  detail?: string;
+  /** Offered beside Undo. */
+  action?: ToastAction;
+  above?: Notice['above'];
+}
+
+/**
+ * The one way from an edit to the store. A refusal is shown as a toast; forms check for one first, to show it at the
+ * field. The label names the action, in the past tense, for its toast and for Undo. The toast waits for the write.
+ */
+export function useApply(): (outcome: Outcome, label: string, options?: ApplyOptions) => boolean {
+  const project = useProject();
+  const t = useMessages(commonMessages);
+  const problemText = useProblemText();
+  const { undo } = useHistory();
+  return (outcome, label, { quiet, detail, action, above } = {}) => {
+    if (!outcome.ok) {
+      haptics.refuse();
+      showToast({ text: problemText(outcome.problems[0]!), error: true, above });
+      return false;
+    }
+    if (outcome.changes.length === 0) return true;
+    // The last toast's Undo would now take back this edit rather than its own.
+    dismissToast();
+    const saving = project.commit(outcome.changes, label);
+    const latest = () => project.state.getState().undoable.at(-1);
+    const own = latest();
+    void saving.then((saved) => {
+      if (!saved || quiet || latest() !== own) return;
+      const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
+      showToast({ text: label, detail, actions, above });
+    });
+    return true;
+  };
+}

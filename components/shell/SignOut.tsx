@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { useMessages } from '@/i18n';
+import { accountMessages } from '@/i18n/messages/account';
+import { session } from '@/store/session/current';
+import { ask, useAskToDiscard } from '@/ui/Confirm';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+import { useWorkspace } from '@/components/shared/state/workspace';
+import { openProjectList } from '@/components/shared/state/navigation';
+import { SidebarItem } from './SidebarItem';
+import { hasUnsavedInput, useSession } from '@/components/shared/state/session';
+
+/** For the sidebar: who is signed in, and the way out. */
+export function SignOut() {
+  const t = useMessages(accountMessages);
+  const workspace = useWorkspace();
+  const askToDiscard = useAskToDiscard();
+  const user = useSession((state) => state.stored.account?.user);
+
+  function signOut() {
+    // The next account must not start at this one's project.
+    openProjectList();
+    session.signOut().catch(() => showToast({ text: t.problems.notStored, error: true }));
+  }
+
+  function warnFirst() {
+    if (workspace.unsent === 0) return signOut();
+    ask({
+      title: t.unsentTitle,
+      detail: workspace.hasUnsaved ? t.unsavedDetail : t.unsentDetail,
+      answers: [{ label: t.signOutAnyway, danger: true, onPress: signOut }],
+    });
+  }
+
+  return (
+    <>
+      <SidebarItem
+        label={t.signOut}
+        icon="logout"
+        onPress={() => (hasUnsavedInput() ? askToDiscard(warnFirst) : warnFirst())}
+      />
+      <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.who}>
+        {user?.email ?? user?.displayName}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ who: { paddingHorizontal: 12, paddingBottom: 4 } });

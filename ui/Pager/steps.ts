@@ -1,0 +1,5 @@
+/** Go to the previous and to the next page. The first and the last page each lack one. */
+export interface PageSteps {
+  onPrevious?(): void;
+  onNext?(): void;
+}
