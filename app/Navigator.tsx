@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { ProjectList } from '@/components/screens/projects/ProjectList';
-import { navigation, notePlace, type StackParams } from '@/components/shared/state/navigation';
+import { navigation, updateCurrentRoute, type StackParams } from '@/components/shared/state/navigation';
 import { dismissLayers } from '@/ui/Overlay';
 import { useTheme } from '@/ui/theme';
 import { ProjectRoute } from './routes/ProjectRoute';
@@ -50,7 +50,7 @@ function onStateChange() {
   // A browser's Back changes the screen beneath an open sheet.
   if (key !== lastRouteKey) dismissLayers();
   lastRouteKey = key;
-  notePlace();
+  updateCurrentRoute();
 }
 
 export function Navigator() {

@@ -21,7 +21,7 @@ export function Providers({ children }: { children: ReactNode }) {
   const tags = useDeviceLanguageTags();
   const language = useMemo(() => resolveLanguage(locale, tags), [locale, tags]);
   useEffect(
-    () => describePage({ language: language.locale, dark: theme.dark, ground: theme.accent[2] }),
+    () => describePage({ language: language.locale, dark: theme.dark, background: theme.accent[2] }),
     [language, theme],
   );
   return (

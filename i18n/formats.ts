@@ -16,8 +16,8 @@ const A_SUNDAY: Day = 3;
 
 const yearOf = (day: Day) => new Date(day * MS_PER_DAY).getUTCFullYear();
 
-/** Remembers its results, since Intl is slow on phones and lists ask for the same days again and again. */
-function remembering<Format extends { format(value: number): string }>(create: () => Format, scale = 1) {
+/** Caches its results, since Intl is slow on phones and lists ask for the same days again and again. */
+function cachedFormat<Format extends { format(value: number): string }>(create: () => Format, scale = 1) {
   let format: Format | undefined;
   const texts = new Map<number, string>();
   return (value: number): string => {
@@ -31,9 +31,9 @@ function remembering<Format extends { format(value: number): string }>(create: (
 export function createFormats({ locale, tag, firstWeekday }: Language, thisYear: number) {
   const t = timeMessages[locale];
   const dates = (options: Intl.DateTimeFormatOptions) =>
-    remembering(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }), MS_PER_DAY);
+    cachedFormat(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }), MS_PER_DAY);
   const numbers = (options: Intl.NumberFormatOptions, scale?: number) =>
-    remembering(() => new Intl.NumberFormat(tag, options), scale);
+    cachedFormat(() => new Intl.NumberFormat(tag, options), scale);
 
   const monthDay = dates({ month: 'short', day: 'numeric' });
   const withYear = dates({ year: 'numeric', month: 'short', day: 'numeric' });

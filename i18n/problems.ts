@@ -2,7 +2,7 @@ import type { Problem } from '@/core/model/problems';
 import { problemMessages } from './messages/problems';
 import { useMessages } from '.';
 
-/** Puts a refusal's problem into words. Without a problem there is no message. */
+/** Gives the message for a problem, or undefined without one. */
 export function useProblemText(): {
   (problem: Problem): string;
   (problem: Problem | undefined): string | undefined;

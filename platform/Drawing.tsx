@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 
-export interface Stroke {
+export interface DrawingPath {
   d: string;
   fill: string;
   stroke?: string;
@@ -10,7 +10,7 @@ export interface Stroke {
 const NO_SHRINK = { flexShrink: 0 };
 
 /** A small square picture, such as an icon. Screen readers pass over it. */
-export function Drawing({ size, viewBox, paths }: { size: number; viewBox: string; paths: readonly Stroke[] }) {
+export function Drawing({ size, viewBox, paths }: { size: number; viewBox: string; paths: readonly DrawingPath[] }) {
   return (
     <Svg
       width={size}

@@ -7,7 +7,7 @@ export const coveredProps = (covered: boolean): ViewProps => ({
   collapsable: false,
 });
 
-/** Lets go of the focus before an overlay opens. The result gives it back, where that is wanted. */
+/** Drops the focus before an overlay opens. Returns a function that restores it for keyboard users. */
 export function releaseFocus(): () => void {
   Keyboard.dismiss();
   return () => {};
@@ -15,7 +15,7 @@ export function releaseFocus(): () => void {
 
 export const focusedInput = (): Pick<View, 'measureInWindow'> | null => TextInput.State.currentlyFocusedInput();
 
-/** Keeps the Tab key within a view. The result ends that. */
+/** Keeps the Tab key within a view. Returns a function that releases it. */
 export const trapFocus =
   (_view: View): (() => void) =>
   () => {};

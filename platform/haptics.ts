@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-// A device without a motor may reject, and nobody needs to hear of that.
+// A device without a motor may reject, which is no error to report.
 const impact = (style: ImpactFeedbackStyle) => () => void impactAsync(style).catch(() => {});
 
 export const haptics: Record<'navigate' | 'select' | 'lift' | 'complete' | 'refuse', () => void> = {

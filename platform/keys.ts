@@ -15,7 +15,7 @@ export function useBack(handler: () => void, enabled = true): void {
 }
 
 /**
- * A shortcut such as "mod+z" or "/", where mod is Ctrl or Cmd. It rests while a text field has the focus, unless
+ * A shortcut such as "mod+z" or "/", where mod is Ctrl or Cmd. It is off while a text field has the focus, unless
  * `whileTyping`. React Native gives phones no key events.
  */
 export function useShortcut(

@@ -1,7 +1,7 @@
-/** Has a browser ask before the page is closed while `holds` is true. The result ends that. */
+/** Has a browser ask before the page is closed while `shouldAsk` is true. Returns a function that removes the guard. */
 export const guardClosing =
   (_holds: () => boolean): (() => void) =>
   () => {};
 
 /** Tells a browser the page's language and colours. */
-export function describePage(_page: { language: string; dark: boolean; ground: string }): void {}
+export function describePage(_page: { language: string; dark: boolean; background: string }): void {}

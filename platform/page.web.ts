@@ -1,14 +1,14 @@
 import type * as Native from './page';
 
-export const guardClosing: typeof Native.guardClosing = (holds) => {
-  const listener = (event: BeforeUnloadEvent) => holds() && event.preventDefault();
+export const guardClosing: typeof Native.guardClosing = (shouldAsk) => {
+  const listener = (event: BeforeUnloadEvent) => shouldAsk() && event.preventDefault();
   addEventListener('beforeunload', listener);
   return () => removeEventListener('beforeunload', listener);
 };
 
-export const describePage: typeof Native.describePage = ({ language, dark, ground }) => {
+export const describePage: typeof Native.describePage = ({ language, dark, background }) => {
   const root = document.documentElement;
   root.lang = language;
   root.style.colorScheme = dark ? 'dark' : 'light';
-  root.style.background = ground;
+  root.style.background = background;
 };

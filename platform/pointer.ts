@@ -10,8 +10,8 @@ export const DRAGS_BY_MOUSE: boolean = false;
 /** Call as a drag ends. A browser would otherwise go on to click whatever the drag began on. */
 export function swallowClick(): void {}
 
-/** Keeps a browser from scrolling under a touch on the view while `holds` is true. Phones do so by themselves. */
+/** Keeps a browser from scrolling under a touch on the view while `isLocked` is true. Phones do so by themselves. */
 export function useScrollLock(_view: RefObject<View | null>, _holds: () => boolean): void {}
 
-/** Hears each turn of a mouse wheel, or stroke on a trackpad, once. */
+/** Calls `onTurn` once for each turn of a mouse wheel, or stroke on a trackpad. */
 export function useWheel(_view: RefObject<View | null>, _onTurn: (axis: 'x' | 'y', step: 1 | -1) => void): void {}

@@ -6,7 +6,7 @@ export const SCROLLS_VERTICALLY: typeof Native.SCROLLS_VERTICALLY = { touchActio
 
 export const DRAGS_BY_MOUSE: typeof Native.DRAGS_BY_MOUSE = true;
 
-/** A drag that no click follows must not cost a later one. */
+/** If no click follows the drag within this time, the next one is let through. */
 const CLICK_WITHIN_MS = 100;
 
 export const swallowClick: typeof Native.swallowClick = () => {
@@ -32,8 +32,8 @@ function useListener<Type extends 'touchmove' | 'wheel'>(
   }, [view, type, passive]);
 }
 
-export const useScrollLock: typeof Native.useScrollLock = (view, holds) =>
-  useListener(view, 'touchmove', false, (event) => holds() && event.cancelable && event.preventDefault());
+export const useScrollLock: typeof Native.useScrollLock = (view, isLocked) =>
+  useListener(view, 'touchmove', false, (event) => isLocked() && event.cancelable && event.preventDefault());
 
 /** Events closer together than this belong to one turn, as do those of a trackpad's run-out. */
 const TURN_GAP_MS = 120;

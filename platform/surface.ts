@@ -7,12 +7,12 @@ export const DRAW_AHEAD: number = 260;
 /** Whether there is a mouse and no touch screen, so that targets may be smaller than a thumb. */
 export const hasOnlyMouse = (): boolean => false;
 
-/** For a view that shows a part of something larger. */
-export const PORTHOLE: ViewStyle = { overflow: 'hidden' };
+/** Clips a view's content, which is larger than the view. */
+export const CLIPPED: ViewStyle = { overflow: 'hidden' };
 /** For a view whose transform changes on every frame. */
-export const MOVING: ViewStyle = {};
+export const MOVES_EVERY_FRAME: ViewStyle = {};
 /** For a layer that touches pass through, on which a screen reader must still find controls. */
-export const SEE_THROUGH: ViewStyle = { pointerEvents: 'box-none' };
+export const PASS_TOUCHES: ViewStyle = { pointerEvents: 'box-none' };
 
 export interface SurfaceInput {
   scrollBy(x: number, y: number): void;

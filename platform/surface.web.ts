@@ -7,11 +7,14 @@ export const DRAW_AHEAD: typeof Native.DRAW_AHEAD = 0;
 export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-pointer: coarse)').matches;
 
 // Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
-export const PORTHOLE: typeof Native.PORTHOLE = { contain: 'strict' } as ViewStyle;
+export const CLIPPED: typeof Native.CLIPPED = { contain: 'strict' } as ViewStyle;
 // Chromium sorts the whole page into layers again after each move, unless the view has an animation, even one at rest.
-export const MOVING: typeof Native.MOVING = { willChange: 'transform', animation: 'at-rest 1s 1s paused' } as ViewStyle;
+export const MOVES_EVERY_FRAME: typeof Native.MOVES_EVERY_FRAME = {
+  willChange: 'transform',
+  animation: 'at-rest 1s 1s paused',
+} as ViewStyle;
 // It is inherited here, and controls undo it.
-export const SEE_THROUGH: typeof Native.SEE_THROUGH = { pointerEvents: 'none' };
+export const PASS_TOUCHES: typeof Native.PASS_TOUCHES = { pointerEvents: 'none' };
 
 const LINE = 40;
 /** A notch of a mouse wheel is far larger than a step of a trackpad's pinch. */

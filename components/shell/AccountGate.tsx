@@ -28,7 +28,7 @@ function SessionFailed() {
   const common = useMessages(commonMessages);
   return (
     <Empty icon="error" title={t.sessionFailed} hint={shell.loadFailedHint}>
-      <Button large look="solid" label={common.retry} onPress={() => void session.load()} />
+      <Button large variant="solid" label={common.retry} onPress={() => void session.load()} />
     </Empty>
   );
 }

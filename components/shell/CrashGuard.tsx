@@ -11,7 +11,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   const common = useMessages(commonMessages);
   return (
     <Empty icon="error" title={t.crashed} hint={t.crashedHint}>
-      <Button large look="solid" label={common.retry} onPress={() => resetErrorBoundary()} />
+      <Button large variant="solid" label={common.retry} onPress={() => resetErrorBoundary()} />
     </Empty>
   );
 }

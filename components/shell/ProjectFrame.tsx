@@ -6,8 +6,8 @@ import { timeMessages } from '@/i18n/messages/time';
 import { useShortcut } from '@/platform/keys';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
-import { UNCOVERED } from '@/ui/Overlay';
-import { useIsSideways, useIsWide } from '@/ui/theme';
+import { UNLESS_COVERED } from '@/ui/Overlay';
+import { useIsLandscapePhone, useIsWide } from '@/ui/theme';
 import { ExceptionsNotice } from '@/components/shared/batch/ExceptionsNotice';
 import { SelectionBar } from '@/components/shared/batch/SelectionBar';
 import { useSelectionMode } from '@/components/shared/batch/useSelectionMode';
@@ -23,9 +23,9 @@ function HistoryButtons() {
   const { undo, redo } = useHistory();
   const canUndo = useProjectState((state) => state.undoable.length > 0);
   const canRedo = useProjectState((state) => state.redoable.length > 0);
-  useShortcut('mod+z', undo, UNCOVERED);
-  useShortcut('mod+shift+z', redo, UNCOVERED);
-  useShortcut('mod+y', redo, UNCOVERED);
+  useShortcut('mod+z', undo, UNLESS_COVERED);
+  useShortcut('mod+shift+z', redo, UNLESS_COVERED);
+  useShortcut('mod+y', redo, UNLESS_COVERED);
   return (
     <>
       <IconButton icon="undo" label={t.undo} disabled={!canUndo} onPress={undo} />
@@ -34,7 +34,7 @@ function HistoryButtons() {
   );
 }
 
-/** What stands round each view of a project: the top bar and, on phones, the tabs. */
+/** The frame of each view of a project: the top bar and, on phones, the tabs. */
 export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode }) {
   const t = useMessages(shellMessages);
   const time = useMessages(timeMessages);
@@ -43,7 +43,7 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
   const zone = useForeignZone();
   const wide = useIsWide();
   // A phone on its side has width to spare, and no height.
-  const tabsInBar = useIsSideways();
+  const tabsInBar = useIsLandscapePhone();
   const selecting = useSelectionMode(tab);
   return (
     <Screen

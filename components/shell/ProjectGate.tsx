@@ -17,7 +17,7 @@ function Missing() {
   const t = useMessages(shellMessages);
   return (
     <Empty icon="folderOpen" title={t.projectMissing} hint={t.projectMissingHint}>
-      <Button large look="solid" label={t.projects} onPress={openProjectList} />
+      <Button large variant="solid" label={t.projects} onPress={openProjectList} />
     </Empty>
   );
 }

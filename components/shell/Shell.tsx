@@ -6,11 +6,11 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { coveredProps } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
-import { KeyboardRoom } from '@/ui/Layout/KeyboardRoom';
+import { KeyboardAvoider } from '@/ui/Layout/KeyboardAvoider';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { dismissToast } from '@/ui/Toast';
 import { PANEL_BORDER, PANEL_INSET, SIDEBAR_WIDTH } from '@/components/shared/layout/panel';
-import { setDrawerOpen, usePlace } from '@/components/shared/state/navigation';
+import { setDrawerOpen, useCurrentRoute } from '@/components/shared/state/navigation';
 import { Sidebar } from './Sidebar';
 
 /** The sidebar and the inset panel in wide windows; a drawer beside an edge-to-edge panel on phones. */
@@ -19,7 +19,7 @@ export function Shell({ children }: { children: ReactNode }) {
   const { accent } = useTheme();
   const wide = useIsWide();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const open = usePlace((place) => place.drawerOpen) && !wide;
+  const open = useCurrentRoute((route) => route.drawerOpen) && !wide;
   useBack(() => setDrawerOpen(false), open);
   // A toast would lie on the drawer's last items.
   useEffect(() => void (open && dismissToast()), [open]);
@@ -30,7 +30,7 @@ export function Shell({ children }: { children: ReactNode }) {
     borderColor: accent[5],
   };
   return (
-    <KeyboardRoom style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoider style={[styles.fill, { backgroundColor: accent[2], paddingLeft: left, paddingRight: right }]}>
       <Drawer
         open={open}
         onOpen={() => setDrawerOpen(true)}
@@ -55,7 +55,7 @@ export function Shell({ children }: { children: ReactNode }) {
           {children}
         </View>
       </Drawer>
-    </KeyboardRoom>
+    </KeyboardAvoider>
   );
 }
 

@@ -7,7 +7,7 @@ import type { ProjectStore } from '@/store/project-store';
 import { Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Text } from '@/ui/Text';
-import { useIsLow, useIsWide } from '@/ui/theme';
+import { useIsShortWindow, useIsWide } from '@/ui/theme';
 import { SignOut } from './SignOut';
 import { useLiveProjects } from '@/components/shared/state/workspace';
 import { SyncBadge } from '@/components/shared/layout/SyncBadge';
@@ -18,7 +18,7 @@ import {
   openSettings,
   TAB_ICONS,
   TABS,
-  usePlace,
+  useCurrentRoute,
   type Tab,
 } from '@/components/shared/state/navigation';
 import { PreferencesSheet } from '@/components/shared/layout/PreferencesSheet';
@@ -31,7 +31,7 @@ const openPreferences = () => present(<PreferencesSheet />);
 
 function TabItem({ projectId, tab }: { projectId: string; tab: Tab }) {
   const t = useMessages(shellMessages);
-  const active = usePlace((place) => place.screen === tab);
+  const active = useCurrentRoute((route) => route.screen === tab);
   const open = useCallback(() => openProject(projectId, tab), [projectId, tab]);
   return (
     <SidebarItem role="tab" label={t.tabs[tab]} icon={TAB_ICONS[tab][active ? 1 : 0]} active={active} onPress={open} />
@@ -40,7 +40,7 @@ function TabItem({ projectId, tab }: { projectId: string; tab: Tab }) {
 
 function OpenProject({ project }: { project: ProjectStore }) {
   const t = useMessages(shellMessages);
-  const inSettings = usePlace((place) => place.screen === 'settings');
+  const inSettings = useCurrentRoute((route) => route.screen === 'settings');
   return (
     <View>
       <Text variant="label" tone="accent" numberOfLines={2} style={styles.section}>
@@ -72,10 +72,10 @@ export const Sidebar = memo(function Sidebar() {
   const t = useMessages(shellMessages);
   const wide = useIsWide();
   const projects = useLiveProjects();
-  const projectId = usePlace((place) => place.projectId);
+  const projectId = useCurrentRoute((route) => route.projectId);
   const open = projects.find((project) => project.id === projectId);
   // Fixed parts would leave a phone on its side no room for the views.
-  const low = useIsLow();
+  const low = useIsShortWindow();
   const foot = (
     <>
       {wide && (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface SidebarItemProps {
@@ -32,7 +32,7 @@ export const SidebarItem = memo(function SidebarItem({ label, icon, active, role
 
 const styles = StyleSheet.create({
   item: {
-    minHeight: TOUCH + 2,
+    minHeight: TOUCH_TARGET + 2,
     paddingHorizontal: 12,
     borderRadius: 15,
     flexDirection: 'row',

@@ -1,10 +1,10 @@
 import type { Task } from '../plan/plan';
 import { isWorkDay, type Calendar } from '../time/calendar';
 import { DAY, dayOf, lastDayOf, type Day } from '../time/wall';
-import { overlap, packLanes, type Stretch } from './lanes';
+import { overlap, packLanes, type Interval } from './lanes';
 
 /** A task's share of one day, in minutes after midnight. */
-export interface Part extends Stretch {
+export interface DayPart extends Interval {
   task: Task;
   /** The task starts in this part. */
   first: boolean;
@@ -19,7 +19,7 @@ export const occupies = (calendar: Calendar, task: Task, day: Day): boolean =>
   (task.durationMode === 'elapsed' || isWorkDay(calendar, day) || day === dayOf(task.start) || day === lastDayOf(task));
 
 /** The day's parts, by start and then the longer first. A task in working time fills only working hours. */
-export function partsOn(calendar: Calendar, tasks: readonly Task[], day: Day): Part[] {
+export function partsOn(calendar: Calendar, tasks: readonly Task[], day: Day): DayPart[] {
   return tasks
     .filter((task) => occupies(calendar, task, day))
     .map((task) => {
@@ -33,7 +33,7 @@ export function partsOn(calendar: Calendar, tasks: readonly Task[], day: Day): P
 }
 
 /** The day's stretches outside working time. */
-export function timeOff(calendar: Calendar, day: Day): Stretch[] {
+export function timeOff(calendar: Calendar, day: Day): Interval[] {
   if (!isWorkDay(calendar, day)) return [{ from: 0, to: DAY }];
   return [
     { from: 0, to: calendar.opens },
@@ -42,26 +42,26 @@ export function timeOff(calendar: Calendar, day: Day): Stretch[] {
 }
 
 /** A part as it is drawn on the hour grid. `left` and `width` are shares of the grid's width. */
-export interface Block extends Part {
+export interface Block extends DayPart {
   left: number;
   width: number;
 }
 
 /** The task neither starts nor ends on the day. */
-export const passesThrough = (part: Part): boolean => !part.first && !part.last;
+export const passesThrough = (part: DayPart): boolean => !part.first && !part.last;
 
 /**
  * Sets overlapping parts side by side, in at most so many lanes, each drawn at least `shortest` minutes long. Where
  * lanes run out, the task to `keep` comes first, and tasks that only pass through the day come last.
  */
 export function layOutDay(
-  parts: readonly Part[],
+  parts: readonly DayPart[],
   { mostLanes, shortest, keep }: { mostLanes: number; shortest: number; keep?: string },
-): { blocks: Block[]; hidden: Part[] } {
+): { blocks: Block[]; hidden: DayPart[] } {
   const drawn = parts.map((part) => ({ ...part, to: Math.max(part.to, part.from + shortest) }));
   let { lanes, left: hidden } = packLanes(drawn, mostLanes);
   if (hidden.length) {
-    const rank = (part: Part) => (part.task.id === keep ? 0 : passesThrough(part) ? 2 : 1);
+    const rank = (part: DayPart) => (part.task.id === keep ? 0 : passesThrough(part) ? 2 : 1);
     drawn.sort((a, b) => rank(a) - rank(b));
     ({ lanes, left: hidden } = packLanes(drawn, mostLanes));
   }

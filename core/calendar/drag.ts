@@ -7,7 +7,7 @@ import { dayOf, lastDayOf } from '../time/wall';
 
 export const STEP_MINUTES = 15;
 
-/** What a finger has taken hold of: a block's body, or its bottom edge. */
+/** Whether a block is dragged by its body or by its bottom edge. */
 export type Grip = 'move' | 'resize';
 
 /** A drag's distance in whole steps. A resize stops where one step of the task is left. */

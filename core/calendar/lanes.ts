@@ -1,13 +1,13 @@
 /** From `from` up to, but not including, `to`. */
-export interface Stretch {
+export interface Interval {
   from: number;
   to: number;
 }
 
-export const overlap = (a: Stretch, b: Stretch): boolean => a.from < b.to && b.from < a.to;
+export const overlap = (a: Interval, b: Interval): boolean => a.from < b.to && b.from < a.to;
 
-/** Puts each item, in the order given, into the first lane where it overlaps none. Those without a lane are left. */
-export function packLanes<Item extends Stretch>(
+/** Puts each item in turn into the first lane where it overlaps none. Those that fit no lane are returned apart. */
+export function packLanes<Item extends Interval>(
   items: readonly Item[],
   most: number,
 ): { lanes: Item[][]; left: Item[] } {

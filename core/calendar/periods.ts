@@ -3,7 +3,7 @@ import { DAY, dayOf, FIRST_WALL, fromDayjs, LAST_WALL, toDayjs, weekdayOf, type 
 
 /** What the calendar shows: one day, or the month that a day lies in. */
 export interface Period {
-  form: 'month' | 'day';
+  kind: 'month' | 'day';
   day: Day;
 }
 
@@ -29,15 +29,15 @@ export const weekStart = (day: Day, firstWeekday: number): Day => day - ((weekda
 
 export const dayOfMonth = (day: Day): number => toDayjs(day * DAY).date();
 
-export const periodOf = (form: Period['form'], day: Day): Period => ({
-  form,
-  day: form === 'month' ? monthStart(day) : day,
+export const periodOf = (kind: Period['kind'], day: Day): Period => ({
+  kind,
+  day: kind === 'month' ? monthStart(day) : day,
 });
 
 /** The period before or after, unless that lies outside the supported years. */
-export function stepPeriod({ form, day }: Period, step: number): Period | undefined {
-  const next = form === 'month' ? monthStart(day, step) : day + step;
-  return isSupportedDay(next) ? { form, day: next } : undefined;
+export function stepPeriod({ kind, day }: Period, step: number): Period | undefined {
+  const next = kind === 'month' ? monthStart(day, step) : day + step;
+  return isSupportedDay(next) ? { kind, day: next } : undefined;
 }
 
 function readDay(text: string): Day | undefined {
@@ -45,11 +45,11 @@ function readDay(text: string): Day | undefined {
   return reading && !reading.hasTime && isSupportedDay(dayOf(reading.wall)) ? dayOf(reading.wall) : undefined;
 }
 
-/** Whatever cannot be read gives this month. */
+/** Missing or invalid params give the current month. */
 export function readPeriod(params: PeriodParams | undefined, today: Day): Period {
   const day = readDay(String(params?.day));
-  return day === undefined ? periodOf('month', readDay(`${params?.month}-01`) ?? today) : { form: 'day', day };
+  return day === undefined ? periodOf('month', readDay(`${params?.month}-01`) ?? today) : { kind: 'day', day };
 }
 
-export const periodParams = ({ form, day }: Period): PeriodParams =>
-  form === 'day' ? { day: dayIso(day) } : { month: dayIso(day).slice(0, 7) };
+export const periodParams = ({ kind, day }: Period): PeriodParams =>
+  kind === 'day' ? { day: dayIso(day) } : { month: dayIso(day).slice(0, 7) };

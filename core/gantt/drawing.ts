@@ -1,6 +1,6 @@
 import { taskColour } from '../model/colours';
 import type { Task } from '../plan/plan';
-import { BAR_HEIGHT, barOf, type Extent, type Layout } from './layout';
+import { BAR_HEIGHT, barOf, type PixelSpan, type Layout } from './layout';
 
 /** A rectangle of the chart that is drawn as one picture. Its paths count from its own corner. */
 export interface Tile {
@@ -39,7 +39,7 @@ const diamond = (x: number, y: number) =>
   `M${tenths(x)} ${y - HALF}l${HALF} ${HALF}l-${HALF} ${HALF}l-${HALF} -${HALF}Z`;
 
 /** A tick or a pause sign, so that colour alone does not tell the status. */
-function sign({ status }: Task, x: number, y: number): string {
+function statusGlyph({ status }: Task, x: number, y: number): string {
   if (status === 'complete') return `M${tenths(x - 3.5)} ${y}l2.5 2.5l4.5 -5`;
   return status === 'onHold' ? `M${tenths(x - 2)} ${y - 3}v6m4 0v-6` : '';
 }
@@ -71,22 +71,26 @@ export function barPaths({ rows }: Layout, tile: Tile): BarPaths {
       if (reached > from) shape.done += pill(from, to, y, reached);
     }
     if (right - left < 11 || left < -BLEED) return;
-    paths[task.status === 'complete' ? 'ticks' : 'pauses'] += sign(task, Math.min(left + HALF, (left + right) / 2), y);
+    paths[task.status === 'complete' ? 'ticks' : 'pauses'] += statusGlyph(
+      task,
+      Math.min(left + HALF, (left + right) / 2),
+      y,
+    );
   });
   return paths;
 }
 
 /** How far a link stands off a bar's start. */
-const STANDOFF = 11;
+const LINK_GAP = 11;
 const BEND = 5;
 /** Long lines carry an arrowhead at this interval, so that their direction shows while both ends are out of sight. */
 const ARROW_INTERVAL = 180;
 
 /** A link runs from the parent's start along the upright at `x`, and into the child's start. */
-export function routeOf(parent: Extent, child: Extent): { x: number; fromSide: boolean } {
+export function routeOf(parent: PixelSpan, child: PixelSpan): { x: number; fromSide: boolean } {
   const under = parent.left + Math.min(HALF, (parent.right - parent.left) / 2);
-  const fromSide = child.left < under + STANDOFF;
-  return { x: fromSide ? Math.min(parent.left, child.left) - STANDOFF : under, fromSide };
+  const fromSide = child.left < under + LINK_GAP;
+  return { x: fromSide ? Math.min(parent.left, child.left) - LINK_GAP : under, fromSide };
 }
 
 /** The multiples of the interval between two positions, clear of both, on a side of a tile. */
@@ -115,12 +119,12 @@ export function linkPaths(
   { rows, parentRows }: Layout,
   links: readonly number[],
   tile: Tile,
-  litRow = -1,
-): { plain: string; lit: string } {
+  highlightedRow = -1,
+): { plain: string; highlighted: string } {
   const { firstRow, rowCount, rowHeight, width, zoom } = tile;
   const height = rowCount * rowHeight;
   // Siblings share their upright, which is then drawn once.
-  const [plain, lit] = [new Set<string>(), new Set<string>()];
+  const [plain, highlighted] = [new Set<string>(), new Set<string>()];
   const passing = new Set<number>();
   const yOf = (row: number) => Math.floor((row - firstRow + 0.5) * rowHeight) + 0.5;
   for (const row of links) {
@@ -128,15 +132,15 @@ export function linkPaths(
     const [parent, child] = [barOf(rows[parentRow]!, zoom), barOf(rows[row]!, zoom)];
     const route = routeOf(parent, child);
     const x = Math.floor(route.x - tile.left) + 0.5;
-    const isLit = row === litRow || parentRow === litRow;
+    const isHighlighted = row === highlightedRow || parentRow === highlightedRow;
     // A highlighted bar has a ring round it.
-    const tip = child.left - tile.left - (isLit ? 5 : 1.5);
+    const tip = child.left - tile.left - (isHighlighted ? 5 : 1.5);
     if (x > width + BEND || Math.max(tip, parent.left - tile.left) < -BEND) continue;
-    const parts = isLit ? lit : plain;
+    const parts = isHighlighted ? highlighted : plain;
     const down = row > parentRow ? 1 : -1;
     const [fromY, toY, near] = [yOf(parentRow), yOf(row), cut(x, width)];
     // Sorted by name, a large plan has a thousand links that only pass through, on far fewer uprights.
-    if (!isLit && Math.min(fromY, toY) < -2 * BLEED && Math.max(fromY, toY) > height + 2 * BLEED) {
+    if (!isHighlighted && Math.min(fromY, toY) < -2 * BLEED && Math.max(fromY, toY) > height + 2 * BLEED) {
       if (x < -BEND || passing.has(x + down / 4)) continue;
       passing.add(x + down / 4);
     }
@@ -157,5 +161,5 @@ export function linkPaths(
       for (const stop of arrowStops(x, tip, tile.left, width)) parts.add(`M${stop - 3} ${toY - 3}l3 3l-3 3`);
     }
   }
-  return { plain: [...plain].join(''), lit: [...lit].join('') };
+  return { plain: [...plain].join(''), highlighted: [...highlighted].join('') };
 }

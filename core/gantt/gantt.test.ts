@@ -95,7 +95,7 @@ describe('bars', () => {
   test('a link is drawn with its direction where neither end is, and nowhere else', () => {
     const middle = linesOf(layout, tileAt('2027-03-01', 20));
     expect(middle.plain).toMatch(/^M10.5 -40V480(M7.5 \d+l3 3l3 -3)+$/);
-    expect(linesOf(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', lit: middle.plain });
+    expect(linesOf(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', highlighted: middle.plain });
     expect(linesOf(layout, tileAt('2027-04-01', 20)).plain).toBe('');
     const upward = layOut(plan, [...plan.tasks].reverse());
     expect(linesOf(upward, tileAt('2027-03-01', 20)).plain).toContain('l3 -3l3 3');

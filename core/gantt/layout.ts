@@ -25,7 +25,7 @@ export function layOut(plan: Pick<Plan, 'tasks' | 'outline'>, rows: readonly Tas
 }
 
 /** A stretch of the time axis, in pixels. */
-export interface Extent {
+export interface PixelSpan {
   left: number;
   right: number;
 }
@@ -34,7 +34,7 @@ export const BAR_HEIGHT = 20;
 const LEAST_WIDTH = 6;
 
 /** Short bars are widened to stay visible, in such a way that a longer task always has a longer bar. */
-export function barOf(task: Pick<Task, 'start' | 'end' | 'milestone'>, zoom: number): Extent {
+export function barOf(task: Pick<Task, 'start' | 'end' | 'milestone'>, zoom: number): PixelSpan {
   const left = xOf(task.start, zoom);
   if (task.milestone) return { left: left - BAR_HEIGHT / 2, right: left + BAR_HEIGHT / 2 };
   const width = xOf(task.end - task.start, zoom);
@@ -42,5 +42,5 @@ export function barOf(task: Pick<Task, 'start' | 'end' | 'milestone'>, zoom: num
 }
 
 /** Where a bar lies from a view: −1 before it, 1 after it, 0 if some of it shows. */
-export const sideOf = (bar: Extent, view: Extent): -1 | 0 | 1 =>
+export const sideOf = (bar: PixelSpan, view: PixelSpan): -1 | 0 | 1 =>
   bar.right <= view.left ? -1 : bar.left >= view.right ? 1 : 0;

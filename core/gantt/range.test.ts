@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blocksOver, holds, rangeToDraw } from './range';
+import { blocksOver, contains, rangeToDraw } from './range';
 
 const viewAt = (from) => [from, from + 100];
 
@@ -11,7 +11,7 @@ test('what is drawn holds the view and its spare, and never more than the lead b
       for (const move of moves) {
         const view = viewAt(before.view[0] + move);
         const drawn = rangeToDraw(view, spare, 40, before);
-        expect(holds(drawn, view, spare)).toBe(true);
+        expect(contains(drawn, view, spare)).toBe(true);
         expect(drawn[1] - drawn[0]).toBeLessThanOrEqual(100 + 2 * spare + 40);
         before = { view, drawn };
       }

@@ -2,7 +2,7 @@
 export type Range = readonly [from: number, to: number];
 
 /** Whether the outer range holds the inner, with this much to spare on each side. */
-export function holds(outer: Range, inner: Range, spare: number): boolean {
+export function contains(outer: Range, inner: Range, spare: number): boolean {
   'worklet';
   return outer[0] <= inner[0] - spare && outer[1] >= inner[1] + spare;
 }
@@ -15,7 +15,7 @@ export function rangeToDraw(view: Range, spare: number, lead: number, before?: {
   'worklet';
   const [from, to] = view;
   const moved = before ? (from + to - before.view[0] - before.view[1]) / 2 : 0;
-  if (before && moved === 0 && holds(before.drawn, view, spare)) return before.drawn;
+  if (before && moved === 0 && contains(before.drawn, view, spare)) return before.drawn;
   const ahead = Math.abs(moved) > to - from ? 0 : lead;
   return [from - spare - (moved < 0 ? ahead : 0), to + spare + (moved > 0 ? ahead : 0)];
 }

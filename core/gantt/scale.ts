@@ -3,38 +3,38 @@ import type { ViewPrefs } from '../queries/prefs';
 import { isWorkDay, type Calendar } from '../time/calendar';
 import { DAY, MS_PER_MINUTE, type Day, type Wall } from '../time/wall';
 
-export type Scale = ViewPrefs['ganttScale'];
-export type Unit = Scale | 'year';
+export type GanttScale = ViewPrefs['ganttScale'];
+export type HeaderUnit = GanttScale | 'year';
 
 /** A zoom is in pixels per day. The time axis is the project's wall clock, so every day is equally wide. */
-export const ZOOMS: Record<Scale, number> = { day: 34, week: 15, month: 120 / 30.4375, quarter: 120 / 91.3125 };
+export const ZOOMS: Record<GanttScale, number> = { day: 34, week: 15, month: 120 / 30.4375, quarter: 120 / 91.3125 };
 export const MAX_ZOOM = 240;
-/** The end of a pinch, unless the plan needs less to fit. */
+/** The least zoom, unless the whole plan needs less to fit. */
 export const MIN_ZOOM = 0.5;
 
 export const xOf = (wall: Wall, zoom: number): number => (wall / DAY) * zoom;
 
-export const scaleAt = (zoom: number): Scale =>
+export const scaleAt = (zoom: number): GanttScale =>
   zoom >= 22 ? 'day' : zoom >= 7 ? 'week' : zoom >= 1.6 ? 'month' : 'quarter';
 
 /** A row of the date header: a cell for every `count` units. */
-export interface Tier {
-  unit: Unit;
+export interface HeaderTier {
+  unit: HeaderUnit;
   count: number;
 }
 
 const NARROWEST_YEARS = 44;
-const one = (unit: Unit): Tier => ({ unit, count: 1 });
+const one = (unit: HeaderUnit): HeaderTier => ({ unit, count: 1 });
 
 /** The header's rows. Years have none above them. */
-export function tiersAt(zoom: number): { upper?: Tier; lower: Tier } {
+export function tiersAt(zoom: number): { upper?: HeaderTier; lower: HeaderTier } {
   const scale = scaleAt(zoom);
   if (zoom >= 0.3) return { upper: one(scale === 'day' || scale === 'week' ? 'month' : 'year'), lower: one(scale) };
   const count = [1, 2, 5, 10, 20, 50].find((years) => years * 365 * zoom >= NARROWEST_YEARS) ?? 100;
   return { lower: { unit: 'year', count } };
 }
 
-export interface Cell {
+export interface HeaderCell {
   first: Day;
   /** The first day of the next cell. */
   next: Day;
@@ -42,13 +42,13 @@ export interface Cell {
 
 const MS_PER_DAY = DAY * MS_PER_MINUTE;
 
-/** Its UTC fields are the day's. The header asks on every frame, for which dayjs is too slow. */
+/** A Date whose UTC fields give the day. The header asks on every frame, for which dayjs is too slow. */
 export const dateOf = (day: Day): Date => new Date(day * MS_PER_DAY);
 const firstOfMonth = (months: number): Day => new Date(0).setUTCFullYear(0, months) / MS_PER_DAY;
 
 const MONTHS = { month: 1, quarter: 3, year: 12 };
 
-export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): Cell {
+export function cellAt({ unit, count }: HeaderTier, day: Day, firstWeekday: number): HeaderCell {
   if (unit === 'day') return { first: day, next: day + 1 };
   if (unit === 'week') {
     const first = weekStart(day, firstWeekday);
@@ -61,8 +61,14 @@ export function cellAt({ unit, count }: Tier, day: Day, firstWeekday: number): C
 }
 
 /** The cells that lie between two positions, wholly or in part. */
-export function cellsBetween(tier: Tier, left: number, right: number, zoom: number, firstWeekday: number): Cell[] {
-  const cells: Cell[] = [];
+export function cellsBetween(
+  tier: HeaderTier,
+  left: number,
+  right: number,
+  zoom: number,
+  firstWeekday: number,
+): HeaderCell[] {
+  const cells: HeaderCell[] = [];
   for (let day = Math.floor(left / zoom); day * zoom < right; day = cells.at(-1)!.next) {
     cells.push(cellAt(tier, day, firstWeekday));
   }
@@ -73,8 +79,8 @@ export function cellsBetween(tier: Tier, left: number, right: number, zoom: numb
 const NARROWEST_SHADE = 3;
 
 /** The runs of non-working days between two positions. */
-export function daysOffBetween(calendar: Calendar, left: number, right: number, zoom: number): Cell[] {
-  const runs: Cell[] = [];
+export function daysOffBetween(calendar: Calendar, left: number, right: number, zoom: number): HeaderCell[] {
+  const runs: HeaderCell[] = [];
   if (zoom < NARROWEST_SHADE) return runs;
   for (let day = Math.floor(left / zoom); day * zoom < right; day++) {
     if (isWorkDay(calendar, day)) continue;

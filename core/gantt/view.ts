@@ -1,6 +1,6 @@
 import type { Task } from '../plan/plan';
 import { DAY, type Wall } from '../time/wall';
-import { barOf, sideOf, type Extent, type Layout } from './layout';
+import { barOf, sideOf, type PixelSpan, type Layout } from './layout';
 import { xOf, ZOOMS } from './scale';
 
 /** The room between a bar that is brought into view and the view's edge. */
@@ -10,7 +10,7 @@ export const MARGIN = 24;
  * Where the view's left edge goes to show a bar with its label. If both do not fit it shows the start and, asked
  * `again`, the end and the start in turn. A bar in full view stays where it is.
  */
-export function revealAt(bar: Extent, labelWidth: number, view: Extent, again: boolean): number {
+export function revealAt(bar: PixelSpan, labelWidth: number, view: PixelSpan, again: boolean): number {
   const width = view.right - view.left;
   const shows = (x: number) => x >= view.left && x <= view.right;
   const end = bar.right + Math.min(labelWidth, width - 2 * MARGIN);
@@ -31,7 +31,7 @@ export function fitted({ start, end }: Pick<Layout, 'start' | 'end'>, width: num
 export const todayAt = (now: Wall, zoom: number, width: number): number => xOf(now, zoom) - width / 3;
 
 /** The first of the tasks whose bar shows in a view, or −1. */
-export const firstInView = (tasks: readonly Task[], zoom: number, view: Extent): number =>
+export const firstInView = (tasks: readonly Task[], zoom: number, view: PixelSpan): number =>
   tasks.findIndex((task) => sideOf(barOf(task, zoom), view) === 0);
 
 /** Where the chart opens: at today if one of the top rows is under way about then, else at the first of them. */

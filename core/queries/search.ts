@@ -1,19 +1,19 @@
 import type { Task } from '../plan/plan';
 
 /** Accents in Latin, Greek and Cyrillic, and the optional vowel points of Hebrew and Arabic. */
-const MARKS = /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
+const DIACRITICS = /[\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]/g;
 
 /** Letters that Unicode does not take apart, and the apostrophe that phone keyboards type. */
-const PLAIN: Record<string, string> = { Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H', Œ: 'OE', Æ: 'AE', ẞ: 'SS', '’': "'" };
-const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+const ASCII_FORMS: Record<string, string> = { Ø: 'O', Ł: 'L', Đ: 'D', Ħ: 'H', Œ: 'OE', Æ: 'AE', ẞ: 'SS', '’': "'" };
+const HAS_ASCII_FORM = new RegExp(`[${Object.keys(ASCII_FORMS).join('')}]`, 'g');
 
 /** Upper case is the fold that also joins ß with ss and the two Greek sigmas. */
 export const foldText = (text: string): string =>
   text
     .normalize('NFKD')
-    .replace(MARKS, '')
+    .replace(DIACRITICS, '')
     .toUpperCase()
-    .replace(UNPLAIN, (letter) => PLAIN[letter]!)
+    .replace(HAS_ASCII_FORM, (letter) => ASCII_FORMS[letter]!)
     .replace(/\s\s+|[^\S ]/g, ' ')
     .trim();
 

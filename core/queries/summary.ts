@@ -6,13 +6,13 @@ import { unitMinutes } from '../time/duration';
 import type { Wall } from '../time/wall';
 import { isOverdue } from './filter';
 
-export interface Extent {
+export interface TimeSpan {
   start: Wall;
   end: Wall;
 }
 
 /** From the first start to the last end; null without tasks. */
-export function extentOf(tasks: readonly Task[]): Extent | null {
+export function timeSpanOf(tasks: readonly Task[]): TimeSpan | null {
   if (tasks.length === 0) return null;
   const extent = { start: Infinity, end: -Infinity };
   for (const { start, end } of tasks) {
@@ -34,7 +34,7 @@ export function overallPercent(tasks: readonly Task[]): number {
 }
 
 export interface Summary {
-  extent: Extent | null;
+  extent: TimeSpan | null;
   percent: number;
   byStatus: Record<Status, number>;
   overdue: number;
@@ -49,7 +49,7 @@ export interface Summary {
 /** The dashboard's figures. */
 export function summarise(tasks: readonly Task[], calendar: Calendar, now: Wall): Summary {
   const summary: Summary = {
-    extent: extentOf(tasks),
+    extent: timeSpanOf(tasks),
     percent: overallPercent(tasks),
     byStatus: { notStarted: 0, inProgress: 0, onHold: 0, complete: 0 },
     overdue: 0,

@@ -1,15 +1,15 @@
 import { dayOfMonth, weekStart } from '../calendar/periods';
 import { DAY, dayOf, fromDayjs, toDayjs, type Day } from '../time/wall';
-import type { Range, ReportFormats } from './parts';
+import type { DayRange, ReportFormats } from './parts';
 
 /** A stretch of the date header, from its first day up to but without `to`. */
-export interface Cell {
+export interface AxisCell {
   from: Day;
   to: Day;
   label: string;
 }
 
-interface Scale {
+interface AxisScale {
   /** The mean length of a cell, and the pixels that its label needs. */
   days: number;
   pixels: number;
@@ -17,14 +17,14 @@ interface Scale {
   floor(day: Day): Day;
   label(day: Day): string;
   /** For a cell that is cut too narrow for its label. */
-  shorter?: Scale;
+  shorter?: AxisScale;
 }
 
 const dateOf = (day: Day) => toDayjs(day * DAY);
 const dayLabel = (day: Day) => String(dayOfMonth(day));
 const yearLabel = (day: Day) => String(dateOf(day).year());
 
-function everyMonths(count: number, pixels: number, label: Scale['label']): Scale {
+function everyMonths(count: number, pixels: number, label: AxisScale['label']): AxisScale {
   const floor = (day: Day) => {
     const date = dateOf(day).startOf('month');
     return dayOf(fromDayjs(date.subtract((date.year() * 12 + date.month()) % count, 'month')));
@@ -33,8 +33,8 @@ function everyMonths(count: number, pixels: number, label: Scale['label']): Scal
 }
 
 /** The cells at the edges are cut to the range, and lose their label if it would not fit or would name a day outside. */
-function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Cell[] {
-  const cells: Cell[] = [];
+function cellsOf(scale: AxisScale, { first, last }: DayRange, pixelsPerDay: number): AxisCell[] {
+  const cells: AxisCell[] = [];
   for (let start = scale.floor(first); start <= last;) {
     const next = scale.floor(start + Math.floor(scale.days * 1.5));
     const [from, to] = [Math.max(start, first), Math.min(next, last + 1)];
@@ -50,16 +50,20 @@ function cellsOf(scale: Scale, { first, last }: Range, pixelsPerDay: number): Ce
 }
 
 /** The two tiers of the date header: the finest whose labels fit the width, below a coarser one. */
-export function axisOf(range: Range, width: number, formats: ReportFormats): { upper: Cell[]; lower: Cell[] } {
+export function axisOf(
+  range: DayRange,
+  width: number,
+  formats: ReportFormats,
+): { upper: AxisCell[]; lower: AxisCell[] } {
   const months = everyMonths(1, 27, formats.month);
   const datedMonths = { ...everyMonths(1, 52, (day) => `${formats.month(day)} ${yearLabel(day)}`), shorter: months };
   const years = (count: number) => everyMonths(12 * count, 28, yearLabel);
-  const tiers: [lower: Scale, upper?: Scale][] = [
+  const tiers: [lower: AxisScale, upper?: AxisScale][] = [
     [{ days: 1, pixels: 14, floor: (day) => day, label: dayLabel }, datedMonths],
     [{ days: 7, pixels: 19, floor: (day) => weekStart(day, formats.firstWeekday), label: dayLabel }, datedMonths],
     [months, years(1)],
     [everyMonths(3, 27, formats.month), years(1)],
-    ...[1, 2, 5, 10, 20, 50].map((count): [Scale] => [years(count)]),
+    ...[1, 2, 5, 10, 20, 50].map((count): [AxisScale] => [years(count)]),
   ];
   const pixelsPerDay = width / (range.last + 1 - range.first);
   const [lower, upper] = tiers.find(([{ days, pixels }]) => days * pixelsPerDay >= pixels) ?? tiers.at(-1)!;

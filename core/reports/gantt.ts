@@ -2,14 +2,14 @@ import { taskColour } from '../model/colours';
 import type { Task } from '../plan/plan';
 import { isWorkDay } from '../time/calendar';
 import { DAY, dayOf, lastDayOf, type Wall } from '../time/wall';
-import { axisOf, type Cell } from './axis';
+import { axisOf, type AxisCell } from './axis';
 import { markup, type Html } from './html';
-import { roomOf } from './paper';
-import { detailsOf, DIAMOND, entry, linesOf, sheet, typed, type Material } from './parts';
+import { printableArea } from './paper';
+import { detailsOf, DIAMOND, entry, linesOf, withRepeatedHead, userText, type ReportData } from './parts';
 import { GANTT } from './styles';
 
-export const ganttLegend = ({ words }: Material): Html =>
-  markup`<p class="legend"><span class="bar"><i style="width:60%"></i></span>${words.workDone}${DIAMOND}${words.milestone}</p>`;
+export const ganttLegend = ({ texts }: ReportData): Html =>
+  markup`<p class="legend"><span class="bar"><i style="width:60%"></i></span>${texts.workDone}${DIAMOND}${texts.milestone}</p>`;
 
 /** Halfway to white, so that the dark stripe shows on any colour. Only numbers come out, which is safe in a style. */
 function tint(hex: string): string {
@@ -19,8 +19,8 @@ function tint(hex: string): string {
 
 const percentage = (share: number) => `${Math.round(share * 10_000) / 100}%`;
 
-function heightOf(task: Task, material: Material, width: number): number {
-  const { notes, todos } = detailsOf(task, material);
+function heightOf(task: Task, data: ReportData, width: number): number {
+  const { notes, todos } = detailsOf(task, data);
   const lines = (text: string, room: number) => linesOf(text, room - GANTT.indent, GANTT.font);
   const below = todos.reduce(
     (sum, { text }) => sum + lines(text, width - GANTT.indent),
@@ -30,12 +30,12 @@ function heightOf(task: Task, material: Material, width: number): number {
 }
 
 /** WebKit repeats no table head, so the rows are dealt out to pages here, and each page gets a head of its own. */
-function paginate(material: Material, titleHeight: number): Task[][] {
-  const room = roomOf(material.page);
+function paginate(data: ReportData, titleHeight: number): Task[][] {
+  const room = printableArea(data.page);
   const pages: Task[][] = [[]];
   let used = titleHeight + GANTT.head;
-  for (const task of material.tasks) {
-    const height = heightOf(task, material, room.width);
+  for (const task of data.tasks) {
+    const height = heightOf(task, data, room.width);
     if (used + height > room.height && pages.at(-1)!.length > 0) {
       pages.push([]);
       used = GANTT.head;
@@ -46,8 +46,8 @@ function paginate(material: Material, titleHeight: number): Task[][] {
   return pages;
 }
 
-export function gantt(material: Material, titleHeight: number): Html {
-  const { range, calendar, words, formats } = material;
+export function gantt(data: ReportData, titleHeight: number): Html {
+  const { range, calendar, texts, formats } = data;
   const days = range.last + 1 - range.first;
   const shareAt = (wall: Wall) => Math.min(Math.max((wall / DAY - range.first) / days, 0), 1);
 
@@ -66,23 +66,23 @@ export function gantt(material: Material, titleHeight: number): Html {
     markup`<div class="name">${name}</div><div class="date">${start}</div><div class="date">${end}</div><div class="state">${state}</div><div class="chart">${chart}</div>`;
   const row = (task: Task) =>
     columns(
-      typed(task.name),
+      userText(task.name),
       formats.numericDate(dayOf(task.start)),
       formats.numericDate(lastDayOf(task)),
-      task.status === 'inProgress' ? formats.percent(task.percent) : words.statuses[task.status],
+      task.status === 'inProgress' ? formats.percent(task.percent) : texts.statuses[task.status],
       mark(task),
     );
 
-  const { upper, lower } = axisOf(range, roomOf(material.page).width * GANTT.chart, formats);
-  const place = ({ from, to }: Cell) => `width:${percentage((to - from) / days)}`;
-  const tier = (cells: Cell[]) =>
-    markup`<div class="tier">${cells.map((cell) => markup`<span style="${place(cell)}">${cell.label}</span>`)}</div>`;
-  const head = columns(words.task, words.start, words.end, words.status, markup`${tier(upper)}${tier(lower)}`);
-  const isFree = ({ from }: Cell) => lower.length === days && !isWorkDay(calendar, from);
+  const { upper, lower } = axisOf(range, printableArea(data.page).width * GANTT.chart, formats);
+  const widthOf = ({ from, to }: AxisCell) => `width:${percentage((to - from) / days)}`;
+  const tier = (cells: AxisCell[]) =>
+    markup`<div class="tier">${cells.map((cell) => markup`<span style="${widthOf(cell)}">${cell.label}</span>`)}</div>`;
+  const head = columns(texts.task, texts.start, texts.end, texts.status, markup`${tier(upper)}${tier(lower)}`);
+  const isFree = ({ from }: AxisCell) => lower.length === days && !isWorkDay(calendar, from);
   const grid = markup`<div class="grid">${lower.map(
-    (cell) => markup`<i${isFree(cell) && markup` class="free"`} style="${place(cell)}"></i>`,
+    (cell) => markup`<i${isFree(cell) && markup` class="free"`} style="${widthOf(cell)}"></i>`,
   )}</div>`;
-  return markup`${paginate(material, titleHeight).map((tasks) =>
-    sheet(head, [grid, ...tasks.map((task) => entry(task, row(task), material))]),
+  return markup`${paginate(data, titleHeight).map((tasks) =>
+    withRepeatedHead(head, [grid, ...tasks.map((task) => entry(task, row(task), data))]),
   )}`;
 }

@@ -1,12 +1,12 @@
 import type { Task } from '../plan/plan';
 import { dayOf, lastDayOf } from '../time/wall';
 import { markup, type Html } from './html';
-import { daysText, DIAMOND, entry, sheet, statusText, tickBox, typed, type Material } from './parts';
+import { daysText, DIAMOND, entry, withRepeatedHead, statusText, tickBox, userText, type ReportData } from './parts';
 
-const nameCell = (task: Task) => markup`<div class="name">${task.milestone && DIAMOND}${typed(task.name)}</div>`;
+const nameCell = (task: Task) => markup`<div class="name">${task.milestone && DIAMOND}${userText(task.name)}</div>`;
 
-export function tasksAndNotes(material: Material): Html {
-  const { tasks, words, formats } = material;
+export function tasksAndNotes(data: ReportData): Html {
+  const { tasks, texts, formats } = data;
   const when = (day: number, time: string) =>
     markup`<div class="when">${formats.dateWithYear(day)} <small>${time}</small></div>`;
   const row = (task: Task) =>
@@ -15,23 +15,23 @@ export function tasksAndNotes(material: Material): Html {
       when(dayOf(task.start), formats.time(task.start)),
       when(lastDayOf(task), formats.endTime(task)),
     ]}<div class="length">${
-      task.milestone ? words.milestone : formats.duration(task.durationValue, task.durationUnit)
-    }</div><div class="state">${statusText(task, material)}</div>`;
-  return sheet(
-    markup`<div class="name">${words.task}</div><div class="when">${words.start}</div><div class="when">${words.end}</div><div class="length">${words.duration}</div><div class="state">${words.status}</div>`,
-    tasks.map((task) => entry(task, row(task), material)),
+      task.milestone ? texts.milestone : formats.duration(task.durationValue, task.durationUnit)
+    }</div><div class="state">${statusText(task, data)}</div>`;
+  return withRepeatedHead(
+    markup`<div class="name">${texts.task}</div><div class="when">${texts.start}</div><div class="when">${texts.end}</div><div class="length">${texts.duration}</div><div class="state">${texts.status}</div>`,
+    tasks.map((task) => entry(task, row(task), data)),
   );
 }
 
-export function todoList(material: Material): Html {
-  const { tasks, words, formats } = material;
+export function todoList(data: ReportData): Html {
+  const { tasks, texts, formats } = data;
   const row = (task: Task) =>
     markup`${tickBox(task.status === 'complete')}${nameCell(task)}<div class="days">${daysText(
       { first: dayOf(task.start), last: lastDayOf(task) },
       formats,
-    )}</div><div class="state">${statusText(task, material)}</div>`;
-  return sheet(
-    markup`<div class="name">${words.task}</div><div class="days">${words.start} – ${words.end}</div><div class="state">${words.status}</div>`,
-    tasks.map((task) => entry(task, row(task), material)),
+    )}</div><div class="state">${statusText(task, data)}</div>`;
+  return withRepeatedHead(
+    markup`<div class="name">${texts.task}</div><div class="days">${texts.start} – ${texts.end}</div><div class="state">${texts.status}</div>`,
+    tasks.map((task) => entry(task, row(task), data)),
   );
 }

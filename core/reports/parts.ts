@@ -1,14 +1,14 @@
 import type { Locale, Status } from '../model/records';
 import type { Task, Todo } from '../plan/plan';
-import type { Extent } from '../queries/summary';
+import type { TimeSpan } from '../queries/summary';
 import type { Calendar } from '../time/calendar';
 import type { DurationUnit } from '../time/duration';
 import type { Day, Wall } from '../time/wall';
 import type { Template } from './config';
 import { markup, type Html } from './html';
-import type { Page } from './paper';
+import type { PageSize } from './paper';
 
-export interface ReportWords {
+export interface ReportTexts {
   templates: Record<Template, string>;
   statuses: Record<Status, string>;
   task: string;
@@ -29,48 +29,48 @@ export interface ReportFormats {
   numericDate(day: Day): string;
   month(day: Day): string;
   time(wall: Wall): string;
-  endTime(span: Extent): string;
+  endTime(span: TimeSpan): string;
   duration(value: number, unit: DurationUnit): string;
   percent(percent: number): string;
 }
 
 /** The first and the last day, both included. */
-export interface Range {
+export interface DayRange {
   first: Day;
   last: Day;
 }
 
-/** What a template lays out. */
-export interface Material {
+/** The input of every template. */
+export interface ReportData {
   tasks: readonly Task[];
-  range: Range;
+  range: DayRange;
   calendar: Calendar;
   includeNotes: boolean;
   includeTodos: boolean;
-  page: Page;
-  words: ReportWords;
+  page: PageSize;
+  texts: ReportTexts;
   formats: ReportFormats;
 }
 
 /** Users' text, which may run in either direction. */
-export const typed = (text: string): Html => markup`<bdi>${text}</bdi>`;
+export const userText = (text: string): Html => markup`<bdi>${text}</bdi>`;
 
 /** Drawn with borders, so that it needs no font. */
 export const tickBox = (done: boolean): Html => markup`<i class="box${done && ' ticked'}"></i>`;
 
 export const DIAMOND = markup`<i class="diamond"></i>`;
 
-export const daysText = ({ first, last }: Range, { dateWithYear }: ReportFormats): string =>
+export const daysText = ({ first, last }: DayRange, { dateWithYear }: ReportFormats): string =>
   first === last ? dateWithYear(first) : `${dateWithYear(first)} – ${dateWithYear(last)}`;
 
-export function statusText({ status, percent }: Task, { words, formats }: Material): string {
+export function statusText({ status, percent }: Task, { texts, formats }: ReportData): string {
   const goesWithoutSaying = percent === (status === 'complete' ? 100 : 0);
-  return goesWithoutSaying ? words.statuses[status] : `${words.statuses[status]} · ${formats.percent(percent)}`;
+  return goesWithoutSaying ? texts.statuses[status] : `${texts.statuses[status]} · ${formats.percent(percent)}`;
 }
 
 /** The notes and to-dos that the report shows of a task. */
-export function detailsOf(task: Task, material: Material): { notes: string; todos: readonly Todo[] } {
-  return { notes: material.includeNotes ? task.notes.trim() : '', todos: material.includeTodos ? task.todos : [] };
+export function detailsOf(task: Task, data: ReportData): { notes: string; todos: readonly Todo[] } {
+  return { notes: data.includeNotes ? task.notes.trim() : '', todos: data.includeTodos ? task.todos : [] };
 }
 
 /** Lines of text, of which wide scripts and capitals take more. It errs on the high side. */
@@ -93,14 +93,14 @@ export function linesOf(text: string, width: number, fontSize: number): number {
 const MOST_LINES_KEPT = 24;
 
 /** A task's row with its notes and to-dos. Blocks, since WebKit lets a page break cut a table's row. */
-export function entry(task: Task, row: Html, material: Material): Html {
-  const { notes, todos } = detailsOf(task, material);
-  const isLong = todos.length + linesOf(notes, material.page.width, 10) > MOST_LINES_KEPT;
+export function entry(task: Task, row: Html, data: ReportData): Html {
+  const { notes, todos } = detailsOf(task, data);
+  const isLong = todos.length + linesOf(notes, data.page.width, 10) > MOST_LINES_KEPT;
   const noteBlock = notes !== '' && markup`<p class="notes" dir="auto">${notes}</p>`;
-  const items = todos.map(({ done, text }) => markup`<p class="item">${tickBox(done)}${typed(text)}</p>`);
+  const items = todos.map(({ done, text }) => markup`<p class="item">${tickBox(done)}${userText(text)}</p>`);
   return markup`<div class="entry${isLong && ' long'}"><div class="row">${row}</div>${noteBlock}${items}</div>`;
 }
 
 /** A table of one cell, whose head Chromium repeats on each page that it runs over. */
-export const sheet = (head: Html, body: Html | readonly Html[]): Html =>
+export const withRepeatedHead = (head: Html, body: Html | readonly Html[]): Html =>
   markup`<table role="presentation"><thead><tr><td><div class="row head">${head}</div></td></tr></thead><tbody><tr><td class="body">${body}</td></tr></tbody></table>`;

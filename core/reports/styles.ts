@@ -1,5 +1,5 @@
 import { Html } from './html';
-import type { Page, Paper } from './paper';
+import type { PageSize, Paper } from './paper';
 
 /** Sizes in CSS pixels, and columns as shares of the width. The Gantt's page breaks are worked out from them. */
 export const GANTT = { font: 10, line: 13, padding: 7, indent: 14, head: 36, name: 0.24, chart: 0.54 } as const;
@@ -70,7 +70,7 @@ const CHART = `
 `;
 
 /** iOS takes its margins from the print call. Where the engine can, it numbers the pages. */
-export const stylesFor = (paper: Paper, { width, height, margin }: Page): Html =>
+export const stylesFor = (paper: Paper, { width, height, margin }: PageSize): Html =>
   new Html(`
 @page{size:${paper} ${width > height ? 'landscape' : 'portrait'};@bottom-right{content:counter(page) " / " counter(pages);font:9px Helvetica,Roboto,Arial,sans-serif;color:${SOFT_INK}}}
 @supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}}

@@ -5,8 +5,8 @@ import { closeOf, openingOf, type Calendar } from '../time/calendar';
 import { DURATION_UNITS, type Duration, type DurationUnit } from '../time/duration';
 import { readDate, readNumber, type DateOrder } from './values';
 
-/** How the user writes. */
-export interface Habits {
+/** The language, date order and calendar by which typed text is read. */
+export interface TypingConventions {
   locale: Locale;
   dateOrder: DateOrder;
   calendar: Calendar;
@@ -73,8 +73,13 @@ function columnsOf(headings: readonly string[], rows: readonly string[][]): Colu
   };
 }
 
-function readRow(cells: readonly string[], columns: Columns, inList: boolean, habits: Habits): TaskPatch {
-  const { locale, dateOrder, calendar } = habits;
+function readRow(
+  cells: readonly string[],
+  columns: Columns,
+  inList: boolean,
+  conventions: TypingConventions,
+): TaskPatch {
+  const { locale, dateOrder, calendar } = conventions;
   const dates = cells.map((cell, column) => {
     const isNumber = columns.numbered.has(column) && OUTLINE_NUMBER.test(cell);
     return FULL_DATE.test(cell) && !isNumber ? readDate(cell, dateOrder, 0) : NaN;
@@ -116,13 +121,13 @@ function readRow(cells: readonly string[], columns: Columns, inList: boolean, ha
  * milestone. A pasted list loses its bullets and numbers, and spreadsheet rows their heading and numbering. Their
  * other cells give the duration, the start and the end, and what is left of them becomes notes.
  */
-export function readTaskLines(text: string, habits: Habits): TaskPatch[] {
+export function readTaskLines(text: string, conventions: TypingConventions): TaskPatch[] {
   const joinCell = (whole: string, before: string, cell: string) =>
     cell.includes('\n') ? before + cell.replace(/""/g, '"').replace(/\r?\n/g, BREAK_IN_CELL) : whole;
   const rows = cellsOf(text.includes('\t') ? text.replace(QUOTED_CELL, joinCell) : text);
   const headings = rows.length > 1 && rows[0]!.length > 1 ? rows[0]!.map(foldText) : [];
   const columns = columnsOf(headings, rows);
-  return rows.slice(columns.name < 0 ? 0 : 1).map((cells) => readRow(cells, columns, rows.length > 1, habits));
+  return rows.slice(columns.name < 0 ? 0 : 1).map((cells) => readRow(cells, columns, rows.length > 1, conventions));
 }
 
 /** An item of a short list for each line of typed or pasted text. A pasted list loses its bullets and numbers. */

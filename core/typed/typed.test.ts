@@ -50,8 +50,8 @@ test.each([
   ['- One\r\n\r\n2) Two\n- [x] Three\n•\tFour\n', ['One', 'Two', 'Three', 'Four'].map((name) => ({ name }))],
   ['7\tRoof\tAna\t2 weeks', [{ name: 'Roof', notes: 'Ana', duration: { value: 2, unit: 'week' } }]],
 ])('lines: %j', (text, expected) => {
-  const habits = { locale: 'de', dateOrder: 'dmy', calendar: planWith().calendar };
-  expect(readTaskLines(text, habits)).toEqual(expected);
+  const conventions = { locale: 'de', dateOrder: 'dmy', calendar: planWith().calendar };
+  expect(readTaskLines(text, conventions)).toEqual(expected);
 });
 
 test('dates are read in the region’s order, or as ISO', () => {

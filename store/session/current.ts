@@ -1,14 +1,14 @@
-import { presence } from '@/platform/presence';
+import { appActivity } from '@/platform/app-activity';
 import { defaultServerAddress } from '@/platform/server-address';
-import { vault } from '@/platform/vault';
+import { secureStorage } from '@/platform/secure-storage';
 import { thisDevice } from '../device';
 import { HttpBackend } from '../sync/http-backend';
 import { Session } from './session';
 
 export const session = new Session({
   device: thisDevice,
-  vault,
-  presence,
+  secureStorage,
+  appActivity,
   defaultServer: defaultServerAddress(),
   connect: (server) => new HttpBackend(server),
 });

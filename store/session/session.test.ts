@@ -27,12 +27,12 @@ function newPhone() {
     tabs.push(tab);
     const session = new Session({
       device: phone.device,
-      vault: {
+      secureStorage: {
         read: async () => text,
         write: async (written) => ((text = written), tabs.forEach((other) => other !== tab && other.listener())),
         watch: (listener) => (tab.listener = listener),
       },
-      presence: { isVisible: () => phone.visible, watch: (listener) => hints.push(listener) },
+      appActivity: { isVisible: () => phone.visible, watch: (listener) => hints.push(listener) },
       defaultServer: 'server',
       connect: () => backend,
     });

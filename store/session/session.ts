@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Locale } from '@/core/model/records';
 import type { SignedIn } from '@/core/sync/protocol';
-import type { Presence } from '@/platform/presence';
-import type { Vault } from '@/platform/vault';
+import type { AppActivity } from '@/platform/app-activity';
+import type { SecureStorage } from '@/platform/secure-storage';
 import type { HttpBackend } from '../sync/http-backend';
 import type { Device } from '../workspace';
 import { OpenAccount } from './open-account';
@@ -10,8 +10,8 @@ import { readSession, writeSession, type StoredAccount, type StoredSession } fro
 
 export interface SessionEnvironment {
   device: Device;
-  vault: Vault;
-  presence: Presence;
+  secureStorage: SecureStorage;
+  appActivity: AppActivity;
   defaultServer: string;
   connect(server: string): HttpBackend;
 }
@@ -22,10 +22,10 @@ export interface SessionState {
   open?: OpenAccount;
 }
 
-/** Keeps the vault's value within the size that a keychain takes. */
+/** Keeps the stored session within the size that a keychain takes. */
 const MOST_TO_REVOKE = 5;
 
-/** Who is signed in on this device. The vault holds the truth, and the state follows it, in every browser tab. */
+/** Who is signed in on this device. Secure storage holds the truth, and the state follows it, in every browser tab. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'loading', stored: {} }));
   private lastUpdate: Promise<unknown> = Promise.resolve();
@@ -35,8 +35,8 @@ export class Session {
   private deferred?: StoredSession;
 
   constructor(private readonly environment: SessionEnvironment) {
-    environment.vault.watch(() => void this.load());
-    environment.presence.watch(() => {
+    environment.secureStorage.watch(() => void this.load());
+    environment.appActivity.watch(() => {
       this.userIsFresh = false;
       this.state.getState().open?.wake();
       void this.revokeEnded();
@@ -101,9 +101,9 @@ export class Session {
   /** Changes the stored session, one change at a time, and then follows it. */
   private update(change: (stored: StoredSession) => StoredSession): Promise<void> {
     const job = async () => {
-      const before = await readSession(this.environment.vault);
+      const before = await readSession(this.environment.secureStorage);
       const stored = change(before);
-      if (JSON.stringify(stored) !== JSON.stringify(before)) await writeSession(this.environment.vault, stored);
+      if (JSON.stringify(stored) !== JSON.stringify(before)) await writeSession(this.environment.secureStorage, stored);
       this.follow(stored);
     };
     return (this.lastUpdate = this.lastUpdate.then(job, job));
@@ -132,10 +132,10 @@ export class Session {
   }
 
   private openAccount(account: StoredAccount): OpenAccount {
-    const { device, presence } = this.environment;
+    const { device, appActivity } = this.environment;
     this.userIsFresh = false;
     const open = new OpenAccount(account, device, this.backend(account.server), {
-      isVisible: presence.isVisible,
+      isVisible: appActivity.isVisible,
       onUnauthorized: () => void this.expire(account),
       // A failure is tried again after the next round.
       onReached: () => void this.exchangeUser().catch(() => {}),

@@ -1,5 +1,5 @@
 import type { User } from '@/core/sync/protocol';
-import type { Vault } from '@/platform/vault';
+import type { SecureStorage } from '@/platform/secure-storage';
 import { NewerFormatError, STORAGE_FORMAT } from '../storage/documents';
 
 /** A token goes only to the server that gave it. */
@@ -24,13 +24,13 @@ export interface StoredSession {
   readonly toRevoke?: readonly Ticket[];
 }
 
-export async function readSession(vault: Vault): Promise<StoredSession> {
-  const text = await vault.read();
+export async function readSession(secureStorage: SecureStorage): Promise<StoredSession> {
+  const text = await secureStorage.read();
   if (text === null) return {};
   const { format, body } = JSON.parse(text) as { format: number; body: StoredSession };
   if (format > STORAGE_FORMAT) throw new NewerFormatError('The session was written by a newer version of the app.');
   return body;
 }
 
-export const writeSession = (vault: Vault, body: StoredSession): Promise<void> =>
-  vault.write(JSON.stringify({ format: STORAGE_FORMAT, body }));
+export const writeSession = (secureStorage: SecureStorage, body: StoredSession): Promise<void> =>
+  secureStorage.write(JSON.stringify({ format: STORAGE_FORMAT, body }));

@@ -29,7 +29,7 @@ interface BannerProps {
   decline?: { label: string; onPress(): void };
 }
 
-/** A failure that stays on screen until it is mended. */
+/** An error that stays on screen until it is resolved. */
 export function Banner({ text, action, onPress, decline }: BannerProps) {
   const { danger } = useTheme();
   useAlert(text);
@@ -41,8 +41,8 @@ export function Banner({ text, action, onPress, decline }: BannerProps) {
           {text}
         </Text>
       </Fill>
-      {decline && <Button hue="danger" look="text" {...decline} />}
-      <Button hue="danger" look="outlined" label={action} onPress={onPress} />
+      {decline && <Button hue="danger" variant="text" {...decline} />}
+      <Button hue="danger" variant="outlined" label={action} onPress={onPress} />
     </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { FONTS, TOUCH, useTheme } from '../theme';
-import { Springy, useInk, type SpringyProps } from './Springy';
+import { FONTS, TOUCH_TARGET, useTheme } from '../theme';
+import { ButtonBase, useLabelColour, type ButtonBaseProps } from './ButtonBase';
 
-interface ButtonProps extends SpringyProps {
+interface ButtonProps extends ButtonBaseProps {
   label: string;
   icon?: IconName;
   /** An icon after the label, such as a chevron. */
@@ -15,38 +15,54 @@ interface ButtonProps extends SpringyProps {
 }
 
 /** A pill. `solid` is for the one main action of a screen. */
-export function Button({ label, icon, trailing, large, tall, look = 'filled', hue = 'accent', ...props }: ButtonProps) {
-  const ink = useInk(look, hue);
+export function Button({
+  label,
+  icon,
+  trailing,
+  large,
+  tall,
+  variant = 'filled',
+  hue = 'accent',
+  ...props
+}: ButtonProps) {
+  const labelColour = useLabelColour(variant, hue);
   return (
-    <Springy
-      look={look}
+    <ButtonBase
+      variant={variant}
       hue={hue}
       {...props}
       style={[styles.target, props.style]}
-      face={[styles.pill, large && styles.large, tall && styles.tall]}
+      innerStyle={[styles.pill, large && styles.large, tall && styles.tall]}
     >
-      {icon && <Icon name={icon} size={20} colour={ink} />}
-      <Text variant="medium" style={[styles.label, look === 'solid' && styles.main, { color: ink }]}>
+      {icon && <Icon name={icon} size={20} colour={labelColour} />}
+      <Text variant="medium" style={[styles.label, variant === 'solid' && styles.main, { color: labelColour }]}>
         {label}
       </Text>
-      {trailing && <Icon name={trailing} size={20} colour={ink} />}
-    </Springy>
+      {trailing && <Icon name={trailing} size={20} colour={labelColour} />}
+    </ButtonBase>
   );
 }
 
-interface IconButtonProps extends SpringyProps {
+interface IconButtonProps extends ButtonBaseProps {
   label: string;
   icon: IconName;
   /** A count in its corner, shown unless 0. */
   badge?: number;
 }
 
-export function IconButton({ label, icon, badge, look = 'text', hue = 'accent', ...props }: IconButtonProps) {
-  const ink = useInk(look, hue);
+export function IconButton({ label, icon, badge, variant = 'text', hue = 'accent', ...props }: IconButtonProps) {
+  const labelColour = useLabelColour(variant, hue);
   const theme = useTheme();
   return (
-    <Springy aria-label={label} look={look} hue={hue} {...props} style={[styles.round, props.style]} face={styles.disc}>
-      <Icon name={icon} colour={ink} />
+    <ButtonBase
+      aria-label={label}
+      variant={variant}
+      hue={hue}
+      {...props}
+      style={[styles.round, props.style]}
+      innerStyle={styles.disc}
+    >
+      <Icon name={icon} colour={labelColour} />
       {badge ? (
         <View style={[styles.badge, { backgroundColor: theme.accent[11] }]}>
           <Text variant="tiny" tone="inverse">
@@ -54,12 +70,12 @@ export function IconButton({ label, icon, badge, look = 'text', hue = 'accent', 
           </Text>
         </View>
       ) : null}
-    </Springy>
+    </ButtonBase>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center', flexShrink: 1, borderRadius: 25 },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center', flexShrink: 1, borderRadius: 25 },
   pill: {
     minHeight: 40,
     paddingHorizontal: 16,
@@ -74,7 +90,13 @@ const styles = StyleSheet.create({
   tall: { minHeight: 60, borderRadius: 20 },
   label: { flexShrink: 1, textAlign: 'center' },
   main: { fontFamily: FONTS.semibold },
-  round: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  round: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -1, right: -1, minWidth: 16, padding: 1, borderRadius: 8, alignItems: 'center' },
 });

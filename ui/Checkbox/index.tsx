@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { Icon } from '../Icon';
-import { TOUCH, useTheme, type Hue } from '../theme';
+import { TOUCH_TARGET, useTheme, type Hue } from '../theme';
 import { Touchable } from '../Touchable';
 
 /** The round mark alone, for a row that is itself the control. */
 export function CheckMark({ checked, hue = 'accent' }: { checked: boolean; hue?: Hue }) {
   const scale = useTheme()[hue];
   return (
-    <Box look={styles.mark} place={{ borderColor: scale[11], backgroundColor: checked ? scale[11] : undefined }}>
+    <Box
+      baseStyle={styles.mark}
+      inlineStyle={{ borderColor: scale[11], backgroundColor: checked ? scale[11] : undefined }}
+    >
       {checked && <Icon name="check" size={20} colour={scale[1]} />}
     </Box>
   );
@@ -39,6 +42,12 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  target: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   mark: { width: 25, height: 25, borderRadius: 13, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { useFontScale } from '@/platform/text-size';
-import { Springy, useInk } from '../Button/Springy';
+import { ButtonBase, useLabelColour } from '../Button/ButtonBase';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { TOUCH, translucent, type Hue } from '../theme';
-import { useGrounds } from '../Touchable';
+import { TOUCH_TARGET, translucent, type Hue } from '../theme';
+import { useBackgrounds } from '../Touchable';
 
 interface ChipProps {
   label: string;
@@ -16,7 +16,7 @@ interface ChipProps {
 }
 
 export function Dot({ colour, size = 8 }: { colour: string; size?: number }) {
-  return <Box look={styles.dot} place={{ width: size, height: size, backgroundColor: colour }} />;
+  return <Box baseStyle={styles.dot} inlineStyle={{ width: size, height: size, backgroundColor: colour }} />;
 }
 
 /** A small tag that cannot be tapped. Its text stays readable whatever its colour. */
@@ -26,11 +26,11 @@ export const Chip = memo(function Chip({
   colour,
   hue = 'accent',
 }: ChipProps & { hue?: 'accent' | 'select' }) {
-  const grounds = useGrounds();
+  const backgrounds = useBackgrounds();
   return (
     <Box
-      look={[styles.tag, grounds[hue + 3]]}
-      place={colour ? { backgroundColor: translucent(colour, 0.16) } : undefined}
+      baseStyle={[styles.tag, backgrounds[hue + 3]]}
+      inlineStyle={colour ? { backgroundColor: translucent(colour, 0.16) } : undefined}
     >
       {icon ? <Icon name={icon} size={15} /> : colour && <Dot colour={colour} />}
       <Text variant="chip" tone={colour ? 'plain' : hue} numberOfLines={1} style={styles.text}>
@@ -66,30 +66,30 @@ export function Choice({
   ...props
 }: ChoiceProps) {
   const fontScale = useFontScale();
-  const look = chosen ? 'solid' : 'filled';
+  const variant = chosen ? 'solid' : 'filled';
   // Only a chosen pill takes the hue.
   const shownHue = chosen ? hue : 'accent';
-  const ink = useInk(look, shownHue);
+  const labelColour = useLabelColour(variant, shownHue);
   return (
-    <Springy
+    <ButtonBase
       role={role}
       aria-checked={chosen}
       aria-label={fullLabel}
-      look={look}
+      variant={variant}
       hue={shownHue}
       style={[
         styles.target,
         columns !== undefined && [styles.even, { width: `${100 / Math.ceil(columns / fontScale)}%` }],
       ]}
-      face={[styles.pill, columns !== undefined && styles.evenPill]}
+      innerStyle={[styles.pill, columns !== undefined && styles.evenPill]}
       {...props}
     >
-      {icon && <Icon name={icon} size={18} colour={ink} />}
-      {colour && <Dot colour={chosen ? ink : colour} />}
-      <Text variant="chip" style={[styles.choiceText, { color: ink }]}>
+      {icon && <Icon name={icon} size={18} colour={labelColour} />}
+      {colour && <Dot colour={chosen ? labelColour : colour} />}
+      <Text variant="chip" style={[styles.choiceText, { color: labelColour }]}>
         {label}
       </Text>
-    </Springy>
+    </ButtonBase>
   );
 }
 
@@ -106,7 +106,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
   },
   text: { flexShrink: 1 },
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center', borderRadius: 22 },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: 22,
+  },
   pill: {
     minHeight: 36,
     paddingHorizontal: 12,

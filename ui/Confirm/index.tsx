@@ -41,7 +41,7 @@ function Confirm({ title, detail, answers, cancel }: Question) {
                 }}
               />
             ))}
-            <Button large look="outlined" label={cancel ?? t.cancel} onPress={close} />
+            <Button large variant="outlined" label={cancel ?? t.cancel} onPress={close} />
           </Column>
         </ScrollView>
       </CentredCard>

@@ -4,18 +4,18 @@ import { useAlert } from '@/platform/announce';
 import { NO_OUTLINE, useGrowingInput } from '@/platform/text-input';
 import { scaledText } from '@/platform/text-size';
 import { Icon, type IconName } from '../Icon';
-import { Text, TYPE } from '../Text';
-import { TOUCH, useTheme } from '../theme';
+import { Text, TEXT_STYLES } from '../Text';
+import { TOUCH_TARGET, useTheme } from '../theme';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   invalid?: boolean;
-  /** Without a ground until it has the focus, for titles and list items. */
+  /** Without a background until it has the focus, for titles and list items. */
   bare?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
-  variant?: keyof typeof TYPE;
+  variant?: keyof typeof TEXT_STYLES;
   /** A fixed width, for numbers and times. Without one it takes the room that there is. */
   width?: number;
 }
@@ -63,7 +63,7 @@ export function Input({
           setFocused(false);
           props.onBlur?.(event);
         }}
-        style={scaledText([TYPE[variant], styles.input, NO_OUTLINE, { color: theme.accent[12] }, style])}
+        style={scaledText([TEXT_STYLES[variant], styles.input, NO_OUTLINE, { color: theme.accent[12] }, style])}
       />
       {trailing}
     </View>
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 11, borderWidth: 1, borderRadius: 15 },
   flexible: { flex: 1, minWidth: 0 },
   trailed: { paddingRight: 0 },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH - 2, paddingVertical: 10, paddingHorizontal: 0 },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET - 2, paddingVertical: 10, paddingHorizontal: 0 },
   field: { gap: 5 },
   line: { flexDirection: 'row' },
 });

@@ -38,7 +38,7 @@ export const Page = styled.View<{ $width?: number }>`
   gap: 20px;
 `;
 
-export const Rule = styled.View`
+export const Divider = styled.View`
   height: 1px;
   background-color: ${({ theme }) => theme.accent[5]};
 `;

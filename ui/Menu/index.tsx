@@ -7,9 +7,9 @@ import { Dot } from '../Chip';
 import { Icon, type IconName } from '../Icon';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
-import { Grow } from '../Overlay/Grow';
+import { GrowIn } from '../Overlay/GrowIn';
 import { Text } from '../Text';
-import { OVERLAY_SHADOW, TOUCH, useTheme } from '../theme';
+import { OVERLAY_SHADOW, TOUCH_TARGET, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 
 /** Where in the window the control stands that opened a menu. */
@@ -55,7 +55,7 @@ export function Menu({ anchor, label, width: wanted = 240, role = 'menu', childr
   return (
     <>
       <Backdrop clear />
-      <Grow
+      <GrowIn
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         style={[
           styles.menu,
@@ -70,7 +70,7 @@ export function Menu({ anchor, label, width: wanted = 240, role = 'menu', childr
         >
           {children}
         </ScrollView>
-      </Grow>
+      </GrowIn>
     </>
   );
 }
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   menu: { position: 'absolute', borderRadius: 20, borderWidth: 1, overflow: 'hidden', boxShadow: OVERLAY_SHADOW },
   items: { padding: 5 },
   item: {
-    minHeight: TOUCH,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: 12,
     borderRadius: 15,
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { coveredProps, trapFocus } from '@/platform/focus';
 import { useBack } from '@/platform/keys';
 import { closeLayer, removeLayer, useLayers, type Layer } from './stack';
 
-export { dismissLayers, present, UNCOVERED, useIsCovered } from './stack';
+export { dismissLayers, present, UNLESS_COVERED, useIsCovered } from './stack';
 
 interface Controls {
   /** Starts the exit. */

@@ -53,8 +53,8 @@ export function dismissLayers(): void {
   for (const layer of [...useLayers.getState().layers].reverse()) if (!layer.closing) layer.dismiss.current();
 }
 
-/** For a screen's shortcuts, which rest while a layer is open. */
-export const UNCOVERED = { when: () => useLayers.getState().layers.every((layer) => layer.closing) };
+/** For a screen's shortcuts, which are off while a layer is open. */
+export const UNLESS_COVERED = { when: () => useLayers.getState().layers.every((layer) => layer.closing) };
 
 /** Whether a layer is open. */
 export const useIsCovered = (): boolean => useLayers(({ layers }) => layers.some((layer) => !layer.closing));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAlert } from '@/platform/announce';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
-import { TOUCH } from '../theme';
+import { TOUCH_TARGET } from '../theme';
 import type { PageSteps } from './steps';
 
 interface StepperProps extends PageSteps {
@@ -42,6 +42,6 @@ export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, c
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TOUCH, paddingLeft: 16, paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
+  line: { minHeight: TOUCH_TARGET, paddingLeft: 16, paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginRight: 4 },
 });

@@ -29,7 +29,7 @@ const axisOf = ({ translationX, translationY }: PanEvent, vertical: boolean) =>
 /** One page, which a swipe or the wheel turns. */
 export function Pager({ onPrevious, onNext, vertical = false, enabled = true, children }: PagerProps) {
   const view = useRef<View>(null);
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const turn = useLatestCallback((axis: 'x' | 'y', step: number) => {
@@ -37,7 +37,7 @@ export function Pager({ onPrevious, onNext, vertical = false, enabled = true, ch
     if (!enabled || !handler || (axis === 'y' && !vertical)) return;
     handler();
     const offset = axis === 'x' ? x : y;
-    offset.set(still ? 0 : step * ENTER_FROM);
+    offset.set(reducedMotion ? 0 : step * ENTER_FROM);
     offset.set(withSpring(0, SPRING));
   });
   useWheel(view, turn);

@@ -54,7 +54,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
     onPick(id);
     if (!multiple) close();
   };
-  /** Each says whether it worked. */
+  /** These return whether they succeeded. */
   const create = (): boolean => {
     const refusal = creation?.create(name);
     setError(refusal);
@@ -78,7 +78,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
       title={title}
       width={440}
       unscrolled
-      footer={multiple && <Button large look="solid" label={t.done} onPress={done} />}
+      footer={multiple && <Button large variant="solid" label={t.done} onPress={done} />}
     >
       <View style={styles.search}>
         <Row>

@@ -6,7 +6,7 @@ import { DRAG_HANDLE } from '@/platform/touch';
 import { Icon } from '../Icon';
 import { anchorOf, Menu, MenuItem } from '../Menu';
 import { present } from '../Overlay';
-import { TOUCH, useTheme } from '../theme';
+import { TOUCH_TARGET, useTheme } from '../theme';
 
 export type Step = 'top' | 'up' | 'down' | 'bottom';
 const STEPS: readonly Step[] = ['top', 'up', 'down', 'bottom'];
@@ -47,5 +47,11 @@ export function ReorderHandle({ name, onStep }: { name: string; onStep(step: Ste
 }
 
 const styles = StyleSheet.create({
-  handle: { width: TOUCH, minHeight: TOUCH, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScroller } from '../ScrollArea';
-import { TOUCH } from '../theme';
+import { TOUCH_TARGET } from '../theme';
 import { gapForStep, Reorder, ReorderHandle, type DragList } from '.';
 
 interface ShortListProps<Item> {
@@ -15,7 +15,7 @@ interface ShortListProps<Item> {
 /** More than a screen holds. */
 const FIRST_ROWS = 20;
 
-/** A reorderable list with every row mounted, inside a ScrollArea. A long one shows its first rows first. */
+/** A reorderable list with every row mounted, inside a ScrollArea. A long one mounts its first rows before the rest. */
 export function ShortList<Item extends { id: string }>({ items, labelOf, renderItem, onChange }: ShortListProps<Item>) {
   // Heights rather than positions: a browser reports no layout for a row that only moved.
   const [heights] = useState(() => new Map<string, number>());
@@ -49,7 +49,7 @@ export function ShortList<Item extends { id: string }>({ items, labelOf, renderI
           {renderItem(item)}
         </View>
       ))}
-      {items.length > mounted && <View style={{ height: (items.length - mounted) * TOUCH }} />}
+      {items.length > mounted && <View style={{ height: (items.length - mounted) * TOUCH_TARGET }} />}
     </Reorder>
   );
 }

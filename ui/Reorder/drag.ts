@@ -74,7 +74,7 @@ export class Drag {
   move(translation: number, windowY: number): void {
     this.translation = translation;
     this.fingerY = windowY;
-    this.place();
+    this.update();
   }
 
   stop(): void {
@@ -107,14 +107,14 @@ export class Drag {
       const step = Math.min(Math.abs(depth) * EDGE_SPEED * boost * elapsed, this.wayLeft(depth) + Math.max(down, up));
       if (step > 0) this.list.scroller?.scrollTo(Math.max(0, this.offset() + Math.sign(depth) * step));
     }
-    this.place();
+    this.update();
     this.frame = requestAnimationFrame(() => {
       const next = performance.now();
       this.tick(next, Math.min(next - now, 100));
     });
   }
 
-  private place(): void {
+  private update(): void {
     const { list, box, gaps } = this;
     const top = this.rowTop();
     const centre = top + box.height / 2;

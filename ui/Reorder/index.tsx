@@ -4,7 +4,7 @@ import { Gesture, GestureDetector, type PanGestureHandlerEventPayload as PanEven
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Text } from '../Text';
-import { OVERLAY_SHADOW, TOUCH, useTheme } from '../theme';
+import { OVERLAY_SHADOW, TOUCH_TARGET, useTheme } from '../theme';
 import { Drag, type DragFrame, type DragList } from './drag';
 
 export type { DragList, RowBox } from './drag';
@@ -44,7 +44,7 @@ class Controller {
     return Gesture.Pan()
       .runOnJS(true)
       .enabled(enabled)
-      .hitSlop({ left: -inset, width: TOUCH })
+      .hitSlop({ left: -inset, width: TOUCH_TARGET })
       .activeOffsetY([-3, 3])
       .onBegin(this.touch)
       .onStart(this.lift)
@@ -115,9 +115,9 @@ const styles = StyleSheet.create({
   gap: { position: 'absolute', top: -1, left: 0, right: 0, height: 3, borderRadius: 2 },
   ghost: {
     position: 'absolute',
-    left: TOUCH,
+    left: TOUCH_TARGET,
     maxWidth: '80%',
-    minHeight: TOUCH,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: 16,
     justifyContent: 'center',
     borderWidth: 1,

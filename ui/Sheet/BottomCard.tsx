@@ -41,7 +41,7 @@ export function BottomCard({ children, pinned }: { children: ReactNode; pinned?:
           enableContentPanningGesture={false}
           onClose={remove}
           style={styles.sheet}
-          backgroundComponent={Ground}
+          backgroundComponent={Background}
           handleComponent={Handle}
         >
           <BottomSheetView>
@@ -53,7 +53,7 @@ export function BottomCard({ children, pinned }: { children: ReactNode; pinned?:
   );
 }
 
-function Ground({ style }: BottomSheetBackgroundProps) {
+function Background({ style }: BottomSheetBackgroundProps) {
   const { accent } = useTheme();
   return <View style={[style, styles.card, { backgroundColor: accent[2], borderColor: accent[5] }]} />;
 }

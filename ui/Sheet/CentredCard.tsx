@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Grow } from '../Overlay/Grow';
+import { GrowIn } from '../Overlay/GrowIn';
 import { OVERLAY_SHADOW, useTheme } from '../theme';
 
 const MARGIN = 15;
@@ -29,9 +29,9 @@ export function CentredCard({ width, hanging, children }: Props) {
       ]}
     >
       {hanging && <View style={styles.headroom} />}
-      <Grow style={[styles.card, { maxWidth: width, backgroundColor: accent[2], borderColor: accent[5] }]}>
+      <GrowIn style={[styles.card, { maxWidth: width, backgroundColor: accent[2], borderColor: accent[5] }]}>
         {children}
-      </Grow>
+      </GrowIn>
     </View>
   );
 }

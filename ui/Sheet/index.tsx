@@ -5,7 +5,7 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
 import { Fill } from '../Layout';
-import { KeyboardRoom, useIsCramped } from '../Layout/KeyboardRoom';
+import { KeyboardAvoider, useIsCramped } from '../Layout/KeyboardAvoider';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
 import { ScrollArea } from '../ScrollArea';
@@ -81,7 +81,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
   return (
     <>
       <Backdrop />
-      <KeyboardRoom style={styles.room}>
+      <KeyboardAvoider style={styles.room}>
         {wide ? (
           <CentredCard hanging width={width}>
             {card}
@@ -89,7 +89,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
         ) : (
           <BottomCard pinned={pinned}>{card}</BottomCard>
         )}
-      </KeyboardRoom>
+      </KeyboardAvoider>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { PlainText, type PlainTextProps } from '@/platform/PlainText';
 import { FONTS, themedStyles } from '../theme';
 
-export const TYPE = StyleSheet.create({
+export const TEXT_STYLES = StyleSheet.create({
   page: { fontFamily: FONTS.heading, fontSize: 30, lineHeight: 36 },
   title: { fontFamily: FONTS.heading, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONTS.heading, fontSize: 18, lineHeight: 23 },
@@ -27,12 +27,12 @@ const useTones = themedStyles(({ accent, danger, select }) => ({
 }));
 
 interface TextProps extends PlainTextProps {
-  variant?: keyof typeof TYPE;
+  variant?: keyof typeof TEXT_STYLES;
   tone?: Tone;
 }
 
 /** Plain styles rather than a styled component: lists and charts mount hundreds of these. */
 export function Text({ variant = 'body', tone = 'plain', style, ...props }: TextProps) {
   const tones = useTones();
-  return <PlainText {...props} style={[TYPE[variant], tones[tone], style]} />;
+  return <PlainText {...props} style={[TEXT_STYLES[variant], tones[tone], style]} />;
 }

@@ -1,19 +1,19 @@
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { shieldLastTap } from '../Overlay/TapShield';
 import { Text } from '../Text';
 import { OVERLAY_SHADOW, themedStyles, useTheme } from '../theme';
-import { dismissToast, type Notice } from '.';
+import { dismissToast, type ToastOptions } from '.';
 
-export function ToastCard({ text, detail, error, actions = [] }: Notice) {
+export function ToastCard({ text, detail, error, actions = [] }: ToastOptions) {
   const { danger } = useTheme();
   const styles = useStyles();
   const ink = error && styles.errorInk;
   return (
-    <Box testID="toast" look={[styles.card, error && styles.error]}>
+    <Box testID="toast" baseStyle={[styles.card, error && styles.error]}>
       {error && <Icon name="error" colour={danger[11]} />}
-      <Box look={styles.text}>
+      <Box baseStyle={styles.text}>
         <Text variant="medium" numberOfLines={error ? undefined : 4} style={ink}>
           {text}
         </Text>
@@ -27,7 +27,7 @@ export function ToastCard({ text, detail, error, actions = [] }: Notice) {
         <Button
           key={label}
           label={label}
-          look="outlined"
+          variant="outlined"
           hue={error ? 'danger' : 'accent'}
           onPress={() => {
             shieldLastTap();

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { swallowClick } from '@/platform/pointer';
 import { useLayers } from '../Overlay/stack';
 import { SPRING } from '../theme';
-import { dismissToast, useToast, type Notice } from '.';
+import { dismissToast, useToast, type ToastOptions } from '.';
 import { ToastCard } from './ToastCard';
 
 /** Clears a bar at the bottom of the screen. */
@@ -32,7 +32,7 @@ interface Motion {
 }
 
 /** It fades when its time is up. That time starts anew after a finger, the mouse or the focus has been on it. */
-function Toast({ notice, shown, pulled }: Motion & { notice: Notice }) {
+function Toast({ notice, shown, pulled }: Motion & { notice: ToastOptions }) {
   const still = useReducedMotion();
   const [touched, setTouched] = useState(false);
   const [attended, setAttended] = useState(false);

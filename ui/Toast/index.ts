@@ -6,7 +6,7 @@ export interface ToastAction {
   onPress(): void;
 }
 
-export interface Notice {
+export interface ToastOptions {
   text: string;
   /** A second, smaller line. */
   detail?: string;
@@ -17,12 +17,12 @@ export interface Notice {
 }
 
 /** The toast that shows, and how many have. */
-export const useToast = create<{ notice?: Notice; count: number }>(() => ({ count: 0 }));
+export const useToast = create<{ notice?: ToastOptions; count: number }>(() => ({ count: 0 }));
 
 export const dismissToast = (): void => useToast.setState({ notice: undefined });
 
 /** Shows one toast at a time, in place of the last, and reads it out. */
-export function showToast(notice: Notice): void {
+export function showToast(notice: ToastOptions): void {
   useToast.setState(({ count }) => ({ notice, count: count + 1 }));
   announce(notice.detail ? `${notice.text}. ${notice.detail}` : notice.text);
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '../Checkbox';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { TOUCH, useTheme } from '../theme';
+import { TOUCH_TARGET, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 
 interface ToggleProps {
@@ -38,7 +38,7 @@ export function Toggle({ label, icon, on, role = 'switch', onChange }: TogglePro
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: TOUCH,
+    minHeight: TOUCH_TARGET,
     marginHorizontal: -8,
     paddingHorizontal: 8,
     borderRadius: 15,

@@ -5,7 +5,7 @@ import type { Theme } from './palette';
 export { ThemeProvider, useTheme } from 'styled-components/native';
 export { themedStyles } from './styles';
 export { FONT_FILES, FONTS } from './fonts';
-export { DARK, LIGHT, translucent, type Hue, type Scale, type Theme } from './palette';
+export { DARK, LIGHT, translucent, type Hue, type ColourScale, type Theme } from './palette';
 
 declare module 'styled-components/native' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -13,7 +13,7 @@ declare module 'styled-components/native' {
 }
 
 /** The least size of anything that can be tapped. */
-export const TOUCH = 44;
+export const TOUCH_TARGET = 44;
 
 /** The one spring of the app. Reanimated skips it under reduced motion. */
 export const SPRING = { stiffness: 1500, damping: 125, mass: 4 };
@@ -23,19 +23,19 @@ export const OVERLAY_SHADOW = '0 12px 40px rgba(0, 0, 0, 0.18)';
 /** For an unseen view that must take touches: a phone's gestures pass through one that is quite clear. */
 export const NEARLY_CLEAR = 'rgba(128, 128, 128, 0.004)';
 
-const LOW = 500;
+const SHORT_WINDOW = 500;
 
-/** By its screen, since a keyboard makes any window low. */
+/** Judged by the screen, since a keyboard makes any window short. */
 function isPhone(): boolean {
   const { width, height } = Dimensions.get('screen');
-  return Math.min(width, height) < LOW;
+  return Math.min(width, height) < SHORT_WINDOW;
 }
 
 /** Wide windows have the sidebar and centred cards; the others, and phones held any way, a drawer and bottom sheets. */
 export const useIsWide = (): boolean => useWindowDimensions().width > 768 && !isPhone();
 
-/** As low as a phone on its side. */
-export const useIsLow = (): boolean => useWindowDimensions().height < LOW;
+/** Whether the window is as short as that of a phone in landscape. */
+export const useIsShortWindow = (): boolean => useWindowDimensions().height < SHORT_WINDOW;
 
 /** A phone on its side, with room in its top bar for more than the title. */
-export const useIsSideways = (): boolean => useWindowDimensions().width / useFontScale() >= 660 && isPhone();
+export const useIsLandscapePhone = (): boolean => useWindowDimensions().width / useFontScale() >= 660 && isPhone();

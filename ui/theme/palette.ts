@@ -1,16 +1,16 @@
 import { amber, amberDark, blue, blueDark, mint, mintDark, red, redDark } from '@radix-ui/colors';
 
 /** 1 content, 2 shell and sheets, 3–5 controls at rest, hovered and pressed, 9 solid, 11 titles and icons, 12 text. */
-export type Scale = Record<1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12, string>;
+export type ColourScale = Record<1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12, string>;
 
 export type Hue = 'accent' | 'select' | 'danger' | 'warn';
 
-export interface Theme extends Record<Hue, Scale> {
+export interface Theme extends Record<Hue, ColourScale> {
   dark: boolean;
 }
 
 const scale = (steps: Record<string, string>) =>
-  Object.fromEntries(Object.values(steps).map((colour, index) => [index + 1, colour])) as Scale;
+  Object.fromEntries(Object.values(steps).map((colour, index) => [index + 1, colour])) as ColourScale;
 
 export const LIGHT: Theme = {
   dark: false,

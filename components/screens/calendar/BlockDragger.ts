@@ -8,7 +8,7 @@ import { gripAt, minutesOf, type Point } from './geometry';
 export interface BlockDrag {
   block: Block;
   grip: Grip;
-  /** How far it has come, in whole steps. */
+  /** The distance dragged, snapped to whole steps. */
   minutes: number;
 }
 
@@ -20,11 +20,11 @@ export interface DragSource {
 
 const HOLD_MS = 300;
 /** Less than a scroll view waits for, so that the drag comes first. */
-const BEFORE_SCROLL = 4;
+const DRAG_SLOP = 4;
 /** How far a finger may wander while it holds. */
-const RESTING = 10;
+const HOLD_SLOP = 10;
 /** A sideways move turns the page instead. */
-const SIDEWAYS = 12;
+const PAGE_TURN_SLOP = 12;
 
 /** The gesture on a layer of blocks. It lives outside React, since a drag outlasts many renders. */
 export class BlockDragger {
@@ -41,8 +41,8 @@ export class BlockDragger {
   }
 
   gesture(afterHold: boolean) {
-    const slop = afterHold ? RESTING : BEFORE_SCROLL;
-    const atOnce = this.pan().activeOffsetY([-slop, slop]).failOffsetX([-SIDEWAYS, SIDEWAYS]);
+    const slop = afterHold ? HOLD_SLOP : DRAG_SLOP;
+    const atOnce = this.pan().activeOffsetY([-slop, slop]).failOffsetX([-PAGE_TURN_SLOP, PAGE_TURN_SLOP]);
     if (!afterHold) return atOnce;
     const held = this.pan().activateAfterLongPress(HOLD_MS);
     return Gesture.Race(held, atOnce.enabled(DRAGS_BY_MOUSE).onStart(this.liftByMouse));

@@ -4,66 +4,71 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { Block } from '@/core/calendar/day';
 import { dragResult, STEP_MINUTES } from '@/core/calendar/drag';
 import { useFormats } from '@/i18n';
-import { Box, Words } from '@/platform/marks';
+import { Box, BoxText } from '@/platform/Box';
 import { useScrollLock } from '@/platform/pointer';
 import { useFontScale } from '@/platform/text-size';
-import { Text, TYPE } from '@/ui/Text';
-import { NEARLY_CLEAR, OVERLAY_SHADOW, TOUCH, translucent, useTheme } from '@/ui/theme';
+import { Text, TEXT_STYLES } from '@/ui/Text';
+import { NEARLY_CLEAR, OVERLAY_SHADOW, TOUCH_TARGET, translucent, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { useProjectState } from '@/components/shared/state/project';
 import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
 import { boxOf, EDGE_REACH, GUTTER, hasHandle, heightOf } from './geometry';
-import { nameStyles, useTaskLook, type TaskLook } from './look';
+import { nameStyles, useTaskDisplay, type TaskDisplay } from './useTaskDisplay';
 
 const LINE = 18;
 const ROOMY = 200;
-const nameStyle = nameStyles(TYPE.chip);
+const nameStyle = nameStyles(TEXT_STYLES.chip);
 
 interface BlockProps {
   block: Block;
   gridWidth: number;
   lineHeight: number;
-  look: TaskLook;
+  display: TaskDisplay;
   lifted: boolean;
   onOpen(id: string): void;
 }
 
-const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, look, lifted, onOpen }: BlockProps) {
+const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, display, lifted, onOpen }: BlockProps) {
   const { accent } = useTheme();
   const { task } = block;
   const box = boxOf(block, gridWidth);
   const lines = Math.max(1, Math.floor((box.height - 6) / lineHeight));
-  const texts = [look.name(task), look.when(task), look.notes(task)].filter(Boolean);
-  // What has no line of its own follows on the last, where that is wide enough.
+  const texts = [display.name(task), display.when(task), display.notes(task)].filter(Boolean);
+  // Texts that get no line of their own are appended to the last line, if the block is wide enough.
   const shown = texts.slice(0, lines);
   if (box.width > ROOMY) shown[shown.length - 1] = texts.slice(shown.length - 1).join(' · ');
   const each = lines >= 2 * shown.length ? 2 : 1;
   return (
     <>
       {hasHandle(block) && (
-        <Box look={styles.reach} place={{ ...box, top: box.top + box.height, height: EDGE_REACH }} />
+        <Box baseStyle={styles.reach} inlineStyle={{ ...box, top: box.top + box.height, height: EDGE_REACH }} />
       )}
       <Pressable
         testID={`calendar-block-${task.id}`}
         role="button"
-        aria-label={look.label(task)}
+        aria-label={display.label(task)}
         onPress={() => onOpen(task.id)}
         // A short block takes taps below itself too. Blocks come in order of start, so the next one lies on top.
         style={[styles.target, box, lifted && styles.lifted]}
       >
         {({ pressed }) => (
-          <Box look={styles.block} place={{ height: box.height, backgroundColor: accent[1] }}>
-            <Box look={styles.face} place={look.ground(task, pressed)}>
+          <Box baseStyle={styles.block} inlineStyle={{ height: box.height, backgroundColor: accent[1] }}>
+            <Box baseStyle={styles.face} inlineStyle={display.tint(task, pressed)}>
               {shown.map((text, index) => (
-                <Words key={index} look={index ? styles.details : nameStyle(task)} place={look.ink} lines={each}>
+                <BoxText
+                  key={index}
+                  baseStyle={index ? styles.details : nameStyle(task)}
+                  inlineStyle={display.textColour}
+                  lines={each}
+                >
                   {text}
-                </Words>
+                </BoxText>
               ))}
               {hasHandle(block) && (
                 <Box
                   testID={`calendar-handle-${task.id}`}
-                  look={styles.handle}
-                  place={{ backgroundColor: accent[11] }}
+                  baseStyle={styles.handle}
+                  inlineStyle={{ backgroundColor: accent[11] }}
                 />
               )}
             </Box>
@@ -78,14 +83,14 @@ const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, look, 
 function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDrag; gridWidth: number }) {
   const { select } = useTheme();
   const formats = useFormats();
-  const look = useTaskLook();
+  const display = useTaskDisplay();
   const calendar = useProjectState((state) => state.plan.calendar);
   const { task } = block;
   const { after, changesDay } = dragResult(calendar, task, grip, minutes);
   const from = grip === 'move' ? block.from + minutes : block.from;
   const to = grip === 'move' ? block.to + minutes : Math.max(block.to + minutes, from + STEP_MINUTES);
   const box = boxOf({ ...block, from, to }, gridWidth);
-  const when = changesDay ? formats.span(after, calendar) : look.when(after);
+  const when = changesDay ? formats.span(after, calendar) : display.when(after);
   const labelAt = grip === 'move' && block.first ? from : to;
   return (
     <View style={[StyleSheet.absoluteFill, styles.passive]}>
@@ -107,7 +112,7 @@ function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDra
  * With `afterHold`, a touch on a block scrolls too, unless it rests first.
  */
 export function BlockLayer({ afterHold = false, ...source }: DragSource & { afterHold?: boolean }) {
-  const look = useTaskLook();
+  const display = useTaskDisplay();
   const openEditor = useOpenEditor();
   const fontScale = useFontScale();
   const view = useRef<View>(null);
@@ -126,7 +131,7 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
             block={block}
             gridWidth={width}
             lineHeight={LINE * fontScale}
-            look={look}
+            display={display}
             lifted={block.task.id === drag?.block.task.id}
             onOpen={openEditor}
           />
@@ -141,7 +146,7 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none', zIndex: 2 },
   reach: { position: 'absolute', backgroundColor: NEARLY_CLEAR },
-  target: { position: 'absolute', minHeight: TOUCH, borderRadius: 6, zIndex: 1, backgroundColor: NEARLY_CLEAR },
+  target: { position: 'absolute', minHeight: TOUCH_TARGET, borderRadius: 6, zIndex: 1, backgroundColor: NEARLY_CLEAR },
   block: { paddingRight: 2, paddingBottom: 1, borderRadius: 6 },
   lifted: { opacity: 0.45 },
   face: {
@@ -153,7 +158,7 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: 'hidden',
   },
-  details: { ...TYPE.secondary, fontSize: 12, lineHeight: LINE, textAlign: 'left' },
+  details: { ...TEXT_STYLES.secondary, fontSize: 12, lineHeight: LINE, textAlign: 'left' },
   handle: { position: 'absolute', bottom: 0, left: '50%', marginLeft: -12, width: 24, height: 3, borderRadius: 2 },
   preview: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
   times: {

@@ -53,15 +53,15 @@ export function Calendar() {
   const tasks = useFilteredTasks({ searched: false });
   const today = dayOf(useNow());
   const { period, show } = usePeriod(today);
-  const { form, day } = period;
-  const isMonth = form === 'month';
+  const { kind, day } = period;
+  const isMonth = kind === 'month';
   const [onPrevious, onNext] = [-1, 1].map((step) => {
     const next = stepPeriod(period, step);
-    return next && (() => show(next.form, next.day));
+    return next && (() => show(next.kind, next.day));
   });
 
   const otherForm = isMonth ? 'day' : 'month';
-  const otherDay = periodOf(form, today).day === day ? today : day;
+  const otherDay = periodOf(kind, today).day === day ? today : day;
   const Form = isMonth ? MonthView : DayView;
   return (
     <Fill>
@@ -75,7 +75,7 @@ export function Calendar() {
         onPrevious={onPrevious}
         onNext={onNext}
       >
-        <Button look="text" label={common.today} onPress={() => show(form, today)} />
+        <Button variant="text" label={common.today} onPress={() => show(kind, today)} />
       </Stepper>
       <Form day={day} today={today} tasks={tasks} show={show} onPrevious={onPrevious} onNext={onNext} />
       <EmptyPeriod period={period} tasks={tasks} show={show} />

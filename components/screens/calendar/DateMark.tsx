@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { dayOfMonth } from '@/core/calendar/periods';
 import type { Day } from '@/core/time/wall';
-import { Words } from '@/platform/marks';
+import { BoxText } from '@/platform/Box';
 import { FONTS, useTheme } from '@/ui/theme';
 
 /** Beyond this, text would burst a seventh of a phone's width. */
@@ -10,11 +10,11 @@ export const MOST_TEXT_SCALE = 1.3;
 /** A day's number. Today's stands in a solid square. */
 export function DateMark({ day, today, faint }: { day: Day; today: boolean; faint?: boolean }) {
   const { accent } = useTheme();
-  const place = { color: accent[today ? 1 : faint ? 11 : 12], backgroundColor: today ? accent[11] : undefined };
+  const inlineStyle = { color: accent[today ? 1 : faint ? 11 : 12], backgroundColor: today ? accent[11] : undefined };
   return (
-    <Words look={faint ? styles.faint : styles.strong} place={place}>
+    <BoxText baseStyle={faint ? styles.faint : styles.strong} inlineStyle={inlineStyle}>
       {dayOfMonth(day)}
-    </Words>
+    </BoxText>
   );
 }
 

@@ -1,52 +1,52 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { timeOff, type Part } from '@/core/calendar/day';
-import type { Stretch } from '@/core/calendar/lanes';
+import { timeOff, type DayPart } from '@/core/calendar/day';
+import type { Interval } from '@/core/calendar/lanes';
 import { clockText, DAY, HOUR, type Day } from '@/core/time/wall';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
-import { TOUCH, useIsWide, useTheme } from '@/ui/theme';
+import { TOUCH_TARGET, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { useProjectState } from '@/components/shared/state/project';
 import { MOST_TEXT_SCALE } from './DateMark';
-import { nameStyles, useTaskLook } from './look';
+import { nameStyles, useTaskDisplay } from './useTaskDisplay';
 
 const nameStyle = nameStyles({});
 
 const share = (minutes: number) => `${(100 * minutes) / DAY}%` as const;
-const across = ({ from, to }: Stretch) => ({ left: share(from), width: share(to - from) });
+const across = ({ from, to }: Interval) => ({ left: share(from), width: share(to - from) });
 
 /** The Gantt layout of a day: a row for each task, with its bar across the hours. */
-export function DayBars({ day, parts }: { day: Day; parts: readonly Part[] }) {
+export function DayBars({ day, parts }: { day: Day; parts: readonly DayPart[] }) {
   const { accent } = useTheme();
-  const look = useTaskLook();
+  const display = useTaskDisplay();
   const openEditor = useOpenEditor();
   const calendar = useProjectState((state) => state.plan.calendar);
   const step = (useIsWide() ? 2 : 3) * HOUR;
   const marks = Array.from({ length: DAY / step }, (_, index) => ({ from: index * step, to: (index + 1) * step }));
 
-  function renderRow({ item: part }: { item: Part }) {
+  function renderRow({ item: part }: { item: DayPart }) {
     const { task } = part;
-    const ground = look.ground(task);
+    const tint = display.tint(task);
     return (
       <Touchable
-        aria-label={look.label(task)}
+        aria-label={display.label(task)}
         onPress={() => openEditor(task.id)}
         style={[styles.row, { borderColor: accent[5] }]}
       >
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="medium" numberOfLines={1} style={nameStyle(task)}>
-            {look.name(task)}
+            {display.name(task)}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {[look.when(task), look.notes(task)].filter(Boolean).join(' · ')}
+            {[display.when(task), display.notes(task)].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <View
           testID={`calendar-block-${task.id}`}
-          style={[styles.bar, across(part), { backgroundColor: ground.borderColor }]}
+          style={[styles.bar, across(part), { backgroundColor: tint.borderColor }]}
         />
       </Touchable>
     );
@@ -72,7 +72,7 @@ export function DayBars({ day, parts }: { day: Day; parts: readonly Part[] }) {
         <FlashList
           key={day}
           data={parts}
-          extraData={look}
+          extraData={display}
           renderItem={renderRow}
           keyExtractor={(part) => part.task.id}
           drawDistance={150}
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   ruled: { paddingTop: 4, paddingLeft: 3, borderRightWidth: StyleSheet.hairlineWidth },
   content: { flexGrow: 1 },
   rows: { flex: 1, marginTop: 24 },
-  row: { minHeight: TOUCH, paddingTop: 4, paddingBottom: 8, gap: 2, borderTopWidth: 1 },
-  words: { paddingHorizontal: 16 },
+  row: { minHeight: TOUCH_TARGET, paddingTop: 4, paddingBottom: 8, gap: 2, borderTopWidth: 1 },
+  text: { paddingHorizontal: 16 },
   bar: { minWidth: 10, height: 10, borderRadius: 5 },
 });

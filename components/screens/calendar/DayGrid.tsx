@@ -1,6 +1,6 @@
 import { memo, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { layOutDay, passesThrough, timeOff, type Part } from '@/core/calendar/day';
+import { layOutDay, passesThrough, timeOff, type DayPart } from '@/core/calendar/day';
 import { dragPatch, dragResult, snapDrag } from '@/core/calendar/drag';
 import { findTask } from '@/core/plan/plan';
 import { clockText, DAY, dayOf, HOUR, minuteOfDay, type Day } from '@/core/time/wall';
@@ -41,7 +41,7 @@ function NowLine({ day }: { day: Day }) {
 }
 
 /** The time layout of a day: blocks on a grid of hours. */
-export function DayGrid({ day, parts }: { day: Day; parts: readonly Part[] }) {
+export function DayGrid({ day, parts }: { day: Day; parts: readonly DayPart[] }) {
   const { accent } = useTheme();
   const formats = useFormats();
   const project = useProject();

@@ -7,15 +7,15 @@ import { weekdayOf } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
-import { useIsLow, useTheme } from '@/ui/theme';
+import { useIsShortWindow, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { usePref, useProjectState } from '@/components/shared/state/project';
 import { DateMark, MOST_TEXT_SCALE } from './DateMark';
 import { DayBars } from './DayBars';
 import { DayGrid } from './DayGrid';
-import type { FormProps } from './usePeriod';
+import type { PeriodViewProps } from './usePeriod';
 
-function WeekStrip({ day: chosen, today, show }: Pick<FormProps, 'day' | 'today' | 'show'>) {
+function WeekStrip({ day: chosen, today, show }: Pick<PeriodViewProps, 'day' | 'today' | 'show'>) {
   const formats = useFormats();
   const { accent } = useTheme();
   return (
@@ -39,13 +39,13 @@ function WeekStrip({ day: chosen, today, show }: Pick<FormProps, 'day' | 'today'
   );
 }
 
-export function DayView({ day, today, tasks, show, onPrevious, onNext }: FormProps) {
+export function DayView({ day, today, tasks, show, onPrevious, onNext }: PeriodViewProps) {
   const calendar = useProjectState((state) => state.plan.calendar);
   const parts = useMemo(() => partsOn(calendar, tasks, day), [calendar, tasks, day]);
   const Layout = usePref('calendarLayout') === 'time' ? DayGrid : DayBars;
   return (
     <>
-      {!useIsLow() && <WeekStrip day={day} today={today} show={show} />}
+      {!useIsShortWindow() && <WeekStrip day={day} today={today} show={show} />}
       <Pager onPrevious={onPrevious} onNext={onNext}>
         <Layout day={day} parts={parts} />
       </Pager>

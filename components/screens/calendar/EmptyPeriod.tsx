@@ -8,35 +8,35 @@ import { useFormats, useMessages } from '@/i18n';
 import { calendarMessages } from '@/i18n/messages/calendar';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { useProjectState } from '@/components/shared/state/project';
-import type { Show } from './usePeriod';
+import type { ShowPeriod } from './usePeriod';
 
 /** Below a period without tasks: says so, and leads to the next start or, failing that, the last end. */
-export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: readonly Task[]; show: Show }) {
+export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: readonly Task[]; show: ShowPeriod }) {
   const t = useMessages(calendarMessages);
   const formats = useFormats();
   const calendar = useProjectState((state) => state.plan.calendar);
-  const { form, day } = period;
-  const after = form === 'month' ? monthStart(day, 1) : day + 1;
+  const { kind, day } = period;
+  const after = kind === 'month' ? monthStart(day, 1) : day + 1;
   const isShown = (task: Task) =>
-    form === 'day' ? occupies(calendar, task, day) : touches(task, { from: day, to: after });
+    kind === 'day' ? occupies(calendar, task, day) : touches(task, { from: day, to: after });
   if (tasks.some(isShown)) return null;
   const starts = tasks.map((task) => dayOf(task.start)).filter((start) => start >= after);
   const nearest = starts.length ? Math.min(...starts) : Math.max(...tasks.map(lastDayOf));
   return (
     <View style={styles.line}>
       <Text variant="secondary" tone="accent" style={styles.text}>
-        {t.nothing[form]}
+        {t.nothing[kind]}
       </Text>
-      {tasks.length > 0 && <Button label={t.goTo(formats.date(nearest))} onPress={() => show(form, nearest)} />}
+      {tasks.length > 0 && <Button label={t.goTo(formats.date(nearest))} onPress={() => show(kind, nearest)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: {
-    minHeight: TOUCH + 8,
+    minHeight: TOUCH_TARGET + 8,
     paddingHorizontal: 16,
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,16 +8,16 @@ import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { useFontScale } from '@/platform/text-size';
 import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
-import { TOUCH, useIsWide } from '@/ui/theme';
+import { TOUCH_TARGET, useIsWide } from '@/ui/theme';
 import { usePref, useProjectState } from '@/components/shared/state/project';
 import { MOST_TEXT_SCALE } from './DateMark';
 import { MonthWeek } from './MonthWeek';
-import type { FormProps } from './usePeriod';
+import type { PeriodViewProps } from './usePeriod';
 
 const DATE_HEIGHT = 25;
 const FEWEST_LINES = 2;
 
-export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }: FormProps) {
+export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }: PeriodViewProps) {
   const formats = useFormats();
   const wide = useIsWide();
   const calendar = useProjectState((state) => state.plan.calendar);
@@ -33,7 +33,10 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
 
   const firsts = useMemo(() => weeksOf(month, formats.firstWeekday), [month, formats.firstWeekday]);
   // Where pills take taps, the strip of dates is what is left for a thumb to open a day by.
-  const sizes = { date: Math.max(DATE_HEIGHT * fontScale, wide ? TOUCH : 0), line: (wide ? 24 : 15) * fontScale };
+  const sizes = {
+    date: Math.max(DATE_HEIGHT * fontScale, wide ? TOUCH_TARGET : 0),
+    line: (wide ? 24 : 15) * fontScale,
+  };
   const share = (height ?? 0) / firsts.length;
   const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
   const lines = Math.floor((weekHeight - sizes.date) / sizes.line);

@@ -1,32 +1,32 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Stretch } from '@/core/calendar/lanes';
+import type { Interval } from '@/core/calendar/lanes';
 import type { Pill, Week } from '@/core/calendar/month';
 import { isWorkDay } from '@/core/time/calendar';
 import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Box, Tappable, Words } from '@/platform/marks';
-import { TYPE } from '@/ui/Text';
+import { Box, BoxButton, BoxText } from '@/platform/Box';
+import { TEXT_STYLES } from '@/ui/Text';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { useProjectState } from '@/components/shared/state/project';
 import { DateMark } from './DateMark';
-import { nameStyles, useTaskLook } from './look';
-import type { Show } from './usePeriod';
+import { nameStyles, useTaskDisplay } from './useTaskDisplay';
+import type { ShowPeriod } from './usePeriod';
 
 interface Props {
   week: Week;
   /** The month's own days. */
-  month: Stretch;
+  month: Interval;
   today: Day;
   /** The heights of the week, of its dates and of a line of pills. */
   sizes: Record<'week' | 'date' | 'line', number>;
-  show: Show;
+  show: ShowPeriod;
 }
 
-const wideName = nameStyles(TYPE.chip);
+const wideName = nameStyles(TEXT_STYLES.chip);
 // Cut off rather than ended in dots, which would take a third of the room.
-const narrowName = nameStyles({ ...TYPE.tiny, width: 4000, fontSize: 10 });
+const narrowName = nameStyles({ ...TEXT_STYLES.tiny, width: 4000, fontSize: 10 });
 
 const columns = (count: number) => `${(100 * count) / 7}%` as const;
 
@@ -36,62 +36,70 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
   const formats = useFormats();
   const { accent } = useTheme();
   const wide = useIsWide();
-  const look = useTaskLook();
+  const display = useTaskDisplay();
   const openEditor = useOpenEditor();
   const calendar = useProjectState((state) => state.plan.calendar);
 
   function renderPill({ task, from, to, line, lines, timed }: Pill) {
-    const place = {
+    const inlineStyle = {
       left: columns(from),
       width: columns(to - from),
       top: sizes.date + line * sizes.line,
       height: lines * sizes.line,
     };
     const time = timed && (wide || lines > 1) ? `${formats.time(task.start)}${wide ? ' ' : '\n'}` : '';
-    const notes = wide && look.notes(task);
+    const notes = wide && display.notes(task);
     const face = (
-      <Box look={wide ? styles.wideFace : styles.face} place={look.ground(task)}>
-        <Words look={(wide ? wideName : narrowName)(task)} place={look.ink} lines={wide ? 1 : undefined}>
-          {`${time}${look.name(task)}${notes ? ` · ${notes}` : ''}`}
-        </Words>
+      <Box baseStyle={wide ? styles.wideFace : styles.face} inlineStyle={display.tint(task)}>
+        <BoxText
+          baseStyle={(wide ? wideName : narrowName)(task)}
+          inlineStyle={display.textColour}
+          lines={wide ? 1 : undefined}
+        >
+          {`${time}${display.name(task)}${notes ? ` · ${notes}` : ''}`}
+        </BoxText>
       </Box>
     );
     const [key, testID] = [`${from} ${line}`, `calendar-pill-${task.id}`];
     return wide ? (
-      <Tappable
+      <BoxButton
         key={key}
         testID={testID}
-        label={look.label(task)}
+        label={display.label(task)}
         onPress={() => openEditor(task.id)}
-        look={styles.pill}
-        place={place}
+        baseStyle={styles.pill}
+        inlineStyle={inlineStyle}
       >
         {face}
-      </Tappable>
+      </BoxButton>
     ) : (
-      <Box key={key} testID={testID} look={styles.pill} place={place}>
+      <Box key={key} testID={testID} baseStyle={styles.pill} inlineStyle={inlineStyle}>
         {face}
       </Box>
     );
   }
   const pills = week.pills.map(renderPill);
-  const cellLooks = wide ? wideCells : narrowCells;
+  const cellStyle = wide ? wideCells : narrowCells;
 
   return (
     <View style={[styles.week, { height: sizes.week, borderColor: accent[4] }]}>
       {week.cells.map(({ day, count, more }, column) => (
-        <Tappable
+        <BoxButton
           key={column}
           label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
           onPress={() => show('day', day)}
-          look={cellLooks[column > 0 ? 'ruled' : 'first']}
-          place={{ borderColor: accent[4], backgroundColor: isWorkDay(calendar, day) ? undefined : accent[2] }}
+          baseStyle={cellStyle[column > 0 ? 'ruled' : 'first']}
+          inlineStyle={{ borderColor: accent[4], backgroundColor: isWorkDay(calendar, day) ? undefined : accent[2] }}
         >
           <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
           {more > 0 && (
-            <Words look={TYPE.tiny} place={{ color: accent[11] }} lines={1}>{`+${formats.number(more)}`}</Words>
+            <BoxText
+              baseStyle={TEXT_STYLES.tiny}
+              inlineStyle={{ color: accent[11] }}
+              lines={1}
+            >{`+${formats.number(more)}`}</BoxText>
           )}
-        </Tappable>
+        </BoxButton>
       ))}
       {wide ? (
         pills

@@ -8,19 +8,19 @@ import { Button } from '@/ui/Button';
 import { Picker } from '@/ui/Picker';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { usePresent } from '@/components/shared/state/project';
-import { useTaskLook } from './look';
+import { useTaskDisplay } from './useTaskDisplay';
 
 /** Counts the tasks of a day that found no lane, and lists them. */
 export function MoreTasks({ tasks }: { tasks: readonly Task[] }) {
   const title = useMessages(calendarMessages).more(tasks.length);
   const present = usePresent();
   const openEditor = useOpenEditor();
-  const look = useTaskLook();
+  const display = useTaskDisplay();
   function list() {
     const options = tasks.map((task) => ({
       id: task.id,
       name: task.name,
-      detail: look.when(task),
+      detail: display.when(task),
       colour: taskColour(task),
     }));
     present(

@@ -1,7 +1,7 @@
 import type { Block } from '@/core/calendar/day';
 import type { Grip } from '@/core/calendar/drag';
 import { HOUR } from '@/core/time/wall';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
 
 export interface Point {
   x: number;
@@ -44,7 +44,7 @@ export function gripAt(
     if (toEdge >= 0) {
       return { block, grip: hasHandle(block) && toEdge <= Math.min(EDGE_REACH, height / 3) ? 'resize' : 'move' };
     }
-    if (hasHandle(block) ? -toEdge <= EDGE_REACH : y - top <= TOUCH) below = block;
+    if (hasHandle(block) ? -toEdge <= EDGE_REACH : y - top <= TOUCH_TARGET) below = block;
   }
   return below && { block: below, grip: hasHandle(below) ? 'resize' : 'move' };
 }

@@ -7,26 +7,26 @@ import { haptics } from '@/platform/haptics';
 import type { PageSteps } from '@/ui/Pager/steps';
 import type { TabParams } from '@/components/shared/state/navigation';
 
-export type Show = (form: Period['form'], day: Day) => void;
+export type ShowPeriod = (kind: Period['kind'], day: Day) => void;
 
-/** What the month and the day form both take. */
-export interface FormProps extends PageSteps {
+/** The props of MonthView and DayView. */
+export interface PeriodViewProps extends PageSteps {
   day: Day;
   today: Day;
   tasks: readonly Task[];
-  show: Show;
+  show: ShowPeriod;
 }
 
-/** The period lives in the address. A change of form is a step that Back retraces; paging is not. */
-export function usePeriod(today: Day): { period: Period; show: Show } {
+/** The period lives in the address. Going from month to day or back is a step that Back retraces; paging is not. */
+export function usePeriod(today: Day): { period: Period; show: ShowPeriod } {
   const navigation = useNavigation();
   const period = readPeriod(useRoute<RouteProp<TabParams, 'calendar'>>().params, today);
-  const show = useLatestCallback<Show>((form, day) => {
+  const show = useLatestCallback<ShowPeriod>((kind, day) => {
     if (!isSupportedDay(day)) return;
-    const params = periodParams({ form, day });
+    const params = periodParams({ kind, day });
     haptics.navigate();
     navigation.dispatch(
-      form === period.form ? CommonActions.replaceParams(params) : TabActions.jumpTo('calendar', params),
+      kind === period.kind ? CommonActions.replaceParams(params) : TabActions.jumpTo('calendar', params),
     );
   });
   return { period, show };

@@ -13,7 +13,7 @@ import { taskMessages } from '@/i18n/messages/tasks';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Card, Fill, Page, Section } from '@/ui/Layout';
-import { Ring } from '@/ui/Ring';
+import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { usePlan, useProject } from '@/components/shared/state/project';
@@ -27,11 +27,11 @@ function Progress({ summary: { percent, byStatus }, total }: { summary: Summary;
   const formats = useFormats();
   return (
     <Card style={styles.progress}>
-      <Ring percent={percent} size={104} thickness={9}>
+      <ProgressRing percent={percent} size={104} thickness={9}>
         <Text testID="overall-percent" variant="title" maxFontSizeMultiplier={1.1}>
           {formats.percent(percent)}
         </Text>
-      </Ring>
+      </ProgressRing>
       <Fill>
         <Text variant="heading">{t.progress}</Text>
         <Text tone="accent">{t.completeOf(formats.number(byStatus.complete), total)}</Text>
@@ -68,7 +68,7 @@ export function Dashboard() {
   if (!extent) {
     return (
       <Empty icon="spaceDashboard" title={taskWords.empty} hint={t.emptyHint}>
-        <Button large look="solid" icon="add" label={t.addTasks} onPress={() => openProject(project.id, 'tasks')} />
+        <Button large variant="solid" icon="add" label={t.addTasks} onPress={() => openProject(project.id, 'tasks')} />
       </Empty>
     );
   }

@@ -10,7 +10,7 @@ interface Props {
   caption: string;
   detail?: string;
   mark?: ReactNode;
-  /** Something is wrong. */
+  /** Shows the figure as a warning. */
   alarming?: boolean;
   /** Takes a whole row. */
   full?: boolean;

@@ -6,14 +6,14 @@ import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
 import { blocksOver } from '@/core/gantt/range';
 import { MARGIN } from '@/core/gantt/view';
 import type { Task } from '@/core/plan/plan';
-import { Box, Words } from '@/platform/marks';
+import { Box, BoxText } from '@/platform/Box';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import {
   mostBands,
   mostColumns,
   recycled,
   rowsOf,
-  useAttention,
+  useInteraction,
   useChart,
   useLayout,
   useRowsInView,
@@ -35,13 +35,13 @@ const Tile = memo(function Tile(props: Drawn & { column: number; band: number; l
   const { accent, select, dark } = useTheme();
   const tile = { left: column * width, width, firstRow: band * rowCount, rowCount, rowHeight, zoom };
   const { shapes, ticks, pauses } = barPaths(layout, tile);
-  const { plain, lit } = linkPaths(layout, links, tile, litRow);
-  if (shapes.size === 0 && !plain && !lit) return null;
+  const { plain, highlighted } = linkPaths(layout, links, tile, litRow);
+  if (shapes.size === 0 && !plain && !highlighted) return null;
   return (
-    <Box look={styles.tile} place={{ left: tile.left - origin, top: tile.firstRow * rowHeight }}>
+    <Box baseStyle={styles.tile} inlineStyle={{ left: tile.left - origin, top: tile.firstRow * rowHeight }}>
       <Svg width={width} height={rowCount * rowHeight}>
         {plain !== '' && <Path d={plain} stroke={accent[dark ? 8 : 11]} {...LINE} />}
-        {lit !== '' && <Path d={lit} stroke={select[9]} strokeWidth={2} {...LINE} />}
+        {highlighted !== '' && <Path d={highlighted} stroke={select[9]} strokeWidth={2} {...LINE} />}
         {[...shapes].flatMap(([colour, { whole, done }]) => [
           <Path key={colour} d={whole} fill={translucent(colour, 0.3)} stroke={colour} />,
           done !== '' && <Path key={`${colour} done`} d={done} fill={colour} />,
@@ -59,7 +59,7 @@ const Band = memo(function Band({ band }: { band: number }) {
   const { tileWidth, tileRows } = metrics;
   const layout = useLayout();
   const links = useMemo(() => linksThrough(layout, band * tileRows, tileRows), [layout, band, tileRows]);
-  const litRow = useAttention(({ focusId }) => {
+  const litRow = useInteraction(({ focusId }) => {
     const row = layout.rowOf.get(focusId ?? '');
     return links.some((link) => link === row || layout.parentRows[link] === row) ? row : undefined;
   });
@@ -82,13 +82,13 @@ export function Tiles() {
 interface BarProps extends Drawn {
   task: Task;
   row: number;
-  /** Left out once the bar has gone by, when an arrow takes the label's place. */
+  /** Undefined while the bar is left of the view, where an arrow replaces the label. */
   labelOf?(task: Task): string;
-  look: 'plain' | 'kin' | 'focused' | 'lifted';
+  highlight: 'plain' | 'kin' | 'focused' | 'lifted';
 }
 
 /** The box of a bar, which carries its label and its highlight. */
-const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarProps) {
+const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, highlight }: BarProps) {
   const { rowHeight, fontScale, width } = useChart().metrics;
   const { accent, select } = useTheme();
   const { left, right } = barOf(task, zoom);
@@ -96,27 +96,27 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
   const [length, room] = [right - left, labelWidth(label, fontScale)];
   // A bar wider than the view has its label at its start as well, and so has a tapped one whose label would be cut off.
   const labelsStart =
-    label !== '' && length > room + MARGIN && length + (look === 'focused' ? room : 0) > width - MARGIN;
+    label !== '' && length > room + MARGIN && length + (highlight === 'focused' ? room : 0) > width - MARGIN;
   return (
     <Box
       testID={`gantt-bar-${task.id}`}
-      look={styles[look]}
-      place={{
+      baseStyle={styles[highlight]}
+      inlineStyle={{
         left: left - origin,
         top: (row + 0.5) * rowHeight - BAR_HEIGHT / 2,
         width: length,
-        outlineColor: look === 'plain' ? undefined : select[look === 'kin' ? 7 : 9],
+        outlineColor: highlight === 'plain' ? undefined : select[highlight === 'kin' ? 7 : 9],
       }}
     >
       {labelsStart && (
-        <Words look={styles.innerLabel} place={{ color: accent[12], backgroundColor: accent[1] }}>
+        <BoxText baseStyle={styles.innerLabel} inlineStyle={{ color: accent[12], backgroundColor: accent[1] }}>
           {label}
-        </Words>
+        </BoxText>
       )}
       {label !== '' && (
-        <Words
-          look={styles.label}
-          place={{
+        <BoxText
+          baseStyle={styles.label}
+          inlineStyle={{
             marginLeft: length + LABEL_GAP,
             marginTop: (BAR_HEIGHT * (1 - fontScale)) / 2,
             width: 2 * room,
@@ -124,7 +124,7 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, look }: BarPro
           }}
         >
           {label}
-        </Words>
+        </BoxText>
       )}
     </Box>
   );
@@ -134,7 +134,7 @@ export function Bars() {
   const layout = useLayout();
   const { metrics } = useChart();
   const labelOf = useLabelOf();
-  const [focusId, lifted] = useAttention(({ focusId, linking }) => [focusId, linking !== null] as const);
+  const [focusId, lifted] = useInteraction(({ focusId, linking }) => [focusId, linking !== null] as const);
   const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
   const { first, firstKey, sides } = useRowsInView();
   const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
@@ -142,7 +142,7 @@ export function Bars() {
     const row = first + n - firstKey;
     const task = layout.rows[row]!;
     const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
-    const look = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
+    const highlight = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
     return (
       <Bar
         key={key}
@@ -151,7 +151,7 @@ export function Bars() {
         zoom={zoom}
         origin={origin}
         labelOf={sides[row - first]! < 0 ? undefined : labelOf}
-        look={look}
+        highlight={highlight}
       />
     );
   });

@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Scale } from '@/core/gantt/scale';
+import type { GanttScale } from '@/core/gantt/scale';
 import { GANTT_LABELS, GANTT_SCALES } from '@/core/queries/prefs';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { viewMessages } from '@/i18n/messages/views';
 import { Button, IconButton } from '@/ui/Button';
-import { Springy } from '@/ui/Button/Springy';
+import { ButtonBase } from '@/ui/Button/ButtonBase';
 import { MenuGroup, MenuItem } from '@/ui/Menu';
 import { Text } from '@/ui/Text';
-import { TOUCH, useTheme } from '@/ui/theme';
+import { TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { PrefSwitch, SortOptions } from '@/components/shared/filter/options';
 import { usePref, useProject } from '@/components/shared/state/project';
 import { useChart } from './context';
@@ -46,17 +46,17 @@ export function GanttOptions() {
   );
 }
 
-const Segment = memo(function Segment({ scale, chosen }: { scale: Scale; chosen: boolean }) {
+const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; chosen: boolean }) {
   const t = useMessages(ganttMessages);
   const { viewport, interaction } = useChart();
   return (
-    <Springy
+    <ButtonBase
       role="radio"
       aria-checked={chosen}
-      look={chosen ? 'solid' : 'text'}
+      variant={chosen ? 'solid' : 'text'}
       onPress={() => viewport.setScale(scale, interaction.focused)}
       style={styles.segment}
-      face={styles.face}
+      innerStyle={styles.face}
     >
       <Text
         variant="chip"
@@ -67,7 +67,7 @@ const Segment = memo(function Segment({ scale, chosen }: { scale: Scale; chosen:
       >
         {t.scales[scale]}
       </Text>
-    </Springy>
+    </ButtonBase>
   );
 });
 
@@ -86,17 +86,17 @@ function ScalePicker() {
 }
 
 /** The scale, Today and Fit: in the toolbar where there is room, else in a bar of their own under the thumb. */
-export function TimeControls({ inToolbar, worded }: { inToolbar?: boolean; worded?: boolean }) {
+export function TimeControls({ inToolbar, labelled }: { inToolbar?: boolean; labelled?: boolean }) {
   const t = useMessages(ganttMessages);
   const common = useMessages(commonMessages);
   const { accent } = useTheme();
   const { viewport } = useChart();
-  const Command = worded ? Button : IconButton;
+  const Command = labelled ? Button : IconButton;
   return (
     <View style={inToolbar ? styles.inline : [styles.bar, { borderColor: accent[5] }]}>
       <ScalePicker />
-      <Command look="text" icon="today" label={common.today} onPress={() => viewport.showToday()} />
-      <Command look="text" icon="fitWidth" label={t.fit} onPress={() => viewport.fit()} />
+      <Command variant="text" icon="today" label={common.today} onPress={() => viewport.showToday()} />
+      <Command variant="text" icon="fitWidth" label={t.fit} onPress={() => viewport.fit()} />
     </View>
   );
 }
@@ -114,8 +114,8 @@ const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, paddingHorizontal: 3, marginRight: 2 },
   track: { position: 'absolute', top: 2, bottom: 2, left: 0, right: 0, borderRadius: 25 },
   segment: {
-    minHeight: TOUCH,
-    minWidth: TOUCH,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',

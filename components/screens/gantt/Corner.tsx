@@ -6,7 +6,7 @@ import { IconButton } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useIsSelecting } from '@/components/shared/batch/selection';
-import { useAttention, useChart, useLayout, useScene } from './context';
+import { useInteraction, useChart, useLayout, useScene } from './context';
 
 interface ActionProps {
   action: 'edit' | 'link' | 'unlink';
@@ -26,7 +26,7 @@ export function Corner() {
   const t = useMessages(ganttMessages);
   const { nameWidth, headerHeight } = useChart().metrics;
   const { rows, rowOf } = useLayout();
-  const [task, linking] = useAttention(
+  const [task, linking] = useInteraction(
     ({ focusId, linking }) => [rows[rowOf.get(focusId ?? '') ?? -1], linking] as const,
   );
   const row = rowOf.get(task?.id ?? '') ?? -1;

@@ -10,20 +10,20 @@ import {
   scaleAt,
   tiersAt,
   xOf,
-  type Cell,
-  type Unit,
+  type HeaderCell,
+  type HeaderUnit,
 } from '@/core/gantt/scale';
 import { dayOf, weekdayOf, type Day } from '@/core/time/wall';
 import { useFormats, useMessages, type Formats } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
-import { Box, Words } from '@/platform/marks';
+import { Box, BoxText } from '@/platform/Box';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useProjectState } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
 import { mostColumns, recycled, useChart, useScene } from './context';
 
 const yearText = (day: Day) => String(dateOf(day).getUTCFullYear());
-const upperText = (unit: Unit, day: Day, formats: Formats) =>
+const upperText = (unit: HeaderUnit, day: Day, formats: Formats) =>
   unit === 'month' ? formats.monthYear(day) : yearText(day);
 
 interface Drawn {
@@ -46,7 +46,7 @@ const Stripes = memo(function Stripes({ column, zoom, origin }: Drawn & { column
     ({ first }) => `M${at(first)} 0h1V${maxHeight}h-1Z`,
   );
   return (
-    <Box look={styles.placed} place={{ left: left - origin, top: headerHeight }}>
+    <Box baseStyle={styles.placed} inlineStyle={{ left: left - origin, top: headerHeight }}>
       <Svg width={tileWidth} height={maxHeight}>
         <Path d={shades.join('')} fill={translucent(accent[11], scaleAt(zoom) === 'month' ? 0.035 : 0.055)} />
         <Path d={lines.join('')} fill={translucent(accent[11], 0.08)} />
@@ -72,8 +72,8 @@ export function Backdrop() {
       {today >= first * tileWidth && today <= (last + 1) * tileWidth && (
         <Box
           testID="gantt-today"
-          look={styles.today}
-          place={{ left: today - origin - 1, top: headerHeight, height: maxHeight, backgroundColor: accent[8] }}
+          baseStyle={styles.today}
+          inlineStyle={{ left: today - origin - 1, top: headerHeight, height: maxHeight, backgroundColor: accent[8] }}
         />
       )}
     </>
@@ -83,14 +83,14 @@ export function Backdrop() {
 /** From this zoom on, a day has room for its weekday's short name. */
 const ROOMY_DAY = 48;
 
-const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; current: boolean }) {
+const LowerCell = memo(function LowerCell(props: Drawn & HeaderCell & { unit: HeaderUnit; current: boolean }) {
   const { first, next, unit, current, zoom, origin } = props;
   const t = useMessages(ganttMessages);
   const formats = useFormats();
   const { upperHeight } = useChart().metrics;
   const { accent } = useTheme();
   const date = dateOf(first);
-  const texts: Record<Unit, () => string> = {
+  const texts: Record<HeaderUnit, () => string> = {
     day: () => `${formats.weekday(weekdayOf(first), zoom < ROOMY_DAY ? 'narrow' : 'short')}\n${date.getUTCDate()}`,
     week: () => `${date.getUTCDate()} – ${dateOf(next - 1).getUTCDate()}`,
     month: () => formats.month(first),
@@ -99,10 +99,10 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
   };
   const left = Math.round(first * zoom);
   return (
-    <Words
+    <BoxText
       testID={`gantt-date-${date.toISOString().slice(0, 10)}`}
-      look={unit === 'day' ? styles.twoLines : styles.oneLine}
-      place={{
+      baseStyle={unit === 'day' ? styles.twoLines : styles.oneLine}
+      inlineStyle={{
         left: left - origin,
         top: upperHeight,
         width: Math.round(next * zoom) - left,
@@ -111,11 +111,11 @@ const LowerCell = memo(function LowerCell(props: Drawn & Cell & { unit: Unit; cu
       }}
     >
       {texts[unit]()}
-    </Words>
+    </BoxText>
   );
 });
 
-const MEAN_DAYS: Record<Unit, number> = { day: 1, week: 7, month: 30.44, quarter: 91.31, year: 365.25 };
+const MEAN_DAYS: Record<HeaderUnit, number> = { day: 1, week: 7, month: 30.44, quarter: 91.31, year: 365.25 };
 
 export function DateCells() {
   const { metrics } = useChart();
@@ -133,9 +133,13 @@ export function DateCells() {
   return (
     <>
       {titles.map(({ first: day }) => (
-        <Words key={day} look={styles.upper} place={{ left: Math.round(day * zoom) - origin, color: accent[12] }}>
+        <BoxText
+          key={day}
+          baseStyle={styles.upper}
+          inlineStyle={{ left: Math.round(day * zoom) - origin, color: accent[12] }}
+        >
           {upperText(upper!.unit, day, formats)}
-        </Words>
+        </BoxText>
       ))}
       {recycled(firstCell, firstCell + cells.length - 1, mostCells, (n, key) => {
         const cell = cells[n - firstCell]!;
@@ -146,7 +150,7 @@ export function DateCells() {
   );
 }
 
-const TITLE_WIDTHS: Partial<Record<Unit, number>> = { month: 140, year: 52 };
+const TITLE_WIDTHS: Partial<Record<HeaderUnit, number>> = { month: 140, year: 52 };
 
 /** The month or the year at the left edge, whose own title has scrolled away. It gives way to the next. */
 export function PinnedTitle() {
@@ -161,9 +165,9 @@ export function PinnedTitle() {
     return [next * zoom - left > room ? upperText(upper.unit, first, formats) : '', room - 8] as const;
   });
   return text ? (
-    <Words look={styles.upper} place={{ width, color: accent[12], backgroundColor: accent[1] }}>
+    <BoxText baseStyle={styles.upper} inlineStyle={{ width, color: accent[12], backgroundColor: accent[1] }}>
       {text}
-    </Words>
+    </BoxText>
   ) : null;
 }
 

@@ -6,27 +6,27 @@ import { useBack, useShortcut } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
-import { useIsLow } from '@/ui/theme';
+import { useIsShortWindow } from '@/ui/theme';
 import { SelectButton } from '@/components/shared/batch/SelectButton';
 import { useIsSelecting } from '@/components/shared/batch/selection';
 import { NoMatches } from '@/components/shared/filter/NoMatches';
 import { ViewToolbar } from '@/components/shared/filter/ViewToolbar';
 import { useProject, useProjectState } from '@/components/shared/state/project';
 import { openProject } from '@/components/shared/state/navigation';
-import { ChartContext, LayoutContext, useAttention, useChart } from './context';
+import { ChartContext, LayoutContext, useInteraction, useChart } from './context';
 import { GanttOptions, TimeControls } from './Controls';
 import { DragCaption, TapBar } from './LinkBars';
 import { Surface } from './Surface';
 import { useChartState } from './useChartState';
 
 /** From these widths on, the toolbar has room for the time controls. Icons do where no row can be spared. */
-const ROOM_FOR = { words: 760, icons: 590 };
+const ROOM_FOR = { labels: 760, icons: 590 };
 
-/** What stands below the chart and, during a drag, above it. Back ends linking, as does whatever makes it pointless. */
+/** The bar below the chart, and a drag's caption. Back, selection mode or deleting the parent ends linking. */
 function Footer({ roomy }: { roomy: boolean }) {
   const { interaction } = useChart();
   const outline = useProjectState((state) => state.plan.outline);
-  const [linking, gone] = useAttention(
+  const [linking, gone] = useInteraction(
     ({ linking, focusId }) => [linking, focusId !== null && !outline.indexOf.has(focusId)] as const,
   );
   const selecting = useIsSelecting();
@@ -45,12 +45,12 @@ function Footer({ roomy }: { roomy: boolean }) {
 const Frame = memo(function Frame({ rowCount }: { rowCount: number }) {
   const { nameWidth, width, fontScale } = useChart().metrics;
   const room = (nameWidth + width) / fontScale;
-  const roomy = room >= ROOM_FOR[useIsLow() ? 'icons' : 'words'];
+  const roomy = room >= ROOM_FOR[useIsShortWindow() ? 'icons' : 'labels'];
   return (
     <Fill>
       <ViewToolbar options={<GanttOptions />}>
         <SelectButton />
-        {roomy && <TimeControls inToolbar worded={room >= ROOM_FOR.words} />}
+        {roomy && <TimeControls inToolbar labelled={room >= ROOM_FOR.labels} />}
       </ViewToolbar>
       {rowCount > 0 ? <Surface rowCount={rowCount} /> : <NoMatches />}
       <Footer roomy={roomy} />
@@ -76,7 +76,7 @@ export function Gantt() {
   if (useProjectState((state) => state.plan.tasks.length > 0)) return <Chart />;
   return (
     <Empty icon="viewTimeline" title={tasks.empty} hint={t.emptyHint}>
-      <Button large look="solid" label={t.addTasks} onPress={() => openProject(id, 'tasks')} />
+      <Button large variant="solid" label={t.addTasks} onPress={() => openProject(id, 'tasks')} />
     </Empty>
   );
 }

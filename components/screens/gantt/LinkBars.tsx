@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { usePlan, useProject } from '@/components/shared/state/project';
 import { useOnUndo } from '@/components/shared/state/useApply';
-import { useAttention, useChart } from './context';
+import { useInteraction, useChart } from './context';
 
 /** Says what letting go will do. It lies over the toolbar, clear of the hand. */
 export function DragCaption() {
@@ -21,7 +21,10 @@ export function DragCaption() {
   const problemText = useProblemText();
   const theme = useTheme();
   const plan = usePlan();
-  const [parent, child] = useAttention(({ focusId, targetId }) => [findTask(plan, focusId), findTask(plan, targetId)]);
+  const [parent, child] = useInteraction(({ focusId, targetId }) => [
+    findTask(plan, focusId),
+    findTask(plan, targetId),
+  ]);
   if (!parent) return null;
   const refused = child && lineage(plan, parent.id).includes(child.id);
   const former = findTask(plan, child?.parentId ?? null);
@@ -51,11 +54,11 @@ export function TapBar() {
   const { select } = useTheme();
   const { interaction } = useChart();
   const plan = usePlan();
-  const hint = t.tapHint(useAttention(({ focusId }) => findTask(plan, focusId)?.name ?? ''));
+  const hint = t.tapHint(useInteraction(({ focusId }) => findTask(plan, focusId)?.name ?? ''));
   const project = useProject();
-  const result = useAttention((attention) => attention.result);
+  const result = useInteraction((state) => state.result);
   useEffect(() => announce(result ?? hint), [result, hint]);
-  useOnUndo(() => interaction.attention.setState({ result: null }));
+  useOnUndo(() => interaction.state.setState({ result: null }));
   return (
     <View testID="gantt-link-bar" style={[styles.bar, { backgroundColor: select[4] }]}>
       {!result && <Icon name="addLink" colour={select[12]} />}
@@ -63,7 +66,7 @@ export function TapBar() {
         {result ?? hint}
       </Text>
       {result && <IconButton hue="select" icon="undo" label={common.undo} onPress={() => project.undo()} />}
-      <Button hue="select" look="solid" label={common.done} onPress={() => interaction.stopLinking()} />
+      <Button hue="select" variant="solid" label={common.done} onPress={() => interaction.stopLinking()} />
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function LinkLine({ heldAt }: { heldAt: Point }) {
   const { viewport, interaction } = useChart();
   const { camera } = viewport;
   const { x, y, bounds } = camera;
-  const { aim } = interaction;
+  const { dragOver } = interaction;
   const { finger } = interaction.drag;
   const [from] = useState(() => positionOf(camera));
   const grown = useSharedValue(0.3);
@@ -54,7 +54,7 @@ export function LinkLine({ heldAt }: { heldAt: Point }) {
   useAnimatedReaction(
     () => (y.get() >= 0 ? rowAt(camera, finger.get() ?? heldAt) : -1),
     (row, before) => {
-      if (row !== before) scheduleOnRN(aim, row);
+      if (row !== before) scheduleOnRN(dragOver, row);
     },
   );
 

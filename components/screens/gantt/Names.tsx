@@ -5,14 +5,14 @@ import { findTask, type Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { ganttMessages } from '@/i18n/messages/gantt';
-import { Box, Control, Words } from '@/platform/marks';
-import { SEE_THROUGH } from '@/platform/surface';
+import { Box, BoxControl, BoxText } from '@/platform/Box';
+import { PASS_TOUCHES } from '@/platform/surface';
 import { CheckMark } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useSelection } from '@/components/shared/batch/selection';
 import { useProject, useProjectState } from '@/components/shared/state/project';
-import { useAttention, useChart, useLayout, useRowsInView } from './context';
+import { useInteraction, useChart, useLayout, useRowsInView } from './context';
 import type { RowAction } from './interaction';
 
 /** The opacity of a row's blue. A barred row would close a cycle, and is dimmed. */
@@ -63,49 +63,49 @@ const Name = memo(function Name({ task, row, state, side, isParent, tabStop, par
   const tint = TINTS[state] ? translucent(select[9], TINTS[state]) : undefined;
   return (
     <Box
-      look={styles.row}
-      place={{
+      baseStyle={styles.row}
+      inlineStyle={{
         top: row * rowHeight,
         height: rowHeight,
         borderColor: translucent(accent[11], 0.1),
         backgroundColor: state === 'barred' ? translucent(accent[1], 0.72) : tint,
       }}
     >
-      <Control
+      <BoxControl
         testID={`gantt-name-${task.id}`}
         label={facts.filter(Boolean).join(', ')}
         checked={checked}
         tabStop={tabStop}
         actions={actions.map((name) => ({ name, label: t[name] }))}
         onAction={(action) => interaction.act(task, action as RowAction)}
-        look={styles.cell}
-        place={{ width: nameWidth, height: rowHeight, opacity: state === 'barred' ? 0.35 : undefined }}
+        baseStyle={styles.cell}
+        inlineStyle={{ width: nameWidth, height: rowHeight, opacity: state === 'barred' ? 0.35 : undefined }}
       >
         {checked !== undefined && <CheckMark checked={checked} hue="select" />}
-        <Words
+        <BoxText
           lines={narrow ? 2 : 1}
-          look={NAME_LOOKS[narrow ? 'narrow' : 'wide'][isParent ? 'parent' : 'leaf']}
-          place={{ color: tint ? select[12] : accent[task.status === 'complete' ? 11 : 12] }}
+          baseStyle={NAME_STYLES[narrow ? 'narrow' : 'wide'][isParent ? 'parent' : 'leaf']}
+          inlineStyle={{ color: tint ? select[12] : accent[task.status === 'complete' ? 11 : 12] }}
         >
           {task.name}
-        </Words>
+        </BoxText>
         {task.flagged && (
-          <Box look={narrow ? styles.cornerFlag : styles.flag}>
+          <Box baseStyle={narrow ? styles.cornerFlag : styles.flag}>
             <Icon name="flagFill" size={narrow ? 13 : 16} colour={danger[9]} />
           </Box>
         )}
-      </Control>
+      </BoxControl>
       {side !== 0 && (
-        <Words
+        <BoxText
           testID={`gantt-arrow-${task.id}`}
-          look={side < 0 ? styles.before : styles.after}
-          place={{
+          baseStyle={side < 0 ? styles.before : styles.after}
+          inlineStyle={{
             color: accent[11],
             backgroundColor: accent[3],
           }}
         >
           {side < 0 ? ARROWS.before : ARROWS.after}
-        </Words>
+        </BoxText>
       )}
     </Box>
   );
@@ -117,7 +117,7 @@ export function Names() {
   const { plan } = useProject();
   const outline = useProjectState((state) => state.plan.outline);
   const selected = useSelection((selection) => selection.ids);
-  const { focusId, cursorId, pressedId, targetId, linking } = useAttention((attention) => attention);
+  const { focusId, cursorId, pressedId, targetId, linking } = useInteraction((state) => state);
   const { first, firstKey, sides } = useRowsInView();
   const cursor = (layout.rowOf.get(cursorId ?? '') ?? -1) - first;
   const tabStop = cursor >= 0 && cursor < sides.length ? cursor : 0;
@@ -154,13 +154,13 @@ export function Names() {
   });
 }
 
-const nameLooks = (fontSize: number, lineHeight: number) =>
+const nameStyles = (fontSize: number, lineHeight: number) =>
   StyleSheet.create({
     parent: { flex: 1, fontSize, lineHeight, fontFamily: FONTS.semibold },
     leaf: { flex: 1, fontSize, lineHeight, fontFamily: FONTS.regular },
   });
 
-const NAME_LOOKS = { narrow: nameLooks(13.5, 16), wide: nameLooks(15, 22) };
+const NAME_STYLES = { narrow: nameStyles(13.5, 16), wide: nameStyles(15, 22) };
 
 const ARROW = {
   width: 20,
@@ -179,7 +179,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: 1,
-    ...SEE_THROUGH,
+    ...PASS_TOUCHES,
   },
   cell: {
     alignSelf: 'flex-start',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { MOVING } from '@/platform/surface';
+import { MOVES_EVERY_FRAME } from '@/platform/surface';
 import { useChart, useScene } from './context';
 
 const DENSITY = PixelRatio.get();
@@ -42,6 +42,6 @@ export function RowPlane({ height, children }: { height: number; children: React
 }
 
 const styles = StyleSheet.create({
-  plane: { position: 'absolute', width: 0, height: 0, ...MOVING },
-  rows: { position: 'absolute', left: 0, right: 0, ...MOVING },
+  plane: { position: 'absolute', width: 0, height: 0, ...MOVES_EVERY_FRAME },
+  rows: { position: 'absolute', left: 0, right: 0, ...MOVES_EVERY_FRAME },
 });

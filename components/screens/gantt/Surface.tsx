@@ -4,11 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMessages } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
-import { MOVING, PORTHOLE, SEE_THROUGH, useSurfaceInput } from '@/platform/surface';
+import { MOVES_EVERY_FRAME, CLIPPED, PASS_TOUCHES, useSurfaceInput } from '@/platform/surface';
 import { translucent, useTheme } from '@/ui/theme';
 import { Bars, Tiles } from './Bars';
 import { lowestY, THUMB_HEIGHT, thumbTop } from './camera';
-import { useAttention, useChart } from './context';
+import { useInteraction, useChart } from './context';
 import { Corner } from './Corner';
 import { Backdrop, DateCells, PinnedTitle } from './Dates';
 import { chartGesture } from './gestures';
@@ -28,7 +28,7 @@ function Thumb() {
 }
 
 function Dragging() {
-  const heldAt = useAttention((attention) => attention.heldAt);
+  const heldAt = useInteraction((state) => state.heldAt);
   return heldAt && <LinkLine heldAt={heldAt} />;
 }
 
@@ -46,7 +46,7 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
   useSurfaceInput(view, viewport);
   useScenes(viewport.camera, viewport.scene.getState(), viewport.draw);
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    view.current?.measureInWindow((_x, top) => viewport.place(top, layout.height));
+    view.current?.measureInWindow((_x, top) => viewport.setFrame(top, layout.height));
   return (
     <View style={styles.fill} onLayout={measure}>
       <GestureDetector gesture={gesture}>
@@ -57,22 +57,22 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
           aria-label={t.chart}
           tabIndex={-1}
           collapsable={false}
-          style={styles.porthole}
+          style={styles.clipped}
         >
-          <View style={[styles.porthole, styles.names, { top }]}>
+          <View style={[styles.clipped, styles.names, { top }]}>
             <RowPlane height={rowCount * rowHeight}>
               <Names />
             </RowPlane>
             <Thumb />
           </View>
-          <View aria-hidden style={[styles.porthole, { left }]}>
+          <View aria-hidden style={[styles.clipped, { left }]}>
             <TimePlane>
               <Backdrop />
               <DateCells />
             </TimePlane>
             <PinnedTitle />
           </View>
-          <View aria-hidden testID="gantt-view" style={[styles.porthole, { left, top }]}>
+          <View aria-hidden testID="gantt-view" style={[styles.clipped, { left, top }]}>
             <TimePlane withRows>
               <Tiles />
               <Bars />
@@ -90,8 +90,8 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  porthole: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, ...PORTHOLE },
-  names: { zIndex: 1, ...SEE_THROUGH },
+  clipped: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, ...CLIPPED },
+  names: { zIndex: 1, ...PASS_TOUCHES },
   rule: { position: 'absolute', left: 0, pointerEvents: 'none' },
-  thumb: { position: 'absolute', right: 2, width: 4, height: THUMB_HEIGHT, borderRadius: 2, ...MOVING },
+  thumb: { position: 'absolute', right: 2, width: 4, height: THUMB_HEIGHT, borderRadius: 2, ...MOVES_EVERY_FRAME },
 });

@@ -18,7 +18,7 @@ export interface Position {
   zoom: number;
 }
 
-/** The view's place in the chart and its size, and what there is to see. */
+/** The position and size of the area with the bars, and the limits of scrolling and zooming. */
 export interface Bounds {
   left: number;
   top: number;
@@ -31,15 +31,15 @@ export interface Bounds {
   minZoom: number;
 }
 
-/** What the chart looks at. It lives on the UI thread, and every layer takes its place from it in the same frame. */
+/** The scroll position and zoom. They live on the UI thread, so that all layers move in the same frame. */
 export interface Camera {
   x: SharedValue<number>;
   y: SharedValue<number>;
   zoom: SharedValue<number>;
   bounds: SharedValue<Bounds>;
   pinching: SharedValue<boolean>;
-  /** Until when it moves by itself so fast that a touch is meant to stop it. */
-  rushesUntil: SharedValue<number>;
+  /** Until this time (epoch ms) a fling or glide is fast, and a touch only stops it. */
+  coastsUntil: SharedValue<number>;
 }
 
 export const createCamera = ({ x, y, zoom }: Position, bounds: Bounds): Camera => ({
@@ -48,7 +48,7 @@ export const createCamera = ({ x, y, zoom }: Position, bounds: Bounds): Camera =
   zoom: makeMutable(zoom),
   bounds: makeMutable(bounds),
   pinching: makeMutable(false),
-  rushesUntil: makeMutable(0),
+  coastsUntil: makeMutable(0),
 });
 
 export function positionOf({ x, y, zoom }: Camera): Position {
@@ -70,11 +70,11 @@ function rangeOfX(camera: Camera): [number, number] {
   return [Math.min(firstDay * zoom - width + 2 * MARGIN, x), Math.max(lastDay * zoom - MARGIN, x)];
 }
 
-export function halt(camera: Camera): void {
+export function stopMotion(camera: Camera): void {
   'worklet';
   cancelAnimation(camera.x);
   cancelAnimation(camera.y);
-  camera.rushesUntil.set(0);
+  camera.coastsUntil.set(0);
 }
 
 export function panBy(camera: Camera, x: number, y: number): void {
@@ -106,7 +106,7 @@ export function glideTo(camera: Camera, x: number, y: number): void {
   'worklet';
   camera.x.set(withTiming(x, GLIDE));
   camera.y.set(withTiming(clamp(y, 0, lowestY(camera.bounds.get())), GLIDE));
-  camera.rushesUntil.set(Date.now() + GLIDE.duration * 0.6);
+  camera.coastsUntil.set(Date.now() + GLIDE.duration * 0.6);
 }
 
 /** Like the system's own lists, it keeps its momentum under reduced motion. */
@@ -115,10 +115,10 @@ export function fling(camera: Camera, velocityX: number, velocityY: number): voi
   const decay = (velocity: number, range: [number, number]) =>
     withDecay({ velocity, clamp: range, reduceMotion: ReduceMotion.Never }, (finished) => {
       if (finished && Math.abs(velocity) >= Math.max(Math.abs(velocityX), Math.abs(velocityY))) {
-        camera.rushesUntil.set(0);
+        camera.coastsUntil.set(0);
       }
     });
-  camera.rushesUntil.set(Date.now() + Math.min(Math.hypot(velocityX, velocityY), 1200));
+  camera.coastsUntil.set(Date.now() + Math.min(Math.hypot(velocityX, velocityY), 1200));
   if (velocityX) camera.x.set(decay(velocityX, rangeOfX(camera)));
   if (velocityY) camera.y.set(decay(velocityY, [0, lowestY(camera.bounds.get())]));
 }

@@ -4,7 +4,7 @@ import { barOf, sideOf, type Layout } from '@/core/gantt/layout';
 import type { Range } from '@/core/gantt/range';
 import { sameValue } from '@/core/model/groups';
 import { DRAW_AHEAD } from '@/platform/surface';
-import type { Attention, Interaction } from './interaction';
+import type { InteractionState, Interaction } from './interaction';
 import type { Metrics } from './metrics';
 import { LEAD, type Scene } from './scene';
 import type { Viewport } from './viewport';
@@ -16,7 +16,7 @@ export interface Chart {
 }
 
 export const ChartContext = createContext<Chart | null>(null);
-/** Apart from the rest, since every edit changes it. */
+/** Separate from ChartContext, since every edit changes it. */
 export const LayoutContext = createContext<Layout | null>(null);
 
 export const useChart = (): Chart => use(ChartContext)!;
@@ -34,8 +34,8 @@ function usePart<State, Part>(store: StoreApi<State>, select: (state: State) => 
 
 export const useScene = <Part>(select: (scene: Scene) => Part): Part => usePart(useChart().viewport.scene, select);
 
-export const useAttention = <Part>(select: (attention: Attention) => Part): Part =>
-  usePart(useChart().interaction.attention, select);
+export const useInteraction = <Part>(select: (state: InteractionState) => Part): Part =>
+  usePart(useChart().interaction.state, select);
 
 /** The first and the last row to draw. */
 export const rowsOf = ({ drawnRows }: Scene, { rows }: Layout): Range => [
@@ -48,9 +48,9 @@ export function useRowsInView(): { first: number; firstKey: number; sides: numbe
   const layout = useLayout();
   const [first, skipped, ...sides] = useScene((scene) => {
     const [from, to] = rowsOf(scene, layout);
-    const view = { left: scene.sight[0], right: scene.sight[1] };
+    const view = { left: scene.arrowView[0], right: scene.arrowView[1] };
     const shown = layout.rows.slice(from, to + 1);
-    return [from, scene.skipped, ...shown.map((task) => sideOf(barOf(task, scene.zoom), view))] as const;
+    return [from, scene.skippedRows, ...shown.map((task) => sideOf(barOf(task, scene.zoom), view))] as const;
   });
   return { first, firstKey: first - skipped, sides };
 }

@@ -18,7 +18,7 @@ vi.mock('react-native-reanimated', () => ({
   cancelAnimation() {},
   Easing: { out() {}, poly() {} },
 }));
-vi.mock('@/ui/theme', () => ({ TOUCH: 44 }));
+vi.mock('@/ui/theme', () => ({ TOUCH_TARGET: 44 }));
 vi.mock('@/ui/Toast', () => ({ dismissToast() {} }));
 vi.mock('./labels', () => ({ labelWidth: () => 0 }));
 
@@ -27,12 +27,12 @@ const plan = planWith(Array.from({ length: 50 }, (_, n) => ({ name: `T${n}`, sta
 const metrics = { nameWidth: 130, width: 230, maxHeight: 440, rowHeight: 44, headerHeight: 56, fontScale: 1 };
 const nameAt = (row) => ({ x: 50, y: 56 + 44 * row + 22 });
 
-let viewport, interaction, abilities;
+let viewport, interaction, commands;
 beforeEach(() => {
   const content = { layout: layOut(plan, plan.tasks), metrics, now, query: [] };
-  abilities = { link: vi.fn(), unlink: vi.fn(), edit: vi.fn(), labelOf: () => '' };
+  commands = { link: vi.fn(), unlink: vi.fn(), edit: vi.fn(), labelOf: () => '' };
   viewport = new Viewport({ state: createStore(() => ({ prefs: DEFAULT_PREFS })) }, content, true);
-  interaction = new Interaction(viewport, content, abilities);
+  interaction = new Interaction(viewport, content, commands);
   felt.length = 0;
 });
 
@@ -43,12 +43,12 @@ test('a screen reader shows a bar, edits, links and unlinks', () => {
   interaction.act(child, 'show');
   expect(side()).toBe(0);
   interaction.act(child, 'edit');
-  expect(abilities.edit).toHaveBeenCalledWith('T2');
+  expect(commands.edit).toHaveBeenCalledWith('T2');
   interaction.act(parent, 'link');
   interaction.act(child, 'activate');
-  expect(abilities.link).toHaveBeenCalledWith('T1', 'T2', expect.any(Function));
+  expect(commands.link).toHaveBeenCalledWith('T1', 'T2', expect.any(Function));
   interaction.act(child, 'unlink');
-  expect(abilities.unlink).toHaveBeenCalledWith('T2');
+  expect(commands.unlink).toHaveBeenCalledWith('T2');
 });
 
 test('a screen reader turns pages of rows, each with one row of the last', () => {
@@ -65,5 +65,5 @@ test('a name tap, a lift and each new target are felt', () => {
   for (const row of [0, 1, 2]) interaction.aim(row);
   interaction.touches.drop(nameAt(2));
   expect(felt).toEqual(['navigate', 'lift', 'select', 'select']);
-  expect(abilities.link).toHaveBeenCalledWith('T0', 'T2', undefined);
+  expect(commands.link).toHaveBeenCalledWith('T0', 'T2', undefined);
 });

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { hasOnlyMouse } from '@/platform/surface';
 import { useFontScale } from '@/platform/text-size';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { usePanelWidth } from '@/components/shared/layout/panel';
 
-/** The chart's measures. They are known before its first layout, so it is drawn once. */
+/** The chart's sizes. They are known before its first layout, so it is drawn once. */
 export interface Metrics {
   nameWidth: number;
   /** Of the part with the bars. */
@@ -21,7 +21,7 @@ export interface Metrics {
   fontScale: number;
 }
 
-/** The top bar and the toolbar. */
+/** The least height of the top bar and the toolbar together. */
 const LEAST_ABOVE = 100;
 
 export function useMetrics(): Metrics {
@@ -30,9 +30,9 @@ export function useMetrics(): Metrics {
   const fontScale = useFontScale();
   return useMemo(() => {
     const scaled = (size: number) => 2 * Math.round((size * Math.max(fontScale, 1)) / 2);
-    const nameWidth = Math.round(Math.min(Math.max(panelWidth * 0.31, 3 * TOUCH), 240));
+    const nameWidth = Math.round(Math.min(Math.max(panelWidth * 0.31, 3 * TOUCH_TARGET), 240));
     const width = panelWidth - nameWidth;
-    const rowHeight = scaled(hasOnlyMouse() ? 36 : TOUCH);
+    const rowHeight = scaled(hasOnlyMouse() ? 36 : TOUCH_TARGET);
     const headerHeight = scaled(56);
     return {
       nameWidth,

@@ -1,6 +1,6 @@
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { holds, rangeToDraw, type Range } from '@/core/gantt/range';
+import { contains, rangeToDraw, type Range } from '@/core/gantt/range';
 import { DRAW_AHEAD } from '@/platform/surface';
 import { positionOf, type Camera } from './camera';
 
@@ -13,18 +13,18 @@ export interface Scene {
   /** What is in view, in pixels of the time axis and in rows. */
   time: Range;
   rows: Range;
-  /** The time that arrows point away from. It trails while the view rushes by, when nobody could follow them. */
-  sight: Range;
+  /** The range that decides which rows get an arrow to their bar. It is not updated during a fast scroll. */
+  arrowView: Range;
   /** What is drawn. It stays until the view is about to leave it, so that most frames of a scroll draw nothing. */
   drawnTime: Range;
   drawnRows: Range;
-  /** The rows that were jumped over. Less these, the rows after a jump have the keys of those before it. */
-  skipped: number;
+  /** The number of rows jumped over. Taken off a row's number it gives its key, so views are reused after a jump. */
+  skippedRows: number;
 }
 
 const STEP = 8;
-/** Pixels from one scene to the next. */
-const RUSH = 40;
+/** A scroll counts as fast above this many pixels between two scenes. */
+const FAST_SCROLL = 40;
 /** How much more is drawn on the side that the view moves to. */
 export const LEAD = { pixels: 256, rows: 6 };
 const MOST_STRETCH = 1.12;
@@ -38,13 +38,18 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
   const zoom = stretched ? last.zoom : wanted;
   const left = Math.floor((x * zoom) / wanted / STEP) * STEP;
   const time: Range = [left, left + Math.ceil((width * zoom) / wanted) + STEP];
-  const sight: Range = [time[0] + STEP, time[1] - STEP];
+  const arrowView: Range = [time[0] + STEP, time[1] - STEP];
   const top = Math.floor(y / rowHeight);
   const rows: Range = [top, top + Math.ceil(height / rowHeight)];
   const rowsAhead = Math.ceil(DRAW_AHEAD / rowHeight);
   const alike = last?.zoom === zoom ? last : undefined;
-  if (alike && holds(alike.drawnTime, time, DRAW_AHEAD) && holds(alike.drawnRows, rows, rowsAhead)) {
-    return { ...alike, time, rows, sight: Math.abs(left - alike.time[0]) > RUSH ? alike.sight : sight };
+  if (alike && contains(alike.drawnTime, time, DRAW_AHEAD) && contains(alike.drawnRows, rows, rowsAhead)) {
+    return {
+      ...alike,
+      time,
+      rows,
+      arrowView: Math.abs(left - alike.time[0]) > FAST_SCROLL ? alike.arrowView : arrowView,
+    };
   }
   const drawnRows = rangeToDraw(rows, rowsAhead, LEAD.rows, last && { view: last.rows, drawn: last.drawnRows });
   const jumped = last && (drawnRows[0] > last.drawnRows[1] || drawnRows[1] < last.drawnRows[0]);
@@ -53,10 +58,10 @@ export function sceneOf(camera: Camera, last?: Scene): Scene {
     origin: alike && Math.abs(left - alike.origin) < FARTHEST_FROM_ORIGIN ? alike.origin : left,
     time,
     rows,
-    sight,
+    arrowView,
     drawnTime: rangeToDraw(time, DRAW_AHEAD, LEAD.pixels, alike && { view: alike.time, drawn: alike.drawnTime }),
     drawnRows,
-    skipped: (last?.skipped ?? 0) + (jumped ? Math.max(drawnRows[0], 0) - Math.max(last.drawnRows[0], 0) : 0),
+    skippedRows: (last?.skippedRows ?? 0) + (jumped ? Math.max(drawnRows[0], 0) - Math.max(last.drawnRows[0], 0) : 0),
   };
 }
 
@@ -75,9 +80,9 @@ export function useScenes(camera: Camera, first: Scene, draw: (scene: Scene) => 
       if (busy.get()) return;
       const last = sent.get();
       const next = sceneOf(camera, last);
-      const same = (part: 'time' | 'rows' | 'sight') =>
+      const same = (part: 'time' | 'rows' | 'arrowView') =>
         next[part][0] === last[part][0] && next[part][1] === last[part][1];
-      if (next.zoom === last.zoom && same('time') && same('rows') && same('sight')) return;
+      if (next.zoom === last.zoom && same('time') && same('rows') && same('arrowView')) return;
       sent.set(next);
       busy.set(true);
       scheduleOnRN(deliver, next);

@@ -28,12 +28,12 @@ export function useChartState(): { chart: Chart; layout: Layout } {
   };
   const still = useReducedMotion();
   const [viewport] = useState(() => new Viewport(project, content, still));
-  const abilities = { ...useLinkCommands(viewport), edit: useOpenEditor(), labelOf: useLabelOf() };
-  const [interaction] = useState(() => new Interaction(viewport, content, abilities));
+  const commands = { ...useLinkCommands(viewport), edit: useOpenEditor(), labelOf: useLabelOf() };
+  const [interaction] = useState(() => new Interaction(viewport, content, commands));
   useLayoutEffect(() => {
-    const { focusId, linking } = interaction.attention.getState();
+    const { focusId, linking } = interaction.state.getState();
     viewport.show(content, linking ? null : focusId);
-    interaction.use(content, abilities);
+    interaction.update(content, commands);
   });
   useEffect(() => () => viewport.leave(), [viewport]);
   return { chart: useMemo(() => ({ viewport, interaction, metrics }), [viewport, interaction, metrics]), layout };

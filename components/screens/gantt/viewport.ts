@@ -1,7 +1,7 @@
 import { scheduleOnUI } from 'react-native-worklets';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { barOf, type Extent, type Layout } from '@/core/gantt/layout';
-import { MIN_ZOOM, scaleAt, ZOOMS, type Scale } from '@/core/gantt/scale';
+import { barOf, type PixelSpan, type Layout } from '@/core/gantt/layout';
+import { MIN_ZOOM, scaleAt, ZOOMS, type GanttScale } from '@/core/gantt/scale';
 import { firstInView, fitted, MARGIN, openingAt, revealAt, todayAt } from '@/core/gantt/view';
 import { sameValue } from '@/core/model/groups';
 import type { Task } from '@/core/plan/plan';
@@ -11,7 +11,7 @@ import type { ProjectStore } from '@/store/project-store';
 import {
   createCamera,
   glideTo,
-  halt,
+  stopMotion,
   jumpTo,
   lowestY,
   panBy,
@@ -24,16 +24,16 @@ import {
 import type { Metrics } from './metrics';
 import { sceneOf, type Scene } from './scene';
 
-export interface Content {
+export interface ChartContent {
   layout: Layout;
   metrics: Metrics;
   now: Wall;
-  /** What chose and ordered the rows. When it changes, they are shown from the top. */
+  /** The search, filter and sort order. When they change, the rows are shown from the top. */
   query: readonly unknown[];
 }
 
 /** Where each project's chart was left, for coming back from another view. */
-const lastPositions = new WeakMap<ProjectStore, Position & Pick<Content, 'query'>>();
+const lastPositions = new WeakMap<ProjectStore, Position & Pick<ChartContent, 'query'>>();
 
 /** Moves the camera on the user's commands, and keeps the scene that is drawn. */
 export class Viewport implements SurfaceInput {
@@ -45,9 +45,8 @@ export class Viewport implements SurfaceInput {
 
   constructor(
     private readonly project: ProjectStore,
-    private content: Content,
-    /** Reduced motion. */
-    private readonly still: boolean,
+    private content: ChartContent,
+    private readonly reducedMotion: boolean,
   ) {
     const { metrics, now } = content;
     this.height = metrics.maxHeight;
@@ -66,13 +65,13 @@ export class Viewport implements SurfaceInput {
   }
 
   /** The part of the time axis that is in view. */
-  get view(): Extent {
+  get view(): PixelSpan {
     const left = this.camera.x.get();
     return { left, right: left + this.content.metrics.width };
   }
 
   /** `keptId` is a task to keep in view if the rows are chosen anew. */
-  show(content: Content, keptId: string | null = null, height = this.height): void {
+  show(content: ChartContent, keptId: string | null = null, height = this.height): void {
     const isNewList = !sameValue(content.query, this.content.query);
     this.content = content;
     this.height = height;
@@ -81,12 +80,12 @@ export class Viewport implements SurfaceInput {
     const before = camera.bounds.get();
     if (!(Object.keys(bounds) as (keyof Bounds)[]).every((key) => bounds[key] === before[key]))
       camera.bounds.set(bounds);
-    if (isNewList) this.rewind(content.layout.rowOf.get(keptId ?? ''));
+    if (isNewList) this.showNewList(content.layout.rowOf.get(keptId ?? ''));
     else if (bounds.rowCount < before.rowCount || bounds.height > before.height) this.scrollBy(0, 0);
   }
 
   /** The chart's place in the window. */
-  place(top: number, height: number): void {
+  setFrame(top: number, height: number): void {
     const { headerHeight } = this.content.metrics;
     this.rowsTop = top + headerHeight;
     this.show(this.content, null, Math.max(height - headerHeight, 1));
@@ -100,7 +99,7 @@ export class Viewport implements SurfaceInput {
 
   leave(): void {
     lastPositions.set(this.project, { ...positionOf(this.camera), query: this.content.query });
-    scheduleOnUI(halt, this.camera);
+    scheduleOnUI(stopMotion, this.camera);
   }
 
   scrollBy(x: number, y: number): void {
@@ -143,7 +142,7 @@ export class Viewport implements SurfaceInput {
   }
 
   /** A bar's start keeps its place if it shows: the preferred task's, else that of the first bar in view. */
-  setScale(scale: Scale, preferred?: Task): void {
+  setScale(scale: GanttScale, preferred?: Task): void {
     const { x, y, zoom } = positionOf(this.camera);
     const shown = this.rowsFrom(y);
     const tasks = preferred && shown.includes(preferred) ? [preferred, ...shown] : shown;
@@ -153,8 +152,8 @@ export class Viewport implements SurfaceInput {
     this.run(jumpTo, { x: ((x + focus) * ZOOMS[scale]) / zoom - focus, y, zoom: ZOOMS[scale] });
   }
 
-  /** Goes to a row or else the first, and to its bar unless that or another at the top is in view. */
-  private rewind(row?: number): void {
+  /** Scrolls to a row or else to the top, and sideways to its bar if no bar would be in view. */
+  private showNewList(row?: number): void {
     const { layout, metrics } = this.content;
     const { x, zoom } = positionOf(this.camera);
     const y = Math.min(Math.max((row ?? 0) - 2, 0) * metrics.rowHeight, lowestY(this.bounds()));
@@ -165,7 +164,7 @@ export class Viewport implements SurfaceInput {
 
   private moveTo(x: number, y: number): void {
     const from = positionOf(this.camera);
-    if (this.still || (x === from.x && y === from.y)) this.run(jumpTo, { ...from, x, y });
+    if (this.reducedMotion || (x === from.x && y === from.y)) this.run(jumpTo, { ...from, x, y });
     else this.run(glideTo, x, y);
   }
 
@@ -174,7 +173,7 @@ export class Viewport implements SurfaceInput {
     const { camera } = this;
     scheduleOnUI(() => {
       'worklet';
-      halt(camera);
+      stopMotion(camera);
       move(camera, ...values);
     });
   }

@@ -13,7 +13,7 @@ import { useAskToDiscard } from '@/ui/Confirm';
 import { Field } from '@/ui/Field';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
-import { useKeepInput } from '@/components/shared/state/session';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { openProject } from '@/components/shared/state/navigation';
 import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
 import { readHours } from '@/components/shared/project-form/form';
@@ -33,7 +33,7 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
   const [saving, setSaving] = useState(false);
   const errorAt = (field: string) => problemText(problemAt(problems, field));
   const unsaved = name !== '';
-  useKeepInput(unsaved);
+  useGuardUnsavedInput(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
 
   async function create() {
@@ -58,7 +58,7 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
       title={t.newProject}
       width={440}
       pinned={unsaved}
-      footer={<Button large look="solid" label={t.create} onPress={create} />}
+      footer={<Button large variant="solid" label={t.create} onPress={create} />}
     >
       <Field
         label={common.name}

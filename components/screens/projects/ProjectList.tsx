@@ -41,9 +41,9 @@ function NoProjects({ onNew }: { onNew(): void }) {
   }
   return (
     <Empty icon="viewTimeline" title={t.empty} hint={t.emptyHint}>
-      <Button large look="solid" icon="add" label={t.newProject} onPress={onNew} />
+      <Button large variant="solid" icon="add" label={t.newProject} onPress={onNew} />
       <ImportButton large />
-      <Button large look="outlined" label={t.example} disabled={busy} onPress={openExample} />
+      <Button large variant="outlined" label={t.example} disabled={busy} onPress={openExample} />
     </Empty>
   );
 }

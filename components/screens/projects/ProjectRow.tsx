@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteProject } from '@/core/edits/project';
-import { extentOf, overallPercent } from '@/core/queries/summary';
+import { timeSpanOf, overallPercent } from '@/core/queries/summary';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
 import { Fill } from '@/ui/Layout';
 import { anchorOf, Menu, MenuItem, type Anchor } from '@/ui/Menu';
-import { Ring } from '@/ui/Ring';
+import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -56,18 +56,18 @@ export function ProjectRow() {
   const inSight = useIsFocused();
   const store = useProject();
   const { project, tasks } = useProjectState((state) => (inSight ? state.plan : undefined)) ?? store.plan;
-  const [extent, percent] = useMemo(() => [extentOf(tasks), overallPercent(tasks)] as const, [tasks]);
+  const [extent, percent] = useMemo(() => [timeSpanOf(tasks), overallPercent(tasks)] as const, [tasks]);
   return (
     <View
       testID={`project-row-${project.id}`}
       style={[styles.row, { borderColor: accent[5], backgroundColor: accent[2] }]}
     >
       <Touchable onPress={() => openProject(project.id)} style={styles.main}>
-        <Ring percent={percent} size={50} thickness={4}>
+        <ProgressRing percent={percent} size={50} thickness={4}>
           <Text variant="chip" tone="accent" maxFontSizeMultiplier={1}>
             {formats.percent(percent)}
           </Text>
-        </Ring>
+        </ProgressRing>
         <Fill>
           <Text variant="heading" numberOfLines={2}>
             {project.name}

@@ -10,18 +10,18 @@ import { endAtCount, nextOpening, startAtCount, workCount } from '@/core/time/ca
 import { wallAt } from '@/core/time/zone';
 import { exampleMessages } from '@/i18n/messages/example';
 
-type Words = (typeof exampleMessages)['en'];
-type TaskKey = keyof Words['tasks'];
+type ExampleMessages = (typeof exampleMessages)['en'];
+type TaskKey = keyof ExampleMessages['tasks'];
 
 /** `day` counts working days from today. A task of 0 days is a milestone at the close before that day. */
 type Row = [
   key: TaskKey,
   day: number,
   days: number,
-  phase: keyof Words['phases'],
-  resource: keyof Words['resources'],
+  phase: keyof ExampleMessages['phases'],
+  resource: keyof ExampleMessages['resources'],
   parent: TaskKey | null,
-  more?: TaskPatch & { items?: (keyof Words['todos'])[]; ticked?: number },
+  more?: TaskPatch & { items?: (keyof ExampleMessages['todos'])[]; ticked?: number },
 ];
 
 const DONE = { percent: 100 };
@@ -54,8 +54,8 @@ export function exampleProject(
   timeZone: string,
   context: EditContext,
 ): { id: string; changes: Change[] } {
-  const words = exampleMessages[locale];
-  const notes: Partial<Record<TaskKey, string>> = words.notes;
+  const messages = exampleMessages[locale];
+  const notes: Partial<Record<TaskKey, string>> = messages.notes;
   const changes: Change[] = [];
   function take(plan: Plan | undefined, outcome: Outcome): Plan {
     if (!outcome.ok) throw new Error(`The example breaks a rule: ${JSON.stringify(outcome.problems)}`);
@@ -65,15 +65,15 @@ export function exampleProject(
   const ids = new Map<string, string>();
   const idOf = (key: string) => ids.get(key) ?? ids.set(key, context.newId()).get(key)!;
 
-  let plan = take(undefined, createProject({ name: words.name, timeZone }, context));
-  for (const [key, name] of Object.entries(words.phases)) plan = take(plan, addPhase(plan, idOf(key), name));
-  for (const [key, name] of Object.entries(words.resources)) plan = take(plan, addResource(plan, idOf(key), name));
+  let plan = take(undefined, createProject({ name: messages.name, timeZone }, context));
+  for (const [key, name] of Object.entries(messages.phases)) plan = take(plan, addPhase(plan, idOf(key), name));
+  for (const [key, name] of Object.entries(messages.resources)) plan = take(plan, addResource(plan, idOf(key), name));
 
   const { calendar } = plan;
   const today = workCount(calendar, nextOpening(calendar, wallAt(calendar.zone, context.now()) - calendar.dayMinutes));
   for (const [key, day, days, phase, resource, parent, { items = [], ticked = 0, ...more } = {}] of ROWS) {
     const patch: TaskPatch = {
-      name: words.tasks[key],
+      name: messages.tasks[key],
       notes: notes[key],
       start: (days ? startAtCount : endAtCount)(calendar, today + day * calendar.dayMinutes),
       duration: { value: days, unit: 'day' },
@@ -83,7 +83,7 @@ export function exampleProject(
       parentId: parent && idOf(parent),
       todos: {
         from: [],
-        to: items.map((item, index) => ({ id: idOf(item), text: words.todos[item], done: index < ticked })),
+        to: items.map((item, index) => ({ id: idOf(item), text: messages.todos[item], done: index < ticked })),
       },
       ...more,
     };

@@ -1,4 +1,4 @@
-import { extentOf } from '@/core/queries/summary';
+import { timeSpanOf } from '@/core/queries/summary';
 import { includesOf, type ReportConfig } from '@/core/reports/config';
 import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
@@ -42,11 +42,11 @@ export function IncludeOptions({ config, onChange }: Props) {
     if (hasRange) return onChange({ rangeStart: null, rangeEnd: null });
     const { tasks, calendar } = project.plan;
     const now = wallAt(calendar.zone, Date.now());
-    const extent = extentOf(tasks) ?? { start: now, end: now };
+    const extent = timeSpanOf(tasks) ?? { start: now, end: now };
     onChange({ rangeStart: dayOf(extent.start), rangeEnd: lastDayOf(extent) });
   }
 
-  // An edge that passes the other takes it along, so the range is never backwards.
+  // Moving one end past the other moves both, so the range is never backwards.
   return (
     <Card style={TIGHT}>
       {CHOICES.map((choice) => (

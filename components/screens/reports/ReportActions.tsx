@@ -36,7 +36,7 @@ export function ReportActions({ printable }: { printable?: Printable }) {
         <Button {...shared} icon={mail && 'print'} label={t.print} onPress={() => run(print)} />
         <Button
           {...shared}
-          look="solid"
+          variant="solid"
           icon={mail && 'mail'}
           label={mail ? t.email : t.savePdf}
           onPress={() => run(mail ?? print)}

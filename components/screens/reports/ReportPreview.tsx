@@ -8,7 +8,7 @@ import { dayOf } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { reportMessages } from '@/i18n/messages/reports';
-import { reportWords } from '@/i18n/report-words';
+import { reportTexts } from '@/i18n/report-texts';
 import { HtmlPreview, PINCH_ZOOMS } from '@/platform/HtmlPreview';
 import { deviceRegion } from '@/platform/region';
 import { IconButton } from '@/ui/Button';
@@ -30,8 +30,8 @@ function useReport(config: ReportConfig): { report?: Report; name: string } | un
     const timer = setTimeout(() => {
       const { plan } = project;
       const today = dayOf(wallAt(plan.calendar.zone, Date.now()));
-      const setting = { paper: paperFor(deviceRegion()), today, words: reportWords(formats.locale), formats };
-      setMade({ report: buildReport(plan, config, setting), name: plan.project.name });
+      const context = { paper: paperFor(deviceRegion()), today, texts: reportTexts(formats.locale), formats };
+      setMade({ report: buildReport(plan, config, context), name: plan.project.name });
     });
     return () => clearTimeout(timer);
   }, [project, config, formats]);
@@ -82,7 +82,7 @@ export function ReportPreview({ config }: { config: ReportConfig }) {
         )}
         {loaded && !PINCH_ZOOMS && screen.width < 0.8 * width && (
           <IconButton
-            look="filled"
+            variant="filled"
             icon={actualSize ? 'shrink' : 'magnify'}
             label={actualSize ? t.fitWidth : t.actualSize}
             onPress={() => setActualSize(!actualSize)}

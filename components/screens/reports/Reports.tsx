@@ -6,7 +6,7 @@ import { fieldMessages } from '@/i18n/messages/fields';
 import { reportMessages } from '@/i18n/messages/reports';
 import { useAlert } from '@/platform/announce';
 import { Button } from '@/ui/Button';
-import { Fill, Page, Row, Rule, Section } from '@/ui/Layout';
+import { Fill, Page, Row, Divider, Section } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { usePref, usePresent, useProject, useProjectState } from '@/components/shared/state/project';
 import { IncludeOptions } from './IncludeOptions';
@@ -38,14 +38,14 @@ export function Reports() {
           </Section>
         </Page>
       </ScrollView>
-      <Rule />
+      <Divider />
       <Row style={styles.footer}>
         <Text variant="medium" tone="accent" aria-live="polite" style={styles.count}>
           {countText}
         </Text>
         <Button
           large
-          look="solid"
+          variant="solid"
           icon="pageview"
           label={t.preview}
           onPress={() => present(<ReportPreview config={config} />)}

@@ -8,15 +8,15 @@ import { buildReport } from '@/core/reports/report';
 import { at, days, planWith } from '@/core/testing/plans';
 import { dayOf } from '@/core/time/wall';
 import { createFormats } from '@/i18n/formats';
-import { reportWords } from '@/i18n/report-words';
+import { reportTexts } from '@/i18n/report-texts';
 
 const day = (text) => dayOf(at(text));
 const formatsFor = (tag) => createFormats({ locale: tag.slice(0, 2), tag, firstWeekday: 1 }, 2027);
 const BRITISH = formatsFor('en-GB');
 
 function report(plan, config, formats = BRITISH, paper = 'A4') {
-  const setting = { paper, today: day('2027-03-01'), words: reportWords(formats.locale), formats };
-  return buildReport(plan, { ...DEFAULT_REPORT, ...config }, setting);
+  const context = { paper, today: day('2027-03-01'), texts: reportTexts(formats.locale), formats };
+  return buildReport(plan, { ...DEFAULT_REPORT, ...config }, context);
 }
 
 const PLAN = planWith([

@@ -15,7 +15,7 @@ import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { Toggle } from '@/ui/Toggle';
-import { useKeepInput } from '@/components/shared/state/session';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { ItemAdder, NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
 import { usePlan, useProject } from '@/components/shared/state/project';
@@ -58,7 +58,7 @@ export function ProjectSettings() {
 
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
   const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
-  useKeepInput(unsaved);
+  useGuardUnsavedInput(unsaved);
   usePreventRemove(unsaved, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
   useEffect(() => {
     if (stage === 'saved') leave();
@@ -71,7 +71,7 @@ export function ProjectSettings() {
     <Screen
       title={shell.settings}
       leading={<IconButton icon="arrowBack" label={common.close} onPress={leave} />}
-      actions={<Button look="solid" label={common.save} onPress={save} />}
+      actions={<Button variant="solid" label={common.save} onPress={save} />}
     >
       <ScrollArea>
         <Page $width={620}>

@@ -34,7 +34,7 @@ export function SignIn() {
             </View>
             <SignInForm />
             <Button
-              look="text"
+              variant="text"
               icon="language"
               label={t.language}
               onPress={() => present(<PreferencesSheet />)}

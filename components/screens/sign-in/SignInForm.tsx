@@ -71,7 +71,7 @@ export function SignInForm() {
         autoComplete={isNew ? 'new-password' : 'current-password'}
         returnKeyType="go"
         onSubmitEditing={form.submit}
-        trailing={<Button look="text" label={shown ? t.hide : t.show} onPress={() => setShown(!shown)} />}
+        trailing={<Button variant="text" label={shown ? t.hide : t.show} onPress={() => setShown(!shown)} />}
       />
       {CAN_CHOOSE_SERVER && (
         <Field
@@ -86,7 +86,7 @@ export function SignInForm() {
       )}
       <FieldMessage error={textOf(form.problems.form)} />
       <Column $gap={8}>
-        <Button tall look="solid" label={isNew ? t.createAccount : t.signIn} disabled={busy} onPress={form.submit} />
+        <Button tall variant="solid" label={isNew ? t.createAccount : t.signIn} disabled={busy} onPress={form.submit} />
         {form.providers.map((provider) => (
           <Button
             key={provider.id}
@@ -98,7 +98,7 @@ export function SignInForm() {
         ))}
         <Button
           tall
-          look="outlined"
+          variant="outlined"
           label={isNew ? t.haveAccount : t.createAccount}
           disabled={busy}
           onPress={form.switchMode}

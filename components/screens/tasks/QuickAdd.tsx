@@ -23,7 +23,7 @@ import { IconButton } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
-import { UNCOVERED } from '@/ui/Overlay';
+import { UNLESS_COVERED } from '@/ui/Overlay';
 import type { TaskForm } from '@/components/shared/editor/form';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
 import { usePresent, useProject } from '@/components/shared/state/project';
@@ -35,7 +35,7 @@ import { LIST_WIDTH } from './TaskRows';
 /** By account and project. */
 const drafts = new Map<string, string>();
 
-/** What is typed and not yet added outlasts a look at another view, and signing in again after a session has ended. */
+/** Text that is typed and not yet added survives switching views, and signing in again after a session has ended. */
 function useDraft(): [string, (text: string) => void] {
   const key = `${useWorkspace().accountId} ${useProject().id}`;
   const [text, setText] = useState(drafts.get(key) ?? '');
@@ -88,7 +88,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
     calendar: project.plan.calendar,
   });
   const [first] = lines;
-  useShortcut('n', () => input.current?.focus(), UNCOVERED);
+  useShortcut('n', () => input.current?.focus(), UNLESS_COVERED);
 
   function add() {
     if (!first) return;
@@ -159,7 +159,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
           style={styles.input}
           trailing={first && <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />}
         />
-        <IconButton look="solid" icon="add" label={t.addTask} onPress={openEditor} />
+        <IconButton variant="solid" icon="add" label={t.addTask} onPress={openEditor} />
       </Row>
     </View>
   );

@@ -5,10 +5,10 @@ import type { Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { Icon } from '@/ui/Icon';
 import { ReorderHandle, type Step } from '@/ui/Reorder';
-import { TOUCH, useTheme } from '@/ui/theme';
+import { TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { StatusMark } from '@/components/shared/task/StatusMark';
 
@@ -27,7 +27,7 @@ interface ControlProps {
 }
 
 /** Where the status mark stands, with and without a handle before it. */
-export const markLeft = (draggable: boolean): number => (draggable ? TOUCH : 6);
+export const markLeft = (draggable: boolean): number => (draggable ? TOUCH_TARGET : 6);
 
 const Handle = memo(function Handle({ id, name, actions }: ControlProps) {
   return <ReorderHandle name={name} onStep={(step) => actions.step(id, step)} />;
@@ -75,7 +75,7 @@ interface Props {
 export const RowControls = memo(function RowControls({ task, actions, draggable }: Props) {
   const own = { id: task.id, name: task.name, actions };
   return (
-    <Box look={[styles.controls, !draggable && styles.indented]}>
+    <Box baseStyle={[styles.controls, !draggable && styles.indented]}>
       {draggable && <Handle {...own} />}
       <Progress task={task} actions={actions} />
       <Flag {...own} flagged={task.flagged} />
@@ -95,6 +95,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   indented: { paddingLeft: markLeft(false) },
-  target: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   flag: { marginLeft: 'auto' },
 });

@@ -4,7 +4,7 @@ import type { Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { Text as PlainText } from '@/ui/Text';
 import { notesPreview } from '@/components/shared/task/notes';
 import { TaskChips } from './TaskChips';
@@ -18,7 +18,7 @@ export interface RowDisplay {
   draggable: boolean;
 }
 
-/** An edit changes few of a row's texts. */
+/** Memoised, since an edit changes few of a row's texts. */
 const Text = memo(PlainText);
 
 export const RowSummary = memo(function RowSummary({
@@ -51,9 +51,9 @@ export const RowSummary = memo(function RowSummary({
   );
   return (
     <>
-      <Box look={styles.words}>
+      <Box baseStyle={styles.text}>
         {overdue ? (
-          <Box look={styles.nameLine}>
+          <Box baseStyle={styles.nameLine}>
             {name}
             <Text variant="tiny" tone="danger">
               {t.overdue}
@@ -96,7 +96,7 @@ export const RowSummary = memo(function RowSummary({
 });
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  text: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flexShrink: 1 },
   doneName: { flexShrink: 1, textDecorationLine: 'line-through' },

@@ -5,7 +5,7 @@ import { STATUS_COLOURS } from '@/core/model/colours';
 import { findTask, type Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { Chip } from '@/ui/Chip';
 import { useProjectState } from '@/components/shared/state/project';
 
@@ -22,7 +22,7 @@ export const TaskChips = memo(function TaskChips({ onHold, phaseId, parentId, re
   );
   if (!onHold && !phase && !parent && !todos.length && !resourceIds.length) return null;
   return (
-    <Box look={styles.chips}>
+    <Box baseStyle={styles.chips}>
       {onHold && <Chip colour={STATUS_COLOURS.onHold} label={t.statuses.onHold} />}
       {phase && <Chip icon="layers" label={phase} />}
       {resourceIds.map((id, index) => (

@@ -5,10 +5,10 @@ import { sameValue } from '@/core/model/groups';
 import { findTask, type Task } from '@/core/plan/plan';
 import { isOverdue } from '@/core/queries/filter';
 import type { Wall } from '@/core/time/wall';
-import { Box } from '@/platform/marks';
+import { Box } from '@/platform/Box';
 import { toggleProps } from '@/platform/roles';
 import { CheckMark } from '@/ui/Checkbox';
-import { themedStyles, TOUCH, translucent } from '@/ui/theme';
+import { themedStyles, TOUCH_TARGET, translucent } from '@/ui/theme';
 import type { PressState } from '@/ui/Touchable';
 import { useSelection } from '@/components/shared/batch/selection';
 import { useProjectState } from '@/components/shared/state/project';
@@ -57,7 +57,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
   useLayoutOnEdit(task, display);
   if (!task) return null;
   return (
-    <Box testID={`task-row-${id}`} look={[styles.row, selected && styles.shrunk]}>
+    <Box testID={`task-row-${id}`} baseStyle={[styles.row, selected && styles.shrunk]}>
       <Pressable
         role="button"
         {...toggleProps(selected)}
@@ -78,7 +78,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
       </Pressable>
       <RowControls task={task} actions={actions} draggable={draggable} />
       {selected && (
-        <Box look={[styles.tick, draggable && styles.tickAfterHandle]}>
+        <Box baseStyle={[styles.tick, draggable && styles.tickAfterHandle]}>
           <CheckMark checked hue="select" />
         </Box>
       )}
@@ -90,18 +90,18 @@ const useStyles = themedStyles(({ accent, select, dark }) => ({
   row: { paddingVertical: 1 },
   shrunk: { transform: [{ scale: 0.97 }] },
   main: {
-    minHeight: TOUCH + 2,
+    minHeight: TOUCH_TARGET + 2,
     paddingVertical: 2,
-    paddingLeft: markLeft(false) + TOUCH,
-    paddingRight: TOUCH,
+    paddingLeft: markLeft(false) + TOUCH_TARGET,
+    paddingRight: TOUCH_TARGET,
     borderRadius: 20,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
   },
-  afterHandle: { paddingLeft: markLeft(true) + TOUCH },
+  afterHandle: { paddingLeft: markLeft(true) + TOUCH_TARGET },
   roomy: { paddingVertical: 8 },
-  // In selection mode a tap anywhere is the row's, so it lies over its controls, and every ground lets them show.
+  // In selection mode a tap anywhere is the row's, so it lies over its controls, and no background hides them show.
   overControls: { zIndex: 1 },
   hovered: { backgroundColor: translucent(accent[8], 0.12) },
   pressed: { backgroundColor: translucent(accent[8], 0.22) },
@@ -113,7 +113,7 @@ const useStyles = themedStyles(({ accent, select, dark }) => ({
     top: 0,
     bottom: 0,
     left: markLeft(false),
-    width: TOUCH,
+    width: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

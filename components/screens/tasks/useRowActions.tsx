@@ -17,7 +17,7 @@ import type { RowActions } from './RowControls';
 import { gapsAround, rowKey, type ListRow } from './rows';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 
-/** What rows do. The result keeps its identity, so that an edit renders only its own row again. */
+/** The handlers of a row's controls. The result keeps its identity, so that an edit renders only its own row again. */
 export function useRowActions(
   rows: readonly ListRow[],
   onAdded: (id: string) => void,

@@ -10,16 +10,16 @@ import { todoMessages } from '@/i18n/messages/todo';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
 import { CheckMark } from '@/ui/Checkbox';
-import { Fold } from '@/ui/Fold';
+import { Collapse } from '@/ui/Collapse';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { usePref, useProject } from '@/components/shared/state/project';
 import { StatusMark } from '@/components/shared/task/StatusMark';
 import { ITEMS_PER_ROW } from './rows';
-import { isOpen, NOTHING_TYPED, useTodoState } from './state';
+import { isOpen, EMPTY_DRAFT, useTodoState } from './state';
 import { TodoItems } from '@/components/shared/fields/TodoItems';
 import { nextProblems, renameProblem, type TodoActions } from './useTodoActions';
 
@@ -32,7 +32,7 @@ const TickRow = memo(function TickRow({ todo, onTick }: { todo: Todo; onTick(tod
   return (
     <Touchable role="checkbox" aria-checked={todo.done} onPress={() => onTick(todo)} style={styles.item}>
       <CheckMark checked={todo.done} />
-      <Text tone={todo.done ? 'accent' : 'plain'} style={[styles.words, todo.done && styles.struck]}>
+      <Text tone={todo.done ? 'accent' : 'plain'} style={[styles.text, todo.done && styles.struck]}>
         {todo.text}
       </Text>
     </Touchable>
@@ -56,7 +56,7 @@ export function Checklist({ task, from = 0, actions }: Props & { from?: number }
 function EditableItems({ task, actions }: Props) {
   const project = useProject();
   const problemText = useProblemText();
-  const { renames, next } = useTodoState((state) => state.typed.get(task.id)) ?? NOTHING_TYPED;
+  const { renames, next } = useTodoState((state) => state.typed.get(task.id)) ?? EMPTY_DRAFT;
   const problems = nextProblems(project.plan, task, next);
   return (
     <TodoItems
@@ -101,7 +101,7 @@ export const TodoTask = memo(function TodoTask({ task, actions }: Props) {
           style={styles.heading}
         >
           <StatusMark status={status} percent={percent} colour={taskColour(task)} milestone={task.milestone} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text variant="strong" numberOfLines={2}>
               {task.name}
             </Text>
@@ -116,9 +116,9 @@ export const TodoTask = memo(function TodoTask({ task, actions }: Props) {
         </Touchable>
       </View>
       {folds && (
-        <Fold key={`${id} ${mode} ${editing}`} open={open}>
+        <Collapse key={`${id} ${mode} ${editing}`} open={open}>
           <Items task={task} actions={actions} />
-        </Fold>
+        </Collapse>
       )}
     </View>
   );
@@ -137,10 +137,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  open: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  open: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1 },
   item: {
-    minHeight: TOUCH,
+    minHeight: TOUCH_TARGET,
     marginLeft: 20,
     paddingHorizontal: 12,
     paddingVertical: 6,

@@ -14,7 +14,7 @@ import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
 import { Pager } from '@/ui/Pager';
 import { Stepper } from '@/ui/Pager/Stepper';
-import { useKeepInput } from '@/components/shared/state/session';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { usePref, useProject, useProjectState } from '@/components/shared/state/project';
 import { openProject } from '@/components/shared/state/navigation';
 import { useTodoState, useTodoStore } from './state';
@@ -58,7 +58,7 @@ export function TodoView() {
   const mode = usePref('todoMode');
   const editing = useTodoState((state) => state.editing);
   const edited = useTodoState((state) => state.edited);
-  useKeepInput(useTodoState((state) => state.typed.size > 0));
+  useGuardUnsavedInput(useTodoState((state) => state.typed.size > 0));
   const all = useProjectState((state) => state.plan.tasks);
   const phaseId = page.id;
   const onPage = useMemo(
@@ -97,9 +97,9 @@ export function TodoView() {
       <View style={styles.head}>
         <Stepper title={page.name} previousLabel={t.previousPhase} nextLabel={t.nextPhase} {...turns}>
           {editing ? (
-            <Button look="solid" label={common.done} onPress={stopEditing} />
+            <Button variant="solid" label={common.done} onPress={stopEditing} />
           ) : (
-            <Button look="outlined" label={t.edit} disabled={tasks.length === 0} onPress={startEditing} />
+            <Button variant="outlined" label={t.edit} disabled={tasks.length === 0} onPress={startEditing} />
           )}
         </Stepper>
         <View style={styles.modes}>

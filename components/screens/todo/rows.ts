@@ -10,9 +10,10 @@ export interface TodoRow {
 }
 
 /** `runsOn` says which tasks show their further items in rows of their own. */
-export function todoRows(tasks: readonly Task[], runsOn: (task: Task) => boolean): TodoRow[] {
+export function todoRows(tasks: readonly Task[], spansRows: (task: Task) => boolean): TodoRow[] {
   return tasks.flatMap((task) => {
-    const count = task.todos.length > ITEMS_PER_ROW && runsOn(task) ? Math.ceil(task.todos.length / ITEMS_PER_ROW) : 1;
+    const count =
+      task.todos.length > ITEMS_PER_ROW && spansRows(task) ? Math.ceil(task.todos.length / ITEMS_PER_ROW) : 1;
     return Array.from({ length: count }, (_, row) => ({ task, from: row * ITEMS_PER_ROW }));
   });
 }

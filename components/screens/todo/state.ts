@@ -5,24 +5,24 @@ import { NO_NEW_ITEMS, type NewItems } from '@/components/shared/fields/ItemAdde
 import { useProject } from '@/components/shared/state/project';
 
 /** What has been typed into a task's list and is not saved yet. */
-export interface Typed {
+export interface TodoDraft {
   /** By the id of the item. */
   renames: Readonly<Record<string, string>>;
   next: NewItems;
 }
 
-export const NOTHING_TYPED: Typed = { renames: {}, next: NO_NEW_ITEMS };
+export const EMPTY_DRAFT: TodoDraft = { renames: {}, next: NO_NEW_ITEMS };
 
 interface TodoState {
   /** The phase's id, `UNASSIGNED`, or null for all phases. */
   page: string | null;
   editing: boolean;
-  /** Tasks that are open where the mode shuts them, or shut where it opens them. */
+  /** Tasks that the user has expanded or collapsed, against the mode's default. */
   flipped: ReadonlySet<string>;
   /** Tasks that were edited since edit mode began. They stay listed without their last item. */
   edited: ReadonlySet<string>;
   /** By the id of the task. */
-  typed: ReadonlyMap<string, Typed>;
+  typed: ReadonlyMap<string, TodoDraft>;
 }
 
 export const isOpen = (flipped: TodoState['flipped'], mode: ViewPrefs['todoMode'], id: string): boolean =>

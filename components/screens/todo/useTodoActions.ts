@@ -13,7 +13,7 @@ import { haptics } from '@/platform/haptics';
 import { NO_NEW_ITEMS, type NewItems } from '@/components/shared/fields/ItemAdder';
 import { useProject } from '@/components/shared/state/project';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
-import { NOTHING_TYPED, useTodoStore, type Typed } from './state';
+import { EMPTY_DRAFT, useTodoStore, type TodoDraft } from './state';
 
 export const renameProblem = (text: string | undefined): Problem | undefined =>
   fieldProblems('todos', { text: text?.trim() })[0];
@@ -42,9 +42,9 @@ export function useTodoActions() {
   });
 
   const actions = useMemo(() => {
-    const typedIn = (id: string) => store.getState().typed.get(id) ?? NOTHING_TYPED;
+    const typedIn = (id: string) => store.getState().typed.get(id) ?? EMPTY_DRAFT;
 
-    function type(id: string, patch: Partial<Typed>) {
+    function type(id: string, patch: Partial<TodoDraft>) {
       const own = { ...typedIn(id), ...patch };
       const typed = new Map(store.getState().typed).set(id, own);
       if (own.next.text === '' && Object.keys(own.renames).length === 0) typed.delete(id);
@@ -54,7 +54,7 @@ export function useTodoActions() {
     /** Text that cannot be saved stays in its field, with the reason. */
     function saveRenames(id: string) {
       const task = findTask(project.plan, id);
-      if (!task) return type(id, NOTHING_TYPED);
+      if (!task) return type(id, EMPTY_DRAFT);
       const { renames } = typedIn(id);
       const refused: Record<string, string> = {};
       const to = task.todos.map((todo) => {

@@ -4,13 +4,13 @@ import type { Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { IconButton } from '@/ui/Button';
-import { TOUCH, useIsWide } from '@/ui/theme';
+import { TOUCH_TARGET, useIsWide } from '@/ui/theme';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
-import { sharedBy, type BatchForm } from './form';
+import { taskWithCommonValue, type BatchForm } from './form';
 
 /** The button's disc ends in line with the fields above it. */
 const EDGE = { marginRight: -2, marginLeft: -4 };
-const ROOM = { width: TOUCH, ...EDGE };
+const ROOM = { width: TOUCH_TARGET, ...EDGE };
 
 /** What each group of the sheet's fields is given. */
 export interface BatchFieldsProps {
@@ -22,13 +22,13 @@ export interface BatchFieldsProps {
 }
 
 /** Says what the selected tasks have now: their shared value, or "mixed". */
-export function useNowNote(
+export function useCurrentValueNote(
   tasks: readonly Task[],
-): (key: (task: Task) => unknown, words: (task: Task) => string) => string {
+): (key: (task: Task) => unknown, describe: (task: Task) => string) => string {
   const t = useMessages(batchMessages);
-  return (key, words) => {
-    const shared = sharedBy(tasks, key);
-    return shared ? t.now(words(shared)) : t.mixed;
+  return (key, describe) => {
+    const shared = taskWithCommonValue(tasks, key);
+    return shared ? t.now(describe(shared)) : t.mixed;
   };
 }
 
@@ -40,7 +40,7 @@ export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow
   const clear = onClear && (
     <IconButton
       hue="select"
-      look="filled"
+      variant="filled"
       icon="close"
       label={t.clearField(row.label)}
       onPress={onClear}

@@ -11,12 +11,12 @@ import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { Button } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
-import { Rule } from '@/ui/Layout';
+import { Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
-import { useKeepInput } from '@/components/shared/state/session';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { usePlan, usePresent } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
@@ -75,7 +75,7 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
         : undefined,
     });
   }
-  useKeepInput(isSet);
+  useGuardUnsavedInput(isSet);
   useOnDismiss(() => (isSet ? askToDiscard(close) : close()));
   useShortcut('mod+enter', commit, { when: isOnTop, whileTyping: true });
 
@@ -106,21 +106,21 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
       >
         {outcome?.leftOut.length ? `${preview}\n${t.partly(partlyChanged(outcome))}` : preview}
       </Text>
-      <Button large look="solid" hue="select" label={t.apply} disabled={!isSet} onPress={commit} />
+      <Button large variant="solid" hue="select" label={t.apply} disabled={!isSet} onPress={commit} />
     </>
   );
 
   return (
     <Sheet title={t.title(tasks.length)} width={720} pinned={isSet} footer={footer}>
       <ProgressRows {...fields} />
-      <Rule />
+      <Divider />
       <TimingRows {...fields} />
-      <Rule />
+      <Divider />
       {showsMore ? (
         <MoreRows {...fields} />
       ) : (
         <Button
-          look="text"
+          variant="text"
           label={t.more}
           trailing="keyboardArrowDown"
           aria-expanded={false}

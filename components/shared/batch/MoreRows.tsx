@@ -8,7 +8,7 @@ import { useOverlay } from '@/ui/Overlay';
 import { PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
 import { usePlan, usePresent } from '@/components/shared/state/project';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
-import { BatchRow, useNowNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
 import { endSelection } from './selection';
 
 const DELETE = { marginTop: 8 };
@@ -20,7 +20,7 @@ function ChoiceButton({ field, value, onPress }: { field: string; value?: string
     <Button
       label={label}
       aria-label={`${field}: ${label}`}
-      look={value ? 'filled' : 'outlined'}
+      variant={value ? 'filled' : 'outlined'}
       hue={value ? 'select' : 'accent'}
       onPress={onPress}
     />
@@ -35,7 +35,7 @@ export function MoreRows({ tasks, form, set }: BatchFieldsProps) {
   const present = usePresent();
   const { close } = useOverlay();
   const commands = useTaskCommands();
-  const now = useNowNote(tasks);
+  const now = useCurrentValueNote(tasks);
   const phaseName = (id: string | null) => phases.find((phase) => phase.id === id)?.name ?? fields.noPhase;
 
   function resourceRow(field: 'addResourceIds' | 'removeResourceIds', label: string, icon: IconName) {

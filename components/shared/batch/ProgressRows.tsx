@@ -3,14 +3,14 @@ import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Choices } from '@/ui/Chip/Choices';
 import { NumberInput, StatusChoices } from '@/components/shared/fields/inputs';
-import { BatchRow, useNowNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
 
 const QUICK_PERCENTS = ['25', '50', '75'];
 
 export function ProgressRows({ tasks, form, set, errorAt }: BatchFieldsProps) {
   const t = useMessages(fieldMessages);
   const formats = useFormats();
-  const now = useNowNote(tasks);
+  const now = useCurrentValueNote(tasks);
   const flagWords = (flagged: boolean) => (flagged ? t.flagged : t.notFlagged);
   return (
     <View>

@@ -17,7 +17,7 @@ export function SelectButton() {
     <IconButton
       icon="selectCheckBox"
       label={t.select}
-      look={selecting ? 'filled' : 'text'}
+      variant={selecting ? 'filled' : 'text'}
       hue={selecting ? 'select' : 'accent'}
       onPress={toggle}
     />

@@ -72,7 +72,7 @@ export function SelectionBar({ tab }: { tab: Tab }) {
         <View style={styles.edit}>
           <Button
             hue="select"
-            look="solid"
+            variant="solid"
             label={t.edit}
             disabled={selected === 0}
             onPress={() => ids && present(<BatchSheet ids={ids} />)}

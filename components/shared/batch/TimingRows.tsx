@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { extentOf } from '@/core/queries/summary';
+import { timeSpanOf } from '@/core/queries/summary';
 import { snapStart } from '@/core/time/schedule';
 import { clockText, dayOf, lastDayOf } from '@/core/time/wall';
 import { readNumber } from '@/core/typed/values';
@@ -12,7 +12,7 @@ import { Toggle } from '@/ui/Toggle';
 import { DateButton, NumberInput, UnitButton } from '@/components/shared/fields/inputs';
 import { readTiming } from '@/components/shared/fields/typed';
 import { useProjectState } from '@/components/shared/state/project';
-import { BatchRow, useNowNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
 import { hasText } from './form';
 
 const SHIFT_UNITS = ['day', 'week'] as const;
@@ -30,7 +30,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
   };
   const controls = (
     <>
-      <IconButton look="filled" icon="remove" label={t.earlier} onPress={step(-1)} />
+      <IconButton variant="filled" icon="remove" label={t.earlier} onPress={step(-1)} />
       <NumberInput
         label={t.shift}
         placeholder="±"
@@ -40,7 +40,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
         invalid={Boolean(errorAt('shift'))}
         onChangeText={type}
       />
-      <IconButton look="filled" icon="add" label={t.later} onPress={step(1)} />
+      <IconButton variant="filled" icon="add" label={t.later} onPress={step(1)} />
       <UnitButton unit={shift.unit} units={SHIFT_UNITS} onPick={(unit) => set({ shift: { ...shift, unit } })} />
     </>
   );
@@ -70,13 +70,13 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
   const batch = useMessages(batchMessages);
   const editor = useMessages(editorMessages);
   const formats = useFormats();
-  const now = useNowNote(tasks);
+  const now = useCurrentValueNote(tasks);
   const calendar = useProjectState((state) => state.plan.calendar);
   const usualTime = calendar[field === 'start' ? 'opens' : 'closes'];
   const { start } = readTiming(calendar, { start: field === 'start' ? form.start : undefined }).timing;
   const moved = start === undefined ? undefined : tasks.find((task) => snapStart(calendar, start, task) !== start);
   const value = form[field];
-  const extent = extentOf(tasks);
+  const extent = timeSpanOf(tasks);
   const follows = form[field === 'start' ? 'end' : 'start'] && hasText(form.duration);
   const blocked = hasText(form.shift) ? batch.notWithShift : follows ? editor.calculated : undefined;
   const shared = now(
@@ -124,7 +124,7 @@ function DurationRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
   const t = useMessages(fieldMessages);
   const editor = useMessages(editorMessages);
   const formats = useFormats();
-  const now = useNowNote(tasks);
+  const now = useCurrentValueNote(tasks);
   const { duration } = form;
   const follows = form.start && form.end;
   const type = (text: string) => set({ duration: { ...duration, text } });

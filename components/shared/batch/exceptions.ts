@@ -1,18 +1,18 @@
 import type { BatchReport } from '@/core/edits/batch';
 import type { batchMessages } from '@/i18n/messages/batch';
 
-type Words = (typeof batchMessages)['en'];
+type BatchMessages = (typeof batchMessages)['en'];
 
 /** The tasks that a batch does not change as asked. */
 export type Exceptions = Pick<BatchReport, 'skipped' | 'leftOut' | 'changed'>;
 
 export const partlyChanged = ({ leftOut }: Exceptions): number => new Set(leftOut.map(({ task }) => task)).size;
 
-export const exceptionsTitle = (t: Words, exceptions: Exceptions): string =>
+export const exceptionsTitle = (t: BatchMessages, exceptions: Exceptions): string =>
   exceptions.skipped.length ? t.notChanged(exceptions.skipped.length) : t.partly(partlyChanged(exceptions));
 
 /** "9 change, 14 children move, 2 skipped" */
-export function previewText(t: Words, { changed, childrenMoved, skipped }: BatchReport): string {
+export function previewText(t: BatchMessages, { changed, childrenMoved, skipped }: BatchReport): string {
   const parts = [
     changed && t.willChange(changed),
     childrenMoved && t.willMove(childrenMoved),

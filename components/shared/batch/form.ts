@@ -49,8 +49,8 @@ export function previewBatch(plan: Plan, ids: ReadonlySet<string>, form: BatchFo
   };
 }
 
-/** One of the tasks, if they all have the same of what `key` gives. */
-export function sharedBy(tasks: readonly Task[], key: (task: Task) => unknown): Task | undefined {
+/** One of the tasks if `key` gives the same value for all, else undefined. */
+export function taskWithCommonValue(tasks: readonly Task[], key: (task: Task) => unknown): Task | undefined {
   const [first] = tasks;
   return first && tasks.every((task) => key(task) === key(first)) ? first : undefined;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useShortcut } from '@/platform/keys';
-import { UNCOVERED } from '@/ui/Overlay';
+import { UNLESS_COVERED } from '@/ui/Overlay';
 import { useProject } from '@/components/shared/state/project';
 import { useOnUndo } from '@/components/shared/state/useApply';
 import { tasksShownNow } from '@/components/shared/state/useShownTasks';
@@ -18,6 +18,6 @@ export function useSelectionMode(tab: Tab): boolean {
     const { plan, prefs } = project.state.getState();
     selectMore(tasksShownNow(plan, prefs).map((task) => task.id));
   };
-  useShortcut('mod+a', selectAllShown, { when: () => hasRows && UNCOVERED.when() });
+  useShortcut('mod+a', selectAllShown, { when: () => hasRows && UNLESS_COVERED.when() });
   return useIsSelecting() && hasRows;
 }

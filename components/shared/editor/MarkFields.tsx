@@ -16,14 +16,14 @@ export function MarkFields({ editor: { task, form, progress, set } }: { editor: 
   const t = useMessages(fieldMessages);
   const { colour = task.colour, flagged = task.flagged } = form;
   const name = colour === null ? undefined : colourName(colour);
-  const words = name ? t.colours[name] : (colour ?? t.statusColour);
+  const colourText = name ? t.colours[name] : (colour ?? t.statusColour);
   return (
     <View>
       <Toggle icon="flag" label={t.flag} on={flagged} onChange={(on) => set({ flagged: on })} />
       <PickerRow
         icon="palette"
         label={t.colour}
-        value={words}
+        value={colourText}
         onPress={(event) =>
           present(
             <ColourMenu
@@ -36,7 +36,7 @@ export function MarkFields({ editor: { task, form, progress, set } }: { editor: 
         }
       >
         <Dot colour={taskColour({ colour, status: progress.status })} size={14} />
-        <Text variant="medium">{words}</Text>
+        <Text variant="medium">{colourText}</Text>
       </PickerRow>
     </View>
   );

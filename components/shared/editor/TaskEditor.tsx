@@ -11,11 +11,11 @@ import { DRAG_HANDLE } from '@/platform/touch';
 import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage, Input } from '@/ui/Field';
-import { Fill, Row, Rule } from '@/ui/Layout';
+import { Fill, Row, Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
-import { useKeepInput } from '@/components/shared/state/session';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 import { AssignmentFields } from './AssignmentFields';
@@ -65,7 +65,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     const id = save() ? commands.duplicate(task.id) : undefined;
     if (id) onAdded?.(id);
   }
-  useKeepInput(unsaved);
+  useGuardUnsavedInput(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
   useShortcut('mod+enter', save, { when: isOnTop, whileTyping: true });
 
@@ -119,16 +119,16 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
       <Row $gap={6}>
         {!isNew && (
           <IconButton
-            look="filled"
+            variant="filled"
             hue="danger"
             icon="trash"
             label={common.delete}
             onPress={() => commands.remove([task.id], close)}
           />
         )}
-        {!isNew && <IconButton look="filled" icon="contentCopy" label={tasks.duplicate} onPress={duplicate} />}
+        {!isNew && <IconButton variant="filled" icon="contentCopy" label={tasks.duplicate} onPress={duplicate} />}
         <Fill>
-          <Button large look="solid" label={common.save} onPress={save} />
+          <Button large variant="solid" label={common.save} onPress={save} />
         </Fill>
       </Row>
     </>
@@ -143,11 +143,11 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
         errorAt={errorAt}
         onChange={editor.setForm}
       />
-      <Rule />
+      <Divider />
       <ProgressFields editor={editor} />
-      <Rule />
+      <Divider />
       <AssignmentFields task={task} form={form} parentError={errorAt('parentId')} onChange={set} />
-      <Rule />
+      <Divider />
       <Field
         multiline
         label={fields.notes}

@@ -14,7 +14,7 @@ import { useForeignZone } from '@/components/shared/state/useForeignZone';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { DateButton, NumberInput, UnitButton } from '@/components/shared/fields/inputs';
 import type { DateTimeValue, TypedTiming } from '@/components/shared/fields/typed';
-import { calculatedCorner, withCorner, type Corner, type TaskForm } from './form';
+import { calculatedField, withTimingField, type TimingField, type TaskForm } from './form';
 
 interface Props {
   form: TaskForm;
@@ -37,8 +37,9 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
   const duration = form.duration ?? { text: formats.typedNumber(placed.durationValue), unit: placed.durationUnit };
   const valid = !errorAt('start') && !errorAt('end') && !errorAt('duration');
 
-  const set = (change: TypedTiming) => onChange((current) => withCorner(current, change));
-  const noteAt = (corner: Corner) => (!milestone && calculatedCorner(form) === corner ? editor.calculated : undefined);
+  const set = (change: TypedTiming) => onChange((current) => withTimingField(current, change));
+  const noteAt = (corner: TimingField) =>
+    !milestone && calculatedField(form) === corner ? editor.calculated : undefined;
   // "2 days" stays 2 days in the other mode, so a typed end gives way to the duration that it led to.
   const setMode = (mode: DurationMode) =>
     onChange((current) => ({

@@ -29,14 +29,14 @@ export interface TaskForm
   nextTodos?: NewItems;
 }
 
-export type Corner = keyof TypedTiming;
+export type TimingField = keyof TypedTiming;
 
-/** Which of start, end and duration follows from the other two. */
-export const calculatedCorner = ({ end, duration }: TaskForm): Corner =>
+/** Which of start, end and duration is calculated from the other two. */
+export const calculatedField = ({ end, duration }: TaskForm): TimingField =>
   !end ? 'end' : duration ? 'start' : 'duration';
 
-/** Sets a corner. If that makes three, a start the user chose stays, and the end or the duration gives way. */
-export function withCorner(form: TaskForm, change: TypedTiming): TaskForm {
+/** Sets start, end or duration. If all three are then set, the start stays, and the end or the duration is cleared. */
+export function withTimingField(form: TaskForm, change: TypedTiming): TaskForm {
   const next = { ...form, ...change };
   if (!(next.start && next.end && next.duration)) return next;
   return { ...next, [change.end ? 'duration' : 'end']: undefined };

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { FieldMessage } from '@/ui/Field';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH, useIsWide } from '@/ui/theme';
+import { TOUCH_TARGET, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 interface RowProps {
@@ -20,7 +20,7 @@ function Heading({ icon, label, note }: Pick<RowProps, 'icon' | 'label' | 'note'
   return (
     <View style={styles.heading}>
       <Icon name={icon} size={22} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text tone="accent">{label}</Text>
         {note && (
           <Text variant="tiny" tone="accent" style={styles.note}>
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   },
   row: {
     flex: 1,
-    minHeight: TOUCH + 4,
+    minHeight: TOUCH_TARGET + 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 30, flexShrink: 1 },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   note: { marginTop: -3 },
   controls: {
     flexWrap: 'wrap',
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   picker: {
-    minHeight: TOUCH + 2,
+    minHeight: TOUCH_TARGET + 2,
     marginHorizontal: -8,
     paddingLeft: 8,
     paddingRight: 4,

@@ -19,7 +19,7 @@ import { Fill, Row } from '@/ui/Layout';
 import { useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { TOUCH, useIsWide, useTheme } from '@/ui/theme';
+import { TOUCH_TARGET, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useProjectState } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
@@ -120,7 +120,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
           onSubmitEditing={submit}
         />
         {text ? (
-          <Button look="solid" label={common.done} onPress={submit} />
+          <Button variant="solid" label={common.done} onPress={submit} />
         ) : (
           <Button label={common.today} onPress={() => pick(today)} />
         )}
@@ -144,9 +144,15 @@ const styles = StyleSheet.create({
   stepper: { marginHorizontal: -8, marginBottom: -8 },
   month: { flex: 1, textAlign: 'center' },
   // As high as a month of six weeks, so that the stepper stays under the finger.
-  grid: { marginHorizontal: -4, minHeight: 6 * TOUCH + 24 },
+  grid: { marginHorizontal: -4, minHeight: 6 * TOUCH_TARGET + 24 },
   weekday: { flex: 1, textAlign: 'center', paddingVertical: 4 },
-  cell: { flex: 1, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    flex: 1,
+    height: TOUCH_TARGET,
+    borderRadius: TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   day: {
     width: 38,
     height: 38,

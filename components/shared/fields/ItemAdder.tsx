@@ -50,7 +50,7 @@ export function ItemAdder({ label, value: { text, items }, errorOf, onChange, on
           onSubmitEditing={add}
           style={styles.lines}
         />
-        {items.length > 0 && <IconButton look="solid" icon="check" label={`${label}: ${text}`} onPress={add} />}
+        {items.length > 0 && <IconButton variant="solid" icon="check" label={`${label}: ${text}`} onPress={add} />}
       </Row>
       <FieldMessage error={error} />
     </View>

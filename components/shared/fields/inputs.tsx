@@ -50,7 +50,7 @@ export function DateButton({ label, day, placeholder = '', near, hue, onPick }: 
     <Button
       label={text}
       aria-label={`${label}: ${text}`}
-      look={day === undefined ? 'outlined' : 'filled'}
+      variant={day === undefined ? 'outlined' : 'filled'}
       hue={hue}
       onPress={() => presentInProject(<DatePicker title={label} value={day ?? near} onPick={onPick} />)}
     />

@@ -1,11 +1,11 @@
 import type { Problem, ProblemCode } from '@/core/model/problems';
 
-/** What a value passes through as it is typed: "" before a name, "9:" before "9:30", an end of "1" before "17". */
-const ON_THE_WAY: readonly ProblemCode[] = ['required', 'notANumber', 'notATime', 'workEndNotAfterStart'];
+/** Problems of half-typed values: "" before a name, "9:" before "9:30", an end of "1" before "17". */
+const WHILE_TYPING: readonly ProblemCode[] = ['required', 'notANumber', 'notATime', 'workEndNotAfterStart'];
 
 // The rules call a percent that is no number invalid.
 const isUnfinished = ({ field, code }: Problem) =>
-  ON_THE_WAY.includes(code) || (field === 'percent' && code === 'invalid');
+  WHILE_TYPING.includes(code) || (field === 'percent' && code === 'invalid');
 
 /** The problems for a form to show. A half-typed value is no mistake until the user has `attempted` to save it. */
 export const shownProblems = (problems: readonly Problem[], attempted: boolean): readonly Problem[] =>

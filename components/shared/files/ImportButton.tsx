@@ -72,7 +72,7 @@ export function ImportButton({ large }: { large?: boolean }) {
       icon="fileOpen"
       label={label}
       onPress={start}
-      {...(large ? { large, look: 'outlined' } : { look: 'text' })}
+      {...(large ? { large, variant: 'outlined' } : { variant: 'text' })}
     />
   );
 }

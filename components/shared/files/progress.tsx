@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useFormats } from '@/i18n';
 import { present, useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Backdrop } from '@/ui/Overlay/Backdrop';
-import { Ring } from '@/ui/Ring';
+import { ProgressRing } from '@/ui/ProgressRing';
 import { CentredCard } from '@/ui/Sheet/CentredCard';
 import { Text } from '@/ui/Text';
 
@@ -26,11 +26,11 @@ function ProgressCard({ title, percent }: { title: string; percent: Percent }) {
       <Backdrop />
       <CentredCard width={260}>
         <View role="progressbar" aria-label={title} aria-valuenow={now ?? 100} style={styles.card}>
-          <Ring percent={now ?? 100} size={90} thickness={7}>
+          <ProgressRing percent={now ?? 100} size={90} thickness={7}>
             <Text variant="heading" maxFontSizeMultiplier={1.2}>
               {formats.percent(now ?? 100)}
             </Text>
-          </Ring>
+          </ProgressRing>
           <Text variant="heading" tone="accent">
             {title}
           </Text>

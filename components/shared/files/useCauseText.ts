@@ -10,7 +10,7 @@ function quote(value: unknown): string {
   return text.slice(0, LONGEST_QUOTE).join('') + (text.length > LONGEST_QUOTE ? '…' : '');
 }
 
-/** Puts a file's refusal into words, naming the record, field and value at fault. Any other error has none. */
+/** Gives the message for a refused file, naming the record, field and value at fault. Undefined for other errors. */
 export function useCauseText(): (error: unknown) => string | undefined {
   const t = useMessages(fileMessages);
   const problemText = useProblemText();

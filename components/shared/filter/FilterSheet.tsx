@@ -56,13 +56,13 @@ export function FilterSheet({ searched }: { searched: boolean }) {
     <Row $gap={6}>
       <Button
         large
-        look="outlined"
+        variant="outlined"
         label={common.clear}
         disabled={filterSize(filter) === 0}
         onPress={() => change(NO_FILTER)}
       />
       <Fill>
-        <Button large look="solid" label={t.showCount(shown)} onPress={close} />
+        <Button large variant="solid" label={t.showCount(shown)} onPress={close} />
       </Fill>
     </Row>
   );

@@ -52,10 +52,10 @@ function Summary({ searched }: { searched: boolean }) {
   const total = useProjectState((state) => state.plan.tasks.length);
   const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
   const count = t.shownOf(formats.number(useFilteredTasks({ searched }).length), total);
-  // An edit may change the count too, but has words of its own.
+  // An edit may change the count too, but its toast is announced instead.
   const sayCount = useEffectEvent(() => announce(count));
   useEffect(() => sayCount(), [filter, searchText]);
-  const words = [
+  const phrases = [
     count,
     filter.overdue && fields.overdue,
     filter.flagged !== null && (filter.flagged ? fields.flagged : fields.notFlagged),
@@ -66,10 +66,10 @@ function Summary({ searched }: { searched: boolean }) {
   ];
   return (
     <Row $gap={4} style={styles.summary}>
-      <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.words}>
-        {words.filter(Boolean).join(' · ')}
+      <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.text}>
+        {phrases.filter(Boolean).join(' · ')}
       </Text>
-      <Button look="text" label={common.clear} onPress={() => change(NO_FILTER)} />
+      <Button variant="text" label={common.clear} onPress={() => change(NO_FILTER)} />
     </Row>
   );
 }
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   suggestions: { gap: 6 },
   summary: { paddingLeft: 4 },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

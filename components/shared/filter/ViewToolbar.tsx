@@ -8,7 +8,7 @@ import { useShortcut } from '@/platform/keys';
 import { IconButton } from '@/ui/Button';
 import { Input } from '@/ui/Field';
 import { anchorOf, Menu } from '@/ui/Menu';
-import { UNCOVERED } from '@/ui/Overlay';
+import { UNLESS_COVERED } from '@/ui/Overlay';
 import { usePref, usePresent, useProject } from '@/components/shared/state/project';
 import { FilterSheet } from './FilterSheet';
 import { FilterStatus, ResourceSuggestions } from './FilterStatus';
@@ -36,7 +36,7 @@ export function ViewToolbar({ options, children, keywords = true, maxWidth }: Pr
   const [ownText, setOwnText] = useState('');
   const text = keywords ? sharedText : ownText;
   const setText = keywords ? (searchText: string) => project.setPrefs({ searchText }) : setOwnText;
-  useShortcut('/', () => input.current?.focus(), UNCOVERED);
+  useShortcut('/', () => input.current?.focus(), UNLESS_COVERED);
   return (
     <View style={[styles.toolbar, { maxWidth }]}>
       <View style={styles.line}>
@@ -59,7 +59,7 @@ export function ViewToolbar({ options, children, keywords = true, maxWidth }: Pr
         <IconButton
           icon="filterList"
           label={t.filter}
-          look={filterSize(filter) ? 'filled' : 'text'}
+          variant={filterSize(filter) ? 'filled' : 'text'}
           badge={filterSize(filter)}
           onPress={() => present(<FilterSheet searched={keywords} />)}
           style={styles.first}

@@ -11,7 +11,7 @@ export function LoadFailed() {
   const workspace = useWorkspace();
   return (
     <Empty icon="error" title={t.loadFailed} hint={t.loadFailedHint}>
-      <Button large look="solid" label={common.retry} onPress={() => void workspace.load()} />
+      <Button large variant="solid" label={common.retry} onPress={() => void workspace.load()} />
     </Empty>
   );
 }

@@ -8,9 +8,9 @@ import { shellMessages } from '@/i18n/messages/shell';
 import { coveredProps } from '@/platform/focus';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
-import { useIsCramped } from '@/ui/Layout/KeyboardRoom';
+import { useIsCramped } from '@/ui/Layout/KeyboardAvoider';
 import { Text } from '@/ui/Text';
-import { useIsSideways, useIsWide, useTheme } from '@/ui/theme';
+import { useIsLandscapePhone, useIsWide, useTheme } from '@/ui/theme';
 import { SyncBadge } from './SyncBadge';
 import { SyncNotice } from './SyncNotice';
 import { setDrawerOpen } from '@/components/shared/state/navigation';
@@ -41,7 +41,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
   const t = useMessages(shellMessages);
   const { accent } = useTheme();
   const wide = useIsWide();
-  const sideways = useIsSideways();
+  const sideways = useIsLandscapePhone();
   const insets = usePanelInsets();
   const cramped = useIsCramped();
   const first = leading ?? (!wide && <IconButton icon="menu" label={t.menu} onPress={() => setDrawerOpen(true)} />);
@@ -79,7 +79,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
                 {subtitle}
               </Text>
             )}
-            {!wide && <SyncBadge discreet />}
+            {!wide && <SyncBadge compact />}
           </Fill>
           {subtitle && wide && (
             <Text variant="secondary" tone="accent" style={styles.aside}>

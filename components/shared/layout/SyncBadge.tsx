@@ -17,27 +17,27 @@ interface SyncBadgeProps {
   /** Without one it speaks of the whole account. */
   projectId?: string;
   /** For a top bar: small, and there only while offline. */
-  discreet?: boolean;
+  compact?: boolean;
 }
 
-export function SyncBadge({ projectId, discreet }: SyncBadgeProps) {
+export function SyncBadge({ projectId, compact }: SyncBadgeProps) {
   const t = useMessages(syncMessages);
   const theme = useTheme();
   const status = useSyncState((state) => statusOf(state, projectId));
   const offline = status === 'offline';
   // "Changes saved" would contradict the warning that the device's storage fails.
   const notSaved = useProjectsWhere(hasFailed).length > 0;
-  if (notSaved || (discreet && !offline)) return null;
+  if (notSaved || (compact && !offline)) return null;
   const color = offline ? theme.warn[12] : theme.accent[11];
-  const pill = { backgroundColor: theme.warn[4], paddingHorizontal: discreet ? 5 : 8 };
+  const pill = { backgroundColor: theme.warn[4], paddingHorizontal: compact ? 5 : 8 };
   return (
     <View
       testID="sync-badge"
       role={offline && !projectId ? 'status' : undefined}
       style={[styles.badge, offline && pill]}
     >
-      {!discreet && <Icon name={ICONS[status]} size={16} colour={color} />}
-      <Text variant={discreet ? 'tiny' : 'chip'} style={[styles.text, { color }]}>
+      {!compact && <Icon name={ICONS[status]} size={16} colour={color} />}
+      <Text variant={compact ? 'tiny' : 'chip'} style={[styles.text, { color }]}>
         {t.status[status]}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { isZoneName, zoneLabel } from '@/core/time/zone';
 import { deviceTimeZone } from '@/platform/region';
 import type { Option } from '@/ui/Picker';
 
-/** The list has this one under a name that no engine knows. */
+/** timezones-list has this zone under a name that no JavaScript engine knows. */
 const MISNAMED = 'Europe/Zaporizhzhia';
 
 /** The zone of a new project. */

@@ -28,17 +28,17 @@ export type StackParams = {
 
 export const navigation = createNavigationContainerRef<StackParams>();
 
-/** Where the user is, for the sidebar, which stands outside the navigator. */
-export const usePlace = create<{ screen?: string; projectId?: string; drawerOpen: boolean }>(() => ({
+/** The current route, for the sidebar, which stands outside the navigator. */
+export const useCurrentRoute = create<{ screen?: string; projectId?: string; drawerOpen: boolean }>(() => ({
   drawerOpen: false,
 }));
 
-export function notePlace(): void {
+export function updateCurrentRoute(): void {
   const params = navigation.getRootState()?.routes.at(-1)?.params as { projectId?: string } | undefined;
-  usePlace.setState({ screen: navigation.getCurrentRoute()?.name, projectId: params?.projectId });
+  useCurrentRoute.setState({ screen: navigation.getCurrentRoute()?.name, projectId: params?.projectId });
 }
 
-export const setDrawerOpen = (drawerOpen: boolean): void => usePlace.setState({ drawerOpen });
+export const setDrawerOpen = (drawerOpen: boolean): void => useCurrentRoute.setState({ drawerOpen });
 
 function leave(): void {
   haptics.navigate();

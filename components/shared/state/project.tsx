@@ -9,7 +9,7 @@ export const ProjectContext = createContext<ProjectStore | null>(null);
 /** The open project. In a handler, read `project.plan` for the plan as it is at that moment. */
 export const useProject = (): ProjectStore => use(ProjectContext)!;
 
-/** Stands in for the store's `subscribe` inside a layer. */
+/** Replaces the store's `subscribe` inside a layer. */
 const LayerSubscribe = createContext<((listener: () => void) => () => void) | null>(null);
 
 export function useProjectState<Part>(select: (state: ProjectState) => Part): Part {
@@ -23,7 +23,7 @@ export const usePlan = (): Plan => useProjectState((state) => state.plan);
 export const usePref = <Key extends keyof ViewPrefs>(key: Key): ViewPrefs[Key] =>
   useProjectState((state) => state.prefs[key]);
 
-/** A layer that is on its way out hears of no more edits, so a form that closes first is not drawn again for its own. */
+/** A closing layer gets no more store updates, so a form that closes and then saves does not render again. */
 function InLayer({ project, children }: { project: ProjectStore; children: ReactNode }) {
   const { isOpen } = useOverlay();
   const subscribe = useCallback(

@@ -20,7 +20,7 @@ let unsavedForms = 0;
 export const hasUnsavedInput = (): boolean => unsavedForms > 0;
 
 /** While a form has unsaved input, a reload asks first, and the end of the session does not replace it with sign-in. */
-export function useKeepInput(unsaved: boolean): void {
+export function useGuardUnsavedInput(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
     const releases = [session.hold(), guardClosing(() => true)];

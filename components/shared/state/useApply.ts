@@ -5,7 +5,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { shellMessages } from '@/i18n/messages/shell';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
-import { dismissToast, showToast, type Notice, type ToastAction } from '@/ui/Toast';
+import { dismissToast, showToast, type ToastOptions, type ToastAction } from '@/ui/Toast';
 import { useProject } from './project';
 
 /** Undo and redo, each with a toast that says what it did. */
@@ -43,7 +43,7 @@ export interface ApplyOptions {
   detail?: string;
   /** Offered beside Undo. */
   action?: ToastAction;
-  above?: Notice['above'];
+  above?: ToastOptions['above'];
 }
 
 /**

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { Status } from '@/core/model/records';
-import { Drawing, type Stroke } from '@/platform/Drawing';
+import { Drawing, type DrawingPath } from '@/platform/Drawing';
 import { useTheme } from '@/ui/theme';
 
 const CIRCLE = 'M12 2a10 10 0 1 1 0 20a10 10 0 1 1 0-20Z';
@@ -27,7 +27,7 @@ interface Props {
 export const StatusMark = memo(function StatusMark({ status, percent, colour, milestone, size = 25 }: Props) {
   const { accent } = useTheme();
   const complete = status === 'complete';
-  const paths: Stroke[] = [
+  const paths: DrawingPath[] = [
     { d: milestone ? DIAMOND : CIRCLE, fill: complete ? colour : 'none', stroke: colour, strokeWidth: 1.8 },
   ];
   if (status === 'inProgress') paths.push({ d: slice(percent, milestone ? 4.8 : 7), fill: colour });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme';
 
-interface RingProps {
+interface ProgressRingProps {
   percent: number;
   size: number;
   thickness: number;
@@ -11,7 +11,7 @@ interface RingProps {
 }
 
 /** A progress ring, with its figure inside. */
-export function Ring({ percent, size, thickness, children }: RingProps) {
+export function ProgressRing({ percent, size, thickness, children }: ProgressRingProps) {
   const { accent } = useTheme();
   const radius = (size - thickness) / 2;
   const length = 2 * Math.PI * radius;

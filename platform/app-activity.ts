@@ -2,13 +2,13 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 /** Hints that now is a good time to try the server. They never keep the app from trying. */
-export interface Presence {
+export interface AppActivity {
   isVisible(): boolean;
-  /** Hears when the network comes or goes, and when the app comes to the front or leaves it. */
+  /** Calls the listener when the network comes or goes, and when the app enters or leaves the foreground. */
   watch(listener: () => void): void;
 }
 
-export const presence: Presence = {
+export const appActivity: AppActivity = {
   isVisible: () => AppState.currentState !== 'background',
   watch(listener) {
     addNetworkStateListener(listener);

@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { clampedTo, cssOf } from './css.web';
-import type * as Native from './marks';
+import type * as Native from './Box';
 import { scaledText } from './text-size';
 
 // Plain elements: React Native for Web's View and Text each run a dozen hooks that a drawing has no use for.
@@ -19,38 +19,38 @@ const base = StyleSheet.create({
     borderWidth: 0,
     borderStyle: 'solid',
   },
-  words$raw: { whiteSpace: 'pre', boxSizing: 'border-box' } as TextStyle,
+  text$raw: { whiteSpace: 'pre', boxSizing: 'border-box' } as TextStyle,
 });
 
 const classOf = (...styles: StyleProp<TextStyle>[]) => cssOf(styles)[0];
 
 /** A text's own style, at the size that the user has set. */
-function sized(look: StyleProp<TextStyle>, place?: Native.Placement): CSSProperties {
-  const scaled = scaledText(look);
-  if (scaled === look) return place as CSSProperties;
+function sized(baseStyle: StyleProp<TextStyle>, inlineStyle?: Native.InlineStyle): CSSProperties {
+  const scaled = scaledText(baseStyle);
+  if (scaled === baseStyle) return inlineStyle as CSSProperties;
   const { fontSize, lineHeight } = StyleSheet.flatten(scaled);
-  return { ...place, fontSize, lineHeight: lineHeight && `${lineHeight}px` } as CSSProperties;
+  return { ...inlineStyle, fontSize, lineHeight: lineHeight && `${lineHeight}px` } as CSSProperties;
 }
 
-export const Box: typeof Native.Box = ({ look, place, testID, children }) => (
-  <div className={classOf(base.box$raw, look)} style={place as CSSProperties} data-testid={testID}>
+export const Box: typeof Native.Box = ({ baseStyle, inlineStyle, testID, children }) => (
+  <div className={classOf(base.box$raw, baseStyle)} style={inlineStyle as CSSProperties} data-testid={testID}>
     {children}
   </div>
 );
 
-export const Words: typeof Native.Words = ({ look, place, lines, testID, children }) => (
+export const BoxText: typeof Native.BoxText = ({ baseStyle, inlineStyle, lines, testID, children }) => (
   <div
-    className={classOf(lines ? clampedTo(lines) : base.words$raw, look)}
-    style={sized(look, place)}
+    className={classOf(lines ? clampedTo(lines) : base.text$raw, baseStyle)}
+    style={sized(baseStyle, inlineStyle)}
     data-testid={testID}
   >
     {children}
   </div>
 );
 
-export const Control: typeof Native.Control = ({
-  look,
-  place,
+export const BoxControl: typeof Native.BoxControl = ({
+  baseStyle,
+  inlineStyle,
   label,
   checked,
   tabStop,
@@ -71,8 +71,8 @@ export const Control: typeof Native.Control = ({
       onAction('activate');
     }}
     onFocus={(event) => event.target.matches(':focus-visible') && onAction('focus')}
-    className={classOf(base.box$raw, look)}
-    style={place as CSSProperties}
+    className={classOf(base.box$raw, baseStyle)}
+    style={inlineStyle as CSSProperties}
     data-testid={testID}
   >
     {children}
@@ -80,14 +80,14 @@ export const Control: typeof Native.Control = ({
 );
 
 /** The page's style sheet dims it while it is pressed. */
-export const Tappable: typeof Native.Tappable = ({ look, place, label, onPress, testID, children }) => (
+export const BoxButton: typeof Native.BoxButton = ({ baseStyle, inlineStyle, label, onPress, testID, children }) => (
   <button
     type="button"
     tabIndex={0}
     aria-label={label}
     onClick={onPress}
-    className={`tappable ${classOf(base.box$raw, look)}`}
-    style={place as CSSProperties}
+    className={`tappable ${classOf(base.box$raw, baseStyle)}`}
+    style={inlineStyle as CSSProperties}
     data-testid={testID}
   >
     {children}

@@ -3,10 +3,10 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusedInput } from '@/platform/focus';
 import { hasOnlyMouse } from '@/platform/surface';
-import { useIsLow } from '../theme';
+import { useIsShortWindow } from '../theme';
 
-/** Fills the window, less the keyboard. The room that its content keeps for the home bar goes under the keyboard. */
-export function KeyboardRoom(props: ViewProps) {
+/** Fills the window above the keyboard. The content's padding for the home bar slides under the keyboard. */
+export function KeyboardAvoider(props: ViewProps) {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} {...props} />;
 }
 
@@ -17,5 +17,5 @@ const LEFT_BY_KEYBOARD = 240;
 export function useIsCramped(): boolean {
   const typing = useKeyboardState(({ isVisible }) => isVisible);
   const { height } = useWindowDimensions();
-  return (useIsLow() && typing) || (height < LEFT_BY_KEYBOARD && !hasOnlyMouse() && focusedInput() !== null);
+  return (useIsShortWindow() && typing) || (height < LEFT_BY_KEYBOARD && !hasOnlyMouse() && focusedInput() !== null);
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, Text, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
-/** What may differ from one mark to the next. These mean the same in React Native and in CSS. */
-export type Placement = Pick<
+/** Styles that differ from one instance to the next. These mean the same in React Native and in CSS. */
+export type InlineStyle = Pick<
   TextStyle,
   | 'left'
   | 'marginLeft'
@@ -17,15 +17,15 @@ export type Placement = Pick<
   | 'opacity'
 >;
 
-export interface MarkProps {
-  /** From `StyleSheet.create`. */
-  look: StyleProp<TextStyle>;
-  place?: Placement;
+export interface BoxProps {
+  /** Must come from `StyleSheet.create`: a browser gets only its class names. */
+  baseStyle: StyleProp<TextStyle>;
+  inlineStyle?: InlineStyle;
   testID?: string;
   children?: ReactNode;
 }
 
-export interface ControlProps extends MarkProps {
+export interface BoxControlProps extends BoxProps {
   label: string;
   /** Makes it a checkbox. */
   checked?: boolean;
@@ -38,26 +38,26 @@ export interface ControlProps extends MarkProps {
 }
 
 /** A view that only lays out and paints, for the rows and drawings that mount hundreds of them. */
-export const Box = ({ look, place, ...props }: MarkProps): ReactNode => (
-  <View style={[look as ViewStyle, place]} {...props} />
+export const Box = ({ baseStyle, inlineStyle, ...props }: BoxProps): ReactNode => (
+  <View style={[baseStyle as ViewStyle, inlineStyle]} {...props} />
 );
 
-/** Text for such drawings. With `lines`, it ends in an ellipsis after that many. */
-export const Words = ({ look, place, lines, ...props }: MarkProps & { lines?: 1 | 2 }): ReactNode => (
-  <Text style={[look, place]} numberOfLines={lines} {...props} />
+/** Text inside a Box. With `lines`, it ends in an ellipsis after that many. */
+export const BoxText = ({ baseStyle, inlineStyle, lines, ...props }: BoxProps & { lines?: 1 | 2 }): ReactNode => (
+  <Text style={[baseStyle, inlineStyle]} numberOfLines={lines} {...props} />
 );
 
-/** A button whose touches a gesture round it takes. */
-export const Control = ({
-  look,
-  place,
+/** A control for the keyboard and screen readers. Its touches go to a gesture on an ancestor. */
+export const BoxControl = ({
+  baseStyle,
+  inlineStyle,
   label,
   checked,
   actions,
   onAction,
   tabStop: _keyboardOnly,
   ...props
-}: ControlProps): ReactNode => (
+}: BoxControlProps): ReactNode => (
   <View
     accessible
     role={checked === undefined ? 'button' : 'checkbox'}
@@ -66,24 +66,24 @@ export const Control = ({
     accessibilityActions={[{ name: 'activate' }, ...actions]}
     onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName)}
     onAccessibilityTap={() => onAction('activate')}
-    style={[look as ViewStyle, place]}
+    style={[baseStyle as ViewStyle, inlineStyle]}
     {...props}
   />
 );
 
 const PRESSED = { opacity: 0.6 };
 
-/** A button for such drawings. */
-export const Tappable = ({
-  look,
-  place,
+/** A button that is as cheap to mount as a Box. */
+export const BoxButton = ({
+  baseStyle,
+  inlineStyle,
   label,
   ...props
-}: MarkProps & { label: string; onPress(): void }): ReactNode => (
+}: BoxProps & { label: string; onPress(): void }): ReactNode => (
   <Pressable
     role="button"
     aria-label={label}
-    style={({ pressed }) => [look as ViewStyle, place, pressed && PRESSED]}
+    style={({ pressed }) => [baseStyle as ViewStyle, inlineStyle, pressed && PRESSED]}
     {...props}
   />
 );

@@ -5,7 +5,7 @@ import { SPRING } from '../theme';
 import { useIsClosing, useOverlay } from '.';
 
 /** A card that springs into place, and goes at once when its layer closes. */
-export function Grow({ style, ...props }: ViewProps) {
+export function GrowIn({ style, ...props }: ViewProps) {
   const { remove } = useOverlay();
   const closing = useIsClosing();
   const shown = useSharedValue(0);

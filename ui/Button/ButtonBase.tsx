@@ -1,51 +1,51 @@
 import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { Squeeze } from '@/platform/Squeeze';
+import { PressScale } from '@/platform/PressScale';
 import { SPRING, themedStyles, useTheme, type Hue } from '../theme';
-import { useGrounds, type PressState } from '../Touchable';
+import { useBackgrounds, type PressState } from '../Touchable';
 
-type Look = 'filled' | 'outlined' | 'text' | 'solid';
+type ButtonVariant = 'filled' | 'outlined' | 'text' | 'solid';
 
-export interface SpringyProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface ButtonBaseProps extends Omit<PressableProps, 'style' | 'children'> {
   ref?: Ref<View>;
-  look?: Look;
+  variant?: ButtonVariant;
   hue?: Hue;
   style?: StyleProp<ViewStyle>;
 }
 
 const STEPS = { filled: [3, 4, 5], outlined: [0, 3, 4], text: [0, 3, 4], solid: [11, 12, 12] } as const;
 
-/** The colour of text and icons on a look's ground. */
-export function useInk(look: Look, hue: Hue): string {
+/** The colour of a button's text and icons. */
+export function useLabelColour(variant: ButtonVariant, hue: Hue): string {
   const scale = useTheme()[hue];
-  if (look === 'solid') return scale[1];
+  if (variant === 'solid') return scale[1];
   return scale[hue === 'select' || hue === 'warn' ? 12 : 11];
 }
 
-/** The body of every button: a tonal ground that springs down under the finger. */
-export function Springy({
-  look = 'filled',
+/** The body of every button: a tinted background that shrinks a little while pressed. */
+export function ButtonBase({
+  variant = 'filled',
   hue = 'accent',
-  face,
+  innerStyle,
   children,
   ...props
-}: SpringyProps & { face: StyleProp<ViewStyle>; children: ReactNode }) {
-  const grounds = useGrounds();
+}: ButtonBaseProps & { innerStyle: StyleProp<ViewStyle>; children: ReactNode }) {
+  const backgrounds = useBackgrounds();
   const styles = useStyles();
   return (
     <Pressable role="button" {...props}>
       {({ pressed, hovered }: PressState) => {
-        const step = STEPS[look][props.disabled ? 0 : pressed ? 2 : hovered ? 1 : 0];
+        const step = STEPS[variant][props.disabled ? 0 : pressed ? 2 : hovered ? 1 : 0];
         const style = [
-          face,
-          grounds[hue + step],
-          look === 'outlined' && styles[hue],
+          innerStyle,
+          backgrounds[hue + step],
+          variant === 'outlined' && styles[hue],
           props.disabled && styles.disabled,
         ];
         return (
-          <Squeeze pressed={pressed} spring={SPRING} style={style}>
+          <PressScale pressed={pressed} spring={SPRING} style={style}>
             {children}
-          </Squeeze>
+          </PressScale>
         );
       }}
     </Pressable>

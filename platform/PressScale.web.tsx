@@ -1,6 +1,6 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { Box } from './marks';
-import type * as Native from './Squeeze';
+import { Box } from './Box';
+import type * as Native from './PressScale';
 
 const styles = StyleSheet.create({
   face: { transition: 'transform 250ms cubic-bezier(0.2, 1.2, 0.4, 1)' } as ViewStyle,
@@ -8,6 +8,6 @@ const styles = StyleSheet.create({
 });
 
 // A browser runs this off the main thread, while an animated view would cost every button time to mount.
-export const Squeeze: typeof Native.Squeeze = ({ pressed, style, children }) => (
-  <Box look={[style, styles.face, pressed && styles.pressed]}>{children}</Box>
+export const PressScale: typeof Native.PressScale = ({ pressed, style, children }) => (
+  <Box baseStyle={[style, styles.face, pressed && styles.pressed]}>{children}</Box>
 );

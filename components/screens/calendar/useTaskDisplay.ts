@@ -16,8 +16,8 @@ export function nameStyles(style: TextStyle): (task: Task) => TextStyle {
   return (task) => (task.status === 'complete' ? styles.struck : styles.plain);
 }
 
-/** How a task looks and reads wherever the calendar draws it. */
-export function useTaskLook() {
+/** A task's colours and texts, for all of the calendar's layouts. */
+export function useTaskDisplay() {
   const fields = useMessages(fieldMessages);
   const formats = useFormats();
   const { dark, accent } = useTheme();
@@ -26,12 +26,12 @@ export function useTaskLook() {
   return useMemo(
     () => ({
       /** A tint that keeps text readable whatever the task's colour. */
-      ground: (task: Task, pressed = false) => ({
+      tint: (task: Task, pressed = false) => ({
         backgroundColor: translucent(taskColour(task), (dark ? 0.28 : 0.2) + (pressed ? 0.15 : 0)),
         borderColor: taskColour(task),
       }),
       name: (task: Task) => (task.milestone ? `◆ ${task.name}` : task.name),
-      ink: { color: accent[12] },
+      textColour: { color: accent[12] },
       /** The hours of a task within one day, and the dates of a longer one. */
       when(task: Task): string {
         if (task.end === task.start) return formats.time(task.start);
@@ -45,4 +45,4 @@ export function useTaskLook() {
   );
 }
 
-export type TaskLook = ReturnType<typeof useTaskLook>;
+export type TaskDisplay = ReturnType<typeof useTaskDisplay>;
