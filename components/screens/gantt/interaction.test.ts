@@ -62,7 +62,7 @@ test('a screen reader turns pages of rows, each with one row of the last', () =>
 test('a name tap, a lift and each new target are felt', () => {
   interaction.touches.tap(nameAt(3), false);
   interaction.touches.hold(nameAt(0));
-  for (const row of [0, 1, 2]) interaction.aim(row);
+  for (const row of [0, 1, 2]) interaction.dragOver(row);
   interaction.touches.drop(nameAt(2));
   expect(felt).toEqual(['navigate', 'lift', 'select', 'select']);
   expect(commands.link).toHaveBeenCalledWith('T0', 'T2', undefined);
