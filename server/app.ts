@@ -6,13 +6,15 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import { sql } from 'kysely';
 import { ApiError } from '../core/sync/protocol';
 import { ATTEMPT_WINDOW_MS } from './accounts/attempts';
-import { Providers } from './accounts/providers';
-import { signInRoutes, userRoutes } from './accounts/routes';
 import { authenticate } from './accounts/sessions';
+import { signInRoutes } from './accounts/sign-in-routes';
+import { userRoutes } from './accounts/user-routes';
 import { openDatabase } from './db/open';
+import { healthRoute } from './health';
+import { holidayRoutes } from './holidays/routes';
+import { limitJsonBodies } from './json-limits';
 import { projectRoutes } from './projects/routes';
 import type { Settings } from './settings';
 import { serveWebApp } from './web/routes';
@@ -70,6 +72,7 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
     frameworkErrors: sendError,
   });
   app.decorateRequest('userId', '');
+  limitJsonBodies(app);
   app.setErrorHandler(sendError);
   app.addHook('onResponse', logRequest);
   app.addHook('onClose', () => db.destroy());
@@ -78,11 +81,8 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
   });
   await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
 
-  app.get('/health', async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ok' };
-  });
-  signInRoutes(app, db, new Providers(settings.providers, app.log));
+  healthRoute(app, db);
+  signInRoutes(app, db, settings);
   await app.register(async (signedIn) => {
     // Before the body is read, so that a stranger cannot make the server parse a large one.
     signedIn.addHook('onRequest', async (request) => {
@@ -90,6 +90,7 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
     });
     userRoutes(signedIn, db);
     projectRoutes(signedIn, db);
+    holidayRoutes(signedIn);
   });
   await serveWebApp(app, settings.webDir);
   return app;

@@ -1,17 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { sql } from 'kysely';
 import * as v from 'valibot';
-import { email } from '../core/sync/credentials';
-import { resetPassword } from './accounts/users';
+import { email, newEmail } from '../core/sync/credentials';
+import { ApiError } from '../core/sync/protocol';
+import { createUser, findUser, savePassword } from './accounts/users';
 import { createServer } from './app';
+import { backUp } from './db/backup';
 import { openDatabase, sqliteFile } from './db/open';
 import type { Database } from './db/schema';
 import { readSettings, UsageError, type Settings } from './settings';
 
 const USAGE = `Usage:
   gantry                          serve the API and the web app
+  gantry add-user <e-mail>        create an account, and print its password
   gantry reset-password <e-mail>  give an account a new password, and end its sessions
   gantry backup <file>            copy the SQLite database, also while the server runs
 
@@ -34,26 +36,47 @@ async function serve(settings: Settings): Promise<void> {
   await app.listen({ host, port, listenTextResolver: (address) => `Gantry is at ${address}` });
 }
 
-/** A wrong DATA_DIR must not lead to a backup of a new, empty database. */
-async function withExistingDatabase(settings: Settings, job: (db: Database) => Promise<string>): Promise<void> {
-  const file = sqliteFile(settings.dataDir);
-  if (!settings.databaseUrl && !existsSync(file)) throw new UsageError(`There is no database at ${file}.`);
-  const db = await openDatabase(settings);
-  console.log(await job(db).finally(() => db.destroy()));
+/** A wrong DATA_DIR must not lead to a new, empty database. */
+function existingSqliteFile({ dataDir }: Settings): string {
+  const file = sqliteFile(dataDir);
+  if (!existsSync(file)) throw new UsageError(`There is no database at ${file}.`);
+  return file;
 }
 
-async function giveNewPassword(db: Database, typed: string): Promise<string> {
-  const address = v.safeParse(email, typed);
+/** Runs a job that gives an account a random password, and prints that. */
+async function givePassword(settings: Settings, job: (db: Database, password: string) => Promise<unknown>) {
   const password = randomBytes(12).toString('base64url');
-  if (address.success && (await resetPassword(db, address.output, password))) return `New password: ${password}`;
-  throw new UsageError(`No account has the address ${typed}.`);
+  const db = await openDatabase(settings);
+  await job(db, password).finally(() => db.destroy());
+  console.log(`New password: ${password}`);
 }
 
-async function backUp(db: Database, file: string): Promise<string> {
-  if (existsSync(file)) throw new UsageError(`${file} exists already.`);
-  await sql`vacuum into ${file}`.execute(db);
-  return `Wrote ${file}`;
-}
+const COMMANDS: Record<string, (settings: Settings, argument: string) => Promise<void>> = {
+  async 'add-user'(settings, typed) {
+    const address = v.safeParse(newEmail, typed);
+    if (!address.success) throw new UsageError(`${typed} is not an e-mail address.`);
+    await givePassword(settings, (db, password) =>
+      createUser(db, { email: address.output, password, displayName: '' }),
+    );
+    console.log(`Added ${address.output} to ${settings.databaseUrl ? 'PostgreSQL' : sqliteFile(settings.dataDir)}`);
+  },
+
+  async 'reset-password'(settings, typed) {
+    if (!settings.databaseUrl) existingSqliteFile(settings);
+    const address = v.safeParse(email, typed);
+    await givePassword(settings, async (db, password) => {
+      const user = address.success && (await findUser(db, 'email', address.output));
+      if (!user) throw new UsageError(`No account has the address ${typed}.`);
+      await savePassword(db, user.id, password);
+    });
+  },
+
+  async backup(settings, file) {
+    if (settings.databaseUrl) throw new UsageError('Back up a PostgreSQL database with pg_dump.');
+    backUp(existingSqliteFile(settings), path.resolve(file));
+    console.log(`Wrote ${path.resolve(file)}`);
+  },
+};
 
 async function run([command = 'serve', argument, ...rest]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(command)) return console.log(USAGE);
@@ -61,14 +84,11 @@ async function run([command = 'serve', argument, ...rest]: string[]): Promise<vo
   // The database and its backups are for this user alone, also in a folder that others can read.
   process.umask(0o077);
   if (command === 'serve' && !argument) return serve(settings);
-  if (!argument || rest.length) throw new UsageError(USAGE);
-  if (command === 'reset-password') return withExistingDatabase(settings, (db) => giveNewPassword(db, argument));
-  if (command !== 'backup') throw new UsageError(USAGE);
-  if (settings.databaseUrl) throw new UsageError('Back up a PostgreSQL database with pg_dump.');
-  return withExistingDatabase(settings, (db) => backUp(db, path.resolve(argument)));
+  if (!argument || rest.length || !Object.hasOwn(COMMANDS, command)) throw new UsageError(USAGE);
+  return COMMANDS[command]!(settings, argument);
 }
 
 run(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
   console.error(error.message || error.code);
-  process.exit(error instanceof UsageError ? 2 : 1);
+  process.exit(error instanceof UsageError || error instanceof ApiError ? 2 : 1);
 });

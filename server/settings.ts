@@ -18,6 +18,8 @@ export interface Settings {
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
   trustProxy: string | false;
   logLevel: string;
+  /** Who gets an account without the operator: anyone, those whom a provider vouches for, or nobody. */
+  signUp: (typeof SIGN_UP)[number];
   providers: ProviderSettings[];
 }
 
@@ -27,6 +29,7 @@ export class UsageError extends Error {}
 type Environment = Readonly<Record<string, string | undefined>>;
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+const SIGN_UP = ['open', 'providers', 'closed'] as const;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 
 function readProvider(env: Environment, key: string): ProviderSettings {
@@ -47,6 +50,8 @@ export function readSettings(env: Environment): Settings {
   if (!Number.isInteger(port) || port < 0 || port > 65_535) throw new UsageError('PORT must be from 0 to 65535.');
   const logLevel = env.LOG_LEVEL || 'info';
   if (!LOG_LEVELS.includes(logLevel)) throw new UsageError(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`);
+  const signUp = SIGN_UP.find((known) => known === (env.SIGN_UP || 'open'));
+  if (!signUp) throw new UsageError(`SIGN_UP must be one of ${SIGN_UP.join(', ')}.`);
   const providerKeys = Object.keys(env).flatMap((name) => (env[name] && /^OIDC_(\w+)_ISSUER$/.exec(name)?.[1]) || []);
   return {
     host: env.HOST || '127.0.0.1',
@@ -56,6 +61,7 @@ export function readSettings(env: Environment): Settings {
     webDir: path.resolve(env.WEB_DIR || path.join(__dirname, '..', 'dist')),
     trustProxy: env.TRUST_PROXY || false,
     logLevel,
+    signUp,
     providers: providerKeys.sort().map((key) => readProvider(env, key)),
   };
 }

@@ -6,6 +6,8 @@ export const SYNC_LIMITS = {
   changesPerPush: 25_000,
   /** Tombstones included. Far above what the app lets one device add, so that a merge of several loses nothing. */
   recordsPerProject: 500_000,
+  /** Deleted ones included. */
+  projectsPerAccount: 10_000,
 } as const;
 
 export interface User {
@@ -23,6 +25,7 @@ export interface NewAccount {
   password: string;
   displayName: string;
   locale?: Locale;
+  deviceKey?: string;
 }
 
 export interface SignedIn {
@@ -37,7 +40,14 @@ export interface ProviderCode {
   redirectUri: string;
 }
 
-export type Credentials = { email: string; password: string } | ProviderCode;
+/** `deviceKey` is a secret by which the server knows a device again, so that others' wrong tries do not lock it out. */
+export type Credentials = { email: string; password: string; deviceKey?: string } | ProviderCode;
+
+/** An account that is `unknown` was made after the backup that the server was restored from. */
+export type AccountStanding = 'active' | 'deleted' | 'unknown';
+
+/** Where on the server a provider sends a phone, to be handed on to the app. */
+export const APP_REDIRECT_PATH = '/auth/app';
 
 /** What a device needs to offer one sign-in button. */
 export interface Provider {
@@ -45,6 +55,11 @@ export interface Provider {
   readonly name: string;
   readonly clientId: string;
   readonly authorizationEndpoint: string;
+}
+
+export interface SignInOptions {
+  readonly providers: readonly Provider[];
+  readonly canSignUp: boolean;
 }
 
 export interface PendingChange {
@@ -100,7 +115,10 @@ export type ErrorCode =
   | 'notFound'
   | 'unauthorized'
   | 'wrongCredentials'
+  | 'wrongPassword'
   | 'emailTaken'
+  | 'signUpClosed'
+  | 'tooManyProjects'
   | 'tooManyAttempts'
   | 'providerRefused'
   | 'unavailable';

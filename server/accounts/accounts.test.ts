@@ -28,12 +28,13 @@ onEachDatabase((kind) => {
   });
 
   test.each([
+    [{ email: 'fay@gmail,com', password: PASSWORD }, 'email must be an e-mail address.'],
     [{ email: 'ana', password: PASSWORD }, 'email must be an e-mail address.'],
     [{ email: 'a\0@b', password: PASSWORD }, 'email must be an e-mail address.'],
-    [{ email: 'a@b', password: 'short' }, 'password must have 8 to 1024 characters.'],
-    [{ email: 'a@b', password: 12345678 }, 'password must be text, and not empty.'],
-    [{ email: 'a@b' }, 'password is required.'],
-    [{ email: 'a@b', password: PASSWORD, locale: 'xx' }, 'locale has the wrong type or form.'],
+    [{ email: 'a@b.de', password: 'short' }, 'password must have 8 to 1024 characters.'],
+    [{ email: 'a@b.de', password: 12345678 }, 'password must be text, and not empty.'],
+    [{ email: 'a@b.de' }, 'password is required.'],
+    [{ email: 'a@b.de', password: PASSWORD, locale: 'xx' }, 'locale has the wrong type or form.'],
   ])('%j makes no account', async (body, message) => {
     expect(await post('/auth/signup', body)).toMatchObject({ status: 400, body: { message } });
   });

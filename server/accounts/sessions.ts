@@ -7,7 +7,7 @@ const DAY_MS = 86_400_000;
 /** A session ends after this long without use. */
 const LIFETIME_MS = 180 * DAY_MS;
 
-const bearerToken = (authorization = '') => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
+export const bearerToken = (authorization = ''): string => /^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
 
 export async function openSession(db: Database, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -40,5 +40,13 @@ export async function closeSession(db: Database, authorization: string | undefin
   await db
     .deleteFrom('sessions')
     .where('token_hash', '=', digest(bearerToken(authorization)))
+    .execute();
+}
+
+export async function closeSessionsOf(db: Database, userId: string, keptAuthorization?: string): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('token_hash', '!=', digest(bearerToken(keptAuthorization)))
     .execute();
 }

@@ -1,9 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import pg from 'pg';
-import type { Settings } from '../settings';
+import { UsageError, type Settings } from '../settings';
 import { migrate } from './migrations';
 import type { Database, Schema } from './schema';
 
@@ -16,12 +16,25 @@ class TransactionalSqliteDialect extends SqliteDialect {
   }
 }
 
+/** A backup that is copied into place is usually readable by all. */
+function keepPrivate(file: string): void {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  // Only its owner may change a file's mode.
+  if (stats && stats.mode & 0o077 && [0, stats.uid].includes(process.getuid?.() ?? -1)) chmodSync(file, 0o600);
+}
+
 function sqlite(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(sqliteFile(dataDir));
+  const file = sqliteFile(dataDir);
+  if (statSync(file, { throwIfNoEntry: false })?.size === 0) {
+    throw new UsageError(`${file} is empty. Restore a whole backup, or remove the file to start without data.`);
+  }
+  for (const suffix of ['', '-wal', '-shm']) keepPrivate(file + suffix);
+  const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // A commit reaches the disk before its change is acknowledged.
   database.pragma('synchronous = FULL');
+  database.pragma('secure_delete = ON');
   return new TransactionalSqliteDialect({ database });
 }
 
@@ -43,4 +56,9 @@ export async function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'dat
     throw error;
   }
   return db;
+}
+
+/** SQLite overwrites deleted rows in its file, but keeps them in its log until this. Call it outside a transaction. */
+export async function wipeDeleted(db: Database): Promise<void> {
+  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

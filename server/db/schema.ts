@@ -17,9 +17,11 @@ export interface Schema {
   sessions: { token_hash: string; user_id: string; expires_at: number };
   attempts: { key: string; count: number; expires_at: number };
   /** The devices and network addresses that a user has signed in from, as digests. */
-  known_devices: { key: string; user_id: string; expires_at: number };
+  known_devices: { key: string; user_id: string; signed_in_at: number };
+  /** The accounts that their owners have deleted. */
+  deleted_users: { id: string };
   /** One row, which the health check writes. */
-  health: { id: number; filler: string };
+  health: { id: number; checked_at: number };
   projects: { id: string; owner_id: string; version: number; mark: string; record_count: number };
   /** The mark of every version that a project has had. */
   writes: { project_id: string; version: number; mark: string };

@@ -5,6 +5,7 @@ import type { ProjectHistory } from '../../core/sync/exchange';
 import type { Merged, Written } from '../../core/sync/merge-push';
 import { noSuchProject, START, type Cursor } from '../../core/sync/protocol';
 import type { RecordKey } from '../../core/sync/wire';
+import { refuseIfOverLimit } from '../accounts/project-limit';
 import type { Database, Schema } from '../db/schema';
 
 /** Keeps a statement's parameters within both databases' limits. */
@@ -76,6 +77,7 @@ export class Ledger implements ProjectHistory {
         .returningAll()
         .executeTakeFirstOrThrow();
       if (head.owner_id !== ownerId) throw noSuchProject();
+      if (head.version === 0) await refuseIfOverLimit(trx, ownerId);
       const ledger = new Ledger(trx, head);
       const result = await job(ledger);
       if (ledger.head.version === 0) await trx.deleteFrom('projects').where('id', '=', id).execute();

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { publicProject, timestamp } from '../../core/formats/public-records';
 import { isRecordId } from '../../core/model/rules';
 import { answerPull, answerPush } from '../../core/sync/exchange';
-import { ApiError, noSuchProject, SYNC_LIMITS } from '../../core/sync/protocol';
+import { noSuchProject, SYNC_LIMITS } from '../../core/sync/protocol';
 import { receive } from '../../core/sync/wire';
 import type { Database } from '../db/schema';
 import { readInput } from '../input';
@@ -63,9 +63,6 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
   app.put('/projects/:id/changes', { bodyLimit: SYNC_LIMITS.bodyBytes }, async (request) => {
     const id = readProjectId(request.params);
     const { changes, since } = readInput(pushBody, request.body);
-    if (changes.length > SYNC_LIMITS.changesPerPush) {
-      throw new ApiError(413, 'tooLarge', `A push holds at most ${SYNC_LIMITS.changesPerPush} changes.`);
-    }
     const items = changes.map((item) => receive(id, item));
     const push = (ledger: Ledger): Promise<object> =>
       since ? answerPush(ledger, since, items) : publicPush(ledger, items);

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../core/sync/protocol';
 import { serviceWorkerFor } from './offline';
 
-const API_PATH = /^\/(auth|projects|me|health)(\/|\?|$)/;
+const API_PATH = /^\/(auth|projects|me|holidays|health)(\/|\?|$)/;
 /** The addresses of a project's screens, which are the app's whatever the caller says that it accepts. */
 const PROJECT_PAGE = /^\/p\//;
 /** The bundler puts a hash of the content into these files' names. */
@@ -19,6 +19,8 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   app.addHook('onSend', async ({ url }, reply) => {
     if (API_PATH.test(url) || reply.statusCode >= 400) return;
     reply.header('cache-control', HASHED_FILE.test(path.basename(url)) ? 'max-age=31536000, immutable' : 'no-cache');
+    // The library picks a compressed twin by this header, and does not tell caches.
+    reply.header('vary', 'accept-encoding');
     reply.header('content-security-policy', "frame-ancestors 'self'");
   });
 

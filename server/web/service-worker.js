@@ -31,7 +31,7 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOtherBuilds()))
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin) return;
+  if (request.method !== 'GET' || origin !== self.location.origin || pathname.startsWith('/auth/')) return;
   if (request.mode === 'navigate') event.respondWith(page(request));
   else if (files.includes(pathname)) event.respondWith(kept(pathname).then((file) => file ?? fetch(request)));
 });

@@ -1,5 +1,7 @@
-import type { Backend } from '@/core/sync/protocol';
+import type { Locale } from '@/core/model/records';
+import type { Country, Holiday } from '@/core/sync/holidays';
 import { AccountSync } from '../sync/account-sync';
+import type { HttpBackend } from '../sync/http-backend';
 import { SyncLoop, type LoopEvents } from '../sync/loop';
 import { Workspace, type Device } from '../workspace';
 import type { StoredAccount } from './stored-session';
@@ -11,7 +13,12 @@ export class OpenAccount {
   readonly sync: AccountSync;
   private readonly loop: SyncLoop;
 
-  constructor({ token, user }: StoredAccount, device: Device, backend: Backend, events: LoopEvents) {
+  constructor(
+    { token, user }: StoredAccount,
+    device: Device,
+    private readonly backend: HttpBackend,
+    events: LoopEvents,
+  ) {
     this.token = token;
     this.workspace = new Workspace(user.id, device);
     this.sync = new AccountSync(this.workspace, backend, token);
@@ -27,6 +34,15 @@ export class OpenAccount {
     if (this.workspace.state.getState().status !== 'ready') return;
     this.sync.publish();
     this.loop.wake();
+  }
+
+  /** Needs the server, like `fetchHolidays`. */
+  fetchCountries(locale: Locale): Promise<Country[]> {
+    return this.backend.fetchCountries(this.token, locale);
+  }
+
+  fetchHolidays(region: string, firstYear: number, lastYear: number, locale: Locale): Promise<Holiday[]> {
+    return this.backend.fetchHolidays(this.token, region, firstYear, lastYear, locale);
   }
 
   close(): void {

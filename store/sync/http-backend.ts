@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { LOCALES, TABLES, type Locale } from '@/core/model/records';
+import type { Country, Holiday } from '@/core/sync/holidays';
 import {
   ApiError,
+  type AccountStanding,
   type Backend,
   type Credentials,
   type Cursor,
@@ -10,9 +12,9 @@ import {
   type Listing,
   type NewAccount,
   type PendingChange,
-  type Provider,
   type PushReply,
   type SignedIn,
+  type SignInOptions,
   type User,
 } from '@/core/sync/protocol';
 
@@ -34,11 +36,16 @@ const provider = v.object({
   clientId: v.string(),
   authorizationEndpoint: v.string(),
 });
+const region = v.object({ id: v.string(), name: v.string() });
 const REPLIES = {
   signedIn: v.object({ token: v.string(), user }),
   signedOut: v.object({ signedOut: v.literal(true) }),
   me: v.object({ user }),
-  providers: v.object({ providers: v.array(provider) }),
+  providers: v.object({ providers: v.array(provider), canSignUp: v.optional(v.boolean(), true) }),
+  deleted: v.object({ deleted: v.literal(true) }),
+  standing: v.object({ standing: v.picklist(['active', 'deleted', 'unknown']) }),
+  countries: v.object({ countries: v.array(v.object({ ...region.entries, regions: v.array(region) })) }),
+  holidays: v.object({ holidays: v.array(v.object({ name: v.string(), from: v.string(), to: v.string() })) }),
   listing: v.object({ projects: heads, deleted: heads, serverTime: v.string() }),
   delta: v.object({ ...cursor, stored, rewound: v.boolean() }),
   // A change counts as taken only together with the records that cover it. Refusals need none.
@@ -81,8 +88,12 @@ export class HttpBackend implements Backend {
     await this.call('POST', '/auth/signout', REPLIES.signedOut, { token, body: {} });
   }
 
-  async fetchProviders(): Promise<Provider[]> {
-    return (await this.call('GET', '/auth/providers', REPLIES.providers, {})).providers;
+  fetchSignInOptions(): Promise<SignInOptions> {
+    return this.call('GET', '/auth/providers', REPLIES.providers, {});
+  }
+
+  async fetchStanding(userId: string): Promise<AccountStanding> {
+    return (await this.call('GET', `/auth/accounts/${userId}`, REPLIES.standing, {})).standing;
   }
 
   async fetchUser(token: string): Promise<User> {
@@ -91,6 +102,30 @@ export class HttpBackend implements Backend {
 
   async saveLocale(token: string, locale: Locale | null): Promise<User> {
     return (await this.call('PATCH', '/me', REPLIES.me, { token, body: { locale } })).user;
+  }
+
+  async changeEmail(token: string, body: { email: string; password: string }): Promise<User> {
+    return (await this.call('PUT', '/me/email', REPLIES.me, { token, body })).user;
+  }
+
+  async changePassword(token: string, body: { password: string; newPassword: string }): Promise<void> {
+    await this.call('PUT', '/me/password', REPLIES.me, { token, body });
+  }
+
+  /** A provider's account has no password. */
+  async deleteAccount(token: string, password?: string): Promise<void> {
+    await this.call('DELETE', '/me', REPLIES.deleted, { token, body: { password } });
+  }
+
+  async fetchCountries(token: string, locale: Locale): Promise<Country[]> {
+    const query = `?locale=${locale}`;
+    return (await this.call('GET', '/holidays/countries', REPLIES.countries, { token, query })).countries;
+  }
+
+  /** `from` and `to` are years within `HOLIDAY_YEARS`, both included. */
+  async fetchHolidays(token: string, region: string, from: number, to: number, locale: Locale): Promise<Holiday[]> {
+    const query = `?region=${encodeURIComponent(region)}&from=${from}&to=${to}&locale=${locale}`;
+    return (await this.call('GET', '/holidays', REPLIES.holidays, { token, query })).holidays;
   }
 
   async fetchProjects(token: string): Promise<Listing> {
@@ -121,7 +156,12 @@ export class HttpBackend implements Backend {
     return { ...since, stored: {}, rewound: false, ...reply } as PushReply;
   }
 
-  private async call<Reply>(method: string, path: string, shape: v.GenericSchema<Reply>, call: Call): Promise<Reply> {
+  private async call<Reply>(
+    method: string,
+    path: string,
+    shape: v.GenericSchema<unknown, Reply>,
+    call: Call,
+  ): Promise<Reply> {
     const { token, query = '', body } = call;
     const timeout = this.timeouts.get(path) ?? FIRST_TIMEOUT_MS;
     const abort = new AbortController();

@@ -22,7 +22,7 @@ function problemsOf(error: unknown): Problems {
 
 /** The providers of a server. Until it answers there are none, and passwords still work. */
 function useProviders(server: string | undefined): readonly Provider[] {
-  const [offer, setOffer] = useState<{ server: string; providers: Provider[] }>();
+  const [offer, setOffer] = useState<{ server: string; providers: readonly Provider[] }>();
   useEffect(() => {
     if (!server) return;
     let wanted = true;
@@ -30,9 +30,9 @@ function useProviders(server: string | undefined): readonly Provider[] {
     const ask = (): Promise<unknown> =>
       session
         .backend(server)
-        .fetchProviders()
+        .fetchSignInOptions()
         .then(
-          (providers) => wanted && setOffer({ server, providers }),
+          ({ providers }) => wanted && setOffer({ server, providers }),
           () => wanted && (retry = setTimeout(ask, PROVIDERS_RETRY_MS)),
         );
     void ask();
