@@ -2,7 +2,7 @@ import type { TaskPatch } from '../edits/save-task';
 import type { Locale } from '../model/records';
 import { foldText } from '../queries/search';
 import { closeOf, openingOf, type Calendar } from '../time/calendar';
-import { DURATION_UNITS, type Duration, type DurationUnit } from '../time/duration';
+import { readDuration, readTaskLine } from './task-line';
 import { readDate, readNumber, type DateOrder } from './values';
 
 /** The language, date order and calendar by which typed text is read. */
@@ -12,18 +12,6 @@ export interface TypingConventions {
   calendar: Calendar;
 }
 
-/** In the app's four languages. */
-const UNIT_WORDS: Record<DurationUnit, RegExp> = {
-  min: /^MIN(S|UTES?|UTEN|UTOS?)?$/,
-  hour: /^(HRS?|HOURS?|HEURES?|STD|STUNDEN?|HORAS?)$/,
-  day: /^(DAYS?|JOURS?|TAGE?|DIAS?)$/,
-  week: /^(WKS?|WEEKS?|SEM|SEMAINES?|WO|WOCHEN?|SEMANAS?)$/,
-};
-
-/** Single letters count in lower case only, and "m" not at all: "60 W" and "30m" are as likely watts and metres. */
-const UNIT_LETTERS: Record<string, DurationUnit | undefined> = { h: 'hour', d: 'day', w: 'week' };
-const OWN_DAY_LETTER: Partial<Record<Locale, string>> = { de: 't', fr: 'j' };
-
 const NAME_HEADING = /^((TASK )?NAME|TASK|TITLE|ACTIVITY|NOM|TACHE|AUFGABE|VORGANG(SNAME)?|NOMBRE|TAREA)$/;
 const DAYS_HEADING = /^(DURATION|DUREE|DAUER|DURACION|DAYS|JOURS|TAGE|DIAS)( \((DAYS|JOURS|TAGE|DIAS|[DJT])\))?$/;
 const LIST_MARKER = /^(?:[-*+•◦▪–—]\s+(?:\[[ xX]?\]\s+)?|\[[ xX]?\]\s+|\d{1,4}[.)]\s+)/;
@@ -32,21 +20,9 @@ const ROW_MARK = /^(?:[-*+•◦▪–—]|[A-Z]{0,4}-?\d+(?:[.-]\d+)*[.)]?)$/;
 const OUTLINE_NUMBER = /^\d{1,3}(?:\.\d{1,3})*$/;
 /** Only a date with its year counts, since "1.5" is a number. */
 const FULL_DATE = /^\d+\D\d+\D\d\d+$/;
-const TRAILING_DURATION = /(?:,\s+|;\s*|(?<=\D),)(\d{1,9}(?:[.,]\d{1,6})?\s?[^\s\d,;]{1,9})$/;
 /** Spreadsheets put a cell in quotes if it holds a line break. */
 const QUOTED_CELL = /(^|\t)"((?:[^"\t]|"")*)"(?=\t|\r?$)/gm;
 const BREAK_IN_CELL = '\v';
-
-function readDuration(text: string, locale: Locale): Duration | undefined {
-  const [, number = '', gap, word = ''] = /^([\d.,]+)(\s?)([^\d\s.?]+)[.?]?$/.exec(text) ?? [];
-  const value = readNumber(number);
-  const ownLetter = word === OWN_DAY_LETTER[locale] && !gap ? 'day' : undefined;
-  const unit =
-    word.length === 1
-      ? (UNIT_LETTERS[word] ?? ownLetter)
-      : DURATION_UNITS.find((known) => UNIT_WORDS[known].test(foldText(word)));
-  return unit && value >= 0 ? { value, unit } : undefined;
-}
 
 /** The cells of each line that holds text. */
 const cellsOf = (text: string): string[][] =>
@@ -89,10 +65,9 @@ function readRow(
   const nameColumn = cells[columns.name] ? columns.name : cells.findIndex(isText);
   const named = nameColumn < 0 ? cells.findIndex(Boolean) : nameColumn;
   const text = cells[named]!.replace(/\v/g, ' ').replace(inList ? LIST_MARKER : '', '');
-  const trailing = TRAILING_DURATION.exec(text);
-  const inline = trailing?.index ? readDuration(trailing[1]!, locale) : undefined;
+  const typed = readTaskLine(text, locale);
 
-  let duration = inline;
+  let duration = typed.milestone ? { value: 0, unit: 'day' as const } : typed.duration;
   const days: number[] = [];
   const notes: string[] = [];
   cells.forEach((cell, column) => {
@@ -108,7 +83,7 @@ function readRow(
 
   const [first, last] = days;
   return {
-    name: inline ? text.slice(0, trailing!.index).trim() : text,
+    ...typed,
     ...(first !== undefined && { start: openingOf(calendar, first) }),
     ...(last !== undefined && !duration && { end: closeOf(calendar, last) }),
     ...(duration && (duration.value === 0 ? { milestone: true } : { duration })),
