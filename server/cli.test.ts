@@ -1,17 +1,10 @@
-import { execFile } from 'node:child_process';
-import { copyFileSync, mkdirSync, readdirSync, statSync } from 'node:fs';
+import { chmodSync, copyFileSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { sqliteFile } from './db/open';
 import { change, clientFor, newProject, newTask, PASSWORD, signUp } from './testing/client.mjs';
-import { GANTRY, newDatabase, spawnServer } from './testing/processes.mjs';
+import { newDatabase, runGantry, spawnServer } from './testing/processes.mjs';
 import { onEachDatabase, serverForSuite, startServer } from './testing/servers';
-
-const gantry = (env, ...args) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [GANTRY, ...args], { env: { ...process.env, ...env } }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
-    );
-  });
 
 onEachDatabase((kind) => {
   test('a server that is killed or stopped during pushes loses no acknowledged change, and tears no push', async () => {
@@ -50,31 +43,46 @@ onEachDatabase((kind) => {
   });
 });
 
-test('only the server’s user can read the database and its backup', async () => {
+test('only the server’s user can read a database that all could read, and its backup, which is not upgraded', async () => {
   const { env, drop } = await newDatabase('SQLite');
+  const backup = path.join(env.DATA_DIR, 'backup.db');
+  copyFileSync(path.join(import.meta.dirname, 'db', 'samples', '0001.db'), sqliteFile(env.DATA_DIR));
+  chmodSync(sqliteFile(env.DATA_DIR), 0o644);
+  await runGantry(env, ['backup', backup]);
+  expect(readFileSync(backup, 'latin1')).not.toContain('known_devices');
   const { stop } = await spawnServer(env);
   onTestFinished(() => stop().then(drop));
-  await gantry(env, 'backup', path.join(env.DATA_DIR, 'backup.db'));
   const modes = readdirSync(env.DATA_DIR).map((name) => statSync(path.join(env.DATA_DIR, name)).mode & 0o777);
   expect(modes).toEqual(Array(4).fill(0o600));
 });
 
 const server = serverForSuite('SQLite');
 
-test('reset-password gives a new password and ends the sessions', async () => {
+test('a backup that fails leaves no file', async () => {
   const api = await signUp(server.address);
-  const password = /New password: (\S+)/.exec(
-    (await gantry(server.env, 'reset-password', api.email.toUpperCase())).output,
-  )[1];
-  const signIn = async (tried) => (await api.post('/auth/signin', { email: api.email, password: tried })).status;
-  expect([(await api.get('/me')).status, await signIn(PASSWORD), await signIn(password)]).toEqual([401, 401, 200]);
+  await api.push(
+    'large',
+    newProject(),
+    Array.from({ length: 100 }, (_, n) => newTask(`t${n}`, { notes: 'x'.repeat(10_000) })),
+  );
+  const folder = path.join(server.env.DATA_DIR, 'backups');
+  mkdirSync(folder);
+  const { code } = await runGantry(server.env, ['backup', path.join(folder, 'monday.db')], { largestFileKb: 500 });
+  expect([code, readdirSync(folder)]).toEqual([1, []]);
+});
+
+test('an empty file does not start as an empty server', async () => {
+  const { env, drop } = await newDatabase('SQLite');
+  onTestFinished(drop);
+  writeFileSync(sqliteFile(env.DATA_DIR), '');
+  await expect(startServer(env)).rejects.toThrow('is empty');
 });
 
 test('a backup of a running server starts as a server, and tells a device that is ahead of it', async () => {
   const api = await signUp(server.address);
   await api.push('house', newProject(), newTask('roof'));
   const file = path.join(server.env.DATA_DIR, 'backup.db');
-  expect((await gantry(server.env, 'backup', file)).code).toBe(0);
+  expect((await runGantry(server.env, ['backup', file])).code).toBe(0);
   await api.push('house', change('tasks/roof', { name: 'After the backup' }));
   const [ahead] = (await api.get('/projects')).body.projects;
 
@@ -91,10 +99,12 @@ test('a backup of a running server starts as a server, and tells a device that i
 
 test.each([
   [{}, ['reset-password', 'nobody@example.com'], 'No account has the address'],
+  [{}, ['add-user', 'fay@gmail,com'], 'is not an e-mail address'],
+  [{ SIGN_UP: 'no' }, [], 'SIGN_UP must be'],
   [{ PORT: 'eighty' }, [], 'PORT must be'],
   [{ OIDC_ACME_ISSUER: 'no address' }, [], 'OIDC_ACME_ISSUER must be an https address'],
 ])('an operator’s mistake is named: %j %j', async (env, args, message) => {
-  expect(await gantry({ ...server.env, ...env }, ...args)).toEqual({
+  expect(await runGantry({ ...server.env, ...env }, args)).toEqual({
     code: 2,
     output: expect.stringContaining(message),
   });

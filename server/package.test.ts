@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { dependencies } from '../package.json';
+import { dependencies, engines } from '../package.json';
 
 const ROOT = path.join(import.meta.dirname, '..');
 
@@ -18,4 +18,9 @@ test('the gantry command loads only packages that are installed with it', () => 
   );
   expect(loaded).toContain('fastify');
   expect(loaded.filter((name) => !(name in dependencies))).toEqual([]);
+});
+
+test('engines allows the versions of Node that Metro does', () => {
+  const metro = JSON.parse(readFileSync(path.join(ROOT, 'node_modules/metro/package.json'), 'utf8'));
+  expect(engines).toEqual(metro.engines);
 });

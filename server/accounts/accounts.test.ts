@@ -1,8 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { openDatabase } from '../db/open';
-import { readSettings } from '../settings';
 import { clientFor, PASSWORD, signUp } from '../testing/client.mjs';
-import { onEachDatabase, serverForSuite, startServer } from '../testing/servers';
+import { onEachDatabase, serverForSuite, startServer, withDatabase } from '../testing/servers';
 
 const DAY_MS = 86_400_000;
 const passTime = (ms) => vi.setSystemTime(Date.now() + ms);
@@ -14,9 +12,9 @@ onEachDatabase((kind) => {
 
   test('the database holds neither the password nor the token', async () => {
     const { token } = await signUp(server.address);
-    const db = await openDatabase(readSettings(server.env));
-    const rows = await db.selectFrom('users').innerJoin('sessions', 'user_id', 'id').selectAll().execute();
-    await db.destroy();
+    const rows = await withDatabase(server.env, (db) =>
+      db.selectFrom('users').innerJoin('sessions', 'user_id', 'id').selectAll().execute(),
+    );
     expect(rows).toMatchObject([{ password_hash: expect.stringMatching(/^scrypt\$16384\$8\$5\$/) }]);
     for (const secret of [token, PASSWORD]) expect(JSON.stringify(rows)).not.toContain(secret);
   });

@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { clientFor, newProject, signUp } from '../testing/client.mjs';
 import { startProvider } from '../testing/provider.mjs';
-import { serverForSuite } from '../testing/servers';
+import { serverForSuite, startServer } from '../testing/servers';
 
 const redirectUri = 'http://127.0.0.1/signed-in';
 let provider;
@@ -60,4 +60,20 @@ test('a used code, a wrong verifier and an unknown provider are refused', async 
   const attempts = [used, { ...(await authorize()), codeVerifier: 'x'.repeat(50) }, { ...used, provider: 'other' }];
   const replies = await Promise.all(attempts.map((attempt) => api().post('/auth/signin', attempt)));
   expect(replies.map(({ status }) => status)).toEqual([401, 401, 400]);
+});
+
+test('SIGN_UP decides whether a provider may bring new people, and they can leave without a password', async () => {
+  const known = provider.person;
+  await api().post('/auth/signin', await authorize());
+  async function signInWhere(SIGN_UP, person) {
+    provider.person = person;
+    const { address, stop } = await startServer({ ...server.env, SIGN_UP });
+    onTestFinished(stop);
+    return clientFor(address).post('/auth/signin', await authorize());
+  }
+  const newcomer = { ...known, sub: 'ben-2' };
+  expect(await signInWhere('closed', newcomer)).toMatchObject({ status: 403, body: { error: 'signUpClosed' } });
+  const { token } = (await signInWhere('providers', newcomer)).body;
+  expect((await clientFor(server.address, token).call('DELETE', '/me')).body).toEqual({ deleted: true });
+  expect((await signInWhere('closed', known)).status).toBe(200);
 });

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import pg from 'pg';
 
-export const GANTRY = path.join(import.meta.dirname, '..', 'gantry.js');
+const GANTRY = path.join(import.meta.dirname, '..', 'gantry.js');
 export const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 async function administer(statement) {
@@ -32,9 +32,25 @@ export async function newDatabase(kind) {
   return { env, drop };
 }
 
+/** A limit on the size of files stands in for a disk that fills up. */
+function commandLine(args, { largestFileKb } = {}) {
+  const limited = ['bash', '-c', `ulimit -f ${largestFileKb}; exec "$@"`, 'bash'];
+  const [program, ...rest] = [...(largestFileKb ? limited : []), process.execPath, GANTRY, ...args];
+  return [program, rest];
+}
+
+/** Runs a `gantry` command to its end. */
+export function runGantry(env, args, limits) {
+  return new Promise((resolve) => {
+    execFile(...commandLine(args, limits), { env: { ...process.env, ...env } }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
+    );
+  });
+}
+
 /** The `gantry` command in a process of its own, on a free loopback port. `log` collects its lines. */
-export async function spawnServer(env) {
-  const child = spawn(process.execPath, [GANTRY], {
+export async function spawnServer(env, limits) {
+  const child = spawn(...commandLine([], limits), {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

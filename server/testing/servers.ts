@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, test } from 'vitest';
 import { createServer } from '../app';
+import { openDatabase } from '../db/open';
 import { readSettings } from '../settings';
 import { hasPostgres, newDatabase } from './processes.mjs';
 
@@ -7,6 +8,12 @@ import { hasPostgres, newDatabase } from './processes.mjs';
 export async function startServer(env) {
   const app = await createServer(readSettings({ LOG_LEVEL: 'silent', ...env }));
   return { address: await app.listen({ host: '127.0.0.1', port: 0 }), stop: () => app.close() };
+}
+
+/** Runs a job on a server's database, over a connection of its own. */
+export async function withDatabase(env, job) {
+  const db = await openDatabase(readSettings(env));
+  return job(db).finally(() => db.destroy());
 }
 
 /** A server on a new database for the tests of a suite. Its `address` and `env` are set once they run. */

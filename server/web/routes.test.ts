@@ -28,6 +28,11 @@ test.each([
   expect([reply.status, reply.body, reply.headers.get('cache-control')]).toEqual([200, body, caching]);
 });
 
+test.each(['gzip', 'identity'])('caches are told that a file depends on the encoding: %s', async (encoding) => {
+  const { headers } = await clientFor(server.address).call('GET', BUNDLE, undefined, { 'accept-encoding': encoding });
+  expect([headers.get('content-encoding') ?? 'identity', headers.get('vary')]).toEqual([encoding, 'accept-encoding']);
+});
+
 test('a missing file or API path is never answered with the page', async () => {
   const replies = await Promise.all([get('/index-old.js'), get('/auth/nothing', 'text/html')]);
   expect(replies.map(({ status }) => status)).toEqual([404, 404]);
