@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Box } from '@/platform/Box';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -6,19 +7,35 @@ import { Text } from '../Text';
 import { OVERLAY_SHADOW, themedStyles, useTheme } from '../theme';
 import { dismissToast, type ToastOptions } from '.';
 
-export function ToastCard({ text, detail, error, actions = [] }: ToastOptions) {
+interface ToastCardProps extends ToastOptions {
+  /** The mouse or the focus has come onto it. */
+  onHold(): void;
+  /** The mouse, the focus or a finger has left it. The library pauses for a finger, but resumes only after a swipe. */
+  onRelease(): void;
+}
+
+export function ToastCard({ text, detail, error, actions = [], onHold, onRelease }: ToastCardProps) {
   const { danger } = useTheme();
   const styles = useStyles();
-  const ink = error && styles.errorInk;
+  const textStyle = error && styles.errorText;
   return (
-    <Box testID="toast" baseStyle={[styles.card, error && styles.error]}>
+    <View
+      testID="toast"
+      style={[styles.card, error && styles.error]}
+      onPointerMove={onHold}
+      onPointerLeave={onRelease}
+      onFocus={onHold}
+      onBlur={onRelease}
+      onTouchEnd={onRelease}
+      onTouchCancel={onRelease}
+    >
       {error && <Icon name="error" colour={danger[11]} />}
       <Box baseStyle={styles.text}>
-        <Text variant="medium" numberOfLines={error ? undefined : 4} style={ink}>
+        <Text variant="medium" numberOfLines={error ? undefined : 4} style={textStyle}>
           {text}
         </Text>
         {detail ? (
-          <Text variant="secondary" style={ink}>
+          <Text variant="secondary" style={textStyle}>
             {detail}
           </Text>
         ) : null}
@@ -36,7 +53,7 @@ export function ToastCard({ text, detail, error, actions = [] }: ToastOptions) {
           }}
         />
       ))}
-    </Box>
+    </View>
   );
 }
 
@@ -58,6 +75,6 @@ const useStyles = themedStyles(({ accent, danger }) => ({
     borderColor: accent[6],
   },
   error: { backgroundColor: danger[4], borderColor: danger[6] },
-  errorInk: { color: danger[12] },
+  errorText: { color: danger[12] },
   text: { flexGrow: 1, flexBasis: 130, paddingVertical: 5 },
 }));

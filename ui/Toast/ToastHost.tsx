@@ -1,121 +1,79 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { swallowClick } from '@/platform/pointer';
+import { toast, Toaster } from 'sonner-native';
+import { announce } from '@/platform/announce';
 import { useLayers } from '../Overlay/stack';
-import { SPRING } from '../theme';
 import { dismissToast, useToast, type ToastOptions } from '.';
 import { ToastCard } from './ToastCard';
 
 /** Clears a bar at the bottom of the screen. */
 const OFFSET = 72;
-const RISE = 24;
-const SWIPE = 60;
-const FADE_MS = 160;
+const MARGIN = 12;
+const MAX_WIDTH = 440;
 /** A toast that offers something, or tells of an error, stays longer. */
 const STAY_MS = { short: 3500, long: 7000 };
+/** The library's own animations are worklets, which Reanimated does not run in a browser. */
+const ANIMATION = { enter: FadeInDown.duration(200), exit: FadeOut.duration(160) };
 
-interface Motion {
-  /** From 0 to 1 as it rises into place. Under reduced motion it stays 1. */
-  shown: SharedValue<number>;
-  pulled: SharedValue<number>;
+let lastId = 0;
+
+/**
+ * Hands a toast to sonner-native after the next frame, so that mounting it does not delay the result that it reports.
+ * Returns a function that removes it.
+ */
+function openToast(options: ToastOptions, onShow: () => void): () => void {
+  const { text, detail, error, actions } = options;
+  const id = ++lastId;
+  const isCurrent = () => id === lastId && useToast.getState().current === options;
+  const onClose = () => isCurrent() && dismissToast();
+  let held = false;
+  // Showing the same id again restarts its timer. The library has no other way to pause it for a mouse or the focus.
+  function showFor(duration: number) {
+    held = duration === Infinity;
+    if (isCurrent()) toast.custom(card, { id, duration, onDismiss: onClose, onAutoClose: onClose });
+  }
+  const startTimer = () => showFor(actions || error ? STAY_MS.long : STAY_MS.short);
+  const card = <ToastCard {...options} onHold={() => held || showFor(Infinity)} onRelease={startTimer} />;
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      if (!isCurrent()) return;
+      onShow();
+      startTimer();
+      announce(detail ? `${text}. ${detail}` : text);
+    }),
+  );
+  return () => void toast.dismiss(id);
 }
 
-/** It fades when its time is up. That time starts anew after a finger, the mouse or the focus has been on it. */
-function Toast({ notice, shown, pulled }: Motion & { notice: ToastOptions }) {
-  const still = useReducedMotion();
-  const [touched, setTouched] = useState(false);
-  const [attended, setAttended] = useState(false);
-  const held = touched || attended;
-  useEffect(() => {
-    if (!still) shown.set(withSpring(1, { ...SPRING, energyThreshold: 1e-4 }));
-    if (held) return;
-    const stay = STAY_MS[notice.actions || notice.error ? 'long' : 'short'];
-    const timers = [
-      setTimeout(() => still || shown.set(withTiming(0, { duration: FADE_MS })), stay),
-      setTimeout(dismissToast, stay + FADE_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, [notice, held, shown, still]);
-  useEffect(
-    () => () => {
-      shown.set(Number(still));
-      pulled.set(0);
-    },
-    [shown, pulled, still],
-  );
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-10, 10])
-        .onBegin(() => setTouched(true))
-        .onUpdate(({ translationX }) => pulled.set(translationX))
-        .onEnd(({ translationX }, success) => {
-          swallowClick();
-          if (success && Math.abs(translationX) > SWIPE) dismissToast();
-          else pulled.set(withSpring(0, SPRING));
-        })
-        .onFinalize(() => setTouched(false)),
-    [pulled],
-  );
-  const [attend, leave] = [() => setAttended(true), () => setAttended(false)];
-  return (
-    <GestureDetector gesture={swipe}>
-      <View collapsable={false} onPointerMove={attend} onPointerLeave={leave} onFocus={attend} onBlur={leave}>
-        <ToastCard {...notice} />
-      </View>
-    </GestureDetector>
-  );
-}
-
-function Current(motion: Motion) {
-  const [notice, count] = [useToast((toast) => toast.notice), useToast((toast) => toast.count)];
-  return notice && <Toast key={count} notice={notice} {...motion} />;
-}
-
-/** The place of the toasts. Its animated view stays mounted, since that costs more to mount than a toast. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const above = useToast((toast) => toast.notice?.above);
-  const shown = useSharedValue(Number(useReducedMotion()));
-  const pulled = useSharedValue(0);
+  const [above, setAbove] = useState<number>();
+  useEffect(() => {
+    let remove: (() => void) | undefined;
+    return useToast.subscribe(({ current }) => {
+      remove?.();
+      remove = current && openToast(current, () => setAbove(current.above));
+    });
+  }, []);
   // A toast would lie on the buttons of a sheet that opens.
   useEffect(() => useLayers.subscribe((now, before) => now.layers.length > before.layers.length && dismissToast()), []);
-  const motion = useAnimatedStyle(() => ({
-    opacity: Math.min(shown.get(), 1),
-    transform: [{ translateX: pulled.get() }, { translateY: (1 - shown.get()) * RISE }],
-  }));
   return (
-    <View
-      style={[styles.lane, above ? { top: 0, height: above } : { bottom: Math.max(insets.bottom, keyboard) + OFFSET }]}
-    >
-      <Animated.View style={[styles.place, motion]}>
-        <Current shown={shown} pulled={pulled} />
-      </Animated.View>
-    </View>
+    <Toaster
+      position="bottom-center"
+      offset={Math.max(insets.bottom, keyboard) + OFFSET}
+      // As wide as the card, so that touches beside it pass. It spans the height, since Android's screen reader skips
+      // what lies outside its parent.
+      positionerStyle={{ top: 0, height: above, width: Math.min(width - 2 * MARGIN, MAX_WIDTH), alignSelf: 'center' }}
+      // On iOS that overlay would keep VoiceOver from the rest of the screen while a toast shows.
+      fullWindowOverlay={false}
+      visibleToasts={1}
+      swipeToDismissDirection="left"
+      animation={ANIMATION}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  lane: {
-    position: 'absolute',
-    left: 12,
-    right: 12,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  place: { width: '100%', maxWidth: 440 },
-});

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { announce } from '@/platform/announce';
 
 export interface ToastAction {
   label: string;
@@ -11,18 +10,15 @@ export interface ToastOptions {
   /** A second, smaller line. */
   detail?: string;
   error?: boolean;
-  /** A height in the window to stand above, where the screen below it is needed for the next gesture. */
+  /** A y position in the window that the toast stays above, where the screen below is needed for the next gesture. */
   above?: number;
   actions?: readonly ToastAction[];
 }
 
-/** The toast that shows, and how many have. */
-export const useToast = create<{ notice?: ToastOptions; count: number }>(() => ({ count: 0 }));
-
-export const dismissToast = (): void => useToast.setState({ notice: undefined });
+/** The toast that ToastHost shows, or is about to. */
+export const useToast = create<{ current?: ToastOptions }>(() => ({}));
 
 /** Shows one toast at a time, in place of the last, and reads it out. */
-export function showToast(notice: ToastOptions): void {
-  useToast.setState(({ count }) => ({ notice, count: count + 1 }));
-  announce(notice.detail ? `${notice.text}. ${notice.detail}` : notice.text);
-}
+export const showToast = (options: ToastOptions): void => useToast.setState({ current: options });
+
+export const dismissToast = (): void => useToast.setState({ current: undefined });

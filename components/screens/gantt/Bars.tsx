@@ -19,6 +19,7 @@ import {
   useRowsInView,
   useScene,
 } from './context';
+import { isLinking } from './interaction';
 import { LABEL_GAP, labelWidth, useLabelOf } from './labels';
 
 interface Drawn {
@@ -134,7 +135,7 @@ export function Bars() {
   const layout = useLayout();
   const { metrics } = useChart();
   const labelOf = useLabelOf();
-  const [focusId, lifted] = useInteraction(({ focusId, linking }) => [focusId, linking !== null] as const);
+  const [focusId, lifted] = useInteraction((state) => [state.focusId, isLinking(state)] as const);
   const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
   const { first, firstKey, sides } = useRowsInView();
   const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;

@@ -7,6 +7,7 @@ import type { IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useIsSelecting } from '@/components/shared/batch/selection';
 import { useInteraction, useChart, useLayout, useScene } from './context';
+import { isLinking } from './interaction';
 
 interface ActionProps {
   action: 'edit' | 'link' | 'unlink';
@@ -27,7 +28,7 @@ export function Corner() {
   const { nameWidth, headerHeight } = useChart().metrics;
   const { rows, rowOf } = useLayout();
   const [task, linking] = useInteraction(
-    ({ focusId, linking }) => [rows[rowOf.get(focusId ?? '') ?? -1], linking] as const,
+    (state) => [rows[rowOf.get(state.focusId ?? '') ?? -1], isLinking(state)] as const,
   );
   const row = rowOf.get(task?.id ?? '') ?? -1;
   const inSight = useScene(({ rows: [first, last] }) => row >= first && row <= last);

@@ -26,17 +26,17 @@ const ROOM_FOR = { labels: 760, icons: 590 };
 function Footer({ roomy }: { roomy: boolean }) {
   const { interaction } = useChart();
   const outline = useProjectState((state) => state.plan.outline);
-  const [linking, gone] = useInteraction(
-    ({ linking, focusId }) => [linking, focusId !== null && !outline.indexOf.has(focusId)] as const,
+  const [mode, gone] = useInteraction(
+    ({ mode, focusId }) => [mode.kind, focusId !== null && !outline.indexOf.has(focusId)] as const,
   );
   const selecting = useIsSelecting();
   useEffect(() => void ((gone || selecting) && interaction.dismiss()), [gone, selecting, interaction]);
-  useBack(() => interaction.dismiss(), linking !== null);
+  useBack(() => interaction.dismiss(), mode !== 'browsing');
   useShortcut('escape', () => interaction.dismiss());
   return (
     <>
-      {linking === 'tap' ? <TapBar /> : !roomy && <TimeControls />}
-      {linking === 'drag' && <DragCaption />}
+      {mode === 'tapLinking' ? <TapBar /> : !roomy && <TimeControls />}
+      {mode === 'dragLinking' && <DragCaption />}
     </>
   );
 }

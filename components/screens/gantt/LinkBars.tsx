@@ -14,6 +14,7 @@ import { useTheme } from '@/ui/theme';
 import { usePlan, useProject } from '@/components/shared/state/project';
 import { useOnUndo } from '@/components/shared/state/useApply';
 import { useInteraction, useChart } from './context';
+import { dropTargetOf } from './interaction';
 
 /** Says what letting go will do. It lies over the toolbar, clear of the hand. */
 export function DragCaption() {
@@ -21,9 +22,9 @@ export function DragCaption() {
   const problemText = useProblemText();
   const theme = useTheme();
   const plan = usePlan();
-  const [parent, child] = useInteraction(({ focusId, targetId }) => [
-    findTask(plan, focusId),
-    findTask(plan, targetId),
+  const [parent, child] = useInteraction((state) => [
+    findTask(plan, state.focusId),
+    findTask(plan, dropTargetOf(state)),
   ]);
   if (!parent) return null;
   const refused = child && lineage(plan, parent.id).includes(child.id);
@@ -56,9 +57,9 @@ export function TapBar() {
   const plan = usePlan();
   const hint = t.tapHint(useInteraction(({ focusId }) => findTask(plan, focusId)?.name ?? ''));
   const project = useProject();
-  const result = useInteraction((state) => state.result);
+  const result = useInteraction(({ mode }) => (mode.kind === 'tapLinking' ? mode.result : null));
   useEffect(() => announce(result ?? hint), [result, hint]);
-  useOnUndo(() => interaction.state.setState({ result: null }));
+  useOnUndo(() => interaction.clearResult());
   return (
     <View testID="gantt-link-bar" style={[styles.bar, { backgroundColor: select[4] }]}>
       {!result && <Icon name="addLink" colour={select[12]} />}

@@ -13,7 +13,7 @@ import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useSelection } from '@/components/shared/batch/selection';
 import { useProject, useProjectState } from '@/components/shared/state/project';
 import { useInteraction, useChart, useLayout, useRowsInView } from './context';
-import type { RowAction } from './interaction';
+import { dropTargetOf, isLinking, type RowAction } from './interaction';
 
 /** The opacity of a row's blue. A barred row would close a cycle, and is dimmed. */
 const TINTS = { plain: 0, barred: 0, kin: 0.06, pressed: 0.1, focused: 0.14, chosen: 0.24 };
@@ -117,7 +117,9 @@ export function Names() {
   const { plan } = useProject();
   const outline = useProjectState((state) => state.plan.outline);
   const selected = useSelection((selection) => selection.ids);
-  const { focusId, cursorId, pressedId, targetId, linking } = useInteraction((state) => state);
+  const current = useInteraction((state) => state);
+  const { mode, focusId, cursorId, pressedId } = current;
+  const linking = isLinking(current);
   const { first, firstKey, sides } = useRowsInView();
   const cursor = (layout.rowOf.get(cursorId ?? '') ?? -1) - first;
   const tabStop = cursor >= 0 && cursor < sides.length ? cursor : 0;
@@ -128,7 +130,7 @@ export function Names() {
 
   function stateOf({ id, parentId }: Task): NameProps['state'] {
     if (barred.has(id)) return 'barred';
-    if (id === targetId || selected?.has(id)) return 'chosen';
+    if (id === dropTargetOf(current) || selected?.has(id)) return 'chosen';
     if (id === focusId) return 'focused';
     if (id === pressedId) return 'pressed';
     return focusId && (parentId === focusId || id === outline.parentOf.get(focusId)) ? 'kin' : 'plain';
@@ -137,7 +139,7 @@ export function Names() {
   return sides.map((side, index) => {
     const task = layout.rows[first + index]!;
     const state = stateOf(task);
-    const canBeChild = linking === 'tap' && state !== 'barred' && task.id !== focusId;
+    const canBeChild = mode.kind === 'tapLinking' && state !== 'barred' && task.id !== focusId;
     return (
       <Name
         key={firstKey + index}

@@ -28,7 +28,7 @@ function Thumb() {
 }
 
 function Dragging() {
-  const heldAt = useInteraction((state) => state.heldAt);
+  const heldAt = useInteraction(({ mode }) => (mode.kind === 'dragLinking' ? mode.heldAt : null));
   return heldAt && <LinkLine heldAt={heldAt} />;
 }
 

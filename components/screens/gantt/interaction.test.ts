@@ -5,6 +5,7 @@ import { barOf, layOut, sideOf } from '@/core/gantt/layout';
 import { DEFAULT_PREFS } from '@/core/queries/prefs';
 import { at, planWith } from '@/core/testing/plans';
 import { DAY } from '@/core/time/wall';
+import { useToast } from '@/ui/Toast';
 import { Interaction } from './interaction';
 import { Viewport } from './viewport';
 
@@ -19,7 +20,6 @@ vi.mock('react-native-reanimated', () => ({
   Easing: { out() {}, poly() {} },
 }));
 vi.mock('@/ui/theme', () => ({ TOUCH_TARGET: 44 }));
-vi.mock('@/ui/Toast', () => ({ dismissToast() {} }));
 vi.mock('./labels', () => ({ labelWidth: () => 0 }));
 
 const now = at('2027-03-01 09:00');
@@ -48,7 +48,7 @@ test('a screen reader shows a bar, edits, links and unlinks', () => {
   interaction.act(child, 'activate');
   expect(commands.link).toHaveBeenCalledWith('T1', 'T2', expect.any(Function));
   interaction.act(child, 'unlink');
-  expect(commands.unlink).toHaveBeenCalledWith('T2');
+  expect(commands.unlink).toHaveBeenCalledWith('T2', expect.any(Function));
 });
 
 test('a screen reader turns pages of rows, each with one row of the last', () => {
@@ -65,5 +65,30 @@ test('a name tap, a lift and each new target are felt', () => {
   for (const row of [0, 1, 2]) interaction.dragOver(row);
   interaction.touches.drop(nameAt(2));
   expect(felt).toEqual(['navigate', 'lift', 'select', 'select']);
-  expect(commands.link).toHaveBeenCalledWith('T0', 'T2', undefined);
+  expect(commands.link).toHaveBeenCalledWith('T0', 'T2', expect.any(Function));
+});
+
+test('a link’s result goes to the link bar while children are tapped, and else to a toast above the rows', () => {
+  viewport.setFrame(100, 500);
+  interaction.act(plan.tasks[0], 'link');
+  interaction.act(plan.tasks[1], 'activate');
+  const show = commands.link.mock.lastCall[2];
+  show({ text: 'Linked', detail: 'In place of T5' });
+  expect(interaction.state.getState().mode).toEqual({ kind: 'tapLinking', result: 'Linked. In place of T5' });
+  expect(useToast.getState().current).toBeUndefined();
+
+  interaction.stopLinking();
+  show({ text: 'Linked' });
+  expect(useToast.getState().current).toEqual({ text: 'Linked', above: 156 });
+  interaction.leave();
+  expect(useToast.getState().current).toBeUndefined();
+});
+
+test('a cancelled drag goes back to tapping the children of the earlier parent', () => {
+  interaction.act(plan.tasks[0], 'link');
+  interaction.touches.hold(nameAt(3));
+  expect(interaction.state.getState()).toMatchObject({ focusId: 'T3', mode: { kind: 'dragLinking' } });
+  interaction.touches.cancel();
+  expect(interaction.state.getState()).toMatchObject({ focusId: 'T0', mode: { kind: 'tapLinking' } });
+  expect(interaction.drag.on.get()).toBe(false);
 });

@@ -5,7 +5,7 @@ import { barOf, sideOf } from '@/core/gantt/layout';
 import type { Task } from '@/core/plan/plan';
 import { haptics } from '@/platform/haptics';
 import { TOUCH_TARGET } from '@/ui/theme';
-import { dismissToast } from '@/ui/Toast';
+import { dismissToast, showToast, useToast, type ToastOptions } from '@/ui/Toast';
 import { isSelecting, selectRangeTo, toggleSelected } from '@/components/shared/batch/selection';
 import { rowAt, type Point } from './camera';
 import type { LinkDrag, TouchHandlers } from './gestures';
@@ -13,20 +13,44 @@ import { labelWidth } from './labels';
 import type { LinkCommands } from './useLinkCommands';
 import type { ChartContent, Viewport } from './viewport';
 
+/** What touches on the chart do at the moment. In both ways of linking, the highlighted task is the parent. */
+export type ChartMode =
+  | { kind: 'browsing' }
+  /** Each tapped task becomes a child, or stops being one. */
+  | {
+      kind: 'tapLinking';
+      /** What the last tap did. */
+      result: string | null;
+    }
+  /** A held task is being dragged onto its child. */
+  | {
+      kind: 'dragLinking';
+      heldAt: Point;
+      /** The row under the finger, or −1. */
+      row: number;
+      /** The task that a drop would link. */
+      targetId: string | null;
+      hasLeftRow: boolean;
+      /** The parent whose children were being tapped when the drag began. That goes on after the drag. */
+      resumeId: string | null;
+    };
+
+const BROWSING: ChartMode = { kind: 'browsing' };
+const TAP_LINKING: ChartMode = { kind: 'tapLinking', result: null };
+
 export interface InteractionState {
-  /** The highlighted task. While linking, it is the parent. */
+  mode: ChartMode;
+  /** The highlighted task. */
   focusId: string | null;
   pressedId: string | null;
   /** Where the keyboard was last, and comes back to. */
   cursorId: string | null;
-  /** Whether children are being chosen, by dragging to one or by tapping them. */
-  linking: 'drag' | 'tap' | null;
-  /** Where the drag began, and the task that it is over. */
-  heldAt: Point | null;
-  targetId: string | null;
-  /** What the last tap on a child did. */
-  result: string | null;
 }
+
+export const isLinking = ({ mode }: InteractionState): boolean => mode.kind !== 'browsing';
+
+export const dropTargetOf = ({ mode }: InteractionState): string | null =>
+  mode.kind === 'dragLinking' ? mode.targetId : null;
 
 interface ChartCommands extends LinkCommands {
   edit(id: string): void;
@@ -41,20 +65,13 @@ const PRESS_DELAY_MS = 70;
 /** What taps and holds on the chart mean. */
 export class Interaction {
   readonly state = createStore<InteractionState>(() => ({
+    mode: BROWSING,
     focusId: null,
     pressedId: null,
     cursorId: null,
-    linking: null,
-    heldAt: null,
-    targetId: null,
-    result: null,
   }));
   readonly drag: LinkDrag = { on: makeMutable(false), finger: makeMutable<Point | null>(null) };
   private pressTimer?: ReturnType<typeof setTimeout>;
-  /** The parent whose children were being tapped when a drag began. */
-  private resumeId: string | null = null;
-  private hasLeftRow = false;
-  private rowUnderFinger = -1;
 
   constructor(
     private readonly viewport: Viewport,
@@ -67,7 +84,8 @@ export class Interaction {
     this.content = content;
     this.commands = commands;
     // Another task may now be under the finger, and the caption must name the one that a drop would take.
-    if (rowsChanged && this.hasLeftRow) this.dragOver(this.rowUnderFinger);
+    const { mode } = this.state.getState();
+    if (rowsChanged && mode.kind === 'dragLinking' && mode.hasLeftRow) this.dragOver(mode.row);
   }
 
   get focused(): Task | undefined {
@@ -87,7 +105,7 @@ export class Interaction {
     tap: (point, stoppedScroll) => {
       this.touches.press(null);
       const hit = this.hit(point);
-      const choosing = isSelecting() || this.state.getState().linking;
+      const choosing = isSelecting() || isLinking(this.state.getState());
       if (stoppedScroll && (choosing || hit?.part !== 'name')) return;
       if (!hit || (hit.part === 'row' && !choosing)) return void (choosing || this.dismiss());
       this.act(hit.task, hit.part === 'bar' && !choosing ? 'edit' : 'activate');
@@ -97,45 +115,44 @@ export class Interaction {
       const hit = this.hit(point);
       if (hit && isSelecting()) return selectRangeTo(hit.task.id, this.content.layout.rows);
       if (!hit || hit.part === 'row') return;
-      const { linking, focusId } = this.state.getState();
-      this.resumeId = linking ? focusId : null;
+      const { mode, focusId } = this.state.getState();
+      const resumeId = mode.kind === 'browsing' ? null : focusId;
       haptics.lift();
       dismissToast();
       this.drag.finger.set(null);
-      this.drag.on.set(true);
-      this.state.setState({ focusId: hit.task.id, linking: 'drag', heldAt: point, targetId: null });
+      this.setMode(
+        { kind: 'dragLinking', heldAt: point, row: -1, targetId: null, hasLeftRow: false, resumeId },
+        hit.task.id,
+      );
     },
     drop: (point) => {
-      const { linking, focusId } = this.state.getState();
-      if (linking !== 'drag') return;
+      const { mode, focusId } = this.state.getState();
+      if (mode.kind !== 'dragLinking') return;
       const child = point && this.hit(point)?.task;
       // A finger that has only strayed within its own row has not moved.
-      const stayed = !point || (child?.id === focusId && !this.hasLeftRow);
+      const stayed = !point || (child?.id === focusId && !mode.hasLeftRow);
       const held = this.focused;
-      if (this.resumeId) this.touches.cancel();
-      else this.stopLinking(stayed ? 'tap' : null);
+      if (mode.resumeId) this.touches.cancel();
+      else this.setMode(stayed ? TAP_LINKING : BROWSING);
       // While children are being tapped, a hold without a drag is only a slow tap.
-      if (stayed && this.resumeId && held) this.activate(held);
-      else if (!stayed && child && child.id !== focusId) this.commands.link(focusId!, child.id, this.report);
+      if (stayed && mode.resumeId && held) this.activate(held);
+      else if (!stayed && child && child.id !== focusId) this.commands.link(focusId!, child.id, this.showResult);
     },
     cancel: () => {
       this.touches.press(null);
-      if (this.state.getState().linking !== 'drag') return;
-      this.stopLinking(this.resumeId ? 'tap' : null);
-      this.state.setState({ focusId: this.resumeId });
+      const { mode } = this.state.getState();
+      if (mode.kind === 'dragLinking') this.setMode(mode.resumeId ? TAP_LINKING : BROWSING, mode.resumeId);
     },
   };
 
   /** The drag has come over another row. */
   readonly dragOver = (row: number): void => {
-    const { linking, focusId } = this.state.getState();
-    if (linking !== 'drag') return;
-    this.rowUnderFinger = row;
+    const { mode, focusId } = this.state.getState();
+    if (mode.kind !== 'dragLinking') return;
     const id = this.content.layout.rows[row]?.id ?? null;
     const targetId = id === focusId ? null : id;
-    this.hasLeftRow ||= id !== focusId;
     if (targetId) haptics.select();
-    this.state.setState({ targetId });
+    this.state.setState({ mode: { ...mode, row, targetId, hasLeftRow: mode.hasLeftRow || id !== focusId } });
   };
 
   readonly act = (task: Task, action: RowAction): void => {
@@ -148,37 +165,51 @@ export class Interaction {
       },
       show: () => this.reveal(task),
       edit: () => commands.edit(task.id),
-      link: () => this.state.setState({ focusId: task.id, linking: 'tap' }),
-      unlink: () => commands.unlink(task.id),
+      link: () => this.state.setState({ focusId: task.id, mode: TAP_LINKING }),
+      unlink: () => commands.unlink(task.id, this.showResult),
       nextRows: () => viewport.turnPage(1),
       previousRows: () => viewport.turnPage(-1),
     };
     actions[action]();
   };
 
-  stopLinking(linking: 'tap' | null = null): void {
-    this.drag.on.set(false);
-    this.hasLeftRow = false;
-    this.state.setState({ linking, heldAt: null, targetId: null, result: null });
+  stopLinking(): void {
+    this.setMode(BROWSING);
   }
 
   /** Ends linking, and drops the highlight. */
   dismiss(): void {
-    this.stopLinking();
-    this.state.setState({ focusId: null });
+    this.setMode(BROWSING, null);
   }
 
-  /** While children are being tapped, results go to the link bar: a toast would lie on the next rows. */
-  private get report(): ((result: string) => void) | undefined {
-    return this.state.getState().linking === 'tap' ? (result) => this.state.setState({ result }) : undefined;
+  /** Takes the last result out of the link bar. */
+  clearResult(): void {
+    if (this.state.getState().mode.kind === 'tapLinking') this.setMode(TAP_LINKING);
   }
+
+  /** Call as the chart unmounts. In another view, a toast that stands above its rows would be in the way. */
+  leave(): void {
+    if (useToast.getState().current?.above) dismissToast();
+  }
+
+  private setMode(mode: ChartMode, focusId = this.state.getState().focusId): void {
+    this.drag.on.set(mode.kind === 'dragLinking');
+    this.state.setState({ mode, focusId });
+  }
+
+  /** Keeps a link's result off the rows, where the next link begins: in the link bar if that shows, else above them. */
+  private readonly showResult = (result: ToastOptions): void => {
+    if (result.error || this.state.getState().mode.kind !== 'tapLinking')
+      showToast({ ...result, above: this.viewport.rowsTop });
+    else this.setMode({ kind: 'tapLinking', result: result.detail ? `${result.text}. ${result.detail}` : result.text });
+  };
 
   private activate(task: Task): void {
-    const { linking, focusId } = this.state.getState();
+    const { mode, focusId } = this.state.getState();
     if (isSelecting()) toggleSelected(task.id);
-    else if (!linking || task.id === focusId) this.reveal(task);
-    else if (task.parentId === focusId) this.commands.unlink(task.id, this.report);
-    else this.commands.link(focusId!, task.id, this.report);
+    else if (mode.kind === 'browsing' || task.id === focusId) this.reveal(task);
+    else if (task.parentId === focusId) this.commands.unlink(task.id, this.showResult);
+    else this.commands.link(focusId!, task.id, this.showResult);
   }
 
   private reveal(task: Task): void {

@@ -28,13 +28,14 @@ export function useChartState(): { chart: Chart; layout: Layout } {
   };
   const still = useReducedMotion();
   const [viewport] = useState(() => new Viewport(project, content, still));
-  const commands = { ...useLinkCommands(viewport), edit: useOpenEditor(), labelOf: useLabelOf() };
+  const commands = { ...useLinkCommands(), edit: useOpenEditor(), labelOf: useLabelOf() };
   const [interaction] = useState(() => new Interaction(viewport, content, commands));
   useLayoutEffect(() => {
-    const { focusId, linking } = interaction.state.getState();
-    viewport.show(content, linking ? null : focusId);
+    const { focusId, mode } = interaction.state.getState();
+    viewport.show(content, mode.kind === 'browsing' ? focusId : null);
     interaction.update(content, commands);
   });
   useEffect(() => () => viewport.leave(), [viewport]);
+  useEffect(() => () => interaction.leave(), [interaction]);
   return { chart: useMemo(() => ({ viewport, interaction, metrics }), [viewport, interaction, metrics]), layout };
 }

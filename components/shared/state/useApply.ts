@@ -43,7 +43,8 @@ export interface ApplyOptions {
   detail?: string;
   /** Offered beside Undo. */
   action?: ToastAction;
-  above?: ToastOptions['above'];
+  /** Shows the result or the refusal in its own way, in place of `showToast`. */
+  show?(result: ToastOptions): void;
 }
 
 /**
@@ -55,10 +56,10 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
   const t = useMessages(commonMessages);
   const problemText = useProblemText();
   const { undo } = useHistory();
-  return (outcome, label, { quiet, detail, action, above } = {}) => {
+  return (outcome, label, { quiet, detail, action, show = showToast } = {}) => {
     if (!outcome.ok) {
       haptics.refuse();
-      showToast({ text: problemText(outcome.problems[0]!), error: true, above });
+      show({ text: problemText(outcome.problems[0]!), error: true });
       return false;
     }
     if (outcome.changes.length === 0) return true;
@@ -70,7 +71,7 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
     void saving.then((saved) => {
       if (!saved || quiet || latest() !== own) return;
       const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
-      showToast({ text: label, detail, actions, above });
+      show({ text: label, detail, actions });
     });
     return true;
   };
