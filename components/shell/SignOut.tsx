@@ -8,7 +8,7 @@ import { showToast } from '@/ui/Toast';
 import { useWorkspace } from '@/components/shared/state/workspace';
 import { openProjectList } from '@/components/shared/state/navigation';
 import { SidebarItem } from './SidebarItem';
-import { hasUnsavedInput, useSession } from '@/components/shared/state/session';
+import { useSession } from '@/components/shared/state/session';
 
 /** For the sidebar: who is signed in, and the way out. */
 export function SignOut() {
@@ -37,7 +37,7 @@ export function SignOut() {
       <SidebarItem
         label={t.signOut}
         icon="logout"
-        onPress={() => (hasUnsavedInput() ? askToDiscard(warnFirst) : warnFirst())}
+        onPress={() => (session.hasUnsavedInput ? askToDiscard(warnFirst) : warnFirst())}
       />
       <Text variant="secondary" tone="accent" numberOfLines={1} style={styles.who}>
         {user?.email ?? user?.displayName}

@@ -171,7 +171,9 @@ describe('accounts', () => {
     await tab.signIn(ANA);
     expect(app.open()).toBe(held);
     void app.rename('Barn');
+    expect(app.session.hasUnsavedInput).toBe(true);
     await release();
+    expect(app.session.hasUnsavedInput).toBe(false);
     await pass(0);
     expect([app.open().token, onServer()]).toEqual([tab.open().token, ['Barn']]);
   });

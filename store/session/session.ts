@@ -88,6 +88,11 @@ export class Session {
     };
   }
 
+  /** Whether a form holds the session. That lasts until what the form has saved is stored. */
+  get hasUnsavedInput(): boolean {
+    return this.holds > 0;
+  }
+
   /** Null follows the device. The server is told as soon as it can be. */
   async chooseLocale(locale: Locale | null): Promise<void> {
     const { open } = this.state.getState();

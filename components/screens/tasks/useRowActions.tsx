@@ -14,7 +14,7 @@ import { usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { ProgressMenu } from './ProgressMenu';
 import type { RowActions } from './RowControls';
-import { gapsAround, rowKey, type ListRow } from './rows';
+import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 
 /** The handlers of a row's controls. The result keeps its identity, so that an edit renders only its own row again. */
@@ -30,7 +30,7 @@ export function useRowActions(
   const selectRange = (id: string) =>
     selectRangeTo(
       id,
-      rows.filter((row) => 'id' in row),
+      rows.filter((row) => !isHeader(row)),
     );
 
   const move = useLatestCallback((index: number, gap: number) => {

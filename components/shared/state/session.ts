@@ -15,19 +15,11 @@ export function useChosenLocale(): Locale | null {
   return user?.localeChosen ? user.locale : onDevice;
 }
 
-let unsavedForms = 0;
-
-export const hasUnsavedInput = (): boolean => unsavedForms > 0;
-
 /** While a form has unsaved input, a reload asks first, and the end of the session does not replace it with sign-in. */
 export function useGuardUnsavedInput(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return;
     const releases = [session.hold(), guardClosing(() => true)];
-    unsavedForms++;
-    return () => {
-      unsavedForms--;
-      releases.forEach((release) => release());
-    };
+    return () => releases.forEach((release) => release());
   }, [unsaved]);
 }
