@@ -1,11 +1,16 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { Box } from '@/platform/Box';
+import { swallowClick } from '@/platform/pointer';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { shieldLastTap } from '../Overlay/TapShield';
 import { Text } from '../Text';
 import { OVERLAY_SHADOW, themedStyles, useTheme } from '../theme';
 import { dismissToast, type ToastOptions } from '.';
+
+/** A longer move is a swipe. The card follows a mouse, which would else click the button that it began on. */
+const SLOP = 10;
 
 interface ToastCardProps extends ToastOptions {
   /** The mouse or the focus has come onto it. */
@@ -17,11 +22,14 @@ interface ToastCardProps extends ToastOptions {
 export function ToastCard({ text, detail, error, actions = [], onHold, onRelease }: ToastCardProps) {
   const { danger } = useTheme();
   const styles = useStyles();
+  const downX = useRef(0);
   const textStyle = error && styles.errorText;
   return (
     <View
       testID="toast"
       style={[styles.card, error && styles.error]}
+      onPointerDown={({ nativeEvent }) => (downX.current = nativeEvent.pageX)}
+      onPointerUp={({ nativeEvent }) => Math.abs(nativeEvent.pageX - downX.current) > SLOP && swallowClick()}
       onPointerMove={onHold}
       onPointerLeave={onRelease}
       onFocus={onHold}

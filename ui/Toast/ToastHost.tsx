@@ -51,6 +51,7 @@ function openToast(options: ToastOptions, onShow: () => void): () => void {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const cardWidth = Math.min(width - 2 * MARGIN, MAX_WIDTH);
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [above, setAbove] = useState<number>();
   useEffect(() => {
@@ -68,7 +69,7 @@ export function ToastHost() {
       offset={Math.max(insets.bottom, keyboard) + OFFSET}
       // As wide as the card, so that touches beside it pass. It spans the height, since Android's screen reader skips
       // what lies outside its parent.
-      positionerStyle={{ top: 0, height: above, width: Math.min(width - 2 * MARGIN, MAX_WIDTH), alignSelf: 'center' }}
+      positionerStyle={{ top: 0, height: above, left: (width - cardWidth) / 2, width: cardWidth }}
       // On iOS that overlay would keep VoiceOver from the rest of the screen while a toast shows.
       fullWindowOverlay={false}
       visibleToasts={1}

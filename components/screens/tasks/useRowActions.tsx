@@ -30,7 +30,7 @@ export function useRowActions(
   const selectRange = (id: string) =>
     selectRangeTo(
       id,
-      rows.filter((row) => !isHeader(row)),
+      rows.flatMap((row) => (isHeader(row) ? [] : [row])),
     );
 
   const move = useLatestCallback((index: number, gap: number) => {
