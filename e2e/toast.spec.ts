@@ -39,3 +39,22 @@ for (const reducedMotion of ['reduce', 'no-preference']) {
     });
   });
 }
+
+test('a toast waits for the mouse, whose swipe does not press its button', async ({ page, gantry }) => {
+  await gantry.open([{ name: 'Walls' }]);
+  await gantry.edit('Walls');
+  await gantry.field('Name').fill('Roof');
+  await gantry.save();
+  await page.clock.install();
+  const undo = gantry.toast().getByRole('button');
+  await undo.hover();
+  await page.clock.fastForward(8000);
+  const { x, y } = await undo.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x - 10, y + 20, { steps: 5 });
+  await page.mouse.up();
+  await page.mouse.move(0, 0);
+  await page.clock.fastForward(8000);
+  await expect(gantry.toast()).toHaveCount(0, { timeout: 3000 });
+  await expect(gantry.row('Walls')).toContainText('Roof');
+});
