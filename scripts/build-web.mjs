@@ -10,6 +10,7 @@ const FILES = [
   'index.ts',
   'metro.config.js',
   'package-lock.json',
+  'scripts/glyph-module.js',
   'scripts/glyph-transformer.js',
 ];
 

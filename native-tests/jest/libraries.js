@@ -1,0 +1,37 @@
+// Stand-ins for the libraries' native halves. Nothing of Gantry's own is replaced.
+
+jest.mock('react-native-worklets', () =>
+  require('../support/ui-thread').withUiThread(jest.requireActual('react-native-worklets')),
+);
+jest.mock('react-native-reanimated', () =>
+  require('../support/ui-thread').withUiThread(jest.requireActual('react-native-reanimated')),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// FlashList's own jestSetup.js names an export that 2.0.2 does not have.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const { frame, ROW_HEIGHT } = require('../support/layout');
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: frame,
+    measureFirstChildLayout: () => ({ ...frame(), height: 0 }),
+    measureItemLayout: () => ({ ...frame(), height: ROW_HEIGHT }),
+  };
+});
+
+// Views copy these methods when their module is loaded, so this comes first.
+const frameInWindow = () => require('../support/layout').frameInWindow();
+Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').default, {
+  getBoundingClientRect: frameInWindow,
+  measureInWindow: (tell) => tell(...Object.values(frameInWindow())),
+});
+
+require('../support/console');
+require('../support/native-modules');
+require('react-native-reanimated').setUpTests();

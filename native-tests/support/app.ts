@@ -1,0 +1,60 @@
+import { render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import { Linking } from 'react-native';
+import { App } from '@/app/App';
+import { planWith } from '@/core/testing/plans';
+import { upload } from '@/e2e/support/seed';
+import { vault } from '@/platform/vault';
+import { signUp } from '@/server/testing/client.mjs';
+import { session } from '@/store/session/current';
+import { writeSession } from '@/store/session/stored-session';
+import { PHONE, setWindow } from './layout';
+import { network } from './network';
+import { eventually, wait } from './time';
+
+export const SERVER = process.env.TEST_SERVER_URL;
+
+/** Starts the app with what the device holds, at a link such as "p/<id>/gantt". */
+export async function launch({ link, size = PHONE } = {}) {
+  setWindow(size);
+  Linking.getInitialURL.mockResolvedValue(link && `gantry://${link}`);
+  await session.load();
+  render(createElement(App));
+  await wait();
+}
+
+/** Ends the app as the system does, without warning. The keychain and the storage stay. */
+export function quit() {
+  if (screen.isDetached !== true) screen.unmount();
+  session.state.getState().open?.close();
+  session.state.setState(session.state.getInitialState(), true);
+}
+
+/** A new account whose session is in the keychain. Gives a client for the API, which is also the second device. */
+export async function newAccount() {
+  const account = await signUp(SERVER);
+  await writeSession(vault, { account: { server: SERVER, token: account.token, user: account.user } });
+  return account;
+}
+
+/**
+ * Opens a new account's new project at a view. The tasks and the settings are those of `planWith`, where a task's id
+ * is its name.
+ */
+export async function openPlan(tasks, { view = 'tasks', size, ...settings } = {}) {
+  const account = await newAccount();
+  const plan = planWith(tasks, { id: randomUUID(), ...settings });
+  const { id } = plan.project;
+  await upload(account, plan);
+  network.requests.length = 0;
+  await launch({ link: `p/${id}/${view === 'dashboard' ? '' : view}`, size });
+  return { id, account, onServer: () => onServer(account, id) };
+}
+
+/** A project as the API gives it, once the app has sent everything. `task` finds one by its name. */
+export async function onServer(account, id) {
+  await eventually(() => expect(session.state.getState().open.workspace.unsent).toBe(0));
+  const { body } = await account.get(`/projects/${id}`);
+  return { ...body, task: (name) => body.tasks.find((task) => task.name === name) };
+}
