@@ -11,7 +11,12 @@ function project(platform) {
     testMatch: [here('**/*.test.ts')],
     cacheDirectory: '<rootDir>/.expo/jest',
     resolver: here('jest/resolver.js'),
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The source, as Metro takes it: in the CommonJS build, worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      ...preset.moduleNameMapper,
+    },
     transform: { '\\.(m?js|jsx|tsx?|svg)$': [here('jest/transformer.js'), script[1]], ...assets },
     // These packages ship TypeScript, Flow or ES modules.
     transformIgnorePatterns: [

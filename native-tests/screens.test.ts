@@ -1,25 +1,26 @@
-import { find, launch, newAccount, PHONE, press, resize, TABLET, textOf } from './support';
+import { launch, newAccount, PHONE, press, TABLET, textOf } from './support';
 
 const VIEWS = {
   Dashboard: 'Next milestone',
   Tasks: 'Sign the lease',
-  Gantt: 'Quarter',
+  Gantt: 'Hold a task to link it',
   Calendar: 'March 2027',
-  'To Do': 'Edit',
+  'To Do': 'All collapsed',
   Reports: 'Tasks & Notes',
+  'Project settings': 'Time zone',
 };
 
 test.each([
   ['a phone', PHONE],
   ['a phone on its side', { width: PHONE.height, height: PHONE.width }],
   ['a tablet', TABLET],
-])('every screen mounts on %s', async (_name, size) => {
+])('every screen of the example project mounts on %s', async (_name, size) => {
   await newAccount();
   await launch({ size });
+  expect(textOf()).toContain('No projects yet — create one');
   await press('Open an example project');
   for (const [view, text] of Object.entries(VIEWS)) {
     await press(view);
-    console.log(view, textOf().slice(0,600));
+    expect(textOf()).toContain(text);
   }
-  console.log(require('./support').screen.queryAllByLabelText(/./).map(v=>v.props['aria-label']??v.props.accessibilityLabel).join('|'));
 });

@@ -6,6 +6,7 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated', () =>
   require('../support/ui-thread').withUiThread(jest.requireActual('react-native-reanimated')),
 );
+jest.mock('zustand/vanilla', () => require('../support/stores').withResettableStores(jest.requireActual('zustand/vanilla')));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -13,6 +14,12 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// These two bring stand-ins of their own, which give nothing useful.
+jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => {
+  const { getLocales, getCalendars } = require('../support/native-modules').native.localization;
+  return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
+});
 
 // FlashList's own jestSetup.js names an export that 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -5,21 +5,21 @@ import { Linking } from 'react-native';
 import { App } from '@/app/App';
 import { planWith } from '@/core/testing/plans';
 import { upload } from '@/e2e/support/seed';
-import { vault } from '@/platform/vault';
+import { secureStorage } from '@/platform/secure-storage';
 import { signUp } from '@/server/testing/client.mjs';
+import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
 import { PHONE, setWindow } from './layout';
-import { network } from './network';
+import { SERVER, SERVER_FOR_APP } from './network';
+import { resetStores } from './stores';
 import { eventually, wait } from './time';
-
-export const SERVER = process.env.TEST_SERVER_URL;
 
 /** Starts the app with what the device holds, at a link such as "p/<id>/gantt". */
 export async function launch({ link, size = PHONE } = {}) {
   setWindow(size);
   Linking.getInitialURL.mockResolvedValue(link && `gantry://${link}`);
-  await session.load();
+  await Promise.all([session.load(), loadPreferences()]);
   render(createElement(App));
   await wait();
 }
@@ -28,13 +28,13 @@ export async function launch({ link, size = PHONE } = {}) {
 export function quit() {
   if (screen.isDetached !== true) screen.unmount();
   session.state.getState().open?.close();
-  session.state.setState(session.state.getInitialState(), true);
+  resetStores();
 }
 
 /** A new account whose session is in the keychain. Gives a client for the API, which is also the second device. */
 export async function newAccount() {
   const account = await signUp(SERVER);
-  await writeSession(vault, { account: { server: SERVER, token: account.token, user: account.user } });
+  await writeSession(secureStorage, { account: { server: SERVER_FOR_APP, token: account.token, user: account.user } });
   return account;
 }
 
@@ -47,7 +47,6 @@ export async function openPlan(tasks, { view = 'tasks', size, ...settings } = {}
   const plan = planWith(tasks, { id: randomUUID(), ...settings });
   const { id } = plan.project;
   await upload(account, plan);
-  network.requests.length = 0;
   await launch({ link: `p/${id}/${view === 'dashboard' ? '' : view}`, size });
   return { id, account, onServer: () => onServer(account, id) };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { nativeViews } from './layout';
 import { wait } from './time';
 
@@ -8,25 +8,39 @@ const PRESS = {
   currentTarget: { getBoundingClientRect: () => ({ x: 40, y: 180, width: 44, height: 44 }) },
 };
 
-/** All the text in a view, or on the screen, with " | " between the pieces. What a sheet covers is left out. */
-export function textOf(view = screen.UNSAFE_root) {
-  const flat = (node) => (typeof node === 'string' ? node : node.children.map(flat).join(''));
-  const includeHiddenElements = isHiddenFromAccessibility(view);
-  return within(view).queryAllByText(/\S/, { includeHiddenElements }).map(flat).join(' | ');
+const EVERYWHERE = { includeHiddenElements: true };
+
+/** Whether a screen reader skips a view: under a sheet, in the closed drawer, on a screen beneath, or in a drawing. */
+function isHidden(view, outermost) {
+  for (let node = view; node && node !== outermost; node = node.parent) {
+    if (typeof node.type !== 'string') continue;
+    const props = { ...node.props, ...node.props.jestAnimatedProps?.value };
+    const hidesAll = props.accessibilityElementsHidden || props.importantForAccessibility === 'no-hide-descendants';
+    if (props['aria-hidden'] || hidesAll) return true;
+  }
+  return false;
 }
 
-/** The last view with this label, test id or text. A label or a text under a sheet is not found. */
+/** The text in a view, or on the screen, with " | " between the pieces. What is hidden is left out. */
+export function textOf(name) {
+  const view = name ? find(name) : screen.UNSAFE_root;
+  const flat = (node) => (typeof node === 'string' ? node : node.children.map(flat).join(''));
+  const texts = within(view).queryAllByText(/\S/, EVERYWHERE);
+  return texts.filter((text) => !isHidden(text, view)).map(flat).join(' | ');
+}
+
+/** The last view with this label, test id or text; a view is given back as it is. Only a test id finds a hidden one. */
 export function find(name, fits = () => true) {
   if (name.props) return name;
-  for (const query of ['queryAllByLabelText', 'queryAllByTestId', 'queryAllByText']) {
-    const view = screen[query](name).findLast(fits);
-    if (view) return view;
-  }
-  // Drawings are hidden from screen readers.
-  const drawn = screen.queryAllByTestId(name, { includeHiddenElements: true }).findLast(fits);
-  if (drawn) return drawn;
-  throw new Error(`Found no ${name} in: ${textOf()}`);
+  const all = (query) => screen[query](name, EVERYWHERE).filter(fits);
+  const shown = (query) => all(query).findLast((view) => !isHidden(view));
+  const view = shown('queryAllByLabelText') ?? all('queryAllByTestId').at(-1) ?? shown('queryAllByText');
+  if (!view) throw new Error(`Found no ${name} in: ${textOf()}`);
+  return view;
 }
+
+/** A task's row in the Task List. */
+export const row = (id) => nativeViews(find(`task-row-${id}`)).find(({ props }) => props.role === 'button');
 
 async function fire(name, event, ...values) {
   fireEvent(find(name), event, ...values);

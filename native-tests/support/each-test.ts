@@ -8,6 +8,7 @@ import { answered, network } from './network';
 import { startClock } from './time';
 
 beforeEach(async () => {
+  quit();
   startClock();
   resetNativeModules();
   Object.assign(network, { online: true, requests: [] });

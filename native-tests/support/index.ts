@@ -1,11 +1,11 @@
 export { screen } from '@testing-library/react-native';
 export { days, hours } from '@/core/testing/plans';
-export { launch, newAccount, onServer, openPlan, quit, SERVER } from './app';
-export { chooseAction, field, find, longPress, press, textOf, toast, type } from './controls';
+export { launch, newAccount, onServer, openPlan, quit } from './app';
+export { chooseAction, field, find, longPress, press, row, textOf, toast, type } from './controls';
 export { takeLogged } from './console';
 export { boxOf, PHONE, styleOf, TABLET } from './layout';
 export { keychainItems, native, nativeError, readFile, willPick } from './native-modules';
-export { network } from './network';
+export { network, SERVER, SERVER_FOR_APP } from './network';
 export { countRenders, countViews } from './renders';
 export { comeToFront, goOffline, goOnline, goToBackground, isAndroid, pressBack, resize } from './system';
 export { eventually, wait } from './time';

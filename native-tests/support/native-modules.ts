@@ -4,11 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
 const modules = {
-  ExpoCrypto: { randomUUID },
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
-  ExpoLocalization: { getLocales: jest.fn(), getCalendars: jest.fn() },
   ExpoMailComposer: { isAvailableAsync: jest.fn(), composeAsync: jest.fn() },
-  ExpoNetwork: {},
   ExpoPrint: { print: jest.fn(), printToFileAsync: jest.fn() },
   ExpoSecureStore: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
@@ -23,7 +20,7 @@ Object.assign(globalThis.expo.modules, modules);
 /** Each native function is a `jest.fn`: read its calls, or give it another answer. */
 export const native = {
   picker: modules.ExpoDocumentPicker,
-  localization: modules.ExpoLocalization,
+  localization: { getLocales: jest.fn(), getCalendars: jest.fn() },
   mail: modules.ExpoMailComposer,
   print: modules.ExpoPrint,
   keychain: modules.ExpoSecureStore,

@@ -1,28 +1,35 @@
-const pending = new Set();
+/** Where the tests' own API client reaches the server. */
+export const SERVER = process.env.TEST_SERVER_URL;
+/** Where the app reaches the same server, over a line that a test can watch and cut. */
+export const SERVER_FOR_APP = 'https://gantry.test';
 
 export const network = {
   online: true,
-  /** The app's requests in this test, as "GET /projects". */
+  /** The app's requests, as "GET /projects". */
   requests: [],
 };
 
+const pending = new Set();
+
 async function send(url, options) {
-  if (!network.online) throw new TypeError('Network request failed');
-  const response = await globalThis.nodeFetch(url, options);
+  if (!url.startsWith(SERVER_FOR_APP)) console.error(`The app called another host: ${url}`);
+  if (!url.startsWith(SERVER_FOR_APP) || !network.online) throw new TypeError('Network request failed');
+  const response = await globalThis.nodeFetch(url.replace(SERVER_FOR_APP, SERVER), options);
   const text = await response.text();
   const { ok, status, statusText, headers } = response;
   return { ok, status, statusText, headers, text: async () => text, json: async () => JSON.parse(text) };
 }
 
-function appFetch(url, options = {}) {
-  network.requests.push(`${options.method ?? 'GET'} ${String(url).replace(process.env.TEST_SERVER_URL, '')}`);
+function fetchInTests(url, options = {}) {
+  if (url.startsWith(SERVER)) return globalThis.nodeFetch(url, options);
+  network.requests.push(`${options.method ?? 'GET'} ${url.replace(SERVER_FOR_APP, '')}`);
   const reply = send(url, options);
   const ended = reply.catch(() => {}).then(() => pending.delete(ended));
   pending.add(ended);
   return reply;
 }
 
-Object.defineProperty(globalThis, 'fetch', { configurable: true, value: appFetch });
+Object.defineProperty(globalThis, 'fetch', { configurable: true, value: fetchInTests });
 
-/** Resolves when the requests under way have been answered. Tells whether there were any. */
+/** Resolves when the app's requests have been answered. Tells whether there were any. */
 export const answered = async () => (await Promise.all(pending)).length > 0;
