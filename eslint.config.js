@@ -1,12 +1,13 @@
 const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const globals = require('globals');
 
 const LAYERS = ['app', 'components', 'ui', 'i18n', 'store', 'platform', 'core', 'server'];
 const BELOW_COMPONENTS = ['ui', 'i18n', 'store', 'platform', 'core'];
 /** The folders of components/shared/, lowest first. Each may import those before it. */
 const SHARED = ['state', 'layout', 'task', 'fields', 'project-form', 'filter', 'editor', 'batch', 'files'];
-const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'bench/**'];
+const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'native-tests/**', 'bench/**'];
 
 /** Lets a layer import only itself and the named layers. */
 function layer(name, allowed, morePatterns = [], folder = name) {
@@ -110,5 +111,6 @@ module.exports = defineConfig([
       'react/jsx-no-literals': ['error', { noStrings: false }],
     },
   },
-  { files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.*'], languageOptions: { globals: require('globals').node } },
+  { files: ['scripts/**', 'bench/**', 'e2e/**', '*.config.*'], languageOptions: { globals: globals.node } },
+  { files: ['native-tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -1,5 +1,19 @@
 import { readFileSync } from 'node:fs';
-import { isAndroid, launch, native, nativeError, newAccount, onServer, openPlan, press, pressBack, readFile, textOf, toast, willPick } from './support';
+import {
+  isAndroid,
+  launch,
+  native,
+  nativeError,
+  newAccount,
+  onServer,
+  openPlan,
+  press,
+  pressBack,
+  readFile,
+  textOf,
+  toast,
+  willPick,
+} from './support';
 
 const KITCHEN = readFileSync('examples/kitchen.pj2', 'utf8');
 const UNREADABLE = "This file can't be read";
@@ -12,7 +26,9 @@ test('an export reaches the share sheet, and the picker imports it as a copy', a
     await press('Actions for a/b');
     await press('Export');
   };
-  native.sharing.shareAsync.mockRejectedValueOnce(nativeError(isAndroid ? 'ERR_SHARING_FAILED' : 'ERR_FILE_PERMISSION'));
+  native.sharing.shareAsync.mockRejectedValueOnce(
+    nativeError(isAndroid ? 'ERR_SHARING_FAILED' : 'ERR_FILE_PERMISSION'),
+  );
   await exportProject();
   expect(textOf()).toContain('The project could not be exported');
   await press('Close');
@@ -51,7 +67,9 @@ test('a cancelled picker is silent, and a file that cannot be read says why and 
     await pressBack();
   }
 
-  native.picker.getDocumentAsync.mockRejectedValueOnce(nativeError(isAndroid ? 'ERR_FAILED_TO_READ_DOCUMENT' : 'ERR_INVALID_FILE'));
+  native.picker.getDocumentAsync.mockRejectedValueOnce(
+    nativeError(isAndroid ? 'ERR_FAILED_TO_READ_DOCUMENT' : 'ERR_INVALID_FILE'),
+  );
   await press('Import file');
   expect(textOf()).toContain(UNREADABLE);
   await press('Close');

@@ -20,6 +20,6 @@ test('a tap on a name brings its bar into view', async () => {
 test('holding a task and dragging onto another links them', async () => {
   const { onServer } = await openPlan(TASKS, { view: 'gantt' });
   await holdAndDrag('gantt-name-Walls', 'gantt-name-Roof');
-  expect(toast()).toContain("“Walls” is now the parent of “Roof”");
+  expect(toast()).toContain('“Walls” is now the parent of “Roof”');
   expect((await onServer()).task('Roof').parentId).toBe('Walls');
 });

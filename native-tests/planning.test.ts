@@ -1,4 +1,17 @@
-import { countRenders, countViews, launch, longPress, newAccount, onServer, openPlan, press, row, textOf, toast, type } from './support';
+import {
+  countRenders,
+  countViews,
+  launch,
+  longPress,
+  newAccount,
+  onServer,
+  openPlan,
+  press,
+  row,
+  textOf,
+  toast,
+  type,
+} from './support';
 
 test('a new project gets a task of four working hours from Friday 15:00, which ends on Monday 11:00', async () => {
   const account = await newAccount();

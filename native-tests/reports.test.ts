@@ -18,7 +18,11 @@ test('E-mail attaches the PDF under the report’s name, each time, and does not
   expect(subject).toBe('a/b – To Do List');
   expect(attachments.map(decodeURI)).toEqual([expect.stringMatching(PDF)]);
   expect(readFile(attachments[0])).toMatch(/Roof.*Beams.*Tiles/s);
-  expect(native.print.printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842, margins: { left: 34 } });
+  expect(native.print.printToFileAsync.mock.lastCall[0]).toMatchObject({
+    width: 595,
+    height: 842,
+    margins: { left: 34 },
+  });
   expect(native.sharing.shareAsync).not.toHaveBeenCalled();
   expect(toast()).toBeUndefined();
 });
@@ -51,7 +55,9 @@ test('Print hands over the PDF, is silent on a cancel, and blames the printer on
   await press('Print');
   expect(textOf()).not.toContain('No printer');
 
-  native.print.printToFileAsync.mockRejectedValueOnce(nativeError(isAndroid ? 'ERR_PDF_WRITE' : 'ERR_PDF_NOT_RENDERED'));
+  native.print.printToFileAsync.mockRejectedValueOnce(
+    nativeError(isAndroid ? 'ERR_PDF_WRITE' : 'ERR_PDF_NOT_RENDERED'),
+  );
   await press('Print');
   expect(textOf()).toContain('The PDF could not be made');
   expect(textOf()).not.toContain('No printer');

@@ -1,6 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { change, PASSWORD, signUp } from '@/server/testing/client.mjs';
-import { comeToFront, eventually, field, goOffline, goOnline, goToBackground, isAndroid, keychainItems, launch, longPress, native, nativeError, network, newAccount, openPlan, press, pressBack, quit, row, SERVER, SERVER_FOR_APP, textOf, type, wait } from './support';
+import { PASSWORD, signUp } from '@/server/testing/client.mjs';
+import {
+  comeToFront,
+  eventually,
+  field,
+  goOffline,
+  goOnline,
+  goToBackground,
+  isAndroid,
+  keychainItems,
+  launch,
+  longPress,
+  native,
+  nativeError,
+  network,
+  newAccount,
+  openPlan,
+  press,
+  pressBack,
+  quit,
+  row,
+  SERVER,
+  SERVER_FOR_APP,
+  textOf,
+  type,
+  wait,
+} from './support';
 
 const NO_PROJECTS = 'No projects yet';
 
@@ -36,7 +61,9 @@ describe('the keychain', () => {
 
   test('that cannot be read is tried again, and the session is kept', async () => {
     await newAccount();
-    native.keychain.getValueWithKeyAsync.mockRejectedValueOnce(nativeError(isAndroid ? 'ERR_DECRYPT' : 'ERR_KEY_CHAIN'));
+    native.keychain.getValueWithKeyAsync.mockRejectedValueOnce(
+      nativeError(isAndroid ? 'ERR_DECRYPT' : 'ERR_KEY_CHAIN'),
+    );
     await launch();
     await press('Try again');
     expect(textOf()).toContain(NO_PROJECTS);
@@ -81,13 +108,13 @@ if (isAndroid)
   });
 
 test('in the background a last edit is sent and polling stops; in front the app catches up at once', async () => {
-  const { id, account, onServer } = await openPlan([{ name: 'Roof' }]);
+  const { editElsewhere, onServer } = await openPlan([{ name: 'Roof' }]);
   await press('Flag Roof');
   await goToBackground();
   expect((await onServer()).task('Roof').flagged).toBe(true);
   await wait(3000);
   network.requests.length = 0;
-  await account.push(id, change('tasks/Roof', { name: 'Slates' }));
+  await editElsewhere('tasks/Roof', { name: 'Slates' });
   await wait(10_000);
   expect(network.requests).toEqual([]);
   await comeToFront();

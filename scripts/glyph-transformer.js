@@ -4,6 +4,7 @@ const { glyphModule } = require('./glyph-module.js');
 
 const expo = require(getDefaultConfig(process.cwd()).transformer.babelTransformerPath);
 
-const transform = (file) => expo.transform(file.filename.endsWith('.svg') ? { ...file, src: glyphModule(file.src) } : file);
+const transform = (file) =>
+  expo.transform(file.filename.endsWith('.svg') ? { ...file, src: glyphModule(file.src) } : file);
 
 module.exports = { ...expo, transform };

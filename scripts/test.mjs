@@ -7,6 +7,7 @@ installChromium();
 run('npx eslint --max-warnings 0 .');
 run('npx tsc --noEmit');
 run('npx vitest run');
+run('npx jest');
 // The phone bundles catch imports that only a browser accepts.
 run('npx expo export --platform ios --platform android --no-bytecode --no-minify --output-dir .expo/phone-bundles');
 buildWeb();

@@ -1,7 +1,7 @@
 import { expect, test } from '../support';
 import { pdfPages, preview, printed } from '../support/documents';
 
-// A browser cannot attach files. That a phone's E-mail attaches this PDF is tested in platform/documents.test.ts.
+// A browser cannot attach files. That a phone's E-mail attaches this PDF is tested in native-tests/reports.test.ts.
 test('the To Do List’s preview and PDF list the tasks with their items @both', async ({ page, gantry, browser }) => {
   const tasks = [
     { name: 'Roof', todos: [{ text: 'Beams', done: true }, 'Tiles'] },

@@ -6,7 +6,9 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-reanimated', () =>
   require('../support/ui-thread').withUiThread(jest.requireActual('react-native-reanimated')),
 );
-jest.mock('zustand/vanilla', () => require('../support/stores').withResettableStores(jest.requireActual('zustand/vanilla')));
+jest.mock('zustand/vanilla', () =>
+  require('../support/stores').withResettableStores(jest.requireActual('zustand/vanilla')),
+);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -15,7 +17,10 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // These two bring stand-ins of their own, which give nothing useful.
-jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
 jest.mock('expo-localization', () => {
   const { getLocales, getCalendars } = require('../support/native-modules').native.localization;
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };

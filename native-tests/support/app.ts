@@ -6,7 +6,7 @@ import { App } from '@/app/App';
 import { planWith } from '@/core/testing/plans';
 import { upload } from '@/e2e/support/seed';
 import { secureStorage } from '@/platform/secure-storage';
-import { signUp } from '@/server/testing/client.mjs';
+import { change, signUp } from '@/server/testing/client.mjs';
 import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
@@ -48,7 +48,13 @@ export async function openPlan(tasks, { view = 'tasks', size, ...settings } = {}
   const { id } = plan.project;
   await upload(account, plan);
   await launch({ link: `p/${id}/${view === 'dashboard' ? '' : view}`, size });
-  return { id, account, onServer: () => onServer(account, id) };
+  return {
+    id,
+    account,
+    onServer: () => onServer(account, id),
+    /** Another device's edit, through the API: `editElsewhere('tasks/Roof', { name: 'Slates' })`. */
+    editElsewhere: (path, fields) => account.push(id, change(path, { updatedAt: new Date().toISOString(), ...fields })),
+  };
 }
 
 /** A project as the API gives it, once the app has sent everything. `task` finds one by its name. */

@@ -12,6 +12,9 @@ export const takeLogged = () => logged.splice(0);
 
 for (const level of ['warn', 'error'])
   console[level] = (...parts) => {
-    const text = format(...parts).split('\n').slice(0, LINES).join('\n');
+    const text = format(...parts)
+      .split('\n')
+      .slice(0, LINES)
+      .join('\n');
     if (!IGNORED.test(text) && !logged.includes(text)) logged.push(text);
   };

@@ -26,7 +26,10 @@ export function textOf(name) {
   const view = name ? find(name) : screen.UNSAFE_root;
   const flat = (node) => (typeof node === 'string' ? node : node.children.map(flat).join(''));
   const texts = within(view).queryAllByText(/\S/, EVERYWHERE);
-  return texts.filter((text) => !isHidden(text, view)).map(flat).join(' | ');
+  return texts
+    .filter((text) => !isHidden(text, view))
+    .map(flat)
+    .join(' | ');
 }
 
 /** The last view with this label, test id or text; a view is given back as it is. Only a test id finds a hidden one. */

@@ -1,5 +1,6 @@
 // The native halves of Expo's modules, with the answers and error codes of their Swift and Kotlin source. Their
 // JavaScript halves are the real ones, and expo-file-system brings a disk in memory of its own.
+import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
@@ -34,14 +35,13 @@ export const keychainItems = new Map();
 export const nativeError = (code) => Object.assign(new Error(code), { code });
 
 function cacheFile(name, content) {
-  const { File, Paths } = require('expo-file-system');
   const file = new File(Paths.cache, name);
   file.create();
   file.write(content);
   return file;
 }
 
-export const readFile = (uri) => new (require('expo-file-system').File)(uri).textSync();
+export const readFile = (uri) => new File(uri).textSync();
 
 /** Has the user choose this file when the document picker opens next. */
 export function willPick(name, content) {

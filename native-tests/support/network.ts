@@ -11,17 +11,23 @@ export const network = {
 
 const pending = new Set();
 
-async function send(url, options) {
-  if (!url.startsWith(SERVER_FOR_APP)) console.error(`The app called another host: ${url}`);
-  if (!url.startsWith(SERVER_FOR_APP) || !network.online) throw new TypeError('Network request failed');
-  const response = await globalThis.nodeFetch(url.replace(SERVER_FOR_APP, SERVER), options);
+/** Reads the whole reply at once, and parses it here: objects from outside Jest's sandbox equal none from inside. */
+async function request(url, options) {
+  const response = await globalThis.nodeFetch(url, options);
   const text = await response.text();
   const { ok, status, statusText, headers } = response;
   return { ok, status, statusText, headers, text: async () => text, json: async () => JSON.parse(text) };
 }
 
+async function send(url, options) {
+  const isOurs = url.startsWith(SERVER_FOR_APP);
+  if (!isOurs) console.error(`The app called another host: ${url}`);
+  if (!isOurs || !network.online) throw new TypeError('Network request failed');
+  return request(url.replace(SERVER_FOR_APP, SERVER), options);
+}
+
 function fetchInTests(url, options = {}) {
-  if (url.startsWith(SERVER)) return globalThis.nodeFetch(url, options);
+  if (url.startsWith(SERVER)) return request(url, options);
   network.requests.push(`${options.method ?? 'GET'} ${url.replace(SERVER_FOR_APP, '')}`);
   const reply = send(url, options);
   const ended = reply.catch(() => {}).then(() => pending.delete(ended));

@@ -21,7 +21,7 @@ export function startClock() {
 
 /** Runs all that needs no time: promises, renders, layout, and requests. */
 async function flush() {
-  for (let busy = true; busy; ) {
+  for (let busy = true; busy;) {
     await act(async () => {
       do await new Promise(nodeSetImmediate);
       while (await answered());

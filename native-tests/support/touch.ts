@@ -64,7 +64,10 @@ export async function touchDown(name, offset) {
   function activate(fits) {
     const starting = enabled().flatMap((gesture, n) => (fits(gesture) && !active.includes(n) ? [n] : []));
     active = [...active, ...starting];
-    call('onStart', starting.map((n) => enabled()[n]));
+    call(
+      'onStart',
+      starting.map((n) => enabled()[n]),
+    );
   }
 
   async function end(touchesHandler, success, velocity) {
