@@ -44,6 +44,8 @@ Object.assign(require('@react-native/jest-preset/jest/MockNativeMethods').defaul
   measureInWindow: (tell) => tell(...Object.values(frameInWindow())),
 });
 
+// These must be in place before the app's modules load.
 require('../support/console');
 require('../support/native-modules');
+require('../support/system');
 require('react-native-reanimated').setUpTests();
