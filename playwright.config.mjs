@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './scripts/chromium.mjs';
 
 const touch = { hasTouch: true, isMobile: true };
+/** The acceptance checks and, in the wide run, every test with @both in its title. */
+const AT_BOTH_SIZES = process.env.WIDE_TESTS ? /@both/ : /acceptance.\d/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'dot',
   use: {
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions({ preferHeadlessShell: true }),
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     reducedMotion: 'reduce',
@@ -24,9 +26,9 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  // A test runs on the phone, unless its title has @tablet, or @both for the two of them.
+  // A test runs on the phone or, with @tablet in its title, on the tablet.
   projects: [
     { name: 'phone', grepInvert: /@tablet/, use: { ...touch, viewport: { width: 360, height: 740 } } },
-    { name: 'tablet', grep: /@tablet|@both/, use: { ...touch, viewport: { width: 1180, height: 820 } } },
+    { name: 'tablet', grep: [/@tablet/, AT_BOTH_SIZES], use: { ...touch, viewport: { width: 1180, height: 820 } } },
   ],
 });

@@ -23,17 +23,17 @@ function compress(folder) {
 }
 
 /** Builds the web app into dist/, unless that is newer than all its sources. */
-export function buildWeb() {
+export function buildWeb(exportOptions = '') {
   const inFolders = FOLDERS.flatMap((folder) =>
     ['.', ...readdirSync(path.join(ROOT, folder), { recursive: true })].map((file) => path.join(folder, file)),
   );
   const builtAt = changedAt('dist/index.html');
   if ([...FILES, ...inFolders].every((file) => changedAt(file) <= builtAt)) return;
-  run('npx expo export --platform web');
+  run(`npx expo export --platform web ${exportOptions}`);
   compress(path.join(ROOT, 'dist'));
 }
 
 if (process.argv[1] === import.meta.filename) {
   installPackages();
-  buildWeb();
+  buildWeb(process.argv.slice(2).join(' '));
 }

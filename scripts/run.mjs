@@ -4,14 +4,15 @@ import path from 'node:path';
 
 export const ROOT = path.resolve(import.meta.dirname, '..');
 
+export const shellOptions = (env = {}) => ({
+  cwd: ROOT,
+  shell: true,
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+});
+
 /** Runs a shell command in the project's root, and ends this process if it fails. */
-export function run(command, env = {}) {
-  const { status } = spawnSync(command, {
-    cwd: ROOT,
-    shell: true,
-    stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
-  });
+export function run(command, env) {
+  const { status } = spawnSync(command, { ...shellOptions(env), stdio: 'inherit' });
   if (status !== 0) process.exit(status ?? 1);
 }
 
