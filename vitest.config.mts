@@ -14,14 +14,16 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     setupFiles: ['core/testing/setup.ts'],
-    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
       // No result may depend on the device's zone.
       core('America/Los_Angeles', CORE),
       ...['UTC', 'Asia/Tokyo'].map((zone) => core(zone, process.env.WIDE_TESTS ? CORE : TIME)),
-      { extends: true, test: { name: 'rest', include: ['{app,components,i18n,platform,server,store,ui}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'rest', include: ['{app,components,i18n,platform,server,store,ui}/**/*.test.ts'] },
+      },
     ],
   },
 });

@@ -36,7 +36,10 @@ const results = [setUp, ...(await runSteps(STEPS, cores))];
 if (results[1 + STEPS.indexOf(WEB_BUILD)].passed) results.push(await runStep(BROWSER));
 
 printResults(results);
-if (!process.env.TEST_DATABASE_URL) console.log('Skipped the tests on PostgreSQL. To run them: server/testing/with-postgres.sh npm test');
+if (!process.env.TEST_DATABASE_URL)
+  console.log('Skipped the tests on PostgreSQL. To run them: server/testing/with-postgres.sh npm test');
 const failed = results.filter(({ passed }) => !passed).map(({ name }) => name);
-console.log(`${failed.length ? `Failed: ${failed.join(', ')}` : 'Everything passed'}, in ${Math.round(process.uptime())} s.`);
+console.log(
+  `${failed.length ? `Failed: ${failed.join(', ')}` : 'Everything passed'}, in ${Math.round(process.uptime())} s.`,
+);
 process.exitCode = failed.length ? 1 : 0;

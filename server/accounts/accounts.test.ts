@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { clientFor, PASSWORD, signUp } from '../testing/client.mjs';
-import { onEachDatabase, serverForSuite, startServer, withDatabase } from '../testing/servers';
+import { hashAtRealCost, onEachDatabase, serverForSuite, startServer, withDatabase } from '../testing/servers';
 
 const DAY_MS = 86_400_000;
 const passTime = (ms) => vi.setSystemTime(Date.now() + ms);
@@ -11,6 +11,7 @@ onEachDatabase((kind) => {
   const post = (path, body, address = server.address) => clientFor(address).post(path, body);
 
   test('the database holds neither the password nor the token', async () => {
+    hashAtRealCost();
     const { token } = await signUp(server.address);
     const rows = await withDatabase(server.env, (db) =>
       db.selectFrom('users').innerJoin('sessions', 'user_id', 'id').selectAll().execute(),

@@ -1,7 +1,7 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
 /** 16 MiB and five passes. A hash names its own cost, so this can rise without locking anyone out. */
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+export const COST = { N: 2 ** 14, r: 8, p: 5 };
 
 function derive(password: string, salt: Buffer, cost: typeof COST): Promise<Buffer> {
   return new Promise((resolve, reject) => {

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import pg from 'pg';
 
-const GANTRY = path.join(import.meta.dirname, '..', 'gantry.js');
+const GANTRY = path.join(import.meta.dirname, 'gantry.js');
 export const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 async function administer(statement) {

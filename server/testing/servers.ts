@@ -1,8 +1,19 @@
-import { afterAll, beforeAll, describe, test } from 'vitest';
+import { afterAll, beforeAll, describe, onTestFinished, test } from 'vitest';
+import { COST } from '../accounts/passwords';
 import { createServer } from '../app';
 import { openDatabase } from '../db/open';
 import { readSettings } from '../settings';
 import { hasPostgres, newDatabase } from './processes.mjs';
+import { QUICK_COST } from './quick-passwords.js';
+
+const REAL_COST = { ...COST };
+Object.assign(COST, QUICK_COST);
+
+/** Until the test ends, servers in this process hash passwords at their real cost. */
+export function hashAtRealCost() {
+  Object.assign(COST, REAL_COST);
+  onTestFinished(() => void Object.assign(COST, QUICK_COST));
+}
 
 /** A server in this process, on a free loopback port. */
 export async function startServer(env) {
