@@ -1,6 +1,7 @@
 import { chmodSync, copyFileSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { HttpBackend } from '@/store/sync/http-backend';
 import { sqliteFile } from './db/open';
 import { change, clientFor, newProject, newTask, PASSWORD, signUp } from './testing/client.mjs';
 import { newDatabase, runGantry, spawnServer } from './testing/processes.mjs';
@@ -93,8 +94,8 @@ test('a backup of a running server starts as a server, and tells a device that i
   onTestFinished(restored.stop);
   const again = clientFor(restored.address, api.token);
   await again.push('house', change('tasks/roof', { flagged: true }));
-  const { body } = await again.get(`/projects/house?form=stored&since=${ahead.version}&mark=${ahead.mark}`);
-  expect(body).toMatchObject({ version: ahead.version, rewound: true, stored: { tasks: [{ name: 'roof' }] } });
+  const delta = await new HttpBackend(restored.address).fetchProject(api.token, 'house', ahead);
+  expect(delta).toMatchObject({ version: ahead.version, rewound: true, stored: { tasks: [{ name: 'roof' }] } });
 });
 
 test.each([

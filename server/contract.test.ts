@@ -6,7 +6,7 @@ import { StandIn } from '@/store/testing/stand-in';
 import { change, newProject, newTask, PASSWORD } from './testing/client.mjs';
 import { onEachDatabase, serverForSuite } from './testing/servers';
 
-const at = (seconds) => new Date(Date.UTC(2028, 0, 1, 0, 0, seconds)).toISOString();
+const at = (seconds) => new Date(Date.UTC(2026, 5, 1, 0, 0, seconds)).toISOString();
 
 /** What the app relies on, whichever backend it talks to. */
 function contract(connect) {
@@ -37,15 +37,15 @@ function contract(connect) {
     const other = (await backend.signIn({ email: 'ben@example.com', password: PASSWORD })).token;
     await backend.saveLocale(other, 'de');
     await backend.signOut(other);
-    await expect(backend.fetchProjects(other)).rejects.toMatchObject({ status: 401 });
+    await expect(backend.fetchProjects(other, START)).rejects.toMatchObject({ status: 401 });
     expect(await backend.fetchUser(stranger)).toMatchObject({ locale: 'de', localeChosen: true });
   });
 
   test('a first push creates the project, which only its owner can list, read or change', async () => {
     const { id, first } = await project();
     expect(statuses(first)).toEqual([200, 200]);
-    expect((await backend.fetchProjects(token)).projects).toContainEqual({ id, version: 1, mark: first.mark });
-    expect((await backend.fetchProjects(stranger)).projects).toEqual([]);
+    expect((await backend.fetchProjects(token, START)).heads).toContainEqual({ id, version: 1, mark: first.mark });
+    expect((await backend.fetchProjects(stranger, START)).heads).toEqual([]);
     const notFound = { status: 404, code: 'notFound' };
     await expect(backend.fetchProject(stranger, id, START)).rejects.toMatchObject(notFound);
     await expect(backend.pushChanges(stranger, id, START, [newProject()])).rejects.toMatchObject(notFound);
@@ -91,8 +91,50 @@ function contract(connect) {
     const { id, push, pull, first } = await project(change('tasks/roof', { deleted: true }));
     await push(first, change('project', { deleted: true }), change('tasks/roof', { name: 'Edited' }));
     expect((await pull()).stored.tasks).toMatchObject([{ name: 'Edited', deleted: true }]);
-    const { projects, deleted } = await backend.fetchProjects(token);
-    expect([projects, deleted].map((list) => list.some((head) => head.id === id))).toEqual([false, true]);
+    const { heads } = await backend.fetchProjects(token, START);
+    expect(heads.find((head) => head.id === id).deleted).toMatchObject({ name: 'House', erased: false });
+  });
+
+  test('a listing carries only the projects that were written since its cursor', async () => {
+    const [one] = [await project(), await project()];
+    const all = await backend.fetchProjects(token, START);
+    expect(await backend.fetchProjects(token, all)).toMatchObject({ mark: all.mark, heads: [], rewound: false });
+    const { mark } = await one.push(one.first, change('tasks/roof', { flagged: true }));
+    expect((await backend.fetchProjects(token, all)).heads).toEqual([{ id: one.id, version: 2, mark }]);
+    const afterRestore = await backend.fetchProjects(token, { version: all.version, mark: 'lost' });
+    expect([afterRestore.rewound, afterRestore.heads.length]).toEqual([true, all.heads.length]);
+  });
+
+  test('a listing misses no write to projects that are written at once', async () => {
+    const projects = await Promise.all(Array.from({ length: 8 }, () => project()));
+    const versions = new Map();
+    let cursor = START;
+    async function list() {
+      cursor = await backend.fetchProjects(token, cursor);
+      for (const { id, version } of cursor.heads) versions.set(id, version);
+    }
+    const pushes = Promise.all(projects.map(({ push, first }) => push(first, newTask('walls'))));
+    for (let n = 0; n < 8; n++) await list();
+    await pushes.then(list);
+    expect(projects.map(({ id }) => versions.get(id))).toEqual(Array(8).fill(2));
+  });
+
+  test('a stamp in the future counts as now, also when it is sent again', async () => {
+    const { push, first } = await project();
+    const early = change('tasks/roof', { name: 'Early', updatedAt: '2100-01-01T00:00:00Z' });
+    const second = await push(first, early);
+    expect(second.stored.tasks[0].updatedAt).toBeLessThanOrEqual(Date.now());
+    expect((await push(second, early)).version).toBe(second.version);
+    const later = change('tasks/roof', { name: 'Later', updatedAt: new Date(Date.now() + 1).toISOString() });
+    expect((await push(second, later)).stored.tasks).toMatchObject([{ name: 'Later' }]);
+  });
+
+  test('a pull says what the author of a deletion or of new notes had seen', async () => {
+    const { push, pull, first } = await project();
+    const both = { ...change('tasks/roof', { notes: 'Mine', deleted: true }), seen: 1 };
+    await push(first, both, { ...newTask('walls', { notes: 'New' }), seen: 1 });
+    const overwrite = { changeId: both.id, path: 'tasks/roof', seen: 1 };
+    expect((await pull(first)).overwrites).toEqual(['deleted', 'notes'].map((field) => ({ ...overwrite, field })));
   });
 
   test('a cursor from another history gets everything, and its push is not applied', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { SCHEMA } from '@/core/model/schema';
 import { groupsOf } from '@/core/model/groups';
 import { TABLES } from '@/core/model/records';
 import { START } from '@/core/sync/protocol';
@@ -99,8 +100,8 @@ onEachDatabase((kind) => {
   });
 
   test('nor does a body of any other shape', async () => {
-    const cursor = fc.record({ version: fc.oneof(fc.nat(3), odd), mark: odd });
-    const whole = fc.oneof(odd, fc.record({ changes: fc.oneof(fc.array(odd), odd), since: fc.oneof(cursor, odd) }));
+    const stored = { schema: fc.oneof(fc.constant(SCHEMA), odd), since: fc.oneof(fc.nat(3), odd), mark: odd };
+    const whole = fc.oneof(odd, fc.record({ changes: fc.oneof(fc.array(odd), odd), ...stored }));
     const cut = fc.tuple(whole, fc.nat(40)).map(([body, length]) => JSON.stringify(body).slice(0, length));
     const project = randomUUID();
     await api.push(project, newProject());

@@ -2,17 +2,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
 import { revertStep, stepOf, type Step } from '@/core/edits/undo';
 import { applyChanges, applyRecords } from '@/core/merge/facts';
-import { stampChanges } from '@/core/merge/stamps';
 import type { Change, StampedChange } from '@/core/model/changes';
-import { NO_FACTS, type Facts, type RecordLists } from '@/core/model/records';
+import { NO_FACTS, type Facts } from '@/core/model/records';
+import { SCHEMA } from '@/core/model/schema';
 import { derivePlan } from '@/core/plan/derive';
 import type { Plan } from '@/core/plan/plan';
 import { DEFAULT_PREFS, readPrefs, type ViewPrefs } from '@/core/queries/prefs';
 import type { KeyValueStore } from '@/platform/storage.types';
-import type { Action } from './storage/actions';
-import type { Coverage } from './storage/coverage';
+import { isOld, stampAction, type Action } from './storage/actions';
+import type { Position } from './storage/coverage';
 import { readDocument, writeDocument } from './storage/documents';
-import { Journal } from './storage/journal';
+import { Journal, type Arrival } from './storage/journal';
+import { withActions } from './storage/replay';
+import type { ServerClock } from './sync/clock';
+import { reviseStamps } from './sync/revise-stamps';
 
 export interface HistoryEntry {
   readonly step: Step;
@@ -31,6 +34,7 @@ export interface ProjectState {
 
 export interface ProjectEnvironment extends EditContext {
   storage: KeyValueStore;
+  clock: ServerClock;
   /** Called after each write of the project's records. */
   onWritten(projectId: string): void;
   /** Called as the user edits, and again once the edit is in the queue. */
@@ -44,19 +48,7 @@ export interface Reverted {
   saved: Promise<boolean>;
 }
 
-/** Records from the server. */
-export interface Arrival {
-  records: RecordLists;
-  coverage: Coverage;
-}
-
 const HISTORY_LENGTH = 200;
-
-const withActions = (facts: Facts, actions: readonly Action[]): Facts =>
-  applyChanges(
-    facts,
-    actions.flatMap((action) => action.changes),
-  );
 
 /** One project in memory: the snapshot plus the queue, its undo history and its view preferences. */
 export class ProjectStore {
@@ -78,21 +70,25 @@ export class ProjectStore {
     this.state = createStore<ProjectState>(() => ({ plan, prefs, undoable: [], redoable: [], saveFailed: false }));
   }
 
-  /** Undefined if nothing of the project has been stored whole, or has `arrived` now. A failed read rejects. */
+  /**
+   * `keys` are the project's in the storage. Undefined if nothing of it has been stored whole, or has `arrived` now.
+   * A failed read rejects.
+   */
   static async load(
     id: string,
     prefix: string,
     environment: ProjectEnvironment,
+    keys: readonly string[],
     arrived?: Arrival,
   ): Promise<ProjectStore | undefined> {
     const journal = new Journal(environment.storage, prefix, environment);
     const [prefs] = await Promise.all([
       readDocument<object>(environment.storage, `${prefix}prefs`),
-      arrived ? journal.readPastDamage() : journal.read(),
+      arrived ? journal.readPastDamage(keys) : journal.read(keys),
     ]);
-    if (arrived) await journal.absorb(arrived.records, arrived.coverage);
+    if (arrived) await journal.absorb(arrived);
     // Sweeping only frees space, and is tried again at the next launch.
-    journal.sweep().catch(() => {});
+    journal.sweep(keys).catch(() => {});
     const facts = withActions(journal.base, journal.queue);
     if (facts.project.size === 0) return undefined;
     return new ProjectStore(id, prefix, environment, journal, facts, readPrefs(prefs ?? {}));
@@ -121,12 +117,24 @@ export class ProjectStore {
     return this.unsaved.length > 0;
   }
 
-  /** Shows one user action at once, and resolves to whether it has been stored. */
-  commit(changes: readonly Change[], label: string): Promise<boolean> {
+  get hasUnsent(): boolean {
+    return this.hasUnsaved || this.journal.queue.length > 0;
+  }
+
+  /** Those that the server has not answered, stored or not. */
+  get actions(): Action[] {
+    return [...this.journal.queue, ...this.unsaved];
+  }
+
+  /**
+   * Shows one user action at once, and resolves to whether it has been stored. A form passes as `seen` the journal's
+   * position when it opened, since its user has not seen what arrived behind it.
+   */
+  commit(changes: readonly Change[], label: string, seen?: Position): Promise<boolean> {
     if (changes.length === 0) return this.save();
     const entry = { step: stepOf(this.plan.facts, changes), label };
     const undoable = [...this.state.getState().undoable.slice(1 - HISTORY_LENGTH), entry];
-    return this.enqueue(changes, { undoable, redoable: [] });
+    return this.enqueue(changes, { undoable, redoable: [] }, seen);
   }
 
   undo(): Reverted | undefined {
@@ -163,33 +171,46 @@ export class ProjectStore {
   }
 
   /** Stores the server's records and joins them into what is shown, where all that is not new keeps its identity. */
-  async receive({ records, coverage }: Arrival): Promise<void> {
-    const { position } = this.journal;
+  async receive(arrival: Arrival): Promise<void> {
+    const { position, isProvisional } = this.journal;
     // They are shown also if storing them fails halfway, since the base may hold them by then.
-    await this.journal.absorb(records, coverage).finally(() => {
-      const plan = derivePlan(applyRecords(this.plan.facts, records), this.plan);
+    await this.journal.absorb(arrival).finally(() => {
+      if (isProvisional) return this.rebuild();
+      const plan = derivePlan(applyRecords(this.plan.facts, arrival.records), this.plan);
       if (plan !== this.plan) this.state.setState({ plan });
     });
     if (this.journal.position !== position) this.environment.onWritten(this.id);
   }
 
-  /** Takes answered actions off the queue. What the server has refused of them leaves the screen. */
+  /** Takes answered actions off the queue. Where the server has stored something else for them, that is shown. */
   async settle(actions: readonly Action[], someRefused: boolean): Promise<void> {
-    if (actions.length === 0) return;
     await this.journal.remove(actions);
-    if (someRefused) this.rebuild();
+    const { base } = this.journal;
+    const gotEarlierStamp = ({ table, recordId, updatedAt }: StampedChange) =>
+      updatedAt > (base[table].get(recordId)?.updatedAt ?? 0);
+    if (someRefused || actions.some((action) => isOld(action) || action.changes.some(gotEarlierStamp))) this.rebuild();
     this.environment.onWritten(this.id);
   }
 
   /** Queues changes that the server once had. */
   async resend(changes: readonly StampedChange[]): Promise<void> {
+    if (changes.length === 0) return;
     const { newId, now } = this.environment;
-    if (changes.length) await this.journal.append({ id: newId(), queuedAt: now(), changes, resent: true });
+    await this.journal.append({ id: newId(), schema: SCHEMA, queuedAt: now(), changes, resent: true });
+    this.rebuild();
+  }
+
+  /** Corrects the stamps that a wrong clock gave. Call it once the clock has been checked. */
+  async reviseStamps(): Promise<void> {
+    const revisions = reviseStamps(this.journal.base, this.journal.queue, this.environment.clock.read());
+    if (!revisions) return;
+    await this.journal.revise(revisions);
+    this.rebuild();
+    this.environment.onWritten(this.id);
   }
 
   private rebuild(): void {
-    const facts = withActions(this.journal.base, [...this.journal.queue, ...this.unsaved]);
-    this.state.setState({ plan: derivePlan(facts, this.plan) });
+    this.state.setState({ plan: derivePlan(withActions(this.journal.base, this.actions), this.plan) });
   }
 
   private revert(from: 'undoable' | 'redoable', to: 'undoable' | 'redoable'): Reverted | undefined {
@@ -202,9 +223,14 @@ export class ProjectStore {
     return { label: entry.label, left, saved };
   }
 
-  private enqueue(changes: readonly Change[], history: Partial<ProjectState>): Promise<boolean> {
+  private enqueue(
+    changes: readonly Change[],
+    history: Partial<ProjectState>,
+    seen = this.journal.position,
+  ): Promise<boolean> {
     const { plan } = this;
-    const action = actionFor(plan.facts, changes, this.environment, this.unsaved.at(-1) ?? this.journal.queue.at(-1));
+    const previous = this.unsaved.at(-1) ?? this.journal.queue.at(-1);
+    const action = { ...actionFor(plan.facts, changes, this.environment, previous), seen };
     if (changes.length) this.unsaved.push(action);
     this.environment.onEdited();
     this.state.setState({ ...history, plan: derivePlan(applyChanges(plan.facts, action.changes), plan) });
@@ -225,8 +251,14 @@ export class ProjectStore {
   }
 }
 
-function actionFor(facts: Facts, changes: readonly Change[], context: EditContext, previous?: Action): Action {
-  const id = context.newId();
-  const now = context.now();
-  return { id, queuedAt: Math.max(now, (previous?.queuedAt ?? 0) + 1), changes: stampChanges(facts, changes, id, now) };
+function actionFor(
+  facts: Facts,
+  changes: readonly Change[],
+  environment: ProjectEnvironment,
+  previous?: Action,
+): Action {
+  const id = environment.newId();
+  const clock = environment.clock.read();
+  const queuedAt = Math.max(clock.time, (previous?.queuedAt ?? 0) + 1);
+  return { id, schema: SCHEMA, queuedAt, clock, changes: stampAction(facts, changes, id, clock.time) };
 }

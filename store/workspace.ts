@@ -3,14 +3,17 @@ import type { EditContext } from '@/core/edits/draft';
 import type { Change } from '@/core/model/changes';
 import type { KeyValueStore } from '@/platform/storage.types';
 import type { openTabChannel, TabChannel } from '@/platform/tabs';
-import { DamagedSnapshotError } from './storage/journal';
+import { Deletions } from './storage/deletions';
+import { writeDocument } from './storage/documents';
+import { DamagedSnapshotError, type Arrival } from './storage/journal';
 import { ServerClock } from './sync/clock';
-import { ProjectStore, type Arrival, type ProjectEnvironment } from './project-store';
+import { ProjectStore, type ProjectEnvironment } from './project-store';
 
 /** What the store needs of the device that it runs on. */
 export interface Device extends EditContext {
   storage: KeyValueStore;
   openTabChannel: typeof openTabChannel;
+  logError(error: unknown): void;
 }
 
 export interface WorkspaceState {
@@ -27,11 +30,17 @@ export class Workspace {
   readonly clock: ServerClock;
   /** Called as the user edits any project. */
   onEdited = (): void => {};
+  /** The device has had all of the account's projects since signing in. Until then, an empty list says nothing. */
+  hasDownloaded = false;
   private readonly prefix: string;
+  private readonly downloadedKey: string;
+  private readonly deletions: Deletions;
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
+  /** The projects that had keys in the storage, whether or not those made a project. */
+  private readonly storedIds = new Set<string>();
   /** The unreadable projects that the server's copy would mend. */
-  readonly damaged = new Set<string>();
+  private readonly idsWithDamagedSnapshot = new Set<string>();
   private closed = false;
 
   constructor(
@@ -39,10 +48,16 @@ export class Workspace {
     readonly device: Device,
   ) {
     this.prefix = `${accountId}/projects/`;
-    this.tabs = device.openTabChannel(accountId, (id) => void this.readProject(id));
+    this.downloadedKey = `${accountId}/downloaded`;
+    this.deletions = new Deletions(device.storage, `${accountId}/deletions/`);
+    this.tabs = device.openTabChannel(accountId, async (id) => {
+      const project = await this.readProject(id);
+      if (project) await this.adopt([project]);
+    });
     this.clock = new ServerClock(device, `${accountId}/clock`);
     this.environment = {
       ...device,
+      clock: this.clock,
       now: () => this.clock.now(),
       onWritten: (id) => this.closed || this.tabs.announce(id),
       onEdited: () => this.onEdited(),
@@ -55,35 +70,68 @@ export class Workspace {
    */
   async load(isNeeded: (projectId: string) => boolean = () => true): Promise<void> {
     try {
-      const [keys] = await Promise.all([this.device.storage.keys(this.prefix), this.clock.load()]);
-      const ids = new Set(keys.map((key) => key.slice(this.prefix.length).split('/')[0]!));
-      await Promise.all([...ids].map((id) => this.readProject(id)));
+      const [keys] = await Promise.all([this.device.storage.keys(`${this.accountId}/`), this.clock.load()]);
+      this.hasDownloaded = keys.includes(this.downloadedKey);
+      this.deletions.load(keys);
+      const keysById = new Map<string, string[]>();
+      for (const key of keys.filter((one) => one.startsWith(this.prefix))) {
+        const id = key.slice(this.prefix.length).split('/')[0]!;
+        (keysById.get(id) ?? keysById.set(id, []).get(id)!).push(key);
+      }
+      const loaded = await Promise.all([...keysById].map(([id, its]) => this.readProject(id, its)));
+      await this.adopt(loaded.filter((project) => project !== undefined));
       await this.discardDeleted(isNeeded);
       this.state.setState({ status: 'ready' });
-    } catch {
+    } catch (error) {
+      this.device.logError(error);
       this.state.setState({ status: 'failed' });
     }
   }
 
   /** The changes must create the project. Rejects, and creates nothing, if they cannot be stored. */
   async createProject(id: string, changes: readonly Change[]): Promise<ProjectStore> {
-    return this.adopt(await ProjectStore.create(id, this.prefixOf(id), this.environment, changes));
+    await this.adopt([await ProjectStore.create(id, this.prefixOf(id), this.environment, changes)]);
+    return this.state.getState().projects.get(id)!;
   }
 
   /** Whether the device lacks a project, or has it damaged. One that it cannot read for another cause is left alone. */
   needsCopyOf(id: string): boolean {
     const { projects, unreadable } = this.state.getState();
-    return !projects.has(id) && (!unreadable.includes(id) || this.damaged.has(id));
+    return !projects.has(id) && (!unreadable.includes(id) || this.hasDamagedCopyOf(id));
   }
 
-  /** Stores the server's copy of such a project. */
-  async receiveProject(id: string, arrived: Arrival): Promise<void> {
+  hasDamagedCopyOf(id: string): boolean {
+    return this.idsWithDamagedSnapshot.has(id);
+  }
+
+  /** Stores the server's copy of a project that the device needs. It is not shown until it is adopted. */
+  async storeCopy(id: string, arrived: Arrival): Promise<ProjectStore> {
     // One try at mending is enough: what fails after it, another copy would not mend.
-    this.damaged.delete(id);
-    const project = await ProjectStore.load(id, this.prefixOf(id), this.environment, arrived);
-    if (project) await this.adopt(project);
+    this.idsWithDamagedSnapshot.delete(id);
+    const prefix = this.prefixOf(id);
+    const keys = this.storedIds.has(id) ? await this.device.storage.keys(prefix) : [];
+    this.storedIds.add(id);
+    const project = await ProjectStore.load(id, prefix, this.environment, keys, arrived);
+    if (!project) throw new Error(`The server's copy of ${id} has no project in it.`);
+    await project.resend(await this.deletions.missingFrom(project.plan.project));
     this.noteUnreadable(id, false);
     this.environment.onWritten(id);
+    return project;
+  }
+
+  /** Shows projects. Of two loads of one project that raced, the first stays and catches up. */
+  async adopt(loaded: readonly ProjectStore[]): Promise<void> {
+    const { projects } = this.state.getState();
+    const added = loaded.filter(({ id }) => !projects.has(id));
+    const all = [...projects.values(), ...added];
+    if (added.length) this.state.setState({ projects: new Map(all.map((project) => [project.id, project])) });
+    await Promise.all(loaded.map(({ id }) => projects.get(id)?.refresh()));
+  }
+
+  async noteDownloaded(): Promise<void> {
+    if (this.hasDownloaded) return;
+    this.hasDownloaded = true;
+    await writeDocument(this.device.storage, this.downloadedKey, true);
   }
 
   /** How many of the user's actions the server does not have yet. */
@@ -93,7 +141,8 @@ export class Workspace {
 
   /** Removes from the device each project that the server has in full. */
   async discardSent(): Promise<void> {
-    for (const project of this.projects) if (!project.hasUnsaved) await project.journal.discardIfSent();
+    await this.device.storage.remove([this.downloadedKey]);
+    for (const project of this.projects) if (!project.hasUnsent) await this.discard(project);
   }
 
   get projects(): ProjectStore[] {
@@ -121,35 +170,38 @@ export class Workspace {
 
   private async discardDeleted(isNeeded: (projectId: string) => boolean): Promise<void> {
     const spent = this.projects.filter(
-      ({ id, plan, journal }) => plan.project.deleted && journal.queue.length === 0 && !isNeeded(id),
+      ({ id, plan, hasUnsent }) => plan.project.deleted && !hasUnsent && !isNeeded(id),
     );
     if (spent.length === 0) return;
     const kept = this.projects.filter((project) => !spent.includes(project));
     this.state.setState({ projects: new Map(kept.map((project) => [project.id, project])) });
     // This only frees space, and is tried again at the next launch.
-    await Promise.all(spent.map(({ journal }) => journal.discardIfSent().catch(() => {})));
+    await Promise.all(spent.map((project) => this.discard(project).catch(() => {})));
   }
 
-  /** Of two loads that raced, the first stays and catches up. */
-  private async adopt(project: ProjectStore): Promise<ProjectStore> {
-    const { projects } = this.state.getState();
-    const first = projects.get(project.id);
-    if (first) await first.refresh();
-    else this.state.setState({ projects: new Map(projects).set(project.id, project) });
-    return first ?? project;
+  private async discard({ plan, journal }: ProjectStore): Promise<void> {
+    if (plan.project.deleted) await this.deletions.remember(plan.project);
+    await journal.discardIfSent();
   }
 
-  private async readProject(id: string): Promise<void> {
-    let failed = false;
+  /** Gives the project if it was not open before. One that is open catches up. */
+  private async readProject(id: string, keys?: readonly string[]): Promise<ProjectStore | undefined> {
+    const open = this.state.getState().projects.get(id);
+    const prefix = this.prefixOf(id);
+    this.storedIds.add(id);
     try {
-      const open = this.state.getState().projects.get(id);
-      const loaded = await (open ? open.refresh() : ProjectStore.load(id, this.prefixOf(id), this.environment));
-      if (loaded) await this.adopt(loaded);
+      await open?.refresh();
+      const loaded = open
+        ? undefined
+        : await ProjectStore.load(id, prefix, this.environment, keys ?? (await this.device.storage.keys(prefix)));
+      this.noteUnreadable(id, false);
+      return loaded;
     } catch (error) {
-      failed = true;
-      if (error instanceof DamagedSnapshotError) this.damaged.add(id);
+      this.device.logError(error);
+      if (error instanceof DamagedSnapshotError) this.idsWithDamagedSnapshot.add(id);
+      this.noteUnreadable(id, true);
+      return undefined;
     }
-    this.noteUnreadable(id, failed);
   }
 
   private noteUnreadable(id: string, failed: boolean): void {

@@ -7,10 +7,11 @@ import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Skeleton } from '@/ui/Skeleton';
 import { LoadFailed } from '@/components/shared/layout/LoadFailed';
+import { DownloadFailed } from '@/components/shared/layout/SyncTrouble';
 import { useWorkspaceState } from '@/components/shared/state/workspace';
 import { openProjectList } from '@/components/shared/state/navigation';
 import { Screen } from '@/components/shared/layout/Screen';
-import { useAwaitsServer } from '@/components/shared/state/sync';
+import { useDownload } from '@/components/shared/state/sync';
 import { ProjectContext } from '@/components/shared/state/project';
 
 function Missing() {
@@ -38,7 +39,7 @@ export function ProjectGate({ id, children }: { id: string; children: ReactNode 
   const t = useMessages(shellMessages);
   const project = useWorkspaceState((state) => state.projects.get(id));
   const stored = useWorkspaceState((state) => (state.unreadable.includes(id) ? 'failed' : state.status));
-  const status = useAwaitsServer() && stored === 'ready' ? 'loading' : stored;
+  const download = useDownload();
   if (project) {
     return (
       <Opened key={id} project={project}>
@@ -46,9 +47,10 @@ export function ProjectGate({ id, children }: { id: string; children: ReactNode 
       </Opened>
     );
   }
-  return (
-    <Screen title={t.projects}>
-      {status === 'loading' ? <Skeleton /> : status === 'failed' ? <LoadFailed /> : <Missing />}
-    </Screen>
-  );
+  function content() {
+    if (stored === 'failed') return <LoadFailed />;
+    if (stored === 'loading' || download === 'loading') return <Skeleton />;
+    return download === 'failed' ? <DownloadFailed /> : <Missing />;
+  }
+  return <Screen title={t.projects}>{content()}</Screen>;
 }

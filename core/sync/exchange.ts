@@ -1,38 +1,69 @@
+import { stampOf } from '../merge/stamps';
+import type { Values } from '../model/groups';
+import type { Facts, Stored } from '../model/records';
+import { withoutFutureStamps } from './future-stamps';
 import { factsOf, listWritten, mergePush, type Merged, type Written } from './merge-push';
-import type { Cursor, Delta, PushReply } from './protocol';
-import { isSound, type Received, type RecordKey } from './wire';
+import type { Cursor, Delta, Head, Overwrite, PushReply } from './protocol';
+import { isSound, pathOf, receive, type Received, type RecordKey } from './wire';
 
-/** The server's side of the app's two calls: records as they are stored, with stamps and tombstones, nothing derived. */
+/** The server's side of the app's calls: records as they are stored, with stamps and tombstones, nothing derived. */
 
-/** One project as a server keeps it, held still for the length of a call. */
+/** One project as a server keeps it. No other call writes to it meanwhile. */
 export interface ProjectHistory {
   readonly projectId: string;
   readonly cursor: Cursor;
   readonly recordCount: number;
   knows(cursor: Cursor): Promise<boolean>;
   since(version: number): Promise<Written[]>;
+  overwritesSince(version: number): Promise<Overwrite[]>;
   named(keys: readonly RecordKey[]): Promise<Written[]>;
   /** Stores a merge as the next version. */
-  save(merged: Merged): Promise<void>;
+  save(merged: Merged, overwrites: readonly Overwrite[]): Promise<void>;
+}
+
+export function headOf(project: Stored<'project'>, { version, mark }: Cursor): Head {
+  const { id, name } = project;
+  if (!project.deleted) return { id, version, mark };
+  return { id, version, mark, deleted: { name, at: stampOf(project, 'deleted')[0], erased: false } };
+}
+
+/** The fields by which a change can take another device's work out of sight. */
+export function overwrittenFields({ deleted, erased, notes }: Values): Overwrite['field'][] {
+  return [...(deleted || erased ? ['deleted' as const] : []), ...(notes === undefined ? [] : ['notes' as const])];
+}
+
+function overwritesOf(changes: readonly unknown[], items: readonly Received[], facts: Facts): Overwrite[] {
+  return items.flatMap((item, index) => {
+    if (!isSound(item) || !facts[item.table].has(item.recordId)) return [];
+    const { seen } = changes[index] as Values;
+    if (typeof seen !== 'number') return [];
+    const path = pathOf(item.table, item.recordId);
+    return overwrittenFields(item.payload).map((field) => ({ changeId: item.id, path, field, seen }));
+  });
+}
+
+async function deltaSince(history: ProjectHistory, version: number, rewound = false): Promise<Delta> {
+  const stored = listWritten(await history.since(version));
+  return { ...history.cursor, stored, overwrites: version ? await history.overwritesSince(version) : [], rewound };
 }
 
 export async function answerPull(history: ProjectHistory, since: Cursor): Promise<Delta> {
-  const rewound = !(await history.knows(since));
-  return { ...history.cursor, stored: listWritten(await history.since(rewound ? 0 : since.version)), rewound };
+  return (await history.knows(since)) ? deltaSince(history, since.version) : deltaSince(history, 0, true);
 }
 
 /** The reply is also a pull: what the device has not seen includes every record that beat one of its changes. */
 export async function answerPush(
   history: ProjectHistory,
   since: Cursor,
-  items: readonly Received[],
+  changes: readonly unknown[],
+  now: number,
 ): Promise<PushReply> {
   // The changes may build on records that a restore has lost, and would be refused for good.
-  if (!(await history.knows(since))) return { results: [], ...(await answerPull(history, since)) };
+  if (!(await history.knows(since))) return { results: [], ...(await deltaSince(history, 0, true)) };
   const { projectId, recordCount } = history;
+  const items = changes.map((change) => receive(projectId, change));
   const facts = factsOf(await history.named([{ table: 'project', recordId: projectId }, ...items.filter(isSound)]));
-  const merged = mergePush({ projectId, items, facts, recordCount });
-  if (merged.written.length) await history.save(merged);
-  const stored = listWritten(await history.since(since.version));
-  return { results: merged.results, ...history.cursor, stored, rewound: false };
+  const merged = mergePush({ projectId, items: withoutFutureStamps(items, facts, now), facts, recordCount });
+  if (merged.written.length) await history.save(merged, overwritesOf(changes, items, facts));
+  return { results: merged.results, ...(await deltaSince(history, since.version)) };
 }

@@ -8,6 +8,8 @@ export const SYNC_LIMITS = {
   recordsPerProject: 500_000,
   /** Deleted ones included. */
   projectsPerAccount: 10_000,
+  /** How far a stamp may be from the server's clock and still count as right. */
+  clockDriftMs: 10_000,
 } as const;
 
 export interface User {
@@ -68,6 +70,8 @@ export interface PendingChange {
   readonly path: string;
   readonly payload: object;
   readonly queuedAt: string;
+  /** For a change that deletes a record or replaces notes: the project's version that its user was looking at. */
+  readonly seen?: number;
 }
 
 export interface ChangeResult {
@@ -88,19 +92,34 @@ export interface Cursor {
 
 export const START: Cursor = { version: 0, mark: '' };
 
+/** Where a project stands on the server. */
 export interface Head extends Cursor {
   readonly id: string;
+  /** `at` is in ms since 1970. An erased project cannot be restored. */
+  readonly deleted?: { readonly name: string; readonly at: number; readonly erased: boolean };
 }
 
-export interface Listing {
-  readonly projects: readonly Head[];
-  readonly deleted: readonly Head[];
+/** The projects that were written since a cursor, which here counts the writes to all of an account's projects. */
+export interface Listing extends Cursor {
+  readonly heads: readonly Head[];
+  /** The server does not know the cursor, and `heads` has every project. */
+  readonly rewound: boolean;
   readonly serverTime: string;
+}
+
+/** A change that deleted a record or replaced notes. Whoever wrote there after version `seen` has been overruled unseen. */
+export interface Overwrite {
+  readonly changeId: string;
+  readonly path: string;
+  readonly field: 'deleted' | 'notes';
+  readonly seen: number;
 }
 
 /** What has been written since a cursor, as it is stored, and the cursor that this leads to. */
 export interface Delta extends Cursor {
   readonly stored: RecordLists;
+  /** Empty in a reply that holds the whole project. */
+  readonly overwrites: readonly Overwrite[];
   /** The server does not know the cursor. It has applied nothing, and `stored` is all that it has. */
   readonly rewound: boolean;
 }
@@ -121,9 +140,14 @@ export type ErrorCode =
   | 'tooManyProjects'
   | 'tooManyAttempts'
   | 'providerRefused'
+  | 'appOutdated'
+  | 'serverOutdated'
   | 'unavailable';
 
-/** The server's refusal of a whole request. Any other error means that no answer of the server's arrived. */
+/** No answer of the server's arrived: the network is down, the call timed out, or something else answered. */
+export class UnreachableError extends Error {}
+
+/** The server's refusal of a whole request. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -136,10 +160,21 @@ export class ApiError extends Error {
 
 export const noSuchProject = (): ApiError => new ApiError(404, 'notFound', 'There is no such project.');
 
+/**
+ * Throws unless both sides have the same schema. The status is none of those that version 0.1 acts on: it drops its
+ * edits on 409 and 422, and takes 404 for a restored backup.
+ */
+export function requireSameSchema(app: number, server: number): void {
+  if (app === server) return;
+  const outdated = app < server ? 'app' : 'server';
+  const message = `The app has schema ${app} and the server schema ${server}. Update the ${outdated}.`;
+  throw new ApiError(426, `${outdated}Outdated`, message);
+}
+
 /** The server as the sync loop sees it. */
 export interface Backend {
   signIn(credentials: Credentials): Promise<SignedIn>;
-  fetchProjects(token: string): Promise<Listing>;
+  fetchProjects(token: string, since: Cursor): Promise<Listing>;
   fetchProject(token: string, id: string, since: Cursor): Promise<Delta>;
   pushChanges(token: string, id: string, since: Cursor, changes: readonly PendingChange[]): Promise<PushReply>;
 }

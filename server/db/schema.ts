@@ -23,8 +23,10 @@ export interface Schema {
   /** One row, which the health check writes. */
   health: { id: number; checked_at: number };
   projects: { id: string; owner_id: string; version: number; mark: string; record_count: number };
-  /** The mark of every version that a project has had. */
-  writes: { project_id: string; version: number; mark: string };
+  /** Every version that a project has had: its mark and, as JSON, its overwrites if it has any. */
+  writes: { project_id: string; version: number; mark: string; overwrites: string | null };
+  /** Every write to any of an account's projects, numbered in the order in which they were committed. */
+  account_writes: { owner_id: string; version: number; mark: string; project_id: string };
   records: {
     project_id: string;
     kind: Table;

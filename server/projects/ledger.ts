@@ -1,12 +1,13 @@
-import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { TABLES, type Stored, type Table } from '../../core/model/records';
+import { TABLES, type Table } from '../../core/model/records';
 import type { ProjectHistory } from '../../core/sync/exchange';
 import type { Merged, Written } from '../../core/sync/merge-push';
-import { noSuchProject, START, type Cursor } from '../../core/sync/protocol';
+import { noSuchProject, START, type Cursor, type Overwrite } from '../../core/sync/protocol';
 import type { RecordKey } from '../../core/sync/wire';
 import { refuseIfOverLimit } from '../accounts/project-limit';
 import type { Database, Schema } from '../db/schema';
+import { logAccountWrite } from './listing';
+import { newMark } from './mark';
 
 /** Keeps a statement's parameters within both databases' limits. */
 const ROWS_AT_ONCE = 1000;
@@ -29,23 +30,6 @@ const rowOf = ({ table, record }: Written) => ({
 const NEW_VALUES = Object.fromEntries(
   ['parent_id', 'task_id', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)]),
 );
-
-/** An owner's projects, each with its own record. */
-export async function readHeads(db: Database, ownerId: string, id?: string) {
-  const rows = await db
-    .selectFrom('projects')
-    .innerJoin('records', (join) =>
-      join
-        .onRef('records.project_id', '=', 'projects.id')
-        .on('kind', '=', 'project')
-        .onRef('records.id', '=', 'projects.id'),
-    )
-    .select(['projects.version', 'mark', 'body'])
-    .where('owner_id', '=', ownerId)
-    .$if(id !== undefined, (query) => query.where('projects.id', '=', id!))
-    .execute();
-  return rows.map(({ version, mark, body }) => ({ version, mark, project: JSON.parse(body) as Stored<'project'> }));
-}
 
 /** One project's rows within a transaction. The only ways to get one check the owner. */
 export class Ledger implements ProjectHistory {
@@ -81,6 +65,7 @@ export class Ledger implements ProjectHistory {
       const ledger = new Ledger(trx, head);
       const result = await job(ledger);
       if (ledger.head.version === 0) await trx.deleteFrom('projects').where('id', '=', id).execute();
+      if (ledger.head.version > head.version) await logAccountWrite(trx, ownerId, id);
       return result;
     });
   }
@@ -113,6 +98,18 @@ export class Ledger implements ProjectHistory {
     return (await this.records().where('version', '>', version).execute()).map(parse);
   }
 
+  async overwritesSince(version: number): Promise<Overwrite[]> {
+    if (version >= this.head.version) return [];
+    const writes = await this.db
+      .selectFrom('writes')
+      .select('overwrites')
+      .where('project_id', '=', this.head.id)
+      .where('version', '>', version)
+      .where('overwrites', 'is not', null)
+      .execute();
+    return writes.flatMap(({ overwrites }) => JSON.parse(overwrites!));
+  }
+
   async named(keys: readonly RecordKey[]): Promise<Written[]> {
     const found: Written[][] = [];
     for (const table of TABLES) {
@@ -143,10 +140,10 @@ export class Ledger implements ProjectHistory {
     return this.named(ids.map((recordId) => ({ table: 'tasks', recordId })));
   }
 
-  async save({ written, recordCount }: Merged): Promise<void> {
+  async save({ written, recordCount }: Merged, overwrites: readonly Overwrite[] = []): Promise<void> {
     const project_id = this.head.id;
     const version = this.head.version + 1;
-    const mark = randomBytes(9).toString('base64url');
+    const mark = newMark();
     for (const chunk of inChunks(written)) {
       await this.db
         .insertInto('records')
@@ -157,7 +154,8 @@ export class Ledger implements ProjectHistory {
         .execute();
     }
     const next = { version, mark, record_count: recordCount };
-    await this.db.insertInto('writes').values({ project_id, version, mark }).execute();
+    const write = { project_id, version, mark, overwrites: overwrites.length ? JSON.stringify(overwrites) : null };
+    await this.db.insertInto('writes').values(write).execute();
     await this.db.updateTable('projects').set(next).where('id', '=', project_id).execute();
     this.head = { ...this.head, ...next };
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
+import { SCHEMA } from '@/core/model/schema';
 import { SYNC_LIMITS } from '@/core/sync/protocol';
 import { change, clientFor, newProject, newTask, signUp } from '../testing/client.mjs';
 import { onEachDatabase, serverForSuite } from '../testing/servers';
@@ -159,7 +160,7 @@ onEachDatabase((kind) => {
   test('every route checks the session and the owner', async () => {
     const { id } = await project(newTask('roof'));
     const calls = (client) => [
-      ...['', '?since=1', '?form=stored'].map((query) => client.get(`/projects/${id}${query}`)),
+      ...['', '?since=1', `?form=stored&schema=${SCHEMA}`].map((query) => client.get(`/projects/${id}${query}`)),
       client.push(id, newProject({ name: 'Mine' })),
     ];
     const nobody = clientFor(server.address, 'no-such-token');

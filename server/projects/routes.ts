@@ -2,25 +2,45 @@ import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { publicProject, timestamp } from '../../core/formats/public-records';
 import { isRecordId } from '../../core/model/rules';
+import { SCHEMA } from '../../core/model/schema';
 import { answerPull, answerPush } from '../../core/sync/exchange';
-import { noSuchProject, SYNC_LIMITS } from '../../core/sync/protocol';
+import { noSuchProject, requireSameSchema, SYNC_LIMITS, type Cursor } from '../../core/sync/protocol';
 import { receive } from '../../core/sync/wire';
 import type { Database } from '../db/schema';
 import { readInput } from '../input';
-import { Ledger, readHeads } from './ledger';
+import { Ledger } from './ledger';
+import { listSince, readHeads } from './listing';
 import { publicPull, publicPush, publicUnchanged } from './public-form';
 
+const digits = v.pipe(v.string(), v.regex(/^\d{1,9}$/), v.transform(Number));
 const querySchema = v.object({
   form: v.optional(v.picklist(['public', 'stored']), 'public'),
-  since: v.pipe(v.optional(v.string(), '0'), v.regex(/^\d{1,9}$/), v.transform(Number)),
+  since: v.optional(digits, '0'),
   mark: v.optional(v.string(), ''),
 });
-const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(999_999_999));
-const pushBody = v.object({
-  changes: v.array(v.unknown()),
-  /** Asks for the stored form. */
-  since: v.optional(v.object({ version: versionSchema, mark: v.string() })),
-});
+const count = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(999_999_999));
+const changes = v.array(v.unknown());
+const publicBody = v.object({ changes });
+const storedBody = v.object({ changes, since: count, mark: v.string() });
+/** Read before all else, which another schema may write differently. Version 0.1 of the app gives no number. */
+const schemaInQuery = v.object({ form: v.optional(v.unknown()), schema: v.optional(digits, '1') });
+const schemaInBody = v.object({ since: v.optional(v.unknown()), schema: v.optional(count) });
+
+function readQuery(query: unknown) {
+  const asked = readInput(schemaInQuery, query);
+  if (asked.form === 'stored') requireSameSchema(asked.schema, SCHEMA);
+  const { form, since: version, mark } = readInput(querySchema, query);
+  return { form, since: { version, mark } };
+}
+
+/** A push with `since` or `schema` is of the stored form. */
+function readPush(body: unknown): { changes: unknown[]; since?: Cursor } {
+  const { since, schema } = readInput(schemaInBody, body);
+  if (since === undefined && schema === undefined) return readInput(publicBody, body);
+  requireSameSchema(schema ?? 1, SCHEMA);
+  const push = readInput(storedBody, body);
+  return { changes: push.changes, since: { version: push.since, mark: push.mark } };
+}
 
 function readProjectId(params: unknown): string {
   const { id } = params as { id: string };
@@ -30,9 +50,12 @@ function readProjectId(params: unknown): string {
 }
 
 const timed = (reply: object) => ({ ...reply, serverTime: timestamp(Date.now()) });
+const inStoredForm = (reply: object) => timed({ schema: SCHEMA, ...reply });
 
 export function projectRoutes(app: FastifyInstance, db: Database): void {
-  app.get('/projects', async ({ userId }) => {
+  app.get('/projects', async ({ userId, query }) => {
+    const { form, since } = readQuery(query);
+    if (form === 'stored') return inStoredForm(await listSince(db, userId, since));
     const heads = await readHeads(db, userId);
     const live = heads.filter(({ project }) => !project.deleted);
     const deleted = heads.filter(({ project }) => project.deleted);
@@ -48,10 +71,10 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
   app.get('/projects/:id', async (request) => {
     const { userId } = request;
     const id = readProjectId(request.params);
-    const { form, since: version, mark } = readInput(querySchema, request.query);
-    const since = { version, mark };
-    if (form === 'stored') return timed(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
-    const [head] = await readHeads(db, userId, id);
+    const { form, since } = readQuery(request.query);
+    if (form === 'stored')
+      return inStoredForm(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
+    const [head] = await readHeads(db, userId, [id]);
     if (!head || head.project.deleted) throw noSuchProject();
     const reply =
       head.version === since.version
@@ -62,10 +85,10 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
 
   app.put('/projects/:id/changes', { bodyLimit: SYNC_LIMITS.bodyBytes }, async (request) => {
     const id = readProjectId(request.params);
-    const { changes, since } = readInput(pushBody, request.body);
+    const { changes, since } = readPush(request.body);
+    const write = (job: (ledger: Ledger) => Promise<object>) => Ledger.write(db, request.userId, id, job);
+    if (since) return inStoredForm(await write((ledger) => answerPush(ledger, since, changes, Date.now())));
     const items = changes.map((item) => receive(id, item));
-    const push = (ledger: Ledger): Promise<object> =>
-      since ? answerPush(ledger, since, items) : publicPush(ledger, items);
-    return timed(await Ledger.write(db, request.userId, id, push));
+    return timed(await write((ledger) => publicPush(ledger, items)));
   });
 }

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createProject, saveSettings } from '@/core/edits/project';
-import { statusOf } from '../sync/account-sync';
+import { statusOf } from '../sync/sync-state';
 import { testDevice } from '../testing/device';
 import { StandIn } from '../testing/stand-in';
 import { ANA } from '../testing/synced';
@@ -84,7 +84,7 @@ describe('when to sync', () => {
     }
     expect(backend.calls).toEqual([]);
     await pass(50);
-    expect([backend.calls, onServer()]).toEqual([['pushChanges', 'fetchProjects'], ['C']]);
+    expect([backend.calls, onServer()]).toEqual([['fetchProjects', 'pushChanges'], ['C']]);
   });
 
   test('edits that never pause are still sent', async () => {

@@ -1,8 +1,8 @@
 import { START, type Cursor } from '@/core/sync/protocol';
 
 export interface Position extends Cursor {
-  /** How often the device has found the server restored from a backup. Versions compare within one era only. */
-  readonly era: number;
+  /** How often the device has found the server restored from a backup. Versions compare only while this is the same. */
+  readonly restores: number;
 }
 
 /** The stretch of a project's history on the server that a snapshot holds. */
@@ -12,9 +12,12 @@ export interface Coverage {
   readonly position: Position;
 }
 
-export const NOWHERE: Position = { ...START, era: 0 };
+export const NOWHERE: Position = { ...START, restores: 0 };
 
-const compare = (a: Position, b: Position) => a.era - b.era || a.version - b.version;
+const compare = (a: Position, b: Position) => a.restores - b.restores || a.version - b.version;
+
+export const oldestFirst = <Item extends Coverage>(snapshots: Iterable<Item>): Item[] =>
+  [...snapshots].sort((a, b) => compare(a.position, b.position));
 
 /**
  * How far the snapshots lead without a gap. A gap, as a crash while signing out may leave, only makes the next pull
@@ -22,8 +25,8 @@ const compare = (a: Position, b: Position) => a.era - b.era || a.version - b.ver
  */
 export function furthest(from: Position, snapshots: readonly Coverage[]): Position {
   let reached = from;
-  for (const { since, position } of [...snapshots].sort((a, b) => compare(a.position, b.position))) {
-    const joins = since === 0 || (position.era === reached.era && since <= reached.version);
+  for (const { since, position } of oldestFirst(snapshots)) {
+    const joins = since === 0 || (position.restores === reached.restores && since <= reached.version);
     if (joins && compare(position, reached) > 0) reached = position;
   }
   return reached;

@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/platform/storage.types';
 
-/** The version of everything that the app keeps on a device. */
-export const STORAGE_FORMAT = 1;
+/** The version of everything that the app keeps on a device. It rises with the schema too. */
+export const STORAGE_FORMAT = 2;
 
 /** Android cannot read back a value over 2 MB, and a character takes up to three bytes. */
 const LONGEST_VALUE = 600_000;

@@ -1,19 +1,27 @@
 import type { EditContext } from '@/core/edits/draft';
-import { applyRecords, listRecords } from '@/core/merge/facts';
-import { NO_FACTS, TABLES, type Facts, type RecordLists } from '@/core/model/records';
+import { applyRecords } from '@/core/merge/facts';
+import { NO_FACTS, type Facts } from '@/core/model/records';
+import { SCHEMA } from '@/core/model/schema';
 import type { KeyValueStore } from '@/platform/storage.types';
-import { packAction, unpackAction, type Action, type StoredAction } from './actions';
-import { furthest, NOWHERE, type Coverage, type Position } from './coverage';
+import { packAction, revised, unpackAction, type Action, type Revisions, type StoredAction } from './actions';
+import { furthest, NOWHERE, type Position } from './coverage';
 import { documentKey, readDocument, removeDocuments, writeDocument } from './documents';
+import {
+  dueForFolding,
+  fold,
+  joinOwnEdits,
+  readSnapshot,
+  wholeSnapshot,
+  type OwnEdits,
+  type Snapshot,
+  type StoredSnapshot,
+} from './snapshots';
 
-interface Snapshot extends Coverage {
-  records: RecordLists;
-}
+/** What the server has sent. */
+export type Arrival = Omit<Snapshot, 'schema'>;
 
-/** Past this many partial snapshots, they are replaced by a whole one. */
-const MOST_SNAPSHOTS = 32;
-/** So they are once they hold the project three times over, and this many records more. */
-const SPARE_RECORDS = 1000;
+type Kind = 'snapshot' | 'queue' | 'revisions';
+
 /** Shards without a head may still be another tab's write in progress, until they are this old. */
 const ABANDONED_AFTER_MS = 3_600_000;
 const TIME_DIGITS = 15;
@@ -25,8 +33,9 @@ export class DamagedSnapshotError extends Error {
   }
 }
 
-const countFacts = (facts: Facts) => TABLES.reduce((sum, table) => sum + facts[table].size, 0);
-const countRecords = (lists: RecordLists) => TABLES.reduce((sum, table) => sum + (lists[table]?.length ?? 0), 0);
+const isCurrent = (snapshot: Snapshot) => snapshot.schema === SCHEMA;
+const join = (facts: Facts, snapshots: readonly Snapshot[]) =>
+  snapshots.reduce((joined, { records }) => applyRecords(joined, records), facts);
 
 /**
  * One project on the device: snapshots of the server's records, plus the queue of actions on top of them.
@@ -41,8 +50,11 @@ export class Journal {
   queue: readonly Action[] = [];
   /** The base holds all that the server had at this point. */
   position: Position = NOWHERE;
-  /** How many records each stored snapshot holds, by key. */
-  private snapshots = new Map<string, number>();
+  ownEdits: OwnEdits = {};
+  /** The base was upgraded here from an older schema. The server's upgrade counts, so the next arrival must be whole. */
+  isProvisional = false;
+  private snapshots = new Map<string, Snapshot>();
+  private revisions = new Map<string, Revisions>();
   private lastJob: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -51,12 +63,15 @@ export class Journal {
     private readonly context: EditContext,
   ) {}
 
-  /** Catches up with the storage, and says whether anything was new. A failed read changes nothing. */
-  read(): Promise<boolean> {
+  /**
+   * Catches up with the storage, and says whether anything was new. A failed read changes nothing. Pass the project's
+   * keys if they are at hand: on a phone, listing them reads the keys of all projects.
+   */
+  read(listed?: readonly string[]): Promise<boolean> {
     return this.inTurn(async () => {
       // A document may vanish between the listing and its read, when another tab has covered it with a new one.
-      for (let missing: string | undefined; ;) {
-        const stored = await this.storage.keys(this.prefix);
+      for (let missing: string | undefined; ; listed = undefined) {
+        const stored = listed ?? (await this.storage.keys(this.prefix));
         const result = await this.readListed(stored.filter((key) => key === documentKey(key)).sort());
         if (typeof result === 'boolean') return result;
         if (result === missing) throw this.damageOf(missing);
@@ -66,9 +81,9 @@ export class Journal {
   }
 
   /** `read`, for when the server's whole copy is at hand: damaged snapshots make way for it. */
-  async readPastDamage(): Promise<void> {
+  async readPastDamage(listed?: readonly string[]): Promise<void> {
     try {
-      await this.read();
+      await this.read(listed);
     } catch (error) {
       if (!(error instanceof DamagedSnapshotError)) throw error;
       await removeDocuments(this.storage, this.prefix, [error.key]);
@@ -83,24 +98,41 @@ export class Journal {
     });
   }
 
-  /** Adds what the server has sent to the base. If it tells nothing new, nothing is written. */
-  absorb(records: RecordLists, coverage: Coverage): Promise<void> {
+  /** Gives queued actions new stamps, all in one write. */
+  revise(revisions: Revisions): Promise<void> {
     return this.inTurn(async () => {
-      const base = applyRecords(this.base, records);
-      const position = furthest(this.position, [coverage]);
-      if (base === this.base && position === this.position) return;
-      const held = [...this.snapshots.values()].reduce((sum, size) => sum + size, 0);
-      const crowded = this.snapshots.size >= MOST_SNAPSHOTS || held > 3 * countFacts(base) + SPARE_RECORDS;
-      const replaced = crowded ? [...this.snapshots.keys()] : [];
-      const snapshot: Snapshot = crowded
-        ? { records: listRecords(base), since: 0, position }
-        : { records, ...coverage };
-      const key = this.keyFor('snapshot', this.context.now(), this.context.newId());
+      const key = this.newKey('revisions');
+      await writeDocument(this.storage, key, revisions);
+      this.revisions.set(key, revisions);
+      this.queue = this.queue.map((action) => revised(action, revisions));
+    });
+  }
+
+  /** Adds what the server has sent to the base. If it tells nothing new, nothing is written. */
+  absorb(arrival: Arrival): Promise<void> {
+    return this.inTurn(async () => {
+      const { isProvisional } = this;
+      const base = applyRecords(isProvisional ? NO_FACTS : this.base, arrival.records);
+      const position = furthest(isProvisional ? NOWHERE : this.position, [arrival]);
+      if (base === this.base && position === this.position && !arrival.ownEdits) return;
+      const ownEdits = arrival.ownEdits ? { ...this.ownEdits, ...arrival.ownEdits } : this.ownEdits;
+
+      const arrived = { ...arrival, schema: SCHEMA };
+      const all = [...this.snapshots.values(), arrived];
+      const folded = all.every(isCurrent) ? dueForFolding(all, base) : all;
+      const isWhole = folded.length === all.length;
+      const snapshot = isWhole
+        ? wholeSnapshot(base, position, ownEdits)
+        : folded.length
+          ? fold([...new Set([...folded, arrived])], base)
+          : arrived;
+      const key = this.newKey('snapshot');
       await writeDocument(this.storage, key, snapshot);
-      this.base = base;
-      this.position = position;
-      this.snapshots = new Map(crowded ? [] : this.snapshots).set(key, countRecords(snapshot.records));
+      Object.assign(this, { base, position, ownEdits, isProvisional: false });
+      const replaced = [...this.snapshots].filter(([, old]) => folded.includes(old)).map(([its]) => its);
+      this.snapshots.set(key, snapshot);
       await removeDocuments(this.storage, this.prefix, replaced);
+      for (const its of replaced) this.snapshots.delete(its);
     });
   }
 
@@ -110,6 +142,9 @@ export class Journal {
       const keys = new Set(actions.map((action) => this.actionKey(action)));
       await removeDocuments(this.storage, this.prefix, [...keys]);
       this.queue = this.queue.filter((action) => !keys.has(this.actionKey(action)));
+      if (this.queue.length) return;
+      await removeDocuments(this.storage, this.prefix, [...this.revisions.keys()]);
+      this.revisions.clear();
     });
   }
 
@@ -117,16 +152,17 @@ export class Journal {
   discardIfSent(): Promise<void> {
     return this.inTurn(async () => {
       if (this.queue.length) return;
-      await removeDocuments(this.storage, this.prefix, [...this.snapshots.keys(), `${this.prefix}prefs`]);
+      const keys = [...this.snapshots.keys(), ...this.revisions.keys(), `${this.prefix}prefs`];
+      await removeDocuments(this.storage, this.prefix, keys);
     });
   }
 
   /** Removes the shards that a crash left without a head. */
-  sweep(): Promise<void> {
+  sweep(listed: readonly string[]): Promise<void> {
     return this.inTurn(async () => {
-      const stored = new Set(await this.storage.keys(this.prefix));
+      const stored = new Set(listed);
       const writtenAt = (key: string) => parseInt(key.slice(key.lastIndexOf('/') + 1), 10);
-      const abandoned = [...stored].filter(
+      const abandoned = listed.filter(
         (key) => !stored.has(documentKey(key)) && writtenAt(key) < this.context.now() - ABANDONED_AFTER_MS,
       );
       if (abandoned.length) await this.storage.remove(abandoned);
@@ -135,46 +171,74 @@ export class Journal {
 
   /** Gives the key of a document that has vanished, or else whether anything was new. */
   private async readListed(keys: readonly string[]): Promise<string | boolean> {
-    const known = new Map(this.queue.map((action) => [this.actionKey(action), action]));
-    const snapshotKeys = keys.filter((key) => this.isSnapshot(key));
-    const actionKeys = keys.filter((key) => key.startsWith(`${this.prefix}queue/`));
-    const unread = [...snapshotKeys, ...actionKeys].filter((key) => !this.snapshots.has(key) && !known.has(key));
+    const [snapshots, actions, revisions] = await Promise.all([
+      this.readKind('snapshot', keys, this.snapshots, (body: StoredSnapshot) => readSnapshot(body)),
+      this.readKind(
+        'queue',
+        keys,
+        new Map(this.queue.map((action) => [this.actionKey(action), action])),
+        (body: StoredAction) => unpackAction(body),
+      ),
+      this.readKind('revisions', keys, this.revisions, (body: Revisions) => body),
+    ]);
+    const vanished = snapshots.vanished ?? actions.vanished ?? revisions.vanished;
+    if (vanished) return vanished;
+
+    const queue = [...actions.all.values()];
+    const changed =
+      [snapshots, actions, revisions].some(({ added }) => added.length) || queue.length !== this.queue.length;
+    if (snapshots.added.length) this.takeSnapshots([...snapshots.all.values()], snapshots.added);
+    this.snapshots = snapshots.all;
+    this.revisions = revisions.all;
+    const latest: Revisions = Object.assign({}, ...revisions.all.values());
+    this.queue = queue.map((action) => revised(action, latest));
+    return changed;
+  }
+
+  /** Snapshots of an older schema count only until there is one of the current, which was whole when it was written. */
+  private takeSnapshots(all: readonly Snapshot[], added: readonly Snapshot[]): void {
+    const wasProvisional = this.isProvisional;
+    this.isProvisional = !all.some(isCurrent);
+    const counted = this.isProvisional ? all : added.filter(isCurrent);
+    this.base = join(wasProvisional ? NO_FACTS : this.base, counted);
+    this.position = furthest(wasProvisional ? NOWHERE : this.position, counted);
+    this.ownEdits = joinOwnEdits(all);
+  }
+
+  /** The listed documents of one kind by key. Only those that are not `known` are read. */
+  private async readKind<Body, Item>(
+    kind: Kind,
+    keys: readonly string[],
+    known: ReadonlyMap<string, Item>,
+    unpack: (body: Body) => Item,
+  ) {
+    const listed = keys.filter((key) => key.startsWith(`${this.prefix}${kind}/`));
+    const unread = listed.filter((key) => !known.has(key));
     const bodies = await Promise.all(
       unread.map((key) =>
-        readDocument<Snapshot | StoredAction>(this.storage, key).catch((error) => {
+        readDocument<Body>(this.storage, key).catch((error) => {
           throw error instanceof SyntaxError ? this.damageOf(key) : error;
         }),
       ),
     );
-    if (bodies.includes(undefined)) return unread[bodies.indexOf(undefined)]!;
-
-    let { base } = this;
-    const added: Snapshot[] = [];
-    for (const [index, body] of bodies.entries()) {
-      if ('records' in body!) {
-        base = applyRecords(base, body.records);
-        added.push(body);
-        this.snapshots.set(unread[index]!, countRecords(body.records));
-      } else known.set(unread[index]!, unpackAction(body!));
-    }
-    const changed = unread.length > 0 || actionKeys.length !== this.queue.length;
-    this.base = base;
-    this.position = furthest(this.position, added);
-    this.snapshots = new Map(snapshotKeys.map((key) => [key, this.snapshots.get(key)!]));
-    this.queue = actionKeys.map((key) => known.get(key)!);
-    return changed;
-  }
-
-  private isSnapshot(key: string): boolean {
-    return key.startsWith(`${this.prefix}snapshot/`);
+    const read = new Map(bodies.flatMap((body, index) => (body ? [[unread[index]!, unpack(body)] as const] : [])));
+    return {
+      all: new Map(listed.map((key) => [key, known.get(key) ?? read.get(key)!])),
+      added: [...read.values()],
+      vanished: unread.find((key) => !read.has(key)),
+    };
   }
 
   private damageOf(key: string): Error {
-    return this.isSnapshot(key) ? new DamagedSnapshotError(key) : new Error(`${key} is damaged.`);
+    return key.startsWith(`${this.prefix}snapshot/`) ? new DamagedSnapshotError(key) : new Error(`${key} is damaged.`);
   }
 
-  private keyFor(kind: 'snapshot' | 'queue', time: number, id: string): string {
+  private keyFor(kind: Kind, time: number, id: string): string {
     return `${this.prefix}${kind}/${String(time).padStart(TIME_DIGITS, '0')}-${id}`;
+  }
+
+  private newKey(kind: Kind): string {
+    return this.keyFor(kind, this.context.now(), this.context.newId());
   }
 
   private actionKey({ queuedAt, id }: Action): string {

@@ -21,7 +21,7 @@ test('what a device stored in format 1 opens, and its queue is sent', async () =
   ];
   expect(app.project.plan.tasks).toMatchObject(tasks);
   expect(app.project.state.getState().prefs.compact).toBe(true);
-  expect(app.project.journal.position).toMatchObject({ version: 3, era: 1 });
+  expect(app.project.journal.position).toMatchObject({ version: 3, restores: 1 });
   expect(app.workspace.clock.now() - app.device.now()).toBe(-60_000);
   expect(app.sync.notices.state.getState().notices).toMatchObject([{ kind: 'deleted', subjects: [{ name: 'Door' }] }]);
   await app.round();
@@ -31,7 +31,7 @@ test('what a device stored in format 1 opens, and its queue is sent', async () =
 });
 
 test('a project in a newer format is neither opened nor touched', async () => {
-  const newer = ([key, text]) => [key, key.includes('/queue/') ? text.replace('"format":1', '"format":2') : text];
+  const newer = ([key, text]) => [key, key.includes('/queue/') ? text.replace('"format":1', '"format":99') : text];
   const values = Object.fromEntries(Object.entries(sample.values).map(newer));
   const { app } = await open({ ...sample, values });
   await app.round();

@@ -1,8 +1,11 @@
 import * as v from 'valibot';
 import { LOCALES, TABLES, type Locale } from '@/core/model/records';
+import { SCHEMA } from '@/core/model/schema';
 import type { Country, Holiday } from '@/core/sync/holidays';
 import {
   ApiError,
+  requireSameSchema,
+  UnreachableError,
   type AccountStanding,
   type Backend,
   type Credentials,
@@ -27,8 +30,20 @@ const user = v.object({
   email: v.nullable(v.string()),
 });
 const cursor = { version: v.number(), mark: v.string() };
-const heads = v.array(v.object({ id: v.string(), ...cursor }));
-const stored = v.record(v.picklist(TABLES), v.custom(Array.isArray));
+const head = v.object({
+  id: v.string(),
+  ...cursor,
+  deleted: v.optional(v.object({ name: v.string(), at: v.number(), erased: v.boolean() })),
+});
+const delta = {
+  ...cursor,
+  stored: v.record(v.picklist(TABLES), v.custom(Array.isArray)),
+  overwrites: v.custom(Array.isArray),
+  rewound: v.boolean(),
+};
+const withSchema = v.object({ schema: v.number() });
+/** Every reply about projects has it. */
+const withTime = v.object({ serverTime: v.string() });
 const results = (...statuses: number[]) => v.array(v.object({ id: v.unknown(), status: v.picklist(statuses) }));
 const provider = v.object({
   id: v.string(),
@@ -46,19 +61,16 @@ const REPLIES = {
   standing: v.object({ standing: v.picklist(['active', 'deleted', 'unknown']) }),
   countries: v.object({ countries: v.array(v.object({ ...region.entries, regions: v.array(region) })) }),
   holidays: v.object({ holidays: v.array(v.object({ name: v.string(), from: v.string(), to: v.string() })) }),
-  listing: v.object({ projects: heads, deleted: heads, serverTime: v.string() }),
-  delta: v.object({ ...cursor, stored, rewound: v.boolean() }),
+  listing: v.object({ ...cursor, heads: v.array(head), rewound: v.boolean(), serverTime: v.string() }),
+  delta: v.object(delta),
   // A change counts as taken only together with the records that cover it. Refusals need none.
-  push: v.union([
-    v.object({ ...cursor, stored, rewound: v.boolean(), results: results(200, 409, 422) }),
-    v.object({ results: results(409, 422) }),
-  ]),
+  push: v.union([v.object({ ...delta, results: results(200, 409, 422) }), v.object({ results: results(409, 422) })]),
   error: v.object({ error: v.string(), message: v.string() }),
 };
 
 const FIRST_TIMEOUT_MS = 10_000;
 const LONGEST_TIMEOUT_MS = 320_000;
-const DEAD_LINE_TIMEOUT_MS = 40_000;
+const NO_CONNECTION_TIMEOUT_MS = 40_000;
 
 interface Call {
   token?: string;
@@ -67,11 +79,12 @@ interface Call {
 }
 
 const projectPath = (id: string) => `/projects/${encodeURIComponent(id)}`;
-const sinceQuery = ({ version, mark }: Cursor) => `?form=stored&since=${version}&mark=${encodeURIComponent(mark)}`;
+const sinceQuery = ({ version, mark }: Cursor) =>
+  `?form=stored&schema=${SCHEMA}&since=${version}&mark=${encodeURIComponent(mark)}`;
 
 /** The real server. */
 export class HttpBackend implements Backend {
-  /** By path, for the calls that last timed out: a large project on a slow line gets twice as long each time. */
+  /** By path, for the calls that last timed out: a large project on a slow connection gets twice as long each time. */
   private readonly timeouts = new Map<string, number>();
 
   constructor(readonly address: string) {}
@@ -128,12 +141,12 @@ export class HttpBackend implements Backend {
     return (await this.call('GET', '/holidays', REPLIES.holidays, { token, query })).holidays;
   }
 
-  async fetchProjects(token: string): Promise<Listing> {
+  async fetchProjects(token: string, since: Cursor): Promise<Listing> {
     try {
-      return await this.call('GET', '/projects', REPLIES.listing, { token });
+      return await this.call('GET', '/projects', REPLIES.listing, { token, query: sinceQuery(since) });
     } catch (error) {
-      // This call is small, so the line is dead rather than slow. A long wait would only hide that it is back.
-      this.timeouts.forEach((timeout, path) => this.timeouts.set(path, Math.min(timeout, DEAD_LINE_TIMEOUT_MS)));
+      // This call is small, so the connection is dead rather than slow. A long wait would only hide that it is back.
+      this.timeouts.forEach((timeout, path) => this.timeouts.set(path, Math.min(timeout, NO_CONNECTION_TIMEOUT_MS)));
       throw error;
     }
   }
@@ -148,12 +161,11 @@ export class HttpBackend implements Backend {
     { version, mark }: Cursor,
     changes: readonly PendingChange[],
   ): Promise<PushReply> {
-    const since = { version, mark };
-    const reply = await this.call('PUT', `${projectPath(id)}/changes`, REPLIES.push, {
-      token,
-      body: { changes, since },
-    });
-    return { ...since, stored: {}, rewound: false, ...reply } as PushReply;
+    // Version 0.1 of the server would ignore `schema`, and take the changes less the fields that it does not know.
+    // It refuses the whole push if `since` is a number.
+    const body = { schema: SCHEMA, since: version, mark, changes };
+    const reply = await this.call('PUT', `${projectPath(id)}/changes`, REPLIES.push, { token, body });
+    return { version, mark, stored: {}, overwrites: [], rewound: false, ...reply } as PushReply;
   }
 
   private async call<Reply>(
@@ -162,7 +174,21 @@ export class HttpBackend implements Backend {
     shape: v.GenericSchema<unknown, Reply>,
     call: Call,
   ): Promise<Reply> {
-    const { token, query = '', body } = call;
+    const { ok, status, reply } = await this.request(method, path, call);
+    if (!ok) {
+      const { error, message } = v.is(REPLIES.error, reply) ? reply : { error: undefined, message: `HTTP ${status}` };
+      throw new ApiError(status, error as ErrorCode | undefined, message);
+    }
+    if (v.is(withSchema, reply)) requireSameSchema(SCHEMA, reply.schema);
+    const parsed = v.safeParse(shape, reply, { abortEarly: true });
+    if (parsed.success) return parsed.output;
+    if (!v.is(withTime, reply)) throw new UnreachableError(`Something other than the server answered ${path}.`);
+    // Version 0.1 of the server gives no schema.
+    if (!('schema' in reply)) requireSameSchema(SCHEMA, 1);
+    throw new Error(`The reply to ${path} has an unknown form at ${v.getDotPath(parsed.issues[0]) ?? 'its top'}.`);
+  }
+
+  private async request(method: string, path: string, { token, query = '', body }: Call) {
     const timeout = this.timeouts.get(path) ?? FIRST_TIMEOUT_MS;
     const abort = new AbortController();
     const timer = setTimeout(() => {
@@ -182,13 +208,9 @@ export class HttpBackend implements Backend {
       });
       const reply: unknown = await response.json().catch(() => undefined);
       if (!abort.signal.aborted) this.timeouts.delete(path);
-      if (response.ok) return v.parse(shape, reply);
-      const refusal = v.is(REPLIES.error, reply) ? reply : undefined;
-      throw new ApiError(
-        response.status,
-        refusal?.error as ErrorCode | undefined,
-        refusal?.message ?? response.statusText,
-      );
+      return { ok: response.ok, status: response.status, reply };
+    } catch (cause) {
+      throw new UnreachableError(`No answer to ${path}.`, { cause });
     } finally {
       clearTimeout(timer);
     }

@@ -1,4 +1,5 @@
 import type { AccountSync } from './account-sync';
+import { isCutOff } from './sync-state';
 
 /** Sending waits until the user has paused this long, so that it never competes with drawing an edit. */
 const QUIET_MS = 300;
@@ -16,7 +17,10 @@ export interface LoopEvents {
   onReached(): void;
 }
 
-/** Decides when to sync: soon after an edit, every few seconds while visible, and with capped back-off on failure. */
+/**
+ * Decides when to sync: soon after an edit, every few seconds while visible, and with capped back-off on failure.
+ * Android stops timers in the background, so there nothing that is to be sent waits for one.
+ */
 export class SyncLoop {
   private timer?: ReturnType<typeof setTimeout>;
   private quietTimer?: ReturnType<typeof setTimeout>;
@@ -31,20 +35,16 @@ export class SyncLoop {
     private readonly events: LoopEvents,
   ) {}
 
-  /** Syncs now or, during a round, right after it. */
+  /** Syncs now or, during a round, right after it. Call it as the app enters or leaves the foreground. */
   wake(): void {
     this.failures = 0;
-    void this.run();
+    this.sendNow();
   }
 
   noteEdit(): void {
     clearTimeout(this.quietTimer);
-    this.quietTimer = setTimeout(() => {
-      this.quietTimer = undefined;
-      this.sync.publish();
-      this.onQuiet?.();
-      void this.run();
-    }, QUIET_MS);
+    if (this.events.isVisible()) this.quietTimer = setTimeout(() => this.sendNow(), QUIET_MS);
+    else this.sendNow();
   }
 
   stop(): void {
@@ -52,6 +52,14 @@ export class SyncLoop {
     clearTimeout(this.timer);
     clearTimeout(this.quietTimer);
     this.sync.close();
+  }
+
+  private sendNow(): void {
+    clearTimeout(this.quietTimer);
+    this.quietTimer = undefined;
+    this.sync.publish();
+    this.onQuiet?.();
+    void this.run();
   }
 
   private readonly quiet = async (): Promise<void> => {
@@ -72,15 +80,12 @@ export class SyncLoop {
     const worked = await this.sync.round(this.quiet).catch(() => undefined);
     this.running = false;
     if (this.stopped) return;
-    if (worked === undefined) {
-      this.sync.publish({ offline: true });
-      return this.events.onUnauthorized();
-    }
-    const { offline, waiting } = this.sync.state.getState();
-    if (!offline) this.events.onReached();
+    if (worked === undefined) return this.events.onUnauthorized();
+    const state = this.sync.state.getState();
+    if (!isCutOff(state)) this.events.onReached();
     if (this.again) return this.run();
     this.failures = worked ? 0 : this.failures + 1;
     const delay = worked ? POLL_MS : Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS);
-    if (this.events.isVisible() || waiting.length > 0) this.timer = setTimeout(() => void this.run(), delay);
+    if (this.events.isVisible() || state.waiting.length > 0) this.timer = setTimeout(() => void this.run(), delay);
   }
 }

@@ -1,79 +1,71 @@
 import { createStore } from 'zustand/vanilla';
-import type { Change } from '@/core/model/changes';
+import type { EditContext } from '@/core/edits/draft';
 import type { Values } from '@/core/model/groups';
-import type { Facts, Stored } from '@/core/model/records';
+import type { Facts } from '@/core/model/records';
 import { pathOf, type RecordKey } from '@/core/sync/wire';
 import type { KeyValueStore } from '@/platform/storage.types';
-import type { Action } from '../storage/actions';
 import { documentKey, readDocument, removeDocuments, writeDocument } from '../storage/documents';
-import type { Outgoing } from './outbox';
 
 export interface Subject extends RecordKey {
   readonly name: string;
 }
 
-/** What became of some edits, which the user has to be told. */
-export interface Notice {
-  /** The same for a batch that is sent again. */
-  readonly id: string;
-  readonly projectId: string;
-  /** The server refused the edits; or it took them, but another device had deleted their records. */
-  readonly kind: 'refused' | 'deleted';
-  readonly subjects: readonly Subject[];
-}
+/** What became of some of the user's work. */
+export type Finding = { readonly subjects: readonly Subject[] } & (
+  | {
+      /** The server refused the edits; or it took them, but another device has deleted their records. */
+      readonly kind: 'refused' | 'deleted';
+    }
+  | {
+      /** Another device has replaced one task's notes without having seen this text. */
+      readonly kind: 'notes';
+      readonly text: string;
+    }
+);
+
+export type Notice = Finding & { readonly id: string; readonly projectId: string };
 
 export function subjectOf(facts: Facts, { table, recordId }: RecordKey): Subject {
   const record = facts[table].get(recordId) as Values | undefined;
   return { table, recordId, name: String(record?.name ?? record?.text ?? '') };
 }
 
-/** The edit that brings deleted records back, with all that was written on their tombstones. */
-export const restoring = (keys: readonly RecordKey[]): Change[] =>
-  keys.map(({ table, recordId }) => ({ table, recordId, fields: { deleted: false } }));
+const pathOfKey = ({ table, recordId }: RecordKey) => pathOf(table, recordId);
 
 export const distinct = <Key extends RecordKey>(keys: readonly Key[]): Key[] => [
-  ...new Map(keys.map((key) => [pathOf(key.table, key.recordId), key])).values(),
+  ...new Map(keys.map((key) => [pathOfKey(key), key])).values(),
 ];
 
-/** The tombstones of other devices that hide the edits: of their records, of a to-do's task, or of the project. */
-export function deletedElsewhere(base: Facts, projectId: string, edits: readonly Outgoing[], own: readonly Action[]) {
-  const isOwn = (changeId: string) => own.some(({ id }) => changeId.startsWith(`${id}.`));
-  const hides = ({ table, recordId }: RecordKey) => {
-    const record: Stored | undefined = base[table].get(recordId);
-    return record?.deleted && !isOwn(record.stamps.deleted?.[1] ?? '');
-  };
-  const holders = edits
-    .filter(({ action, change }) => !action.resent && !change.fields.deleted)
-    .flatMap(({ change: { table, recordId } }): RecordKey[] => [
-      { table: 'project', recordId: projectId },
-      { table, recordId },
-      ...(table === 'todos' ? [{ table: 'tasks' as const, recordId: base.todos.get(recordId)?.taskId ?? '' }] : []),
-    ]);
-  return distinct(holders.filter(hides));
-}
+const textOf = (finding: Finding) => (finding.kind === 'notes' ? finding.text : undefined);
 
 /** An account's notices. They are stored until dismissed, so that closing the app does not swallow one. */
 export class Notices {
   readonly state = createStore<{ notices: readonly Notice[] }>(() => ({ notices: [] }));
 
   constructor(
-    private readonly storage: KeyValueStore,
+    private readonly device: EditContext & { storage: KeyValueStore },
     private readonly prefix: string,
   ) {}
 
   async load(): Promise<void> {
-    const keys = (await this.storage.keys(this.prefix)).filter((key) => key === documentKey(key)).sort();
-    const notices = await Promise.all(keys.map((key) => readDocument<Notice>(this.storage, key)));
+    const { storage } = this.device;
+    const keys = (await storage.keys(this.prefix)).filter((key) => key === documentKey(key)).sort();
+    const notices = await Promise.all(keys.map((key) => readDocument<Notice>(storage, key)));
     this.state.setState({ notices: notices.filter((notice) => notice !== undefined) });
   }
 
-  concern(projectId: string): boolean {
-    return this.state.getState().notices.some((notice) => notice.projectId === projectId);
+  about(projectId: string): Notice[] {
+    return this.state.getState().notices.filter((notice) => notice.projectId === projectId);
   }
 
-  async add(notice: Notice): Promise<void> {
-    if (this.state.getState().notices.some(({ id }) => id === notice.id)) return;
-    await writeDocument(this.storage, this.prefix + notice.id, notice);
+  /** Leaves out what the user is being told already, as when a batch is sent again. */
+  async add(projectId: string, finding: Finding): Promise<void> {
+    const alike = this.about(projectId).filter((one) => one.kind === finding.kind && textOf(one) === textOf(finding));
+    const told = new Set(alike.flatMap(({ subjects }) => subjects.map(pathOfKey)));
+    const subjects = finding.subjects.filter((subject) => !told.has(pathOfKey(subject)));
+    if (subjects.length === 0) return;
+    const notice = { ...finding, subjects, projectId, id: `${this.device.now()}-${this.device.newId()}` };
+    await writeDocument(this.device.storage, this.prefix + notice.id, notice);
     this.state.setState(({ notices }) => ({ notices: [...notices, notice] }));
   }
 
@@ -81,6 +73,6 @@ export class Notices {
   async dismiss(dismissed: readonly Notice[]): Promise<void> {
     this.state.setState(({ notices }) => ({ notices: notices.filter((notice) => !dismissed.includes(notice)) }));
     const keys = dismissed.map(({ id }) => this.prefix + id);
-    await removeDocuments(this.storage, this.prefix, keys).catch(() => {});
+    await removeDocuments(this.device.storage, this.prefix, keys).catch(() => {});
   }
 }

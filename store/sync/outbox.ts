@@ -1,4 +1,5 @@
 import type { StampedChange } from '@/core/model/changes';
+import type { ChangeResult } from '@/core/sync/protocol';
 import type { Action } from '../storage/actions';
 
 export interface Outgoing {
@@ -7,7 +8,7 @@ export interface Outgoing {
 }
 
 const MOST_CHANGES = 500;
-/** Of notes, the only long field. With the count above, a request stays well under a proxy's usual 1 MB. */
+/** Of notes, the only long text. With the count above, a request stays well under a proxy's usual 1 MB. */
 const MOST_CHARACTERS = 100_000;
 
 /**
@@ -15,6 +16,8 @@ const MOST_CHARACTERS = 100_000;
  * changes are answered. How far it has got is not stored: after a crash it is sent again, which changes nothing.
  */
 export class Outbox {
+  /** Since actions were last taken off the queue. */
+  answers: { taken: Outgoing[]; refused: Outgoing[] } = { taken: [], refused: [] };
   private readonly answered = new Map<string, number>();
   private readonly refused = new Set<string>();
   private limit = MOST_CHANGES;
@@ -38,15 +41,23 @@ export class Outbox {
     this.limit = Math.ceil(batch.length / 2);
   }
 
-  noteAnswers(batch: readonly Outgoing[], refused: readonly Outgoing[]): void {
-    for (const { action } of batch) this.answered.set(action.id, (this.answered.get(action.id) ?? 0) + 1);
-    for (const { action } of refused) this.refused.add(action.id);
+  noteAnswers(batch: readonly Outgoing[], results: readonly ChangeResult[]): void {
+    batch.forEach((outgoing, index) => {
+      const { id } = outgoing.action;
+      const isTaken = results[index]!.status === 200;
+      this.answered.set(id, (this.answered.get(id) ?? 0) + 1);
+      this.answers[isTaken ? 'taken' : 'refused'].push(outgoing);
+      if (!isTaken) this.refused.add(id);
+    });
     this.limit = Math.min(MOST_CHANGES, this.limit * 2);
   }
 
-  finished(queue: readonly Action[]): { actions: Action[]; someRefused: boolean } {
-    const actions = queue.filter(({ id, changes }) => (this.answered.get(id) ?? 0) >= changes.length);
-    return { actions, someRefused: actions.some(({ id }) => this.refused.has(id)) };
+  finished(queue: readonly Action[]): Action[] {
+    return queue.filter(({ id, changes }) => (this.answered.get(id) ?? 0) >= changes.length);
+  }
+
+  someRefused(actions: readonly Action[]): boolean {
+    return actions.some(({ id }) => this.refused.has(id));
   }
 
   forget(actions: readonly Action[]): void {
@@ -54,5 +65,13 @@ export class Outbox {
       this.answered.delete(id);
       this.refused.delete(id);
     }
+    this.answers = { taken: [], refused: [] };
+  }
+
+  /** For a restored server, which may have lost the batches that it answered. */
+  startOver(): void {
+    this.answered.clear();
+    this.refused.clear();
+    this.answers = { taken: [], refused: [] };
   }
 }

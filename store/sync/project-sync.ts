@@ -1,95 +1,131 @@
 import { applyRecords } from '@/core/merge/facts';
-import { NO_FACTS } from '@/core/model/records';
+import { NO_FACTS, TABLES, type Stored } from '@/core/model/records';
+import { overwrittenFields } from '@/core/sync/exchange';
 import { missingChanges } from '@/core/sync/missing-changes';
 import { ApiError, START, type Cursor, type Delta, type PendingChange, type PushReply } from '@/core/sync/protocol';
-import { toPending, type RecordKey } from '@/core/sync/wire';
+import { toPending } from '@/core/sync/wire';
 import type { ProjectStore } from '../project-store';
+import { isOld } from '../storage/actions';
 import type { Position } from '../storage/coverage';
-import { deletedElsewhere, distinct, subjectOf, type Notice, type Notices } from './notices';
+import { LostWork } from './lost-work';
+import { distinct, subjectOf, type Notices } from './notices';
 import { Outbox, type Outgoing } from './outbox';
 
-/** The calls about one project, with the session's token. */
-export interface ProjectLine {
+/** The server's calls about one project, with the session's token. */
+export interface ProjectApi {
   pull(since: Cursor): Promise<Delta>;
   push(since: Cursor, changes: readonly PendingChange[]): Promise<PushReply>;
 }
 
+const NOTHING = { stored: {}, overwrites: [] };
+
 /** A server that no longer has a project was restored from a backup that is older than it. */
 function asRewound(error: unknown, since: Cursor): PushReply {
   if (!(error instanceof ApiError && error.code === 'notFound' && since.version > 0)) throw error;
-  return { ...START, stored: {}, rewound: true, results: [] };
+  return { ...START, ...NOTHING, rewound: true, results: [] };
+}
+
+/** One delta for several that follow each other. */
+function joinDeltas(deltas: readonly Delta[]): Delta {
+  const lists = TABLES.map((table) => [table, deltas.flatMap(({ stored }): readonly Stored[] => stored[table] ?? [])]);
+  const stored = Object.fromEntries(lists.filter(([, records]) => records!.length));
+  return { ...deltas.at(-1)!, stored, overwrites: deltas.flatMap(({ overwrites }) => overwrites) };
+}
+
+function toWire({ action, change }: Outgoing, { restores }: Position): PendingChange {
+  const seen = action.seen?.restores === restores ? action.seen.version : 0;
+  return {
+    ...toPending(change, action.queuedAt),
+    ...(isOld(action) && { schema: action.schema }),
+    ...(overwrittenFields(change.fields).length > 0 && { seen }),
+  };
 }
 
 /** Keeps one project and the server in step, one request at a time. A call that rejects has lost nothing. */
 export class ProjectSync {
   private readonly outbox = new Outbox();
+  /** The replies to an action that spans several batches. They are stored as one, so that a large upload is written once. */
+  private held?: { since: Position; deltas: Delta[] };
 
   constructor(
     private readonly project: ProjectStore,
-    private readonly line: ProjectLine,
+    private readonly api: ProjectApi,
     private readonly notices: Notices,
   ) {}
 
   async pull(): Promise<void> {
-    const since = this.project.journal.position;
-    await this.take(await this.line.pull(since).catch((error) => asRewound(error, since)), since);
+    const { position: since, isProvisional } = this.project.journal;
+    const ask = (cursor: Cursor) => this.api.pull(cursor).catch((error) => asRewound(error, since));
+    const delta = await ask(since);
+    // A provisional snapshot is replaced whole. Its position only tells whether the server was restored.
+    if (isProvisional && !delta.rewound) await this.take(await ask(START), { ...since, ...START });
+    else await this.take(delta, since);
   }
 
   /** Sends the next batch of the queue, and takes the actions that are fully answered off it. */
   async push(): Promise<void> {
-    const { journal } = this.project;
-    const batch = this.outbox.next(journal.queue);
-    if (batch.length) await this.send(batch);
-    const { actions, someRefused } = this.outbox.finished(journal.queue);
-    await this.project.settle(actions, someRefused);
-    this.outbox.forget(actions);
+    const { project, outbox } = this;
+    const { position: since, queue } = project.journal;
+    // Another tab has stored newer records. The next reply starts from those.
+    if (this.held?.since !== since) this.held = { since, deltas: [] };
+    const { deltas } = this.held;
+    const batch = outbox.next(queue);
+    const reply = await this.send(batch, deltas.at(-1) ?? since);
+    if (!reply) return outbox.shrink(batch);
+    if (reply.rewound) return this.take(reply, since);
+    deltas.push(reply);
+    outbox.noteAnswers(batch, reply.results);
+    const actions = outbox.finished(queue);
+    if (actions.length === 0) return;
+
+    const { taken, refused } = outbox.answers;
+    const subjects = distinct(refused.map(({ change }) => subjectOf(project.plan.facts, change)));
+    await this.notices.add(project.id, { kind: 'refused', subjects });
+    await this.take(joinDeltas(deltas), since, taken);
+    await project.settle(actions, outbox.someRefused(actions));
+    outbox.forget(actions);
   }
 
-  private async send(batch: readonly Outgoing[]): Promise<void> {
-    const { journal } = this.project;
-    const { position: since, queue } = journal;
-    const reply = await this.ask(batch, since);
-    if (!reply) return this.outbox.shrink(batch);
-    if (reply.rewound) return this.take(reply, since);
-    if (reply.results.length !== batch.length || batch.some(({ change }, n) => reply.results[n]!.id !== change.id)) {
+  /** Undefined if several changes were refused as a whole. */
+  private async send(batch: readonly Outgoing[], since: Cursor): Promise<PushReply | undefined> {
+    const changes = batch.map((outgoing) => toWire(outgoing, this.project.journal.position));
+    const reply = await this.api.push(since, changes).catch((error): PushReply | undefined => {
+      const status = error instanceof ApiError ? error.status : 0;
+      if (batch.length > 1 && [409, 413, 422].includes(status)) return undefined;
+      if (status !== 409 && status !== 422) return asRewound(error, since);
+      return { ...since, ...NOTHING, rewound: false, results: changes.map(({ id }) => ({ id, status })) };
+    });
+    if (!reply || reply.rewound) return reply;
+    if (reply.results.length !== changes.length || changes.some(({ id }, n) => reply.results[n]!.id !== id)) {
       throw new Error('The reply does not answer the changes that were sent.');
     }
     // There is no record of the server's to keep instead, and dropping the changes would drop the whole project.
     if (reply.version === 0) throw new Error('The server refuses to create the project.');
-    await this.take(reply, since);
-
-    const refused = batch.filter((_, n) => reply.results[n]!.status !== 200);
-    const taken = batch.filter((_, n) => reply.results[n]!.status === 200);
-    await this.notify('refused', batch, distinct(refused.map(({ change }) => change)));
-    await this.notify('deleted', batch, deletedElsewhere(journal.base, this.project.id, taken, queue));
-    this.outbox.noteAnswers(batch, refused);
+    return reply;
   }
 
-  /** Undefined if several changes were refused as a whole. */
-  private async ask(batch: readonly Outgoing[], since: Position): Promise<PushReply | undefined> {
-    const changes = batch.map(({ action, change }) => toPending(change, action.queuedAt));
-    try {
-      return await this.line.push(since, changes);
-    } catch (error) {
-      const status = error instanceof ApiError ? error.status : 0;
-      if (batch.length > 1 && [409, 413, 422].includes(status)) return undefined;
-      if (status !== 409 && status !== 422) return asRewound(error, since);
-      return { ...since, stored: {}, rewound: false, results: [{ id: changes[0]!.id, status }] };
-    }
-  }
-
-  private async take({ stored, version, mark, rewound }: Delta, since: Position): Promise<void> {
+  /** All that follows from a reply is stored before the reply itself, after which nothing would tell of it. */
+  private async take(delta: Delta, since: Position, taken: readonly Outgoing[] = []): Promise<void> {
     const { project } = this;
-    // Queued before the new position is stored, after which nothing would tell that the server lacks them.
-    if (rewound) await project.resend(missingChanges(project.journal.base, applyRecords(NO_FACTS, stored)));
-    const position = { version, mark, era: since.era + Number(rewound) };
-    await project.receive({ records: stored, coverage: { since: rewound ? 0 : since.version, position } });
-  }
-
-  private async notify(kind: Notice['kind'], batch: readonly Outgoing[], keys: readonly RecordKey[]): Promise<void> {
-    if (keys.length === 0) return;
-    const subjects = keys.map((key) => subjectOf(this.project.plan.facts, key));
-    const id = `${batch[0]!.action.id}-${batch[0]!.action.changes.indexOf(batch[0]!.change)}-${batch.length}-${kind}`;
-    await this.notices.add({ id, projectId: this.project.id, kind, subjects });
+    const { journal } = project;
+    const { stored: records, version, mark, rewound } = delta;
+    this.held = undefined;
+    if (rewound) {
+      this.outbox.startOver();
+      await project.resend(missingChanges(journal.base, applyRecords(NO_FACTS, records)));
+    }
+    const before = project.plan.facts;
+    const lost = new LostWork({
+      projectId: project.id,
+      delta,
+      taken,
+      queue: project.actions,
+      ownEdits: journal.ownEdits,
+      before,
+      after: applyRecords(before, records),
+    });
+    for (const finding of lost.findings()) await this.notices.add(project.id, finding);
+    const position = { version, mark, restores: since.restores + Number(rewound) };
+    await project.receive({ records, since: rewound ? 0 : since.version, position, ownEdits: lost.ownEditsNow() });
   }
 }

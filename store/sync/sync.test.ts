@@ -7,8 +7,8 @@ import { ApiError } from '@/core/sync/protocol';
 import { task } from '@/core/testing/plans';
 import { memoryStorage, testDevice } from '../testing/device';
 import { devicesInStep, launch } from '../testing/synced';
-import { statusOf } from './account-sync';
-import { restoring } from './notices';
+import { acceptOffer } from './offers';
+import { statusOf } from './sync-state';
 
 const set = (id, patch) => (plan) => saveTask(plan, id, patch);
 const names = (app) => app.project.plan.tasks.map(({ name }) => name);
@@ -175,7 +175,7 @@ describe('refusals', () => {
     backend.projects.clear();
     backend.refuse = () => 422;
     await phone.round();
-    expect([names(phone), status(phone), phone.workspace.unsent]).toEqual([['Roof', 'Walls'], 'offline', 1]);
+    expect([names(phone), status(phone), phone.workspace.unsent]).toEqual([['Roof', 'Walls'], 'error', 1]);
   });
 });
 
@@ -190,8 +190,7 @@ describe('deleted on another device', () => {
     await phone.edit(set('Roof', { notes: 'Still needed' }));
     await phone.round();
     expect(notices(phone)).toEqual([['deleted', name]]);
-    const [{ subjects }] = phone.sync.notices.state.getState().notices;
-    await phone.project.commit(restoring(subjects), 'Restore');
+    await acceptOffer(phone.sync, phone.sync.notices.state.getState().notices, 'Restore');
     for (const app of [phone, tablet]) await app.round();
     expect(tablet.project.plan.project.deleted).toBe(false);
     expect(task(tablet.project.plan, 'Roof').notes).toBe('Still needed');

@@ -38,6 +38,8 @@ export function testDevice(storage = memoryStorage()) {
   const listeners = new Set();
   const device = {
     storage,
+    logged: [],
+    logError: (error) => void device.logged.push(error),
     time: Date.UTC(2027, 2, 1),
     now: () => device.time,
     newId: () => `id-${String(++ids).padStart(6, '0')}`,

@@ -1,6 +1,7 @@
-import { answerPull, answerPush } from '@/core/sync/exchange';
-import { ApiError, noSuchProject } from '@/core/sync/protocol';
-import { pathOf, receive } from '@/core/sync/wire';
+import { SCHEMA } from '@/core/model/schema';
+import { answerPull, answerPush, headOf } from '@/core/sync/exchange';
+import { ApiError, noSuchProject, requireSameSchema, START, UnreachableError } from '@/core/sync/protocol';
+import { pathOf } from '@/core/sync/wire';
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
@@ -10,12 +11,14 @@ const copy = (value) => JSON.parse(JSON.stringify(value));
  * - `delay`: each call takes this many ms.
  * - `refuse`: a status that every call is refused with, or a function that gives 409 or 422 for a pushed change.
  * - `loseReplies`: calls are carried out, but their replies never arrive.
+ * - `schema`: the server's, for one that is older or newer than the app.
  */
 export class StandIn {
   offline = false;
   delay = 0;
   refuse = undefined;
   loseReplies = false;
+  schema = SCHEMA;
   /** The names of the calls that have arrived. */
   calls = [];
   accounts = new Map();
@@ -60,37 +63,44 @@ export class StandIn {
     );
   }
 
-  fetchProjects(token) {
+  fetchProjects(token, since = START) {
     return this.#answer('fetchProjects', () => {
-      const { id: ownerId } = this.#userOf(token);
-      const listing = { projects: [], deleted: [], serverTime: new Date(this.now()).toISOString() };
-      for (const [id, project] of this.projects) {
-        const list = project.rows.get('project').record.deleted ? listing.deleted : listing.projects;
-        if (project.ownerId === ownerId) list.push({ id, ...this.#historyOf(id, project).cursor });
-      }
-      return listing;
+      const ownerId = this.#syncingUser(token);
+      const own = [...this.projects].filter(([, project]) => project.ownerId === ownerId);
+      // The count in a mark rises with every write, so the last mark serves as the account's cursor.
+      const countIn = (mark) => Number(mark.slice('mark-'.length));
+      const version = Math.max(0, ...own.map(([, { marks }]) => countIn(marks.at(-1))));
+      const rewound = since.version > 0 && !own.some(([, { marks }]) => marks.includes(since.mark));
+      const heads = own
+        .map(([id, project]) => headOf(project.rows.get('project').record, this.#historyOf(id, project).cursor))
+        .filter(({ mark }) => rewound || countIn(mark) > since.version);
+      const serverTime = new Date(this.now()).toISOString();
+      return { version, mark: version ? `mark-${version}` : '', heads, rewound, serverTime };
     });
   }
 
   fetchProject(token, id, since) {
     return this.#answer('fetchProject', () => {
       const project = this.projects.get(id);
-      if (this.#userOf(token).id !== project?.ownerId) throw noSuchProject();
+      if (this.#syncingUser(token) !== project?.ownerId) throw noSuchProject();
       return answerPull(this.#historyOf(id, project), since);
     });
   }
 
   pushChanges(token, id, since, changes) {
     const sent = copy(changes);
-    return this.#answer('pushChanges', () => {
-      const { id: ownerId } = this.#userOf(token);
-      const project = this.projects.get(id) ?? { ownerId, marks: [''], rows: new Map() };
+    return this.#answer('pushChanges', async () => {
+      const ownerId = this.#syncingUser(token);
+      const project = this.projects.get(id) ?? { ownerId, marks: [''], overwrites: [[]], rows: new Map() };
       if (project.ownerId !== ownerId) throw noSuchProject();
-      const items = sent.map((change) => {
-        const status = this.refuse?.(change);
-        return status ? { id: change.id, status, reason: 'Refused by the test.' } : receive(id, change);
-      });
-      return answerPush(this.#historyOf(id, project), since, items);
+      const refusals = sent.map((change) => this.refuse?.(change));
+      // A change without a path is refused, and keeps its place among the results.
+      const allowed = sent.map((change, index) => (refusals[index] ? { id: change.id } : change));
+      const reply = await answerPush(this.#historyOf(id, project), since, allowed, this.now());
+      return {
+        ...reply,
+        results: reply.results.map((result, n) => ({ ...result, status: refusals[n] || result.status })),
+      };
     });
   }
 
@@ -101,7 +111,7 @@ export class StandIn {
   }
 
   #historyOf(projectId, project) {
-    const { marks, rows } = project;
+    const { marks, overwrites, rows } = project;
     return {
       projectId,
       recordCount: rows.size,
@@ -110,8 +120,10 @@ export class StandIn {
       },
       knows: async ({ version, mark }) => version === 0 || marks[version] === mark,
       since: async (version) => [...rows.values()].filter((row) => row.version > version),
+      overwritesSince: async (version) => overwrites.slice(version + 1).flat(),
       named: async (keys) => keys.flatMap(({ table, recordId }) => rows.get(pathOf(table, recordId)) ?? []),
-      save: async ({ written }) => {
+      save: async ({ written }, itsOverwrites) => {
+        overwrites.push(itsOverwrites);
         const version = marks.push(`mark-${++this.#count}`) - 1;
         for (const { table, record } of written) rows.set(pathOf(table, record.id), { table, record, version });
         this.projects.set(projectId, project);
@@ -125,6 +137,12 @@ export class StandIn {
     return { token, user };
   }
 
+  #syncingUser(token) {
+    const { id } = this.#userOf(token);
+    requireSameSchema(SCHEMA, this.schema);
+    return id;
+  }
+
   #userOf(token) {
     if (!this.sessions.has(token)) throw new ApiError(401, 'unauthorized', 'Sign in first.');
     return this.sessions.get(token);
@@ -132,11 +150,11 @@ export class StandIn {
 
   async #answer(name, job) {
     if (this.delay) await new Promise((resolve) => setTimeout(resolve, this.delay));
-    if (this.offline) throw new TypeError('Network request failed');
+    if (this.offline) throw new UnreachableError('Network request failed');
     this.calls.push(name);
     if (typeof this.refuse === 'number') throw new ApiError(this.refuse, undefined, 'Refused by the test.');
     const reply = await (this.#lastCall = this.#lastCall.then(job, job));
-    if (this.loseReplies) throw new TypeError('Network request failed');
+    if (this.loseReplies) throw new UnreachableError('Network request failed');
     return copy(reply);
   }
 }

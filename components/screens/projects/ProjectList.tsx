@@ -1,13 +1,15 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { projectMessages } from '@/i18n/messages/projects';
 import { shellMessages } from '@/i18n/messages/shell';
+import type { ProjectStore } from '@/store/project-store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
-import { Column, Page } from '@/ui/Layout';
+import { Page } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
@@ -16,9 +18,10 @@ import { ProjectContext } from '@/components/shared/state/project';
 import { startingZone } from '@/components/shared/project-form/zones';
 import { openProject } from '@/components/shared/state/navigation';
 import { Screen } from '@/components/shared/layout/Screen';
-import { useAwaitsServer } from '@/components/shared/state/sync';
+import { useDownload } from '@/components/shared/state/sync';
 import { exampleProject } from './example';
 import { LoadFailed } from '@/components/shared/layout/LoadFailed';
+import { DownloadFailed, SyncTrouble } from '@/components/shared/layout/SyncTrouble';
 import { NewProjectSheet } from './NewProjectSheet';
 import { ProjectRow } from './ProjectRow';
 import { useLiveProjects, useWorkspace, useWorkspaceState } from '@/components/shared/state/workspace';
@@ -48,6 +51,14 @@ function NoProjects({ onNew }: { onNew(): void }) {
   );
 }
 
+const renderRow = ({ item }: { item: ProjectStore }) => (
+  <Page style={styles.row}>
+    <ProjectContext value={item}>
+      <ProjectRow />
+    </ProjectContext>
+  </Page>
+);
+
 export function ProjectList() {
   const t = useMessages(projectMessages);
   const common = useMessages(commonMessages);
@@ -56,28 +67,31 @@ export function ProjectList() {
   const status = useWorkspaceState((state) => state.status);
   const unreadable = useWorkspaceState((state) => state.unreadable.length);
   const projects = useLiveProjects();
-  const awaitsServer = useAwaitsServer();
+  const download = useDownload();
   const create = () => present(<NewProjectSheet workspace={workspace} />);
 
   function content() {
     if (status === 'loading') return <Skeleton />;
     if (status === 'failed' || (unreadable && !projects.length)) return <LoadFailed />;
-    if (projects.length === 0) return awaitsServer ? <Skeleton /> : <NoProjects onNew={create} />;
+    if (projects.length === 0 && download !== 'done') return download === 'failed' ? <DownloadFailed /> : <Skeleton />;
     return (
-      <ScrollView>
+      <>
+        <SyncTrouble />
         {unreadable > 0 && (
           <Banner text={t.unreadable(unreadable)} action={common.retry} onPress={() => void workspace.load()} />
         )}
-        <Page>
-          <Column>
-            {projects.map((project) => (
-              <ProjectContext key={project.id} value={project}>
-                <ProjectRow />
-              </ProjectContext>
-            ))}
-          </Column>
-        </Page>
-      </ScrollView>
+        {projects.length === 0 ? (
+          <NoProjects onNew={create} />
+        ) : (
+          <FlashList
+            data={projects}
+            keyExtractor={({ id }) => id}
+            renderItem={renderRow}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </>
     );
   }
 
@@ -97,3 +111,5 @@ export function ProjectList() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingBottom: 30 }, row: { paddingBottom: 0 } });

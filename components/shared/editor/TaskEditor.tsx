@@ -57,7 +57,10 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     }
     const label = (isNew ? tasks.added : tasks.updated)(name.trim());
     close();
-    apply(editor.outcome, label, { detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined });
+    apply(editor.outcome, label, {
+      seen: editor.seen,
+      detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined,
+    });
     if (isNew) onAdded?.(task.id);
     return true;
   }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { addTasks, asNewTask, blankTask } from '@/core/edits/add-tasks';
 import { resolveProgress } from '@/core/edits/progress';
+import { withTaskKept } from '@/core/edits/restore';
 import { saveTask, type TaskPatch } from '@/core/edits/save-task';
 import { resolveTiming, type Placed } from '@/core/edits/timing';
 import { problemAt } from '@/core/model/problems';
@@ -8,7 +9,7 @@ import { findTask, type Plan } from '@/core/plan/plan';
 import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
 import { newId } from '@/platform/ids';
-import { usePlan } from '@/components/shared/state/project';
+import { usePlan, useProject } from '@/components/shared/state/project';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { readForm, type TaskForm } from './form';
 
@@ -20,7 +21,9 @@ function childrenBehindEnd(plan: Plan, id: string, patch: TaskPatch): number {
 
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
 export function useEditor(taskId: string | undefined, initial: TaskForm) {
-  const plan = usePlan();
+  const current = usePlan();
+  const { plan, restoring } = useMemo(() => withTaskKept(current, taskId), [current, taskId]);
+  const [seen] = useState(useProject().journal.position);
   const problemText = useProblemText();
   const [opening] = useState(() => findTask(plan, taskId ?? null) ?? blankTask(plan, taskId ?? newId(), Date.now()));
   const [openedAt] = useState(Date.now);
@@ -33,7 +36,7 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
   const preview = useMemo(() => {
     const typed = readForm(plan.calendar, opening, form);
     const patch = isNew ? asNewTask(opening, typed.patch) : typed.patch;
-    const saved = isNew ? undefined : saveTask(plan, opening.id, patch);
+    const saved = isNew ? undefined : restoring(saveTask(plan, opening.id, patch));
     const outcome = saved ?? addTasks(plan, [patch], { newId: () => opening.id, now: () => openedAt });
     const timing = resolveTiming(plan.calendar, task, patch);
     const placed: Placed = timing.ok
@@ -52,7 +55,7 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
       childrenMoved: saved?.ok ? saved.childrenMoved : 0,
       childrenBehindEnd: saved?.ok && saved.onlyEndMoved ? childrenBehindEnd(plan, task.id, patch) : 0,
     };
-  }, [plan, opening, openedAt, task, form, isNew]);
+  }, [plan, restoring, opening, openedAt, task, form, isNew]);
 
   const { outcome, problems } = preview;
   const touched = (Object.keys(form) as (keyof TaskForm)[]).some(
@@ -63,6 +66,7 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
     ...preview,
     task,
     isNew,
+    seen,
     form,
     setForm,
     set: (change: TaskForm) => setForm((current) => ({ ...current, ...change })),

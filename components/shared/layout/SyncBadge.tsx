@@ -2,21 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { syncMessages } from '@/i18n/messages/sync';
 import type { ProjectState } from '@/store/project-store';
-import { statusOf, type SyncStatus } from '@/store/sync/account-sync';
+import { statusOf, type SyncStatus } from '@/store/sync/sync-state';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useProjectsWhere } from '@/components/shared/state/workspace';
 import { useSyncState } from '@/components/shared/state/sync';
 
-const ICONS: Record<SyncStatus, IconName> = { synced: 'cloudDone', syncing: 'sync', offline: 'cloudOff' };
+const ICONS: Partial<Record<SyncStatus, IconName>> = { synced: 'cloudDone', syncing: 'sync', offline: 'cloudOff' };
 
 const hasFailed = (state: ProjectState) => state.saveFailed;
 
 interface SyncBadgeProps {
   /** Without one it speaks of the whole account. */
   projectId?: string;
-  /** For a top bar: small, and there only while offline. */
+  /** For a top bar: small, and there only while something is wrong. */
   compact?: boolean;
 }
 
@@ -24,19 +24,19 @@ export function SyncBadge({ projectId, compact }: SyncBadgeProps) {
   const t = useMessages(syncMessages);
   const theme = useTheme();
   const status = useSyncState((state) => statusOf(state, projectId));
-  const offline = status === 'offline';
+  const inTrouble = status !== 'synced' && status !== 'syncing';
   // "Changes saved" would contradict the warning that the device's storage fails.
   const notSaved = useProjectsWhere(hasFailed).length > 0;
-  if (notSaved || (compact && !offline)) return null;
-  const color = offline ? theme.warn[12] : theme.accent[11];
+  if (notSaved || (compact && !inTrouble)) return null;
+  const color = inTrouble ? theme.warn[12] : theme.accent[11];
   const pill = { backgroundColor: theme.warn[4], paddingHorizontal: compact ? 5 : 8 };
   return (
     <View
       testID="sync-badge"
-      role={offline && !projectId ? 'status' : undefined}
-      style={[styles.badge, offline && pill]}
+      role={inTrouble && !projectId ? 'status' : undefined}
+      style={[styles.badge, inTrouble && pill]}
     >
-      {!compact && <Icon name={ICONS[status]} size={16} colour={color} />}
+      {!compact && <Icon name={ICONS[status] ?? 'warning'} size={16} colour={color} />}
       <Text variant={compact ? 'tiny' : 'chip'} style={[styles.text, { color }]}>
         {t.status[status]}
       </Text>

@@ -1,30 +1,37 @@
+import { useRef } from 'react';
 import { useStore } from 'zustand';
-import { distinct, restoring } from '@/store/sync/notices';
 import { useMessages } from '@/i18n';
 import { syncMessages } from '@/i18n/messages/sync';
+import { acceptOffer, firstNotices, subjectsOf } from '@/store/sync/offers';
 import { Banner } from '@/ui/Banner';
+import { showToast } from '@/ui/Toast';
 import { useSync } from '@/components/shared/state/sync';
 
-/** Tells what became of edits that the server refused, or whose records another device had deleted. */
+/** Tells what became of work that the server refused or another device overruled, and offers it back. */
 export function SyncNotice() {
   const t = useMessages(syncMessages);
-  const { notices, workspace } = useSync();
-  const all = useStore(notices.state, (state) => state.notices);
-  const [first] = all;
-  if (!first) return null;
+  const sync = useSync();
+  const notices = firstNotices(useStore(sync.notices.state, (state) => state.notices));
+  const accepting = useRef(false);
+  if (notices.length === 0) return null;
 
-  const alike = all.filter(({ kind, projectId }) => kind === first.kind && projectId === first.projectId);
-  const subjects = distinct(alike.flatMap((notice) => notice.subjects));
+  const { kind } = notices[0]!;
+  const subjects = subjectsOf(notices);
   const what = t.named(subjects[0]!.name, subjects.length - 1);
-  const dismiss = () => void notices.dismiss(alike);
-  if (first.kind === 'refused') return <Banner text={t.refused(what)} action={t.dismiss} onPress={dismiss} />;
+  const dismiss = () => void sync.notices.dismiss(notices);
+  if (kind === 'refused') return <Banner text={t.refused(what)} action={t.dismiss} onPress={dismiss} />;
 
-  async function restore() {
-    const project = workspace.state.getState().projects.get(first!.projectId);
-    if (await project?.commit(restoring(subjects), t.restored(what))) dismiss();
+  const [action, done] = ({ deleted: [t.restore, t.restored], notes: [t.putBack, t.notesPutBack] } as const)[kind];
+  async function accept() {
+    if (accepting.current) return;
+    accepting.current = true;
+    await acceptOffer(sync, notices, done(what)).then(
+      (saved) => saved && showToast({ text: done(what) }),
+      () => showToast({ text: t.needsServer, error: true }),
+    );
+    accepting.current = false;
   }
-  const action = subjects.some(({ table }) => table === 'project') ? t.keepCopy : t.restore;
   return (
-    <Banner text={t.deleted(what)} action={action} onPress={restore} decline={{ label: t.dismiss, onPress: dismiss }} />
+    <Banner text={t[kind](what)} action={action} onPress={accept} decline={{ label: t.dismiss, onPress: dismiss }} />
   );
 }

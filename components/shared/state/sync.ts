@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import type { AccountSync, SyncState } from '@/store/sync/account-sync';
+import type { AccountSync } from '@/store/sync/account-sync';
+import { downloadOf, type SyncState } from '@/store/sync/sync-state';
 
 export const SyncContext = createContext<AccountSync | null>(null);
 
@@ -8,5 +9,4 @@ export const useSync = (): AccountSync => use(SyncContext)!;
 
 export const useSyncState = <Part>(select: (state: SyncState) => Part): Part => useStore(useSync().state, select);
 
-/** Whether projects that this device lacks may be about to arrive. */
-export const useAwaitsServer = (): boolean => useSyncState(({ asked, offline }) => !asked && !offline);
+export const useDownload = () => useSyncState(downloadOf);

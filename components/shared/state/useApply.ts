@@ -5,6 +5,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { shellMessages } from '@/i18n/messages/shell';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
+import type { Position } from '@/store/storage/coverage';
 import { dismissToast, showToast, type ToastOptions, type ToastAction } from '@/ui/Toast';
 import { useProject } from './project';
 
@@ -43,6 +44,8 @@ export interface ApplyOptions {
   detail?: string;
   /** Offered beside Undo. */
   action?: ToastAction;
+  /** For a form: the journal's position when it opened. */
+  seen?: Position;
   /** Shows the result or the refusal in its own way, in place of `showToast`. */
   show?(result: ToastOptions): void;
 }
@@ -56,7 +59,7 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
   const t = useMessages(commonMessages);
   const problemText = useProblemText();
   const { undo } = useHistory();
-  return (outcome, label, { quiet, detail, action, show = showToast } = {}) => {
+  return (outcome, label, { quiet, detail, action, seen, show = showToast } = {}) => {
     if (!outcome.ok) {
       haptics.refuse();
       show({ text: problemText(outcome.problems[0]!), error: true });
@@ -65,7 +68,7 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
     if (outcome.changes.length === 0) return true;
     // The last toast's Undo would now take back this edit rather than its own.
     dismissToast();
-    const saving = project.commit(outcome.changes, label);
+    const saving = project.commit(outcome.changes, label, seen);
     const latest = () => project.state.getState().undoable.at(-1);
     const own = latest();
     void saving.then((saved) => {

@@ -1,10 +1,13 @@
 import type { Kysely } from 'kysely';
 import { addAccountTables } from './account-tables';
+import { addWriteLogs } from './write-logs';
 
 /** In order, and all in one transaction. A step names the tables that it uses with `db.withTables`. */
 export const STEPS: ((db: Kysely<unknown>) => Promise<void>)[] = [
   // What sign-in and the health check need.
   addAccountTables,
+  // What lets a device poll cheaply, and learn that its work was overruled.
+  addWriteLogs,
 ];
 
 export async function runSteps(db: Kysely<unknown>): Promise<void> {
