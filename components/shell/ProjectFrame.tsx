@@ -28,8 +28,8 @@ function HistoryButtons() {
   useShortcut('mod+y', redo, UNLESS_COVERED);
   return (
     <>
-      <IconButton icon="undo" label={t.undo} disabled={!canUndo} onPress={undo} />
-      <IconButton icon="redo" label={t.redo} disabled={!canRedo} onPress={redo} />
+      <IconButton repeats icon="undo" label={t.undo} disabled={!canUndo} onPress={undo} />
+      <IconButton repeats icon="redo" label={t.redo} disabled={!canRedo} onPress={redo} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { PressScale } from '@/platform/PressScale';
+import { tapOnly } from '../Overlay/TapShield';
 import { SPRING, themedStyles, useTheme, type Hue } from '../theme';
 import { useBackgrounds, type PressState } from '../Touchable';
 
@@ -10,6 +11,8 @@ export interface ButtonBaseProps extends Omit<PressableProps, 'style' | 'childre
   ref?: Ref<View>;
   variant?: ButtonVariant;
   hue?: Hue;
+  /** For a button that people tap several times in quick succession. Any other takes a double tap as one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +29,7 @@ export function useLabelColour(variant: ButtonVariant, hue: Hue): string {
 export function ButtonBase({
   variant = 'filled',
   hue = 'accent',
+  repeats,
   innerStyle,
   children,
   ...props
@@ -33,7 +37,7 @@ export function ButtonBase({
   const backgrounds = useBackgrounds();
   const styles = useStyles();
   return (
-    <Pressable role="button" {...props}>
+    <Pressable role="button" {...props} onPress={tapOnly(props.onPress, repeats)}>
       {({ pressed, hovered }: PressState) => {
         const step = STEPS[variant][props.disabled ? 0 : pressed ? 2 : hovered ? 1 : 0];
         const style = [

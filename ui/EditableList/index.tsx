@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { IconButton } from '../Button';
 import { FieldMessage, Input } from '../Field';
 import { Fill, Row } from '../Layout';
+import { keepToastOff } from '../Toast';
 
 interface ItemEditorProps {
   label: string;
@@ -21,6 +22,10 @@ interface ItemEditorProps {
 /** An item of a short list: its text, renamed in place, and a button that deletes it. */
 export function ItemEditor({ label, text, error, leading, struck, onChangeText, onBlur, onDelete }: ItemEditorProps) {
   const t = useMessages(commonMessages);
+  function remove({ nativeEvent }: GestureResponderEvent) {
+    keepToastOff(nativeEvent.pageY);
+    onDelete();
+  }
   return (
     <Fill>
       <Row $gap={0} style={styles.top}>
@@ -36,7 +41,7 @@ export function ItemEditor({ label, text, error, leading, struck, onChangeText, 
           onBlur={onBlur}
           style={struck && styles.struck}
         />
-        <IconButton icon="close" label={t.deleteNamed(text)} onPress={onDelete} />
+        <IconButton icon="close" label={t.deleteNamed(text)} onPress={remove} />
       </Row>
       <FieldMessage error={error} />
     </Fill>

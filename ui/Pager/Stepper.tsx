@@ -33,8 +33,8 @@ export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, c
       {children}
       {(onPrevious ?? onNext) && (
         <>
-          <IconButton icon="chevronLeft" label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
-          <IconButton icon="chevronRight" label={nextLabel} disabled={!onNext} onPress={onNext} />
+          <IconButton repeats icon="chevronLeft" label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
+          <IconButton repeats icon="chevronRight" label={nextLabel} disabled={!onNext} onPress={onNext} />
         </>
       )}
     </View>

@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { anchorOf, Menu, MenuItem } from '../Menu';
 import { present } from '../Overlay';
 import { TOUCH_TARGET, useTheme } from '../theme';
+import { TAP_SLOP } from '../Touchable/stroke';
 
 export type Step = 'top' | 'up' | 'down' | 'bottom';
 const STEPS: readonly Step[] = ['top', 'up', 'down', 'bottom'];
@@ -24,7 +25,7 @@ export function ReorderHandle({ name, onStep }: { name: string; onStep(step: Ste
   const pressedAt = useRef<number | undefined>(undefined);
   const offerSteps = (event: GestureResponderEvent) => {
     // A mouse still clicks at the end of a drag.
-    if (Math.abs(event.nativeEvent.pageY - (pressedAt.current ?? NaN)) > 5) return;
+    if (Math.abs(event.nativeEvent.pageY - (pressedAt.current ?? NaN)) >= TAP_SLOP) return;
     present(
       <Menu anchor={anchorOf(event)} label={t.moveNamed(name)}>
         {STEPS.map((step) => (

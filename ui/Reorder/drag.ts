@@ -117,10 +117,9 @@ export class Drag {
   private update(): void {
     const { list, box, gaps } = this;
     const top = this.rowTop();
-    const centre = top + box.height / 2;
-    const over = rowAt(list, centre);
-    const overBox = list.boxOf(over) ?? box;
-    this.gap = Math.max(gaps[0], Math.min(centre > overBox.y + overBox.height / 2 ? over + 1 : over, gaps[1]));
+    // The row takes the place of the one that its middle is over.
+    const over = rowAt(list, top + box.height / 2);
+    this.gap = Math.max(gaps[0], Math.min(over > this.index ? over + 1 : over, gaps[1]));
     const above = list.boxOf(this.gap - 1);
     const shift = list.scrollsInside ? this.offset() : 0;
     this.draw({ ghostY: top - shift, gapY: (above ? above.y + above.height : 0) - shift });

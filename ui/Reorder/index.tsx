@@ -1,10 +1,18 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector, type PanGestureHandlerEventPayload as PanEvent } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  PointerType,
+  type GestureUpdateEvent,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Text } from '../Text';
 import { OVERLAY_SHADOW, TOUCH_TARGET, useTheme } from '../theme';
+import { keepToastOff } from '../Toast';
+import { Stroke } from '../Touchable/stroke';
 import { Drag, type DragFrame, type DragList } from './drag';
 
 export type { DragList, RowBox } from './drag';
@@ -24,10 +32,15 @@ interface ReorderProps extends Source, ViewProps {
   children: ReactNode;
 }
 
+type PanEvent = GestureUpdateEvent<PanGestureHandlerEventPayload>;
+
+const inWindow = ({ absoluteX, absoluteY }: PanEvent) => ({ x: absoluteX, y: absoluteY });
+
 /** The gesture's state. It lives outside React, since a drag outlasts many renders. */
 class Controller {
   private drag?: Drag;
   private startY = 0;
+  private stroke = new Stroke({ x: 0, y: 0 });
 
   constructor(
     public source: Source,
@@ -47,30 +60,48 @@ class Controller {
       .hitSlop({ left: -inset, width: TOUCH_TARGET })
       .activeOffsetY([-3, 3])
       .onBegin(this.touch)
-      .onStart(this.lift)
+      .onStart(this.move)
       .onUpdate(this.move)
       .onFinalize(this.release);
   }
 
-  private readonly touch = (event: PanEvent) => void (this.startY = event.y);
-  private readonly move = (event: PanEvent) => this.drag?.move(event.translationY, event.absoluteY);
-  private readonly release = (_event: PanEvent, success: boolean) => this.drop(success);
+  // Distances count from the touch: a pan's own translation starts late.
+  private readonly touch = (event: PanEvent) => {
+    this.startY = event.y;
+    this.stroke = new Stroke(inWindow(event));
+    this.stroke.deliberate = event.pointerType === PointerType.MOUSE;
+  };
 
-  drop(success: boolean): void {
-    const { drag } = this;
-    if (!drag) return;
-    drag.stop();
+  private readonly move = (event: PanEvent) => {
+    const { stroke } = this;
+    stroke.moveTo(inWindow(event));
+    if (stroke.kind !== 'drag') return this.cancel();
+    if (!this.drag) this.lift();
+    this.drag?.move(stroke.y, event.absoluteY);
+  };
+
+  private readonly release = (event: PanEvent, success: boolean) => {
+    const { drag, stroke } = this;
+    this.cancel();
+    stroke.end();
+    if (!success || !drag || stroke.kind !== 'drag' || drag.gap === drag.index || drag.gap === drag.index + 1) return;
+    keepToastOff(event.absoluteY);
+    this.source.onMove(drag.index, drag.gap);
+  };
+
+  cancel(): void {
+    if (!this.drag) return;
+    this.drag.stop();
     this.drag = undefined;
     this.showLabel(null);
-    if (success && drag.gap !== drag.index && drag.gap !== drag.index + 1) this.source.onMove(drag.index, drag.gap);
   }
 
-  private readonly lift = () => {
+  private lift(): void {
     this.drag = Drag.lift(this.source.list, this.startY, (frame) => this.frame.set(frame));
     if (!this.drag) return;
     haptics.lift();
     this.showLabel(this.source.labelOf(this.drag.index));
-  };
+  }
 }
 
 /** Lets rows be dragged by their handles. One gesture serves the whole list, so rows may be recycled meanwhile. */
@@ -79,7 +110,7 @@ export function Reorder({ list, labelOf, onMove, enabled = true, inset = 0, chil
   const [label, setLabel] = useState<string | null>(null);
   const [controller] = useState(() => new Controller({ list, labelOf, onMove }, frame, setLabel));
   useLayoutEffect(() => controller.use({ list, labelOf, onMove }));
-  useLayoutEffect(() => () => controller.drop(false), [controller]);
+  useLayoutEffect(() => () => controller.cancel(), [controller]);
   const gesture = useMemo(() => controller.gesture(enabled, inset), [controller, enabled, inset]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -4,7 +4,6 @@ import { Box } from '@/platform/Box';
 import { swallowClick } from '@/platform/pointer';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { shieldLastTap } from '../Overlay/TapShield';
 import { Text } from '../Text';
 import { OVERLAY_SHADOW, themedStyles, useTheme } from '../theme';
 import { dismissToast, type ToastOptions } from '.';
@@ -55,7 +54,6 @@ export function ToastCard({ text, detail, error, actions = [], onHold, onRelease
           variant="outlined"
           hue={error ? 'danger' : 'accent'}
           onPress={() => {
-            shieldLastTap();
             dismissToast();
             onPress();
           }}

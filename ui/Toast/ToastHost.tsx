@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
@@ -6,11 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { announce } from '@/platform/announce';
 import { useLayers } from '../Overlay/stack';
-import { dismissToast, useToast, type ToastOptions } from '.';
+import { TOUCH_TARGET } from '../theme';
+import { dismissToast, heightToKeepOff, useToast, type ToastOptions } from '.';
 import { ToastCard } from './ToastCard';
 
 /** Clears a bar at the bottom of the screen. */
 const OFFSET = 72;
+/** Of a toast with two lines, and of half a control above it. */
+const COVERS = 100;
 const MARGIN = 12;
 const MAX_WIDTH = 440;
 /** A toast that offers something, or tells of an error, stays longer. */
@@ -50,15 +53,20 @@ function openToast(options: ToastOptions, onShow: () => void): () => void {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const cardWidth = Math.min(width - 2 * MARGIN, MAX_WIDTH);
-  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const offset = Math.max(insets.bottom, keyboard) + OFFSET;
   const [above, setAbove] = useState<number>();
+  const place = useEffectEvent((options: ToastOptions) => {
+    const y = heightToKeepOff();
+    setAbove(options.above ?? (y > height - offset - COVERS ? y - TOUCH_TARGET : undefined));
+  });
   useEffect(() => {
     let remove: (() => void) | undefined;
     return useToast.subscribe(({ current }) => {
       remove?.();
-      remove = current && openToast(current, () => setAbove(current.above));
+      remove = current && openToast(current, () => place(current));
     });
   }, []);
   // A toast would lie on the buttons of a sheet that opens.
@@ -66,7 +74,7 @@ export function ToastHost() {
   return (
     <Toaster
       position="bottom-center"
-      offset={Math.max(insets.bottom, keyboard) + OFFSET}
+      offset={offset}
       // As wide as the card, so that touches beside it pass. It spans the height, since Android's screen reader skips
       // what lies outside its parent.
       positionerStyle={{ top: 0, height: above, left: (width - cardWidth) / 2, width: cardWidth }}

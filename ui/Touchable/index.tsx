@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { tapOnly } from '../Overlay/TapShield';
 import { themedStyles, type Hue } from '../theme';
 
 /** Only browsers tell of hovering. */
@@ -31,5 +32,7 @@ export function Touchable({ hue = 'accent', step, style, role = 'button', ...pro
     const raise = props.disabled ? 0 : pressed ? 2 : Number(Boolean(hovered));
     return raise === 0 && !step ? undefined : backgrounds[hue + ((step ?? 2) + raise)];
   };
-  return <Pressable role={role} {...props} style={(state) => [style, background(state)]} />;
+  return (
+    <Pressable role={role} {...props} onPress={tapOnly(props.onPress)} style={(state) => [style, background(state)]} />
+  );
 }

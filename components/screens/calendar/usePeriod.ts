@@ -4,6 +4,7 @@ import { isSupportedDay, periodParams, readPeriod, type Period } from '@/core/ca
 import type { Task } from '@/core/plan/plan';
 import type { Day } from '@/core/time/wall';
 import { haptics } from '@/platform/haptics';
+import { shieldLastTap } from '@/ui/Overlay/TapShield';
 import type { PageSteps } from '@/ui/Pager/steps';
 import type { TabParams } from '@/components/shared/state/navigation';
 
@@ -25,6 +26,7 @@ export function usePeriod(today: Day): { period: Period; show: ShowPeriod } {
     if (!isSupportedDay(day)) return;
     const params = periodParams({ kind, day });
     haptics.navigate();
+    if (kind !== period.kind) shieldLastTap();
     navigation.dispatch(
       kind === period.kind ? CommonActions.replaceParams(params) : TabActions.jumpTo('calendar', params),
     );

@@ -8,6 +8,7 @@ import type { Wall } from '@/core/time/wall';
 import { Box } from '@/platform/Box';
 import { toggleProps } from '@/platform/roles';
 import { CheckMark } from '@/ui/Checkbox';
+import { tapOnly } from '@/ui/Overlay/TapShield';
 import { themedStyles, TOUCH_TARGET, translucent } from '@/ui/theme';
 import type { PressState } from '@/ui/Touchable';
 import { useSelection } from '@/components/shared/batch/selection';
@@ -62,7 +63,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
         role="button"
         {...toggleProps(selected)}
         delayLongPress={350}
-        onPress={(event) => actions.press(id, event)}
+        onPress={tapOnly((event) => actions.press(id, event))}
         onLongPress={() => actions.hold(id)}
         style={({ pressed, hovered }: PressState) => [
           styles.main,

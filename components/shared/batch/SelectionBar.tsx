@@ -62,7 +62,7 @@ export function SelectionBar({ tab }: { tab: Tab }) {
             </Text>
           )}
         </Fill>
-        {offersUndo && <IconButton hue="select" icon="undo" label={common.undo} onPress={undo} />}
+        {offersUndo && <IconButton repeats hue="select" icon="undo" label={common.undo} onPress={undo} />}
         <IconButton
           hue="select"
           icon="playlistAddCheck"

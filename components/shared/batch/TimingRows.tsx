@@ -30,7 +30,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
   };
   const controls = (
     <>
-      <IconButton variant="filled" icon="remove" label={t.earlier} onPress={step(-1)} />
+      <IconButton repeats variant="filled" icon="remove" label={t.earlier} onPress={step(-1)} />
       <NumberInput
         label={t.shift}
         placeholder="±"
@@ -40,7 +40,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
         invalid={Boolean(errorAt('shift'))}
         onChangeText={type}
       />
-      <IconButton variant="filled" icon="add" label={t.later} onPress={step(1)} />
+      <IconButton repeats variant="filled" icon="add" label={t.later} onPress={step(1)} />
       <UnitButton unit={shift.unit} units={SHIFT_UNITS} onPick={(unit) => set({ shift: { ...shift, unit } })} />
     </>
   );

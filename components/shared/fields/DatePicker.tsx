@@ -127,13 +127,13 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
       </Row>
       <FieldMessage error={error} />
       <Row $gap={0} style={styles.stepper}>
-        <IconButton icon="keyboardDoubleArrowLeft" label={t.previousYear} onPress={step(-12)} />
-        <IconButton icon="chevronLeft" label={t.previousMonth} onPress={step(-1)} />
+        <IconButton repeats icon="keyboardDoubleArrowLeft" label={t.previousYear} onPress={step(-12)} />
+        <IconButton repeats icon="chevronLeft" label={t.previousMonth} onPress={step(-1)} />
         <Text variant="strong" aria-live="polite" style={styles.month}>
           {formats.monthYear(month)}
         </Text>
-        <IconButton icon="chevronRight" label={t.nextMonth} onPress={step(1)} />
-        <IconButton icon="keyboardDoubleArrowRight" label={t.nextYear} onPress={step(12)} />
+        <IconButton repeats icon="chevronRight" label={t.nextMonth} onPress={step(1)} />
+        <IconButton repeats icon="keyboardDoubleArrowRight" label={t.nextYear} onPress={step(12)} />
       </Row>
       <MonthGrid month={month} chosen={isSupportedDay(read(text)) ? read(text) : value} today={today} onPick={pick} />
     </Sheet>
