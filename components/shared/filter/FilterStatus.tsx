@@ -5,7 +5,6 @@ import { NO_FILTER } from '@/core/queries/prefs';
 import { matchingNames } from '@/core/queries/search';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
-import { fieldMessages } from '@/i18n/messages/fields';
 import { viewMessages } from '@/i18n/messages/views';
 import { announce } from '@/platform/announce';
 import { Button } from '@/ui/Button';
@@ -14,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { useProjectState } from '@/components/shared/state/project';
 import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import { useFilter } from './useFilter';
+import { useFilterText } from './useFilterText';
 
 /** The resources that match the search text. Choosing one filters by it in place of the search. */
 export function ResourceSuggestions({ text, onChosen }: { text: string; onChosen(): void }) {
@@ -45,29 +45,19 @@ export function ResourceSuggestions({ text, onChosen }: { text: string; onChosen
 function Summary({ searched }: { searched: boolean }) {
   const t = useMessages(viewMessages);
   const common = useMessages(commonMessages);
-  const fields = useMessages(fieldMessages);
   const formats = useFormats();
   const [filter, change] = useFilter();
-  const { phases, resources } = useProjectState((state) => state.plan.facts);
+  const filterText = useFilterText();
   const total = useProjectState((state) => state.plan.tasks.length);
   const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
   const count = t.shownOf(formats.number(useFilteredTasks({ searched }).length), total);
   // An edit may change the count too, but its toast is announced instead.
   const sayCount = useEffectEvent(() => announce(count));
   useEffect(() => sayCount(), [filter, searchText]);
-  const phrases = [
-    count,
-    filter.overdue && fields.overdue,
-    filter.flagged !== null && (filter.flagged ? fields.flagged : fields.notFlagged),
-    filter.milestone !== null && (filter.milestone ? fields.milestone : fields.notMilestone),
-    ...filter.statuses.map((status) => fields.statuses[status]),
-    ...filter.phaseIds.map((id) => phases.get(id)?.name ?? fields.noPhase),
-    ...filter.resourceIds.map((id) => resources.get(id)?.name ?? fields.noResource),
-  ];
   return (
     <Row $gap={4} style={styles.summary}>
       <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.text}>
-        {phrases.filter(Boolean).join(' · ')}
+        {`${count} · ${filterText}`}
       </Text>
       <Button variant="text" label={common.clear} onPress={() => change(NO_FILTER)} />
     </Row>
