@@ -1,5 +1,6 @@
 import type { Calendar } from '@/core/time/calendar';
 import type { DurationUnit } from '@/core/time/duration';
+import { endsInRepeatedHour } from '@/core/time/repeated-hour';
 import { clockText, DAY, dayOf, lastDayOf, minuteOfDay, MS_PER_MINUTE, type Day, type Wall } from '@/core/time/wall';
 import type { DateOrder } from '@/core/typed/values';
 import type { Language } from './language';
@@ -50,6 +51,9 @@ export function createFormats({ locale, tag, firstWeekday }: Language, thisYear:
   const time = (wall: Wall) => clockText(minuteOfDay(wall));
   /** An end at midnight reads 24:00 of the day before. */
   const endTime = (span: Spanning) => clockText(span.end - lastDayOf(span) * DAY);
+  /** Like `endTime`, for reading: it marks an end in the second pass of an hour that the clock repeats. */
+  const markedEndTime = (span: Spanning, calendar: Calendar) =>
+    endsInRepeatedHour(calendar, span) ? t.afterClockChange(endTime(span)) : endTime(span);
 
   function days(span: Spanning): string {
     const [first, last] = [dayOf(span.start), lastDayOf(span)];
@@ -81,19 +85,21 @@ export function createFormats({ locale, tag, firstWeekday }: Language, thisYear:
     weekday: (weekday: number, length: keyof typeof weekdayNames) => weekdayNames[length](A_SUNDAY + weekday),
     time,
     endTime,
+    markedEndTime,
     /** "Fri 5 Mar, 15:00" */
     dateTime: (wall: Wall) => `${weekdayDate(dayOf(wall))}, ${time(wall)}`,
     endDateTime: (span: Spanning) => `${weekdayDate(lastDayOf(span))}, ${endTime(span)}`,
     /** "5 Mar – 8 Mar" */
     days,
     /** Like `days`, with times unless the span fills whole working days. */
-    span(span: Spanning, { opens, closes }: Calendar): string {
+    span(span: Spanning, calendar: Calendar): string {
+      const { opens, closes } = calendar;
       const [first, last] = [dayOf(span.start), lastDayOf(span)];
       const startsAt = minuteOfDay(span.start);
-      if (span.end === span.start)
+      if (span.end === span.start && !endsInRepeatedHour(calendar, span))
         return startsAt === opens || startsAt === closes ? date(first) : `${date(first)}, ${time(span.start)}`;
       if (startsAt === opens && span.end === last * DAY + closes) return days(span);
-      return `${date(first)}, ${time(span.start)} – ${first === last ? '' : `${date(last)}, `}${endTime(span)}`;
+      return `${date(first)}, ${time(span.start)} – ${first === last ? '' : `${date(last)}, `}${markedEndTime(span, calendar)}`;
     },
     /** "2.5 days" */
     duration: (value: number, unit: DurationUnit) => t.durations[unit](value),

@@ -17,6 +17,7 @@ export const timeMessages = defineMessages({
     nextYear: 'Next year',
     dateLike: (sample: string) => `Enter a date such as ${sample}`,
     timesIn: (zone: string) => `Times in ${zone}`,
+    afterClockChange: (time: string) => `${time} (winter time)`,
   },
   fr: {
     durations: {
@@ -34,6 +35,7 @@ export const timeMessages = defineMessages({
     nextYear: 'Année suivante',
     dateLike: (sample) => `Saisissez une date comme ${sample}`,
     timesIn: (zone) => `Heure de ${zone}`,
+    afterClockChange: (time) => `${time} (heure d’hiver)`,
   },
   de: {
     durations: {
@@ -51,6 +53,7 @@ export const timeMessages = defineMessages({
     nextYear: 'Nächstes Jahr',
     dateLike: (sample) => `Datum wie ${sample} eingeben`,
     timesIn: (zone) => `Zeiten in ${zone}`,
+    afterClockChange: (time) => `${time} (Winterzeit)`,
   },
   es: {
     durations: {
@@ -68,5 +71,6 @@ export const timeMessages = defineMessages({
     nextYear: 'Año siguiente',
     dateLike: (sample) => `Escribe una fecha como ${sample}`,
     timesIn: (zone) => `Hora de ${zone}`,
+    afterClockChange: (time) => `${time} (horario de invierno)`,
   },
 });

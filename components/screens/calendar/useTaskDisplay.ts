@@ -34,9 +34,9 @@ export function useTaskDisplay() {
       textColour: { color: accent[12] },
       /** The hours of a task within one day, and the dates of a longer one. */
       when(task: Task): string {
-        if (task.end === task.start) return formats.time(task.start);
+        if (task.minutes === 0) return formats.time(task.start);
         if (dayOf(task.start) !== lastDayOf(task)) return formats.span(task, calendar);
-        return `${formats.time(task.start)} – ${formats.endTime(task)}`;
+        return `${formats.time(task.start)} – ${formats.markedEndTime(task, calendar)}`;
       },
       notes: (task: Task) => (showNotes ? notesPreview(task.notes) : ''),
       label: (task: Task) => `${task.name}, ${formats.span(task, calendar)}, ${fields.statuses[task.status]}`,
