@@ -20,6 +20,7 @@ async function rename(gantry, id, name) {
 const namesOnServer = async (account, id) => (await account.get(`/projects/${id}`)).body.tasks.map(({ name }) => name);
 
 test('creating an account, signing out and signing in again', async ({ page, gantry, account }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (globalThis.askedToPersist = true)));
   await page.goto('/');
   await gantry.tap('Create account');
   await page.getByLabel('E-mail').fill(account.email);
@@ -32,6 +33,7 @@ test('creating an account, signing out and signing in again', async ({ page, gan
   await page.getByLabel('E-mail').fill(`new-${account.email}`);
   await page.getByLabel('Password').press('Enter');
   await expect(page.getByText(EMPTY)).toBeVisible();
+  expect(await page.evaluate(() => globalThis.askedToPersist)).toBe(true);
 
   await gantry.tap('Menu');
   await gantry.tap('Sign out');
@@ -83,6 +85,21 @@ test('a session that has ended leads to sign-in, after which the queued edit is 
   await signIn(page, account.email);
   await pushed;
   await expect(gantry.row('Roof')).toContainText('Slate roof');
+});
+
+test('another account does not start at the address where a session ended', async ({
+  page,
+  gantry,
+  account,
+  server,
+}) => {
+  await gantry.open([{ name: 'Roof' }]);
+  await account.post('/auth/signout', {});
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await page.reload();
+  await signIn(page, (await signUp(server.address)).email);
+  await expect(page.getByText(EMPTY)).toBeVisible();
+  await expect(page).toHaveURL('/');
 });
 
 test('a session that ends under an open editor waits until its text is saved', async ({ page, gantry, account }) => {

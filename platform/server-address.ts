@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 /** Whether the user may name another server. A web app always talks to the one that served it. */
 export const CAN_CHOOSE_SERVER: boolean = true;
@@ -9,3 +10,6 @@ export function defaultServerAddress(): string {
   if (typeof extra?.serverUrl === 'string') return extra.serverUrl;
   return hostUri ? `http://${hostUri.replace(/:\d+$/, '')}:${extra?.serverPort}` : '';
 }
+
+/** A release build for Android sends no plain HTTP at all, and one for iOS only within the local network. */
+export const allowsHttp = (isLocal: boolean): boolean => __DEV__ || (Platform.OS === 'ios' && isLocal);

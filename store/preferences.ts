@@ -8,7 +8,7 @@ import { readDocument, writeDocument } from './storage/documents';
 const KEY = 'device/preferences';
 
 const schema = v.object({
-  /** Null follows the device. */
+  /** Picked on the sign-in screen, and dropped when a session ends. Null follows the device. */
   locale: v.fallback(v.nullable(v.picklist(LOCALES)), null),
   appearance: v.fallback(v.nullable(v.picklist(['light', 'dark'])), null),
 });

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '@/i18n';
+import { accountMessages } from '@/i18n/messages/account';
 import { shellMessages } from '@/i18n/messages/shell';
 import type { ProjectStore } from '@/store/project-store';
 import { Row } from '@/ui/Layout';
@@ -22,12 +23,14 @@ import {
   type Tab,
 } from '@/components/shared/state/navigation';
 import { PreferencesSheet } from '@/components/shared/layout/PreferencesSheet';
+import { AccountSheet } from '@/components/shared/account/AccountSheet';
 import { SidebarItem } from './SidebarItem';
 
 const APP_NAME = 'Gantry';
 
 const useName = (project: ProjectStore) => useStore(project.state, (state) => state.plan.project.name);
 const openPreferences = () => present(<PreferencesSheet />);
+const openAccount = () => present(<AccountSheet />);
 
 function TabItem({ projectId, tab }: { projectId: string; tab: Tab }) {
   const t = useMessages(shellMessages);
@@ -70,6 +73,7 @@ function ProjectShortcut({ project, active }: { project: ProjectStore; active: b
 /** In a wide window it holds the open project's views. On a phone, which has tabs for those, it switches projects. */
 export const Sidebar = memo(function Sidebar() {
   const t = useMessages(shellMessages);
+  const { account } = useMessages(accountMessages);
   const wide = useIsWide();
   const projects = useLiveProjects();
   const projectId = useCurrentRoute((route) => route.projectId);
@@ -84,6 +88,7 @@ export const Sidebar = memo(function Sidebar() {
         </View>
       )}
       <SidebarItem label={t.preferences} icon="language" onPress={openPreferences} />
+      <SidebarItem label={account} icon="accountCircle" onPress={openAccount} />
       <SignOut />
     </>
   );

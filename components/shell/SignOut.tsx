@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { useWorkspace } from '@/components/shared/state/workspace';
 import { openProjectList } from '@/components/shared/state/navigation';
+import { useSyncState } from '@/components/shared/state/sync';
 import { SidebarItem } from './SidebarItem';
 import { useSession } from '@/components/shared/state/session';
 
@@ -14,6 +15,7 @@ import { useSession } from '@/components/shared/state/session';
 export function SignOut() {
   const t = useMessages(accountMessages);
   const workspace = useWorkspace();
+  const offline = useSyncState((state) => state.offline);
   const askToDiscard = useAskToDiscard();
   const user = useSession((state) => state.stored.account?.user);
 
@@ -24,10 +26,11 @@ export function SignOut() {
   }
 
   function warnFirst() {
-    if (workspace.unsent === 0) return signOut();
+    const unsent = workspace.unsent > 0 && (workspace.hasUnsaved ? t.unsavedDetail : t.unsentDetail);
+    if (!unsent && !offline) return signOut();
     ask({
-      title: t.unsentTitle,
-      detail: workspace.hasUnsaved ? t.unsavedDetail : t.unsentDetail,
+      title: unsent ? t.unsentTitle : t.offlineTitle,
+      detail: [unsent, offline && t.offlineDetail].filter(Boolean).join(' '),
       answers: [{ label: t.signOutAnyway, danger: true, onPress: signOut }],
     });
   }

@@ -16,10 +16,14 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// Under Jest there is no manifest to read the app's scheme from.
+jest.mock('expo-linking', () => ({ createURL: (path) => `${require('@/app.json').expo.scheme}://${path}` }));
 // These two bring stand-ins of their own, which give nothing useful.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: require('node:crypto').randomFillSync,
+  digestStringAsync: async (_algorithm, text) => require('node:crypto').hash('sha256', text, 'base64'),
 }));
 jest.mock('expo-localization', () => {
   const { getLocales, getCalendars } = require('../support/native-modules').native.localization;

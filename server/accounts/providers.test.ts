@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { clientFor, newProject, signUp } from '../testing/client.mjs';
+import { clientFor, followRedirects, newProject, signUp } from '../testing/client.mjs';
 import { startProvider } from '../testing/provider.mjs';
 import { serverForSuite, startServer } from '../testing/servers';
 
@@ -21,7 +21,7 @@ const api = () => clientFor(server.address);
 async function authorize() {
   const [offer] = (await api().get('/auth/providers')).body.providers;
   const codeVerifier = randomUUID() + randomUUID();
-  let url = `${offer.authorizationEndpoint}?${new URLSearchParams({
+  const url = `${offer.authorizationEndpoint}?${new URLSearchParams({
     client_id: offer.clientId,
     redirect_uri: redirectUri,
     response_type: 'code',
@@ -29,13 +29,8 @@ async function authorize() {
     code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
     code_challenge_method: 'S256',
   })}`;
-  const cookies = [];
-  while (!url.startsWith(redirectUri)) {
-    const { headers } = await fetch(url, { redirect: 'manual', headers: { cookie: cookies.join('; ') } });
-    cookies.unshift(...headers.getSetCookie().map((cookie) => cookie.split(';')[0]));
-    url = new URL(headers.get('location'), url).href;
-  }
-  return { provider: offer.id, code: new URL(url).searchParams.get('code'), codeVerifier, redirectUri };
+  const code = new URL(await followRedirects(url, redirectUri)).searchParams.get('code');
+  return { provider: offer.id, code, codeVerifier, redirectUri };
 }
 
 test('the providers that answer are offered, without their secret', async () => {

@@ -32,6 +32,19 @@ export async function signUp(address, email = `${randomUUID()}@example.com`) {
   return { ...clientFor(address, body.token), user: body.user, email };
 }
 
+/** Follows redirects as a browser would, with its cookies, and gives the first address that starts with `end`. */
+export async function followRedirects(url, end, browse = fetch) {
+  const cookies = [];
+  while (!url.startsWith(end)) {
+    const { headers, status } = await browse(url, { redirect: 'manual', headers: { cookie: cookies.join('; ') } });
+    if (!headers.has('location')) throw new Error(`${url} answered ${status}.`);
+    cookies.unshift(...headers.getSetCookie().map((cookie) => cookie.split(';')[0]));
+    const next = headers.get('location');
+    url = next.startsWith('/') ? new URL(next, url).href : next;
+  }
+  return url;
+}
+
 let clock = Date.UTC(2027, 0, 1);
 
 /** Each is stamped later than the one before, unless its payload has a time. */

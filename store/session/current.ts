@@ -1,4 +1,6 @@
 import { appActivity } from '@/platform/app-activity';
+import { clearCachedFiles } from '@/platform/clear-cache';
+import { persistStorage } from '@/platform/persist-storage';
 import { defaultServerAddress } from '@/platform/server-address';
 import { secureStorage } from '@/platform/secure-storage';
 import { thisDevice } from '../device';
@@ -10,5 +12,7 @@ export const session = new Session({
   secureStorage,
   appActivity,
   defaultServer: defaultServerAddress(),
+  clearCachedFiles,
+  persistStorage,
   connect: (server) => new HttpBackend(server),
 });

@@ -34,6 +34,8 @@ function newPhone() {
       },
       appActivity: { isVisible: () => phone.visible, watch: (listener) => hints.push(listener) },
       defaultServer: 'server',
+      clearCachedFiles: async () => {},
+      persistStorage: async () => {},
       connect: () => backend,
     });
     await session.load();

@@ -5,6 +5,8 @@ import type { AppActivity } from '@/platform/app-activity';
 import type { SecureStorage } from '@/platform/secure-storage';
 import type { HttpBackend } from '../sync/http-backend';
 import type { Device } from '../workspace';
+import { deviceKeyFor } from './device-key';
+import { formerAccount, FormerAccounts, type FormerAccount } from './former-accounts';
 import { OpenAccount } from './open-account';
 import { readSession, writeSession, type StoredAccount, type StoredSession } from './stored-session';
 
@@ -13,6 +15,8 @@ export interface SessionEnvironment {
   secureStorage: SecureStorage;
   appActivity: AppActivity;
   defaultServer: string;
+  clearCachedFiles(): Promise<void>;
+  persistStorage(): Promise<void>;
   connect(server: string): HttpBackend;
 }
 
@@ -28,6 +32,7 @@ const MOST_TO_REVOKE = 5;
 /** Who is signed in on this device. Secure storage holds the truth, and the state follows it, in every browser tab. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({ status: 'loading', stored: {} }));
+  readonly formerAccounts: FormerAccounts;
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private userIsFresh = false;
   private holds = 0;
@@ -35,11 +40,17 @@ export class Session {
   private deferred?: StoredSession;
 
   constructor(private readonly environment: SessionEnvironment) {
+    this.formerAccounts = new FormerAccounts(
+      environment.device,
+      ({ server, id }) => this.backend(server).fetchStanding(id),
+      (account) => void this.forgetErased(account),
+    );
     environment.secureStorage.watch(() => void this.load());
     environment.appActivity.watch(() => {
       this.userIsFresh = false;
       this.state.getState().open?.wake();
       void this.revokeEnded();
+      this.checkFormerAccounts();
     });
   }
 
@@ -52,27 +63,64 @@ export class Session {
     return this.environment.connect(server);
   }
 
+  /** Signing in works without one. */
+  deviceKey(server: string): Promise<string | undefined> {
+    return deviceKeyFor(this.environment.device, server).catch(() => undefined);
+  }
+
   /** Opens the cached account, if there is one, without waiting for the server. Call it again after a failure. */
   async load(): Promise<void> {
     await this.update((stored) => stored).catch(() => this.state.setState({ status: 'failed' }));
     void this.revokeEnded();
   }
 
-  /** Takes the server's answer to a sign-in or a sign-up. */
-  begin(server: string, { token, user }: SignedIn): Promise<void> {
+  /** Takes the server's answer to a sign-in or a sign-up. An account without a language gets the one picked for that. */
+  async begin(server: string, { token, user }: SignedIn, picked: Locale | null = null): Promise<void> {
     const named = server === this.environment.defaultServer ? undefined : server;
-    return this.update(({ toRevoke }) => ({ account: { server, token, user }, server: named, toRevoke }));
+    await this.update(({ toRevoke }) => ({ account: { server, token, user }, server: named, toRevoke }));
+    await Promise.allSettled([
+      this.formerAccounts.remove(user.id),
+      picked && !user.localeChosen && this.chooseLocale(picked),
+    ]);
   }
 
   /** Projects with unsent edits stay on the device for their account's next sign-in. The others are removed. */
   async signOut(): Promise<void> {
-    const { open } = this.state.getState();
+    const { open, stored } = this.state.getState();
     await this.update(({ account, server, toRevoke = [] }) => {
       const ended = account ? [{ server: account.server, token: account.token }] : [];
       return { server, toRevoke: [...toRevoke, ...ended].slice(-MOST_TO_REVOKE) };
     });
     // What cannot be removed is still out of any other account's sight.
-    await Promise.all([open?.workspace.discardSent().catch(() => {}), this.revokeEnded()]);
+    await Promise.allSettled([
+      open?.workspace.discardSent(),
+      stored.account && open?.workspace.unsent && this.formerAccounts.add(formerAccount(stored.account, true)),
+      this.environment.clearCachedFiles(),
+      this.revokeEnded(),
+    ]);
+    this.checkFormerAccounts();
+  }
+
+  async changeEmail(form: { email: string; password: string }): Promise<void> {
+    const { server, token } = this.account;
+    const { email } = await this.backend(server).changeEmail(token, form);
+    await this.updateAccount(token, (account) => ({ ...account, user: { ...account.user, email } }));
+  }
+
+  changePassword(form: { password: string; newPassword: string }): Promise<void> {
+    const { server, token } = this.account;
+    return this.backend(server).changePassword(token, form);
+  }
+
+  /** Erases the account on the server, and then here. Its other devices do so when they next reach the server. */
+  async deleteAccount(password?: string): Promise<void> {
+    const { account } = this;
+    await this.backend(account.server).deleteAccount(account.token, password);
+    // Should the rest fail, the next check of former accounts finishes it.
+    const former = formerAccount(account, true);
+    await this.formerAccounts.add(former).catch(() => {});
+    await this.update(({ server, toRevoke }) => ({ server, toRevoke }));
+    await this.formerAccounts.erase(former).catch(() => {});
   }
 
   /**
@@ -103,6 +151,10 @@ export class Session {
     open?.wake();
   }
 
+  private get account(): StoredAccount {
+    return this.state.getState().stored.account!;
+  }
+
   /** Changes the stored session, one change at a time, and then follows it. */
   private update(change: (stored: StoredSession) => StoredSession): Promise<void> {
     const job = async () => {
@@ -123,6 +175,7 @@ export class Session {
 
   private follow(stored: StoredSession): void {
     let { open } = this.state.getState();
+    const isLaunch = this.state.getState().status !== 'ready';
     const changes = open?.token !== stored.account?.token;
     const onlyTokenEnded = stored.account
       ? stored.account.user.id === open?.workspace.accountId
@@ -134,6 +187,18 @@ export class Session {
       open = stored.account && this.openAccount(stored.account);
     }
     this.state.setState({ status: 'ready', stored, open });
+    if (changes || isLaunch) this.checkFormerAccounts();
+  }
+
+  private async forgetErased({ name }: FormerAccount): Promise<void> {
+    // The sign-in screen would go on saying that the account's edits are safe.
+    const unexpired = (stored: StoredSession) =>
+      (stored.expired ?? name) === name ? { ...stored, expired: undefined } : stored;
+    await Promise.allSettled([this.update(unexpired), this.environment.clearCachedFiles()]);
+  }
+
+  private checkFormerAccounts(): void {
+    void this.formerAccounts.check((id) => id === this.state.getState().open?.workspace.accountId);
   }
 
   private openAccount(account: StoredAccount): OpenAccount {
@@ -141,18 +206,22 @@ export class Session {
     this.userIsFresh = false;
     const open = new OpenAccount(account, device, this.backend(account.server), {
       isVisible: appActivity.isVisible,
-      onUnauthorized: () => void this.expire(account),
+      onUnauthorized: () => void this.expire(account.token),
       // A failure is tried again after the next round.
       onReached: () => void this.exchangeUser().catch(() => {}),
     });
     void open.sync.load();
+    this.environment.persistStorage().catch(() => {});
     return open;
   }
 
   /** The server no longer takes the token. The account's projects and queues stay on the device. */
-  private async expire({ token, user }: StoredAccount): Promise<void> {
+  private async expire(token: string): Promise<void> {
+    const { account } = this.state.getState().stored;
+    if (account?.token !== token) return;
+    await this.formerAccounts.add(formerAccount(account, false)).catch(() => {});
     const ended = (stored: StoredSession) =>
-      stored.account?.token === token ? { ...stored, account: undefined, expired: user.email } : stored;
+      stored.account?.token === token ? { ...stored, account: undefined, expired: account.user.email } : stored;
     await this.update(ended).catch(() => this.follow(ended(this.state.getState().stored)));
   }
 

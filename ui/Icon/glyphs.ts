@@ -64,6 +64,8 @@ export { default as schedule } from '@material-symbols/svg-300/rounded/schedule.
 export { default as cloudDone } from '@material-symbols/svg-300/rounded/cloud_done.svg';
 export { default as cloudOff } from '@material-symbols/svg-300/rounded/cloud_off.svg';
 export { default as sync } from '@material-symbols/svg-300/rounded/sync.svg';
+export { default as lock } from '@material-symbols/svg-300/rounded/lock.svg';
+export { default as accountCircle } from '@material-symbols/svg-300/rounded/account_circle.svg';
 export { default as logout } from '@material-symbols/svg-300/rounded/logout.svg';
 export { default as addLink } from '@material-symbols/svg-300/rounded/add_link.svg';
 export { default as linkOff } from '@material-symbols/svg-300/rounded/link_off.svg';

@@ -1,6 +1,8 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { PASSWORD_LENGTH } from '@/core/sync/credentials';
+import { AS_TYPED, EmailField, PasswordField } from '@/components/shared/account/CredentialFields';
+import { LostProjectsButton, useLostAccount } from '@/components/shared/account/LostProjects';
+import { useAccountProblemText } from '@/components/shared/account/problems';
 import { useMessages } from '@/i18n';
 import { accountMessages } from '@/i18n/messages/account';
 import { commonMessages } from '@/i18n/messages/common';
@@ -10,9 +12,7 @@ import { Field, FieldMessage } from '@/ui/Field';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { useSession } from '@/components/shared/state/session';
-import { useSignIn, type SignInField, type SignInProblem } from './useSignIn';
-
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+import { useSignIn, type SignInField } from './useSignIn';
 
 export function SignInForm() {
   const t = useMessages(accountMessages);
@@ -20,14 +20,11 @@ export function SignInForm() {
   const expired = useSession((state) => state.stored.expired);
   const form = useSignIn(expired ?? '');
   const { isNew, busy } = form;
-  const [shown, setShown] = useState(false);
+  const lost = useLostAccount();
+  const textOf = useAccountProblemText();
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
 
-  const textOf = (problem?: SignInProblem) =>
-    problem === 'passwordLength'
-      ? t.problems[problem](PASSWORD_LENGTH.least, PASSWORD_LENGTH.most)
-      : problem && t.problems[problem];
   const field = (name: SignInField) => ({
     value: form.values[name],
     error: textOf(form.problems[name]),
@@ -42,8 +39,9 @@ export function SignInForm() {
         {isNew ? t.newGreeting : t.greeting}
       </Text>
       <Text variant="medium" style={styles.hint}>
-        {expired === undefined ? t.greetingHint : t.expired}
+        {lost ? t.lost.hint(lost.name) : expired === undefined ? t.greetingHint : t.expired}
       </Text>
+      <LostProjectsButton />
       {isNew && (
         <Field
           label={common.name}
@@ -52,26 +50,14 @@ export function SignInForm() {
           onSubmitEditing={() => email.current?.focus()}
         />
       )}
-      <Field
-        ref={email}
-        label={t.email}
-        {...field('email')}
-        {...AS_TYPED}
-        inputMode="email"
-        autoComplete="username"
-        onSubmitEditing={() => password.current?.focus()}
-      />
-      <Field
+      <EmailField ref={email} label={t.email} {...field('email')} onSubmitEditing={() => password.current?.focus()} />
+      <PasswordField
         ref={password}
+        isNew={isNew}
         label={t.password}
         {...field('password')}
-        {...AS_TYPED}
-        hint={isNew ? t.passwordHint(PASSWORD_LENGTH.least) : undefined}
-        secureTextEntry={!shown}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
         returnKeyType="go"
         onSubmitEditing={form.submit}
-        trailing={<Button variant="text" label={shown ? t.hide : t.show} onPress={() => setShown(!shown)} />}
       />
       {CAN_CHOOSE_SERVER && (
         <Field
@@ -96,13 +82,19 @@ export function SignInForm() {
             onPress={() => void form.continueWith(provider)}
           />
         ))}
-        <Button
-          tall
-          variant="outlined"
-          label={isNew ? t.haveAccount : t.createAccount}
-          disabled={busy}
-          onPress={form.switchMode}
-        />
+        {form.canSignUp || isNew ? (
+          <Button
+            tall
+            variant="outlined"
+            label={isNew ? t.haveAccount : t.createAccount}
+            disabled={busy}
+            onPress={form.switchMode}
+          />
+        ) : (
+          <Text variant="secondary" tone="accent" style={styles.note}>
+            {t.problems.signUpClosed}
+          </Text>
+        )}
       </Column>
     </Column>
   );
@@ -110,5 +102,6 @@ export function SignInForm() {
 
 const styles = StyleSheet.create({
   greeting: { fontSize: 36, lineHeight: 42, textAlign: 'center' },
+  note: { textAlign: 'center' },
   hint: { textAlign: 'center', marginTop: -6, marginBottom: 8 },
 });

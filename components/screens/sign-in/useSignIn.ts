@@ -1,28 +1,28 @@
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
-import { signInForm, signUpForm, type CredentialProblem } from '@/core/sync/credentials';
-import { ApiError, type Provider, type SignedIn } from '@/core/sync/protocol';
+import {
+  problemsOfError,
+  problemsOfIssues,
+  type AccountField,
+  type AccountProblems,
+} from '@/components/shared/account/problems';
+import { signInForm, signUpForm } from '@/core/sync/credentials';
+import { APP_REDIRECT_PATH, type Provider, type SignedIn, type SignInOptions } from '@/core/sync/protocol';
 import { authorize } from '@/platform/authorize';
+import { allowsHttp, CAN_CHOOSE_SERVER } from '@/platform/server-address';
 import { usePreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
-import { readServerAddress } from '@/store/session/server-address';
+import { readServerAddress, whyNoAnswer } from '@/store/session/server-address';
 import type { HttpBackend } from '@/store/sync/http-backend';
 
-const REFUSALS = ['wrongCredentials', 'emailTaken', 'tooManyAttempts', 'providerRefused'] as const;
-const PROVIDERS_RETRY_MS = 3000;
+const OPTIONS_RETRY_MS = 3000;
+const USUAL_OPTIONS: SignInOptions = { providers: [], canSignUp: true };
 
-export type SignInProblem = CredentialProblem | (typeof REFUSALS)[number] | 'notAServer' | 'unreachable' | 'notStored';
-export type SignInField = 'server' | 'displayName' | 'email' | 'password';
-type Problems = Partial<Record<SignInField | 'form', SignInProblem>>;
+export type SignInField = Exclude<AccountField, 'newPassword'>;
 
-function problemsOf(error: unknown): Problems {
-  const code = REFUSALS.find((known) => error instanceof ApiError && error.code === known) ?? 'unreachable';
-  return code === 'emailTaken' ? { email: code } : { form: code };
-}
-
-/** The providers of a server. Until it answers there are none, and passwords still work. */
-function useProviders(server: string | undefined): readonly Provider[] {
-  const [offer, setOffer] = useState<{ server: string; providers: readonly Provider[] }>();
+/** What a server offers. Until it answers there are no providers, and passwords still work. */
+function useSignInOptions(server: string | undefined): SignInOptions {
+  const [offer, setOffer] = useState<{ server: string; options: SignInOptions }>();
   useEffect(() => {
     if (!server) return;
     let wanted = true;
@@ -32,8 +32,8 @@ function useProviders(server: string | undefined): readonly Provider[] {
         .backend(server)
         .fetchSignInOptions()
         .then(
-          ({ providers }) => wanted && setOffer({ server, providers }),
-          () => wanted && (retry = setTimeout(ask, PROVIDERS_RETRY_MS)),
+          (options) => wanted && setOffer({ server, options }),
+          () => wanted && (retry = setTimeout(ask, OPTIONS_RETRY_MS)),
         );
     void ask();
     return () => {
@@ -41,18 +41,18 @@ function useProviders(server: string | undefined): readonly Provider[] {
       clearTimeout(retry);
     };
   }, [server]);
-  return offer && offer.server === server ? offer.providers : [];
+  return offer && offer.server === server ? offer.options : USUAL_OPTIONS;
 }
 
 /** The state and the actions of the sign-in screen. Success ends the screen, through the session. */
 export function useSignIn(lastEmail: string) {
   const [values, setValues] = useState({ server: session.server, displayName: '', email: lastEmail, password: '' });
   const [isNew, setIsNew] = useState(false);
-  const [problems, setProblems] = useState<Problems>({});
+  const [problems, setProblems] = useState<AccountProblems>({});
   const [busy, setBusy] = useState(false);
   // A half-typed address is somebody else's, so providers are asked for only once the field is left.
   const [settledServer, setSettledServer] = useState(values.server);
-  const providers = useProviders(readServerAddress(settledServer));
+  const settledOptions = useSignInOptions(readServerAddress(settledServer));
   const server = readServerAddress(values.server);
 
   async function attempt(ask: (backend: HttpBackend) => Promise<SignedIn | undefined>) {
@@ -60,25 +60,29 @@ export function useSignIn(lastEmail: string) {
     if (!server) return setProblems({ server: 'notAServer' });
     setBusy(true);
     setProblems({});
-    const signedIn = await ask(session.backend(server)).catch((error) => void setProblems(problemsOf(error)));
-    if (signedIn) await session.begin(server, signedIn).catch(() => setProblems({ form: 'notStored' }));
+    const noAnswer = CAN_CHOOSE_SERVER ? whyNoAnswer(server, allowsHttp) : undefined;
+    const refused = (error: unknown) => void setProblems(problemsOfError(error, noAnswer));
+    const signedIn = await ask(session.backend(server)).catch(refused);
+    const { locale } = usePreferences.getState();
+    if (signedIn) await session.begin(server, signedIn, locale).catch(() => setProblems({ form: 'notStored' }));
     setBusy(false);
   }
 
   function submit() {
     const form = v.safeParse(isNew ? signUpForm : signInForm, values, { abortPipeEarly: true });
-    if (!form.success) {
-      return setProblems(Object.fromEntries(form.issues.map((issue) => [v.getDotPath(issue), issue.message])));
-    }
+    if (!form.success) return setProblems(problemsOfIssues(form.issues));
     const locale = usePreferences.getState().locale ?? undefined;
-    void attempt((backend) =>
-      isNew ? backend.signUp({ displayName: '', ...form.output, locale }) : backend.signIn(form.output),
-    );
+    void attempt(async (backend) => {
+      const credentials = { ...form.output, deviceKey: await session.deviceKey(backend.address) };
+      return isNew ? backend.signUp({ displayName: '', ...credentials, locale }) : backend.signIn(credentials);
+    });
   }
 
   const continueWith = (provider: Provider) =>
     attempt(async (backend) => {
-      const code = await authorize(provider).catch(() => void setProblems({ form: 'providerRefused' }));
+      const code = await authorize(provider, backend.address + APP_REDIRECT_PATH).catch(
+        () => void setProblems({ form: 'providerRefused' }),
+      );
       return code && backend.signIn({ provider: provider.id, ...code });
     });
 
@@ -87,7 +91,7 @@ export function useSignIn(lastEmail: string) {
     problems,
     isNew,
     busy,
-    providers: settledServer === values.server ? providers : [],
+    ...(settledServer === values.server ? settledOptions : USUAL_OPTIONS),
     submit,
     continueWith,
     settleServer: () => setSettledServer(values.server),

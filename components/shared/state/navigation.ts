@@ -28,10 +28,16 @@ export type StackParams = {
 
 export const navigation = createNavigationContainerRef<StackParams>();
 
+interface CurrentRoute {
+  screen?: string;
+  projectId?: string;
+  drawerOpen: boolean;
+  /** The route may still be the one that another account's session ended at. */
+  afterSignIn?: boolean;
+}
+
 /** The current route, for the sidebar, which stands outside the navigator. */
-export const useCurrentRoute = create<{ screen?: string; projectId?: string; drawerOpen: boolean }>(() => ({
-  drawerOpen: false,
-}));
+export const useCurrentRoute = create<CurrentRoute>(() => ({ drawerOpen: false }));
 
 export function updateCurrentRoute(): void {
   const params = navigation.getRootState()?.routes.at(-1)?.params as { projectId?: string } | undefined;
