@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import * as WebBrowser from 'expo-web-browser';
 import { randomUUID } from 'node:crypto';
+import { exampleProject } from '@/components/screens/projects/example';
 import { secureStorage } from '@/platform/secure-storage';
 import { clientFor, followRedirects, PASSWORD, signUp } from '@/server/testing/client.mjs';
 import { session } from '@/store/session/current';
@@ -14,7 +16,6 @@ import {
   isAndroid,
   launch,
   native,
-  newAccount,
   openPlan,
   press,
   readFile,
@@ -154,13 +155,13 @@ test('a language that is picked for a sign-in goes to that account alone', async
 });
 
 test('an account that a restored server lacks exports its projects, and takes them into a new account', async () => {
-  const { user } = await newAccount();
-  const lost = { ...user, id: randomUUID(), email: `lost-${user.email}` };
+  const lost = { id: randomUUID(), displayName: 'Fay', email: `${randomUUID()}@example.com` };
   await writeSession(secureStorage, { account: { server: SERVER_FOR_APP, token: 'forgotten', user: lost } });
   goOffline();
   await launch();
-  await eventually(() => press(/example/));
-  const [{ plan }] = session.state.getState().open.workspace.projects;
+  const { workspace } = session.state.getState().open;
+  const example = exampleProject('en', 'UTC', workspace.device);
+  const { plan } = await act(() => workspace.createProject(example.id, example.changes));
   goOnline();
   await eventually(() => expect(textOf()).toContain(`The server no longer has the account ${lost.email}`));
 

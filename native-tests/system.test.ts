@@ -53,6 +53,7 @@ describe('the keychain', () => {
     expect(textOf()).toContain(NO_PROJECTS);
 
     goOnline();
+    await comeToFront();
     await press('Menu');
     await press('Sign out');
     expect(field('Password')).toBeDefined();

@@ -14,7 +14,7 @@ import { dismissToast } from '@/ui/Toast';
 import { LostProjectsSheet, useLostAccount } from '@/components/shared/account/LostProjects';
 import { openProjectList, useCurrentRoute } from '@/components/shared/state/navigation';
 import { useWorkspace, useWorkspaceState, WorkspaceContext } from '@/components/shared/state/workspace';
-import { SyncContext, useAwaitsServer } from '@/components/shared/state/sync';
+import { SyncContext, useDownload } from '@/components/shared/state/sync';
 import { useSession } from '@/components/shared/state/session';
 
 // An open sheet, a toast or its spoken text would show one account's data to the next.
@@ -32,8 +32,8 @@ session.state.subscribe(({ open }, before) => {
 /** A sign-in starts at the address that the last session left. If that is no project of this account, it moves on. */
 function LeaveOthersProject() {
   const workspace = useWorkspace();
-  const awaitsServer = useAwaitsServer();
-  const knowsProjects = useWorkspaceState((state) => state.status === 'ready') && !awaitsServer;
+  const downloaded = useDownload() === 'done';
+  const knowsProjects = useWorkspaceState((state) => state.status === 'ready') && downloaded;
   const isDue = useCurrentRoute((route) => route.afterSignIn && route.screen !== undefined);
   useLayoutEffect(() => {
     if (!isDue || !knowsProjects) return;

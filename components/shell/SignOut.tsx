@@ -2,12 +2,13 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '@/i18n';
 import { accountMessages } from '@/i18n/messages/account';
 import { session } from '@/store/session/current';
+import { isCutOff } from '@/store/sync/sync-state';
 import { ask, useAskToDiscard } from '@/ui/Confirm';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 import { useWorkspace } from '@/components/shared/state/workspace';
 import { openProjectList } from '@/components/shared/state/navigation';
-import { useSyncState } from '@/components/shared/state/sync';
+import { useSync, useSyncState } from '@/components/shared/state/sync';
 import { SidebarItem } from './SidebarItem';
 import { useSession } from '@/components/shared/state/session';
 
@@ -15,7 +16,8 @@ import { useSession } from '@/components/shared/state/session';
 export function SignOut() {
   const t = useMessages(accountMessages);
   const workspace = useWorkspace();
-  const offline = useSyncState((state) => state.offline);
+  const offline = useSyncState(isCutOff);
+  const { notices } = useSync();
   const askToDiscard = useAskToDiscard();
   const user = useSession((state) => state.stored.account?.user);
 
@@ -26,11 +28,15 @@ export function SignOut() {
   }
 
   function warnFirst() {
-    const unsent = workspace.unsent > 0 && (workspace.hasUnsaved ? t.unsavedDetail : t.unsentDetail);
-    if (!unsent && !offline) return signOut();
+    const warnings = [
+      workspace.unsent > 0 && { title: t.unsentTitle, detail: workspace.hasUnsaved ? t.unsavedDetail : t.unsentDetail },
+      notices.state.getState().notices.length > 0 && { title: t.noticesTitle, detail: t.noticesDetail },
+      offline && { title: t.offlineTitle, detail: t.offlineDetail },
+    ].filter((warning) => warning !== false);
+    if (!warnings[0]) return signOut();
     ask({
-      title: unsent ? t.unsentTitle : t.offlineTitle,
-      detail: [unsent, offline && t.offlineDetail].filter(Boolean).join(' '),
+      title: warnings[0].title,
+      detail: warnings.map(({ detail }) => detail).join('\n\n'),
       answers: [{ label: t.signOutAnyway, danger: true, onPress: signOut }],
     });
   }

@@ -36,7 +36,11 @@ const password = v.pipe(
   v.maxLength(PASSWORD_LENGTH.most, problem('passwordLength')),
 );
 
-const newPassword = v.pipe(password, v.minLength(PASSWORD_LENGTH.least, problem('passwordLength')));
+const newPassword = v.pipe(
+  v.string(problem('passwordMissing')),
+  v.minLength(PASSWORD_LENGTH.least, problem('passwordLength')),
+  v.maxLength(PASSWORD_LENGTH.most, problem('passwordLength')),
+);
 
 export const displayName = v.pipe(
   v.string(problem('badName')),

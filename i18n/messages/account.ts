@@ -44,6 +44,8 @@ export const accountMessages = defineMessages({
     unsentDetail: 'They stay on this device, and reach your other devices only after you sign in here again.',
     unsavedDetail: 'This device could not store some of them. Signing out loses those.',
     sessionFailed: 'Your account could not be opened',
+    noticesTitle: 'A notice is waiting for your answer',
+    noticesDetail: 'Signing out removes the sync notices, and their offers to put your work back.',
     offlineTitle: 'You are offline',
     offlineDetail: 'Signing in again needs a connection. Until then you can’t open your projects.',
     account: 'Account',
@@ -125,6 +127,9 @@ export const accountMessages = defineMessages({
     unsentDetail: 'Elles restent sur cet appareil et n’atteindront les autres qu’après votre prochaine connexion ici.',
     unsavedDetail: 'Cet appareil n’a pas pu en enregistrer certaines. Elles seront perdues si vous vous déconnectez.',
     sessionFailed: 'Votre compte n’a pas pu être ouvert',
+    noticesTitle: 'Un message attend votre réponse',
+    noticesDetail:
+      'La déconnexion efface les messages de synchronisation, et leurs propositions de rétablir votre travail.',
     offlineTitle: 'Vous êtes hors ligne',
     offlineDetail: 'Il faut une connexion pour vous reconnecter. D’ici là, vous ne pourrez pas ouvrir vos projets.',
     account: 'Compte',
@@ -209,6 +214,9 @@ export const accountMessages = defineMessages({
       'Sie bleiben auf diesem Gerät und erreichen Ihre anderen Geräte erst, wenn Sie sich hier wieder anmelden.',
     unsavedDetail: 'Einige davon konnte das Gerät nicht speichern. Sie gehen beim Abmelden verloren.',
     sessionFailed: 'Ihr Konto konnte nicht geöffnet werden',
+    noticesTitle: 'Ein Hinweis wartet auf Ihre Antwort',
+    noticesDetail:
+      'Beim Abmelden verschwinden die Hinweise zur Synchronisierung und damit das Angebot, Ihre Arbeit wiederherzustellen.',
     offlineTitle: 'Sie sind offline',
     offlineDetail:
       'Zum erneuten Anmelden brauchen Sie eine Verbindung. Bis dahin können Sie Ihre Projekte nicht öffnen.',
@@ -293,6 +301,8 @@ export const accountMessages = defineMessages({
     unsentDetail: 'Se quedan en este dispositivo y solo llegarán a los demás cuando vuelvas a iniciar sesión aquí.',
     unsavedDetail: 'Este dispositivo no ha podido guardar algunos. Se perderán si cierras la sesión.',
     sessionFailed: 'No se ha podido abrir tu cuenta',
+    noticesTitle: 'Hay un aviso pendiente de tu respuesta',
+    noticesDetail: 'Al cerrar sesión se borran los avisos de sincronización y sus ofertas de recuperar tu trabajo.',
     offlineTitle: 'No tienes conexión',
     offlineDetail: 'Para volver a iniciar sesión hace falta conexión. Hasta entonces no podrás abrir tus proyectos.',
     account: 'Cuenta',

@@ -45,6 +45,13 @@ export class OpenAccount {
     return this.backend.fetchHolidays(this.token, region, firstYear, lastYear, locale);
   }
 
+  /** Removes from the device what the server has, and the notices, which name tasks. Other tabs' notices go too. */
+  async discard(): Promise<void> {
+    const { notices } = this.sync;
+    await notices.load().finally(() => this.workspace.discardSent());
+    await notices.dismiss(notices.state.getState().notices);
+  }
+
   close(): void {
     this.loop.stop();
     this.workspace.close();

@@ -210,6 +210,16 @@ describe('accounts', () => {
     expect([app.names().sort(), onServer()]).toEqual(Array(2).fill(['House', 'Unsent']));
   });
 
+  test('signing out removes the notices, which name tasks', async () => {
+    const { phone, app } = await signedIn();
+    const subjects = [{ table: 'tasks', recordId: 'roof', name: 'Slate roof' }];
+    await app.open().sync.notices.add(app.open().workspace.projects[0].id, { kind: 'refused', subjects });
+    const holdsName = () => [...phone.device.storage.values.values()].join().includes('Slate roof');
+    expect(holdsName()).toBe(true);
+    await app.session.signOut();
+    expect(holdsName()).toBe(false);
+  });
+
   test('another tab follows a sign-out and a sign-in', async () => {
     const { phone, app } = await signedIn();
     const tab = await phone.start();

@@ -93,7 +93,7 @@ export class Session {
     });
     // What cannot be removed is still out of any other account's sight.
     await Promise.allSettled([
-      open?.workspace.discardSent(),
+      open?.discard(),
       stored.account && open?.workspace.unsent && this.formerAccounts.add(formerAccount(stored.account, true)),
       this.environment.clearCachedFiles(),
       this.revokeEnded(),

@@ -29,6 +29,12 @@ export const Card = styled.View`
   background-color: ${({ theme }) => theme.accent[2]};
 `;
 
+/** A card for rows that bring their own height. */
+export const RowGroup = styled(Card)`
+  padding: 6px 15px;
+  gap: 4px;
+`;
+
 /** A centred column of readable width. */
 export const Page = styled.View<{ $width?: number }>`
   width: 100%;

@@ -74,6 +74,7 @@ const useStyles = themedStyles(({ accent, danger }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: 8,
     boxShadow: OVERLAY_SHADOW,

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import { useSession } from '@/components/shared/state/session';
 import { useMessages } from '@/i18n';
@@ -6,7 +5,7 @@ import { accountMessages } from '@/i18n/messages/account';
 import { session } from '@/store/session/current';
 import { Button } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
-import { Card, Divider } from '@/ui/Layout';
+import { Divider, RowGroup } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -41,11 +40,11 @@ export function AccountSheet() {
   return (
     <Sheet title={t.account}>
       {email ? (
-        <Card style={styles.rows}>
+        <RowGroup>
           <PickerRow icon="mail" label={t.email} value={email} onPress={() => present(<EmailSheet />)} />
           <Divider />
           <PickerRow icon="lock" label={t.password} value={t.change} onPress={() => present(<PasswordSheet />)} />
-        </Card>
+        </RowGroup>
       ) : (
         <Text>{t.byProvider(displayName)}</Text>
       )}
@@ -54,5 +53,3 @@ export function AccountSheet() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingVertical: 6, gap: 4 } });

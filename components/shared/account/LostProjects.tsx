@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ExportItem } from '@/components/shared/files/ExportItem';
 import { withProgress, type RunSteps } from '@/components/shared/files/progress';
@@ -19,7 +18,7 @@ import type { Workspace } from '@/store/workspace';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
 import { FieldMessage } from '@/ui/Field';
-import { Card, Fill, Row } from '@/ui/Layout';
+import { Fill, Row, RowGroup } from '@/ui/Layout';
 import { anchorOf, Menu, type Anchor } from '@/ui/Menu';
 import { present, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
@@ -111,11 +110,11 @@ export function LostProjectsSheet({ account: opened }: { account: LostAccount })
     <Sheet title={t.lost.title} footer={footer}>
       <Text>{t.lost.cause(account.name)}</Text>
       {!workspace && <Text>{t.lost.signInFirst}</Text>}
-      <Card style={styles.rows}>
+      <RowGroup>
         {account.projects.map((project) => (
           <LostProject key={project.id} project={project} />
         ))}
-      </Card>
+      </RowGroup>
     </Sheet>
   );
 }
@@ -133,5 +132,3 @@ export function LostProjectsButton() {
     />
   );
 }
-
-const styles = StyleSheet.create({ rows: { paddingVertical: 6, paddingRight: 6, gap: 0 } });
