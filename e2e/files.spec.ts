@@ -12,7 +12,7 @@ test('a file that cannot be read says why, and creates nothing', async ({ page, 
   for (const [name, content, cause] of [
     ['cut.pj2', KITCHEN.slice(0, 900), 'It ends too early'],
     ['empty.pj2', '', 'It is empty'],
-    ['new.pj2', { formatVersion: 2 }, 'newer version of Gantry'],
+    ['new.pj2', { formatVersion: 3 }, 'newer version of Gantry'],
     ['old.json', [{ name: 'A', start: '03/04/2020' }], 'Task 1, start: "03/04/2020"'],
     [huge, undefined, 'up to 100 MB'],
   ]) {

@@ -60,6 +60,16 @@ export function createFormats({ locale, tag, firstWeekday }: Language, thisYear:
     return first === last ? date(first) : `${date(first)} – ${date(last)}`;
   }
 
+  function endChange(from: Wall, to: Wall): string {
+    const [before, after] = [dayOf(from - 1), dayOf(to - 1)];
+    if (before === after) return `${date(before)}, ${clockText(from - before * DAY)} → ${clockText(to - after * DAY)}`;
+    const [first, second] = [date(before).split(' '), date(after).split(' ')];
+    // The month is said once, on whichever side of the day it stands.
+    if (first.length === 2 && second.length === 2 && first[0] === second[0] && !/\d/.test(first[0]!)) second.shift();
+    else if (first.slice(1).join() === second.slice(1).join() && /\d/.test(first[0]!)) first.splice(1);
+    return `${first.join(' ')} → ${second.join(' ')}`;
+  }
+
   return {
     locale,
     firstWeekday,
@@ -89,6 +99,8 @@ export function createFormats({ locale, tag, firstWeekday }: Language, thisYear:
     /** "Fri 5 Mar, 15:00" */
     dateTime: (wall: Wall) => `${weekdayDate(dayOf(wall))}, ${time(wall)}`,
     endDateTime: (span: Spanning) => `${weekdayDate(lastDayOf(span))}, ${endTime(span)}`,
+    /** "22 → 28 Apr": how an end moves. */
+    endChange,
     /** "5 Mar – 8 Mar" */
     days,
     /** Like `days`, with times unless the span fills whole working days. */

@@ -1,9 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 import { addTasks } from '@/core/edits/add-tasks';
-import { linkTasks } from '@/core/edits/links';
+import { batchEdit } from '@/core/edits/batch';
 import { createProject } from '@/core/edits/project';
-import { saveTask } from '@/core/edits/save-task';
-import { at } from '@/core/testing/plans';
+import { days } from '@/core/testing/plans';
 import { memoryStorage, testDevice } from './testing/device';
 import { Workspace } from './workspace';
 
@@ -38,10 +37,8 @@ describe('saving', () => {
   test('an action on 2,000 tasks is one write', async () => {
     const { device, project } = await setUp();
     await add(device, project, ...Array.from({ length: 2000 }, (_, n) => ({ name: `Task ${n}` })));
-    const [first, ...rest] = project.plan.tasks.map((task) => task.id);
-    await project.commit(linkTasks(project.plan, first, rest).changes, 'Link');
     device.storage.writes.length = 0;
-    const { changes } = saveTask(project.plan, first, { start: at('2027-04-05 09:00') });
+    const { changes } = batchEdit(project.plan, new Set(project.plan.outline.indexOf.keys()), { shift: days(1) });
     await project.commit(changes, 'Move');
     expect(changes).toHaveLength(2000);
     expect(device.storage.writes).toHaveLength(1);

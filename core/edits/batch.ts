@@ -5,15 +5,16 @@ import type { Plan, Task } from '../plan/plan';
 import { allDone } from '../plan/progress';
 import type { Calendar } from '../time/calendar';
 import { durationMinutes, type Duration } from '../time/duration';
-import { shiftedStart } from '../time/schedule';
+import { shiftedStart, snapStart } from '../time/schedule';
 import type { Wall } from '../time/wall';
-import { cascade, fitsAt, type Lead } from './cascade';
-import { Draft, type Outcome } from './draft';
-import { resolveProgress } from './progress';
-import { resolveTiming, timingRefusal, writeTiming } from './timing';
+import type { Outcome } from './draft';
+import { PlanEdit, type Effect, type PlacingOptions } from './plan-edit';
+import { writeProgress } from './progress';
+import { withHiddenResources } from './save-task';
+import { timingRefusal, writeTiming } from './timing';
 
 /** What to do to every selected task. A field that is undefined is left alone. */
-export interface BatchPatch {
+export interface BatchPatch extends PlacingOptions {
   status?: Status;
   percent?: number;
   flagged?: boolean;
@@ -22,10 +23,6 @@ export interface BatchPatch {
   duration?: Duration;
   /** Forward or back, counted in each task's own mode. */
   shift?: Duration;
-  /** A shift passes over completed tasks, selected or not. */
-  leaveCompleted?: boolean;
-  /** Where only a task's end moves, its children move by as much, unless their own length is being set. */
-  childrenFollowEnd?: boolean;
   phaseId?: string | null;
   addResourceIds?: readonly string[];
   removeResourceIds?: readonly string[];
@@ -34,19 +31,17 @@ export interface BatchPatch {
 /** Why one field does not apply to a task, while the others do. */
 export type Omission = 'percentFollowsTodos' | 'statusFollowsTodos' | 'milestoneHasNoLength';
 
-export interface BatchReport {
+export interface BatchReport extends Effect {
   /** Selected tasks that the patch changes. */
   changed: number;
-  /** Tasks that move only because their parent does. */
-  childrenMoved: number;
-  /** Tasks that take nothing of the patch, because they would end before they start. */
+  /** Tasks that take nothing of the patch and do not move, because they would end before they start. */
   skipped: Task[];
   leftOut: { task: Task; why: Omission }[];
 }
 
-/** Whether the patch sets tasks' lengths and leaves their starts. */
-export const movesOnlyEnds = ({ start, end, duration, shift }: BatchPatch): boolean =>
-  start === undefined && !shift && (end === undefined) !== (duration === undefined);
+/** Whether the patch gives the selected tasks new starts. */
+export const movesStarts = ({ start, end, duration, shift }: BatchPatch): boolean =>
+  start !== undefined || shift !== undefined || (end !== undefined && duration !== undefined);
 
 function patchProblems(patch: BatchPatch): Problem[] {
   const { percent, shift, start, end } = patch;
@@ -67,58 +62,72 @@ function omissions(task: Task, { percent, status, end, duration }: BatchPatch): 
 function resourcesAfter(task: Task, { addResourceIds: add = [], removeResourceIds: remove = [] }: BatchPatch) {
   const has = (id: string) => task.resourceIds.includes(id);
   if (add.every(has) && !remove.some(has)) return undefined;
-  return [...new Set([...task.resourceIds, ...add])].filter((id) => !remove.includes(id));
+  const shown = [...new Set([...task.resourceIds, ...add])].filter((id) => !remove.includes(id));
+  return withHiddenResources(task, shown);
 }
 
 function startAfterShift(calendar: Calendar, task: Task, { value, unit }: Duration): Wall {
   return shiftedStart(calendar, task, durationMinutes(calendar, value, unit, task.durationMode), task.durationMode);
 }
 
+function endsBeforeStart(calendar: Calendar, task: Task, { start, end, duration }: BatchPatch): boolean {
+  if (end === undefined || duration) return false;
+  if (start !== undefined && start > end) return true;
+  return !task.milestone && end < (start === undefined ? task.start : snapStart(calendar, start, task));
+}
+
+function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTooFar: ReadonlySet<string>) {
+  const { calendar } = plan;
+  const { shift, start, end, duration, flagged, phaseId } = patch;
+  const leavesCompleted = patch.leaveCompleted === true && movesStarts(patch);
+  const setsTiming = (start ?? end ?? duration) !== undefined;
+  const edit = new PlanEdit(plan);
+  const [skipped, applied, leftOut]: [Task[], Task[], BatchReport['leftOut']] = [[], [], []];
+
+  for (const task of tasks) {
+    const isLeft = leavesCompleted && task.status === 'complete';
+    if (!isLeft && (pushedTooFar.has(task.id) || endsBeforeStart(calendar, task, patch))) {
+      skipped.push(task);
+      edit.hold(task);
+      continue;
+    }
+    const timing = isLeft ? { duration: end === undefined ? duration : undefined } : { start, end, duration };
+    const refusal = setsTiming && writeTiming(edit, task, timing);
+    if (refusal) return refusal;
+    if (isLeft || (end !== undefined && !movesStarts(patch))) edit.hold(task);
+    else if (shift) edit.wish(task.id, { start: startAfterShift(calendar, task, shift) });
+    writeProgress(edit, task, patch);
+    edit.update('tasks', task.id, { flagged, phaseId, resourceIds: resourcesAfter(task, patch) });
+    applied.push(task);
+    for (const why of omissions(task, patch)) leftOut.push({ task, why });
+  }
+
+  const field = shift ? 'shift' : start !== undefined ? 'start' : end !== undefined ? 'end' : 'duration';
+  const outcome = edit.finish(field, { leaveCompleted: leavesCompleted });
+  if (!outcome.ok) return outcome;
+  // A selected child that moves with its parent has nothing written to it.
+  const isMoved = (task: Task) => movesStarts(patch) && outcome.spanOf(task.id)!.start !== task.start;
+  const isAsked = (task: Task) => !task.milestone || start !== undefined || shift !== undefined;
+  const changed = applied.filter((task) => edit.touches('tasks', task.id) || (isMoved(task) && isAsked(task))).length;
+  return { ...outcome, changed, skipped, leftOut };
+}
+
+/** Skipping a task can only hold others back, so a few rounds find all that a wait pushes past the end. */
+const ROUNDS = 3;
+
 /**
  * Applies one patch to many tasks. Each selected task is worked out from where it stood, so a parent and its child
- * both take the patch exactly once, in whatever order they were selected. All other descendants then follow.
+ * both take the patch exactly once, in whatever order they were selected. All that depends on them then follows.
  */
 export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: BatchPatch): Outcome<BatchReport> {
   const problems = patchProblems(patch);
   if (problems.length) return { ok: false, problems };
-
-  const { calendar } = plan;
-  const { shift, end, duration, flagged, phaseId } = patch;
-  const startField = shift ? 'shift' : patch.start === undefined ? 'end' : 'start';
-  const isHeld = (task: Task) => shift !== undefined && patch.leaveCompleted === true && task.status === 'complete';
-  const followsEnds = patch.childrenFollowEnd && movesOnlyEnds(patch);
-  const draft = new Draft(plan.facts);
-  const report: BatchReport = { changed: 0, childrenMoved: 0, skipped: [], leftOut: [] };
-  const leads = new Map<string, Lead>();
-
-  for (const task of plan.tasks) {
-    const { id, durationMode: mode } = task;
-    if (!selected.has(id)) continue;
-    let start = shift && !isHeld(task) ? startAfterShift(calendar, task, shift) : patch.start;
-    if (shift && start !== undefined && !fitsAt(calendar, task, start)) return refuse('shift', 'outsideYears');
-
-    const setsLength = !task.milestone && (end ?? duration) !== undefined;
-    if (setsLength || patch.start !== undefined) {
-      const timing = resolveTiming(calendar, task, { start, end, duration });
-      if (!timing.ok && timing.problems[0]!.code !== 'endBeforeStart') return timing;
-      if (!timing.ok) {
-        report.skipped.push(task);
-        continue;
-      }
-      writeTiming(draft, id, timing.placed);
-      if (start !== undefined || (end !== undefined && duration)) start = timing.placed.start;
-      if (followsEnds) leads.set(id, { id, from: task.end, to: timing.placed.end, mode });
-    } else {
-      draft.update('tasks', id, { start });
-    }
-    if (start !== undefined) leads.set(id, { id, from: task.start, to: start, mode });
-
-    const { status, percent } = resolveProgress(task, patch);
-    draft.update('tasks', id, { status, percent, flagged, phaseId, resourceIds: resourcesAfter(task, patch) });
-    if (draft.touches('tasks', id)) report.changed++;
-    for (const why of omissions(task, patch)) report.leftOut.push({ task, why });
+  const tasks = plan.tasks.filter((task) => selected.has(task.id));
+  const pushedTooFar = new Set<string>();
+  for (let round = 0; round < ROUNDS; round++) {
+    const outcome = attempt(plan, tasks, patch, pushedTooFar);
+    if (outcome.ok || outcome.problems[0]!.taskId === undefined) return outcome;
+    for (const { taskId } of outcome.problems) pushedTooFar.add(taskId!);
   }
-
-  const childrenMoved = cascade(plan, draft, [...leads.values()], (task) => leads.has(task.id) || isHeld(task));
-  return childrenMoved === null ? refuse(startField, 'outsideYears') : draft.doneWith({ ...report, childrenMoved });
+  return refuse('end', 'endBeforeStart');
 }

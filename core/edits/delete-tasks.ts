@@ -1,23 +1,40 @@
-import { childIds, withDescendants } from '../plan/family';
-import { findTask, type Plan } from '../plan/plan';
-import { Draft, type Outcome } from './draft';
-import { clearIgnoredLink } from './links';
+import { withDescendants } from '../plan/family';
+import { findTask, type Plan, type Task } from '../plan/plan';
+import { storableStart } from '../time/schedule';
+import { writeCloseUp } from './close-up';
+import type { EditContext, Outcome } from './draft';
+import { PlanEdit, type Effect } from './plan-edit';
 
-/** "delete" takes all descendants along; "unlink" frees the children where they stand. */
-export function deleteTasks(
-  plan: Plan,
-  ids: Iterable<string>,
-  children: 'delete' | 'unlink',
-): Outcome<{ deleted: number }> {
-  const chosen = [...ids].filter((id) => findTask(plan, id));
-  const doomed = children === 'delete' ? withDescendants(plan, chosen) : new Set(chosen);
-  const draft = new Draft(plan.facts);
-  for (const id of chosen) clearIgnoredLink(plan, draft, id);
-  for (const id of doomed) {
-    draft.update('tasks', id, { deleted: true });
-    for (const childId of childIds(plan, id)) {
-      if (!doomed.has(childId)) draft.update('tasks', childId, { parentId: null });
-    }
-  }
-  return draft.doneWith({ deleted: doomed.size });
+/** A tombstone says where its task stood, so nothing is written to the children that are kept. */
+export function writeTombstone(edit: PlanEdit, { id, start }: Pick<Task, 'id' | 'start'>): void {
+  edit.update('tasks', id, { deleted: true, lastStart: storableStart(start) });
 }
+
+/** Holds the tasks that a wait for one of the deleted has pushed. */
+export function holdWaiters(edit: PlanEdit, deleted: ReadonlySet<string>): void {
+  const { tasks, outline } = edit.plan!;
+  tasks.forEach((task, index) => {
+    const losesWait = outline.waits[index]!.some(({ link }) => deleted.has(link.fromId));
+    if (losesWait && !deleted.has(task.id)) edit.holdIfPushed(task);
+  });
+}
+
+function removing(plan: Plan, ids: Iterable<string>, rest: (edit: PlanEdit, deleted: ReadonlySet<string>) => void) {
+  const deleted = new Set([...ids].filter((id) => findTask(plan, id)));
+  const edit = new PlanEdit(plan);
+  edit.clearIgnoredLinks();
+  deleted.forEach((id) => writeTombstone(edit, findTask(plan, id)!));
+  rest(edit, deleted);
+  const outcome = edit.finish('task');
+  return outcome.ok ? { ...outcome, deleted: deleted.size } : outcome;
+}
+
+type Deletion = Outcome<Effect & { deleted: number }>;
+
+/** "delete" takes all descendants along; "unlink" frees the children. Nothing that stays moves. */
+export const deleteTasks = (plan: Plan, ids: Iterable<string>, children: 'delete' | 'unlink'): Deletion =>
+  removing(plan, children === 'delete' ? withDescendants(plan, ids) : ids, holdWaiters);
+
+/** Deletes tasks, and lets what followed them take their place in the chain. */
+export const deleteAndCloseUp = (plan: Plan, ids: Iterable<string>, context: EditContext): Deletion =>
+  removing(plan, ids, (edit, deleted) => writeCloseUp(edit, deleted, context));

@@ -1,7 +1,7 @@
-import { groupsOf, sameValue, type Values } from '../model/groups';
+import { groupMembers, groupsOf, sameValue, type Values } from '../model/groups';
 import type { Problem } from '../model/problems';
 import type { Facts, Fields } from '../model/records';
-import { fieldProblems } from '../model/rules';
+import { fieldProblems, groupProblems } from '../model/rules';
 import type { Draft } from './draft';
 import { assignOrders } from './order';
 
@@ -11,7 +11,7 @@ export interface ListEdit<Item> {
   readonly to: readonly Item[];
 }
 
-type ListTable = 'phases' | 'resources' | 'todos';
+type ListTable = 'phases' | 'resources' | 'specialDays' | 'todos' | 'links';
 type Item = { readonly id: string };
 
 /** The table's own fields in an item, less those that the list decides, with text trimmed. */
@@ -23,9 +23,15 @@ function valuesOf(table: ListTable, item: Item): Record<string, unknown> {
 }
 
 export function listProblems(table: ListTable, items: readonly Item[]): Problem[] {
-  return items.flatMap((item) =>
-    fieldProblems(table, valuesOf(table, item)).map((problem) => ({ ...problem, field: table, item: item.id })),
-  );
+  return items.flatMap((item) => {
+    const values = valuesOf(table, item);
+    const problems = fieldProblems(table, values);
+    return (problems.length ? problems : groupProblems(table, values)).map((problem) => ({
+      ...problem,
+      field: table,
+      item: item.id,
+    }));
+  });
 }
 
 /** `shared` holds the fields that every new item gets, such as the task of a to-do. */
@@ -48,9 +54,11 @@ export function writeList<T extends ListTable>(
   to.forEach((item, index) => {
     const values = valuesOf(table, item);
     const opening: Values | undefined = before.get(item.id);
-    for (const field in opening) if (sameValue(opening[field], values[field])) delete values[field];
+    const isAsOpened = (field: string) => sameValue(opening![field], values[field]);
+    const unchanged = Object.keys(opening ?? {}).filter((field) => groupMembers(table, field).every(isAsOpened));
+    for (const field of unchanged) delete values[field];
     if (orders) values.order = orders[index];
     if (opening) draft.update<ListTable>(table, item.id, values);
-    else draft.create<ListTable>(table, item.id, { ...shared, ...values } as Omit<Fields[ListTable], 'deleted'>);
+    else draft.create<ListTable>(table, item.id, { ...values, ...shared } as Omit<Fields[ListTable], 'deleted'>);
   });
 }

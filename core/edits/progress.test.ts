@@ -18,7 +18,9 @@ describe('without to-dos', () => {
     ['onHold', { percent: 40 }, ['onHold', 40]],
     ['inProgress', { status: 'complete' }, ['complete', 100]],
     ['complete', { status: 'notStarted' }, ['notStarted', 0]],
-    ['notStarted', { status: 'complete', percent: 30 }, ['complete', 30]],
+    ['complete', { status: 'inProgress' }, ['inProgress', 99]],
+    ['notStarted', { status: 'onHold', percent: 30 }, ['onHold', 30]],
+    ['notStarted', { status: 'complete', percent: 30 }, ['inProgress', 30]],
   ])('%s with %o', (status, patch, expected) => {
     expect(progress(edited(planWith([{ name: 'A', status }]), 'A', patch))).toEqual(expected);
   });

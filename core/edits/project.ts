@@ -1,13 +1,18 @@
 import { nextResourceColour } from '../model/colours';
-import { refuse } from '../model/problems';
+import { defaultsOf } from '../model/defaults';
+import { LIMITS } from '../model/limits';
 import { NO_FACTS } from '../model/records';
 import { calendarProblems, fieldProblems } from '../model/rules';
-import type { Plan, Task } from '../plan/plan';
-import { createCalendar, isAtClose, type Calendar, type CalendarSettings } from '../time/calendar';
-import { isWithinYears, spanOf } from '../time/schedule';
-import { minuteOfDay, type Wall } from '../time/wall';
+import { ownStart } from '../plan/dependencies';
+import { placementAt } from '../plan/gap';
+import type { Plan } from '../plan/plan';
+import { sameSpan } from '../plan/position';
+import { createCalendar, type Calendar, type CalendarSettings } from '../time/calendar';
+import type { SpecialRange } from '../time/special-days';
+import { minuteOfDay } from '../time/wall';
 import { Draft, type EditContext, type Outcome } from './draft';
 import { listProblems, writeList, type ListEdit } from './lists';
+import { PlanEdit, type Effect } from './plan-edit';
 
 export interface PhaseItem {
   readonly id: string;
@@ -18,16 +23,20 @@ export interface ResourceItem extends PhaseItem {
   readonly colour: string;
 }
 
+export interface SpecialDayItem extends SpecialRange {
+  readonly id: string;
+}
+
 /** What the user changed in a project's settings. */
 export interface SettingsPatch extends Partial<CalendarSettings> {
   name?: string;
   phases?: ListEdit<PhaseItem>;
   resources?: ListEdit<ResourceItem>;
-  /** Working tasks that start at the opening, and milestones at the close, go to the new ones. */
-  followHours?: boolean;
+  specialDays?: ListEdit<SpecialDayItem>;
 }
 
-export const OFFICE_WEEK = { workDays: [1, 2, 3, 4, 5], workStart: '09:00', workEnd: '17:00' };
+const { workDays, workStart, workEnd } = defaultsOf('project');
+export const OFFICE_WEEK = { workDays: workDays!, workStart: workStart!, workEnd: workEnd! };
 
 function calendarWith(base: CalendarSettings, patch: Partial<CalendarSettings>): CalendarSettings {
   return {
@@ -52,45 +61,54 @@ export function createProject(
   return draft.doneWith({ id });
 }
 
-/** The same edge of the day under new hours, for a working task that stands at one. */
-function startAtNewEdge(task: Task, former: Calendar, calendar: Calendar): Wall {
-  if (task.durationMode !== 'working') return task.start;
-  if (task.milestone && isAtClose(former, task.start)) return task.start + calendar.closes - former.closes;
-  return minuteOfDay(task.start) === former.opens ? task.start + calendar.opens - former.opens : task.start;
+/**
+ * Takes each open working task whose own start is at the opening to the new one, and each such milestone at the
+ * close to the new close. Otherwise every task of one day would spill into the next.
+ */
+function followHours(edit: PlanEdit, plan: Plan, hours: Calendar): void {
+  const former = plan.calendar;
+  if (former.opens === hours.opens && former.closes === hours.closes) return;
+  for (const task of plan.tasks) {
+    if (task.parentId !== null || task.durationMode !== 'working' || task.status === 'complete') continue;
+    // A start on a day off stays on its day, so that the task comes back if that is worked again.
+    const own = task.record.parentId === null ? task.record.start : ownStart(plan, task);
+    const shift =
+      task.milestone && minuteOfDay(own - 1) + 1 === former.closes
+        ? hours.closes - former.closes
+        : minuteOfDay(own) === former.opens
+          ? hours.opens - former.opens
+          : 0;
+    if (shift !== 0) edit.update('tasks', task.id, placementAt(own + shift), true);
+  }
 }
 
-/** A new calendar is one change: every task's dates are derived from it. */
-export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<{ tasksMoved: number; tasksAtEdges: number }> {
+/** A new calendar or a holiday is one change: every task's dates are derived from it. */
+export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<Effect & { tasksMoved: number }> {
   const name = patch.name?.trim();
   const settings = calendarWith(plan.project, patch);
+  const { phases, resources, specialDays } = patch;
   const problems = [
     ...fieldProblems('project', { name }),
     ...calendarProblems(settings),
-    ...listProblems('phases', patch.phases?.to ?? []),
-    ...listProblems('resources', patch.resources?.to ?? []),
+    ...listProblems('phases', phases?.to ?? []),
+    ...listProblems('resources', resources?.to ?? []),
+    ...listProblems('specialDays', specialDays?.to ?? []),
   ];
+  const added = specialDays ? specialDays.to.length - specialDays.from.length : 0;
+  if (added > 0 && plan.specialDays.length + added > LIMITS.specialDays) {
+    problems.push({ field: 'specialDays', code: 'tooManySpecialDays', limit: LIMITS.specialDays });
+  }
   if (problems.length) return { ok: false, problems };
 
-  const draft = new Draft(plan.facts);
-  draft.update('project', plan.project.id, settings);
-  let tasksMoved = 0;
-  let tasksAtEdges = 0;
-  if (draft.touches('project', plan.project.id)) {
-    const calendar = createCalendar(settings);
-    for (const task of plan.tasks) {
-      const start = startAtNewEdge(task, plan.calendar, calendar);
-      const follows = patch.followHours && start !== task.start;
-      const span = spanOf(calendar, follows ? { ...task.record, start } : task.record);
-      if (follows) draft.update('tasks', task.id, { start: span.start });
-      if (start !== task.start) tasksAtEdges++;
-      if (!isWithinYears(span) && isWithinYears(task)) return refuse('workEnd', 'outsideYears');
-      if (span.start !== task.start || span.end !== task.end) tasksMoved++;
-    }
-  }
-  draft.update('project', plan.project.id, { name });
-  if (patch.phases) writeList(plan.facts, draft, 'phases', patch.phases);
-  if (patch.resources) writeList(plan.facts, draft, 'resources', patch.resources);
-  return draft.doneWith({ tasksMoved, tasksAtEdges });
+  const edit = new PlanEdit(plan);
+  edit.update('project', plan.project.id, { ...settings, workDays: patch.workDays && settings.workDays, name });
+  followHours(edit, plan, createCalendar(settings));
+  if (phases) writeList(plan.facts, edit, 'phases', phases);
+  if (resources) writeList(plan.facts, edit, 'resources', resources);
+  if (specialDays) writeList(plan.facts, edit, 'specialDays', specialDays);
+  const outcome = edit.finish(specialDays ? 'specialDays' : 'workEnd');
+  if (!outcome.ok) return outcome;
+  return { ...outcome, tasksMoved: plan.tasks.filter((task) => !sameSpan(task, outcome.spanOf(task.id)!)).length };
 }
 
 export function addPhase(plan: Plan, id: string, name: string): Outcome {

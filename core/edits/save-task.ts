@@ -1,37 +1,28 @@
 import { LIMITS } from '../model/limits';
-import { refuse, type Problem } from '../model/problems';
+import { refuse, type Problem, type Refusal } from '../model/problems';
 import { fieldProblems } from '../model/rules';
 import { findTask, type Plan, type Task } from '../plan/plan';
-import type { Wall } from '../time/wall';
-import { cascade } from './cascade';
-import { Draft, type Outcome } from './draft';
-import { writeLink } from './links';
-import { listProblems, writeList } from './lists';
-import { resolveProgress, type ProgressPatch } from './progress';
-import { changesTiming, resolveTiming, writeTiming, type Placed, type TimingPatch } from './timing';
+import type { Outcome } from './draft';
+import { writeParent, type ParentPatch } from './links';
+import { listProblems, writeList, type ListEdit } from './lists';
+import { PlanEdit, type Effect, type PlacingOptions } from './plan-edit';
+import { writeProgress, type ProgressPatch } from './progress';
+import { writeTiming, type TimingPatch } from './timing';
+import { writeWaits, type WaitItem } from './waits';
 
-/** What the user changed about one task. */
-export interface TaskPatch extends TimingPatch, ProgressPatch {
+/** What the user changed about one task. A gap beats a start. */
+export interface TaskPatch extends TimingPatch, ProgressPatch, ParentPatch, PlacingOptions {
   name?: string;
   notes?: string;
   colour?: string | null;
   flagged?: boolean;
   phaseId?: string | null;
   resourceIds?: readonly string[];
-  parentId?: string | null;
-  /** Where only the end moves, the children move by as much. Otherwise they follow the start. */
-  childrenFollowEnd?: boolean;
+  waits?: ListEdit<WaitItem>;
 }
 
-export interface TaskReport {
-  placed: Placed;
-  childrenMoved: number;
-  /** The end moved and the start did not, so the user may want the children to follow the end. */
-  onlyEndMoved: boolean;
-}
-
-function valueProblems(task: Task, { name, notes, colour, percent, todos }: TaskPatch): Problem[] {
-  const problems = fieldProblems('tasks', { name: name?.trim(), notes, colour, percent });
+function valueProblems(task: Task, { name, notes, colour, percent, resourceIds, todos }: TaskPatch): Problem[] {
+  const problems = fieldProblems('tasks', { name: name?.trim(), notes, colour, percent, resourceIds });
   if (todos) problems.push(...listProblems('todos', todos.to));
   // A list that a merge took past the limit can still be ticked and shortened.
   if (todos && todos.to.length > Math.max(LIMITS.todosPerTask, task.todos.length)) {
@@ -40,42 +31,44 @@ function valueProblems(task: Task, { name, notes, colour, percent, todos }: Task
   return problems;
 }
 
-/** Writes a patch to a task that is in the plan or that the draft creates. */
-export function patchTask(plan: Plan, draft: Draft, task: Task, patch: TaskPatch): Outcome<TaskReport> {
-  const timing = changesTiming(patch) ? resolveTiming(plan.calendar, task, patch) : undefined;
-  const problems = valueProblems(task, patch);
-  if (timing && !timing.ok) return { ok: false, problems: [...problems, ...timing.problems] };
+/** The resources to store for those that are to be shown. Deleted ones stay assigned, in case they are restored. */
+export function withHiddenResources(task: Task, shown: readonly string[] | undefined): readonly string[] | undefined {
+  if (!shown || task.resourceIds === task.record.resourceIds) return shown;
+  return [...new Set([...shown, ...task.record.resourceIds.filter((id) => !task.resourceIds.includes(id))])];
+}
+
+/** Writes a patch to a task that is in the plan or that the edit creates. */
+export function patchTask(edit: PlanEdit, task: Task, patch: TaskPatch): Refusal | undefined {
+  const { id } = task;
+  const { name, notes, colour, flagged, phaseId, milestone = task.milestone, durationMode = task.durationMode } = patch;
+  const hasGap = patch.gap !== undefined && (patch.parentId === undefined ? task.parentId : patch.parentId) !== null;
+  const timing = hasGap ? { ...patch, start: undefined, end: patch.duration ? undefined : patch.end } : patch;
+  const problems = [
+    ...valueProblems(task, patch),
+    ...(writeParent(edit, { ...task, milestone, durationMode }, patch)?.problems ?? []),
+    ...(writeTiming(edit, task, timing)?.problems ?? []),
+    ...(patch.waits ? writeWaits(edit, task, patch.waits) : []),
+  ];
   if (problems.length) return { ok: false, problems };
 
-  const { id } = task;
-  const linkRefusal = patch.parentId === undefined ? undefined : writeLink(plan, draft, id, patch.parentId);
-  if (linkRefusal) return linkRefusal;
-
-  const { name, notes, colour, flagged, phaseId, resourceIds } = patch;
-  draft.update('tasks', id, { name: name?.trim(), notes, colour, flagged, phaseId, resourceIds });
-  draft.update('tasks', id, resolveProgress(task, patch));
-  if (patch.todos) writeList(plan.facts, draft, 'todos', patch.todos, { taskId: id });
-  if (!timing) return draft.doneWith({ placed: task, childrenMoved: 0, onlyEndMoved: false });
-
-  const { placed } = timing;
-  writeTiming(draft, id, placed);
-  const onlyEndMoved = placed.start === task.start && placed.end !== task.end;
-  const edge = onlyEndMoved && patch.childrenFollowEnd ? 'end' : 'start';
-  const childrenMoved = cascade(plan, draft, [{ id, from: task[edge], to: placed[edge], mode: placed.durationMode }]);
-  if (childrenMoved === null) return refuse(edge, 'outsideYears');
-  return draft.doneWith({ placed, childrenMoved, onlyEndMoved });
+  const resourceIds = withHiddenResources(task, patch.resourceIds);
+  edit.update('tasks', id, { name: name?.trim(), notes, colour, flagged, phaseId, resourceIds });
+  writeProgress(edit, task, patch);
+  if (patch.todos) writeList(edit.facts, edit, 'todos', patch.todos, { taskId: id });
+  return undefined;
 }
 
-export function saveTask(plan: Plan, id: string, patch: TaskPatch): Outcome<TaskReport> {
-  const task = findTask(plan, id);
-  return task ? patchTask(plan, new Draft(plan.facts), task, patch) : refuse('task', 'taskGone');
+/** Ends an edit of one task. A refusal is shown at the field that most likely caused it. */
+export function finishPatch(edit: PlanEdit, patch: TaskPatch): Outcome<Effect> {
+  const fields = ['gap', 'duration', 'start', 'end', 'waits'] as const;
+  const field = fields.find((name) => patch[name] !== undefined) ?? 'start';
+  const added = patch.waits?.to.some(({ id }) => !patch.waits!.from.some((wait) => wait.id === id));
+  return edit.finish(field, { leaveCompleted: patch.leaveCompleted, linkField: added ? 'waits' : 'parentId' });
 }
 
-/** Moves a task's children after the fact, by as much as its end has moved. */
-export function followEnd(plan: Plan, id: string, formerEnd: Wall): Outcome<{ childrenMoved: number }> {
+export function saveTask(plan: Plan, id: string, patch: TaskPatch): Outcome<Effect> {
   const task = findTask(plan, id);
   if (!task) return refuse('task', 'taskGone');
-  const draft = new Draft(plan.facts);
-  const childrenMoved = cascade(plan, draft, [{ id, from: formerEnd, to: task.end, mode: task.durationMode }]);
-  return childrenMoved === null ? refuse('end', 'outsideYears') : draft.doneWith({ childrenMoved });
+  const edit = new PlanEdit(plan);
+  return patchTask(edit, task, patch) ?? finishPatch(edit, patch);
 }

@@ -1,10 +1,11 @@
 import { refuse, type Refusal } from '../model/problems';
+import type { Task } from '../plan/plan';
 import type { Calendar } from '../time/calendar';
 import { durationBetween, type Duration, type DurationMode } from '../time/duration';
 import { isWithinYears, snapStart, spanOf, startForEnd, type Span, type Timing } from '../time/schedule';
 import { FIRST_WALL, LAST_WALL, type Wall } from '../time/wall';
 import { existingWall } from '../time/zone';
-import type { Draft } from './draft';
+import type { PlanEdit } from './plan-edit';
 
 /** At most two of start, end and duration: the third follows. */
 export interface TimingPatch {
@@ -79,8 +80,20 @@ export function resolveTiming(
   return { ok: true, placed: { ...timing, ...span } };
 }
 
-/** Stores the snapped start, so that no hidden one resurfaces when the mode or the calendar changes. */
-export function writeTiming(draft: Draft, id: string, timing: Timing): void {
-  const { start, durationValue, durationUnit, durationMode, milestone } = timing;
-  draft.update('tasks', id, { start, durationValue, durationUnit, durationMode, milestone });
+/** Writes the length that a patch gives a task, and asks for its start or end. */
+export function writeTiming(edit: PlanEdit, task: Task, patch: TimingPatch): Refusal | undefined {
+  if (!changesTiming(patch)) return undefined;
+  // Links have a say in the start, so the duration up to an end is measured once the task has been placed.
+  const endGivesLength = patch.end !== undefined && !patch.duration;
+  const refusal = endGivesLength && !(patch.milestone ?? task.milestone) ? timingRefusal(patch) : undefined;
+  const timing =
+    refusal ?? resolveTiming(edit.plan!.calendar, task, endGivesLength ? { ...patch, end: undefined } : patch);
+  if (!timing.ok) return timing;
+  const { durationValue, durationUnit, durationMode, milestone, start } = timing.placed;
+  edit.update('tasks', task.id, { durationValue, durationUnit, milestone, durationMode });
+  const endGivesStart = patch.end !== undefined && !endGivesLength && !milestone;
+  if (patch.start !== undefined || endGivesStart) edit.wish(task.id, { start: patch.start ?? start });
+  if (endGivesLength && !milestone) edit.wish(task.id, { end: patch.end });
+  if (durationMode !== task.durationMode) edit.hold(task);
+  return undefined;
 }

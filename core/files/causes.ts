@@ -3,7 +3,8 @@ import type { Problem } from '../model/problems';
 import type { Table } from '../model/records';
 import { SYNC_LIMITS } from '../sync/protocol';
 
-export const FORMAT_VERSION = 1;
+/** The newest that can be read. A plan that version 1 can hold is written as that, so that older apps open it. */
+export const FORMAT_VERSION = 2;
 
 /** Twice the app's own counts, since a merge of two devices' edits can take a plan past those. */
 export const FILE_LIMITS = {

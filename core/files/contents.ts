@@ -10,14 +10,15 @@ import { keyPicker } from './json';
 export type Contents = Record<Table, readonly Values[]>;
 
 /** What a legacy file does not say. */
-export interface Surroundings {
+export interface FileOrigin {
   fileName: string;
   timeZone: string;
 }
 
 const pickTop = keyPicker(['formatVersion', 'name', ...TABLES]);
 const pickLegacyTask = keyPicker(['name', 'start', 'end', 'percent', 'notes']);
-const pickerFor = (table: Table) => keyPicker(['id', 'end', 'colourFollowsStatus', ...Object.keys(groupsOf(table))]);
+const pickerFor = (table: Table) =>
+  keyPicker(['id', 'end', 'notBefore', 'colourFollowsStatus', ...Object.keys(groupsOf(table))]);
 
 function recordsIn(list: unknown, table: Table, pick = pickerFor(table)): Values[] {
   if (!Array.isArray(list)) throw refusedValue({ field: table }, list, list === undefined ? 'required' : 'invalid');
@@ -28,18 +29,19 @@ function recordsIn(list: unknown, table: Table, pick = pickerFor(table)): Values
   });
 }
 
-function currentContents({ formatVersion, project, phases = [], resources = [], tasks, todos = [] }: Values): Contents {
+const NOTHING = Object.fromEntries(TABLES.map((table) => [table, []])) as unknown as Contents;
+
+function currentContents(top: Values): Contents {
+  const { formatVersion, project, tasks } = top;
   const version = typeof formatVersion === 'string' ? Number(formatVersion) : formatVersion;
   if (typeof version === 'number' && version > FORMAT_VERSION) throw new RefusedFile({ kind: 'newer' });
-  if (version !== FORMAT_VERSION) throw refusedValue({ field: 'formatVersion' }, formatVersion);
+  if (version !== 1 && version !== FORMAT_VERSION) throw refusedValue({ field: 'formatVersion' }, formatVersion);
   if (!isObject(project)) throw refusedValue({ field: 'project' }, project, project ? 'invalid' : 'required');
-  return {
-    project: [{ ...pickerFor('project')(project), deleted: false }],
-    phases: recordsIn(phases, 'phases'),
-    resources: recordsIn(resources, 'resources'),
-    tasks: recordsIn(tasks, 'tasks'),
-    todos: recordsIn(todos, 'todos'),
-  };
+  const lists = TABLES.filter((table) => table !== 'project').map((table) => [
+    table,
+    recordsIn(table === 'tasks' ? tasks : (top[table] ?? []), table),
+  ]);
+  return { ...Object.fromEntries(lists), project: [{ ...pickerFor('project')(project), deleted: false }] };
 }
 
 /** A number stands for its digits, and blank text for nothing. */
@@ -61,15 +63,13 @@ function legacyPercent(value: unknown): unknown {
   return isPercent ? sharePercent(percent, 100) : legacyText(value) && value;
 }
 
-function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }: Surroundings): Contents {
+function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }: FileOrigin): Contents {
   const records = recordsIn(tasks, 'tasks', pickLegacyTask);
   if (records.length > 0 && !records.some((task) => 'start' in task)) throw new RefusedFile({ kind: 'foreign' });
   const ownName = fileName.replace(/(\S)\.\w+$/, '$1').slice(0, LIMITS.projectName);
   return {
+    ...NOTHING,
     project: [{ name: legacyText(name) ?? ownName, timeZone }],
-    phases: [],
-    resources: [],
-    todos: [],
     tasks: records.map((task) => ({
       name: legacyText(task.name),
       notes: typeof task.notes === 'number' ? String(task.notes) : task.notes,
@@ -83,10 +83,10 @@ function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }:
 }
 
 /** The format is told by what the file holds, never by its name. */
-export function contentsOf(json: object, surroundings: Surroundings): Contents {
+export function contentsOf(json: object, origin: FileOrigin): Contents {
   if (Array.isArray(json) && json.length === 0) throw new RefusedFile({ kind: 'empty' });
   if (Array.isArray(json) && !json.some(isObject)) throw new RefusedFile({ kind: 'foreign' });
-  if (Array.isArray(json)) return legacyContents(undefined, json, surroundings);
+  if (Array.isArray(json)) return legacyContents(undefined, json, origin);
   const top = pickTop(json as Values);
   // The versions count from 1, so 0 can only be the predecessor's.
   if ('formatVersion' in top && top.formatVersion !== 0) return currentContents(top);
@@ -95,5 +95,5 @@ export function contentsOf(json: object, surroundings: Surroundings): Contents {
     throw refusedValue({ field: 'formatVersion' }, top.formatVersion, 'formatVersion' in top ? 'invalid' : 'required');
   }
   if (!Array.isArray(top.tasks)) throw new RefusedFile({ kind: 'foreign' });
-  return legacyContents(top.name, top.tasks, surroundings);
+  return legacyContents(top.name, top.tasks, origin);
 }

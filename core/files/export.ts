@@ -5,6 +5,8 @@ import { checkLimit, checkSize, FORMAT_VERSION } from './causes';
 /** A file is passed on to other people, so it tells nothing of the account that it came from. */
 const NO_OWNER = { ownerId: '', version: 0 };
 
+const ALWAYS_WRITTEN = ['phases', 'resources', 'tasks', 'todos'];
+
 /** A record a line, which people and diff tools can read, at a fraction of the size of indented JSON. */
 const listText = (records: readonly object[]) =>
   records.length ? `[\n${records.map((record) => JSON.stringify(record)).join(',\n')}\n]` : '[]';
@@ -18,10 +20,12 @@ export function exportFile(plan: Plan): Uint8Array<ArrayBuffer> {
     'records',
     Object.values(lists).reduce((sum, list) => sum + list.length, 1),
   );
+  const formatVersion = lists.links.length + lists.specialDays.length > 0 ? FORMAT_VERSION : 1;
+  const written = Object.entries(lists).filter(([table, list]) => list.length > 0 || ALWAYS_WRITTEN.includes(table));
   const members = [
-    `"formatVersion": ${FORMAT_VERSION}`,
+    `"formatVersion": ${formatVersion}`,
     `"project": ${JSON.stringify(project)}`,
-    ...Object.entries(lists).map(([table, records]) => `"${table}": ${listText(records)}`),
+    ...written.map(([table, records]) => `"${table}": ${listText(records)}`),
   ];
   const bytes = new TextEncoder().encode(`{\n${members.join(',\n')}\n}\n`);
   checkSize(bytes.length);

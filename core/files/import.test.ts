@@ -123,7 +123,7 @@ test.each([
   ['a spreadsheet', 'name,start\nA,2020-01-01', { kind: 'foreign' }],
   ['other JSON', { name: 'gantry', version: '1.0' }, { kind: 'foreign' }],
   ['another program’s tasks', { tasks: [{ label: 'build' }] }, { kind: 'foreign' }],
-  ['a newer format', { formatVersion: 2 }, { kind: 'newer' }],
+  ['a newer format', { formatVersion: 3 }, { kind: 'newer' }],
   ['a lost version', file({ formatVersion: null }), { place: { field: 'formatVersion' } }],
   ['a repeated id', file({ tasks: tasksOf(2, () => ({ id: 'a' })) }), { problem: 'repeatedId', value: 'a' }],
   ['markup as a colour', file({ tasks: tasksOf(1, () => ({ colour: '"><b>' })) }), { place: { field: 'colour' } }],
@@ -164,7 +164,7 @@ test('repairs dangling references and cycles, and counts them', () => {
   expect(repairs).toEqual({ references: 3, cycles: 2, todos: 1 });
   expect(withoutIds(plan).tasks.map(({ parentId }) => parentId)).toEqual([-1, 0, -1, -1]);
   expect(plan.tasks[3].resourceIds).toEqual([plan.resources[0].id]);
-  expect(plan.outline.ignoredLinks.size).toBe(0);
+  expect(plan.outline.hasIgnoredLinks).toBe(false);
 });
 
 test('tied orders keep the file’s sequence', () => {

@@ -1,20 +1,18 @@
 import type { EditContext } from '../edits/draft';
 import { assignOrders } from '../edits/order';
-import { planAfter } from '../edits/preview';
-import { readFields } from '../formats/read-fields';
+import { completeFields, readFields, type FieldsReading } from '../formats/read-fields';
 import type { Change } from '../model/changes';
 import type { Values } from '../model/groups';
 import { TABLES, type Fields, type Table } from '../model/records';
 import { createCalendar, type Calendar } from '../time/calendar';
-import { readIso } from '../time/iso';
-import { isWithinYears, spanOf, type Timing } from '../time/schedule';
 import { checkLimit, RefusedFile, refusedValue, type Place } from './causes';
-import { contentsOf, type Contents, type Surroundings } from './contents';
+import { contentsOf, type Contents, type FileOrigin } from './contents';
+import { placeImported, readFileTask, type Creation, type FileDates } from './import-tasks';
 import { parseFile } from './json';
 
 /** How much had to be mended. */
 export interface Repairs {
-  /** References to a parent, phase or resource that the file lacks. */
+  /** References to a task, phase or resource that the file lacks. */
   references: number;
   /** Links that closed a cycle. */
   cycles: number;
@@ -30,13 +28,9 @@ export interface Imported {
   repairs: Repairs;
 }
 
-interface Creation<T extends Table> {
-  table: T;
-  recordId: string;
-  fields: Fields[T];
-}
-
 const RECORDS_PER_STEP = 200;
+
+const DATE_FIELDS = ['start', 'end', 'notBefore', 'createdAt', 'from', 'to'];
 
 const isKey = (value: unknown) => typeof value === 'string' || typeof value === 'number';
 
@@ -56,6 +50,7 @@ class Importer {
   private readonly total: number;
   private done = 0;
   private calendar?: Calendar;
+  private readonly dates = new Map<object, FileDates>();
 
   constructor(
     private readonly contents: Contents,
@@ -68,22 +63,24 @@ class Importer {
 
   *run(): Generator<number, Imported> {
     const project = (yield* this.create('project', (record) => record))[0]!;
-    this.calendar = createCalendar(project.fields);
+    const specialDays = yield* this.create('specialDays', (record) => record);
+    const ranges = specialDays.map(({ fields }) => fields);
+    this.calendar = createCalendar(project.fields, ranges);
     project.fields.workDays = this.calendar.workDays;
     const phases = yield* this.create('phases', (record) => record);
     const resources = yield* this.create('resources', (record) => record);
     const tasks = yield* this.create('tasks', (record, place) => this.relinkTask(record, place));
     const todos = yield* this.create('todos', (record, place) => this.relinkTodo(record, place));
+    const links = yield* this.create('links', (record, place) => this.relinkWait(record, place));
+    const agreedPlans = yield* this.create('agreedPlans', (record, place) => this.relinkAgreed(record, place));
 
     const checklists = new Map<string, Creation<'todos'>[]>(tasks.map(({ recordId }) => [recordId, []]));
     for (const todo of todos) checkLimit('todosPerTask', checklists.get(todo.fields.taskId)!.push(todo));
     for (const list of [phases, tasks, ...checklists.values()]) separateOrders(list);
 
-    const { ignoredLinks } = planAfter(undefined, [project, ...tasks]).outline;
-    for (const { recordId, fields } of tasks) if (ignoredLinks.has(recordId)) fields.parentId = null;
-    this.repairs.cycles = ignoredLinks.size;
-
-    const changes = [project, ...phases, ...resources, ...tasks, ...todos];
+    const all = [project, ...specialDays, ...phases, ...resources, ...tasks, ...todos, ...links, ...agreedPlans];
+    const { changes, cycles } = placeImported(all, this.dates);
+    this.repairs.cycles = cycles;
     return { id: project.recordId, name: project.fields.name, changes, repairs: this.repairs };
   }
 
@@ -150,29 +147,34 @@ class Importer {
     return undefined;
   }
 
-  private read<T extends Table>(table: T, record: Values, place: Place): Fields[T] {
-    const reading = readFields(table, record, { calendar: this.calendar, now: this.now });
-    if (!reading.ok) {
-      const problem = reading.problems[0]!;
-      const { field, code } = problem;
-      const isDate = code === 'invalid' && ['start', 'end', 'createdAt'].includes(field);
-      const value = record[field];
-      throw new RefusedFile({
-        kind: 'value',
-        place: { ...place, field },
-        value,
-        problem: isDate ? 'notADate' : problem,
-      });
-    }
-    if (table === 'tasks') this.checkYears(reading.fields as unknown as Timing, record.end, place);
-    return reading.fields as Fields[T];
+  private relinkWait(link: Values, place: Place): Values | undefined {
+    const [fromId, toId] = ['fromId', 'toId'].map((field) => this.find('tasks', link[field], place, field));
+    if (fromId && toId) return { ...link, fromId, toId };
+    this.repairs.references++;
+    return undefined;
   }
 
-  /** A merge can push an end past the last year. Its export then states that end, which a damaged duration misses. */
-  private checkYears(task: Timing, end: unknown, place: Place): void {
-    const span = spanOf(this.calendar!, task);
-    if (isWithinYears(span) || (typeof end === 'string' && readIso(end)?.wall === span.end)) return;
-    throw refusedValue({ ...place, field: 'durationValue' }, task.durationValue, 'outsideYears');
+  /** Tasks that were deleted after the plan was agreed are in no file. */
+  private relinkAgreed(agreed: Values, place: Place): Values {
+    if (!Array.isArray(agreed.taskIds)) return agreed;
+    const ids = agreed.taskIds.map((id) => this.find('tasks', id, place, 'taskIds'));
+    const known = (list: unknown) => (Array.isArray(list) ? list.filter((_, index) => ids[index]) : list);
+    return { ...agreed, taskIds: known(ids), starts: known(agreed.starts), ends: known(agreed.ends) };
+  }
+
+  private read<T extends Table>(table: T, record: Values, place: Place): Fields[T] {
+    const task = table === 'tasks' ? readFileTask(record, this.calendar!, place) : undefined;
+    const given = (task ?? readFields(table, record, 'public', this.calendar)) as FieldsReading<T>;
+    const reading = given.ok ? completeFields(table, given.fields, undefined, this.now) : given;
+    if (reading.ok) {
+      if (task?.ok) this.dates.set(reading.fields, task.dates);
+      return reading.fields as Fields[T];
+    }
+    const problem = reading.problems[0]!;
+    const { field, code } = problem;
+    const isDate = code === 'invalid' && DATE_FIELDS.includes(field);
+    const why = { place: { ...place, field }, value: record[field], problem: isDate ? ('notADate' as const) : problem };
+    throw new RefusedFile({ kind: 'value', ...why });
   }
 }
 
@@ -180,10 +182,6 @@ class Importer {
  * Reads a `.pj2` or legacy file into the changes that create its project, with new ids. It yields the share that is
  * done, so that the caller can let the screen draw. A file that is at fault throws a `RefusedFile`.
  */
-export function* importFile(
-  bytes: Uint8Array,
-  surroundings: Surroundings,
-  context: EditContext,
-): Generator<number, Imported> {
-  return yield* new Importer(contentsOf(parseFile(bytes), surroundings), context).run();
+export function* importFile(bytes: Uint8Array, origin: FileOrigin, context: EditContext): Generator<number, Imported> {
+  return yield* new Importer(contentsOf(parseFile(bytes), origin), context).run();
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { planAfter } from '../edits/preview';
-import { isWholeRecord } from '../model/groups';
+import { isWholeRecord } from '../model/defaults';
 import { calendarProblems, fieldProblems } from '../model/rules';
 import { anyEdit, anyPlan } from '../testing/arbitraries';
 import { bytesOf, imported, withoutIds } from '../testing/files';

@@ -1,13 +1,17 @@
 import { taskColour } from '../model/colours';
+import { perTable, type Values } from '../model/groups';
+import type { Stored, Table } from '../model/records';
+import { gapOf, ownStart } from '../plan/dependencies';
+import { shownProject } from '../plan/derive';
 import { offsetFromParent } from '../plan/family';
-import type { Phase, Plan, Project, Resource, Task, Todo } from '../plan/plan';
+import type { Link, Plan, Project, Task } from '../plan/plan';
+import { isCritical, slackOf } from '../plan/slack';
 import { instantIso } from '../time/iso';
-import { instantsOf } from '../time/schedule';
+import { instantsOf, storableStart } from '../time/schedule';
+import type { Zone } from '../time/zone';
+import { timestamp, writeValue } from './values';
 
 /** Records as other programs see them, in files and over HTTP: derived fields filled in, dates as ISO text. */
-
-/** Ms since 1970, as ISO text in UTC. */
-export const timestamp = (ms: number): string => new Date(ms).toISOString();
 
 /** What only the server knows of a project. */
 export interface Ownership {
@@ -15,60 +19,79 @@ export interface Ownership {
   version: number;
 }
 
+export type PublicRecord = { id: string } & Record<string, unknown>;
+
+const publicFields = perTable((fields) => fields.filter(([name, { internal }]) => !internal && name !== 'deleted'));
+
+/** Every declared field that is not internal. Where `shown` has a value for it, that is taken in place of the record's. */
+function publicRecord(table: Table, record: Stored, zone?: Zone, shown: object = record): PublicRecord {
+  const result: PublicRecord = { id: record.id };
+  for (const [name, field] of publicFields(table)) {
+    result[name] = writeValue(field, (name in shown ? (shown as Values) : (record as Values))[name], zone);
+  }
+  result.updatedAt = timestamp(record.updatedAt);
+  return result;
+}
+
 export function publicProject(project: Project, { ownerId, version }: Ownership) {
-  const { id, name, timeZone, workDays, workStart, workEnd, createdAt, deleted } = project;
-  const updatedAt = timestamp(project.updatedAt);
-  return { id, ownerId, name, timeZone, workDays, workStart, workEnd, createdAt, updatedAt, version, deleted };
+  return { ...publicRecord('project', shownProject(project)), ownerId, version, deleted: project.deleted };
 }
 
-function publicPhase(projectId: string, { id, name, order, updatedAt }: Phase) {
-  return { id, projectId, name, order, updatedAt: timestamp(updatedAt) };
-}
-
-function publicResource(projectId: string, { id, name, colour, updatedAt }: Resource) {
-  return { id, projectId, name, colour, updatedAt: timestamp(updatedAt) };
-}
-
-export function publicTodo({ id, taskId, text, done, order, updatedAt }: Todo) {
-  return { id, taskId, text, done, order, updatedAt: timestamp(updatedAt) };
-}
-
-function publicTask(plan: Plan, task: Task) {
-  const { start, end } = instantsOf(plan.calendar, task);
-  return {
-    id: task.id,
+export function publicTask(plan: Plan, task: Task): PublicRecord {
+  const { zone } = plan.calendar;
+  const gap = gapOf(plan, task);
+  const own = gap ? null : storableStart(ownStart(plan, task));
+  return Object.assign(publicRecord('tasks', task.record, zone, task), {
     projectId: plan.project.id,
-    name: task.name,
-    notes: task.notes,
-    start: instantIso(plan.calendar.zone, start),
-    end: instantIso(plan.calendar.zone, end),
-    durationValue: task.durationValue,
-    durationUnit: task.durationUnit,
-    durationMode: task.durationMode,
-    status: task.status,
+    end: instantIso(zone, instantsOf(plan.calendar, task).end),
+    notBefore: own === null ? null : instantIso(zone, zone.toInstant(own)),
+    follows: gap?.follows ?? null,
+    gapValue: gap?.value ?? null,
+    gapUnit: gap?.unit ?? null,
+    gapMode: gap?.mode ?? null,
+    atClose: gap !== null && task.milestone && task.record.atClose,
+    offsetFromParent: offsetFromParent(plan, task),
     colour: taskColour(task),
     colourFollowsStatus: task.colour === null,
-    flagged: task.flagged,
-    milestone: task.milestone,
-    percent: task.percent,
     percentSource: task.percentSource,
-    phaseId: task.phaseId,
-    resourceIds: task.resourceIds,
-    parentId: task.parentId,
-    offsetFromParent: offsetFromParent(plan, task),
-    order: task.order,
-    updatedAt: timestamp(task.record.updatedAt),
+    slackMinutes: slackOf(plan, task),
+    critical: isCritical(plan, task),
+  });
+}
+
+export type ListTable = Exclude<Table, 'project'>;
+
+/** The records that a plan shows, in their order. Waits of deleted tasks, and those that a cycle has lost, are out. */
+function shownRecords(plan: Plan): { [T in Exclude<ListTable, 'tasks'>]: readonly Stored<T>[] } {
+  const inOrder = (a: Link, b: Link) => a.stamps.created[0] - b.stamps.created[0] || (a.id < b.id ? -1 : 1);
+  return {
+    phases: plan.phases,
+    resources: plan.resources,
+    specialDays: plan.specialDays,
+    todos: plan.tasks.flatMap((task) => task.todos),
+    links: plan.outline.waits.flatMap((waits) => waits.map(({ link }) => link).sort(inOrder)),
+    agreedPlans: plan.agreedPlan ? [plan.agreedPlan] : [],
   };
 }
 
-/** The live records of a plan. */
-export function publicPlan(plan: Plan, ownership: Ownership) {
-  const { id } = plan.project;
-  return {
-    project: publicProject(plan.project, ownership),
-    phases: plan.phases.map((phase) => publicPhase(id, phase)),
-    resources: plan.resources.map((resource) => publicResource(id, resource)),
-    tasks: plan.tasks.map((task) => publicTask(plan, task)),
-    todos: plan.tasks.flatMap((task) => task.todos.map(publicTodo)),
+/** The live records of a plan, or those of them that are `wanted`. */
+export function publicPlan(plan: Plan, ownership: Ownership, wanted = (_table: ListTable, _id: string) => true) {
+  const projectId = plan.project.id;
+  const shown = shownRecords(plan);
+  const list = (table: keyof typeof shown): PublicRecord[] =>
+    (shown[table] as readonly Stored[])
+      .filter(({ id }) => wanted(table, id))
+      .map((record) =>
+        Object.assign(publicRecord(table, record, plan.calendar.zone), table !== 'todos' && { projectId }),
+      );
+  const lists: Record<ListTable, PublicRecord[]> = {
+    phases: list('phases'),
+    resources: list('resources'),
+    tasks: plan.tasks.filter(({ id }) => wanted('tasks', id)).map((task) => publicTask(plan, task)),
+    todos: list('todos'),
+    links: list('links'),
+    specialDays: list('specialDays'),
+    agreedPlans: list('agreedPlans'),
   };
+  return { project: publicProject(plan.project, ownership), ...lists };
 }

@@ -1,6 +1,8 @@
 import type { StampedChange } from '../model/changes';
-import { groupsOf, isWholeRecord, type Values } from '../model/groups';
+import { isWholeRecord, withDefaults } from '../model/defaults';
+import { fieldsOf, groupsOf, readMemberKey, valueAt, type Values } from '../model/groups';
 import type { Stamp, Stored, Table } from '../model/records';
+import { withMember, withWholeSet } from './sets';
 import { isLater, stampOf } from './stamps';
 
 /** Takes each of the values whose stamp is later than the record's own. The record is returned as is if none is. */
@@ -11,16 +13,23 @@ function takeLater<T extends Table>(
   stampFor: (group: string) => Stamp,
 ): Stored<T> {
   const groups = groupsOf(table);
+  const declared = fieldsOf(table);
   let merged: Record<string, unknown> | undefined;
   let stamps: Record<string, Stamp | undefined> | undefined;
   let { updatedAt } = record;
-  for (const field in values) {
-    const group = groups[field];
+  for (const key in values) {
+    const named = groups[key] === undefined ? readMemberKey(table, key) : undefined;
+    const group = named ? key : groups[key];
     if (group === undefined) continue;
     const stamp = stampFor(group);
     if (!isLater(stamp, stampOf(record, group))) continue;
-    (merged ??= { ...record })[field] = values[field];
-    (stamps ??= { ...record.stamps })[group] = stamp;
+    merged ??= { ...record };
+    stamps ??= { ...record.stamps };
+    const value = values[key];
+    if (named) merged[named.field] = withMember(merged[named.field] as unknown[], named.member, value === true);
+    else if (!declared[key]!.member) merged[key] = value;
+    else merged[key] = withWholeSet(key, merged[key] as unknown[], value as unknown[], stamp, stamps);
+    stamps[group] = stamp;
     if (stamp[0] > updatedAt) updatedAt = stamp[0] as typeof updatedAt;
   }
   if (!merged) return record;
@@ -40,10 +49,16 @@ export function mergeChange<T extends Table>(
   const stamp: Stamp = [updatedAt, id];
   if (record) return takeLater(table as T, record, fields, () => stamp);
   if (!isWholeRecord(table, fields)) return undefined;
-  return { id: recordId, ...fields, updatedAt, stamps: { created: stamp } } as unknown as Stored<T>;
+  const created = { id: recordId, ...fields, updatedAt, stamps: { created: stamp } };
+  return withDefaults(table, created) as unknown as Stored<T>;
 }
 
 /** Joins two copies of one record by the same rule. */
 export function mergeRecord<T extends Table>(table: T, record: Stored<T> | undefined, other: Stored<T>): Stored<T> {
-  return record ? takeLater(table, record, other as Values, (group) => stampOf(other, group)) : other;
+  if (!record) return other;
+  const stampFor = (group: string) => stampOf(other, group);
+  const merged = takeLater(table, record, other as Values, stampFor);
+  let members: Record<string, unknown> | undefined;
+  for (const key in other.stamps) if (key.includes(':')) (members ??= {})[key] = valueAt(table, other as Values, key);
+  return members ? takeLater(table, merged, members, stampFor) : merged;
 }

@@ -1,41 +1,5 @@
-import type { Fields, Table } from './records';
-
-/**
- * The group of every field. Fields that are only valid together share a group: they are written, merged and undone
- * as one. A start stands alone, so that a cascade on one device erases no duration set on another.
- */
-const GROUPS: { [T in Table]: Record<keyof Fields[T], string> } = {
-  project: {
-    name: 'name',
-    timeZone: 'calendar',
-    workDays: 'calendar',
-    workStart: 'calendar',
-    workEnd: 'calendar',
-    createdAt: 'createdAt',
-    deleted: 'deleted',
-  },
-  phases: { name: 'name', order: 'order', deleted: 'deleted' },
-  resources: { name: 'name', colour: 'colour', deleted: 'deleted' },
-  tasks: {
-    name: 'name',
-    notes: 'notes',
-    start: 'start',
-    durationValue: 'duration',
-    durationUnit: 'duration',
-    durationMode: 'duration',
-    milestone: 'duration',
-    status: 'progress',
-    percent: 'progress',
-    colour: 'colour',
-    flagged: 'flagged',
-    phaseId: 'phaseId',
-    resourceIds: 'resourceIds',
-    parentId: 'parentId',
-    order: 'order',
-    deleted: 'deleted',
-  },
-  todos: { taskId: 'taskId', text: 'text', done: 'done', order: 'order', deleted: 'deleted' },
-};
+import { TABLES, type Table } from './records';
+import { FIELDS, type Field } from './schema';
 
 /** A record or part of one, for the code that treats all tables alike. */
 export type Values = Readonly<Record<string, unknown>>;
@@ -43,21 +7,44 @@ export type Values = Readonly<Record<string, unknown>>;
 export const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-export const groupsOf = (table: Table): Readonly<Record<string, string>> => GROUPS[table];
+export const fieldsOf = (table: Table): Readonly<Record<string, Field>> => FIELDS[table];
 
-const MEMBERS = new Map<string, Map<string, string[]>>();
-for (const [table, groups] of Object.entries(GROUPS)) {
-  const fields = Object.entries(groups);
-  const membersOf = (group: string) => fields.filter((field) => field[1] === group).map((field) => field[0]);
-  MEMBERS.set(table, new Map(fields.map(([field, group]) => [field, membersOf(group)])));
+/** Works something out once for each table, from its fields. */
+export function perTable<Result>(make: (fields: [name: string, field: Field][]) => Result): (table: Table) => Result {
+  const results = Object.fromEntries(TABLES.map((table) => [table, make(Object.entries(fieldsOf(table)))]));
+  return (table) => results[table]!;
 }
 
-/** The fields that move as one with the given field, itself included. */
-export const groupMembers = (table: Table, field: string): readonly string[] => MEMBERS.get(table)!.get(field)!;
+/** The group of each field. One that stands alone is its own group. */
+export const groupsOf = perTable<Readonly<Record<string, string>>>((fields) =>
+  Object.fromEntries(fields.map(([name, { group }]) => [name, group ?? name])),
+);
 
-export function isWholeRecord(table: Table, fields: Values): boolean {
-  for (const field in GROUPS[table]) if (fields[field] === undefined) return false;
-  return true;
+const membersOf = perTable((fields) => {
+  const sharing = (group: string) => fields.filter(([, other]) => other.group === group).map(([name]) => name);
+  return new Map(fields.map(([name, { group }]) => [name, group ? sharing(group) : [name]]));
+});
+
+/** The fields that move as one with the given field, itself included. */
+export const groupMembers = (table: Table, field: string): readonly string[] => membersOf(table).get(field) ?? [field];
+
+/** A change names one member of a set as `field:member`, with true or false. Each such key is a group of its own. */
+export const memberKey = (field: string, member: unknown): string => `${field}:${String(member)}`;
+
+export function readMemberKey(table: Table, key: string): { field: string; member: unknown } | undefined {
+  const colon = key.indexOf(':');
+  const read = colon > 0 ? fieldsOf(table)[key.slice(0, colon)]?.member : undefined;
+  return read && { field: key.slice(0, colon), member: read(key.slice(colon + 1)) };
+}
+
+/** The group of a field or of a member's key. */
+export const groupOf = (table: Table, key: string): string => groupsOf(table)[key] ?? key;
+
+/** What a record holds for a field or for a member's key. */
+export function valueAt(table: Table, record: Values, key: string): unknown {
+  const value = record[key];
+  const named = value === undefined && readMemberKey(table, key);
+  return named ? (record[named.field] as unknown[]).includes(named.member) : value;
 }
 
 /** Field values are primitives or lists of them. */

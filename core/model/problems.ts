@@ -1,6 +1,7 @@
 export type ProblemCode =
   | 'required'
   | 'tooLong'
+  | 'tooMany'
   | 'invalid'
   | 'notANumber'
   | 'notATime'
@@ -15,6 +16,8 @@ export type ProblemCode =
   | 'shiftWithDates'
   | 'tooManyTasks'
   | 'tooManyTodos'
+  | 'tooManyWaits'
+  | 'tooManySpecialDays'
   | 'cycle'
   | 'taskGone';
 
@@ -26,6 +29,8 @@ export interface Problem {
   readonly limit?: number;
   /** Which item of a list field is meant: its id or, for pasted lines, its number from 1. */
   readonly item?: string;
+  /** The task that is meant, in an edit of several. */
+  readonly taskId?: string;
 }
 
 export interface Refusal {

@@ -1,65 +1,25 @@
-import type { CalendarSettings } from '../time/calendar';
-import type { Timing } from '../time/schedule';
+import { RecordTable } from './record-table';
+import { EDGES, FIELDS, LINK_KINDS, STATUSES, type Field } from './schema';
 
-export const STATUSES = ['notStarted', 'inProgress', 'onHold', 'complete'] as const;
+export { EDGES, LINK_KINDS, STATUSES };
 export type Status = (typeof STATUSES)[number];
+export type Edge = (typeof EDGES)[number];
+export type LinkKind = (typeof LINK_KINDS)[number];
 
 export const LOCALES = ['en', 'fr', 'de', 'es'] as const;
 export type Locale = (typeof LOCALES)[number];
 
-export interface ProjectFields extends CalendarSettings {
-  name: string;
-  /** ISO, in UTC. */
-  createdAt: string;
-  deleted: boolean;
-}
+export type Table = keyof typeof FIELDS;
+/** A table comes after those that it refers to. */
+export const TABLES = Object.keys(FIELDS) as readonly Table[];
 
-export interface PhaseFields {
-  name: string;
-  order: number;
-  deleted: boolean;
-}
+type ValuesOf<Declared> = { [Name in keyof Declared]: Declared[Name] extends Field<infer Value> ? Value : never };
 
-export interface ResourceFields {
-  name: string;
-  colour: string;
-  deleted: boolean;
-}
-
-export interface TaskFields extends Timing {
-  name: string;
-  notes: string;
-  status: Status;
-  percent: number;
-  /** Null follows the status. */
-  colour: string | null;
-  flagged: boolean;
-  phaseId: string | null;
-  resourceIds: readonly string[];
-  parentId: string | null;
-  order: number;
-  deleted: boolean;
-}
-
-export interface TodoFields {
-  taskId: string;
-  text: string;
-  done: boolean;
-  order: number;
-  deleted: boolean;
-}
-
-/** The facts that are stored for each kind of record. Everything else is derived from them. */
-export interface Fields {
-  project: ProjectFields;
-  phases: PhaseFields;
-  resources: ResourceFields;
-  tasks: TaskFields;
-  todos: TodoFields;
-}
-
-export const TABLES = ['project', 'phases', 'resources', 'tasks', 'todos'] as const;
-export type Table = (typeof TABLES)[number];
+/** The facts that are stored for each kind of record. */
+export type Fields = { [T in Table]: ValuesOf<(typeof FIELDS)[T]> };
+export type ProjectFields = Fields['project'];
+export type TaskFields = Fields['tasks'];
+export type LinkFields = Fields['links'];
 
 /** When a value was written (ms since 1970), and the id of the change that wrote it, which breaks ties. */
 export type Stamp = readonly [at: number, changeId: string];
@@ -73,6 +33,7 @@ export interface Stamps {
 export type Stored<T extends Table = Table> = Readonly<
   Fields[T] & {
     id: string;
+    deleted: boolean;
     /** The time of the latest stamp. */
     updatedAt: number;
     stamps: Stamps;
@@ -80,15 +41,9 @@ export type Stored<T extends Table = Table> = Readonly<
 >;
 
 /** All of a project's records by id, tombstones included. The `project` table holds one. */
-export type Facts = { readonly [T in Table]: ReadonlyMap<string, Stored<T>> };
+export type Facts = { readonly [T in Table]: RecordTable<Stored<T>> };
 
 /** Some of a project's records, in a form that JSON can carry. */
 export type RecordLists = { readonly [T in Table]?: readonly Stored<T>[] };
 
-export const NO_FACTS: Facts = {
-  project: new Map(),
-  phases: new Map(),
-  resources: new Map(),
-  tasks: new Map(),
-  todos: new Map(),
-};
+export const NO_FACTS = Object.fromEntries(TABLES.map((table) => [table, RecordTable.EMPTY])) as unknown as Facts;

@@ -1,124 +1,31 @@
-import { groupMembers, sameValue, type Values } from '../model/groups';
-import type { Facts, Stored, Table } from '../model/records';
-import { createCalendar, type Calendar } from '../time/calendar';
-import { spanOf } from '../time/schedule';
-import { buildOutline, editedInPlace } from './outline';
-import { byNameCodes, byOrder, findTask, type Outline, type Plan, type Project, type Task, type Todo } from './plan';
-import { shownProgress } from './progress';
+import { isLater, stampOf } from '../merge/stamps';
+import { memberKey, sameValue } from '../model/groups';
+import type { Facts } from '../model/records';
+import { createCalendar } from '../time/calendar';
+import { deriveTasks } from './derive-tasks';
+import { byId, byNameCodes, byOrder, type AgreedPlan, type Plan, type Project, type SpecialDay } from './plan';
 
-const NO_TODOS: readonly Todo[] = [];
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-const isAlive = (record: { deleted: boolean } | undefined) => record !== undefined && !record.deleted;
-const live = <R extends { deleted: boolean }>(table: ReadonlyMap<string, R>) => [...table.values()].filter(isAlive);
-
-const sameCalendar = (a: Project, b: Project) =>
-  groupMembers('project', 'timeZone').every((field) => sameValue((a as Values)[field], (b as Values)[field]));
-
-const sameTiming = (a: Stored<'tasks'>, b: Stored<'tasks'>) =>
-  a.start === b.start &&
-  a.durationValue === b.durationValue &&
-  a.durationUnit === b.durationUnit &&
-  a.durationMode === b.durationMode &&
-  a.milestone === b.milestone;
-
-const todoLists = new WeakMap<Facts['todos'], Map<string, readonly Todo[]>>();
-
-/** The live to-dos of each task, in order. A list that did not change keeps its identity. */
-function todosByTask(todos: Facts['todos'], previous?: Facts['todos']): Map<string, readonly Todo[]> {
-  const known = todoLists.get(todos);
-  if (known) return known;
-  const grouped = new Map<string, Todo[]>();
-  todos.forEach((todo) => {
-    if (todo.deleted) return;
-    const list = grouped.get(todo.taskId);
-    if (list) list.push(todo);
-    else grouped.set(todo.taskId, [todo]);
-  });
-  const before = previous && todoLists.get(previous);
-  const lists = new Map<string, readonly Todo[]>();
-  grouped.forEach((list, taskId) => {
-    const old = before?.get(taskId);
-    lists.set(taskId, old && (sameValue(old, list) || sameValue(old, list.sort(byOrder))) ? old : list.sort(byOrder));
-  });
-  todoLists.set(todos, lists);
-  return lists;
+/** Where two devices have each removed the other's last working day, the earlier removal is ignored. */
+export function shownProject(project: Project): Project {
+  if (project.workDays.length > 0) return project;
+  const removedAt = (day: number) => stampOf(project, memberKey('workDays', day));
+  const removed = WEEKDAYS.filter((day) => memberKey('workDays', day) in project.stamps);
+  const first = removed.reduce((a, b) => (isLater(removedAt(a), removedAt(b)) ? b : a), removed[0] ?? 1);
+  return { ...project, workDays: [first] };
 }
 
-/** `before` is the same task under the same calendar, from which all that did not change is reused. */
-export function deriveTask(
-  facts: Facts,
-  calendar: Calendar,
-  record: Stored<'tasks'>,
-  parentId: string | null,
-  todos: readonly Todo[],
-  before?: Task,
-): Task {
-  const phaseId = record.phaseId !== null && isAlive(facts.phases.get(record.phaseId)) ? record.phaseId : null;
-  const hasResource = (id: string) => isAlive(facts.resources.get(id));
-  const resourceIds = record.resourceIds.every(hasResource)
-    ? record.resourceIds
-    : record.resourceIds.filter(hasResource);
-  const sameLinks = before?.parentId === parentId && before.phaseId === phaseId;
-  if (sameLinks && before.record === record && before.todos === todos && sameValue(before.resourceIds, resourceIds)) {
-    return before;
-  }
-  const { start, end, minutes } = before && sameTiming(before.record, record) ? before : spanOf(calendar, record);
-  const { status, percent } = shownProgress(record, todos);
-  return {
-    id: record.id,
-    name: record.name,
-    notes: record.notes,
-    start,
-    end,
-    minutes,
-    durationValue: record.milestone ? 0 : record.durationValue,
-    durationUnit: record.durationUnit,
-    durationMode: record.durationMode,
-    milestone: record.milestone,
-    status,
-    percent,
-    percentSource: todos.length ? 'todos' : 'manual',
-    todos,
-    colour: record.colour,
-    flagged: record.flagged,
-    phaseId,
-    resourceIds,
-    parentId,
-    order: record.order,
-    record,
-  };
-}
+const sameWeek = (a: Project, b: Project) =>
+  a.timeZone === b.timeZone &&
+  a.workStart === b.workStart &&
+  a.workEnd === b.workEnd &&
+  sameValue(a.workDays, b.workDays);
 
-/** The plan's tasks, with only the edited ones derived anew. */
-function withEdited(plan: Plan, facts: Facts, edited: readonly Stored<'tasks'>[]): readonly Task[] {
-  if (edited.length === 0) return plan.tasks;
-  const tasks = plan.tasks.slice();
-  for (const record of edited) {
-    const index = plan.outline.indexOf.get(record.id)!;
-    const before = tasks[index]!;
-    tasks[index] = deriveTask(facts, plan.calendar, record, before.parentId, before.todos, before);
-  }
-  return tasks;
-}
+const byDate = (a: SpecialDay, b: SpecialDay) => a.from - b.from || a.to - b.to || byId(a, b);
 
-function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): { outline: Outline; tasks: readonly Task[] } {
-  const edited = previous && editedInPlace(facts.tasks, previous.facts.tasks);
-  const reusable = previous?.calendar === calendar ? previous : undefined;
-  const isAsBefore = (table: Table) => reusable?.facts[table] === facts[table];
-  if (edited && isAsBefore('phases') && isAsBefore('resources') && isAsBefore('todos')) {
-    return { outline: previous.outline, tasks: withEdited(previous, facts, edited) };
-  }
-  const { outline, ordered } = edited
-    ? { outline: previous.outline, ordered: previous.tasks.map((task) => facts.tasks.get(task.id)!) }
-    : buildOutline(facts.tasks);
-  const todos = todosByTask(facts.todos, previous?.facts.todos);
-  const tasks = ordered.map((record, index) => {
-    const before = reusable && (edited ? reusable.tasks[index] : findTask(reusable, record.id));
-    const parentId = outline.parentOf.get(record.id) ?? null;
-    return deriveTask(facts, calendar, record, parentId, todos.get(record.id) ?? NO_TODOS, before);
-  });
-  return { outline, tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks };
-}
+/** Two devices may each have agreed a plan. */
+const latestFirst = (a: AgreedPlan, b: AgreedPlan) => (isLater(stampOf(a, 'dates'), stampOf(b, 'dates')) ? -1 : 1);
 
 /**
  * The plan that the facts describe. Any merge of valid changes gives a valid plan, and nothing is written for that:
@@ -126,16 +33,30 @@ function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): { outli
  */
 export function derivePlan(facts: Facts, previous?: Plan): Plan {
   if (previous?.facts === facts) return previous;
-  const [project] = facts.project.values();
-  if (!project) throw new Error('The facts hold no project record.');
-  const calendar = previous && sameCalendar(previous.project, project) ? previous.calendar : createCalendar(project);
+  const [record] = facts.project.values();
+  if (!record) throw new Error('The facts hold no project record.');
+  const project = shownProject(record);
+
+  function sorted<T extends 'phases' | 'resources' | 'specialDays'>(
+    table: T,
+    compare: (a: Plan[T][number], b: Plan[T][number]) => number,
+  ): Plan[T] {
+    if (previous?.facts[table].live === facts[table].live) return previous[table];
+    const live = facts[table].live as ReadonlyMap<string, Plan[T][number]>;
+    return Array.from(live.values()).sort(compare) as unknown as Plan[T];
+  }
+
+  const specialDays = sorted('specialDays', byDate);
+  const sameCalendar = previous?.specialDays === specialDays && sameWeek(previous.project, project);
+  const calendar = sameCalendar ? previous.calendar : createCalendar(project, specialDays);
   return {
     facts,
     project,
     calendar,
+    specialDays,
+    phases: sorted('phases', byOrder),
+    resources: sorted('resources', byNameCodes),
+    agreedPlan: Array.from(facts.agreedPlans.live.values()).sort(latestFirst)[0],
     ...deriveTasks(facts, calendar, previous),
-    phases: previous?.facts.phases === facts.phases ? previous.phases : live(facts.phases).sort(byOrder),
-    resources:
-      previous?.facts.resources === facts.resources ? previous.resources : live(facts.resources).sort(byNameCodes),
   };
 }

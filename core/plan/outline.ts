@@ -1,66 +1,121 @@
 import { isLater, stampOf } from '../merge/stamps';
-import type { Facts, Stored } from '../model/records';
-import { byOrder, type Outline } from './plan';
+import type { Facts, Stamp } from '../model/records';
+import { linkOrder, PARENT_LINK } from './link-order';
+import { byId, byOrder, type Link, type TaskRecord } from './plan';
 
-type TaskRecord = Stored<'tasks'>;
+export interface Wait {
+  /** The index of the task that is waited for. */
+  readonly source: number;
+  readonly link: Link;
+}
 
-/** Drops the oldest link of each cycle. Every task is visited once. */
-function breakCycles(records: Facts['tasks'], parentOf: Map<string, string>): Set<string> {
-  const ignored = new Set<string>();
-  const reachedFrom = new Map<string, string>();
-  const linkStamp = (id: string) => stampOf(records.get(id)!, 'parentId');
-  for (const origin of parentOf.keys()) {
-    let id: string | undefined = origin;
-    for (; id !== undefined && !reachedFrom.has(id); id = parentOf.get(id)) reachedFrom.set(id, origin);
-    if (id === undefined || reachedFrom.get(id) !== origin || !parentOf.has(id)) continue;
-    let oldest = id;
-    for (let member = parentOf.get(id)!; member !== id; member = parentOf.get(member)!) {
-      if (isLater(linkStamp(oldest), linkStamp(member))) oldest = member;
-    }
-    ignored.add(oldest);
+export const NO_WAITS: readonly Wait[] = [];
+
+/** A link that was deleted and restored counts from then. */
+function ageOf(link: Link): Stamp {
+  const [made, restored] = [stampOf(link, 'tasks'), stampOf(link, 'deleted')];
+  return isLater(restored, made) ? restored : made;
+}
+
+/** How the live tasks are ordered and linked. It keeps its identity through edits that change neither. */
+export class Outline {
+  /** Each task's index, which is its place in manual order. */
+  readonly indexOf: ReadonlyMap<string, number>;
+  /** By task: its parent's index, or −1. */
+  readonly parents: readonly number[];
+  /** By task: what else it waits for. */
+  readonly waits: readonly (readonly Wait[])[];
+  /** The tasks' indexes, each after all that it depends on. */
+  readonly linkOrder: readonly number[];
+  /** Where a merge closed a cycle, its oldest link is ignored: a task's link to its parent, or a wait. */
+  readonly ignoredParents = new Set<string>();
+  readonly ignoredWaits = new Set<string>();
+  private family?: { parentOf: Map<string, string>; childrenOf: Map<string, string[]> };
+
+  /** `records` are the live tasks in manual order. */
+  constructor(records: readonly TaskRecord[], links: Facts['links']['live']) {
+    const indexOf = new Map<string, number>();
+    for (let index = 0; index < records.length; index++) indexOf.set(records[index]!.id, index);
+    const parents = records.map(({ parentId }) => (parentId === null ? -1 : (indexOf.get(parentId) ?? -1)));
+    const waits = new Array(records.length).fill(NO_WAITS) as Wait[][];
+    links.forEach((link) => {
+      const source = indexOf.get(link.fromId);
+      const target = indexOf.get(link.toId);
+      if (source === undefined || target === undefined) return;
+      if (waits[target] === NO_WAITS) waits[target] = [{ source, link }];
+      else waits[target]!.push({ source, link });
+    });
+    this.indexOf = indexOf;
+    this.parents = parents;
+    this.waits = waits;
+    this.linkOrder = linkOrder(this) ?? this.breakCycles(records, parents, waits);
   }
-  for (const id of ignored) parentOf.delete(id);
-  return ignored;
+
+  get parentOf(): ReadonlyMap<string, string> {
+    return this.familyById().parentOf;
+  }
+
+  /** In manual order. */
+  get childrenOf(): ReadonlyMap<string, readonly string[]> {
+    return this.familyById().childrenOf;
+  }
+
+  get hasIgnoredLinks(): boolean {
+    return this.ignoredParents.size + this.ignoredWaits.size > 0;
+  }
+
+  private familyById() {
+    if (this.family) return this.family;
+    const ids = Array.from(this.indexOf.keys());
+    const parentOf = new Map<string, string>();
+    const childrenOf = new Map<string, string[]>();
+    this.parents.forEach((parent, index) => {
+      if (parent < 0) return;
+      const [id, parentId] = [ids[index]!, ids[parent]!];
+      parentOf.set(id, parentId);
+      const siblings = childrenOf.get(parentId);
+      if (siblings) siblings.push(id);
+      else childrenOf.set(parentId, [id]);
+    });
+    return (this.family = { parentOf, childrenOf });
+  }
+
+  private breakCycles(records: readonly TaskRecord[], parents: number[], waits: Wait[][]): number[] {
+    for (const own of waits) if (own.length > 1) own.sort((a, b) => byId(a.link, b.link));
+    const order = linkOrder(this, {
+      tasks: records.map((_, index) => index).sort((a, b) => byId(records[a]!, records[b]!)),
+      stampOf: (task, link) =>
+        link === PARENT_LINK ? stampOf(records[task]!, 'placement') : ageOf(waits[task]![link]!.link),
+      ignore: (task, link) => {
+        if (link === PARENT_LINK) this.ignoredParents.add(records[task]!.id);
+        else this.ignoredWaits.add(waits[task]![link]!.link.id);
+      },
+    })!;
+    this.ignoredParents.forEach((id) => (parents[this.indexOf.get(id)!] = -1));
+    waits.forEach((own, task) => (waits[task] = own.filter(({ link }) => !this.ignoredWaits.has(link.id))));
+    return order;
+  }
 }
 
-/** The live task records in manual order, and their outline. */
-export function buildOutline(records: Facts['tasks']): { outline: Outline; ordered: TaskRecord[] } {
-  const ordered = [...records.values()].filter((record) => !record.deleted).sort(byOrder);
-  const indexOf = new Map<string, number>();
-  ordered.forEach((record, index) => indexOf.set(record.id, index));
-  const parentOf = new Map<string, string>();
-  for (const { id, parentId } of ordered) if (parentId !== null && indexOf.has(parentId)) parentOf.set(id, parentId);
-  const ignoredLinks = breakCycles(records, parentOf);
-  const childrenOf = new Map<string, string[]>();
-  parentOf.forEach((parentId, id) => {
-    const siblings = childrenOf.get(parentId);
-    if (siblings) siblings.push(id);
-    else childrenOf.set(parentId, [id]);
-  });
-  return { outline: { indexOf, parentOf, childrenOf, ignoredLinks }, ordered };
-}
-
-const standsAlike = (a: TaskRecord, b: TaskRecord) =>
-  a.id === b.id &&
-  a.deleted === b.deleted &&
-  a.order === b.order &&
-  a.parentId === b.parentId &&
-  a.stamps.parentId === b.stamps.parentId;
+export const inManualOrder = (tasks: Facts['tasks']): TaskRecord[] => Array.from(tasks.live.values()).sort(byOrder);
 
 /**
- * The live records that differ, if the outline still holds: no task came, went, moved or was linked. A merge keeps a
- * table's order, so the two are read side by side.
+ * The live task records that differ, if the outline still holds: no task came, went or changed its place in the list,
+ * and no link changed. A merge keeps a table's order, so the two are read side by side.
  */
-export function editedInPlace(records: Facts['tasks'], former: Facts['tasks']): TaskRecord[] | undefined {
-  if (records === former) return [];
-  if (records.size !== former.size) return undefined;
-  const [now, before] = [Array.from(records.values()), Array.from(former.values())];
+export function editedInPlace(facts: Facts, former: Facts, outline: Outline): TaskRecord[] | undefined {
+  const [records, formerRecords] = [facts.tasks.live, former.tasks.live];
+  if (facts.links.live !== former.links.live || records.size !== formerRecords.size) return undefined;
+  if (records === formerRecords) return [];
+  const [now, before] = [Array.from(records.values()), Array.from(formerRecords.values())];
   const edited: TaskRecord[] = [];
   for (let index = 0; index < now.length; index++) {
     const record = now[index]!;
-    if (record === before[index]) continue;
-    if (!standsAlike(record, before[index]!)) return undefined;
-    if (!record.deleted) edited.push(record);
+    const old = before[index]!;
+    if (record === old) continue;
+    if (record.id !== old.id || record.order !== old.order || record.parentId !== old.parentId) return undefined;
+    if (record.stamps.placement !== old.stamps.placement && outline.hasIgnoredLinks) return undefined;
+    edited.push(record);
   }
   return edited;
 }

@@ -2,7 +2,7 @@ import { stampOf } from '../merge/stamps';
 import type { Values } from '../model/groups';
 import type { Facts, Stored } from '../model/records';
 import { withoutFutureStamps } from './future-stamps';
-import { factsOf, listWritten, mergePush, type Merged, type Written } from './merge-push';
+import { factsOf, listWritten, mergePush, needsAllRecords, type Merged, type Written } from './merge-push';
 import type { Cursor, Delta, Head, Overwrite, PushReply } from './protocol';
 import { isSound, pathOf, receive, type Received, type RecordKey } from './wire';
 
@@ -62,7 +62,8 @@ export async function answerPush(
   if (!(await history.knows(since))) return { results: [], ...(await deltaSince(history, 0, true)) };
   const { projectId, recordCount } = history;
   const items = changes.map((change) => receive(projectId, change));
-  const facts = factsOf(await history.named([{ table: 'project', recordId: projectId }, ...items.filter(isSound)]));
+  const keys: RecordKey[] = [{ table: 'project', recordId: projectId }, ...items.filter(isSound)];
+  const facts = factsOf(await (needsAllRecords(items) ? history.since(0) : history.named(keys)));
   const merged = mergePush({ projectId, items: withoutFutureStamps(items, facts, now), facts, recordCount });
   if (merged.written.length) await history.save(merged, overwritesOf(changes, items, facts));
   return { results: merged.results, ...(await deltaSince(history, since.version)) };

@@ -1,13 +1,13 @@
-import { namesRequiredField, readFields } from '../formats/read-fields';
-import { applyRecords } from '../merge/facts';
-import { mergeChange } from '../merge/records';
+import { completeFields, namesRequiredField, readFields, type FieldsReading } from '../formats/read-fields';
+import { applyRecords, FactsWriter } from '../merge/facts';
+import { OldChanges } from '../migrations/old-changes';
 import type { StampedChange } from '../model/changes';
-import type { Values } from '../model/groups';
-import type { Problem } from '../model/problems';
-import { NO_FACTS, type Facts, type Stored, type Table } from '../model/records';
+import { LIMITS } from '../model/limits';
+import { refuse, type Problem } from '../model/problems';
+import { NO_FACTS, TABLES, type Facts, type Stored, type Table } from '../model/records';
+import { movesDates } from '../plan/date-changes';
+import { shownProject } from '../plan/derive';
 import { createCalendar, type Calendar } from '../time/calendar';
-import { isWithinYears, spanOf, type Timing } from '../time/schedule';
-import { plainTaskPayload, progressAfter } from './plain-rules';
 import { noSuchProject, SYNC_LIMITS, type ChangeResult } from './protocol';
 import { reasonFor } from './reasons';
 import { isSound, pathOf, type Received, type ReceivedChange } from './wire';
@@ -15,17 +15,17 @@ import { isSound, pathOf, type Received, type ReceivedChange } from './wire';
 export interface Push {
   projectId: string;
   items: readonly Received[];
-  /** At least the project's record and those that the items name. With `plain`, also their tasks and to-dos. */
+  /** The project's record and those that the items name; all its records if `needsAllRecords`. */
   facts: Facts;
   /** How many records the project holds in all. */
   recordCount: number;
-  /** The caller does not work out what its changes mean for a task's progress, as the app does. */
-  plain?: boolean;
 }
 
 export interface Written {
   readonly table: Table;
   readonly record: Stored;
+  /** Set by a merge: tasks that depend on this record may have moved. */
+  readonly movesDates?: boolean;
 }
 
 export interface Merged {
@@ -35,32 +35,43 @@ export interface Merged {
   recordCount: number;
 }
 
-const invalid = (id: string, problem: Problem): ChangeResult => ({
+/** Where a push's changes go. */
+export interface Target {
+  get: FactsWriter['get'];
+  apply(change: StampedChange): void;
+}
+
+export const invalid = (id: string, problem: Problem): ChangeResult => ({
   id,
   status: 422,
   reason: reasonFor(problem),
   problem,
 });
 
-class PushMerger {
-  readonly written = new Map<string, Written>();
+/** Twice what one write may hold, so that a merge of two devices' members loses none. */
+const MOST_STAMPS = 2 * LIMITS.resourcesPerTask;
+
+/** Checks and applies a push's items, whichever form they have. A refused item does not hold up the rest. */
+export class PushMerger {
   recordCount: number;
   private calendar?: Calendar;
-  /** How many live to-dos each task has. Kept for a plain push only. */
-  private readonly todoCounts = new Map<string, number>();
-  /** The tasks whose status this push has set. */
-  private readonly sentTasks = new Set<string>();
 
   constructor(private readonly push: Push) {
+    const createsProject = push.items.some((item) => isSound(item) && item.table === 'project');
+    if (push.facts.project.size === 0 && !createsProject) throw noSuchProject();
     this.recordCount = push.recordCount;
-    if (push.plain) push.facts.todos.forEach((todo) => this.countTodo(todo, 1));
   }
 
-  merge(change: ReceivedChange): ChangeResult {
+  /** `read` gets the record that the change is for, and a calendar of the working week to read times in. */
+  merge(
+    target: Target,
+    change: ReceivedChange,
+    read: (current: Stored | undefined, calendar: Calendar | undefined) => FieldsReading<Table>,
+  ): ChangeResult {
     const { id, table, recordId, updatedAt } = change;
     const conflict = (reason: string): ChangeResult => ({ id, status: 409, reason });
-    const project = this.get('project', this.push.projectId);
-    const current = this.get(table, recordId);
+    const project = target.get('project', this.push.projectId);
+    const current = target.get(table, recordId);
     if (!project && table !== 'project') return conflict('The project does not exist.');
     if (!current && !namesRequiredField(table, change.payload)) {
       return conflict(`${pathOf(table, recordId)} does not exist.`);
@@ -68,67 +79,71 @@ class PushMerger {
     if (!current && this.recordCount >= SYNC_LIMITS.recordsPerProject) {
       return conflict(`A project holds at most ${SYNC_LIMITS.recordsPerProject} records.`);
     }
-    this.calendar ??= project && createCalendar(project);
-    const reading = readFields(table, this.payloadOf(change), { calendar: this.calendar, current, now: updatedAt });
+    this.calendar ??= project && createCalendar(shownProject(project));
+    const reading = read(current, this.calendar);
     if (!reading.ok) return invalid(id, reading.problems[0]!);
-    if (this.push.plain && table === 'tasks' && this.overruns({ ...current, ...reading.fields }, reading.fields)) {
-      return invalid(id, { field: 'end', code: 'outsideYears' });
-    }
-
-    this.apply({ id, table, recordId, fields: reading.fields, updatedAt } as StampedChange);
-    if (table === 'tasks' && change.payload.status !== undefined) this.sentTasks.add(recordId);
-    if (this.push.plain && table === 'todos') this.followTodo(change, current as Stored<'todos'> | undefined);
+    target.apply({ id, table, recordId, fields: reading.fields, updatedAt } as StampedChange);
+    if (!current) this.recordCount++;
+    if (table === 'project') this.calendar = undefined;
     return { id, status: 200 };
   }
 
-  private get<T extends Table>(table: T, id: string): Stored<T> | undefined {
-    return (this.written.get(pathOf(table, id))?.record ?? this.push.facts[table].get(id)) as Stored<T> | undefined;
-  }
-
-  private apply(change: StampedChange): void {
-    const { table, recordId } = change;
-    const current = this.get(table, recordId);
-    const record = mergeChange(current, change)!;
-    if (record === current) return;
-    this.written.set(pathOf(table, recordId), { table, record });
-    if (!current) this.recordCount++;
-    if (table === 'project') this.calendar = undefined;
-  }
-
-  private payloadOf({ table, recordId, payload }: ReceivedChange): Values {
-    if (!this.push.plain || table !== 'tasks') return payload;
-    return plainTaskPayload(payload, Boolean(this.todoCounts.get(recordId)));
-  }
-
-  /** The app checks this itself, and an edit of its that overruns only after a merge must not be lost. */
-  private overruns(task: object, changed: object): boolean {
-    const movesEnd = 'start' in changed || 'durationValue' in changed;
-    return movesEnd && !isWithinYears(spanOf(this.calendar!, task as Timing));
-  }
-
-  private countTodo(todo: Stored<'todos'> | undefined, step: number): void {
-    if (todo && !todo.deleted) this.todoCounts.set(todo.taskId, (this.todoCounts.get(todo.taskId) ?? 0) + step);
-  }
-
-  private followTodo({ id, recordId, updatedAt }: ReceivedChange, before?: Stored<'todos'>): void {
-    const after = this.get('todos', recordId)!;
-    this.countTodo(before, -1);
-    this.countTodo(after, 1);
-    const task = this.get('tasks', after.taskId);
-    // A task that is sent with its items says itself how far it is.
-    if (!task || (!before && this.sentTasks.has(task.id))) return;
-    const fields = progressAfter(task, before, after, this.todoCounts.get(task.id) ?? 0);
-    if (fields) this.apply({ id, table: 'tasks', recordId: task.id, fields, updatedAt });
+  /** What a writer on top of the push's facts has changed. */
+  result(results: ChangeResult[], writer: FactsWriter): Merged {
+    const written = TABLES.flatMap((table) =>
+      writer.recordsWritten(table).map((record: Stored) => ({
+        table,
+        record,
+        movesDates: movesDates(table, writer.base[table].get(record.id), record),
+      })),
+    );
+    return { results, written, recordCount: this.recordCount };
   }
 }
 
-/** Merges a push item by item, for the server and its stand-in alike. A refused item does not hold up the rest. */
+const isOld = (item: Received): item is ReceivedChange & { schema: 1 } => isSound(item) && item.schema === 1;
+
+/** Each run of old changes costs a pass over the plan. A queue has at most two: what it resends, and its own. */
+const MOST_OLD_RUNS = 4;
+
+/** Changes that were queued in schema 1 hold every task that they do not name. */
+export const needsAllRecords = (items: readonly Received[]): boolean => items.some(isOld);
+
+function readStored(change: ReceivedChange, current: Stored | undefined, calendar: Calendar | undefined) {
+  const { table, payload, updatedAt } = change;
+  const reading = readFields(table, payload, 'stored', calendar);
+  if (!reading.ok) return reading;
+  const members = Object.keys(reading.fields).filter((key) => key.includes(':') && !current?.stamps[key]);
+  if (members.length > 0 && Object.keys(current?.stamps ?? {}).length + members.length > MOST_STAMPS) {
+    return refuse(members[0]!.split(':')[0]!, 'tooMany', LIMITS.resourcesPerTask);
+  }
+  const whole = completeFields(table, reading.fields, current, updatedAt);
+  // An old change must go on saying whether it names the start.
+  return whole.ok && current && table === 'tasks' && isOld(change) ? reading : whole;
+}
+
+/** Merges a push of the app's, for the server and its stand-in alike. Nothing is inferred from its changes. */
 export function mergePush(push: Push): Merged {
-  const createsProject = push.items.some((item) => isSound(item) && item.table === 'project');
-  if (push.facts.project.size === 0 && !createsProject) throw noSuchProject();
   const merger = new PushMerger(push);
-  const results = push.items.map((item) => (isSound(item) ? merger.merge(item) : item));
-  return { results, written: [...merger.written.values()], recordCount: merger.recordCount };
+  const writer = new FactsWriter(push.facts);
+  const merge = (target: Target, item: Received) =>
+    isSound(item) ? merger.merge(target, item, (current, calendar) => readStored(item, current, calendar)) : item;
+  let old: OldChanges | undefined;
+  function finishOld() {
+    if (!old) return;
+    const applied = old.finish();
+    for (const table of TABLES) for (const record of applied.recordsWritten(table)) writer.set(table, record);
+    old = undefined;
+  }
+  let runs = 0;
+  const results = push.items.map((item) => {
+    if (!isOld(item)) finishOld();
+    else if (!old && ++runs > MOST_OLD_RUNS) return invalid(item.id, { field: 'schema', code: 'invalid' });
+    else old ??= new OldChanges(writer.finish());
+    return merge(old ?? writer, item);
+  });
+  finishOld();
+  return merger.result(results, writer);
 }
 
 /** Records by table, in the form that replies and snapshots hold them. */

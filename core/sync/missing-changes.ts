@@ -1,11 +1,13 @@
 import { isLater, stampOf } from '../merge/stamps';
 import type { StampedChange } from '../model/changes';
-import { groupsOf, type Values } from '../model/groups';
+import { groupOf, groupsOf, valueAt, type Values } from '../model/groups';
 import { TABLES, type Facts, type Stamp, type Stored, type Table } from '../model/records';
 
 function changeOf(table: Table, record: Stored, [updatedAt, id]: Stamp, group?: string): StampedChange {
-  const names = Object.entries(groupsOf(table)).filter(([, its]) => group === undefined || its === group);
-  const fields = Object.fromEntries(names.map(([name]) => [name, (record as Values)[name]]));
+  const names = Object.keys(groupsOf(table)).filter((name) => group === undefined || groupOf(table, name) === group);
+  // A group that no field has is one member of a set.
+  const keys = names.length ? names : [group!];
+  const fields = Object.fromEntries(keys.map((key) => [key, valueAt(table, record as Values, key)]));
   return { id, table, recordId: record.id, fields, updatedAt } as StampedChange;
 }
 

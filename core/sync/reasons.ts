@@ -15,6 +15,7 @@ const PHRASES: Partial<Record<ProblemCode, string>> = {
 
 /** A problem in words, for the programmer who calls the API. The app shows its own text, in the user's language. */
 export function reasonFor({ field, code, limit }: Problem): string {
-  const phrase = code === 'tooLong' ? `must have at most ${limit} characters` : PHRASES[code];
+  const most = `must have at most ${limit} ${code === 'tooLong' ? 'characters' : 'items'}`;
+  const phrase = field === 'to' && code === 'endBeforeStart' ? 'must not be before from' : limit ? most : PHRASES[code];
   return `${field} ${phrase ?? 'has the wrong type or form'}.`;
 }

@@ -1,10 +1,8 @@
-import { timestamp } from '../formats/public-records';
-import { readTimestamp } from '../formats/read-fields';
+import { readTimestamp, timestamp, writeValue } from '../formats/values';
 import type { StampedChange } from '../model/changes';
-import { isObject, type Values } from '../model/groups';
+import { fieldsOf, isObject, type Values } from '../model/groups';
 import { TABLES, type Table } from '../model/records';
 import { isRecordId } from '../model/rules';
-import { wallIso } from '../time/iso';
 import type { ChangeResult, PendingChange } from './protocol';
 
 export interface RecordKey {
@@ -17,6 +15,8 @@ export interface ReceivedChange extends RecordKey {
   readonly id: string;
   readonly payload: Values;
   readonly updatedAt: number;
+  /** 1 for a change that was queued in that schema. */
+  readonly schema?: 1;
 }
 
 export type Received = ReceivedChange | ChangeResult;
@@ -28,10 +28,11 @@ export const isSound = (item: Received): item is ReceivedChange => 'payload' in 
 export const pathOf = (table: Table, recordId: string): string =>
   table === 'project' ? table : `${table}/${recordId}`;
 
-/** A start travels without an offset, so that it stays on the wall clock if another device changes the zone. */
+/** A time travels without an offset, so that it stays on the wall clock if another device changes the zone. */
 export function toPending({ id, table, recordId, fields, updatedAt }: StampedChange, queuedAt: number): PendingChange {
-  const payload: Record<string, unknown> = { ...fields, updatedAt: timestamp(updatedAt) };
-  if (typeof payload.start === 'number') payload.start = wallIso(payload.start);
+  const declared = fieldsOf(table);
+  const payload: Record<string, unknown> = { updatedAt: timestamp(updatedAt) };
+  for (const key in fields) payload[key] = writeValue(declared[key], (fields as Values)[key]);
   return { id, path: pathOf(table, recordId), payload, queuedAt: timestamp(queuedAt) };
 }
 
@@ -44,7 +45,7 @@ function readPath(projectId: string, path: unknown): RecordKey | undefined {
 
 /** Reads the envelope of one pushed item, or gives the result that refuses it. */
 export function receive(projectId: string, item: unknown): Received {
-  const { id, path, payload, queuedAt } = isObject(item) ? item : ({} as Values);
+  const { id, path, payload, queuedAt, schema } = isObject(item) ? item : ({} as Values);
   const refused = (reason: string): ChangeResult => ({
     id: typeof id === 'object' ? null : (id ?? null),
     status: 422,
@@ -54,8 +55,9 @@ export function receive(projectId: string, item: unknown): Received {
     return refused(`id must be text of 1 to ${LONGEST_CHANGE_ID} characters.`);
   }
   const key = readPath(projectId, path);
-  if (!key) return refused('path must be project, or phases, resources, tasks or todos followed by /<id>.');
+  if (!key) return refused(`path must be project, or one of ${TABLES.slice(1).join(', ')} followed by /<id>.`);
   if (!isObject(payload)) return refused('payload must be an object.');
   const updatedAt = readTimestamp(payload.updatedAt ?? queuedAt);
-  return updatedAt === undefined ? refused('updatedAt must be an ISO time.') : { id, ...key, payload, updatedAt };
+  if (updatedAt === undefined) return refused('updatedAt must be an ISO time.');
+  return { id, ...key, payload, updatedAt, ...(schema === 1 && { schema }) };
 }

@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { addTasks, duplicateTask } from '../edits/add-tasks';
-import { deleteTasks } from '../edits/delete-tasks';
+import { deleteAndCloseUp, deleteTasks } from '../edits/delete-tasks';
 import { linkTasks } from '../edits/links';
 import { moveTask } from '../edits/move-task';
 import { saveSettings } from '../edits/project';
 import { saveTask } from '../edits/save-task';
-import { STATUSES } from '../model/records';
+import { addWait, waitItems } from '../edits/waits';
+import { EDGES, LINK_KINDS, STATUSES } from '../model/records';
 import { DURATION_MODES, DURATION_UNITS } from '../time/duration';
-import { clockText } from '../time/wall';
-import { at, planWith } from './plans';
+import { clockText, dayOf } from '../time/wall';
+import { dayIso } from '../time/iso';
+import { at, planWith, specialDay } from './plans';
 
 const optional = (fields) => fc.record(fields, { requiredKeys: [] });
 
@@ -32,6 +34,25 @@ export const anyDuration = fc.record({
   unit: fc.constantFrom(...DURATION_UNITS),
 });
 
+/** A gap or a lag, forward or back. */
+export const anyDistance = fc.record({
+  value: fc.oneof(
+    fc.constant(0),
+    fc.integer({ min: -12, max: 20 }).map((quarters) => quarters / 4),
+  ),
+  unit: fc.constantFrom('hour', 'day'),
+  mode: fc.constantFrom('working', 'working', 'elapsed'),
+});
+
+export const anySpecialDay = fc.tuple(anyWall, fc.nat(6), fc.boolean(), fc.nat()).map(([wall, length, working, n]) => ({
+  id: `day-${n}-${wall}`,
+  from: dayIso(dayOf(wall)),
+  to: dayIso(dayOf(wall) + length),
+  working,
+}));
+
+const anyWait = fc.record({ source: fc.nat(), kind: fc.constantFrom('FS', ...LINK_KINDS), lag: anyDistance });
+
 const taskValues = {
   start: anyWall,
   duration: anyDuration,
@@ -46,24 +67,36 @@ const taskValues = {
   resourceIds: fc.subarray(['Ana', 'Ben']),
 };
 
-/** Plans of 1 to 12 linked tasks with ids t0, t1, …; `fixed` overrides values of every task. */
+/** Plans of 1 to 12 linked tasks with ids t0, t1, …, and some special days; `fixed` overrides values of every task. */
 export function anyPlan({ calendar = anyCalendar, ...fixed } = {}) {
   const anyTask = optional({
     ...taskValues,
     parent: fc.nat(),
+    waitsFor: fc.array(anyWait, { maxLength: 2 }),
     todos: fc.array(fc.record({ text: fc.constant('Item'), done: fc.boolean() }), { maxLength: 3 }),
   });
-  return fc.tuple(calendar, fc.array(anyTask, { minLength: 1, maxLength: 12 })).map(([settings, tasks]) =>
-    planWith(
-      tasks.map(({ parent, ...values }, n) => ({
-        ...values,
-        ...fixed,
-        name: `t${n}`,
-        parentId: n > 0 && parent !== undefined ? `t${parent % n}` : null,
-      })),
-      { ...settings, phases: ['Design', 'Build'], resources: ['Ana', 'Ben'] },
-    ),
-  );
+  const anySpecialDays = fc.uniqueArray(anySpecialDay, { maxLength: 3, selector: ({ id }) => id });
+  const waitFor = ({ source, kind, lag }, n) => ({
+    fromId: `t${source % n}`,
+    kind,
+    lagValue: lag.value,
+    lagUnit: lag.unit,
+    lagMode: lag.mode,
+  });
+  return fc
+    .tuple(calendar, anySpecialDays, fc.array(anyTask, { minLength: 1, maxLength: 12 }))
+    .map(([settings, specialDays, tasks]) =>
+      planWith(
+        tasks.map(({ parent, waitsFor = [], ...values }, n) => ({
+          ...values,
+          name: `t${n}`,
+          parentId: n > 0 && parent !== undefined ? `t${parent % n}` : null,
+          waits: n > 0 ? waitsFor.map((wait) => waitFor(wait, n)) : [],
+          ...fixed,
+        })),
+        { specialDays, ...settings, phases: ['Design', 'Build'], resources: ['Ana', 'Ben'] },
+      ),
+    );
 }
 
 const pick = (plan, n) => plan.tasks[n % plan.tasks.length] ?? { id: 'gone', todos: [] };
@@ -79,7 +112,7 @@ function changeTodos(todos, kind, n, context) {
 export const anyEdit = fc.oneof(
   {
     weight: 4,
-    arbitrary: fc.tuple(fc.nat(), optional({ ...taskValues, end: anyWall, childrenFollowEnd: fc.boolean() })).map(
+    arbitrary: fc.tuple(fc.nat(), optional({ ...taskValues, end: anyWall, leaveCompleted: fc.boolean() })).map(
       ([n, patch]) =>
         (plan) =>
           saveTask(plan, pick(plan, n).id, patch),
@@ -96,6 +129,26 @@ export const anyEdit = fc.oneof(
       (plan) =>
         linkTasks(plan, parent === null ? null : pick(plan, parent).id, [pick(plan, child).id]),
   ),
+  fc.tuple(fc.nat(), optional({ follows: fc.constantFrom(...EDGES), gap: anyDistance })).map(
+    ([n, patch]) =>
+      (plan) =>
+        saveTask(plan, pick(plan, n).id, patch),
+  ),
+  fc.tuple(fc.nat(), fc.nat()).map(
+    ([n, m]) =>
+      (plan, context) =>
+        addWait(plan, context.newId(), pick(plan, n).id, pick(plan, m).id),
+  ),
+  fc.nat().map((n) => (plan) => {
+    const from = waitItems(plan, pick(plan, n).id);
+    return saveTask(plan, pick(plan, n).id, { waits: { from, to: from.slice(1) } });
+  }),
+  fc.option(anySpecialDay).map((added) => (plan, context) => {
+    const from = plan.specialDays;
+    const to = added ? [...from, specialDay({ ...added, id: context.newId() })] : from.slice(1);
+    return saveSettings(plan, { specialDays: { from, to } });
+  }),
+  fc.nat().map((n) => (plan, context) => deleteAndCloseUp(plan, [pick(plan, n).id], context)),
   fc.tuple(fc.nat(), fc.constantFrom('delete', 'unlink')).map(
     ([n, children]) =>
       (plan) =>

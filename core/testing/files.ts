@@ -19,11 +19,14 @@ export function imported(content, fileName = 'Old plan.json') {
 
 /** What a user can see of a plan, with each id replaced by its record's position. */
 export function withoutIds(plan) {
-  const { project, phases, resources, tasks } = visible(plan);
+  const { project, specialDays, phases, resources, tasks } = visible(plan);
   const at = (list, id) => list.findIndex((record) => record.id === id);
+  const sorted = (list) => list.sort((a, b) => (textOf(a) < textOf(b) ? -1 : 1));
+  const textOf = (record) => JSON.stringify(record, Object.keys(record).sort());
   const bare = ({ id: _id, taskId: _taskId, order: _order, ...rest }) => rest;
   return {
     project: bare(project),
+    specialDays: sorted(specialDays.map(bare)),
     phases: phases.map(bare),
     resources: resources.map(bare),
     tasks: tasks.map((task) => ({
@@ -32,6 +35,7 @@ export function withoutIds(plan) {
       phaseId: at(phases, task.phaseId),
       resourceIds: task.resourceIds.map((id) => at(resources, id)),
       todos: task.todos.map(bare),
+      waits: sorted(task.waits.map(({ toId: _toId, ...wait }) => ({ ...bare(wait), fromId: at(tasks, wait.fromId) }))),
     })),
   };
 }

@@ -3,13 +3,16 @@ import { durationMinutes, isRealTime, type DurationMode, type DurationUnit } fro
 import { FIRST_WALL, LAST_WALL, WEEK, type Wall } from './wall';
 import { existingWall, type Instant } from './zone';
 
-/** What decides where a task stands. */
-export interface Timing {
-  start: Wall;
+/** How long a task lasts. */
+export interface Length {
   durationValue: number;
   durationUnit: DurationUnit;
   durationMode: DurationMode;
   milestone: boolean;
+}
+
+export interface Timing extends Length {
+  start: Wall;
 }
 
 /** Where a task stands, and its duration in minutes of its own mode. */
@@ -23,16 +26,20 @@ export interface Span {
 const bounded = (wall: Wall): Wall => Math.min(Math.max(wall, FIRST_WALL - 4 * WEEK), LAST_WALL + 4 * WEEK);
 const LONGEST = LAST_WALL - FIRST_WALL + WEEK;
 
+/** The nearest start that can be stored. Only a merge takes a shown one outside the supported years. */
+export const storableStart = (wall: Wall): Wall => Math.min(Math.max(wall, FIRST_WALL), LAST_WALL - 1);
+
 export const isWithinYears = ({ start, end }: Span): boolean =>
   start >= FIRST_WALL && start < LAST_WALL && end <= LAST_WALL;
 
-function minutesOf(calendar: Calendar, timing: Timing): number {
+export function minutesOf(calendar: Calendar, timing: Length): number {
   if (timing.milestone) return 0;
   return Math.min(LONGEST, durationMinutes(calendar, timing.durationValue, timing.durationUnit, timing.durationMode));
 }
 
 /** The start that is shown: a time that exists and, in working mode, a working one. */
-export function snapStart(calendar: Calendar, wall: Wall, { durationMode, milestone }: Timing): Wall {
+export function snapStart(calendar: Calendar, wall: Wall, { durationMode, milestone }: Length): Wall {
+  if (Number.isNaN(wall)) throw new RangeError('A start must be a number.');
   let start = existingWall(calendar.zone, bounded(wall));
   if (durationMode === 'elapsed') return start;
   // A working minute may be one that the clock skips, and the minute after the gap may not be a working one.
@@ -44,19 +51,22 @@ export function snapStart(calendar: Calendar, wall: Wall, { durationMode, milest
   return start;
 }
 
-export function spanOf(calendar: Calendar, timing: Timing): Span {
+/** The span from a start that is taken as it is. */
+export function spanFrom(calendar: Calendar, start: Wall, length: Length): Span {
   const { zone } = calendar;
-  const start = snapStart(calendar, timing.start, timing);
-  const minutes = minutesOf(calendar, timing);
+  const minutes = minutesOf(calendar, length);
   let end = start;
-  if (isRealTime(timing.durationUnit, timing.durationMode)) end = zone.toWall(zone.toInstant(start) + minutes);
-  else if (timing.durationMode === 'elapsed') end = existingWall(zone, start + minutes);
+  if (isRealTime(length.durationUnit, length.durationMode)) end = zone.toWall(zone.toInstant(start) + minutes);
+  else if (length.durationMode === 'elapsed') end = existingWall(zone, start + minutes);
   else if (minutes > 0) end = existingWall(zone, bounded(endAtCount(calendar, workCount(calendar, start) + minutes)));
   return { start, end, minutes };
 }
 
+export const spanOf = (calendar: Calendar, timing: Timing): Span =>
+  spanFrom(calendar, snapStart(calendar, timing.start, timing), timing);
+
 /** The start from which the timing's duration reaches the given end. */
-export function startForEnd(calendar: Calendar, timing: Timing, end: Wall): Wall {
+export function startForEnd(calendar: Calendar, timing: Length, end: Wall): Wall {
   const { zone } = calendar;
   const minutes = minutesOf(calendar, timing);
   if (isRealTime(timing.durationUnit, timing.durationMode)) return zone.toWall(zone.toInstant(end) - minutes);

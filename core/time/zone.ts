@@ -10,6 +10,8 @@ export interface Zone {
   toWall(instant: Instant): Wall;
   /** A skipped wall time moves forward by the gap; a repeated one means the first. */
   toInstant(wall: Wall): Instant;
+  /** Whether the clock is sure not to change near this time, which is far quicker to tell than either of the above. */
+  isSteadyAt(wall: Wall): boolean;
 }
 
 /** Every engine knows a renamed zone's former name, while an older phone may not know its new one. */
@@ -79,7 +81,18 @@ function createZone(name: string): Zone {
     return wall - (onlyAfter ? after : before);
   }
 
-  return { name, offsetAt, toInstant, toWall: (instant) => instant + offsetAt(instant) };
+  const steadyWindows = new Map<number, boolean>();
+  function isSteadyAt(wall: Wall): boolean {
+    const index = Math.floor(wall / WINDOW);
+    const known = steadyWindows.get(index);
+    if (known !== undefined) return known;
+    const from = index * WINDOW;
+    const steady = [from - DAY, from + WINDOW, from + WINDOW + DAY].every((at) => offsetAt(at) === offsetAt(from));
+    steadyWindows.set(index, steady);
+    return steady;
+  }
+
+  return { name, offsetAt, toInstant, isSteadyAt, toWall: (instant) => instant + offsetAt(instant) };
 }
 
 const zones = new Map<string, Zone>();
@@ -110,4 +123,5 @@ export const zoneLabel = (name: string): string => name.replace(/_/g, ' ');
 export const wallAt = (zone: Zone, epochMs: number): Wall => zone.toWall(Math.floor(epochMs / MS_PER_MINUTE));
 
 /** The given reading, or the one that replaces it where the clock skips it. */
-export const existingWall = (zone: Zone, wall: Wall): Wall => zone.toWall(zone.toInstant(wall));
+export const existingWall = (zone: Zone, wall: Wall): Wall =>
+  zone.isSteadyAt(wall) ? wall : zone.toWall(zone.toInstant(wall));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { NO_FACTS } from '../../core/model/records';
+import { SCHEMA } from '../../core/model/schema';
 import { missingChanges } from '../../core/sync/missing-changes';
 import { toPending } from '../../core/sync/wire';
 import { writeSession } from '../../store/session/stored-session';
@@ -9,8 +10,11 @@ const BATCH = 2500;
 /** Puts a plan on the server, exactly as it is. */
 export async function upload(account, plan) {
   const changes = missingChanges(plan.facts, NO_FACTS).map((change) => toPending(change, 0));
+  let cursor = { since: 0, mark: '' };
   for (let from = 0; from < changes.length; from += BATCH) {
-    const { body } = await account.push(plan.project.id, changes.slice(from, from + BATCH));
+    const push = { schema: SCHEMA, ...cursor, changes: changes.slice(from, from + BATCH) };
+    const { body } = await account.call('PUT', `/projects/${plan.project.id}/changes`, push);
+    cursor = { since: body.version, mark: body.mark };
     assert.deepEqual(
       body.results.filter(({ status }) => status !== 200),
       [],

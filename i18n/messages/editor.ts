@@ -1,4 +1,4 @@
-import { de, defineMessages, en, es, fr } from '../catalogue';
+import { defineMessages } from '../catalogue';
 
 export const editorMessages = defineMessages({
   en: {
@@ -9,8 +9,6 @@ export const editorMessages = defineMessages({
     startMoved: (when: string) => `Moves to the next working time: ${when}`,
     startSkipped: (when: string) => `The clock skips that time. Starts ${when}`,
     endMoved: (when: string) => `That is outside working time. Ends ${when}`,
-    childrenWillMove: (n: number) => en(n, '# child will move with it', '# children will move with it'),
-    moveChildrenWithEnd: (n: number) => en(n, 'Move # child with the end', 'Move # children with the end'),
     taskAbove: 'The task above',
     addTodo: 'Add to-do',
     todoText: 'To-do',
@@ -23,8 +21,6 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Reporté au prochain temps ouvré : ${when}`,
     startSkipped: (when) => `Cette heure n’existe pas ce jour-là. Début : ${when}`,
     endMoved: (when) => `Hors du temps ouvré. Fin : ${when}`,
-    childrenWillMove: (n) => fr(n, '# sous-tâche suivra', '# sous-tâches suivront'),
-    moveChildrenWithEnd: (n) => fr(n, 'Déplacer # sous-tâche avec la fin', 'Déplacer # sous-tâches avec la fin'),
     taskAbove: 'La tâche au-dessus',
     addTodo: 'Ajouter un élément',
     todoText: 'Élément à faire',
@@ -37,9 +33,6 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Rückt auf die nächste Arbeitszeit: ${when}`,
     startSkipped: (when) => `Die Uhr überspringt diese Zeit. Beginn: ${when}`,
     endMoved: (when) => `Das liegt außerhalb der Arbeitszeit. Ende: ${when}`,
-    childrenWillMove: (n) => de(n, '# Unteraufgabe wird mitverschoben', '# Unteraufgaben werden mitverschoben'),
-    moveChildrenWithEnd: (n) =>
-      de(n, '# Unteraufgabe mit dem Ende verschieben', '# Unteraufgaben mit dem Ende verschieben'),
     taskAbove: 'Die Aufgabe darüber',
     addTodo: 'To-do hinzufügen',
     todoText: 'To-do',
@@ -52,8 +45,6 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Pasa al siguiente horario laboral: ${when}`,
     startSkipped: (when) => `El reloj se salta esa hora. Inicio: ${when}`,
     endMoved: (when) => `Queda fuera del horario laboral. Fin: ${when}`,
-    childrenWillMove: (n) => es(n, '# subtarea se moverá con ella', '# subtareas se moverán con ella'),
-    moveChildrenWithEnd: (n) => es(n, 'Mover # subtarea con el fin', 'Mover # subtareas con el fin'),
     taskAbove: 'La tarea de arriba',
     addTodo: 'Añadir pendiente',
     todoText: 'Pendiente',

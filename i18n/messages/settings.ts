@@ -14,7 +14,6 @@ export const settingsMessages = defineMessages({
     colourOf: (name: string) => `Colour of ${name}`,
     zoneKeepsClock: 'Tasks keep their wall-clock times.',
     recalculates: (n: number) => en(n, 'Saving changes the dates of # task.', 'Saving changes the dates of # tasks.'),
-    followHours: (n: number) => en(n, 'Move # task along with the hours', 'Move # tasks along with the hours'),
     saved: 'Project settings saved',
     added: (name: string) => `Added “${name}”`,
     findOrCreate: 'Search, or type a new name',
@@ -32,7 +31,6 @@ export const settingsMessages = defineMessages({
     colourOf: (name) => `Couleur de ${name}`,
     zoneKeepsClock: 'Les tâches gardent leurs heures locales.',
     recalculates: (n) => fr(n, 'Enregistrer change les dates de # tâche.', 'Enregistrer change les dates de # tâches.'),
-    followHours: (n) => fr(n, 'Caler # tâche sur les nouveaux horaires', 'Caler # tâches sur les nouveaux horaires'),
     saved: 'Réglages du projet enregistrés',
     added: (name) => `Ajout de « ${name} »`,
     findOrCreate: 'Chercher ou créer',
@@ -51,7 +49,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Aufgaben behalten ihre Uhrzeiten.',
     recalculates: (n) =>
       de(n, 'Speichern ändert die Termine von # Aufgabe.', 'Speichern ändert die Termine von # Aufgaben.'),
-    followHours: (n) => de(n, '# Aufgabe an die neuen Zeiten rücken', '# Aufgaben an die neuen Zeiten rücken'),
     saved: 'Projekteinstellungen gespeichert',
     added: (name) => `„${name}“ hinzugefügt`,
     findOrCreate: 'Suchen oder neu anlegen',
@@ -70,7 +67,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Las tareas conservan sus horas locales.',
     recalculates: (n) =>
       es(n, 'Al guardar cambian las fechas de # tarea.', 'Al guardar cambian las fechas de # tareas.'),
-    followHours: (n) => es(n, 'Ajustar # tarea al nuevo horario', 'Ajustar # tareas al nuevo horario'),
     saved: 'Ajustes del proyecto guardados',
     added: (name) => `Se añadió «${name}»`,
     findOrCreate: 'Buscar o crear',

@@ -33,8 +33,8 @@ export interface Schema {
     id: string;
     /** The project's version that last changed it. */
     version: number;
-    /** A task's parent. */
-    parent_id: string | null;
+    /** The version that last changed it in a way that can move tasks. */
+    dates_version: number;
     /** A to-do's task. */
     task_id: string | null;
     /** The stored record, as JSON. */

@@ -19,17 +19,19 @@ function* inChunks<Item>(items: Iterable<Item>): Generator<Item[]> {
 
 const parse = ({ kind, body }: { kind: Table; body: string }): Written => ({ table: kind, record: JSON.parse(body) });
 
-const rowOf = ({ table, record }: Written) => ({
+const rowOf = ({ table, record, movesDates }: Written, version: number) => ({
   kind: table,
   id: record.id,
-  parent_id: 'parentId' in record ? record.parentId : null,
+  version,
+  dates_version: movesDates ? version : 0,
   task_id: 'taskId' in record ? record.taskId : null,
   body: JSON.stringify(record),
 });
 
-const NEW_VALUES = Object.fromEntries(
-  ['parent_id', 'task_id', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)]),
-);
+const NEW_VALUES = {
+  ...Object.fromEntries(['version', 'task_id', 'body'].map((name) => [name, sql.ref(`excluded.${name}`)])),
+  dates_version: sql<number>`coalesce(nullif(excluded.dates_version, 0), records.dates_version)`,
+};
 
 /** One project's rows within a transaction. The only ways to get one check the owner. */
 export class Ledger implements ProjectHistory {
@@ -123,21 +125,15 @@ export class Ledger implements ProjectHistory {
     return this.matching(this.records(), 'task_id', taskIds);
   }
 
-  /** The tasks with all their ancestors. A union takes each task once, so a cycle ends the walk. */
-  async lineages(taskIds: readonly string[]): Promise<Written[]> {
-    const ofTasks = sql`project_id = ${this.head.id} and kind = 'tasks'`;
-    const ids: string[] = [];
-    for (const chunk of inChunks(taskIds)) {
-      const { rows } = await sql<{ id: string }>`
-        with recursive line (id) as (
-          select id from records where ${ofTasks} and id in (${sql.join(chunk)})
-          union
-          select (select parent_id from records where ${ofTasks} and records.id = line.id) from line
-        )
-        select id from line where id is not null`.execute(this.db);
-      for (const { id } of rows) ids.push(id);
-    }
-    return this.named(ids.map((recordId) => ({ table: 'tasks', recordId })));
+  /** The records that were written after a version, and whether that may have moved tasks. */
+  async keysSince(version: number): Promise<(RecordKey & { movesDates: boolean })[]> {
+    const query = this.records().clearSelect().select(['kind', 'id', 'dates_version']);
+    const rows = await query.where('version', '>', version).execute();
+    return rows.map(({ kind, id, dates_version }) => ({
+      table: kind,
+      recordId: id,
+      movesDates: dates_version > version,
+    }));
   }
 
   async save({ written, recordCount }: Merged, overwrites: readonly Overwrite[] = []): Promise<void> {
@@ -147,10 +143,8 @@ export class Ledger implements ProjectHistory {
     for (const chunk of inChunks(written)) {
       await this.db
         .insertInto('records')
-        .values(chunk.map((entry) => ({ project_id, version, ...rowOf(entry) })))
-        .onConflict((conflict) =>
-          conflict.columns(['id', 'project_id', 'kind']).doUpdateSet({ version, ...NEW_VALUES }),
-        )
+        .values(chunk.map((entry) => ({ project_id, ...rowOf(entry, version) })))
+        .onConflict((conflict) => conflict.columns(['id', 'project_id', 'kind']).doUpdateSet(NEW_VALUES))
         .execute();
     }
     const next = { version, mark, record_count: recordCount };

@@ -1,85 +1,100 @@
-import { publicPlan, publicProject, publicTodo, timestamp } from '../../core/formats/public-records';
-import { TABLES, type Facts, type Stored } from '../../core/model/records';
-import { isRecordId } from '../../core/model/rules';
+import { LRUCache } from 'lru-cache';
+import { publicPlan, publicProject } from '../../core/formats/public-records';
+import { timestamp } from '../../core/formats/values';
+import { applyRecords } from '../../core/merge/facts';
+import { NO_FACTS, TABLES, type Stored } from '../../core/model/records';
+import { tasksMovedBy } from '../../core/plan/date-changes';
 import { derivePlan } from '../../core/plan/derive';
-import { factsOf, listWritten, mergePush, type Written } from '../../core/sync/merge-push';
-import { noSuchProject } from '../../core/sync/protocol';
+import { findTask, type Plan } from '../../core/plan/plan';
+import { withoutFutureStamps } from '../../core/sync/future-stamps';
+import { listWritten } from '../../core/sync/merge-push';
+import { noSuchProject, type Cursor } from '../../core/sync/protocol';
+import { mergePublicPush } from '../../core/sync/public-push';
 import { isSound, pathOf, type Received, type RecordKey } from '../../core/sync/wire';
 import type { Ledger } from './ledger';
 
 /** The API for other programs: live records in their public shape, with the derived fields filled in. */
 
-const keyOf = ({ table, record }: Written): RecordKey => ({ table, recordId: record.id });
-const ownershipOf = ({ head }: Ledger) => ({ ownerId: head.owner_id, version: head.version });
+const LISTS = TABLES.filter((table) => table !== 'project');
 
-/** The named records and all that their derived fields depend on, so that the cost does not grow with the project. */
-async function neighbourhood(ledger: Ledger, keys: readonly RecordKey[]): Promise<Facts> {
-  const others = keys.filter((key) => key.table !== 'tasks');
-  const named = await ledger.named([{ table: 'project', recordId: ledger.head.id }, ...others]);
-  const taskIds = [
-    ...keys.filter((key) => key.table === 'tasks').map((key) => key.recordId),
-    ...(listWritten(named).todos ?? []).map((todo) => todo.taskId),
-  ];
-  const tasks = await ledger.lineages(taskIds);
-  const references = (listWritten(tasks).tasks ?? []).flatMap(({ phaseId, resourceIds }): RecordKey[] => [
-    ...(phaseId === null ? [] : [{ table: 'phases' as const, recordId: phaseId }]),
-    ...resourceIds.map((recordId) => ({ table: 'resources' as const, recordId })),
-  ]);
-  return factsOf([...named, ...tasks, ...(await ledger.todosOf(taskIds)), ...(await ledger.named(references))]);
+/** Any task's dates may depend on any other's. A program's next call then only reads what was written since its last. */
+const recentPlans = new LRUCache<string, { cursor: Cursor; plan: Plan }>({
+  maxSize: 300_000,
+  sizeCalculation: ({ plan }) => TABLES.reduce((sum, table) => sum + plan.facts[table].size, 1000),
+  ttl: 60_000,
+  ttlAutopurge: true,
+});
+
+/** Undefined for a project that does not exist yet. */
+async function currentPlan(ledger: Ledger): Promise<Plan | undefined> {
+  const { projectId, cursor } = ledger;
+  if (cursor.version === 0) return undefined;
+  const cached = recentPlans.get(projectId);
+  const isUsable = cached && cached.cursor.version <= cursor.version && (await ledger.knows(cached.cursor));
+  const known = isUsable ? cached : undefined;
+  const records = listWritten(await ledger.since(known?.cursor.version ?? 0));
+  const plan = derivePlan(applyRecords(known?.plan.facts ?? NO_FACTS, records), known?.plan);
+  recentPlans.set(projectId, { cursor, plan });
+  return plan;
 }
 
+const ownershipOf = ({ head }: Ledger) => ({ ownerId: head.owner_id, version: head.version });
+
 /** The named records as they now stand, the task of each named to-do included. */
-async function describe(ledger: Ledger, keys: readonly RecordKey[]) {
-  const facts = await neighbourhood(ledger, keys);
-  const paths = new Set(keys.map(({ table, recordId }) => pathOf(table, recordId)));
-  const todos = [...facts.todos.values()].filter((todo) => paths.has(pathOf('todos', todo.id)));
-  for (const todo of todos) paths.add(pathOf('tasks', todo.taskId));
-  const { project, phases, resources, tasks } = publicPlan(derivePlan(facts), ownershipOf(ledger));
-  const tombstones = TABLES.filter((table) => table !== 'project').flatMap((table) =>
-    Array.from<Stored>(facts[table].values())
-      .filter((record) => record.deleted && paths.has(pathOf(table, record.id)))
-      .map(({ id, updatedAt }) => ({ path: pathOf(table, id), id, deleted: true, updatedAt: timestamp(updatedAt) })),
-  );
-  return {
-    project,
-    phases: phases.filter(({ id }) => paths.has(pathOf('phases', id))),
-    resources: resources.filter(({ id }) => paths.has(pathOf('resources', id))),
-    tasks: tasks.filter(({ id }) => paths.has(pathOf('tasks', id))),
-    todos: todos.filter((todo) => !todo.deleted).map(publicTodo),
-    tombstones,
-  };
+function describe(ledger: Ledger, plan: Plan, keys: readonly RecordKey[]) {
+  const paths = new Set<string>();
+  const tombstones = [];
+  for (const { table, recordId: id } of keys) {
+    const path = pathOf(table, id);
+    const record: Stored | undefined = plan.facts[table].get(id);
+    if (record?.deleted && table !== 'project' && !paths.has(path)) {
+      tombstones.push({ path, id, deleted: true, updatedAt: timestamp(record.updatedAt) });
+    }
+    paths.add(path);
+  }
+  for (const key of keys)
+    if (key.table === 'todos') paths.add(pathOf('tasks', plan.facts.todos.get(key.recordId)?.taskId ?? ''));
+  return { ...publicPlan(plan, ownershipOf(ledger), (table, id) => paths.has(pathOf(table, id))), tombstones };
 }
 
 export function publicUnchanged(project: Stored<'project'>, ownerId: string, version: number) {
-  const nothing = { phases: [], resources: [], tasks: [], todos: [], tombstones: [] };
+  const nothing = Object.fromEntries([...LISTS, 'tombstones'].map((name) => [name, []]));
   return { project: publicProject(project, { ownerId, version }), ...nothing };
 }
 
-/** The whole project or, from a version on, what has been written since. */
+/** The whole project or, from a version on, what has been written since and every task that may have moved with it. */
 export async function publicPull(ledger: Ledger, since: number) {
+  const plan = (await currentPlan(ledger))!;
+  if (plan.project.deleted) throw noSuchProject();
   // A version that is yet to come was counted before a restore.
-  const whole = since === 0 || since > ledger.head.version;
-  const records = await ledger.since(whole ? 0 : since);
-  const reply = whole
-    ? publicPlan(derivePlan(factsOf(records)), ownershipOf(ledger))
-    : await describe(ledger, records.map(keyOf));
-  if (reply.project.deleted) throw noSuchProject();
-  return reply;
+  if (since === 0 || since > ledger.head.version) return publicPlan(plan, ownershipOf(ledger));
+  const written = await ledger.keysSince(since);
+  const causes = written.flatMap(({ table, recordId, movesDates }) => {
+    const record: Stored = plan.facts[table].get(recordId)!;
+    // A tick can complete a task that has an actual start, or reopen it.
+    const holder = 'taskId' in record ? findTask(plan, record.taskId)?.record : undefined;
+    if (holder && holder.actualStart !== null) return { table: 'tasks' as const, record: holder };
+    return movesDates ? { table, record } : [];
+  });
+  const moved = [...tasksMovedBy(plan, causes)].map((recordId): RecordKey => ({ table: 'tasks', recordId }));
+  return describe(ledger, plan, [...written, ...moved]);
 }
 
 export async function publicPush(ledger: Ledger, items: readonly Received[]) {
-  const keys = items.filter(isSound);
   const { projectId, recordCount } = ledger;
-  const holders = keys.flatMap(({ table, payload: { taskId } }): RecordKey[] =>
-    table === 'todos' && isRecordId(taskId) ? [{ table: 'tasks', recordId: taskId }] : [],
+  const before = await currentPlan(ledger);
+  const facts = before?.facts ?? NO_FACTS;
+  const merged = mergePublicPush(
+    { projectId, items: withoutFutureStamps(items, facts, Date.now()), facts, recordCount },
+    before,
   );
-  const facts = await neighbourhood(ledger, [...keys, ...holders]);
-  const merged = mergePush({ projectId, items, facts, recordCount, plain: true });
   if (merged.written.length) await ledger.save(merged);
   const { results } = merged;
   const { version } = ledger.head;
   if (version === 0) return { results, records: [], version };
-  const { project, tombstones, ...lists } = await describe(ledger, keys);
+  const keys = items.filter(isSound);
+  const plan = derivePlan(applyRecords(facts, listWritten(merged.written)), before);
+  const { project, tombstones, ...lists } = describe(ledger, plan, keys);
   const records = [
     ...(keys.some((key) => key.table === 'project') ? [{ path: 'project', ...project }] : []),
     ...Object.entries(lists).flatMap(([table, list]) => list.map((one) => ({ path: `${table}/${one.id}`, ...one }))),

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { publicProject, timestamp } from '../../core/formats/public-records';
+import { publicProject } from '../../core/formats/public-records';
+import { timestamp } from '../../core/formats/values';
 import { isRecordId } from '../../core/model/rules';
 import { SCHEMA } from '../../core/model/schema';
 import { answerPull, answerPush } from '../../core/sync/exchange';

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { linkTasks } from '@/core/edits/links';
 import { applyRecords } from '@/core/merge/facts';
 import { stampOf } from '@/core/merge/stamps';
-import { groupsOf } from '@/core/model/groups';
+import { fieldsOf, groupsOf, valueAt } from '@/core/model/groups';
 import { NO_FACTS } from '@/core/model/records';
 import { START } from '@/core/sync/protocol';
 import { anyEdit } from '@/core/testing/arbitraries';
@@ -88,7 +88,7 @@ class Ledger {
       const winner = byId(stampOf(final, group)[1]);
       for (let seen = write.saw; seen; seen = byId(seen)?.saw) expect(winner.id).not.toBe(seen);
       for (const [field, its] of Object.entries(groupsOf(table))) {
-        if (its === group) expect(final[field]).toEqual(winner.record[field]);
+        if (its === group && !fieldsOf(table)[field].member) expect(final[field]).toEqual(winner.record[field]);
       }
     }
   }
@@ -124,7 +124,8 @@ async function simulate(steps) {
       const saved = project.commit(changes, 'Edit');
       // However far the clock is behind, an edit beats what its user was looking at.
       for (const { table, recordId, fields } of changes) {
-        expect(project.plan.facts[table].get(recordId)).toMatchObject(fields);
+        const record = project.plan.facts[table].get(recordId);
+        for (const key in fields) expect(valueAt(table, record, key)).toEqual(fields[key]);
       }
       return saved;
     });

@@ -14,7 +14,6 @@ import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
-import { Toggle } from '@/ui/Toggle';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { ItemAdder, NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
@@ -43,7 +42,6 @@ export function ProjectSettings() {
   const [form, setForm] = useState(opening);
   const [newPhases, setNewPhases] = useState(NO_NEW_ITEMS);
   const [newResources, setNewResources] = useState(NO_NEW_ITEMS);
-  const [followHours, setFollowHours] = useState(false);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const change = (patch: Partial<SettingsForm>) => setForm((current) => ({ ...current, ...patch }));
 
@@ -52,7 +50,7 @@ export function ProjectSettings() {
   const resources = [...form.resources];
   for (const { id, text } of newResources.items)
     resources.push({ id, name: text, colour: nextResourceColour(resources) });
-  const outcome = saveSettings(plan, { ...settingsPatch(opening, { ...form, phases, resources }), followHours });
+  const outcome = saveSettings(plan, settingsPatch(opening, { ...form, phases, resources }));
   const problems = shownProblems(outcome.ok ? [] : outcome.problems, stage !== 'editing');
   const errorAt = (field: string, item?: string) => problemText(problemAt(problems, field, item));
 
@@ -84,9 +82,6 @@ export function ProjectSettings() {
           <Section title={t.calendar}>
             <Card>
               <CalendarFields form={form} errorAt={errorAt} onChange={change} />
-              {outcome.ok && outcome.tasksAtEdges > 0 && (
-                <Toggle label={t.followHours(outcome.tasksAtEdges)} on={followHours} onChange={setFollowHours} />
-              )}
               <FieldMessage hint={outcome.ok && outcome.tasksMoved ? t.recalculates(outcome.tasksMoved) : undefined} />
             </Card>
           </Section>

@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 import { problemAt } from '@/core/model/problems';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
-import { editorMessages } from '@/i18n/messages/editor';
-import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
 import { announce, useAlert } from '@/platform/announce';
 import { haptics } from '@/platform/haptics';
@@ -15,13 +13,13 @@ import { Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { Toggle } from '@/ui/Toggle';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { usePlan, usePresent } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { exceptionsTitle, partlyChanged, previewText } from './exceptions';
 import { previewBatch, UNSET, type BatchForm } from './form';
+import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
 import { MoreRows } from './MoreRows';
 import { ProgressRows } from './ProgressRows';
 import { ResultSheet } from './ResultSheet';
@@ -31,8 +29,7 @@ import { TimingRows } from './TimingRows';
 /** The fields for a batch edit of these tasks. Its preview is the very edit that Apply commits. */
 export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   const t = useMessages(batchMessages);
-  const taskWords = useMessages(taskMessages);
-  const editor = useMessages(editorMessages);
+  const effectText = useEffectText();
   const problemText = useProblemText();
   const present = usePresent();
   const apply = useApply();
@@ -43,14 +40,14 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
   const [showsMore, setShowsMore] = useState(false);
   const [attempted, setAttempted] = useState(false);
   const tasks = useMemo(() => plan.tasks.filter((task) => ids.has(task.id)), [plan, ids]);
-  const { outcome, problems, isSet, childrenBehind } = useMemo(() => previewBatch(plan, ids, form), [plan, ids, form]);
+  const { outcome, problems, isSet } = useMemo(() => previewBatch(plan, ids, form), [plan, ids, form]);
 
   function commit() {
     if (!outcome) {
       haptics.refuse();
       return setAttempted(true);
     }
-    const { changed, childrenMoved, skipped, leftOut } = outcome;
+    const { changed, skipped, leftOut } = outcome;
     // Without an exit, the first frame after Apply shows the result.
     remove();
     haptics.complete();
@@ -63,13 +60,9 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
       );
     else endSelection();
     const partly = leftOut.length > 0 && undone.length === 0;
-    const details = [
-      childrenMoved && taskWords.childrenMoved(childrenMoved),
-      partly && t.partly(partlyChanged(exceptions)),
-    ];
     if (outcome.changes.length === 0) announce(undone.length ? exceptionsTitle(t, exceptions) : t.noChange);
     apply(outcome, t.changed(changed), {
-      detail: details.filter(Boolean).join(' · '),
+      detail: partly ? t.partly(partlyChanged(exceptions)) : undefined,
       action: partly
         ? { label: t.details, onPress: () => present(<ResultSheet exceptions={exceptions} />) }
         : undefined,
@@ -86,17 +79,14 @@ export function BatchSheet({ ids }: { ids: ReadonlySet<string> }) {
     set: (change: Partial<BatchForm>) => setForm((current) => ({ ...current, ...change })),
     errorAt: (field: string) => problemText(problemAt(shown, field)),
   };
-  const preview = shown[0] ? problemText(shown[0]) : outcome && isSet ? previewText(t, outcome) : t.nothingYet;
+  const preview = shown[0]
+    ? problemText(shown[0])
+    : outcome && isSet
+      ? joinParts(previewText(t, outcome), effectText.preview(outcome))
+      : t.nothingYet;
   useAlert(isSet && !shown[0] ? preview : undefined);
   const footer = (
     <>
-      {childrenBehind > 0 && (
-        <Toggle
-          label={editor.moveChildrenWithEnd(childrenBehind)}
-          on={form.childrenFollowEnd ?? false}
-          onChange={(childrenFollowEnd) => fields.set({ childrenFollowEnd })}
-        />
-      )}
       <Text
         testID="batch-preview"
         variant="medium"

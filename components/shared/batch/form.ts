@@ -1,4 +1,4 @@
-import { batchEdit, movesOnlyEnds, type BatchPatch } from '@/core/edits/batch';
+import { batchEdit, type BatchPatch } from '@/core/edits/batch';
 import type { Problem } from '@/core/model/problems';
 import type { Plan, Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
@@ -28,14 +28,8 @@ function readBatchForm(calendar: Calendar, form: BatchForm): { patch: BatchPatch
   return { patch, problems };
 }
 
-const setsAnything = ({ leaveCompleted: _leave, childrenFollowEnd: _follow, ...fields }: BatchPatch): boolean =>
+const setsAnything = ({ leaveCompleted: _leave, ...fields }: BatchPatch): boolean =>
   Object.values(fields).some((value) => value !== undefined);
-
-/** How many children would follow, if the user asked for it, a patch that moves only ends. */
-function childrenBehindEnds(plan: Plan, ids: ReadonlySet<string>, patch: BatchPatch): number {
-  const outcome = movesOnlyEnds(patch) ? batchEdit(plan, ids, { ...patch, childrenFollowEnd: true }) : undefined;
-  return outcome?.ok ? outcome.childrenMoved : 0;
-}
 
 /** What applying the form would do. There is an outcome only if there are no problems. */
 export function previewBatch(plan: Plan, ids: ReadonlySet<string>, form: BatchForm) {
@@ -45,7 +39,6 @@ export function previewBatch(plan: Plan, ids: ReadonlySet<string>, form: BatchFo
     outcome: problems.length || !edit.ok ? undefined : edit,
     problems: [...problems, ...(edit.ok ? [] : edit.problems)],
     isSet: problems.length > 0 || setsAnything(patch),
-    childrenBehind: childrenBehindEnds(plan, ids, patch),
   };
 }
 

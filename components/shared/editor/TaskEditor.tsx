@@ -14,10 +14,10 @@ import { Field, FieldMessage, Input } from '@/ui/Field';
 import { Fill, Row, Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
-import { Toggle } from '@/ui/Toggle';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
+import { useEffectText } from '@/components/shared/state/useEffectText';
 import { AssignmentFields } from './AssignmentFields';
 import type { TaskForm } from './form';
 import { MarkFields } from './MarkFields';
@@ -40,13 +40,14 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const common = useMessages(commonMessages);
   const fields = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
+  const effectText = useEffectText();
   const problemText = useProblemText();
   const { close, isOnTop } = useOverlay();
   const askToDiscard = useAskToDiscard();
   const apply = useApply();
   const commands = useTaskCommands();
   const editor = useEditor(taskId, initial);
-  const { task, form, set, errorAt, problems, isNew, unsaved, childrenMoved, childrenBehindEnd } = editor;
+  const { task, form, set, errorAt, problems, isNew, unsaved } = editor;
   const name = form.name ?? task.name;
 
   function save(): boolean {
@@ -57,10 +58,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     }
     const label = (isNew ? tasks.added : tasks.updated)(name.trim());
     close();
-    apply(editor.outcome, label, {
-      seen: editor.seen,
-      detail: childrenMoved ? tasks.childrenMoved(childrenMoved) : undefined,
-    });
+    apply(editor.outcome, label, { seen: editor.seen });
     if (isNew) onAdded?.(task.id);
     return true;
   }
@@ -108,16 +106,9 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   };
   const footer = (
     <>
-      {childrenBehindEnd > 0 && (
-        <Toggle
-          label={t.moveChildrenWithEnd(childrenBehindEnd)}
-          on={form.childrenFollowEnd ?? false}
-          onChange={(on) => set({ childrenFollowEnd: on })}
-        />
-      )}
       <FieldMessage
         error={outOfSight && [labels[outOfSight.field], problemText(outOfSight)].filter(Boolean).join(': ')}
-        hint={childrenMoved && !childrenBehindEnd ? t.childrenWillMove(childrenMoved) : undefined}
+        hint={editor.outcome.ok ? effectText.preview(editor.outcome) : undefined}
       />
       <Row $gap={6}>
         {!isNew && (

@@ -21,8 +21,7 @@ const PLAIN_FIELDS = [
 ] as const;
 
 /** What the user has touched in the editor, as they typed it. Everything else shows the task's own value. */
-export interface TaskForm
-  extends TypedTiming, Pick<TaskPatch, (typeof PLAIN_FIELDS)[number] | 'status' | 'childrenFollowEnd'> {
+export interface TaskForm extends TypedTiming, Pick<TaskPatch, (typeof PLAIN_FIELDS)[number] | 'status'> {
   percent?: string;
   todos?: readonly TodoItem[];
   /** Typed but not yet added. It is saved with the rest. */
@@ -46,7 +45,7 @@ export function withTimingField(form: TaskForm, change: TypedTiming): TaskForm {
 export function readForm(calendar: Calendar, opening: Task, form: TaskForm): { patch: TaskPatch; problems: Problem[] } {
   const milestone = form.milestone ?? opening.milestone;
   const { timing, problems } = readTiming(calendar, milestone ? { start: form.start } : form);
-  const patch: TaskPatch = { ...timing, status: form.status, childrenFollowEnd: form.childrenFollowEnd };
+  const patch: TaskPatch = { ...timing, status: form.status };
   for (const field of PLAIN_FIELDS) {
     if (form[field] !== undefined && !sameValue(form[field], opening[field]))
       Object.assign(patch, { [field]: form[field] });

@@ -2,22 +2,16 @@ import { useMemo, useState } from 'react';
 import { addTasks, asNewTask, blankTask } from '@/core/edits/add-tasks';
 import { resolveProgress } from '@/core/edits/progress';
 import { withTaskKept } from '@/core/edits/restore';
-import { saveTask, type TaskPatch } from '@/core/edits/save-task';
+import { saveTask } from '@/core/edits/save-task';
 import { resolveTiming, type Placed } from '@/core/edits/timing';
 import { problemAt } from '@/core/model/problems';
-import { findTask, type Plan } from '@/core/plan/plan';
+import { findTask } from '@/core/plan/plan';
 import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
 import { newId } from '@/platform/ids';
 import { usePlan, useProject } from '@/components/shared/state/project';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { readForm, type TaskForm } from './form';
-
-/** How many children would follow, if the user asked for it, a patch that moves only the end. */
-function childrenBehindEnd(plan: Plan, id: string, patch: TaskPatch): number {
-  const outcome = saveTask(plan, id, { ...patch, childrenFollowEnd: true });
-  return outcome.ok ? outcome.childrenMoved : 0;
-}
 
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
 export function useEditor(taskId: string | undefined, initial: TaskForm) {
@@ -52,8 +46,6 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
       placed,
       problems: [...typed.problems, ...(outcome.ok ? [] : outcome.problems)],
       progress: shownProgress(resolveProgress(task, patch), patch.todos?.to ?? task.todos),
-      childrenMoved: saved?.ok ? saved.childrenMoved : 0,
-      childrenBehindEnd: saved?.ok && saved.onlyEndMoved ? childrenBehindEnd(plan, task.id, patch) : 0,
     };
   }, [plan, restoring, opening, openedAt, task, form, isNew]);
 

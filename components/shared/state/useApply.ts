@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Outcome } from '@/core/edits/draft';
+import { finishChange, type Effect } from '@/core/edits/plan-edit';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { shellMessages } from '@/i18n/messages/shell';
@@ -8,20 +9,24 @@ import { haptics } from '@/platform/haptics';
 import type { Position } from '@/store/storage/coverage';
 import { dismissToast, showToast, type ToastOptions, type ToastAction } from '@/ui/Toast';
 import { useProject } from './project';
+import { joinParts, useEffectText } from './useEffectText';
 
 /** Undo and redo, each with a toast that says what it did. */
 export function useHistory(): Record<'undo' | 'redo', () => void> {
   const project = useProject();
   const t = useMessages(shellMessages);
   const common = useMessages(commonMessages);
+  const effectText = useEffectText();
   function step(direction: 'undo' | 'redo') {
+    const before = project.plan.positions;
     const reverted = project[direction]();
     if (!reverted) return;
     haptics.select();
     dismissToast();
     const opposite = direction === 'undo' ? 'redo' : 'undo';
     const text = (direction === 'undo' ? t.undone : t.redone)(reverted.label);
-    const detail = reverted.left ? t.leftAsIs(reverted.left) : undefined;
+    const finish = finishChange(before, project.plan.positions);
+    const detail = joinParts(reverted.left > 0 && t.leftAsIs(reverted.left), effectText.result({ finish }));
     void reverted.saved.then(
       (saved) =>
         saved && showToast({ text, detail, actions: [{ label: common[opposite], onPress: () => step(opposite) }] }),
@@ -38,9 +43,9 @@ export function useOnUndo(handler: () => void): void {
 }
 
 export interface ApplyOptions {
-  /** No toast, for an edit whose result is in plain sight. It can still be undone from the top bar. */
+  /** No toast, for an edit whose result is in plain sight, unless it moves the finish. The top bar can still undo it. */
   quiet?: boolean;
-  /** Follows the label in the toast. */
+  /** Follows the label in the toast, before what the edit has done to the schedule. */
   detail?: string;
   /** Offered beside Undo. */
   action?: ToastAction;
@@ -54,10 +59,15 @@ export interface ApplyOptions {
  * The one way from an edit to the store. A refusal is shown as a toast; forms check for one first, to show it at the
  * field. The label names the action, in the past tense, for its toast and for Undo. The toast waits for the write.
  */
-export function useApply(): (outcome: Outcome, label: string, options?: ApplyOptions) => boolean {
+export function useApply(): (
+  outcome: Outcome<Partial<Effect>> | Outcome,
+  label: string,
+  options?: ApplyOptions,
+) => boolean {
   const project = useProject();
   const t = useMessages(commonMessages);
   const problemText = useProblemText();
+  const effectText = useEffectText();
   const { undo } = useHistory();
   return (outcome, label, { quiet, detail, action, seen, show = showToast } = {}) => {
     if (!outcome.ok) {
@@ -68,13 +78,15 @@ export function useApply(): (outcome: Outcome, label: string, options?: ApplyOpt
     if (outcome.changes.length === 0) return true;
     // The last toast's Undo would now take back this edit rather than its own.
     dismissToast();
+    const before = project.plan.positions;
     const saving = project.commit(outcome.changes, label, seen);
+    const effect = { ...outcome, finish: finishChange(before, project.plan.positions) };
     const latest = () => project.state.getState().undoable.at(-1);
     const own = latest();
     void saving.then((saved) => {
-      if (!saved || quiet || latest() !== own) return;
+      if (!saved || (quiet && !effect.finish) || latest() !== own) return;
       const actions = [...(action ? [action] : []), { label: t.undo, onPress: undo }];
-      show({ text: label, detail, actions });
+      show({ text: label, detail: joinParts(detail, effectText.result(effect)), actions });
     });
     return true;
   };

@@ -1,7 +1,7 @@
 import { duplicateTask } from '@/core/edits/add-tasks';
 import { deleteTasks } from '@/core/edits/delete-tasks';
-import { followEnd, saveTask, type TaskPatch } from '@/core/edits/save-task';
-import { childIds, withDescendants } from '@/core/plan/family';
+import { saveTask, type TaskPatch } from '@/core/edits/save-task';
+import { withDescendants } from '@/core/plan/family';
 import { findTask } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
@@ -18,27 +18,8 @@ export function useTaskCommands() {
   const nameOf = (id: string) => findTask(project.plan, id)?.name ?? '';
 
   return {
-    /** Where only the end of a parent moves, the toast offers to move its children too. */
-    update(id: string, patch: TaskPatch, options?: ApplyOptions): boolean {
-      const { plan } = project;
-      const outcome = saveTask(plan, id, patch);
-      if (!outcome.ok) return apply(outcome, '');
-      const formerEnd = findTask(plan, id)!.end;
-      const moveChildren = () => {
-        const followed = followEnd(project.plan, id, formerEnd);
-        apply(followed, t.childrenMoved(followed.ok ? followed.childrenMoved : 0));
-      };
-      return apply(outcome, t.updated(nameOf(id)), {
-        action:
-          outcome.onlyEndMoved && childIds(plan, id).length
-            ? { label: t.moveChildren, onPress: moveChildren }
-            : undefined,
-        ...options,
-        detail: [options?.detail, outcome.childrenMoved && t.childrenMoved(outcome.childrenMoved)]
-          .filter(Boolean)
-          .join(' · '),
-      });
-    },
+    update: (id: string, patch: TaskPatch, options?: ApplyOptions): boolean =>
+      apply(saveTask(project.plan, id, patch), t.updated(nameOf(id)), options),
 
     /** Gives the copy's id. */
     duplicate(id: string): string | undefined {

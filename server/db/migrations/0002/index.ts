@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import { addAccountTables } from './account-tables';
 import { addWriteLogs } from './write-logs';
+import { addTaskPlacements } from './task-placements';
 
 /** In order, and all in one transaction. A step names the tables that it uses with `db.withTables`. */
 export const STEPS: ((db: Kysely<unknown>) => Promise<void>)[] = [
@@ -8,6 +9,8 @@ export const STEPS: ((db: Kysely<unknown>) => Promise<void>)[] = [
   addAccountTables,
   // What lets a device poll cheaply, and learn that its work was overruled.
   addWriteLogs,
+  // Starts that are derived from links.
+  addTaskPlacements,
 ];
 
 export async function runSteps(db: Kysely<unknown>): Promise<void> {

@@ -1,0 +1,188 @@
+import { groupMembers, sameValue, type Values } from '../model/groups';
+import type { Facts } from '../model/records';
+import type { Calendar } from '../time/calendar';
+import type { Span } from '../time/schedule';
+import { editedInPlace, inManualOrder, Outline } from './outline';
+import { byOrder, findTask, type Plan, type Task, type TaskRecord, type Todo } from './plan';
+import { deletedParentPosition, fixedAt, isFixed, locate, sameSpan, type Position } from './position';
+import { ownProgress, shownProgress } from './progress';
+
+export const NO_TODOS: readonly Todo[] = [];
+
+type TodoLists = ReadonlyMap<string, readonly Todo[]>;
+const todoLists = new WeakMap<Facts['todos']['live'], TodoLists>();
+
+/** The live to-dos of each task, in order. A list that did not change keeps its identity. */
+function todosByTask({ live }: Facts['todos'], previous?: Facts['todos']): TodoLists {
+  const known = todoLists.get(live);
+  if (known) return known;
+  const grouped = new Map<string, Todo[]>();
+  live.forEach((todo) => {
+    const list = grouped.get(todo.taskId);
+    if (list) list.push(todo);
+    else grouped.set(todo.taskId, [todo]);
+  });
+  const before = previous && todoLists.get(previous.live);
+  const lists = new Map<string, readonly Todo[]>();
+  grouped.forEach((list, taskId) => {
+    const old = before?.get(taskId);
+    lists.set(taskId, old && (sameValue(old, list) || sameValue(old, list.sort(byOrder))) ? old : list.sort(byOrder));
+  });
+  todoLists.set(live, lists);
+  return lists;
+}
+
+/** A task as it is shown at a span. `before` is given back if nothing about it has changed. */
+export function showTask(
+  facts: Facts,
+  record: TaskRecord,
+  { start, end, minutes }: Span,
+  parentId: string | null,
+  todos: readonly Todo[],
+  before?: Task,
+): Task {
+  const phaseId = record.phaseId !== null && facts.phases.live.has(record.phaseId) ? record.phaseId : null;
+  let { resourceIds } = record;
+  if (resourceIds.length > 0) {
+    const alive = resourceIds.filter((id) => facts.resources.live.has(id));
+    if (alive.length < resourceIds.length) resourceIds = alive;
+  }
+  if (
+    before?.record === record &&
+    before.start === start &&
+    before.end === end &&
+    before.minutes === minutes &&
+    before.parentId === parentId &&
+    before.phaseId === phaseId &&
+    before.todos === todos &&
+    sameValue(before.resourceIds, resourceIds)
+  ) {
+    return before;
+  }
+  const { status, percent } = shownProgress(ownProgress(record), todos);
+  return {
+    id: record.id,
+    name: record.name,
+    notes: record.notes,
+    start,
+    end,
+    minutes,
+    durationValue: record.milestone ? 0 : record.durationValue,
+    durationUnit: record.durationUnit,
+    durationMode: record.durationMode,
+    milestone: record.milestone,
+    status,
+    percent,
+    percentSource: todos.length ? 'todos' : 'manual',
+    todos,
+    colour: record.colour,
+    flagged: record.flagged,
+    phaseId,
+    resourceIds,
+    parentId,
+    order: record.order,
+    record,
+  };
+}
+
+const standsFixed = (record: TaskRecord, todos: readonly Todo[]) =>
+  record.actualStart !== null && isFixed(record, shownProgress(ownProgress(record), todos).status);
+
+/** The fields of a task that bear on where it stands, unless it is complete. */
+export const TIMING_FIELDS = ['start', 'durationValue', 'durationMode'].flatMap((field) =>
+  groupMembers('tasks', field),
+);
+
+function bearsOnDates(before: Task, record: TaskRecord, todos: readonly Todo[]): boolean {
+  const old = before.record;
+  const fixed = standsFixed(record, todos);
+  if (fixed !== isFixed(old, before.status) || (fixed && record.actualStart !== old.actualStart)) return true;
+  for (let index = 0; index < TIMING_FIELDS.length; index++) {
+    const field = TIMING_FIELDS[index]!;
+    if ((record as Values)[field] !== (old as Values)[field]) return true;
+  }
+  return false;
+}
+
+type Derived = Pick<Plan, 'outline' | 'tasks' | 'positions'>;
+
+/** Whether one of the tasks that this one depends on is marked. */
+export function dependsOnMarked({ parents, waits }: Outline, index: number, marks: readonly boolean[]): boolean {
+  if (parents[index]! >= 0 && marks[parents[index]!]) return true;
+  const own = waits[index]!;
+  for (let wait = 0; wait < own.length; wait++) if (marks[own[wait]!.source]) return true;
+  return false;
+}
+
+/**
+ * One pass in link order gives every task's dates. Where the previous plan's outline and calendar still hold,
+ * `stale` limits it to the marked tasks and those behind a task that has moved.
+ */
+function schedule(
+  facts: Facts,
+  calendar: Calendar,
+  outline: Outline,
+  records: readonly TaskRecord[],
+  todos: TodoLists,
+  previous?: Plan,
+  stale?: readonly boolean[],
+): Derived {
+  const count = records.length;
+  const positions = stale ? previous!.positions.slice() : new Array<Position>(count);
+  const tasks = stale ? previous!.tasks.slice() : new Array<Task>(count);
+  const moved = new Array<boolean>(count).fill(false);
+  const { linkOrder, parents, waits } = outline;
+  const sameOutline = previous?.outline === outline;
+  for (let step = 0; step < count; step++) {
+    const index = linkOrder[step]!;
+    if (stale && !stale[index] && !dependsOnMarked(outline, index, moved)) continue;
+    const record = records[index]!;
+    const items = todos.get(record.id) ?? NO_TODOS;
+    const parent = parents[index]!;
+    const anchor = parent >= 0 ? positions[parent] : deletedParentPosition(facts, calendar, record);
+    const position = standsFixed(record, items)
+      ? fixedAt(calendar, record.actualStart!, record)
+      : locate(calendar, record, anchor, waits[index], positions);
+    if (stale) moved[index] = !sameSpan(position, positions[index]!);
+    positions[index] = position;
+    const before = previous && (sameOutline ? previous.tasks[index] : findTask(previous, record.id));
+    tasks[index] = showTask(facts, record, position, parent >= 0 ? record.parentId : null, items, before);
+  }
+  return { outline, positions, tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks };
+}
+
+export function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): Derived {
+  const todos = todosByTask(facts.todos, previous?.facts.todos);
+  const edited = previous && editedInPlace(facts, previous.facts, previous.outline);
+  if (!edited) {
+    const records = inManualOrder(facts.tasks);
+    return schedule(facts, calendar, new Outline(records, facts.links.live), records, todos, previous);
+  }
+
+  const { outline, positions, facts: former } = previous;
+  const records = previous.tasks.map((task) => task.record);
+  let changed = edited.map(({ id }) => outline.indexOf.get(id)!);
+  changed.forEach((index, at) => (records[index] = edited[at]!));
+  const restIsAsBefore =
+    calendar === previous.calendar &&
+    facts.phases.live === former.phases.live &&
+    facts.resources.live === former.resources.live &&
+    facts.tasks.tombstoneBuckets === former.tasks.tombstoneBuckets;
+  if (!restIsAsBefore) return schedule(facts, calendar, outline, records, todos, previous);
+
+  const todosAt = (index: number) => todos.get(records[index]!.id) ?? NO_TODOS;
+  if (facts.todos.live !== former.todos.live) {
+    changed = changed.concat(previous.tasks.flatMap((task, index) => (task.todos === todosAt(index) ? [] : index)));
+  }
+  if (changed.some((index) => bearsOnDates(previous.tasks[index]!, records[index]!, todosAt(index)))) {
+    const stale = new Array<boolean>(records.length).fill(false);
+    changed.forEach((index) => (stale[index] = true));
+    return schedule(facts, calendar, outline, records, todos, previous, stale);
+  }
+  const tasks = changed.length ? previous.tasks.slice() : (previous.tasks as Task[]);
+  changed.forEach((index) => {
+    const before = tasks[index]!;
+    tasks[index] = showTask(facts, records[index]!, before, before.parentId, todosAt(index), before);
+  });
+  return { outline, positions, tasks };
+}

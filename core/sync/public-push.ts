@@ -1,0 +1,100 @@
+import { holdWaiters, writeTombstone } from '../edits/delete-tasks';
+import { PlanEdit } from '../edits/plan-edit';
+import { completeFields, readFields } from '../formats/read-fields';
+import { FactsWriter } from '../merge/facts';
+import type { Stored, Table } from '../model/records';
+import { derivePlan } from '../plan/derive';
+import { placementAt } from '../plan/gap';
+import { findTask, type Plan } from '../plan/plan';
+import type { Calendar } from '../time/calendar';
+import { storableStart } from '../time/schedule';
+import { invalid, PushMerger, type Merged, type Push } from './merge-push';
+import { PublicProgress } from './public-progress';
+import { PublicTasks } from './public-tasks';
+import { isSound, type ReceivedChange } from './wire';
+
+/** Other programs send what a user would type. What the app works out before it sends a change is done for them here. */
+
+/** Writes what follows from records that came, went or were completed, as the app's edits do. */
+function writeEffects(edit: PlanEdit, writer: FactsWriter, merged: Plan): void {
+  const before = edit.plan;
+  const deleted = new Set<string>();
+  for (const record of writer.recordsWritten('tasks')) {
+    const was = before && findTask(before, record.id);
+    if (!record.deleted || (!was && record.lastStart !== null)) continue;
+    writeTombstone(edit, was ?? record);
+    deleted.add(record.id);
+  }
+  if (before) holdWaiters(edit, deleted);
+  for (const { id, deleted: isGone } of writer.recordsWritten('links')) {
+    const waiter = isGone && before && findTask(before, before.facts.links.live.get(id)?.toId ?? null);
+    if (waiter) edit.holdIfPushed(waiter);
+  }
+  for (const task of merged.tasks) {
+    const was = before && findTask(before, task.id);
+    if (!was) continue;
+    edit.noteCompletion(was, task.status === 'complete');
+    if (was.durationMode !== task.durationMode) edit.hold(was);
+    const { parentId, follows } = task.record;
+    const parentArrives = parentId !== null && parentId === was.record.parentId && !before.facts.tasks.has(parentId);
+    if (parentArrives && task.parentId !== null && task.record.stamps.placement === was.record.stamps.placement) {
+      edit.update('tasks', task.id, placementAt(was.start, parentId, follows));
+    }
+  }
+}
+
+/** `refused` are the items whose end lies before the start that the push comes to give their task. */
+function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<ReceivedChange>) {
+  const merger = new PushMerger(push);
+  const writer = new FactsWriter(push.facts);
+  const progress = new PublicProgress(before, writer);
+  const tasks = new PublicTasks(before, writer, progress);
+
+  function read(change: ReceivedChange, current: Stored | undefined, calendar: Calendar | undefined) {
+    const { table, payload, updatedAt } = change;
+    if (table === 'tasks') return tasks.read(change, current as Stored<'tasks'> | undefined, calendar!);
+    const reading = readFields<Table>(table, payload, 'public', calendar);
+    if (!reading.ok) return reading;
+    const waiter = table === 'links' && !current && writer.get('tasks', String(payload.toId));
+    const lagMode = waiter ? { lagMode: waiter.durationMode } : {};
+    return completeFields(table, { ...lagMode, ...reading.fields }, current, updatedAt);
+  }
+
+  const results = push.items.map((item) => {
+    if (!isSound(item)) return item;
+    if (refused.has(item)) return invalid(item.id, { field: 'end', code: 'endBeforeStart' });
+    const todo = item.table === 'todos' ? writer.get('todos', item.recordId) : undefined;
+    const result = merger.merge(writer, item, (current, calendar) => read(item, current, calendar));
+    if (result.status === 200 && item.table === 'todos') progress.noteTodo(item, todo);
+    return result;
+  });
+  if (writer.finish() === push.facts) return { merged: merger.result(results, writer), tooEarly: [] };
+
+  let plan = derivePlan(writer.finish(), before);
+  if (progress.write(plan)) plan = derivePlan(writer.finish(), plan);
+  const edit = new PlanEdit(before, plan.facts);
+  tasks.wishes.forEach((wish, id) => edit.wish(id, wish));
+  writeEffects(edit, writer, plan);
+  const { edited, positions, endBeforeStart } = edit.place();
+  edited.tasks.forEach(({ id, status, record }, index) => {
+    const isNewAndDone = status === 'complete' && record.actualStart === null && !push.facts.tasks.has(id);
+    if (isNewAndDone) edit.update('tasks', id, { actualStart: storableStart(positions[index]!.start) });
+  });
+  const lastId = push.items.filter(isSound).at(-1)!.id;
+  for (const change of edit.changes) writer.amend(change, lastId);
+  return { merged: merger.result(results, writer), tooEarly: endBeforeStart.map((id) => tasks.endSentBy.get(id)!) };
+}
+
+/** Refusing one end can move the tasks behind it. After this many rounds, every end that is still in doubt is refused. */
+const ROUNDS = 3;
+
+/** Merges a push in the public form. Its facts are all the project's, and `before` is their plan, if it exists yet. */
+export function mergePublicPush(push: Push, before: Plan | undefined): Merged {
+  const refused = new Set<ReceivedChange>();
+  for (let round = 1; ; round++) {
+    const { merged, tooEarly } = attempt(push, before, refused);
+    if (tooEarly.length === 0) return merged;
+    const sendsEnd = ({ payload }: ReceivedChange) => payload.end !== undefined && payload.durationValue === undefined;
+    for (const item of round < ROUNDS ? tooEarly : push.items.filter(isSound).filter(sendsEnd)) refused.add(item);
+  }
+}
