@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { accountMessages } from '../i18n/messages/account';
 import { batchMessages } from '../i18n/messages/batch';
 import { exampleMessages } from '../i18n/messages/example';
 import { fieldMessages } from '../i18n/messages/fields';
@@ -49,6 +50,13 @@ async function tour({ page, gantry }, locale, look) {
   await page.goto('/');
   await expect(page.locator('[data-testid^="project-row-"]')).toBeVisible();
   await look('projects');
+  const account = accountMessages[locale];
+  if (await gantry.button(shell.menu).isVisible()) await gantry.tap(shell.menu);
+  await gantry.tap(account.account);
+  await gantry.tap(`${account.password}: ${account.change}`);
+  await atSheet('password');
+  await expect(dialog).toHaveAccessibleName(account.account);
+  await atSheet('account');
 }
 
 for (const [colorScheme, tag] of [
@@ -115,7 +123,7 @@ for (const [tag, textSize] of [
       const cdp = await page.context().newCDPSession(page);
       await cdp.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
       const { name, tasks, notes } = exampleMessages[locale];
-      const userWords = [name, ...Object.values(tasks), ...Object.values(notes)];
+      const userWords = ['@example.com', name, ...Object.values(tasks), ...Object.values(notes)];
       const clipped = [];
       await tour({ page, gantry }, locale, async (screen) => {
         clipped.push(...(await page.evaluate(clippedTexts, userWords)).map((text) => `${screen}: ${text}`));

@@ -8,6 +8,7 @@ import { secureStorage } from '@/platform/secure-storage';
 import { clientFor, followRedirects, PASSWORD, signUp } from '@/server/testing/client.mjs';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
+import { HttpBackend } from '@/store/sync/http-backend';
 import {
   eventually,
   field,
@@ -112,6 +113,17 @@ test('the address and the password are changed, and deleting the account leaves 
   expect(textOf()).toContain('Good to see you');
   expect(await stored()).not.toContain(account.user.id);
   expect((await account.get('/me')).status).toBe(401);
+});
+
+test('the device shows the server the same key at each sign-in', async () => {
+  const { email } = await signUp(SERVER);
+  const calls = jest.spyOn(HttpBackend.prototype, 'signIn').mock.calls;
+  await launch();
+  await signIn(email);
+  await fromMenu('Sign out');
+  await signIn(email);
+  const [first, second] = calls.map(([{ deviceKey }]) => deviceKey);
+  expect([first.length, second]).toEqual([36, first]);
 });
 
 test('signing out warns when offline, and leaves neither exports nor task names', async () => {

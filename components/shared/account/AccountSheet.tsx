@@ -13,6 +13,8 @@ import { showToast } from '@/ui/Toast';
 import { DeleteAccountSheet, EmailSheet, PasswordSheet } from './CredentialSheets';
 import { LostProjectsButton } from './LostProjects';
 
+const MASK = '••••';
+
 export function AccountSheet() {
   const t = useMessages(accountMessages);
   const user = useSession((state) => state.stored.account?.user);
@@ -43,7 +45,9 @@ export function AccountSheet() {
         <RowGroup>
           <PickerRow icon="mail" label={t.email} value={email} onPress={() => present(<EmailSheet />)} />
           <Divider />
-          <PickerRow icon="lock" label={t.password} value={t.change} onPress={() => present(<PasswordSheet />)} />
+          <PickerRow icon="lock" label={t.password} value={t.change} onPress={() => present(<PasswordSheet />)}>
+            <Text variant="medium">{MASK}</Text>
+          </PickerRow>
         </RowGroup>
       ) : (
         <Text>{t.byProvider(displayName)}</Text>
