@@ -6,7 +6,19 @@ const globals = require('globals');
 const LAYERS = ['app', 'components', 'ui', 'i18n', 'store', 'platform', 'core', 'server'];
 const BELOW_COMPONENTS = ['ui', 'i18n', 'store', 'platform', 'core'];
 /** The folders of components/shared/, lowest first. Each may import those before it. */
-const SHARED = ['state', 'layout', 'task', 'fields', 'project-form', 'filter', 'editor', 'batch', 'files', 'account'];
+const SHARED = [
+  'state',
+  'layout',
+  'task',
+  'fields',
+  'project-form',
+  'filter',
+  'editor',
+  'quick-add',
+  'batch',
+  'files',
+  'account',
+];
 const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'native-tests/**', 'bench/**'];
 
 /** Lets a layer import only itself and the named layers. */

@@ -29,7 +29,11 @@ const prefsSchema = v.object({
   showNotes: flag(true),
   showCompleted: flag(true),
   sortKey: v.fallback(v.picklist(SORT_KEYS), 'manual'),
+  /** At most one of the two groupings is on. The chart knows only that by phase. */
   groupByStatus: flag(false),
+  groupByPhase: flag(false),
+  /** The keys of the groups that show only their heading. */
+  foldedGroups: ids,
   filter: v.fallback(filterSchema, NO_FILTER),
   searchText: v.fallback(v.string(), ''),
   ganttScale: v.fallback(v.picklist(GANTT_SCALES), 'day'),

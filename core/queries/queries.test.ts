@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { at, days, hours, planWith, show } from '../testing/plans';
 import { filterTasks, UNASSIGNED } from './filter';
 import { DEFAULT_PREFS, NO_FILTER } from './prefs';
-import { groupByStatus, sortTasks } from './sort';
+import { groupByPhase, groupByStatus, groupedRows } from './groups';
+import { sortTasks } from './sort';
 import { overallPercent, summarise } from './summary';
 
 const names = (tasks) => tasks.map((task) => task.name);
@@ -64,6 +65,19 @@ describe('sorting and grouping', () => {
       'Design',
     ]);
   });
+});
+
+test('a phase’s heading speaks for the whole phase, and hides its tasks once folded', () => {
+  const groups = groupByPhase(plan, plan.tasks.slice(1));
+  expect(groups.map(({ phase, percent, span }) => [phase.name, percent, show(span.start)])).toEqual([
+    ['Plan', 75, '2027-03-01 09:00'],
+    ['Build', 0, '2027-03-03 09:00'],
+  ]);
+  expect(groupedRows(groups, [groups[0].key]).map((row) => row.key ?? row.name)).toEqual([
+    'phase Plan',
+    'phase Build',
+    'Walls',
+  ]);
 });
 
 describe('the dashboard', () => {

@@ -1,4 +1,4 @@
-import { STATUSES, type Locale, type Status } from '../model/records';
+import type { Locale } from '../model/records';
 import type { Task } from '../plan/plan';
 import type { SortKey } from './prefs';
 
@@ -17,14 +17,3 @@ export function sortTasks(tasks: readonly Task[], key: SortKey, locale: Locale):
   if (key === 'manual') return tasks;
   return key === 'name' ? sortByName(tasks, locale) : [...tasks].sort((a, b) => a[key] - b[key]);
 }
-
-export interface StatusGroup {
-  status: Status;
-  tasks: readonly Task[];
-}
-
-/** The groups that have tasks, in the order of the statuses. */
-export const groupByStatus = (tasks: readonly Task[]): StatusGroup[] =>
-  STATUSES.map((status) => ({ status, tasks: tasks.filter((task) => task.status === status) })).filter(
-    (group) => group.tasks.length > 0,
-  );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Status } from '@/core/model/records';
 import type { Task } from '@/core/plan/plan';
-import { groupByStatus } from '@/core/queries/sort';
+import { groupByStatus } from '@/core/queries/groups';
 
 type Listed = Pick<Task, 'id'>;
 

@@ -1,6 +1,6 @@
 import { STATUS_COLOURS } from '@/core/model/colours';
 import { withDescendants } from '@/core/plan/family';
-import { groupByStatus } from '@/core/queries/sort';
+import { groupByStatus } from '@/core/queries/groups';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';

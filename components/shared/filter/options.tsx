@@ -4,12 +4,15 @@ import { viewMessages } from '@/i18n/messages/views';
 import { MenuGroup, MenuItem } from '@/ui/Menu';
 import { usePref, useProject } from '@/components/shared/state/project';
 
-/** A menu item that switches a view preference. */
-export function PrefSwitch({ pref }: { pref: 'groupByStatus' | 'showNotes' | 'showCompleted' }) {
+const UNGROUPED = { groupByStatus: false, groupByPhase: false };
+
+/** A menu item that switches a view preference. One grouping replaces the other. */
+export function PrefSwitch({ pref }: { pref: keyof typeof UNGROUPED | 'showNotes' | 'showCompleted' }) {
   const t = useMessages(viewMessages);
   const project = useProject();
   const on = usePref(pref);
-  return <MenuItem toggles label={t[pref]} chosen={on} onPress={() => project.setPrefs({ [pref]: !on })} />;
+  const toggle = () => project.setPrefs({ ...(pref in UNGROUPED && UNGROUPED), [pref]: !on });
+  return <MenuItem toggles label={t[pref]} chosen={on} onPress={toggle} />;
 }
 
 export function SortOptions() {
