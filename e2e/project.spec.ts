@@ -19,7 +19,7 @@ test('settings refuse a bad calendar, recalculate tasks, and manage phases and r
   await gantry.tap('Tuesday', 'checkbox');
   await gantry.tap('Thursday', 'checkbox');
   await gantry.field('Workday end').fill('13');
-  await expect(page.getByText('Saving changes the dates of 1 task.')).toBeVisible();
+  await expect(page.getByText('Changes the dates of 1 task')).toBeVisible();
   await gantry.tap('Time zone: Europe/Berlin');
   await gantry.field('Search').fill('tokyo');
   await page.keyboard.press('Enter');

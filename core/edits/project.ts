@@ -82,8 +82,10 @@ function followHours(edit: PlanEdit, plan: Plan, hours: Calendar): void {
   }
 }
 
+export type SettingsOutcome = Outcome<Effect & { tasksMoved: number }>;
+
 /** A new calendar or a holiday is one change: every task's dates are derived from it. */
-export function saveSettings(plan: Plan, patch: SettingsPatch): Outcome<Effect & { tasksMoved: number }> {
+export function saveSettings(plan: Plan, patch: SettingsPatch): SettingsOutcome {
   const name = patch.name?.trim();
   const settings = calendarWith(plan.project, patch);
   const { phases, resources, specialDays } = patch;

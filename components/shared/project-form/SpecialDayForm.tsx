@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { saveSettings, type SpecialDayItem } from '@/core/edits/project';
+import { isWorkDay } from '@/core/time/calendar';
+import type { Day } from '@/core/time/wall';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { specialDayMessages } from '@/i18n/messages/special-days';
+import { newId } from '@/platform/ids';
+import { usePlan } from '@/components/shared/state/project';
+import { useApply } from '@/components/shared/state/useApply';
+import { SpecialDaySheet } from './SpecialDaySheet';
+
+/**
+ * A special day that saves by itself, for `usePresent`. With the `id` of one it edits that. Otherwise it starts a new
+ * one at `day`: off if that day is worked, and worked if it is off.
+ */
+export function SpecialDayForm({ day, id }: { day: Day; id?: string }) {
+  const t = useMessages(specialDayMessages);
+  const common = useMessages(commonMessages);
+  const apply = useApply();
+  const plan = usePlan();
+  const [stored] = useState(() => plan.specialDays.find((special) => special.id === id));
+  const [opening] = useState<SpecialDayItem>(
+    () => stored ?? { id: newId(), name: '', from: day, to: day, working: !isWorkDay(plan.calendar, day) },
+  );
+  // One that another device has deleted meanwhile is written anew.
+  const from = stored && plan.facts.specialDays.live.has(stored.id) ? [stored] : [];
+  const saving = (...to: SpecialDayItem[]) => saveSettings(plan, { specialDays: { from, to } });
+  return (
+    <SpecialDaySheet
+      opening={opening}
+      all={plan.specialDays}
+      preview={saving}
+      action={common.save}
+      onKeep={(special) => apply(saving(special), t.saved(special.name))}
+      onDelete={stored && (() => apply(saving(), t.deleted(stored.name)))}
+    />
+  );
+}
