@@ -1,25 +1,32 @@
 import { duplicateTask } from '@/core/edits/add-tasks';
-import { deleteTasks } from '@/core/edits/delete-tasks';
+import { deleteAndCloseUp, deleteTasks } from '@/core/edits/delete-tasks';
 import { saveTask, type TaskPatch } from '@/core/edits/save-task';
 import { withDescendants } from '@/core/plan/family';
 import { findTask } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
+import { scheduleMessages } from '@/i18n/messages/schedule';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { thisDevice } from '@/store/device';
 import { ask } from '@/ui/Confirm';
 import { useProject } from '@/components/shared/state/project';
 import { useApply, type ApplyOptions } from '@/components/shared/state/useApply';
+import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
 
 /** The edits that any view can make to tasks without the editor, each with its toast and its Undo. */
 export function useTaskCommands() {
   const t = useMessages(taskMessages);
+  const schedule = useMessages(scheduleMessages);
+  const effectText = useEffectText();
   const project = useProject();
   const apply = useApply();
   const nameOf = (id: string) => findTask(project.plan, id)?.name ?? '';
 
   return {
     update: (id: string, patch: TaskPatch, options?: ApplyOptions): boolean =>
-      apply(saveTask(project.plan, id, patch), t.updated(nameOf(id)), options),
+      apply(saveTask(project.plan, id, patch), t.updated(nameOf(id)), {
+        leavingCompleted: (plan) => saveTask(plan, id, { ...patch, leaveCompleted: true }),
+        ...options,
+      }),
 
     /** Gives the copy's id. */
     duplicate(id: string): string | undefined {
@@ -29,8 +36,12 @@ export function useTaskCommands() {
 
     /** Asks first what is to become of children that are not among the tasks. */
     remove(ids: readonly string[], onRemoved?: () => void): void {
-      const run = (children: 'delete' | 'unlink') => {
-        const outcome = deleteTasks(project.plan, ids, children);
+      const deletion = (children: 'delete' | 'unlink' | 'closeUp') =>
+        children === 'closeUp'
+          ? deleteAndCloseUp(project.plan, ids, thisDevice)
+          : deleteTasks(project.plan, ids, children);
+      const run = (children: Parameters<typeof deletion>[0]) => {
+        const outcome = deletion(children);
         const count = outcome.ok ? outcome.deleted : 0;
         const label = count === 1 ? t.deleted(nameOf(ids[0]!)) : t.deletedMany(count);
         onRemoved?.();
@@ -38,12 +49,15 @@ export function useTaskCommands() {
       };
       const family = withDescendants(project.plan, ids).size;
       if (family === ids.length) return run('delete');
+      const closed = deletion('closeUp');
+      const closing = joinParts(schedule.closeUpDetail, closed.ok && closed.finish && effectText.finish(closed.finish));
       ask({
         title: t.deleteParentQuestion,
-        detail: t.deleteParentDetail(family - ids.length),
+        detail: `${t.deleteParentDetail(family - ids.length)}\n${closing}`,
         answers: [
           { label: t.deleteAll(family), danger: true, onPress: () => run('delete') },
           { label: t.unlinkChildren, onPress: () => run('unlink') },
+          { label: schedule.closeUp, onPress: () => run('closeUp') },
         ],
       });
     },
