@@ -59,28 +59,14 @@ async function tour({ page, gantry }, locale, look) {
   await atSheet('account');
 }
 
-for (const [colorScheme, tag] of [
-  ['light', ''],
-  ['dark', '@tablet'],
-]) {
-  test.describe(() => {
-    test.use({ colorScheme });
-    test(`no screen has a serious axe-core finding in ${colorScheme} ${tag}`, async ({ page, gantry }) => {
-      test.slow();
-      const findings = [];
-      await tour({ page, gantry }, 'en', async (screen) => {
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .options({ resultTypes: ['violations'] })
-          .analyze();
-        for (const { id, impact, nodes } of violations) {
-          if (impact === 'serious' || impact === 'critical')
-            findings.push(`${screen}: ${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
-        }
-      });
-      expect(findings).toEqual([]);
-    });
-  });
+async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
 /** The app's own words that are cut off, broken inside a word, or outside the window. The user's may be shortened. */
@@ -109,26 +95,29 @@ function clippedTexts(userWords) {
   return clipped;
 }
 
-for (const [tag, textSize] of [
-  ['en-US', 200],
-  ['en-US', 100],
-  ['fr-FR', 100],
-  ['de-DE', 100],
-  ['es-ES', 100],
+function clipped(page, language) {
+  const { name, tasks, notes } = exampleMessages[language];
+  return page.evaluate(clippedTexts, ['@example.com', name, ...Object.values(tasks), ...Object.values(notes)]);
+}
+
+for (const [title, checks, { locale = 'en-US', colorScheme = 'light', textSize = 100 }] of [
+  ['has a serious axe-core finding or clipped text', [seriousFindings, clipped], {}],
+  ['has a serious axe-core finding in the dark @tablet', [seriousFindings], { colorScheme: 'dark' }],
+  ['clips text at 200% text size', [clipped], { textSize: 200 }],
+  ...['fr-FR', 'de-DE', 'es-ES'].map((locale) => [`clips text in ${locale}`, [clipped], { locale }]),
 ]) {
-  const locale = tag.slice(0, 2);
   test.describe(() => {
-    test.use({ locale: tag });
-    test(`no text is clipped in ${tag} at 360 wide and ${textSize}% text size`, async ({ page, gantry }) => {
+    test.use({ locale, colorScheme });
+    test(`no screen ${title}`, async ({ page, gantry }) => {
+      test.slow();
       const cdp = await page.context().newCDPSession(page);
       await cdp.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
-      const { name, tasks, notes } = exampleMessages[locale];
-      const userWords = ['@example.com', name, ...Object.values(tasks), ...Object.values(notes)];
-      const clipped = [];
-      await tour({ page, gantry }, locale, async (screen) => {
-        clipped.push(...(await page.evaluate(clippedTexts, userWords)).map((text) => `${screen}: ${text}`));
+      const language = locale.slice(0, 2);
+      const faults = [];
+      await tour({ page, gantry }, language, async (screen) => {
+        for (const check of checks) faults.push(...(await check(page, language)).map((fault) => `${screen}: ${fault}`));
       });
-      expect(clipped).toEqual([]);
+      expect(faults).toEqual([]);
     });
   });
 }

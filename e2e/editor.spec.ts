@@ -7,36 +7,6 @@ const FAMILY = [
   { name: 'Garden' },
 ];
 
-test('the third value follows as the user types, and bad input stays at its field', async ({ page, gantry }) => {
-  await gantry.open(FAMILY);
-  await gantry.edit('Garden');
-  await gantry.field('Duration').fill('1,5');
-  await expect(gantry.button('End: Mon 8 Mar')).toBeVisible();
-  await expect(gantry.field('End time')).toHaveValue('13:00');
-  await gantry.pickDate('Start', /Saturday,? 6 March/);
-  await expect(page.getByText('Moves to the next working time: Mon 8 Mar, 09:00')).toBeVisible();
-  await gantry.pickDate('End', /Wednesday,? 10 March/);
-  await expect(gantry.field('Duration')).toHaveValue('2.5');
-
-  const errorIn = (group) => page.getByRole('group', { name: group, exact: true }).getByRole('alert');
-  await gantry.pickDate('End', /Monday,? 1 March/);
-  await expect(errorIn('End')).toHaveText('The end cannot be before the start');
-  await gantry.field('Duration').fill('-1');
-  await expect(errorIn('Duration')).toHaveText('A duration cannot be negative');
-  await gantry.field('Duration').fill('99999999');
-  await gantry.field('Name').fill(' ');
-  await gantry.tap('Save');
-  await expect(errorIn('Duration')).toHaveText('Dates must stay between 1900 and 2200');
-  await expect(page.getByText('This cannot be empty')).toBeVisible();
-
-  await gantry.tap('Close');
-  await gantry.tap('Keep editing');
-  await expect(gantry.field('Duration')).toHaveValue('99999999');
-  await page.keyboard.press('Escape');
-  await gantry.tap('Discard');
-  await expect(gantry.row('Garden')).toContainText('5 Mar · 1 day');
-});
-
 test('pickers link, and create phases and resources @both', async ({ page, gantry }) => {
   await gantry.open(FAMILY);
   await gantry.edit('Roof');

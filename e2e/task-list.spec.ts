@@ -45,35 +45,6 @@ test('a row changes status, percent and flag, and the top bar undoes and redoes 
   await expect(gantry.button('Update T2: Complete, 100%')).toBeVisible();
 });
 
-test('sorting, grouping and display options are kept for the project', async ({ page, gantry }) => {
-  await gantry.open(
-    [
-      { id: 's10', name: 'Step 10', notes: 'A note', resourceIds: ['Ana'] },
-      { id: 's2', name: 'Step 2', percent: 10 },
-      { id: 's1', name: 'Step 1', status: 'complete' },
-    ],
-    { resources: ['Ana'] },
-  );
-  await gantry.display('Name');
-  await expect.poll(gantry.rowIds).toEqual(['s1', 's2', 's10']);
-  await gantry.field('Search').fill('an');
-  await gantry.tap('Filter by Ana');
-  await expect.poll(gantry.rowIds).toEqual(['s10']);
-  await gantry.tap('Clear');
-
-  await expect(gantry.row('s10')).toContainText(/A note.*Ana/);
-  for (const option of ['Group by status', 'Show completed tasks', 'Show notes', 'Compact'])
-    await gantry.display(option);
-  // A toast shows that everything before it has been stored.
-  await gantry.tap('Update Step 2: In progress, 10%');
-  await gantry.tap('20%', 'radio');
-  await expect(gantry.toast()).toBeVisible();
-  await page.reload();
-  await expect.poll(gantry.rowIds).toEqual(['s10', 's2']);
-  await expect(page.getByRole('heading', { name: 'In progress' })).toBeVisible();
-  await expect(gantry.row('s10')).not.toContainText(/A note|Ana/);
-});
-
 test('a phone shows ten compact rows', async ({ gantry }) => {
   await gantry.open(numbered(12));
   await gantry.display('Compact');

@@ -132,35 +132,6 @@ test('the list follows the field that adds items, but scrolls away from it freel
   await expect(adder).toBeInViewport({ ratio: 1 });
 });
 
-test('a pasted list gives an item a line, in the view, the editor and the settings', async ({ page, gantry }) => {
-  const paste = async (field, text) => {
-    await gantry.field(field).tap();
-    await page.keyboard.insertText(text);
-  };
-  const id = await gantry.open([{ name: 'Pack', todos: ['Tent'] }], { view: 'todo' });
-  await gantry.tap('Edit');
-  await paste('Add to-do', `Rope\n${'x'.repeat(201)}`);
-  await page.keyboard.press('Enter');
-  await expect(section(page, 'Pack').getByRole('alert')).toHaveText('Line 2: Use at most 200 characters');
-  await gantry.field('Add to-do').clear();
-  await paste('Add to-do', '- Stove\n\n- Map\n');
-  await page.keyboard.press('Enter');
-  await expect.poll(() => texts(page)).toEqual(['Tent', 'Stove', 'Map']);
-
-  await gantry.tap('Done');
-  await section(page, 'Pack').getByRole('button').last().tap();
-  await paste('Add to-do', 'Lamp\nRope');
-  await gantry.save();
-  await expect(page.getByRole('checkbox')).toHaveText(['Tent', 'Stove', 'Map', 'Lamp', 'Rope']);
-
-  await page.goto(`/p/${id}/settings`);
-  await paste('Add phase', '1. Design\n2. Build');
-  await page.keyboard.press('Enter');
-  await paste('Add resource', 'Ana\nBen');
-  await page.keyboard.press('Enter');
-  for (const name of ['Design', 'Build', 'Ana', 'Ben']) await expect(gantry.button(`Delete ${name}`)).toBeVisible();
-});
-
 test('an empty, over-long or 101st item is refused at its field, and its text is kept', async ({ page, gantry }) => {
   const full = Array.from({ length: 100 }, (_, n) => `Step ${n + 1}`);
   await gantry.open([{ name: 'Full', todos: full }], { view: 'todo' });

@@ -75,3 +75,14 @@ test('a cancelled picker is silent, and a file that cannot be read says why and 
   await press('Close');
   expect(textOf()).toContain('No projects yet');
 });
+
+test('a legacy file imports, and a repaired one says what was mended', async () => {
+  await newAccount();
+  await launch();
+  willPick('garden.json', readFileSync('examples/garden-legacy.json', 'utf8'));
+  await press('Import file');
+  expect(textOf(/^project-row-/)).toContain('7 Mar 2020 – 4 Apr 2020 · 3 tasks');
+  willPick('KITCHEN.TXT', `\ufeff${KITCHEN.replace('"parentId":null', '"parentId":"gone"')}`);
+  await press('Import file');
+  expect(textOf()).toMatch(/Imported “Kitchen refit”.*Removed 1 reference/);
+});

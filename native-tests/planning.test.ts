@@ -1,13 +1,19 @@
 import {
   countRenders,
   countViews,
+  enter,
+  field,
+  group,
   launch,
   longPress,
   newAccount,
   onServer,
   openPlan,
   press,
+  pressBack,
+  quit,
   row,
+  rowIds,
   textOf,
   toast,
   type,
@@ -18,6 +24,8 @@ test('a new project gets a task of four working hours from Friday 15:00, which e
   await launch();
   await press('New project');
   await type('Name', 'House');
+  await pressBack();
+  await press('Keep editing');
   await press('Create');
   await press('Tasks');
   await press('Add task');
@@ -59,4 +67,104 @@ test('a long list mounts only the rows near the screen, and a flag redraws one r
   await openPlan(Array.from({ length: 300 }, (_, n) => ({ name: `Task${n}` })));
   expect(countViews()).toBeLessThan(1000);
   expect(await countRenders(() => press('Flag Task1'))).toMatchObject({ TaskRow: 1 });
+});
+
+test('the third value follows as the user types, and bad input stays at its field', async () => {
+  await openPlan([{ name: 'Garden', start: '2027-03-05 09:00' }]);
+  const pickDate = async (label, date) => {
+    await press(new RegExp(`^${label}: `));
+    await press(date);
+  };
+  await press(row('Garden'));
+  await type('Duration', '1,5');
+  expect(textOf('End: Mon 8 Mar')).toContain('8 Mar');
+  expect(field('End time').props.value).toBe('13:00');
+  await pickDate('Start', /Saturday,? 6 March/);
+  expect(textOf()).toContain('Moves to the next working time: Mon 8 Mar, 09:00');
+  await pickDate('End', /Wednesday,? 10 March/);
+  expect(field('Duration').props.value).toBe('2.5');
+
+  await pickDate('End', /Monday,? 1 March/);
+  expect(textOf(group('End'))).toContain('The end cannot be before the start');
+  await type('Duration', '-1');
+  expect(textOf(group('Duration'))).toContain('A duration cannot be negative');
+  await type('Duration', '99999999');
+  await type('Name', ' ');
+  await press('Save');
+  expect(textOf(group('Duration'))).toContain('Dates must stay between 1900 and 2200');
+  expect(textOf()).toContain('This cannot be empty');
+
+  await press('Close');
+  await press('Keep editing');
+  expect(field('Duration').props.value).toBe('99999999');
+  await pressBack();
+  await press('Discard');
+  expect(textOf(row('Garden'))).toContain('5 Mar · 1 day');
+});
+
+test('the + carries a pasted row into the editor, which asks about cleared notes, but not about what it opened with', async () => {
+  await openPlan([{ name: 'Roof', notes: 'In slate' }]);
+  const pasted = 'Walls\t2027-03-08\t2027-03-10\tIn brick';
+  await type('Quick add', pasted);
+  await press('Add task');
+  await press('Close');
+  expect(field('Quick add').props.value).toBe(pasted);
+  await press('Add task');
+  await press('Save');
+  expect(textOf()).toMatch(/Walls.*8 Mar – 10 Mar.*In brick/);
+  expect(field('Quick add').props.value).toBe('');
+
+  await press(row('Roof'));
+  await type('Notes', '');
+  await press('Close');
+  expect(textOf()).toContain('Keep editing');
+});
+
+test('sorting, grouping and display options are kept for the project', async () => {
+  const { id } = await openPlan(
+    [
+      { id: 's10', name: 'Step 10', notes: 'A note', resourceIds: ['Ana'] },
+      { id: 's2', name: 'Step 2', percent: 10 },
+      { id: 's1', name: 'Step 1', status: 'complete' },
+    ],
+    { resources: ['Ana'] },
+  );
+  await press('Display');
+  await press('Name');
+  expect(rowIds()).toEqual(['s1', 's2', 's10']);
+  await type('Search', 'an');
+  await press('Filter by Ana');
+  expect(rowIds()).toEqual(['s10']);
+  await press('Clear');
+
+  expect(textOf('task-row-s10')).toMatch(/A note.*Ana/);
+  await press('Display');
+  for (const option of ['Group by status', 'Show completed tasks', 'Show notes', 'Compact']) await press(option);
+  quit();
+  await launch({ link: `p/${id}/tasks` });
+  expect(rowIds()).toEqual(['s10', 's2']);
+  expect(textOf()).toContain('In progress');
+  expect(textOf('task-row-s10')).not.toMatch(/A note|Ana/);
+});
+
+test('a pasted list gives an item a line, in the To Do view, the editor and the settings', async () => {
+  const { onServer } = await openPlan([{ name: 'Pack', todos: ['Tent'] }], { view: 'todo' });
+  await press('Edit');
+  await enter('Add to-do', `Rope\n${'x'.repeat(201)}`);
+  expect(textOf()).toContain('Line 2: Use at most 200 characters');
+  await enter('Add to-do', '- Stove\n\n- Map\n');
+  await press('Done');
+  await press('Tasks');
+  await press(row('Pack'));
+  await type('Add to-do', 'Lamp\nRope');
+  await press('Save');
+  await press('To Do');
+  expect(textOf()).toContain('Tent | Stove | Map | Lamp | Rope');
+
+  await press('Project settings');
+  await enter('Add phase', '1. Design\n2. Build');
+  await enter('Add resource', 'Ana\nBen');
+  await press('Save');
+  const { phases, resources } = await onServer();
+  expect([...phases, ...resources].map(({ name }) => name)).toEqual(['Design', 'Build', 'Ana', 'Ben']);
 });

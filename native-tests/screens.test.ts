@@ -1,4 +1,4 @@
-import { launch, newAccount, PHONE, press, TABLET, textOf } from './support';
+import { launch, newAccount, PHONE, press, pressBack, TABLET, textOf } from './support';
 
 const VIEWS = {
   Dashboard: 'Next milestone',
@@ -23,4 +23,21 @@ test.each([
     await press(view);
     expect(textOf()).toContain(text);
   }
+});
+
+test('the example opens in the chosen language, and a project is deleted only when confirmed', async () => {
+  await newAccount();
+  await launch({ size: TABLET });
+  await press('Preferences');
+  await press('Deutsch');
+  await pressBack();
+  await press('Beispielprojekt öffnen');
+  expect(textOf()).toContain('5 von 19 Aufgaben erledigt');
+  await press('Projekte');
+  await press('Aktionen für Eröffnung des Eckcafés');
+  await press('Löschen');
+  await press('Löschen');
+  expect(textOf()).toContain('Noch keine Projekte');
+  await press('Rückgängig');
+  expect(textOf(/^project-row-/)).toContain('19 Aufgaben');
 });

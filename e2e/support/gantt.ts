@@ -1,15 +1,6 @@
 import { expect } from '@playwright/test';
-import { at, days } from '../../core/testing/plans';
-import { DAY } from '../../core/time/wall';
 
-/** Elapsed tasks "Task0", "Task1" and so on, each a day after the one before. */
-export const staircase = (count) =>
-  Array.from({ length: count }, (_, n) => ({
-    name: `Task${n}`,
-    start: at('2027-03-01') + n * DAY,
-    duration: days(3),
-    durationMode: 'elapsed',
-  }));
+export { staircase } from '../../core/testing/staircase';
 
 /** The Gantt chart's parts. */
 export function chartOn(page) {
@@ -31,8 +22,10 @@ export function chartOn(page) {
         .evaluateAll((names) => names.map((name) => name.dataset.testid.slice('gantt-name-'.length))),
     /** Whether the start and the end of a bar are in view. */
     async ends(id) {
-      const [view, { x, width }] = [await chart.view(), await chart.box(id)];
-      return [x, x + width].map((edge) => edge >= view.x && edge <= view.x + view.width);
+      const [view, box] = [await chart.view(), await chart.box(id)];
+      // A change of scale mounts the bars anew.
+      if (!box) return undefined;
+      return [box.x, box.x + box.width].map((edge) => edge >= view.x && edge <= view.x + view.width);
     },
     expectInView: (id) => expect.poll(() => chart.ends(id)).toEqual([true, true]),
     expectParent: (id, parent) =>

@@ -22,11 +22,13 @@ export async function upload(account, plan) {
   }
 }
 
-/** Leaves the account's session in the browser, as signing in does. */
+/** Has the browser hold the account's session, as after signing in, unless it holds a session of its own. */
 export async function signIn(page, { address, token, user }) {
-  await page.goto(`${address}/health`);
+  const store = ([origin, text]) => {
+    if (location.origin === origin) localStorage['gantry.session'] ??= text;
+  };
   await writeSession(
-    { write: (text) => page.evaluate((text) => (localStorage['gantry.session'] ??= text), text) },
+    { write: (text) => page.addInitScript(store, [address, text]) },
     { account: { server: address, token, user } },
   );
 }

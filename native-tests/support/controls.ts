@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { nativeViews } from './layout';
+import { boxOf, nativeViews } from './layout';
 import { wait } from './time';
 
 const PRESS = {
@@ -55,6 +55,7 @@ export const longPress = (name) => fire(name, 'longPress', PRESS);
 /** One of the actions that a screen reader offers for a view. */
 export const chooseAction = (name, actionName) => fire(name, 'accessibilityAction', { nativeEvent: { actionName } });
 
+export const group = (label) => find(label, ({ props }) => props.role === 'group');
 export const field = (label) => find(label, (view) => view.type === 'TextInput');
 
 /** Replaces a field's text, and leaves the field. */
@@ -65,6 +66,19 @@ export async function type(label, text) {
   fireEvent(input, 'blur', { nativeEvent: {} });
   await wait();
 }
+
+/** Types a text, and presses the keyboard's return key. */
+export async function enter(label, text) {
+  fireEvent.changeText(field(label), text);
+  await fire(field(label), 'submitEditing', { nativeEvent: { text } });
+}
+
+/** The ids of the Task List's mounted rows, from the top. Recycled rows stand in any order in the tree. */
+export const rowIds = () =>
+  screen
+    .queryAllByTestId(/^task-row-/, EVERYWHERE)
+    .sort((a, b) => boxOf(a).y - boxOf(b).y)
+    .map(({ props }) => props.testID.slice('task-row-'.length));
 
 /** The text of the newest toast, with its buttons; undefined if none shows. */
 export function toast() {

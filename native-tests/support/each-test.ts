@@ -7,6 +7,9 @@ import { resetNativeModules } from './native-modules';
 import { answered, network } from './network';
 import { startClock } from './time';
 
+// React notes a stack for each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 12;
+
 beforeEach(async () => {
   quit();
   startClock();

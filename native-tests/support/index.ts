@@ -1,7 +1,20 @@
 export { screen } from '@testing-library/react-native';
 export { days, hours } from '@/core/testing/plans';
 export { launch, newAccount, onServer, openPlan, quit } from './app';
-export { chooseAction, field, find, longPress, press, row, textOf, toast, type } from './controls';
+export {
+  chooseAction,
+  enter,
+  field,
+  find,
+  group,
+  longPress,
+  press,
+  row,
+  rowIds,
+  textOf,
+  toast,
+  type,
+} from './controls';
 export { takeLogged } from './console';
 export { boxOf, PHONE, styleOf, TABLET } from './layout';
 export { keychainItems, native, nativeError, readFile, willPick } from './native-modules';

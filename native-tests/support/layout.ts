@@ -25,13 +25,21 @@ export function setWindow({ width, height, fontScale = 1 }) {
 
 export const nativeViews = (within = screen.UNSAFE_root) => within.findAll((node) => typeof node.type === 'string');
 
+/** It walks React's own tree, since it runs at every step and `findAll` is slow. */
+function waitingForLayout(fiber, found = []) {
+  const { type, stateNode, memoizedProps } = fiber;
+  if (typeof type === 'string' && memoizedProps.onLayout && !laidOut.has(stateNode)) found.push(fiber);
+  for (let child = fiber.child; child; child = child.sibling) waitingForLayout(child, found);
+  return found;
+}
+
 /** Gives each new view its size. Tells whether there was one. */
 export function layOut() {
-  const waiting = nativeViews().filter((view) => view.props.onLayout && !laidOut.has(view));
+  const waiting = waitingForLayout(screen.UNSAFE_root._currentFiber());
   act(() => {
-    for (const view of waiting) {
-      laidOut.add(view);
-      view.props.onLayout({ persist() {}, nativeEvent: { layout: frame() } });
+    for (const { stateNode, memoizedProps } of waiting) {
+      laidOut.add(stateNode);
+      memoizedProps.onLayout({ persist() {}, nativeEvent: { layout: frame() } });
     }
   });
   return waiting.length > 0;
