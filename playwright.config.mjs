@@ -12,7 +12,8 @@ export default defineConfig({
   build: { external: ['**/*.mjs'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: availableParallelism(),
+  // A test spends part of its time waiting, for a hold or an animation.
+  workers: availableParallelism() + 1,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

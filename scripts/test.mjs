@@ -16,7 +16,7 @@ const STEPS = [
   { name: 'Native tests', command: `npx jest --maxWorkers ${workers}`, summary: /(?<=^Tests:).*/m },
   { name: 'Unit tests', command: `npx vitest run --maxWorkers ${workers}`, env, summary: /(?<=^ +Tests ).*/m },
   // These catch imports that only a browser accepts.
-  { name: 'Phone bundles', command: `npx expo export ${PHONES} --max-workers ${workers}` },
+  { name: 'Phone bundles', command: `npx expo export ${PHONES} --max-workers 1`, env: { SHARE_TRANSFORMS: '1' } },
   WEB_BUILD,
   { name: 'Lint', command: 'npx eslint --max-warnings 0 .' },
   { name: 'Types', command: 'npx tsc --noEmit' },
