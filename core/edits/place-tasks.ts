@@ -145,7 +145,7 @@ export class TaskPlacer {
       task.parentId === null ? placementAt(start) : measureGap(calendar, record, parent!, start);
 
     if (task.parentId !== null && record.gapValue === null)
-      write(placementFor(snapStart(calendar, record.start, record)), true);
+      write(placementFor(record.start), true);
     if (task.parentId !== null && record.follows === null) write({ follows: edgeFor(record.start, parent!) }, true);
     if (wish?.byGap) {
       const { start } = locate(calendar, record, parent, waits, this.positions);
@@ -162,7 +162,7 @@ export class TaskPlacer {
         if (start !== position.start) write({ actualStart: storableStart(start) }, false);
         if (start !== position.start && !held) write(placementFor(start), false);
       } else {
-        const placement = placementFor(held && !parent ? wish.start : start);
+        const placement = placementFor(held ? wish.start : start);
         const moved = locate(calendar, { ...record, ...placement }, parent, waits, this.positions);
         const changesMode = task.parentId !== null && was !== undefined && was.durationMode !== task.durationMode;
         const isOwnStart = wish.passesWaits && locate(calendar, record, parent).start !== start;

@@ -49,6 +49,8 @@ export function upgradeFacts(facts: Facts): Facts {
         ...record,
         parentId,
         ...(parent && measureGap(calendar, record, positionOf(calendar, spanOf(calendar, parent)), start)),
+        // A change to the calendar that is still queued counts from the start as it was stored.
+        start: record.start,
         actualStart: isComplete ? storableStart(start) : null,
         lastStart: record.deleted ? storableStart(start) : null,
         stamps: upgradeStamps(record.stamps),

@@ -28,7 +28,8 @@ export const placementAt = (start: Wall, parentId: string | null = null, follows
 export const edgeFor = (start: Wall, parent: Position): Edge => (start >= parent.end ? 'end' : 'start');
 
 /** The placement that puts a child at a start. It keeps the edge that the child follows, if it has one. */
-export function measureGap(calendar: Calendar, task: Placement & Length, parent: Position, start: Wall): Placement {
+export function measureGap(calendar: Calendar, task: Placement & Length, parent: Position, wanted: Wall): Placement {
+  const start = snapStart(calendar, wanted, task);
   const follows = task.follows ?? edgeFor(start, parent);
   // In the middle of a day either would do, and the end of something is more often meant.
   const atClose = isAtClose(calendar, start) || (follows === 'end' && minuteOfDay(start) !== calendar.opens);
@@ -38,7 +39,7 @@ export function measureGap(calendar: Calendar, task: Placement & Length, parent:
     const preferred = isShort ? 'hour' : task.gapUnit === 'week' ? 'week' : 'day';
     const { value, unit } = exactDuration(calendar, () => minutes, preferred, gapMode);
     return {
-      start: storableStart(start),
+      start: storableStart(wanted),
       parentId: task.parentId,
       follows,
       gapValue: value,
@@ -50,6 +51,6 @@ export function measureGap(calendar: Calendar, task: Placement & Length, parent:
   const placement = measuredIn(task.durationMode);
   // Working time cannot say "at the close before a parent that ends at the weekend".
   const misses =
-    task.milestone && locate(calendar, { ...task, ...placement }, parent).start !== snapStart(calendar, start, task);
+    task.milestone && locate(calendar, { ...task, ...placement }, parent).start !== start;
   return misses ? measuredIn('elapsed') : placement;
 }
