@@ -144,8 +144,7 @@ export class TaskPlacer {
     const placementFor = (start: Wall): Placement =>
       task.parentId === null ? placementAt(start) : measureGap(calendar, record, parent!, start);
 
-    if (task.parentId !== null && record.gapValue === null)
-      write(placementFor(record.start), true);
+    if (task.parentId !== null && record.gapValue === null) write(placementFor(record.start), true);
     if (task.parentId !== null && record.follows === null) write({ follows: edgeFor(record.start, parent!) }, true);
     if (wish?.byGap) {
       const { start } = locate(calendar, record, parent, waits, this.positions);

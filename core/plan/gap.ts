@@ -50,7 +50,6 @@ export function measureGap(calendar: Calendar, task: Placement & Length, parent:
   };
   const placement = measuredIn(task.durationMode);
   // Working time cannot say "at the close before a parent that ends at the weekend".
-  const misses =
-    task.milestone && locate(calendar, { ...task, ...placement }, parent).start !== start;
+  const misses = task.milestone && locate(calendar, { ...task, ...placement }, parent).start !== start;
   return misses ? measuredIn('elapsed') : placement;
 }

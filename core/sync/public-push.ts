@@ -68,7 +68,7 @@ function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<Rece
     if (result.status === 200 && item.table === 'todos') progress.noteTodo(item, todo);
     return result;
   });
-  if (writer.finish() === push.facts) return { merged: merger.result(results, writer), tooEarly: [] };
+  if (!results.some(({ status }) => status === 200)) return { merged: merger.result(results, writer), tooEarly: [] };
 
   let plan = derivePlan(writer.finish(), before);
   if (progress.write(plan)) plan = derivePlan(writer.finish(), plan);

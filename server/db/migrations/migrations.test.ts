@@ -1,8 +1,16 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { sql } from 'kysely';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
+import { applyRecords } from '@/core/merge/facts';
+import { NO_FACTS } from '@/core/model/records';
+import { derivePlan } from '@/core/plan/derive';
+import { START } from '@/core/sync/protocol';
+import { toPending } from '@/core/sync/wire';
+import { linesOf, releasedPlans } from '@/core/testing/released-plans';
+import { HttpBackend } from '@/store/sync/http-backend';
 import { readSettings } from '../../settings';
 import { change, clientFor, PASSWORD } from '../../testing/client.mjs';
 import { newDatabase } from '../../testing/processes.mjs';
@@ -16,6 +24,39 @@ async function loadSample({ DATA_DIR, DATABASE_URL }, version) {
   const client = new pg.Client(DATABASE_URL);
   await client.connect();
   await client.query(readFileSync(`${sample}.sql`, 'utf8')).finally(() => client.end());
+}
+
+/** Adds projects to a database that has not been upgraded, in the rows that version 0.1 wrote. */
+async function addReleasedPlans({ DATA_DIR, DATABASE_URL }) {
+  const dialect = DATABASE_URL
+    ? new PostgresDialect({ pool: new pg.Pool({ connectionString: DATABASE_URL }) })
+    : new SqliteDialect({ database: new Sqlite(sqliteFile(DATA_DIR)) });
+  const db = new Kysely({ dialect });
+  const { id: owner_id } = await db.selectFrom('users').select('id').executeTakeFirstOrThrow();
+  for (const [index, { records }] of releasedPlans.entries()) {
+    const project_id = `plan-${index}`;
+    const rows = Object.entries(records).flatMap(([kind, list]) =>
+      list.map((record) => {
+        const id = kind === 'project' ? project_id : record.id;
+        const body = JSON.stringify({ ...record, id });
+        return {
+          project_id,
+          kind,
+          id,
+          version: 1,
+          parent_id: record.parentId ?? null,
+          task_id: record.taskId ?? null,
+          body,
+        };
+      }),
+    );
+    await db
+      .insertInto('projects')
+      .values({ id: project_id, owner_id, version: 1, mark: 'm', record_count: rows.length })
+      .execute();
+    await db.insertInto('records').values(rows).execute();
+  }
+  await db.destroy();
 }
 
 onEachDatabase((kind) => {
@@ -41,6 +82,25 @@ onEachDatabase((kind) => {
         { name: 'Walls', parentId: 'roof', percent: 30 },
       ],
     });
+  });
+
+  test('plans of version 0.1 keep every date, and its queued edits give the dates that they gave', async () => {
+    const env = await emptyDatabase();
+    await loadSample(env, '0001');
+    await addReleasedPlans(env);
+    const { address, stop } = await startServer(env);
+    onTestFinished(stop);
+    const backend = new HttpBackend(address);
+    const { token } = await backend.signIn({ email: 'ana@example.com', password: PASSWORD });
+    for (const [index, { dates, queue, datesAfterQueue }] of releasedPlans.entries()) {
+      const pull = () => backend.fetchProject(token, `plan-${index}`, START);
+      const lines = async () => linesOf(derivePlan(applyRecords(NO_FACTS, (await pull()).stored)));
+      expect(await lines()).toEqual(dates);
+      const changes = queue.map((queued) => ({ ...toPending(queued, 0), schema: 1 }));
+      for (const part of [changes.slice(0, 2), changes.slice(2)])
+        await backend.pushChanges(token, `plan-${index}`, START, part);
+      expect(await lines()).toEqual(datesAfterQueue);
+    }
   });
 
   test('an upgrade that fails halfway leaves the database as it was', async () => {
