@@ -18,6 +18,7 @@ const SHARED = [
   'batch',
   'files',
   'account',
+  'deleted',
 ];
 const TESTS = ['**/*.test.ts', '**/testing/**', 'e2e/**', 'native-tests/**', 'bench/**'];
 

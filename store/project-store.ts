@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
 import { revertStep, stepOf, type Step } from '@/core/edits/undo';
+import { holdsErased } from '@/core/merge/erasing';
 import { applyChanges, applyRecords } from '@/core/merge/facts';
 import type { Change, StampedChange } from '@/core/model/changes';
 import { NO_FACTS, type Facts } from '@/core/model/records';
@@ -137,6 +138,11 @@ export class ProjectStore {
     return this.enqueue(changes, { undoable, redoable: [] }, seen);
   }
 
+  /** Deletes for good. The history goes too, since it holds the text. */
+  erase(changes: readonly Change[]): Promise<boolean> {
+    return this.enqueue(changes, { undoable: [], redoable: [] });
+  }
+
   undo(): Reverted | undefined {
     return this.revert('undoable', 'redoable');
   }
@@ -175,7 +181,7 @@ export class ProjectStore {
     const { position, isProvisional } = this.journal;
     // They are shown also if storing them fails halfway, since the base may hold them by then.
     await this.journal.absorb(arrival).finally(() => {
-      if (isProvisional) return this.rebuild();
+      if (isProvisional || holdsErased(arrival.records)) return this.rebuild();
       const plan = derivePlan(applyRecords(this.plan.facts, arrival.records), this.plan);
       if (plan !== this.plan) this.state.setState({ plan });
     });

@@ -34,7 +34,7 @@ export class Workspace {
   hasDownloaded = false;
   private readonly prefix: string;
   private readonly downloadedKey: string;
-  private readonly deletions: Deletions;
+  readonly deletions: Deletions;
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
   /** The projects that had keys in the storage, whether or not those made a project. */

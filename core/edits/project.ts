@@ -57,7 +57,7 @@ export function createProject(
   if (problems.length) return { ok: false, problems };
   const draft = new Draft(NO_FACTS);
   const id = context.newId();
-  draft.create('project', id, { name, ...calendar, createdAt: new Date(context.now()).toISOString() });
+  draft.create('project', id, { name, ...calendar, createdAt: new Date(context.now()).toISOString(), erased: false });
   return draft.doneWith({ id });
 }
 

@@ -1,46 +1,64 @@
-import { applyChanges } from '../merge/facts';
-import { stampChanges } from '../merge/stamps';
+import { isErased } from '../merge/erasing';
 import type { Change } from '../model/changes';
 import { LIMITS } from '../model/limits';
-import { derivePlan } from '../plan/derive';
+import type { Stored } from '../model/records';
 import type { Plan } from '../plan/plan';
 import type { RecordKey } from '../sync/wire';
-import type { Outcome } from './draft';
+import { copyTasks } from './copy';
+import type { EditContext, Outcome } from './draft';
+import { planAfter } from './preview';
+
+function changingDeleted({ facts }: Plan, keys: readonly RecordKey[], fields: object): Change[] {
+  const canBeRestored = (record?: Stored) => record?.deleted && !isErased(record);
+  return keys
+    .filter(({ table, recordId }) => canBeRestored(facts[table].get(recordId)))
+    .map(({ table, recordId }) => ({ table, recordId, fields }));
+}
 
 /** Brings deleted records back, with all that was written on their tombstones. */
-export const restoreRecords = ({ facts }: Plan, keys: readonly RecordKey[]): Change[] =>
-  keys
-    .filter(({ table, recordId }) => facts[table].get(recordId)?.deleted)
-    .map(({ table, recordId }) => ({ table, recordId, fields: { deleted: false } }));
+export const restoreRecords = (plan: Plan, keys: readonly RecordKey[]): Change[] =>
+  changingDeleted(plan, keys, { deleted: false });
 
-/**
- * For a form whose task another device may delete while it is open. The form works on `plan`, where the task is
- * still there, and `restoring` makes its edit bring the task back.
- */
-export function withTaskKept(current: Plan, taskId: string | undefined) {
-  const [restore] = restoreRecords(current, taskId ? [{ table: 'tasks', recordId: taskId }] : []);
-  const { facts } = current;
-  const isOfTask = ({ table, recordId }: Change) => table === 'tasks' && recordId === taskId;
-  return {
-    plan: restore ? derivePlan(applyChanges(facts, stampChanges(facts, [restore], 'kept', 0)), current) : current,
-    restoring<Report>(outcome: Outcome<Report>): Outcome<Report> {
-      if (!restore || !outcome.ok || outcome.changes.length === 0) return outcome;
-      const edit = outcome.changes.find((change) => isOfTask(change) && !('yields' in change));
-      const joined = { ...restore, fields: { ...edit?.fields, deleted: false } } as Change;
-      return { ...outcome, changes: [joined, ...outcome.changes.filter((change) => change !== edit)] };
-    },
-  };
+/** Deletes for good a deleted project, or deleted tasks. */
+export const eraseRecords = (plan: Plan, keys: readonly RecordKey[]): Change[] =>
+  changingDeleted(plan, keys, { erased: true });
+
+interface KeptTask {
+  /** The plan to edit, where the task is still there. */
+  plan: Plan;
+  /** Makes an edit of that plan bring the task back or, if it was deleted for good, add a copy of it. */
+  restoring<Report>(outcome: Outcome<Report>): Outcome<Report>;
+}
+
+/** For a form whose task another device may delete while it is open. `opening` is the plan that the form opened on. */
+export function withTaskKept(
+  current: Plan,
+  opening: Plan,
+  taskId: string | undefined,
+  context: Pick<EditContext, 'newId'>,
+): KeptTask {
+  const kept = (plan: Plan, rewrite: (changes: readonly Change[]) => readonly Change[]): KeptTask => ({
+    plan,
+    restoring: (outcome) =>
+      outcome.ok && outcome.changes.length ? { ...outcome, changes: rewrite(outcome.changes) } : outcome,
+  });
+  const record = taskId === undefined ? undefined : current.facts.tasks.get(taskId);
+  if (!record?.deleted) return kept(current, (changes) => changes);
+  if (record.erased) return kept(opening, (changes) => copyTasks(planAfter(opening, changes), [record.id], context));
+  const restore = restoreRecords(current, [{ table: 'tasks', recordId: record.id }]);
+  return kept(planAfter(current, restore), (changes) => [...restore, ...changes]);
 }
 
 /**
  * Puts back notes that another device has replaced. The lines that the present notes lack go below those, so that both
- * texts survive. Where together they are too long, the text takes their place.
+ * texts survive. Where together they are too long, the text takes their place. A task that was deleted comes back.
  */
-export function putNotesBack({ facts }: Plan, taskId: string, text: string): Change[] {
-  const present = facts.tasks.get(taskId)?.notes;
+export function putNotesBack(plan: Plan, taskId: string, text: string): Change[] {
+  const present = plan.facts.tasks.get(taskId)?.notes;
   if (present === undefined) return [];
   const lines = new Set(present.split('\n'));
   const both = [present, ...text.split('\n').filter((line) => !lines.has(line))].join('\n');
   const notes = present && both.length <= LIMITS.notes ? both : text;
-  return notes === present ? [] : [{ table: 'tasks', recordId: taskId, fields: { notes } }];
+  const key = { table: 'tasks', recordId: taskId } as const;
+  return [...restoreRecords(plan, [key]), ...(notes === present ? [] : [{ ...key, fields: { notes } }])];
 }

@@ -2,6 +2,7 @@ import type { StampedChange } from '../model/changes';
 import { isWholeRecord, withDefaults } from '../model/defaults';
 import { fieldsOf, groupsOf, readMemberKey, valueAt, type Values } from '../model/groups';
 import type { Stamp, Stored, Table } from '../model/records';
+import { withoutText } from './erasing';
 import { withMember, withWholeSet } from './sets';
 import { isLater, stampOf } from './stamps';
 
@@ -35,7 +36,7 @@ function takeLater<T extends Table>(
   if (!merged) return record;
   merged.stamps = stamps;
   merged.updatedAt = updatedAt;
-  return merged as Stored<T>;
+  return withoutText(merged) as Stored<T>;
 }
 
 /**
@@ -50,7 +51,7 @@ export function mergeChange<T extends Table>(
   if (record) return takeLater(table as T, record, fields, () => stamp);
   if (!isWholeRecord(table, fields)) return undefined;
   const created = { id: recordId, ...fields, updatedAt, stamps: { created: stamp } };
-  return withDefaults(table, created) as unknown as Stored<T>;
+  return withoutText(withDefaults(table, created)) as unknown as Stored<T>;
 }
 
 /** Joins two copies of one record by the same rule. */

@@ -14,6 +14,9 @@ export const isLater = (a: Stamp, b: Stamp): boolean => a[0] > b[0] || (a[0] ===
 
 export const changeId = (actionId: string, index: number): string => `${actionId}.${index}`;
 
+/** The reverse of `changeId`. An id that a program made up stands for itself. */
+export const actionIdOf = (change: string): string => change.replace(/\.\d+$/, '');
+
 /** The earliest time at which a change beats the values that it replaces. */
 export function justAfter(record: Stored, { table, fields }: Change): number {
   let latest = 0;

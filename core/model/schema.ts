@@ -38,6 +38,8 @@ const unit = v.picklist(DURATION_UNITS);
 const mode = v.picklist(DURATION_MODES);
 const order = field(rule.order, { default: 0 });
 const deleted = field(v.boolean(), { default: false });
+/** Deleted for good. See `core/merge/erasing.ts`. */
+const erased = field(v.boolean(), { default: false, internal: true });
 
 /** Every stored fact, by table. All else is derived from these. */
 export const FIELDS = {
@@ -50,6 +52,7 @@ export const FIELDS = {
     workEnd: field(rule.clock, { default: '17:00', group: 'hours' }),
     createdAt: field(rule.timestamp, { form: 'timestamp' }),
     deleted,
+    erased,
   },
   phases: { name: field(rule.name(LIMITS.phaseName)), order, deleted },
   resources: {
@@ -103,6 +106,7 @@ export const FIELDS = {
     }),
     order,
     deleted,
+    erased,
   },
   todos: {
     taskId: field(rule.id, { refers: 'tasks' }),

@@ -14,7 +14,7 @@ export type SpecialDay = Stored<'specialDays'>;
 export type AgreedPlan = Stored<'agreedPlans'>;
 export type TaskRecord = Stored<'tasks'>;
 
-type Unshown = Exclude<keyof Placement, 'parentId'> | 'actualStart' | 'lastStart' | 'deleted';
+type Unshown = Exclude<keyof Placement, 'parentId'> | 'actualStart' | 'lastStart' | 'deleted' | 'erased';
 
 /** A task as it is shown: where its links put it, with its progress from to-dos, and only references that are alive. */
 export interface Task extends Readonly<Omit<TaskFields, Unshown>>, Readonly<Span> {

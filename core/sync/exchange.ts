@@ -4,6 +4,7 @@ import type { Facts, Stored } from '../model/records';
 import { withoutFutureStamps } from './future-stamps';
 import { factsOf, listWritten, mergePush, needsAllRecords, type Merged, type Written } from './merge-push';
 import type { Cursor, Delta, Head, Overwrite, PushReply } from './protocol';
+import { saveMerge } from './save-merge';
 import { isSound, pathOf, receive, type Received, type RecordKey } from './wire';
 
 /** The server's side of the app's calls: records as they are stored, with stamps and tombstones, nothing derived. */
@@ -19,12 +20,15 @@ export interface ProjectHistory {
   named(keys: readonly RecordKey[]): Promise<Written[]>;
   /** Stores a merge as the next version. */
   save(merged: Merged, overwrites: readonly Overwrite[]): Promise<void>;
+  removeTodosOf(taskIds: readonly string[]): Promise<void>;
+  /** Leaves only the project's own record. */
+  removeAllButProject(): Promise<void>;
 }
 
 export function headOf(project: Stored<'project'>, { version, mark }: Cursor): Head {
   const { id, name } = project;
   if (!project.deleted) return { id, version, mark };
-  return { id, version, mark, deleted: { name, at: stampOf(project, 'deleted')[0], erased: false } };
+  return { id, version, mark, deleted: { name, at: stampOf(project, 'deleted')[0], erased: project.erased } };
 }
 
 /** The fields by which a change can take another device's work out of sight. */
@@ -65,6 +69,6 @@ export async function answerPush(
   const keys: RecordKey[] = [{ table: 'project', recordId: projectId }, ...items.filter(isSound)];
   const facts = factsOf(await (needsAllRecords(items) ? history.since(0) : history.named(keys)));
   const merged = mergePush({ projectId, items: withoutFutureStamps(items, facts, now), facts, recordCount });
-  if (merged.written.length) await history.save(merged, overwritesOf(changes, items, facts));
+  await saveMerge(history, facts, merged, overwritesOf(changes, items, facts));
   return { results: merged.results, ...(await deltaSince(history, since.version)) };
 }

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { publicPlan, publicProject } from '../../core/formats/public-records';
 import { timestamp } from '../../core/formats/values';
+import { holdsErased, withoutErasedParts } from '../../core/merge/erasing';
 import { applyRecords } from '../../core/merge/facts';
 import { NO_FACTS, TABLES, type Stored } from '../../core/model/records';
 import { tasksMovedBy } from '../../core/plan/date-changes';
@@ -10,8 +11,9 @@ import { withoutFutureStamps } from '../../core/sync/future-stamps';
 import { listWritten } from '../../core/sync/merge-push';
 import { noSuchProject, type Cursor } from '../../core/sync/protocol';
 import { mergePublicPush } from '../../core/sync/public-push';
+import { saveMerge } from '../../core/sync/save-merge';
 import { isSound, pathOf, type Received, type RecordKey } from '../../core/sync/wire';
-import type { Ledger } from './ledger';
+import type { ProjectRows } from './project-rows';
 
 /** The API for other programs: live records in their public shape, with the derived fields filled in. */
 
@@ -26,22 +28,23 @@ const recentPlans = new LRUCache<string, { cursor: Cursor; plan: Plan }>({
 });
 
 /** Undefined for a project that does not exist yet. */
-async function currentPlan(ledger: Ledger): Promise<Plan | undefined> {
-  const { projectId, cursor } = ledger;
+async function currentPlan(rows: ProjectRows): Promise<Plan | undefined> {
+  const { projectId, cursor } = rows;
   if (cursor.version === 0) return undefined;
   const cached = recentPlans.get(projectId);
-  const isUsable = cached && cached.cursor.version <= cursor.version && (await ledger.knows(cached.cursor));
+  const isUsable = cached && cached.cursor.version <= cursor.version && (await rows.knows(cached.cursor));
   const known = isUsable ? cached : undefined;
-  const records = listWritten(await ledger.since(known?.cursor.version ?? 0));
-  const plan = derivePlan(applyRecords(known?.plan.facts ?? NO_FACTS, records), known?.plan);
+  const records = listWritten(await rows.since(known?.cursor.version ?? 0));
+  const facts = applyRecords(known?.plan.facts ?? NO_FACTS, records);
+  const plan = derivePlan(holdsErased(records) ? withoutErasedParts(facts) : facts, known?.plan);
   recentPlans.set(projectId, { cursor, plan });
   return plan;
 }
 
-const ownershipOf = ({ head }: Ledger) => ({ ownerId: head.owner_id, version: head.version });
+const ownershipOf = ({ head }: ProjectRows) => ({ ownerId: head.owner_id, version: head.version });
 
 /** The named records as they now stand, the task of each named to-do included. */
-function describe(ledger: Ledger, plan: Plan, keys: readonly RecordKey[]) {
+function describe(rows: ProjectRows, plan: Plan, keys: readonly RecordKey[]) {
   const paths = new Set<string>();
   const tombstones = [];
   for (const { table, recordId: id } of keys) {
@@ -54,7 +57,7 @@ function describe(ledger: Ledger, plan: Plan, keys: readonly RecordKey[]) {
   }
   for (const key of keys)
     if (key.table === 'todos') paths.add(pathOf('tasks', plan.facts.todos.get(key.recordId)?.taskId ?? ''));
-  return { ...publicPlan(plan, ownershipOf(ledger), (table, id) => paths.has(pathOf(table, id))), tombstones };
+  return { ...publicPlan(plan, ownershipOf(rows), (table, id) => paths.has(pathOf(table, id))), tombstones };
 }
 
 export function publicUnchanged(project: Stored<'project'>, ownerId: string, version: number) {
@@ -63,12 +66,12 @@ export function publicUnchanged(project: Stored<'project'>, ownerId: string, ver
 }
 
 /** The whole project or, from a version on, what has been written since and every task that may have moved with it. */
-export async function publicPull(ledger: Ledger, since: number) {
-  const plan = (await currentPlan(ledger))!;
+export async function publicPull(rows: ProjectRows, since: number) {
+  const plan = (await currentPlan(rows))!;
   if (plan.project.deleted) throw noSuchProject();
   // A version that is yet to come was counted before a restore.
-  if (since === 0 || since > ledger.head.version) return publicPlan(plan, ownershipOf(ledger));
-  const written = await ledger.keysSince(since);
+  if (since === 0 || since > rows.head.version) return publicPlan(plan, ownershipOf(rows));
+  const written = await rows.keysSince(since);
   const causes = written.flatMap(({ table, recordId, movesDates }) => {
     const record: Stored = plan.facts[table].get(recordId)!;
     // A tick can complete a task that has an actual start, or reopen it.
@@ -77,24 +80,24 @@ export async function publicPull(ledger: Ledger, since: number) {
     return movesDates ? { table, record } : [];
   });
   const moved = [...tasksMovedBy(plan, causes)].map((recordId): RecordKey => ({ table: 'tasks', recordId }));
-  return describe(ledger, plan, [...written, ...moved]);
+  return describe(rows, plan, [...written, ...moved]);
 }
 
-export async function publicPush(ledger: Ledger, items: readonly Received[]) {
-  const { projectId, recordCount } = ledger;
-  const before = await currentPlan(ledger);
+export async function publicPush(rows: ProjectRows, items: readonly Received[]) {
+  const { projectId, recordCount } = rows;
+  const before = await currentPlan(rows);
   const facts = before?.facts ?? NO_FACTS;
   const merged = mergePublicPush(
     { projectId, items: withoutFutureStamps(items, facts, Date.now()), facts, recordCount },
     before,
   );
-  if (merged.written.length) await ledger.save(merged);
+  await saveMerge(rows, facts, merged);
   const { results } = merged;
-  const { version } = ledger.head;
+  const { version } = rows.head;
   if (version === 0) return { results, records: [], version };
   const keys = items.filter(isSound);
   const plan = derivePlan(applyRecords(facts, listWritten(merged.written)), before);
-  const { project, tombstones, ...lists } = describe(ledger, plan, keys);
+  const { project, tombstones, ...lists } = describe(rows, plan, keys);
   const records = [
     ...(keys.some((key) => key.table === 'project') ? [{ path: 'project', ...project }] : []),
     ...Object.entries(lists).flatMap(([table, list]) => list.map((one) => ({ path: `${table}/${one.id}`, ...one }))),

@@ -9,7 +9,7 @@ import { noSuchProject, requireSameSchema, SYNC_LIMITS, type Cursor } from '../.
 import { receive } from '../../core/sync/wire';
 import type { Database } from '../db/schema';
 import { readInput } from '../input';
-import { Ledger } from './ledger';
+import { ProjectRows } from './project-rows';
 import { listSince, readHeads } from './listing';
 import { publicPull, publicPush, publicUnchanged } from './public-form';
 
@@ -74,22 +74,22 @@ export function projectRoutes(app: FastifyInstance, db: Database): void {
     const id = readProjectId(request.params);
     const { form, since } = readQuery(request.query);
     if (form === 'stored')
-      return inStoredForm(await Ledger.read(db, userId, id, (ledger) => answerPull(ledger, since)));
+      return inStoredForm(await ProjectRows.read(db, userId, id, (rows) => answerPull(rows, since)));
     const [head] = await readHeads(db, userId, [id]);
     if (!head || head.project.deleted) throw noSuchProject();
     const reply =
       head.version === since.version
         ? publicUnchanged(head.project, userId, head.version)
-        : await Ledger.read(db, userId, id, (ledger) => publicPull(ledger, since.version));
+        : await ProjectRows.read(db, userId, id, (rows) => publicPull(rows, since.version));
     return timed({ ...reply, version: reply.project.version });
   });
 
   app.put('/projects/:id/changes', { bodyLimit: SYNC_LIMITS.bodyBytes }, async (request) => {
     const id = readProjectId(request.params);
     const { changes, since } = readPush(request.body);
-    const write = (job: (ledger: Ledger) => Promise<object>) => Ledger.write(db, request.userId, id, job);
-    if (since) return inStoredForm(await write((ledger) => answerPush(ledger, since, changes, Date.now())));
+    const write = (job: (rows: ProjectRows) => Promise<object>) => ProjectRows.write(db, request.userId, id, job);
+    if (since) return inStoredForm(await write((rows) => answerPush(rows, since, changes, Date.now())));
     const items = changes.map((item) => receive(id, item));
-    return timed(await write((ledger) => publicPush(ledger, items)));
+    return timed(await write((rows) => publicPush(rows, items)));
   });
 }

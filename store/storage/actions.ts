@@ -21,16 +21,11 @@ export interface Action {
   readonly resent?: boolean;
 }
 
-export const yields = (change: Change): boolean => 'yields' in change && change.yields === true;
-
 /** Stamps an action's changes, and keeps what it takes to stamp them again. */
 export const stampAction = (facts: Facts, changes: readonly Change[], id: string, time: number): StampedChange[] =>
   stampChanges(facts, changes, id, time).map((change, n) =>
-    yields(changes[n]!) ? { ...change, yields: true } : change,
+    changes[n]!.yields ? { ...change, yields: true } : change,
   );
-
-/** The id of the action that a user's change belongs to. */
-export const actionIdOf = (change: string): string => change.slice(0, change.lastIndexOf('.'));
 
 type StoredChange = [table: Table, recordId: string, fields: object, stampAfterQueuedAt: number, yields?: 1];
 
@@ -46,10 +41,9 @@ export interface StoredAction extends Pick<Action, 'id' | 'queuedAt' | 'clock' |
 export const packAction = ({ changes, resent, ...action }: Action): StoredAction => ({
   ...action,
   resentIds: resent ? changes.map((change) => change.id) : undefined,
-  changes: changes.map((change): StoredChange => {
-    const { table, recordId, fields, updatedAt } = change;
+  changes: changes.map(({ table, recordId, fields, updatedAt, yields }): StoredChange => {
     const delay = updatedAt - action.queuedAt;
-    return yields(change) ? [table, recordId, fields, delay, 1] : [table, recordId, fields, delay];
+    return yields ? [table, recordId, fields, delay, 1] : [table, recordId, fields, delay];
   }),
 });
 
@@ -69,6 +63,12 @@ export const unpackAction = ({ changes, resentIds, schema = 1, ...action }: Stor
       }) as StampedChange,
   ),
 });
+
+/** The user's actions may build on what a restored server has lost. */
+export const inSendingOrder = (queue: readonly Action[]): Action[] => [
+  ...queue.filter(({ resent }) => resent),
+  ...queue.filter(({ resent }) => !resent),
+];
 
 export const isOld = (action: Action): boolean => action.schema < SCHEMA;
 

@@ -1,5 +1,7 @@
 import type { EditContext } from '@/core/edits/draft';
+import { holdsErased, withoutErasedParts } from '@/core/merge/erasing';
 import { applyRecords } from '@/core/merge/facts';
+import { upgradeFacts } from '@/core/migrations/upgrade-facts';
 import { NO_FACTS, type Facts } from '@/core/model/records';
 import { SCHEMA } from '@/core/model/schema';
 import type { KeyValueStore } from '@/platform/storage.types';
@@ -112,14 +114,17 @@ export class Journal {
   absorb(arrival: Arrival): Promise<void> {
     return this.inTurn(async () => {
       const { isProvisional } = this;
-      const base = applyRecords(isProvisional ? NO_FACTS : this.base, arrival.records);
+      const joined = applyRecords(isProvisional ? NO_FACTS : this.base, arrival.records);
+      const erases = holdsErased(arrival.records);
+      const base = erases ? withoutErasedParts(joined) : joined;
       const position = furthest(isProvisional ? NOWHERE : this.position, [arrival]);
       if (base === this.base && position === this.position && !arrival.ownEdits) return;
       const ownEdits = arrival.ownEdits ? { ...this.ownEdits, ...arrival.ownEdits } : this.ownEdits;
 
       const arrived = { ...arrival, schema: SCHEMA };
       const all = [...this.snapshots.values(), arrived];
-      const folded = all.every(isCurrent) ? dueForFolding(all, base) : all;
+      // Older snapshots would keep what was erased.
+      const folded = all.every(isCurrent) && !erases ? dueForFolding(all, base) : all;
       const isWhole = folded.length === all.length;
       const snapshot = isWhole
         ? wholeSnapshot(base, position, ownEdits)
@@ -200,7 +205,8 @@ export class Journal {
     const wasProvisional = this.isProvisional;
     this.isProvisional = !all.some(isCurrent);
     const counted = this.isProvisional ? all : added.filter(isCurrent);
-    this.base = join(wasProvisional ? NO_FACTS : this.base, counted);
+    const joined = join(wasProvisional ? NO_FACTS : this.base, counted);
+    this.base = this.isProvisional ? upgradeFacts(joined) : withoutErasedParts(joined);
     this.position = furthest(wasProvisional ? NOWHERE : this.position, counted);
     this.ownEdits = joinOwnEdits(all);
   }

@@ -140,10 +140,12 @@ export class AccountSync {
     }
   }
 
-  /** An offer about a deleted project outlives the device's copy. A damaged copy can only be removed once mended. */
   private wants({ id, deleted }: Head): boolean {
-    if (!this.workspace.needsCopyOf(id)) return false;
-    return !deleted || this.notices.about(id).length > 0 || this.workspace.hasDamagedCopyOf(id);
+    const { workspace } = this;
+    if (!workspace.needsCopyOf(id)) return false;
+    if (!deleted) return true;
+    // A damaged copy can only be removed once it is mended. An erasure that a restore has undone is sent again.
+    return workspace.hasDamagedCopyOf(id) || (!deleted.erased && workspace.deletions.wasErased(id));
   }
 
   /** The projects are shown in groups that double in size, since each showing draws the whole list. */
@@ -181,7 +183,9 @@ export class AccountSync {
   }
 
   private syncOf(project: ProjectStore): ProjectSync {
-    const sync = this.projects.get(project) ?? new ProjectSync(project, this.apiFor(project.id), this.notices);
+    const sync =
+      this.projects.get(project) ??
+      new ProjectSync(project, this.apiFor(project.id), this.notices, this.workspace.device.newId);
     this.projects.set(project, sync);
     return sync;
   }

@@ -1,39 +1,46 @@
-import { stampOf } from '@/core/merge/stamps';
-import type { Change } from '@/core/model/changes';
+import { copyProject, copyTasks } from '@/core/edits/copy';
+import { isErased } from '@/core/merge/erasing';
+import { actionIdOf, stampOf } from '@/core/merge/stamps';
 import { TABLES, type Facts, type Stored } from '@/core/model/records';
+import type { Plan } from '@/core/plan/plan';
 import type { Delta, Overwrite } from '@/core/sync/protocol';
-import { pathOf, type RecordKey } from '@/core/sync/wire';
-import { actionIdOf, yields, type Action } from '../storage/actions';
+import type { RecordKey } from '@/core/sync/wire';
+import type { Action } from '../storage/actions';
 import type { OwnEdits } from '../storage/snapshots';
-import { distinct, subjectOf, type Finding } from './notices';
-import type { Outgoing } from './outbox';
+import { distinct, pathOfKey, subjectOf, type Finding, type Notice } from './notices';
+import type { Answers, Outgoing } from './outbox';
 
 /** A reply of the server's, and what the device knew before it. */
-export interface Exchange {
-  readonly projectId: string;
+export interface Exchange extends Answers {
   readonly delta: Delta;
-  /** The changes that the reply acknowledges. They are still in the queue. */
-  readonly taken: readonly Outgoing[];
+  /** It still holds the changes that the reply answers. */
   readonly queue: readonly Action[];
   readonly ownEdits: OwnEdits;
+  /** Those about this project that the user has yet to answer. */
+  readonly notices: readonly Notice[];
   /** What the device shows before the reply, and with it. */
-  readonly before: Facts;
+  readonly plan: Plan;
   readonly after: Facts;
 }
 
-const pathOfKey = ({ table, recordId }: RecordKey) => pathOf(table, recordId);
 /** In `OwnEdits`, and 0 once a task's notes are another device's. */
 const notesKey = (taskId: string) => `notes/${taskId}`;
+const taskKey = (recordId: string): RecordKey => ({ table: 'tasks', recordId });
+const recordIn = (facts: Facts, { table, recordId }: RecordKey): Stored | undefined => facts[table].get(recordId);
 
 /**
  * Finds the work of this device that another has overruled without seeing it. Either this device syncs second, and
  * finds its changes hidden. Or it synced first: then the other's overwrite names a version from before this one's edit.
  */
 export class LostWork {
+  private readonly before: Facts;
+  private readonly projectKey: RecordKey;
   private readonly queued: ReadonlySet<string>;
   private readonly earliestSeen = new Map<string, number>();
 
   constructor(private readonly exchange: Exchange) {
+    this.before = exchange.plan.facts;
+    this.projectKey = { table: 'project', recordId: exchange.plan.project.id };
     this.queued = new Set(exchange.queue.map(({ id }) => id));
     for (const { changeId, path, field, seen } of exchange.delta.overwrites) {
       const key = `${field} ${path}`;
@@ -41,25 +48,42 @@ export class LostWork {
     }
   }
 
-  findings(): Finding[] {
-    const deleted = this.deletedWithWork().map((key) => subjectOf(this.exchange.before, key));
-    return [{ kind: 'deleted', subjects: deleted }, ...this.replacedNotes()];
+  /** What to tell the user. `newId` names the copies of what was erased. */
+  findings(newId: () => string): Finding[] {
+    const { refused, after } = this.exchange;
+    const subjects = (keys: readonly RecordKey[]) => distinct(keys).map((key) => subjectOf(this.before, key));
+    const remains = (key: RecordKey) => recordIn(this.before, key) && !this.isGone(key);
+    const deleted = this.deletedWithWork();
+    const erased = deleted.filter((key) => isErased(recordIn(after, key)) && !isErased(recordIn(this.before, key)));
+    return [
+      { kind: 'refused', subjects: subjects(refused.map(({ change }) => change).filter(remains)) },
+      { kind: 'deleted', subjects: subjects(deleted.filter(remains)) },
+      ...this.copyOf(erased, newId),
+      ...this.replacedNotes(),
+    ];
+  }
+
+  /** The notices that offer back what can no longer be put back. */
+  obsoleteNotices(): Notice[] {
+    return this.exchange.notices.filter(
+      ({ kind, subjects }) => kind !== 'erased' && subjects.every((key) => this.isGone(key)),
+    );
   }
 
   /** What to add to the device's `OwnEdits`, if anything. */
   ownEditsNow(): OwnEdits | undefined {
-    const { delta, taken, ownEdits, after } = this.exchange;
+    const { delta, taken, ownEdits } = this.exchange;
     const edits: Record<string, number> = {};
     // A restored server counts versions anew, and may get these edits only now.
     if (delta.rewound) for (const key in ownEdits) if (ownEdits[key]) edits[key] = Math.max(1, delta.version);
     for (const outgoing of taken) {
-      const { id, table, recordId } = outgoing.change;
+      const { table, recordId } = outgoing.change;
       // Whoever deletes a record has seen it created.
-      const creates = after[table].get(recordId)?.stamps.created[1] === id;
-      for (const holder of this.holdersOf(outgoing)) {
+      const creates = this.creates(outgoing);
+      for (const holder of this.editedBy(outgoing)) {
         if (!creates || holder.table !== table) edits[pathOfKey(holder)] = delta.version;
       }
-      if (!creates && this.notesOf(outgoing) !== undefined) edits[notesKey(recordId)] = delta.version;
+      if (this.notesOf(outgoing) !== undefined) edits[notesKey(recordId)] = delta.version;
     }
     for (const id of this.tasksWithNewNotes()) {
       if (ownEdits[notesKey(id)] || edits[notesKey(id)]) edits[notesKey(id)] = 0;
@@ -71,6 +95,10 @@ export class LostWork {
     return this.queued.has(actionIdOf(changeId));
   }
 
+  private creates({ change }: Outgoing): boolean {
+    return recordIn(this.before, change)?.stamps.created[1] === change.id;
+  }
+
   private wasUnseen(key: RecordKey, field: Overwrite['field']): boolean {
     const { ownEdits, delta } = this.exchange;
     const edited = ownEdits[field === 'notes' ? notesKey(key.recordId) : pathOfKey(key)];
@@ -79,70 +107,89 @@ export class LostWork {
     return delta.rewound || (this.earliestSeen.get(`${field} ${pathOfKey(key)}`) ?? Infinity) < edited;
   }
 
-  /** The records whose deletion hides a change of the user's: the project, its own record, and the task that it is of. */
-  private holdersOf({ action, change }: Outgoing): RecordKey[] {
-    if (yields(change) || change.fields.deleted) return [];
-    const { projectId, before, ownEdits } = this.exchange;
-    const { table, recordId } = change;
-    const holders: RecordKey[] = [
-      { table: 'project', recordId: projectId },
-      { table, recordId },
-    ];
-    const taskId = taskOf(before, change);
-    if (taskId) holders.push({ table: 'tasks', recordId: taskId });
-    return action.resent ? holders.filter((holder) => ownEdits[pathOfKey(holder)]) : holders;
+  /** The records whose deletion hides a record: the project, itself, and the task of a to-do or of a wait. */
+  private holdersOf({ table, recordId }: RecordKey): RecordKey[] {
+    const { todos, links } = this.before;
+    const taskId = table === 'todos' ? todos.get(recordId)?.taskId : table === 'links' && links.get(recordId)?.toId;
+    return [this.projectKey, { table, recordId }, ...(taskId ? [taskKey(taskId)] : [])];
   }
 
+  private isGone(key: RecordKey): boolean {
+    return this.holdersOf(key).some((holder) => isErased(recordIn(this.exchange.after, holder)));
+  }
+
+  /** The holders of a change, if it is work of this device's user. */
+  private editedBy({ action, change }: Outgoing): RecordKey[] {
+    if (change.yields || change.fields.deleted || isErased(change.fields)) return [];
+    const holders = this.holdersOf(change);
+    return action.resent ? holders.filter((holder) => this.exchange.ownEdits[pathOfKey(holder)]) : holders;
+  }
+
+  /** The records that another device has deleted or erased, and that hold work which it had not seen. */
   private deletedWithWork(): RecordKey[] {
-    const { delta, taken, queue, before, after } = this.exchange;
-    const recordIn = (facts: Facts, { table, recordId }: RecordKey): Stored | undefined => facts[table].get(recordId);
+    const { delta, taken, queue, notices, after } = this.exchange;
+    const isNewly = (field: 'deleted' | 'erased') => (key: RecordKey) => {
+      const [was, is] = [recordIn(this.before, key), recordIn(after, key)];
+      return field === 'deleted' ? was && !was.deleted && is!.deleted : was && !isErased(was) && isErased(is);
+    };
     const deletedHere = (record?: Stored) => record?.deleted && this.isQueued(stampOf(record, 'deleted')[1]);
     const deletedElsewhere = (key: RecordKey) =>
-      recordIn(after, key)?.deleted && !deletedHere(recordIn(before, key)) && !deletedHere(recordIn(after, key));
-    const newlyDeleted = TABLES.flatMap((table) =>
+      recordIn(after, key)?.deleted && !deletedHere(recordIn(this.before, key)) && !deletedHere(recordIn(after, key));
+
+    const tombstones = TABLES.flatMap((table) =>
       (delta.stored[table] ?? []).flatMap(({ id, deleted }: Stored) => (deleted ? [{ table, recordId: id }] : [])),
-    ).filter((key) => recordIn(before, key)?.deleted === false);
-    const edits = newlyDeleted.length
+    );
+    // Edits that are still to be sent count at once, while the device has what it takes to copy them.
+    const edits = tombstones.some(isNewly('erased'))
       ? queue.flatMap((action) => action.changes.map((change) => ({ action, change })))
       : taken;
+    const offered = notices.flatMap(({ kind, subjects }) => (kind === 'deleted' || kind === 'notes' ? subjects : []));
     return distinct([
-      ...edits.flatMap((outgoing) => this.holdersOf(outgoing)),
-      ...newlyDeleted.filter((key) => this.wasUnseen(key, 'deleted')),
-    ]).filter(deletedElsewhere);
+      ...edits.flatMap((outgoing) => this.editedBy(outgoing).filter(deletedElsewhere)),
+      ...tombstones.filter(isNewly('deleted')).filter((key) => this.wasUnseen(key, 'deleted')),
+      ...offered.flatMap((key) => this.holdersOf(key)).filter(isNewly('erased')),
+    ]);
   }
 
-  /** The notes that a change of the user's holds. */
-  private notesOf({ action, change }: Outgoing): string | undefined {
-    if (change.table !== 'tasks') return undefined;
+  private copyOf(erased: readonly RecordKey[], newId: () => string): Finding[] {
+    const { plan } = this.exchange;
+    if (erased.length === 0) return [];
+    const isProject = erased.some(({ table }) => table === 'project');
+    const projectId = isProject ? newId() : plan.project.id;
+    const ids = erased.map(({ recordId }) => recordId);
+    const changes = isProject ? copyProject(plan, projectId) : copyTasks(plan, ids, { newId });
+    const subjects = (isProject ? [this.projectKey] : erased).map((key) => subjectOf(this.before, key));
+    return [{ kind: 'erased', subjects, copy: { projectId, changes } }];
+  }
+
+  /** The notes that a change of the user's puts in the place of others. */
+  private notesOf(outgoing: Outgoing): string | undefined {
+    const { action, change } = outgoing;
+    if (change.table !== 'tasks' || this.creates(outgoing)) return undefined;
     return action.resent && !this.exchange.ownEdits[notesKey(change.recordId)] ? undefined : change.fields.notes;
   }
 
   private tasksWithNewNotes(): string[] {
-    const { delta, before, after } = this.exchange;
+    const { delta, after } = this.exchange;
     const writerIn = (facts: Facts, id: string) => stampOf(facts.tasks.get(id)!, 'notes')[1];
     return (delta.stored.tasks ?? [])
       .map(({ id }) => id)
-      .filter((id) => before.tasks.has(id) && writerIn(before, id) !== writerIn(after, id));
+      .filter((id) => this.before.tasks.has(id) && writerIn(this.before, id) !== writerIn(after, id));
   }
 
   private replacedNotes(): Finding[] {
-    const { taken, before, after } = this.exchange;
+    const { taken, after } = this.exchange;
     const texts = new Map<string, string>();
     for (const outgoing of taken) {
       const text = this.notesOf(outgoing);
       const task = after.tasks.get(outgoing.change.recordId);
-      if (text === undefined || !task || task.stamps.created[1] === outgoing.change.id) continue;
-      if (!this.isQueued(stampOf(task, 'notes')[1])) texts.set(task.id, text);
+      if (text !== undefined && task && !this.isQueued(stampOf(task, 'notes')[1])) texts.set(task.id, text);
     }
     for (const id of this.tasksWithNewNotes()) {
-      if (this.wasUnseen({ table: 'tasks', recordId: id }, 'notes')) texts.set(id, before.tasks.get(id)!.notes);
+      if (this.wasUnseen(taskKey(id), 'notes')) texts.set(id, this.before.tasks.get(id)!.notes);
     }
     return [...texts]
-      .filter(([id, text]) => !after.tasks.get(id)!.notes.includes(text))
-      .map(([recordId, text]) => ({ kind: 'notes', text, subjects: [subjectOf(after, { table: 'tasks', recordId })] }));
+      .filter(([id, text]) => !this.isGone(taskKey(id)) && !after.tasks.get(id)!.notes.includes(text))
+      .map(([id, text]) => ({ kind: 'notes', text, subjects: [subjectOf(after, taskKey(id))] }));
   }
-}
-
-function taskOf(facts: Facts, { table, recordId }: Change): string | undefined {
-  return table === 'todos' ? facts.todos.get(recordId)?.taskId : undefined;
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
+import type { Change } from '@/core/model/changes';
 import type { Values } from '@/core/model/groups';
 import type { Facts } from '@/core/model/records';
 import { pathOf, type RecordKey } from '@/core/sync/wire';
@@ -21,16 +22,29 @@ export type Finding = { readonly subjects: readonly Subject[] } & (
       readonly kind: 'notes';
       readonly text: string;
     }
+  | {
+      /** Another device has deleted their project or tasks for good. The changes would create them anew. */
+      readonly kind: 'erased';
+      readonly copy: { readonly projectId: string; readonly changes: readonly Change[] };
+    }
 );
 
 export type Notice = Finding & { readonly id: string; readonly projectId: string };
 
-export function subjectOf(facts: Facts, { table, recordId }: RecordKey): Subject {
+function nameOf(facts: Facts, { table, recordId }: RecordKey): string {
+  const link = table === 'links' ? facts.links.get(recordId) : undefined;
+  if (link) return [link.fromId, link.toId].map((id) => facts.tasks.get(id)?.name).join(' → ');
   const record = facts[table].get(recordId) as Values | undefined;
-  return { table, recordId, name: String(record?.name ?? record?.text ?? '') };
+  return String(record?.name ?? record?.text ?? facts.project.values()[0]?.name);
 }
 
-const pathOfKey = ({ table, recordId }: RecordKey) => pathOf(table, recordId);
+export const subjectOf = (facts: Facts, key: RecordKey): Subject => ({
+  table: key.table,
+  recordId: key.recordId,
+  name: nameOf(facts, key),
+});
+
+export const pathOfKey = ({ table, recordId }: RecordKey) => pathOf(table, recordId);
 
 export const distinct = <Key extends RecordKey>(keys: readonly Key[]): Key[] => [
   ...new Map(keys.map((key) => [pathOfKey(key), key])).values(),
@@ -71,6 +85,7 @@ export class Notices {
 
   /** One that cannot be removed is shown again at the next launch. */
   async dismiss(dismissed: readonly Notice[]): Promise<void> {
+    if (dismissed.length === 0) return;
     this.state.setState(({ notices }) => ({ notices: notices.filter((notice) => !dismissed.includes(notice)) }));
     const keys = dismissed.map(({ id }) => this.prefix + id);
     await removeDocuments(this.device.storage, this.prefix, keys).catch(() => {});

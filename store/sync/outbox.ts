@@ -1,10 +1,15 @@
 import type { StampedChange } from '@/core/model/changes';
 import type { ChangeResult } from '@/core/sync/protocol';
-import type { Action } from '../storage/actions';
+import { inSendingOrder, type Action } from '../storage/actions';
 
 export interface Outgoing {
   readonly action: Action;
   readonly change: StampedChange;
+}
+
+export interface Answers {
+  readonly taken: readonly Outgoing[];
+  readonly refused: readonly Outgoing[];
 }
 
 const MOST_CHANGES = 500;
@@ -25,7 +30,7 @@ export class Outbox {
   next(queue: readonly Action[]): Outgoing[] {
     const batch: Outgoing[] = [];
     let characters = 0;
-    for (const action of [...queue.filter(({ resent }) => resent), ...queue.filter(({ resent }) => !resent)]) {
+    for (const action of inSendingOrder(queue)) {
       for (let index = this.answered.get(action.id) ?? 0; index < action.changes.length; index++) {
         if (batch.length >= this.limit || characters >= MOST_CHARACTERS) return batch;
         const change = action.changes[index]!;

@@ -1,3 +1,4 @@
+import { withoutErasedParts } from '@/core/merge/erasing';
 import { applyRecords } from '@/core/merge/facts';
 import { NO_FACTS, TABLES, type Stored } from '@/core/model/records';
 import { overwrittenFields } from '@/core/sync/exchange';
@@ -8,8 +9,8 @@ import type { ProjectStore } from '../project-store';
 import { isOld } from '../storage/actions';
 import type { Position } from '../storage/coverage';
 import { LostWork } from './lost-work';
-import { distinct, subjectOf, type Notices } from './notices';
-import { Outbox, type Outgoing } from './outbox';
+import type { Notices } from './notices';
+import { Outbox, type Answers, type Outgoing } from './outbox';
 
 /** The server's calls about one project, with the session's token. */
 export interface ProjectApi {
@@ -17,6 +18,7 @@ export interface ProjectApi {
   push(since: Cursor, changes: readonly PendingChange[]): Promise<PushReply>;
 }
 
+const NO_ANSWERS: Answers = { taken: [], refused: [] };
 const NOTHING = { stored: {}, overwrites: [] };
 
 /** A server that no longer has a project was restored from a backup that is older than it. */
@@ -51,6 +53,7 @@ export class ProjectSync {
     private readonly project: ProjectStore,
     private readonly api: ProjectApi,
     private readonly notices: Notices,
+    private readonly newId: () => string,
   ) {}
 
   async pull(): Promise<void> {
@@ -78,10 +81,7 @@ export class ProjectSync {
     const actions = outbox.finished(queue);
     if (actions.length === 0) return;
 
-    const { taken, refused } = outbox.answers;
-    const subjects = distinct(refused.map(({ change }) => subjectOf(project.plan.facts, change)));
-    await this.notices.add(project.id, { kind: 'refused', subjects });
-    await this.take(joinDeltas(deltas), since, taken);
+    await this.take(joinDeltas(deltas), since, outbox.answers);
     await project.settle(actions, outbox.someRefused(actions));
     outbox.forget(actions);
   }
@@ -105,26 +105,28 @@ export class ProjectSync {
   }
 
   /** All that follows from a reply is stored before the reply itself, after which nothing would tell of it. */
-  private async take(delta: Delta, since: Position, taken: readonly Outgoing[] = []): Promise<void> {
+  private async take(delta: Delta, since: Position, answers = NO_ANSWERS): Promise<void> {
     const { project } = this;
     const { journal } = project;
     const { stored: records, version, mark, rewound } = delta;
     this.held = undefined;
     if (rewound) {
       this.outbox.startOver();
-      await project.resend(missingChanges(journal.base, applyRecords(NO_FACTS, records)));
+      const ours = withoutErasedParts(applyRecords(journal.base, records));
+      await project.resend(missingChanges(ours, applyRecords(NO_FACTS, records)));
     }
-    const before = project.plan.facts;
+    const { plan } = project;
     const lost = new LostWork({
-      projectId: project.id,
+      ...answers,
       delta,
-      taken,
       queue: project.actions,
       ownEdits: journal.ownEdits,
-      before,
-      after: applyRecords(before, records),
+      notices: this.notices.about(project.id),
+      plan,
+      after: applyRecords(plan.facts, records),
     });
-    for (const finding of lost.findings()) await this.notices.add(project.id, finding);
+    for (const finding of lost.findings(this.newId)) await this.notices.add(project.id, finding);
+    await this.notices.dismiss(lost.obsoleteNotices());
     const position = { version, mark, restores: since.restores + Number(rewound) };
     await project.receive({ records, since: rewound ? 0 : since.version, position, ownEdits: lost.ownEditsNow() });
   }

@@ -122,6 +122,9 @@ export class StandIn {
       since: async (version) => [...rows.values()].filter((row) => row.version > version),
       overwritesSince: async (version) => overwrites.slice(version + 1).flat(),
       named: async (keys) => keys.flatMap(({ table, recordId }) => rows.get(pathOf(table, recordId)) ?? []),
+      removeTodosOf: async (ids) =>
+        rows.forEach(({ record }, path) => ids.includes(record.taskId) && rows.delete(path)),
+      removeAllButProject: async () => rows.forEach((_, path) => path !== 'project' && rows.delete(path)),
       save: async ({ written }, itsOverwrites) => {
         overwrites.push(itsOverwrites);
         const version = marks.push(`mark-${++this.#count}`) - 1;

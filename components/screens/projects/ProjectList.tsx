@@ -13,6 +13,7 @@ import { Page } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
+import { DeletedProjectsButton } from '@/components/shared/deleted/DeletedProjects';
 import { ImportButton } from '@/components/shared/files/ImportButton';
 import { ProjectContext } from '@/components/shared/state/project';
 import { startingZone } from '@/components/shared/project-form/zones';
@@ -47,6 +48,7 @@ function NoProjects({ onNew }: { onNew(): void }) {
       <Button large variant="solid" icon="add" label={t.newProject} onPress={onNew} />
       <ImportButton large />
       <Button large variant="outlined" label={t.example} disabled={busy} onPress={openExample} />
+      <DeletedProjectsButton />
     </Empty>
   );
 }
@@ -88,7 +90,8 @@ export function ProjectList() {
             keyExtractor={({ id }) => id}
             renderItem={renderRow}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
+            ListFooterComponent={DeletedProjectsButton}
+            ListFooterComponentStyle={styles.foot}
           />
         )}
       </>
@@ -112,4 +115,4 @@ export function ProjectList() {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: 30 }, row: { paddingBottom: 0 } });
+const styles = StyleSheet.create({ row: { paddingBottom: 0 }, foot: { paddingVertical: 15, alignItems: 'center' } });

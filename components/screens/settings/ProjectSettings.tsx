@@ -15,6 +15,7 @@ import { Field, FieldMessage } from '@/ui/Field';
 import { Card, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
+import { DeletedTasksButton } from '@/components/shared/deleted/DeletedTasks';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { ItemAdder, NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
 import { usePlan, useProject } from '@/components/shared/state/project';
@@ -123,6 +124,7 @@ export function ProjectSettings() {
               />
             </Card>
           </Section>
+          <DeletedTasksButton />
         </Page>
       </ScrollArea>
     </Screen>

@@ -16,7 +16,11 @@ import { readForm, type TaskForm } from './form';
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
 export function useEditor(taskId: string | undefined, initial: TaskForm) {
   const current = usePlan();
-  const { plan, restoring } = useMemo(() => withTaskKept(current, taskId), [current, taskId]);
+  const [openedOn] = useState(current);
+  const { plan, restoring } = useMemo(
+    () => withTaskKept(current, openedOn, taskId, { newId }),
+    [current, openedOn, taskId],
+  );
   const [seen] = useState(useProject().journal.position);
   const problemText = useProblemText();
   const [opening] = useState(() => findTask(plan, taskId ?? null) ?? blankTask(plan, taskId ?? newId(), Date.now()));

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { useMessages } from '@/i18n';
+import { shellMessages } from '@/i18n/messages/shell';
 import { syncMessages } from '@/i18n/messages/sync';
 import { acceptOffer, firstNotices, subjectsOf } from '@/store/sync/offers';
 import { Banner } from '@/ui/Banner';
@@ -10,6 +11,7 @@ import { useSync } from '@/components/shared/state/sync';
 /** Tells what became of work that the server refused or another device overruled, and offers it back. */
 export function SyncNotice() {
   const t = useMessages(syncMessages);
+  const shell = useMessages(shellMessages);
   const sync = useSync();
   const notices = firstNotices(useStore(sync.notices.state, (state) => state.notices));
   const accepting = useRef(false);
@@ -21,12 +23,14 @@ export function SyncNotice() {
   const dismiss = () => void sync.notices.dismiss(notices);
   if (kind === 'refused') return <Banner text={t.refused(what)} action={t.dismiss} onPress={dismiss} />;
 
-  const [action, done] = ({ deleted: [t.restore, t.restored], notes: [t.putBack, t.notesPutBack] } as const)[kind];
+  const [action, done] = (
+    { deleted: [t.restore, t.restored], erased: [t.keepCopy, t.copied], notes: [t.putBack, t.notesPutBack] } as const
+  )[kind];
   async function accept() {
     if (accepting.current) return;
     accepting.current = true;
     await acceptOffer(sync, notices, done(what)).then(
-      (saved) => saved && showToast({ text: done(what) }),
+      (saved) => showToast(saved ? { text: done(what) } : { text: shell.notSaved, error: true }),
       () => showToast({ text: t.needsServer, error: true }),
     );
     accepting.current = false;

@@ -5,6 +5,7 @@ import type { Merged, Written } from '../../core/sync/merge-push';
 import { noSuchProject, START, type Cursor, type Overwrite } from '../../core/sync/protocol';
 import type { RecordKey } from '../../core/sync/wire';
 import { refuseIfOverLimit } from '../accounts/project-limit';
+import { wipeDeleted } from '../db/open';
 import type { Database, Schema } from '../db/schema';
 import { logAccountWrite } from './listing';
 import { newMark } from './mark';
@@ -34,27 +35,29 @@ const NEW_VALUES = {
 };
 
 /** One project's rows within a transaction. The only ways to get one check the owner. */
-export class Ledger implements ProjectHistory {
+export class ProjectRows implements ProjectHistory {
+  private hasErased = false;
+
   private constructor(
     private readonly db: Database,
     public head: Schema['projects'],
   ) {}
 
   /** Sees the project as it stood at one version. */
-  static read<Result>(db: Database, ownerId: string, id: string, job: (ledger: Ledger) => Promise<Result>) {
+  static read<Result>(db: Database, ownerId: string, id: string, job: (rows: ProjectRows) => Promise<Result>) {
     return db
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(async (trx) => {
         const head = await trx.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst();
         if (head?.owner_id !== ownerId) throw noSuchProject();
-        return job(new Ledger(trx, head));
+        return job(new ProjectRows(trx, head));
       });
   }
 
   /** Holds the project's lock, across all server copies, and resolves once the job's writes are durable. */
-  static write<Result>(db: Database, ownerId: string, id: string, job: (ledger: Ledger) => Promise<Result>) {
-    return db.transaction().execute(async (trx) => {
+  static async write<Result>(db: Database, ownerId: string, id: string, job: (rows: ProjectRows) => Promise<Result>) {
+    const done = await db.transaction().execute(async (trx) => {
       // One statement that both databases have takes the lock, also on a project that does not exist yet.
       const head = await trx
         .insertInto('projects')
@@ -64,12 +67,14 @@ export class Ledger implements ProjectHistory {
         .executeTakeFirstOrThrow();
       if (head.owner_id !== ownerId) throw noSuchProject();
       if (head.version === 0) await refuseIfOverLimit(trx, ownerId);
-      const ledger = new Ledger(trx, head);
-      const result = await job(ledger);
-      if (ledger.head.version === 0) await trx.deleteFrom('projects').where('id', '=', id).execute();
-      if (ledger.head.version > head.version) await logAccountWrite(trx, ownerId, id);
-      return result;
+      const rows = new ProjectRows(trx, head);
+      const result = await job(rows);
+      if (rows.head.version === 0) await trx.deleteFrom('projects').where('id', '=', id).execute();
+      if (rows.head.version > head.version) await logAccountWrite(trx, ownerId, id);
+      return { result, hasErased: rows.hasErased };
     });
+    if (done.hasErased) await wipeDeleted(db);
+    return done.result;
   }
 
   get projectId(): string {
@@ -115,14 +120,11 @@ export class Ledger implements ProjectHistory {
   async named(keys: readonly RecordKey[]): Promise<Written[]> {
     const found: Written[][] = [];
     for (const table of TABLES) {
-      const ids = keys.filter((key) => key.table === table).map((key) => key.recordId);
-      found.push(await this.matching(this.records().where('kind', '=', table), 'id', ids));
+      for (const ids of inChunks(keys.filter((key) => key.table === table).map((key) => key.recordId))) {
+        found.push((await this.records().where('kind', '=', table).where('id', 'in', ids).execute()).map(parse));
+      }
     }
     return found.flat();
-  }
-
-  todosOf(taskIds: readonly string[]): Promise<Written[]> {
-    return this.matching(this.records(), 'task_id', taskIds);
   }
 
   /** The records that were written after a version, and whether that may have moved tasks. */
@@ -136,7 +138,7 @@ export class Ledger implements ProjectHistory {
     }));
   }
 
-  async save({ written, recordCount }: Merged, overwrites: readonly Overwrite[] = []): Promise<void> {
+  async save({ written, recordCount }: Merged, overwrites: readonly Overwrite[]): Promise<void> {
     const project_id = this.head.id;
     const version = this.head.version + 1;
     const mark = newMark();
@@ -154,20 +156,27 @@ export class Ledger implements ProjectHistory {
     this.head = { ...this.head, ...next };
   }
 
-  private records() {
-    return this.db.selectFrom('records').select(['kind', 'body']).where('project_id', '=', this.head.id);
+  async removeTodosOf(taskIds: readonly string[]): Promise<void> {
+    for (const chunk of inChunks(taskIds)) await this.remove(this.deletion().where('task_id', 'in', chunk));
   }
 
-  private async matching(
-    query: ReturnType<Ledger['records']>,
-    column: 'id' | 'task_id',
-    values: readonly string[],
-  ): Promise<Written[]> {
-    const found: Written[] = [];
-    for (const chunk of inChunks(values)) {
-      const rows = await query.where(column, 'in', chunk).execute();
-      for (const row of rows) found.push(parse(row));
-    }
-    return found;
+  removeAllButProject(): Promise<void> {
+    return this.remove(this.deletion().where('kind', '!=', 'project'));
+  }
+
+  private deletion() {
+    return this.db.deleteFrom('records').where('project_id', '=', this.head.id);
+  }
+
+  private async remove(deletion: ReturnType<ProjectRows['deletion']>): Promise<void> {
+    const { numDeletedRows } = await deletion.executeTakeFirstOrThrow();
+    const record_count = this.head.record_count - Number(numDeletedRows);
+    await this.db.updateTable('projects').set({ record_count }).where('id', '=', this.head.id).execute();
+    this.head = { ...this.head, record_count };
+    this.hasErased = true;
+  }
+
+  private records() {
+    return this.db.selectFrom('records').select(['kind', 'body']).where('project_id', '=', this.head.id);
   }
 }

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { dayOf } from '@/core/time/wall';
+import { wallAt } from '@/core/time/zone';
+import { useFormats, useMessages } from '@/i18n';
+import { deletedMessages } from '@/i18n/messages/deleted';
+import { syncMessages } from '@/i18n/messages/sync';
+import { Button, IconButton } from '@/ui/Button';
+import { ask } from '@/ui/Confirm';
+import { Fill, Row } from '@/ui/Layout';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+export interface DeletedItem {
+  readonly id: string;
+  readonly name: string;
+  /** Ms since 1970. */
+  readonly at: number;
+  /** For a task, its id and those of the descendants that go with it. */
+  readonly family?: readonly string[];
+}
+
+interface Handlers<Item> {
+  zone: Parameters<typeof wallAt>[0];
+  /** `what` names the item for a toast. */
+  onRestore(item: Item, what: string): void;
+  onErase(item: Item, what: string): void;
+}
+
+interface DeletedSheetProps<Item> extends Handlers<Item> {
+  items: readonly Item[];
+  hint: string;
+}
+
+const LIST_HEIGHT = 340;
+
+function DeletedRow<Item extends DeletedItem>({ item, zone, onRestore, onErase }: Handlers<Item> & { item: Item }) {
+  const t = useMessages(deletedMessages);
+  const sync = useMessages(syncMessages);
+  const formats = useFormats();
+  const descendants = (item.family?.length ?? 1) - 1;
+  const what = sync.named(item.name, descendants);
+  const date = t.deletedOn(formats.date(dayOf(wallAt(zone, item.at))));
+  const confirmErase = () =>
+    ask({
+      title: t.eraseQuestion(what),
+      detail: t.eraseDetail,
+      answers: [{ label: t.erase, danger: true, onPress: () => onErase(item, what) }],
+    });
+  return (
+    <Row $gap={4} $wrap style={styles.row}>
+      <Fill style={styles.text}>
+        <Text variant="strong" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text variant="secondary" tone="accent">
+          {descendants ? `${date}, ${t.withDescendants(descendants)}` : date}
+        </Text>
+      </Fill>
+      <Row $gap={4}>
+        <Button label={sync.restore} aria-label={t.restoreNamed(item.name)} onPress={() => onRestore(item, what)} />
+        <IconButton icon="trash" hue="danger" label={t.eraseNamed(item.name)} onPress={confirmErase} />
+      </Row>
+    </Row>
+  );
+}
+
+/** Recently deleted, for projects and for a project's tasks alike. */
+export function DeletedSheet<Item extends DeletedItem>({ items, hint, ...handlers }: DeletedSheetProps<Item>) {
+  const t = useMessages(deletedMessages);
+  return (
+    <Sheet title={t.title} unscrolled>
+      <Text variant="secondary" style={styles.hint}>
+        {hint}
+      </Text>
+      {items.length > 0 && (
+        <View style={styles.list}>
+          <FlashList
+            data={items}
+            keyExtractor={({ id }) => id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => <DeletedRow item={item} {...handlers} />}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: 20, paddingBottom: 8 },
+  list: { height: LIST_HEIGHT, flexShrink: 1 },
+  row: { paddingLeft: 20, paddingRight: 10, paddingVertical: 6, justifyContent: 'flex-end' },
+  text: { minWidth: 120 },
+});
