@@ -42,8 +42,11 @@ export class Outline {
       const source = indexOf.get(link.fromId);
       const target = indexOf.get(link.toId);
       if (source === undefined || target === undefined) return;
-      if (waits[target] === NO_WAITS) waits[target] = [{ source, link }];
-      else waits[target]!.push({ source, link });
+      const own = waits[target]!;
+      // Most tasks have a wait or two, and a push would set room aside for many more.
+      if (own.length === 0) waits[target] = [{ source, link }];
+      else if (own.length === 1) waits[target] = [own[0]!, { source, link }];
+      else own.push({ source, link });
     });
     this.indexOf = indexOf;
     this.parents = parents;
