@@ -14,9 +14,9 @@ const SHARED = [
   'project-form',
   'filter',
   'editor',
+  'files',
   'quick-add',
   'batch',
-  'files',
   'account',
   'deleted',
 ];

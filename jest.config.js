@@ -20,7 +20,7 @@ function project(platform) {
     transform: { '\\.(m?js|jsx|tsx?|svg)$': [here('jest/transformer.js'), script[1]], ...assets },
     // These packages ship TypeScript, Flow or ES modules.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|sonner-native|@gorhom|@shopify|@marceloterreiro|@material-symbols))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|sonner-native|@gorhom|@shopify|@marceloterreiro|@material-symbols|@exodus))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [here('jest/globals.js'), ...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],

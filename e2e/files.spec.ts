@@ -7,11 +7,11 @@ const KITCHEN = readFileSync('examples/kitchen.pj2', 'utf8');
 test('a file that cannot be read says why, and creates nothing', async ({ page, gantry }, testInfo) => {
   const huge = testInfo.outputPath('huge.pj2');
   writeFileSync(huge, '');
-  truncateSync(huge, 101 * 2 ** 20);
+  truncateSync(huge, 301 * 2 ** 20);
   await gantry.start();
   for (const [name, content, cause] of [
     ['cut.pj2', KITCHEN.slice(0, 900), 'It ends too early'],
-    [huge, undefined, 'up to 100 MB'],
+    [huge, undefined, 'up to 300 MB'],
   ]) {
     await importFile(page, name, content);
     const dialog = page.getByRole('alertdialog', { name: "This file can't be read" });

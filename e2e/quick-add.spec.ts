@@ -9,3 +9,12 @@ test('an addition that the search hides says so', async ({ page, gantry }) => {
   await page.keyboard.type('Walls\n');
   await expect(gantry.toast()).toContainText('The search or filter hides it.');
 });
+
+test('a pasted row is previewed, and a double tap adds it once', async ({ page, gantry }) => {
+  await gantry.open([{ name: 'Roof' }]);
+  await gantry.field('Quick add').fill('Walls\t2027-03-08\t2027-03-10\tIn brick');
+  await gantry.field('Quick add').press('Enter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Add 1 task' }).dblclick();
+  await expect(page.getByRole('button', { name: /^Walls/ })).toContainText(/8.*10 Mar/);
+  await expect(gantry.field('Quick add')).toBeEmpty();
+});

@@ -102,16 +102,16 @@ test('the third value follows as the user types, and bad input stays at its fiel
   expect(textOf(row('Garden'))).toContain('5 Mar · 1 day');
 });
 
-test('the + carries a pasted row into the editor, which asks about cleared notes, but not about what it opened with', async () => {
+test('the + carries a typed line into the editor, which asks about cleared notes, but not about what it opened with', async () => {
   await openPlan([{ name: 'Roof', notes: 'In slate' }]);
-  const pasted = 'Walls\t2027-03-08\t2027-03-10\tIn brick';
-  await type('Quick add', pasted);
+  const typed = 'Walls, 3d';
+  await type('Quick add', typed);
   await press('Add task');
   await press('Close');
-  expect(field('Quick add').props.value).toBe(pasted);
+  expect(field('Quick add').props.value).toBe(typed);
   await press('Add task');
   await press('Save');
-  expect(textOf()).toMatch(/Walls.*8 Mar – 10 Mar.*In brick/);
+  expect(textOf()).toMatch(/Walls.*3 days/);
   expect(field('Quick add').props.value).toBe('');
 
   await press(row('Roof'));

@@ -11,6 +11,8 @@ export const pickFile: typeof Native.pickFile = async () => {
   return { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
 };
 
+export const watchOpenedFiles: typeof Native.watchOpenedFiles = () => () => {};
+
 export const shareFile: typeof Native.shareFile = async (name, bytes) => {
   const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();

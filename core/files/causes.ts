@@ -8,11 +8,18 @@ export const FORMAT_VERSION = 2;
 
 /** Twice the app's own counts, since a merge of two devices' edits can take a plan past those. */
 export const FILE_LIMITS = {
-  megabytes: 100,
+  /** A full plan takes 220 MB in a script of three bytes to the character. */
+  megabytes: 300,
+  /** For tables and XML, which hold no to-dos, and for what a workbook unpacks to. */
+  otherMegabytes: 100,
   tasks: 2 * LIMITS.tasks,
   todosPerTask: 2 * LIMITS.todosPerTask,
   records: SYNC_LIMITS.recordsPerProject,
+  resourcesPerTask: LIMITS.resourcesPerTask,
   depth: 32,
+  columns: 256,
+  /** The cells of a table, or the elements of XML that are read. */
+  values: 1_000_000,
 } as const;
 
 export type FileLimit = keyof typeof FILE_LIMITS;
@@ -24,9 +31,24 @@ export interface Place {
   readonly field?: string;
 }
 
+/** The causes that need no detail. */
+export type Fault =
+  | 'empty'
+  | 'notText'
+  | 'truncated'
+  | 'notJson'
+  | 'notXml'
+  | 'entities'
+  | 'damaged'
+  | 'foreign'
+  | 'newer'
+  | 'msProject'
+  | 'oldExcel'
+  | 'noTasks';
+
 /** Why a file was refused. */
 export type Cause =
-  | { readonly kind: 'empty' | 'notText' | 'truncated' | 'notJson' | 'foreign' | 'newer' }
+  | { readonly kind: Fault }
   | { readonly kind: 'limit'; readonly limit: FileLimit }
   | {
       readonly kind: 'value';
@@ -45,7 +67,8 @@ export function checkLimit(limit: FileLimit, amount: number): void {
   if (amount > FILE_LIMITS[limit]) throw new RefusedFile({ kind: 'limit', limit });
 }
 
-export const checkSize = (bytes: number): void => checkLimit('megabytes', bytes / 2 ** 20);
+export const checkSize = (bytes: number, limit: 'megabytes' | 'otherMegabytes' = 'megabytes'): void =>
+  checkLimit(limit, bytes / 2 ** 20);
 
 export function refusedValue(place: Place, value: unknown, code: Problem['code'] = 'invalid'): RefusedFile {
   return new RefusedFile({ kind: 'value', place, value, problem: { field: place.field ?? '', code } });

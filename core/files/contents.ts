@@ -1,9 +1,13 @@
+import { OFFICE_WEEK } from '../edits/project';
 import { groupsOf, isObject, type Values } from '../model/groups';
-import { LIMITS } from '../model/limits';
 import { TABLES, type Table } from '../model/records';
 import { sharePercent } from '../plan/progress';
+import { projectWall, readIso, wallIso } from '../time/iso';
+import { clockMinutes, DAY, dayOf } from '../time/wall';
+import { zoneNamed } from '../time/zone';
 import { readPercent } from '../typed/values';
 import { checkLimit, FORMAT_VERSION, RefusedFile, refusedValue } from './causes';
+import { nameOfFile } from './file-name';
 import { keyPicker } from './json';
 
 /** A file's records in their public shape, whichever format it has. Their values are not checked yet. */
@@ -56,6 +60,18 @@ function legacyDate(value: unknown): unknown {
   return legacyText(value.trim().replace(/^\d{4}[-/.]\d\d?[-/.]\d\d?/, asIso));
 }
 
+/** A date alone means the opening or the close. Where the other edge lies beyond that on the same day, it means midnight. */
+function legacyDates(start: unknown, end: unknown, timeZone: string): Values {
+  const [from, to] = [start, end].map((value) => (typeof value === 'string' ? readIso(value) : null));
+  if (!from || !to || from.hasTime === to.hasTime || dayOf(from.wall) !== dayOf(to.wall)) return { start, end };
+  const [first, last] = [projectWall(zoneNamed(timeZone), from), projectWall(zoneNamed(timeZone), to)];
+  if (from.hasTime && first > last + clockMinutes(OFFICE_WEEK.workEnd))
+    return { start, end: wallIso(Math.max(first, last + DAY)) };
+  if (to.hasTime && last < first + clockMinutes(OFFICE_WEEK.workStart))
+    return { start: wallIso(Math.min(first, last)), end };
+  return { start, end };
+}
+
 /** What cannot be read is left for the rules to refuse. So is 0.5, which may mean a half or half a percent. */
 function legacyPercent(value: unknown): unknown {
   const percent = typeof value === 'string' ? readPercent(value) : value;
@@ -66,15 +82,13 @@ function legacyPercent(value: unknown): unknown {
 function legacyContents(name: unknown, tasks: unknown[], { fileName, timeZone }: FileOrigin): Contents {
   const records = recordsIn(tasks, 'tasks', pickLegacyTask);
   if (records.length > 0 && !records.some((task) => 'start' in task)) throw new RefusedFile({ kind: 'foreign' });
-  const ownName = fileName.replace(/(\S)\.\w+$/, '$1').slice(0, LIMITS.projectName);
   return {
     ...NOTHING,
-    project: [{ name: legacyText(name) ?? ownName, timeZone }],
+    project: [{ name: legacyText(name) ?? nameOfFile(fileName), timeZone }],
     tasks: records.map((task) => ({
       name: legacyText(task.name),
       notes: typeof task.notes === 'number' ? String(task.notes) : task.notes,
-      start: legacyDate(task.start),
-      end: legacyDate(task.end),
+      ...legacyDates(legacyDate(task.start), legacyDate(task.end), timeZone),
       percent: legacyPercent(task.percent),
       // In working time, a date on a weekend would move.
       durationMode: 'elapsed',
@@ -95,5 +109,8 @@ export function contentsOf(json: object, origin: FileOrigin): Contents {
     throw refusedValue({ field: 'formatVersion' }, top.formatVersion, 'formatVersion' in top ? 'invalid' : 'required');
   }
   if (!Array.isArray(top.tasks)) throw new RefusedFile({ kind: 'foreign' });
+  // Other programs have lists of tasks too, and an empty one has nothing else to be told by.
+  const isBare = top.tasks.length === 0 && top.name === undefined;
+  if (isBare && Object.keys(json).length > Object.keys(top).length) throw new RefusedFile({ kind: 'foreign' });
   return legacyContents(top.name, top.tasks, origin);
 }

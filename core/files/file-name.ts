@@ -1,3 +1,6 @@
+import { shortened } from '../importing/shortened';
+import { LIMITS } from '../model/limits';
+
 /** File systems allow 255 bytes, and a character takes up to four. */
 const LONGEST = 50;
 
@@ -9,4 +12,21 @@ export function fileStem(projectName: string, suffix = ''): string {
   const safe = [...projectName.replace(UNSAFE, '-')].slice(0, LONGEST).join('');
   const stem = safe.replace(/^[\s.]+|[\s.]+$/g, '').replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1-');
   return [stem || 'Gantry', suffix.replace(UNSAFE, '-')].filter(Boolean).join(' - ');
+}
+
+/** The name for a project whose file states none. */
+export const nameOfFile = (fileName: string): string =>
+  fileName
+    .replace(/(\S)\.\w+$/, '$1')
+    .trim()
+    .slice(0, LIMITS.projectName) || 'Gantry';
+
+/** A name that no other project has: "Kitchen (imported)", then "Kitchen (imported 2)". */
+export function freeName(name: string, taken: readonly string[], word: string): string {
+  let free = name;
+  for (let count = 1; taken.includes(free); count++) {
+    const mark = ` (${word}${count > 1 ? ` ${count}` : ''})`;
+    free = shortened(name, LIMITS.projectName - mark.length) + mark;
+  }
+  return free;
 }

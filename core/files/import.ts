@@ -1,6 +1,7 @@
 import type { EditContext } from '../edits/draft';
 import { assignOrders } from '../edits/order';
 import { completeFields, readFields, type FieldsReading } from '../formats/read-fields';
+import { remark, type Remarks } from '../importing/remarks';
 import type { Change } from '../model/changes';
 import type { Values } from '../model/groups';
 import { TABLES, type Fields, type Table } from '../model/records';
@@ -9,23 +10,14 @@ import { checkLimit, RefusedFile, refusedValue, type Place } from './causes';
 import { contentsOf, type Contents, type FileOrigin } from './contents';
 import { placeImported, readFileTask, type Creation, type FileDates } from './import-tasks';
 import { parseFile } from './json';
-
-/** How much had to be mended. */
-export interface Repairs {
-  /** References to a task, phase or resource that the file lacks. */
-  references: number;
-  /** Links that closed a cycle. */
-  cycles: number;
-  /** To-dos whose task the file lacks. */
-  todos: number;
-}
+import type { Steps } from './steps';
 
 export interface Imported {
   id: string;
   name: string;
   /** They create the project. */
   changes: Change[];
-  repairs: Repairs;
+  remarks: Remarks;
 }
 
 const RECORDS_PER_STEP = 200;
@@ -42,7 +34,7 @@ function separateOrders(list: readonly { fields: { order: number } }[]): void {
 
 /** Turns a file's records into new ones. */
 class Importer {
-  readonly repairs: Repairs = { references: 0, cycles: 0, todos: 0 };
+  private readonly remarks: Remarks = {};
   private readonly newIds = { phases: new Map(), resources: new Map(), tasks: new Map() } as {
     [T in Table]?: Map<string, string>;
   };
@@ -61,7 +53,7 @@ class Importer {
     checkLimit('records', this.total);
   }
 
-  *run(): Generator<number, Imported> {
+  *run(): Steps<Imported> {
     const project = (yield* this.create('project', (record) => record))[0]!;
     const specialDays = yield* this.create('specialDays', (record) => record);
     const ranges = specialDays.map(({ fields }) => fields);
@@ -80,15 +72,15 @@ class Importer {
 
     const all = [project, ...specialDays, ...phases, ...resources, ...tasks, ...todos, ...links, ...agreedPlans];
     const { changes, cycles } = placeImported(all, this.dates);
-    this.repairs.cycles = cycles;
-    return { id: project.recordId, name: project.fields.name, changes, repairs: this.repairs };
+    remark(this.remarks, 'cycles', cycles);
+    return { id: project.recordId, name: project.fields.name, changes, remarks: this.remarks };
   }
 
   /** `relink` gives a record with its references renewed, or nothing to leave it out. */
   private *create<T extends Table>(
     table: T,
     relink: (record: Values, place: Place) => Values | undefined,
-  ): Generator<number, Creation<T>[]> {
+  ): Steps<Creation<T>[]> {
     const records = this.contents[table];
     // A link may point at a task further down, so these get their ids first.
     const ids = this.newIds[table] && records.map((record, index) => this.renew(table, record, index + 1));
@@ -127,7 +119,7 @@ class Importer {
     const follow = (table: Table, field: string, id = task[field]) => {
       if (id === undefined || id === null || id === '') return null;
       const found = this.find(table, id, place, field);
-      if (!found) this.repairs.references++;
+      if (!found) remark(this.remarks, 'references');
       return found ?? null;
     };
     const { resourceIds = [] } = task;
@@ -143,14 +135,14 @@ class Importer {
   private relinkTodo(todo: Values, place: Place): Values | undefined {
     const taskId = this.find('tasks', todo.taskId, place, 'taskId');
     if (taskId) return { ...todo, taskId };
-    this.repairs.todos++;
+    remark(this.remarks, 'todos');
     return undefined;
   }
 
   private relinkWait(link: Values, place: Place): Values | undefined {
     const [fromId, toId] = ['fromId', 'toId'].map((field) => this.find('tasks', link[field], place, field));
     if (fromId && toId) return { ...link, fromId, toId };
-    this.repairs.references++;
+    remark(this.remarks, 'references');
     return undefined;
   }
 
@@ -179,9 +171,9 @@ class Importer {
 }
 
 /**
- * Reads a `.pj2` or legacy file into the changes that create its project, with new ids. It yields the share that is
- * done, so that the caller can let the screen draw. A file that is at fault throws a `RefusedFile`.
+ * Reads a `.pj2` or legacy file into the changes that create its project, with new ids.
+ * A file that is at fault throws a `RefusedFile`.
  */
-export function* importFile(bytes: Uint8Array, origin: FileOrigin, context: EditContext): Generator<number, Imported> {
+export function* importFile(bytes: Uint8Array, origin: FileOrigin, context: EditContext): Steps<Imported> {
   return yield* new Importer(contentsOf(parseFile(bytes), origin), context).run();
 }

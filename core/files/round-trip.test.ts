@@ -13,7 +13,6 @@ import { fileStem } from './file-name';
 
 const sample = (name) => new Uint8Array(readFileSync(new URL(`../../examples/${name}`, import.meta.url)));
 const jsonOf = (bytes) => JSON.parse(new TextDecoder().decode(bytes));
-const NO_REPAIRS = { references: 0, cycles: 0, todos: 0 };
 
 test('export then import keeps any plan, under new ids', () => {
   fc.assert(
@@ -31,7 +30,7 @@ test('export then import keeps any plan, under new ids', () => {
       }, start);
       const copy = imported(exportFile(plan));
       expect(withoutIds(copy.plan)).toEqual(withoutIds(plan));
-      expect(copy.repairs).toEqual(NO_REPAIRS);
+      expect(copy.remarks).toEqual({});
       expect(copy.changes.filter(({ table, recordId }) => plan.facts[table].has(recordId))).toEqual([]);
     }),
     { numRuns: 100 },
@@ -46,9 +45,9 @@ test('a plan that a merge took past the last year still imports', () => {
 });
 
 test('the stored sample of format 1 opens', () => {
-  const { plan, repairs } = imported(sample('kitchen.pj2'));
+  const { plan, remarks } = imported(sample('kitchen.pj2'));
   const { project, phases, resources, tasks } = withoutIds(plan);
-  expect(repairs).toEqual(NO_REPAIRS);
+  expect(remarks).toEqual({});
   expect(project).toMatchObject({ name: 'Kitchen refit', timeZone: 'Europe/Berlin', workDays: [1, 2, 3, 4, 5] });
   expect([...phases, ...resources].map(({ name }) => name)).toEqual(['Prepare', 'Install', 'Ana', 'Ben']);
   expect(tasks).toMatchObject([

@@ -23,7 +23,7 @@ const DAY = 86_400_000;
 function offsetsOf(timeZone) {
   const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
   const offsetAt = (time) => Date.parse(`${format.format(time)}Z`) - time;
-  const changes = [[0, offsetAt(Date.UTC(2020, 0))]];
+  const changes = [[Number.MIN_SAFE_INTEGER, offsetAt(Date.UTC(2020, 0))]];
   for (let day = Date.UTC(2020, 0); day < Date.UTC(2035, 0); day += DAY) {
     const offset = offsetAt(day + DAY);
     if (offset === changes.at(-1)[1]) continue;
@@ -52,6 +52,9 @@ export function runOnHermes(source, folder, zones) {
   const [bundle] = buildSync({
     stdin: { contents: source, resolveDir: folder },
     bundle: true,
+    // Metro takes the builds for React Native, which a browser's would replace.
+    platform: 'neutral',
+    mainFields: ['react-native', 'browser', 'module', 'main'],
     write: false,
     target: 'es2016',
     // Left as literals, the libraries' unused patterns are dropped rather than built at start-up.

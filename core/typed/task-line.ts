@@ -11,7 +11,7 @@ const OWN_DAY_LETTER: Partial<Record<Locale, string>> = { de: 't', fr: 'j' };
 
 const TRAILING_DURATION = /(?:,\s+|;\s*|(?<=\D),)(\d{1,9}(?:[.,]\d{1,6})?\s?[^\s\d,;]{1,9})$/;
 
-export function readDuration(text: string, locale: Locale): Duration | undefined {
+function readDuration(text: string, locale: Locale): Duration | undefined {
   const [, number = '', gap, word = ''] = /^([\d.,]+)(\s?)([^\d\s.?]+)[.?]?$/.exec(text) ?? [];
   const value = readNumber(number);
   const ownLetter = word === OWN_DAY_LETTER[locale] && !gap ? 'day' : undefined;

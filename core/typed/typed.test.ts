@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { at, days, planWith } from '../testing/plans';
+import { at, days } from '../testing/plans';
 import { dayIso } from '../time/iso';
 import { dayOf } from '../time/wall';
 import { readItemLines, readTaskLines } from './task-lines';
@@ -28,30 +28,10 @@ test.each([
   ['Peindre, 3j', [{ name: 'Peindre, 3j' }]],
   ['Streichen,3t', [{ name: 'Streichen', duration: days(3) }]],
   ['2027', [{ name: '2027' }]],
-  [
-    '1.1\tDig\t5 days?\nA-10\tFill\t3',
-    [
-      { name: 'Dig', duration: days(5) },
-      { name: 'Fill', notes: '3' },
-    ],
-  ],
-  ['Task\tDays\tStart\r\nDig\t3\t2027-04-05\r\n', [{ name: 'Dig', duration: days(3), start: at('2027-04-05 09:00') }]],
-  ['Dig\t5.4.2027\t07.04.2027', [{ name: 'Dig', start: at('2027-04-05 09:00'), end: at('2027-04-07 17:00') }]],
-  [
-    'Dig\t"Mind the\n""old"" pipe"\n"Big" door\t',
-    [{ name: 'Dig', notes: 'Mind the\n"old" pipe' }, { name: '"Big" door' }],
-  ],
-  ['No.\tPhase\tTask\tDays\n1\tShell\tDig\t3', [{ name: 'Dig', notes: 'Shell', duration: days(3) }]],
-  ['Phase\tTask\nShell\t\n\t2027', [{ name: 'Shell' }, { name: '2027' }]],
-  ['5/4/2027\tDig', [{ name: 'Dig', start: at('2027-04-05 09:00') }]],
-  ['5.4.27\tDig', [{ name: 'Dig', start: at('2027-04-05 09:00') }]],
-  ['1.2.9\tDig\n1.2.10\tFill\t5.4.27', [{ name: 'Dig' }, { name: 'Fill', start: at('2027-04-05 09:00') }]],
   ['1. floor', [{ name: '1. floor' }]],
   ['- One\r\n\r\n2) Two\n- [x] Three\n•\tFour\n', ['One', 'Two', 'Three', 'Four'].map((name) => ({ name }))],
-  ['7\tRoof\tAna\t2 weeks', [{ name: 'Roof', notes: 'Ana', duration: { value: 2, unit: 'week' } }]],
 ])('lines: %j', (text, expected) => {
-  const conventions = { locale: 'de', dateOrder: 'dmy', calendar: planWith().calendar };
-  expect(readTaskLines(text, conventions)).toEqual(expected);
+  expect(readTaskLines(text, 'de')).toEqual(expected);
 });
 
 test('dates are read in the region’s order, or as ISO', () => {

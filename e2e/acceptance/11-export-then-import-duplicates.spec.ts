@@ -4,6 +4,7 @@ import { importFile } from '../support/documents';
 /** A project as the server gives it, with each id replaced by its record's name. */
 function byNames({ project, ...lists }) {
   const records = [project, ...lists.phases, ...lists.resources, ...lists.tasks, ...lists.todos];
+  project.name = project.name.replace(' (imported)', '');
   const names = new Map(records.map(({ id, name, text }) => [id, name ?? text]));
   const plain = (key, value) => (key === 'updatedAt' || key === 'version' ? undefined : (names.get(value) ?? value));
   return { ids: [...names.keys()], records: JSON.parse(JSON.stringify(records, plain)) };
@@ -34,7 +35,7 @@ test('exporting and importing gives a duplicate with new ids and identical tasks
   expect(download.suggestedFilename()).toBe('a-b- c.pj2');
 
   await importFile(page, await download.path());
-  await expect(gantry.toast()).toContainText('Imported “a/b: c”');
+  await expect(gantry.toast()).toContainText('Imported “a/b: c (imported)”');
   await expect(page.getByTestId(/^project-row-/)).toHaveCount(2);
   await gantry.tap('Open');
   await expect(page).toHaveURL(/\/p\//);

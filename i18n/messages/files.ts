@@ -6,7 +6,12 @@ export const fileMessages = defineMessages({
     importing: 'Importing',
     imported: (name: string) => `Imported “${name}”`,
     open: 'Open',
+    importQuestion: 'Import this file as a new project?',
+    importIt: 'Import',
+    copyMark: 'imported',
+    unnamed: 'No name',
     export: 'Export',
+    saveAs: { xlsx: 'Save for Excel', csv: 'Save as CSV', xml: 'Save for MS Project' },
     notExported: 'The project could not be exported',
     notWritten: 'The file could not be written. Free some space on this device and try again.',
     unreadable: "This file can't be read",
@@ -17,7 +22,14 @@ export const fileMessages = defineMessages({
       notText: 'It is damaged, or is not text in UTF-8.',
       truncated: 'It ends too early. Download or export it again.',
       notJson: 'It is damaged: it is not valid JSON.',
-      foreign: 'It is neither a .pj2 project nor a project in the older format.',
+      foreign: 'Gantry reads .pj2 and older projects, CSV, Excel (.xlsx) and MS Project XML. This is none of them.',
+      notXml: 'It is damaged: it is not valid XML.',
+      entities: 'Its XML declares entities, which no plan needs.',
+      damaged: 'It is cut off or damaged: its packed content is not what it states.',
+      msProject:
+        'It is in one of MS Project’s own formats. In MS Project, choose File, Save As, and the type XML. Then import that file.',
+      oldExcel: 'It is an older Excel workbook, or has a password. Save it as .xlsx without one.',
+      noTasks: 'It holds no tasks.',
       newer: 'It was made by a newer version of Gantry. Update the app to import it.',
     },
     limits: {
@@ -26,6 +38,10 @@ export const fileMessages = defineMessages({
       todosPerTask: (n: number) => en(n, 'A file may hold up to # to-dos per task.'),
       records: (n: number) => en(n, 'A file may hold up to # records.'),
       depth: (n: number) => en(n, 'A file may be nested up to # levels deep.'),
+      otherMegabytes: (n: number) => en(n, 'A table or XML file may be up to # MB, unpacked.'),
+      resourcesPerTask: (n: number) => en(n, 'A task may have up to # resources.'),
+      columns: (n: number) => en(n, 'A table may have up to # columns.'),
+      values: (n: number) => en(n, 'A table or XML file may hold up to # values.'),
     },
     records: {
       project: 'Project',
@@ -41,29 +57,18 @@ export const fileMessages = defineMessages({
       notADate: 'Write it as a real date in the order year-month-day, such as 2020-12-31',
       repeatedId: 'An earlier record has the same id',
     },
-    repairs: {
-      references: (n: number) =>
-        en(
-          n,
-          'Removed # reference to a parent, phase or resource that the file lacks.',
-          'Removed # references to parents, phases or resources that the file lacks.',
-        ),
-      cycles: (n: number) =>
-        en(
-          n,
-          'Removed # link that made a task its own ancestor.',
-          'Removed # links that made tasks their own ancestors.',
-        ),
-      todos: (n: number) =>
-        en(n, 'Left out # to-do whose task the file lacks.', 'Left out # to-dos whose tasks the file lacks.'),
-    },
   },
   fr: {
     import: 'Importer un fichier',
     importing: 'Importation',
     imported: (name) => `« ${name} » importé`,
     open: 'Ouvrir',
+    importQuestion: 'Importer ce fichier comme nouveau projet ?',
+    importIt: 'Importer',
+    copyMark: 'importé',
+    unnamed: 'Sans nom',
     export: 'Exporter',
+    saveAs: { xlsx: 'Enregistrer pour Excel', csv: 'Enregistrer en CSV', xml: 'Enregistrer pour MS Project' },
     notExported: 'Le projet n’a pas pu être exporté',
     notWritten: 'Le fichier n’a pas pu être écrit. Libérez de l’espace sur l’appareil et réessayez.',
     unreadable: 'Ce fichier est illisible',
@@ -74,7 +79,15 @@ export const fileMessages = defineMessages({
       notText: 'Il est endommagé, ou ce n’est pas du texte en UTF-8.',
       truncated: 'Il est incomplet. Téléchargez-le ou exportez-le à nouveau.',
       notJson: 'Il est endommagé : ce n’est pas du JSON valide.',
-      foreign: 'Ce n’est ni un projet .pj2 ni un projet à l’ancien format.',
+      foreign:
+        'Gantry lit les projets .pj2 et à l’ancien format, le CSV, Excel (.xlsx) et le XML de MS Project. Ce fichier n’en fait pas partie.',
+      notXml: 'Il est endommagé : ce n’est pas du XML valide.',
+      entities: 'Son XML déclare des entités, dont aucun planning n’a besoin.',
+      damaged: 'Il est tronqué ou endommagé : son contenu compressé n’est pas celui annoncé.',
+      msProject:
+        'Il est dans un format propre à MS Project. Dans MS Project, choisissez Fichier, Enregistrer sous, puis le type XML, et importez ce fichier.',
+      oldExcel: 'C’est un ancien classeur Excel, ou il a un mot de passe. Enregistrez-le en .xlsx sans mot de passe.',
+      noTasks: 'Il ne contient aucune tâche.',
       newer: 'Il provient d’une version plus récente de Gantry. Mettez l’app à jour pour l’importer.',
     },
     limits: {
@@ -83,6 +96,10 @@ export const fileMessages = defineMessages({
       todosPerTask: (n) => fr(n, 'Un fichier peut contenir jusqu’à # éléments à faire par tâche.'),
       records: (n) => fr(n, 'Un fichier peut contenir jusqu’à # enregistrements.'),
       depth: (n) => fr(n, 'Un fichier peut avoir jusqu’à # niveaux d’imbrication.'),
+      otherMegabytes: (n) => fr(n, 'Un tableau ou un fichier XML peut peser jusqu’à # Mo, décompressé.'),
+      resourcesPerTask: (n) => fr(n, 'Une tâche peut avoir jusqu’à # ressources.'),
+      columns: (n) => fr(n, 'Un tableau peut avoir jusqu’à # colonnes.'),
+      values: (n) => fr(n, 'Un tableau ou un fichier XML peut contenir jusqu’à # valeurs.'),
     },
     records: {
       project: 'Projet',
@@ -98,24 +115,18 @@ export const fileMessages = defineMessages({
       notADate: 'Écrivez une date réelle dans l’ordre année-mois-jour, comme 2020-12-31',
       repeatedId: 'Un enregistrement précédent a le même identifiant',
     },
-    repairs: {
-      references: (n) =>
-        fr(
-          n,
-          '# référence à un parent, une phase ou une ressource absents du fichier a été retirée.',
-          '# références à des parents, phases ou ressources absents du fichier ont été retirées.',
-        ),
-      cycles: (n) => fr(n, '# lien circulaire a été retiré.', '# liens circulaires ont été retirés.'),
-      todos: (n) =>
-        fr(n, '# élément à faire sans tâche a été ignoré.', '# éléments à faire sans tâche ont été ignorés.'),
-    },
   },
   de: {
     import: 'Datei importieren',
     importing: 'Import läuft',
     imported: (name) => `„${name}“ importiert`,
     open: 'Öffnen',
+    importQuestion: 'Diese Datei als neues Projekt importieren?',
+    importIt: 'Importieren',
+    copyMark: 'importiert',
+    unnamed: 'Ohne Namen',
     export: 'Exportieren',
+    saveAs: { xlsx: 'Für Excel speichern', csv: 'Als CSV speichern', xml: 'Für MS Project speichern' },
     notExported: 'Das Projekt konnte nicht exportiert werden',
     notWritten:
       'Die Datei konnte nicht geschrieben werden. Schaffen Sie Platz auf dem Gerät und versuchen Sie es erneut.',
@@ -127,7 +138,15 @@ export const fileMessages = defineMessages({
       notText: 'Sie ist beschädigt oder kein Text in UTF-8.',
       truncated: 'Sie ist unvollständig. Laden oder exportieren Sie sie erneut.',
       notJson: 'Sie ist beschädigt: Sie enthält kein gültiges JSON.',
-      foreign: 'Sie ist weder ein .pj2-Projekt noch ein Projekt im älteren Format.',
+      foreign:
+        'Gantry liest .pj2 und ältere Projekte, CSV, Excel (.xlsx) und MS-Project-XML. Diese Datei ist nichts davon.',
+      notXml: 'Sie ist beschädigt: Sie ist kein gültiges XML.',
+      entities: 'Ihr XML deklariert Entitäten, die kein Plan braucht.',
+      damaged: 'Sie ist abgeschnitten oder beschädigt: Ihr gepackter Inhalt entspricht nicht den Angaben.',
+      msProject:
+        'Sie hat ein eigenes Format von MS Project. Wählen Sie dort Datei, Speichern unter und den Typ XML. Importieren Sie dann diese Datei.',
+      oldExcel: 'Sie ist eine ältere Excel-Mappe oder hat ein Kennwort. Speichern Sie sie ohne Kennwort als .xlsx.',
+      noTasks: 'Sie enthält keine Aufgaben.',
       newer: 'Sie stammt aus einer neueren Version von Gantry. Aktualisieren Sie die App, um sie zu importieren.',
     },
     limits: {
@@ -136,6 +155,10 @@ export const fileMessages = defineMessages({
       todosPerTask: (n) => de(n, 'Eine Datei darf bis zu # To-dos je Aufgabe enthalten.'),
       records: (n) => de(n, 'Eine Datei darf bis zu # Datensätze enthalten.'),
       depth: (n) => de(n, 'Eine Datei darf bis zu # Ebenen tief verschachtelt sein.'),
+      otherMegabytes: (n) => de(n, 'Eine Tabelle oder XML-Datei darf entpackt bis zu # MB groß sein.'),
+      resourcesPerTask: (n) => de(n, 'Eine Aufgabe darf bis zu # Ressourcen haben.'),
+      columns: (n) => de(n, 'Eine Tabelle darf bis zu # Spalten haben.'),
+      values: (n) => de(n, 'Eine Tabelle oder XML-Datei darf bis zu # Werte enthalten.'),
     },
     records: {
       project: 'Projekt',
@@ -151,23 +174,18 @@ export const fileMessages = defineMessages({
       notADate: 'Schreiben Sie ein gültiges Datum als Jahr-Monat-Tag, etwa 2020-12-31',
       repeatedId: 'Ein früherer Datensatz hat dieselbe ID',
     },
-    repairs: {
-      references: (n) =>
-        de(
-          n,
-          '# Verweis auf eine fehlende Aufgabe, Phase oder Ressource wurde entfernt.',
-          '# Verweise auf fehlende Aufgaben, Phasen oder Ressourcen wurden entfernt.',
-        ),
-      cycles: (n) => de(n, '# kreisförmige Verknüpfung wurde gelöst.', '# kreisförmige Verknüpfungen wurden gelöst.'),
-      todos: (n) => de(n, '# To-do ohne Aufgabe wurde ausgelassen.', '# To-dos ohne Aufgabe wurden ausgelassen.'),
-    },
   },
   es: {
     import: 'Importar archivo',
     importing: 'Importando',
     imported: (name) => `«${name}» importado`,
     open: 'Abrir',
+    importQuestion: '¿Importar este archivo como proyecto nuevo?',
+    importIt: 'Importar',
+    copyMark: 'importado',
+    unnamed: 'Sin nombre',
     export: 'Exportar',
+    saveAs: { xlsx: 'Guardar para Excel', csv: 'Guardar como CSV', xml: 'Guardar para MS Project' },
     notExported: 'No se pudo exportar el proyecto',
     notWritten: 'No se pudo escribir el archivo. Libera espacio en el dispositivo y vuelve a intentarlo.',
     unreadable: 'No se puede leer este archivo',
@@ -178,7 +196,15 @@ export const fileMessages = defineMessages({
       notText: 'Está dañado o no es texto en UTF-8.',
       truncated: 'Está incompleto. Descárgalo o expórtalo de nuevo.',
       notJson: 'Está dañado: no es JSON válido.',
-      foreign: 'No es un proyecto .pj2 ni un proyecto en el formato anterior.',
+      foreign:
+        'Gantry lee proyectos .pj2 y anteriores, CSV, Excel (.xlsx) y XML de MS Project. Este archivo no es ninguno de ellos.',
+      notXml: 'Está dañado: no es XML válido.',
+      entities: 'Su XML declara entidades, que ningún plan necesita.',
+      damaged: 'Está cortado o dañado: su contenido comprimido no es el que declara.',
+      msProject:
+        'Está en un formato propio de MS Project. En MS Project, elige Archivo, Guardar como y el tipo XML. Luego importa ese archivo.',
+      oldExcel: 'Es un libro de Excel antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña.',
+      noTasks: 'No contiene ninguna tarea.',
       newer: 'Se creó con una versión más reciente de Gantry. Actualiza la app para importarlo.',
     },
     limits: {
@@ -187,6 +213,10 @@ export const fileMessages = defineMessages({
       todosPerTask: (n) => es(n, 'Un archivo puede contener hasta # pendientes por tarea.'),
       records: (n) => es(n, 'Un archivo puede contener hasta # registros.'),
       depth: (n) => es(n, 'Un archivo puede tener hasta # niveles de anidación.'),
+      otherMegabytes: (n) => es(n, 'Una tabla o un archivo XML puede ocupar hasta # MB, descomprimido.'),
+      resourcesPerTask: (n) => es(n, 'Una tarea puede tener hasta # recursos.'),
+      columns: (n) => es(n, 'Una tabla puede tener hasta # columnas.'),
+      values: (n) => es(n, 'Una tabla o un archivo XML puede contener hasta # valores.'),
     },
     records: {
       project: 'Proyecto',
@@ -201,16 +231,6 @@ export const fileMessages = defineMessages({
     problems: {
       notADate: 'Escribe una fecha real en el orden año-mes-día, como 2020-12-31',
       repeatedId: 'Un registro anterior tiene el mismo identificador',
-    },
-    repairs: {
-      references: (n) =>
-        es(
-          n,
-          'Se quitó # referencia a una tarea, fase o recurso que falta en el archivo.',
-          'Se quitaron # referencias a tareas, fases o recursos que faltan en el archivo.',
-        ),
-      cycles: (n) => es(n, 'Se quitó # vínculo circular.', 'Se quitaron # vínculos circulares.'),
-      todos: (n) => es(n, 'Se omitió # pendiente sin tarea.', 'Se omitieron # pendientes sin tarea.'),
     },
   },
 });

@@ -18,16 +18,26 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // Under Jest there is no manifest to read the app's scheme from.
 jest.mock('expo-linking', () => ({ createURL: (path) => `${require('@/app.json').expo.scheme}://${path}` }));
-// These two bring stand-ins of their own, which give nothing useful.
+// These three bring stand-ins of their own, which give nothing useful.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
   getRandomValues: require('node:crypto').randomFillSync,
   digestStringAsync: async (_algorithm, text) => require('node:crypto').hash('sha256', text, 'base64'),
 }));
+jest.mock('expo-clipboard', () => require('../support/native-modules').native.clipboard);
 jest.mock('expo-localization', () => {
   const { getLocales, getCalendars } = require('../support/native-modules').native.localization;
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
+});
+
+// Where it finds Node's Buffer, this library takes Expo's TextDecoder for a complete one. Phones have no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
 });
 
 // FlashList's own jestSetup.js names an export that 2.0.2 does not have.

@@ -17,7 +17,7 @@ export {
 } from './controls';
 export { takeLogged } from './console';
 export { boxOf, PHONE, styleOf, TABLET } from './layout';
-export { keychainItems, native, nativeError, readFile, willPick } from './native-modules';
+export { cacheFile, keychainItems, native, nativeError, readFile, willPick } from './native-modules';
 export { network, SERVER, SERVER_FOR_APP } from './network';
 export { countRenders, countViews } from './renders';
 export { comeToFront, goOffline, goOnline, goToBackground, isAndroid, pressBack, resize } from './system';

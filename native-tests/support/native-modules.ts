@@ -20,6 +20,7 @@ Object.assign(globalThis.expo.modules, modules);
 
 /** Each native function is a `jest.fn`: read its calls, or give it another answer. */
 export const native = {
+  clipboard: { setStringAsync: jest.fn() },
   picker: modules.ExpoDocumentPicker,
   localization: { getLocales: jest.fn(), getCalendars: jest.fn() },
   mail: modules.ExpoMailComposer,
@@ -34,7 +35,7 @@ export const keychainItems = new Map();
 /** As Expo rejects: PrintIncompleteException has the code ERR_PRINT_INCOMPLETE. */
 export const nativeError = (code) => Object.assign(new Error(code), { code });
 
-function cacheFile(name, content) {
+export function cacheFile(name, content) {
   const file = new File(Paths.cache, name);
   file.create();
   file.write(content);
@@ -53,9 +54,10 @@ export function willPick(name, content) {
 
 /** A phone in British English and Berlin, with a mail account and a printer. Its user cancels the picker. */
 export function resetNativeModules() {
-  const { picker, localization, mail, print, keychain, sharing } = native;
+  const { clipboard, picker, localization, mail, print, keychain, sharing } = native;
   for (const call of Object.values(native).flatMap(Object.values)) call.mockReset?.();
   keychainItems.clear();
+  clipboard.setStringAsync.mockResolvedValue(true);
   picker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   localization.getLocales.mockReturnValue([{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }]);
   localization.getCalendars.mockReturnValue([{ timeZone: 'Europe/Berlin', uses24hourClock: true, firstWeekday: 2 }]);

@@ -77,3 +77,4 @@ export { default as playlistAddCheck } from '@material-symbols/svg-300/rounded/p
 export { default as keyboardTab } from '@material-symbols/svg-300/rounded/keyboard_tab.svg';
 export { default as groupAdd } from '@material-symbols/svg-300/rounded/group_add.svg';
 export { default as groupRemove } from '@material-symbols/svg-300/rounded/group_remove.svg';
+export { default as table } from '@material-symbols/svg-300/rounded/table.svg';

@@ -15,6 +15,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
 import { DeletedProjectsButton } from '@/components/shared/deleted/DeletedProjects';
 import { ImportButton } from '@/components/shared/files/ImportButton';
+import { useOpenedFiles } from '@/components/shared/files/useImport';
 import { ProjectContext } from '@/components/shared/state/project';
 import { startingZone } from '@/components/shared/project-form/zones';
 import { openProject } from '@/components/shared/state/navigation';
@@ -62,6 +63,7 @@ const renderRow = ({ item }: { item: ProjectStore }) => (
 );
 
 export function ProjectList() {
+  useOpenedFiles();
   const t = useMessages(projectMessages);
   const common = useMessages(commonMessages);
   const shell = useMessages(shellMessages);

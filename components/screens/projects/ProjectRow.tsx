@@ -16,7 +16,7 @@ import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { ExportItem } from '@/components/shared/files/ExportItem';
+import { ExportItems } from '@/components/shared/files/ExportItems';
 import { usePresent, useProject, useProjectState } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { openProject, openSettings } from '@/components/shared/state/navigation';
@@ -40,7 +40,7 @@ function ProjectMenu({ anchor }: { anchor: Anchor }) {
   return (
     <Menu anchor={anchor} label={t.actionsFor(name)}>
       <MenuItem icon="settings" label={shell.settings} onPress={() => openSettings(project.id)} />
-      <ExportItem />
+      <ExportItems />
       <MenuItem icon="trash" label={common.delete} danger onPress={confirmDelete} />
     </Menu>
   );

@@ -9,7 +9,6 @@ import { derivePlan } from '@/core/plan/derive';
 import type { Plan } from '@/core/plan/plan';
 import { liveFilter, UNASSIGNED } from '@/core/queries/filter';
 import type { Filter } from '@/core/queries/prefs';
-import { dayOf, lastDayOf } from '@/core/time/wall';
 import { readTaskLines } from '@/core/typed/task-lines';
 import { useFormats, useMessages, type Formats } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -26,6 +25,7 @@ import { Row } from '@/ui/Layout';
 import { UNLESS_COVERED } from '@/ui/Overlay';
 import type { TaskForm } from '@/components/shared/editor/form';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
+import { usePastedTable } from '@/components/shared/files/usePastedTable';
 import { usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { tasksShownNow } from '@/components/shared/state/useShownTasks';
@@ -57,14 +57,10 @@ const addedAlone = ({ facts }: Plan, changes: readonly Change[]): Plan =>
   planAfter(derivePlan({ ...facts, tasks: NO_FACTS.tasks, todos: NO_FACTS.todos }), changes);
 
 /** A line as it would be typed into the editor. */
-function asForm({ name, notes, milestone, start, end, duration }: TaskPatch, formats: Formats): TaskForm {
-  const span = start !== undefined && end !== undefined ? { start, end } : undefined;
+function asForm({ name, milestone, duration }: TaskPatch, formats: Formats): TaskForm {
   return {
     name,
-    notes,
     milestone,
-    start: start === undefined ? undefined : { day: dayOf(start), time: formats.time(start) },
-    end: span && { day: lastDayOf(span), time: formats.endTime(span) },
     duration: duration && { text: formats.typedNumber(duration.value), unit: duration.unit },
   };
 }
@@ -82,18 +78,16 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const [text, setText] = useDraft();
   const [error, setError] = useState<string>();
   const [startsFocused] = useState(project.plan.tasks.length === 0);
-  const lines = readTaskLines(text, {
-    locale: formats.locale,
-    dateOrder: formats.dateOrder(),
-    calendar: project.plan.calendar,
-  });
+  const table = usePastedTable(text);
+  const lines = table ? [] : readTaskLines(text, formats.locale);
   const [first] = lines;
   useShortcut('n', () => input.current?.focus(), UNLESS_COVERED);
 
   function add() {
-    if (!first) return;
     const { plan, prefs } = project.state.getState();
     const placed = placedByFilter(plan, prefs.filter);
+    table?.preview(placed, finish);
+    if (!first) return;
     const outcome = addTasks(
       plan,
       lines.map((line) => ({ ...line, ...placed })),
@@ -110,12 +104,17 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
     const quiet = lines.length === 1 && !hidden;
     apply(outcome, label, { quiet, detail: hidden ? t.addedHidden : undefined });
     if (quiet) announce(label);
+    finish(lastId);
+  }
+
+  function finish(lastId: string) {
     haptics.complete();
     setText('');
     onAdded(lastId);
   }
 
   function openEditor() {
+    if (table) return add();
     const { plan, prefs } = project.state.getState();
     const typed = first && lines.length === 1 ? asForm(first, formats) : undefined;
     const added = (id: string) => {
@@ -125,8 +124,9 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
     present(<TaskEditor initial={{ ...typed, ...placedByFilter(plan, prefs.filter) }} onAdded={added} />);
   }
 
-  const understood =
-    lines.length > 1
+  const understood = table
+    ? table.label
+    : lines.length > 1
       ? fields.tasks(lines.length)
       : first?.milestone
         ? fields.milestone
@@ -157,7 +157,9 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
             setError(undefined);
           }}
           style={styles.input}
-          trailing={first && <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />}
+          trailing={
+            (first ?? table) && <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />
+          }
         />
         <IconButton variant="solid" icon="add" label={t.addTask} onPress={openEditor} />
       </Row>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { ExportItem } from '@/components/shared/files/ExportItem';
+import { ExportItems } from '@/components/shared/files/ExportItems';
 import { withProgress, type RunSteps } from '@/components/shared/files/progress';
 import { useCauseText } from '@/components/shared/files/useCauseText';
 import { ProjectContext } from '@/components/shared/state/project';
@@ -44,7 +44,7 @@ function LostProject({ project }: { project: ProjectStore }) {
   const menuAt = (anchor: Anchor) => (
     <ProjectContext value={project}>
       <Menu anchor={anchor} label={label}>
-        <ExportItem />
+        <ExportItems />
       </Menu>
     </ProjectContext>
   );

@@ -5,6 +5,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Menu, MenuGroup, MenuItem, type Anchor } from '@/ui/Menu';
+import { CopyItem } from '@/components/shared/files/CopyItem';
 import { usePlan } from '@/components/shared/state/project';
 import { useShownTasks } from '@/components/shared/state/useShownTasks';
 import { deselect, selectMore, useSelection } from './selection';
@@ -33,6 +34,7 @@ export function SelectMenu({ anchor, grouped }: { anchor: Anchor; grouped: boole
       <MenuItem label={t.range} {...adding(rows.slice(marks.indexOf(true), marks.lastIndexOf(true) + 1))} />
       <MenuItem label={t.descendants} {...adding([...withDescendants(plan, ids)])} />
       <MenuItem label={t.none} disabled={ids.size === 0} onPress={() => deselect(ids)} />
+      <CopyItem ids={ids} />
       <MenuGroup title={t.byStatus}>
         {groups.map(({ status, tasks }) => (
           <MenuItem

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import type { Steps } from '@/core/files/steps';
 import { useFormats } from '@/i18n';
 import { present, useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Backdrop } from '@/ui/Overlay/Backdrop';
@@ -41,11 +42,15 @@ function ProgressCard({ title, percent }: { title: string; percent: Percent }) {
 }
 
 /** Runs steps that yield the share that is done, and lets the screen draw between them. */
-export type RunSteps = <Result>(steps: Generator<number, Result>) => Promise<Result>;
+export type RunSteps = <Result>(steps: Steps<Result>) => Promise<Result>;
 
-/** Shows a job's progress if it takes a while. */
-export async function withProgress<Result>(title: string, job: (run: RunSteps) => Promise<Result>): Promise<Result> {
-  const percent: Percent = createStore<number | null>(() => 0);
+/** Shows a job's progress if it takes a while. One that has no steps stays at `from` percent. */
+export async function withProgress<Result>(
+  title: string,
+  job: (run: RunSteps) => Promise<Result>,
+  from = 0,
+): Promise<Result> {
+  const percent: Percent = createStore<number | null>(() => from);
   const timer = setTimeout(() => present(<ProgressCard title={title} percent={percent} />), SHOW_AFTER_MS);
   const run: RunSteps = async (steps) => {
     for (let sliceEnd = performance.now() + SLICE_MS; ;) {

@@ -1,0 +1,68 @@
+import escapeHtml from 'escape-html';
+import { SaxesParser } from 'saxes';
+import { checkLimit, RefusedFile } from './causes';
+import type { Steps } from './steps';
+
+export interface XmlElement {
+  /** Without its namespace prefix. */
+  name: string;
+  attributes: Record<string, string | undefined>;
+  text: string;
+  children: XmlElement[];
+}
+
+const CHUNK = 2 ** 16;
+
+/** The root of a document, with those elements below it that are named. The others cost no memory. */
+export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlElement> {
+  const parser = new SaxesParser({ position: false, xmlns: false });
+  const open: (XmlElement | undefined)[] = [];
+  let root: XmlElement | undefined;
+  let kept = 0;
+  let ended = false;
+  const addText = (more: string) => {
+    const element = open[open.length - 1];
+    if (element?.children.length === 0) element.text += more;
+  };
+  parser.on('text', addText);
+  parser.on('cdata', addText);
+  parser.on('closetag', () => void open.pop());
+  parser.on('opentag', (tag) => {
+    const name = tag.name.slice(tag.name.indexOf(':') + 1);
+    const parent = open[open.length - 1];
+    const isWanted = !root || (parent && wanted.has(name));
+    const element = isWanted ? { name, attributes: tag.attributes, text: '', children: [] } : undefined;
+    checkLimit('depth', open.push(element));
+    if (!element) return;
+    checkLimit('values', ++kept);
+    parent?.children.push(element);
+    root ??= element;
+  });
+  parser.on('doctype', (declaration) => {
+    if (declaration.includes('<!ENTITY')) throw new RefusedFile({ kind: 'entities' });
+  });
+  parser.on('error', () => {
+    throw new RefusedFile({ kind: ended ? 'truncated' : 'notXml' });
+  });
+  const source = text.trimStart();
+  for (let at = 0; at < source.length; at += CHUNK) {
+    yield at / source.length;
+    parser.write(source.slice(at, at + CHUNK));
+  }
+  ended = true;
+  parser.close();
+  return root!;
+}
+
+export const childOf = (element: XmlElement | undefined, name: string): XmlElement | undefined =>
+  element?.children.find((child) => child.name === name);
+
+export const childrenOf = (element: XmlElement | undefined, name: string): XmlElement[] =>
+  element?.children.filter((child) => child.name === name) ?? [];
+
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+
+/** The characters that XML cannot hold in any spelling. */
+export const NOT_IN_XML = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
+
+export const xmlText = (text: string): string => escapeHtml(text.replace(NOT_IN_XML, ' ')).replace(/\r/g, '&#13;');

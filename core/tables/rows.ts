@@ -1,0 +1,23 @@
+import { checkLimit, FILE_LIMITS } from '../files/causes';
+
+/** A row that holds something, with the number that a spreadsheet shows beside it. */
+export interface Row {
+  number: number;
+  cells: string[];
+}
+
+/** Room for a title, and for the headings of an outline. */
+export const MOST_ROWS = 2 * FILE_LIMITS.tasks;
+
+export const isBlank = (cell: string | undefined): boolean => !cell || !/\S/.test(cell);
+
+/** Adds a row without its empty last cells, unless it has no others. */
+export function addRow(rows: Row[], number: number, cells: readonly string[]): void {
+  let width = cells.length;
+  while (width > 0 && isBlank(cells[width - 1])) width--;
+  if (width === 0) return;
+  checkLimit('columns', width);
+  if (rows.push({ number, cells: Array.from(cells.slice(0, width), (cell = '') => cell) }) > MOST_ROWS) {
+    checkLimit('tasks', rows.length);
+  }
+}
