@@ -8,7 +8,7 @@ import { useChosenLocale } from '@/components/shared/state/session';
 import { LanguageProvider } from '@/i18n';
 import { resolveLanguage } from '@/i18n/language';
 import { describePage } from '@/platform/page';
-import { useDeviceLanguageTags } from '@/platform/region';
+import { useDeviceLanguageTags, useTwelveHourClock } from '@/platform/region';
 import { usePreferences } from '@/store/preferences';
 import { TapShield } from '@/ui/Overlay/TapShield';
 import { DARK, LIGHT, ThemeProvider } from '@/ui/theme';
@@ -19,7 +19,8 @@ export function Providers({ children }: { children: ReactNode }) {
   const system = useColorScheme();
   const theme = (appearance ?? system) === 'dark' ? DARK : LIGHT;
   const tags = useDeviceLanguageTags();
-  const language = useMemo(() => resolveLanguage(locale, tags), [locale, tags]);
+  const twelveHours = useTwelveHourClock();
+  const language = useMemo(() => ({ ...resolveLanguage(locale, tags), twelveHours }), [locale, tags, twelveHours]);
   useEffect(
     () => describePage({ language: language.locale, dark: theme.dark, background: theme.accent[2] }),
     [language, theme],

@@ -115,7 +115,7 @@ test('scales, Fit, Today, labels, sorting and the editor @both', async ({ page, 
   await expect(page.getByTestId('gantt-today')).toBeInViewport();
 
   for (const label of ['% complete', 'Resource', 'Dates']) await gantry.display(label);
-  await expect(chart.bar('Walls')).toHaveText('Walls · 40% · Ana · 1 Mar – 3 Mar');
+  await expect(chart.bar('Walls')).toHaveText('Walls · 40% · Ana · 1–3 Mar');
   await gantry.tap('Display');
   await gantry.tap('Name', 'menuitemradio');
   await expect.poll(chart.ids).toEqual(['Call', 'Roof', 'Walls']);

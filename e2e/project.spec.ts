@@ -34,7 +34,7 @@ test('settings refuse a bad calendar, recalculate tasks, and manage phases and r
   await gantry.tap('Close');
   await gantry.tap('Keep editing');
   await gantry.tap('Save');
-  await expect(gantry.row('Walls')).toContainText(/2 Mar – 4 Mar.*2 days/);
+  await expect(gantry.row('Walls')).toContainText(/2–4 Mar.*2 days/);
   await expect(page.getByText('Times in Asia/Tokyo')).toBeVisible();
   await gantry.tap('Filter');
   await expect(page.getByRole('group', { name: 'Phase' }).getByRole('checkbox')).toHaveText([

@@ -22,7 +22,7 @@ test('quick add takes typed names and a pasted list, and everything survives a r
 
   await page.reload();
   await expect.poll(() => names(page)).toEqual(['Survey', 'Walls', 'Roof', 'Doors', 'Windows']);
-  await expect(page.getByRole('button', { name: /^Walls/ })).toContainText('2 Mar – 5 Mar · 4 days');
+  await expect(page.getByRole('button', { name: /^Walls/ })).toContainText('2–5 Mar · 4 days');
   await expect(page.getByRole('button', { name: /^Roof/ })).toContainText(/8 Mar · 1 day.*Plan/);
 });
 

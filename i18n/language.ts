@@ -6,6 +6,8 @@ export interface Language {
   tag: string;
   /** Sunday or Monday. */
   firstWeekday: 0 | 1;
+  /** The device shows 2:00 PM rather than 14:00. */
+  twelveHours?: boolean;
 }
 
 export const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', fr: 'Français', de: 'Deutsch', es: 'Español' };

@@ -4,6 +4,9 @@ import type * as Native from './text-input';
 
 export const NO_OUTLINE: typeof Native.NO_OUTLINE = { outlineStyle: 'none' } as unknown as TextStyle;
 
+/** Safari ends a composition before the Enter that confirms it, which then only has this code to tell it by. */
+const COMPOSING_KEY = 229;
+
 export const useGrowingInput: typeof Native.useGrowingInput = (ref, props) => {
   const { multiline, value, submitBehavior, onSubmitEditing } = props;
   const own = useRef<TextInput>(null);
@@ -18,7 +21,7 @@ export const useGrowingInput: typeof Native.useGrowingInput = (ref, props) => {
 
   const submitOnEnter: TextInputProps['onKeyPress'] = (event) => {
     const key = event.nativeEvent as unknown as KeyboardEvent;
-    if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+    if (key.key !== 'Enter' || key.shiftKey || key.isComposing || key.keyCode === COMPOSING_KEY) return;
     event.preventDefault();
     onSubmitEditing?.(event as never);
   };

@@ -1,46 +1,72 @@
 import type { Plan, Task } from '../plan/plan';
-import type { Wall } from '../time/wall';
-import type { Filter, ViewPrefs } from './prefs';
-import { foldText, mentions } from './search';
+import { isCritical } from '../plan/slack';
+import type { Calendar } from '../time/calendar';
+import { dayOf, lastDayOf, weekdayOf, type Day, type Wall } from '../time/wall';
+import { slipOf } from './agreed';
+import { DATE_CHOICES, SWITCHES, type Filter, type ViewPrefs } from './prefs';
+import { mentions, searchWords } from './search';
 
 /** Stands for "no phase" or "no resource" in a filter. No record has this id. */
 export const UNASSIGNED = '';
 
 export const isOverdue = (task: Task, now: Wall): boolean => task.status !== 'complete' && task.end < now;
 
-/** The filter less the phases and resources that were deleted, which could otherwise hide everything unseen. */
-export function liveFilter(plan: Pick<Plan, 'phases' | 'resources'>, filter: Filter): Filter {
+const overlaps = (task: Task, first: Day, days: number) => dayOf(task.start) < first + days && lastDayOf(task) >= first;
+
+/** A week starts on Monday, or on Sunday where that is the project's first working day after the weekend. */
+function weekStart({ workDays }: Calendar, day: Day): Day {
+  const firstWeekday = workDays.includes(0) && !workDays.includes(6) ? 0 : 1;
+  return day - ((weekdayOf(day) - firstWeekday + 7) % 7);
+}
+
+function dateTest({ calendar }: Plan, filter: Filter, now: Wall): ((task: Task) => boolean) | undefined {
+  if (!hasDates(filter)) return undefined;
+  const today = dayOf(now);
+  const week = weekStart(calendar, today);
+  return (task) =>
+    (filter.overdue && isOverdue(task, now)) ||
+    (filter.thisWeek && overlaps(task, week, 7)) ||
+    (filter.nextTwoWeeks && overlaps(task, today, 14));
+}
+
+/** Whether what passes the filter depends on the time. */
+export const hasDates = (filter: Filter): boolean => DATE_CHOICES.some((choice) => filter[choice]);
+
+/** The filter less whatever it names that has been deleted, which could otherwise hide everything unseen. */
+export function liveFilter(plan: Pick<Plan, 'phases' | 'resources' | 'agreedPlan'>, filter: Filter): Filter {
   const among = (records: readonly { id: string }[]) => (id: string) =>
     id === UNASSIGNED || records.some((record) => record.id === id);
   return {
     ...filter,
+    slipped: filter.slipped && plan.agreedPlan !== undefined,
     phaseIds: filter.phaseIds.filter(among(plan.phases)),
     resourceIds: filter.resourceIds.filter(among(plan.resources)),
   };
 }
 
 /** How many choices the filter holds. */
-export const filterSize = ({ flagged, milestone, overdue, statuses, phaseIds, resourceIds }: Filter): number =>
-  Number(flagged !== null) +
-  Number(milestone !== null) +
-  Number(overdue) +
-  statuses.length +
-  phaseIds.length +
-  resourceIds.length;
+export const filterSize = (filter: Filter): number =>
+  Number(filter.flagged !== null) +
+  Number(filter.milestone !== null) +
+  SWITCHES.filter((choice) => filter[choice]).length +
+  filter.statuses.length +
+  filter.phaseIds.length +
+  filter.resourceIds.length;
 
 export type TaskQuery = Pick<ViewPrefs, 'filter' | 'showCompleted' | 'searchText'>;
 
+/** Filtering for completed tasks overrides hiding them. */
+export const hidesCompleted = ({ showCompleted, filter }: Omit<TaskQuery, 'searchText'>): boolean =>
+  !showCompleted && !filter.statuses.includes('complete');
+
 /** The tasks that pass, in manual order: any choice within a facet, every facet, and the search. */
-export function filterTasks(
-  plan: Pick<Plan, 'tasks' | 'phases' | 'resources'>,
-  query: TaskQuery,
-  now: Wall,
-): readonly Task[] {
+export function filterTasks(plan: Plan, query: TaskQuery, now: Wall): readonly Task[] {
   const filter = liveFilter(plan, query.filter);
-  const { flagged, milestone, overdue, statuses, phaseIds, resourceIds } = filter;
-  const needle = foldText(query.searchText);
-  const hideCompleted = !query.showCompleted && !statuses.includes('complete');
-  if (!needle && !hideCompleted && filterSize(filter) === 0) return plan.tasks;
+  const { flagged, milestone, critical, slipped, statuses, phaseIds, resourceIds } = filter;
+  const words = searchWords(query.searchText);
+  const hideCompleted = hidesCompleted(query);
+  if (!words.length && !hideCompleted && filterSize(filter) === 0) return plan.tasks;
+  const fitsDates = dateTest(plan, filter, now);
   const hasResource = (task: Task) =>
     task.resourceIds.length
       ? task.resourceIds.some((id) => resourceIds.includes(id))
@@ -50,10 +76,12 @@ export function filterTasks(
       !(hideCompleted && task.status === 'complete') &&
       (flagged === null || task.flagged === flagged) &&
       (milestone === null || task.milestone === milestone) &&
-      (!overdue || isOverdue(task, now)) &&
+      (!fitsDates || fitsDates(task)) &&
+      (!critical || isCritical(plan, task)) &&
+      (!slipped || slipOf(plan, task) > 0) &&
       (!statuses.length || statuses.includes(task.status)) &&
       (!phaseIds.length || phaseIds.includes(task.phaseId ?? UNASSIGNED)) &&
       (!resourceIds.length || hasResource(task)) &&
-      (!needle || mentions(task, needle)),
+      (!words.length || mentions(task, words)),
   );
 }

@@ -8,6 +8,10 @@ export const GANTT_LABELS = ['name', 'percent', 'resource', 'dates'] as const;
 export const CALENDAR_LAYOUTS = ['time', 'gantt'] as const;
 export const TODO_MODES = ['withTodos', 'all', 'collapsed'] as const;
 
+/** The choices of a filter that are on or off. */
+export const DATE_CHOICES = ['thisWeek', 'nextTwoWeeks', 'overdue'] as const;
+export const SWITCHES = [...DATE_CHOICES, 'critical', 'slipped'] as const;
+
 const flag = (initial: boolean) => v.fallback(v.boolean(), initial);
 const ids = v.fallback(v.array(v.string()), []);
 
@@ -15,7 +19,12 @@ const filterSchema = v.object({
   /** True shows only flagged tasks, false only the others, null both. The same goes for milestones. */
   flagged: v.fallback(v.nullable(v.boolean()), null),
   milestone: v.fallback(v.nullable(v.boolean()), null),
+  /** The three dates are one facet: a task passes if any of those chosen fits it. */
   overdue: flag(false),
+  thisWeek: flag(false),
+  nextTwoWeeks: flag(false),
+  critical: flag(false),
+  slipped: flag(false),
   statuses: v.fallback(v.array(v.picklist(STATUSES)), []),
   phaseIds: ids,
   resourceIds: ids,
@@ -26,6 +35,8 @@ export const NO_FILTER: Filter = v.parse(filterSchema, {});
 
 const prefsSchema = v.object({
   compact: flag(false),
+  /** Quick add links each new task to the one before. */
+  chainNewTasks: flag(false),
   showNotes: flag(true),
   showCompleted: flag(true),
   sortKey: v.fallback(v.picklist(SORT_KEYS), 'manual'),

@@ -22,7 +22,7 @@ export function timeSpanOf(tasks: readonly Task[]): TimeSpan | null {
   return extent;
 }
 
-/** Weighted by each task's own duration, so milestones count for nothing. */
+/** Weighted by each task's own duration, so milestones count only where there is nothing else. */
 export function overallPercent(tasks: readonly Task[]): number {
   let done = 0;
   let total = 0;
@@ -30,7 +30,8 @@ export function overallPercent(tasks: readonly Task[]): number {
     done += percent * minutes;
     total += 100 * minutes;
   }
-  return sharePercent(done, total);
+  if (total > 0) return sharePercent(done, total);
+  return sharePercent(tasks.filter((task) => task.status === 'complete').length, tasks.length);
 }
 
 export interface Summary {

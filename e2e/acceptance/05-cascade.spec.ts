@@ -1,7 +1,7 @@
 import { days, expect, test } from '../support';
 
 for (const [durationMode, child] of [
-  ['working', '10 Mar – 11 Mar'],
+  ['working', '10–11 Mar'],
   ['elapsed', '10 Mar, 09:00 – 12 Mar, 09:00'],
 ]) {
   test(`a child follows its parent by five days in ${durationMode} time @both`, async ({ page, gantry }) => {

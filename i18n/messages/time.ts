@@ -18,6 +18,13 @@ export const timeMessages = defineMessages({
     dateLike: (sample: string) => `Enter a date such as ${sample}`,
     timesIn: (zone: string) => `Times in ${zone}`,
     afterClockChange: (time: string) => `${time} (winter time)`,
+    unitLetters: { day: 'd', hour: 'h' },
+    workingTime: {
+      day: (n: number) => en(n, '# working day', '# working days'),
+      hour: (n: number) => en(n, '# working hour', '# working hours'),
+    },
+    late: (time: string) => `${time} late`,
+    early: (time: string) => `${time} early`,
   },
   fr: {
     durations: {
@@ -36,6 +43,13 @@ export const timeMessages = defineMessages({
     dateLike: (sample) => `Saisissez une date comme ${sample}`,
     timesIn: (zone) => `Heure de ${zone}`,
     afterClockChange: (time) => `${time} (heure d’hiver)`,
+    unitLetters: { day: 'j', hour: 'h' },
+    workingTime: {
+      day: (n) => fr(n, '# jour ouvré', '# jours ouvrés'),
+      hour: (n) => fr(n, '# heure ouvrée', '# heures ouvrées'),
+    },
+    late: (time) => `${time} de retard`,
+    early: (time) => `${time} d’avance`,
   },
   de: {
     durations: {
@@ -54,6 +68,13 @@ export const timeMessages = defineMessages({
     dateLike: (sample) => `Datum wie ${sample} eingeben`,
     timesIn: (zone) => `Zeiten in ${zone}`,
     afterClockChange: (time) => `${time} (Winterzeit)`,
+    unitLetters: { day: 'T', hour: 'h' },
+    workingTime: {
+      day: (n) => de(n, '# Arbeitstag', '# Arbeitstage'),
+      hour: (n) => de(n, '# Arbeitsstunde', '# Arbeitsstunden'),
+    },
+    late: (time) => `${time} später`,
+    early: (time) => `${time} früher`,
   },
   es: {
     durations: {
@@ -72,5 +93,12 @@ export const timeMessages = defineMessages({
     dateLike: (sample) => `Escribe una fecha como ${sample}`,
     timesIn: (zone) => `Hora de ${zone}`,
     afterClockChange: (time) => `${time} (horario de invierno)`,
+    unitLetters: { day: 'd', hour: 'h' },
+    workingTime: {
+      day: (n) => es(n, '# día laborable', '# días laborables'),
+      hour: (n) => es(n, '# hora laborable', '# horas laborables'),
+    },
+    late: (time) => `${time} de retraso`,
+    early: (time) => `${time} de adelanto`,
   },
 });

@@ -1,7 +1,7 @@
 import { STATUS_COLOURS } from '@/core/model/colours';
 import { STATUSES } from '@/core/model/records';
 import { filterSize, UNASSIGNED } from '@/core/queries/filter';
-import { NO_FILTER } from '@/core/queries/prefs';
+import { DATE_CHOICES, NO_FILTER, type SWITCHES } from '@/core/queries/prefs';
 import { sortByName } from '@/core/queries/sort';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
@@ -45,12 +45,17 @@ export function FilterSheet({ searched }: { searched: boolean }) {
   const fields = useMessages(fieldMessages);
   const { locale } = useFormats();
   const { close } = useOverlay();
-  const { phases, resources } = usePlan();
+  const { phases, resources, agreedPlan } = usePlan();
   const [filter, change] = useFilter();
   const shown = useFilteredTasks({ searched }).length;
   const either = (facet: 'flagged' | 'milestone', value: boolean) => ({
     chosen: filter[facet] === value,
     onPress: () => change({ [facet]: filter[facet] === value ? null : value }),
+  });
+  const switching = (choice: (typeof SWITCHES)[number]) => ({
+    label: t.choices[choice],
+    chosen: filter[choice],
+    onPress: () => change({ [choice]: !filter[choice] }),
   });
   const footer = (
     <Row $gap={6}>
@@ -68,18 +73,23 @@ export function FilterSheet({ searched }: { searched: boolean }) {
   );
   return (
     <Sheet title={t.filter} footer={footer}>
-      <Pills>
-        <Choice icon="flagFill" label={fields.flagged} {...either('flagged', true)} />
-        <Choice icon="flag" label={fields.notFlagged} {...either('flagged', false)} />
-        <Choice icon="milestone" label={fields.milestone} {...either('milestone', true)} />
-        <Choice label={fields.notMilestone} {...either('milestone', false)} />
-        <Choice
-          icon="warning"
-          label={fields.overdue}
-          chosen={filter.overdue}
-          onPress={() => change({ overdue: !filter.overdue })}
-        />
-      </Pills>
+      <Section title={t.dates} tight>
+        <Pills role="group" aria-label={t.dates}>
+          {DATE_CHOICES.map((choice) => (
+            <Choice key={choice} {...switching(choice)} />
+          ))}
+        </Pills>
+      </Section>
+      <Section title={t.marks} tight>
+        <Pills>
+          <Choice {...switching('critical')} />
+          {agreedPlan && <Choice {...switching('slipped')} />}
+          <Choice icon="flagFill" label={fields.flagged} {...either('flagged', true)} />
+          <Choice icon="flag" label={fields.notFlagged} {...either('flagged', false)} />
+          <Choice icon="milestone" label={fields.milestone} {...either('milestone', true)} />
+          <Choice label={fields.notMilestone} {...either('milestone', false)} />
+        </Pills>
+      </Section>
       <Facet
         title={fields.status}
         options={STATUSES.map((id) => ({ id, name: fields.statuses[id], colour: STATUS_COLOURS[id] }))}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { filterSize } from '@/core/queries/filter';
+import { filterSize, hidesCompleted } from '@/core/queries/filter';
 import { NO_FILTER } from '@/core/queries/prefs';
 import { matchingNames } from '@/core/queries/search';
 import { useFormats, useMessages } from '@/i18n';
@@ -10,7 +10,8 @@ import { announce } from '@/platform/announce';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { useProjectState } from '@/components/shared/state/project';
+import { useProject, useProjectState } from '@/components/shared/state/project';
+import { joinParts } from '@/components/shared/state/useEffectText';
 import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import { useFilter } from './useFilter';
 import { useFilterText } from './useFilterText';
@@ -42,6 +43,26 @@ export function ResourceSuggestions({ text, onChosen }: { text: string; onChosen
   );
 }
 
+const useHiddenCompleted = (): number =>
+  useProjectState(({ plan, prefs }) =>
+    hidesCompleted(prefs) ? plan.tasks.filter((task) => task.status === 'complete').length : 0,
+  );
+
+function HiddenCompleted() {
+  const t = useMessages(viewMessages);
+  const project = useProject();
+  const hidden = useHiddenCompleted();
+  if (hidden === 0) return null;
+  return (
+    <Row $gap={4} style={styles.summary}>
+      <Text variant="secondary" tone="accent" style={styles.text}>
+        {t.completedHidden(hidden)}
+      </Text>
+      <Button variant="text" label={t.show} onPress={() => project.setPrefs({ showCompleted: true })} />
+    </Row>
+  );
+}
+
 function Summary({ searched }: { searched: boolean }) {
   const t = useMessages(viewMessages);
   const common = useMessages(commonMessages);
@@ -50,6 +71,7 @@ function Summary({ searched }: { searched: boolean }) {
   const filterText = useFilterText();
   const total = useProjectState((state) => state.plan.tasks.length);
   const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
+  const hidden = useHiddenCompleted();
   const count = t.shownOf(formats.number(useFilteredTasks({ searched }).length), total);
   // An edit may change the count too, but its toast is announced instead.
   const sayCount = useEffectEvent(() => announce(count));
@@ -57,7 +79,7 @@ function Summary({ searched }: { searched: boolean }) {
   return (
     <Row $gap={4} style={styles.summary}>
       <Text variant="secondary" tone="accent" numberOfLines={2} style={styles.text}>
-        {`${count} · ${filterText}`}
+        {joinParts(count, filterText, hidden > 0 && t.completedHidden(hidden))}
       </Text>
       <Button variant="text" label={common.clear} onPress={() => change(NO_FILTER)} />
     </Row>
@@ -67,7 +89,7 @@ function Summary({ searched }: { searched: boolean }) {
 /** Says what the filter lets through, so that nobody wonders where their tasks went. */
 export function FilterStatus({ searched }: { searched: boolean }) {
   const [filter] = useFilter();
-  return filterSize(filter) > 0 ? <Summary searched={searched} /> : null;
+  return filterSize(filter) > 0 ? <Summary searched={searched} /> : <HiddenCompleted />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,10 @@ export function useFilter(): [Filter, (change: Partial<Filter>) => void] {
   const stored = usePref('filter');
   const phases = useProjectState((state) => state.plan.phases);
   const resources = useProjectState((state) => state.plan.resources);
-  const filter = useMemo(() => liveFilter({ phases, resources }, stored), [phases, resources, stored]);
+  const agreedPlan = useProjectState((state) => state.plan.agreedPlan);
+  const filter = useMemo(
+    () => liveFilter({ phases, resources, agreedPlan }, stored),
+    [phases, resources, agreedPlan, stored],
+  );
   return [filter, (change) => project.setPrefs({ filter: { ...filter, ...change } })];
 }

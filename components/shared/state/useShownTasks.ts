@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import type { Plan, Task } from '@/core/plan/plan';
-import { filterTasks, type TaskQuery } from '@/core/queries/filter';
+import { filterTasks, hasDates, type TaskQuery } from '@/core/queries/filter';
 import { sortTasks } from '@/core/queries/sort';
 import { wallAt } from '@/core/time/zone';
 import { useFormats } from '@/i18n';
-import { usePref, useProjectState } from './project';
+import { usePlan, usePref, useProjectState } from './project';
 import { useNow } from './useNow';
 
 /** For a handler, which needs the answer once. */
@@ -13,17 +13,15 @@ export const tasksShownNow = (plan: Plan, query: TaskQuery): readonly Task[] =>
 
 /** The tasks that pass the shared filter and, unless `searched` is false, the search. In manual order. */
 export function useFilteredTasks({ searched = true } = {}): readonly Task[] {
-  const tasks = useProjectState((state) => state.plan.tasks);
-  const phases = useProjectState((state) => state.plan.phases);
-  const resources = useProjectState((state) => state.plan.resources);
+  const plan = usePlan();
   const searchText = useProjectState((state) => (searched ? state.prefs.searchText : ''));
   const filter = usePref('filter');
   const showCompleted = usePref('showCompleted');
   const clock = useNow();
-  const now = filter.overdue ? clock : 0;
+  const now = hasDates(filter) ? clock : 0;
   return useMemo(
-    () => filterTasks({ tasks, phases, resources }, { filter, showCompleted, searchText }, now),
-    [tasks, phases, resources, filter, showCompleted, searchText, now],
+    () => filterTasks(plan, { filter, showCompleted, searchText }, now),
+    [plan, filter, showCompleted, searchText, now],
   );
 }
 
