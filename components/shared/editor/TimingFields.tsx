@@ -12,7 +12,7 @@ import { FieldMessage } from '@/ui/Field';
 import { Toggle } from '@/ui/Toggle';
 import { useForeignZone } from '@/components/shared/state/useForeignZone';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
-import { DateButton, NumberInput, UnitButton } from '@/components/shared/fields/inputs';
+import { DateButton, NumberInput, TimeInput, UnitButton } from '@/components/shared/fields/inputs';
 import type { DateTimeValue, TypedTiming } from '@/components/shared/fields/typed';
 import { calculatedField, withTimingField, type TimingField, type TaskForm } from './form';
 
@@ -67,7 +67,7 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
       hint={hints[corner] || undefined}
     >
       <DateButton label={t[corner]} day={value.day} onPick={(day) => set({ [corner]: { ...value, day } })} />
-      <NumberInput
+      <TimeInput
         label={t[`${corner}Time`]}
         value={value.time}
         invalid={Boolean(errorAt(corner))}

@@ -31,6 +31,21 @@ export function NumberInput({ width = 68, ...props }: InputProps) {
   );
 }
 
+/** A box for a time of day. With a 12-hour clock it has the room, and the keys, for "PM". */
+export function TimeInput(props: InputProps) {
+  const { twelveHours } = useFormats();
+  if (!twelveHours) return <NumberInput {...props} />;
+  return (
+    <NumberInput
+      width={98}
+      inputMode={undefined}
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 interface DateButtonProps {
   label: string;
   day?: Day;
