@@ -4,7 +4,9 @@ import { STATUSES } from '../model/records';
 import { waitsOf, withDependants } from '../plan/dependencies';
 import { finishOf } from '../plan/slack';
 import { anyCalendar, anyDuration, anyPlan, anyWall } from '../testing/arbitraries';
+import { expectLinksHold } from '../testing/links-hold';
 import { after, at, datesOf, days, planWith, task, visible } from '../testing/plans';
+import { dayOf } from '../time/wall';
 import { batchEdit } from './batch';
 import { planAfter } from './preview';
 import { revertStep, stepOf } from './undo';
@@ -57,6 +59,11 @@ describe('fields', () => {
     ]);
   });
 
+  test('a resource is replaced only where it is assigned', () => {
+    const replaced = after(plan, run(plan, 'PC', { replaceResource: { fromId: 'Ana', toId: 'Ben' } }));
+    expect(replaced.tasks.slice(0, 2).map((shown) => shown.resourceIds)).toEqual([[], ['Ben']]);
+  });
+
   test.each([
     [{ percent: 101 }, 'percent', 'percentRange'],
     [{ duration: days(-1) }, 'duration', 'negativeDuration'],
@@ -101,6 +108,16 @@ describe('families', () => {
     expect(run(plan, 'P', { shift: days(5) })).toMatchObject({ completedBelow: 1, stayedBehind: 0, followers: 3 });
   });
 
+  test('the first starts on a day, and the rest keep their distance', () => {
+    const firstDay = dayOf(at('2027-03-10'));
+    const outcome = run(plan, 'PCGME', { firstDay });
+    expect([outcome.changed, outcome.completedMoved]).toEqual([5, 1]);
+    expect(starts(after(plan, outcome))).toBe('03-10 03-12 03-19 03-15 03-14');
+    expect(starts(after(plan, run(plan, 'CG', { firstDay: firstDay + 1, leaveCompleted: true })))).toBe(
+      '03-01 03-03 03-11 03-04 03-05',
+    );
+  });
+
   test('a skipped child stays, whatever its parent does', () => {
     const pair = planWith([
       { name: 'B', start: '2027-03-04 09:00', duration: days(3) },
@@ -129,6 +146,7 @@ describe('any batch', () => {
     optional({ start: anyWall, duration: anyDuration }),
     optional({ end: anyWall, duration: anyDuration }),
     fc.record({ shift: fc.integer({ min: -20, max: 20 }).map(days), leaveCompleted: fc.boolean() }),
+    fc.record({ firstDay: anyWall.map(dayOf), leaveCompleted: fc.boolean() }),
   );
   const anyValues = optional({
     status: fc.constantFrom(...STATUSES),
@@ -160,6 +178,7 @@ describe('any batch', () => {
     removeResourceIds: ['resourceIds'],
     start: ['start', 'end'],
     shift: ['start', 'end'],
+    firstDay: ['start', 'end'],
     end: LENGTH,
     duration: LENGTH,
   };
@@ -169,7 +188,7 @@ describe('any batch', () => {
       const family = withDependants(before, selection);
       // A task that is reopened is pushed by its waits again.
       const reopens = before.tasks.some((was) => was.status === 'complete' && task(next, was.id).status !== 'complete');
-      const setsDates = (patch.start ?? patch.shift ?? patch.end ?? patch.duration) !== undefined;
+      const setsDates = (patch.start ?? patch.shift ?? patch.firstDay ?? patch.end ?? patch.duration) !== undefined;
       for (const was of before.tasks) {
         const own = selection.includes(was.id) ? Object.keys(patch).flatMap((field) => REACH[field] ?? []) : [];
         const allowed = [...own, ...(family.has(was.id) && (setsDates || reopens) ? ['start', 'end'] : [])];
@@ -200,6 +219,8 @@ describe('any batch', () => {
         if (waitsOf(before, was.id).length === 0) expect(task(next, was.id).start).toBe(was.start);
       }
     }));
+
+  test('breaks no link', () => forAll(({ next }) => expectLinksHold(next)));
 
   test('is restored exactly by undo', () =>
     forAll(({ before, outcome, next }) => {

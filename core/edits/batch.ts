@@ -6,8 +6,9 @@ import { allDone } from '../plan/progress';
 import type { Calendar } from '../time/calendar';
 import { durationMinutes, type Duration } from '../time/duration';
 import { shiftedStart, snapStart } from '../time/schedule';
-import type { Wall } from '../time/wall';
+import type { Day, Wall } from '../time/wall';
 import type { Outcome } from './draft';
+import { wishFirstOn } from './move-to-day';
 import { PlanEdit, type Effect, type PlacingOptions } from './plan-edit';
 import { writeProgress } from './progress';
 import { withHiddenResources } from './save-task';
@@ -23,9 +24,13 @@ export interface BatchPatch extends PlacingOptions {
   duration?: Duration;
   /** Forward or back, counted in each task's own mode. */
   shift?: Duration;
+  /** Moves the tasks as a block, so that the earliest starts on this day. */
+  firstDay?: Day;
   phaseId?: string | null;
   addResourceIds?: readonly string[];
   removeResourceIds?: readonly string[];
+  /** Only tasks that have the one get the other. */
+  replaceResource?: { fromId: string; toId: string };
 }
 
 /** Why one field does not apply to a task, while the others do. */
@@ -37,17 +42,22 @@ export interface BatchReport extends Effect {
   /** Tasks that take nothing of the patch and do not move, because they would end before they start. */
   skipped: Task[];
   leftOut: { task: Task; why: Omission }[];
+  /** Completed tasks that get a new start, whether they are selected or only follow. */
+  completedMoved: number;
 }
 
 /** Whether the patch gives the selected tasks new starts. */
-export const movesStarts = ({ start, end, duration, shift }: BatchPatch): boolean =>
-  start !== undefined || shift !== undefined || (end !== undefined && duration !== undefined);
+export const movesStarts = ({ start, end, duration, shift, firstDay }: BatchPatch): boolean =>
+  (start ?? shift ?? firstDay) !== undefined || (end !== undefined && duration !== undefined);
 
 function patchProblems(patch: BatchPatch): Problem[] {
-  const { percent, shift, start, end } = patch;
+  const { percent, shift, firstDay, start, end } = patch;
   const problems = [...fieldProblems('tasks', { percent }), ...(timingRefusal(patch)?.problems ?? [])];
   if (shift && Number.isNaN(shift.value)) problems.push({ field: 'shift', code: 'notANumber' });
   if (shift && (start ?? end) !== undefined) problems.push({ field: 'shift', code: 'shiftWithDates' });
+  if (firstDay !== undefined && (start ?? end ?? shift) !== undefined) {
+    problems.push({ field: 'firstDay', code: 'shiftWithDates' });
+  }
   return problems;
 }
 
@@ -59,8 +69,11 @@ function omissions(task: Task, { percent, status, end, duration }: BatchPatch): 
   return found;
 }
 
-function resourcesAfter(task: Task, { addResourceIds: add = [], removeResourceIds: remove = [] }: BatchPatch) {
+function resourcesAfter(task: Task, { addResourceIds = [], removeResourceIds = [], replaceResource }: BatchPatch) {
   const has = (id: string) => task.resourceIds.includes(id);
+  const replaces = replaceResource && has(replaceResource.fromId) && replaceResource.fromId !== replaceResource.toId;
+  const add = replaces ? [...addResourceIds, replaceResource.toId] : addResourceIds;
+  const remove = replaces ? [...removeResourceIds, replaceResource.fromId] : removeResourceIds;
   if (add.every(has) && !remove.some(has)) return undefined;
   const shown = [...new Set([...task.resourceIds, ...add])].filter((id) => !remove.includes(id));
   return withHiddenResources(task, shown);
@@ -78,7 +91,7 @@ function endsBeforeStart(calendar: Calendar, task: Task, { start, end, duration 
 
 function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTooFar: ReadonlySet<string>) {
   const { calendar } = plan;
-  const { shift, start, end, duration, flagged, phaseId } = patch;
+  const { shift, firstDay, start, end, duration, flagged, phaseId } = patch;
   const leavesCompleted = patch.leaveCompleted === true && movesStarts(patch);
   const setsTiming = (start ?? end ?? duration) !== undefined;
   const edit = new PlanEdit(plan);
@@ -102,14 +115,20 @@ function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTo
     for (const why of omissions(task, patch)) leftOut.push({ task, why });
   }
 
-  const field = shift ? 'shift' : start !== undefined ? 'start' : end !== undefined ? 'end' : 'duration';
+  if (firstDay !== undefined) wishFirstOn(edit, tasks, firstDay, leavesCompleted);
+
+  const field =
+    (['shift', 'firstDay', 'start', 'end'] as const).find((name) => patch[name] !== undefined) ?? 'duration';
   const outcome = edit.finish(field, { leaveCompleted: leavesCompleted });
   if (!outcome.ok) return outcome;
   // A selected child that moves with its parent has nothing written to it.
   const isMoved = (task: Task) => movesStarts(patch) && outcome.spanOf(task.id)!.start !== task.start;
-  const isAsked = (task: Task) => !task.milestone || start !== undefined || shift !== undefined;
+  const isAsked = (task: Task) => !task.milestone || (start ?? shift ?? firstDay) !== undefined;
   const changed = applied.filter((task) => edit.touches('tasks', task.id) || (isMoved(task) && isAsked(task))).length;
-  return { ...outcome, changed, skipped, leftOut };
+  const completedMoved = movesStarts(patch)
+    ? plan.tasks.filter((task) => task.status === 'complete' && isMoved(task)).length
+    : 0;
+  return { ...outcome, changed, skipped, leftOut, completedMoved };
 }
 
 /** Skipping a task can only hold others back, so a few rounds find all that a wait pushes past the end. */

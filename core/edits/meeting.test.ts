@@ -1,8 +1,15 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { gapOf, waitsOf } from '../plan/dependencies';
 import { agreedSpanOf, finishSlip, slipOf } from '../queries/agreed';
+import { anyPlan } from '../testing/arbitraries';
+import { expectLinksHold } from '../testing/links-hold';
 import { after, at, datesOf, days, edited, planWith, task, testContext } from '../testing/plans';
+import { dayOf } from '../time/wall';
 import { addAfter } from './add-after';
 import { agreePlan, clearAgreedPlan } from './agreed-plan';
+import { duplicateProject } from './duplicate-project';
+import { linkInOrder, unlinkTasks } from './link-in-order';
 import { RIGHT_AFTER } from './links';
 import { planAfter } from './preview';
 
@@ -65,4 +72,79 @@ describe('the agreed plan', () => {
     const plan = planAfter(agreed(chain()), agreePlan(chain(), testContext('other')).changes);
     expect(after(plan, clearAgreedPlan(plan)).agreedPlan).toBeUndefined();
   });
+});
+
+describe('link in order, and unlink', () => {
+  const stacked = planWith([...'ABC'].map((name) => ({ name, start: '2027-03-01T09:00' })));
+  const links = (plan) => plan.tasks.map(({ id, parentId }) => `${parentId ?? ''}>${id} ${firstDay(plan, id)}`);
+  const anySelection = fc.shuffledSubarray(Array.from({ length: 12 }, (_, n) => `t${n}`));
+
+  test('each task starts right after the one before, or keeps its dates', () => {
+    expect(links(after(stacked, linkInOrder(stacked, [...'ACB'])))).toEqual(['>A 03-01', 'C>B 03-03', 'A>C 03-02']);
+    const kept = after(stacked, linkInOrder(stacked, [...'ABC'], { keepDates: true }));
+    expect(links(kept)).toEqual(['>A 03-01', 'A>B 03-01', 'B>C 03-01']);
+  });
+
+  test('a chain can be reversed, while a cycle through a wait is refused', () => {
+    const outcome = linkInOrder(chain(), [...'CBA']);
+    expect(outcome).toMatchObject({ linked: 2, replaced: 2 });
+    expect(links(after(chain(), outcome))).toEqual(['B>A 03-08', 'C>B 03-05', '>C 03-04']);
+    const waiting = planWith([{ name: 'A' }, { name: 'B', waits: ['A'] }]);
+    expect(linkInOrder(waiting, [...'BA']).problems[0].code).toBe('cycle');
+  });
+
+  test('unlinking cuts the links between the tasks or, without any, those to them', () => {
+    const parents = (ids) => after(chain(), unlinkTasks(chain(), new Set(ids))).tasks.map(({ parentId }) => parentId);
+    expect(parents('BC')).toEqual([null, 'A', null]);
+    expect(parents('B')).toEqual([null, null, 'B']);
+  });
+
+  test('in any network, linking moves no completed task and unlinking none at all', () =>
+    fc.assert(
+      fc.property(anyPlan(), anySelection, (plan, ids) => {
+        const starts = (from, only = () => true) => plan.tasks.filter(only).map(({ id }) => task(from, id).start);
+        expect(starts(after(plan, unlinkTasks(plan, new Set(ids))))).toEqual(starts(plan));
+        const outcome = linkInOrder(plan, ids);
+        if (!outcome.ok) return void expect(outcome.problems[0].code).toBe('cycle');
+        const linked = after(plan, outcome);
+        const isDone = ({ status }) => status === 'complete';
+        expectLinksHold(linked);
+        expect(starts(linked, isDone)).toEqual(starts(plan, isDone));
+      }),
+    ));
+});
+
+describe('duplicating a project', () => {
+  const duplicate = (plan, date) =>
+    after(undefined, duplicateProject(plan, { name: 'Next', firstDay: dayOf(at(date)) }, testContext()));
+
+  test('starts on the day, keeps links and lists, and has nothing begun or agreed', () => {
+    const plan = planWith(
+      [
+        { name: 'Pour', start: '2027-03-01T09:00', status: 'complete', phaseId: 'Shell', resourceIds: ['Ana'] },
+        { name: 'Cure', parentId: 'Pour', ...RIGHT_AFTER, durationMode: 'elapsed', duration: days(2), flagged: true },
+        { name: 'Walls', start: '2027-03-01T09:00', waits: ['Cure'], todos: [{ text: 'North', done: true }] },
+      ],
+      { phases: ['Shell'], resources: ['Ana'] },
+    );
+    const copy = duplicate(after(plan, agreePlan(plan, testContext())), '2027-06-04');
+    expect(copy.tasks.map(({ id, status, flagged }) => [datesOf(copy, id)[0], status, flagged])).toEqual([
+      ['2027-06-04 09:00', 'notStarted', false],
+      ['2027-06-04 17:00', 'notStarted', false],
+      ['2027-06-07 09:00', 'notStarted', false],
+    ]);
+    expect(copy.tasks[0]).toMatchObject({ phaseId: copy.phases[0].id, resourceIds: [copy.resources[0].id] });
+    expect(copy.tasks[2].todos).toMatchObject([{ text: 'North', done: false }]);
+    expect([copy.project.name, copy.agreedPlan, task(copy, 'Pour')]).toEqual(['Next', undefined, undefined]);
+  });
+
+  test('keeps every link of any network', () =>
+    fc.assert(
+      fc.property(anyPlan(), (plan) => {
+        const copy = duplicate(plan, '2028-06-05');
+        const shape = (one) => one.tasks.map((shown) => [gapOf(one, shown)?.follows, waitsOf(one, shown.id).length]);
+        expect(shape(copy)).toEqual(shape(plan));
+        expectLinksHold(copy);
+      }),
+    ));
 });
