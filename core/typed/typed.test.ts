@@ -34,6 +34,15 @@ test.each([
   expect(readTaskLines(text, 'de')).toEqual(expected);
 });
 
+test.each([
+  ['27/3', '2026-12-22', '2027-03-27'],
+  ['27/12', '2027-01-06', '2026-12-27'],
+  ['27/3', '2027-06-01', '2027-03-27'],
+  ['29/2', '2027-01-06', '2028-02-29'],
+])('%s, typed near %s, is %s', (text, near, date) => {
+  expect(dayIso(readDate(text, 'dmy', dayOf(at(near))))).toBe(date);
+});
+
 test('dates are read in the region’s order, or as ISO', () => {
   const near = dayOf(at('2027-06-01'));
   const read = (text, order) => dayIso(readDate(text, order, near));

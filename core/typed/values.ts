@@ -21,16 +21,25 @@ export function readClock(text: string): number {
   return Number(minutes) < HOUR && time <= DAY ? time : NaN;
 }
 
+/** Enough to reach a 29 February. */
+const NEARBY_YEARS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
+
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
-/** A date as typed: ISO, or in the order that the user's region writes. A missing year is that of `near`. Else NaN. */
+/** A date as typed: ISO, or in the order that the user's region writes. Without a year it is the one closest to `near`. Else NaN. */
 export function readDate(text: string, order: DateOrder, near: Day): Day {
   const parts = /^(\d{1,4})\D{1,2}(\d\d?)(?:\D{1,2}(\d{1,4}))?\.?$/.exec(text.normalize('NFKC').trim());
   if (!parts) return NaN;
   const [, first = '', second = '', third] = parts;
   const yearFirst = third !== undefined && (first.length === 4 || order === 'ymd');
   const [month = '', day = ''] = yearFirst ? [second, third] : order === 'dmy' ? [second, first] : [first, second];
-  const year = (yearFirst ? first : third) ?? dayIso(near).slice(0, 4);
-  const reading = readIso(`${year.length === 2 ? '20' : ''}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`);
-  return reading ? dayOf(reading.wall) : NaN;
+  const inYear = (year: string | number) => {
+    const reading = readIso(`${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`);
+    return reading ? dayOf(reading.wall) : NaN;
+  };
+  const year = yearFirst ? first : third;
+  if (year !== undefined) return inYear(year.length === 2 ? `20${year}` : year);
+  const nearYear = Number(dayIso(near).slice(0, 4));
+  const days = NEARBY_YEARS.map((distance) => inYear(nearYear + distance)).filter((one) => !Number.isNaN(one));
+  return days.sort((a, b) => Math.abs(a - near) - Math.abs(b - near))[0] ?? NaN;
 }

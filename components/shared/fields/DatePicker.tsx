@@ -2,9 +2,9 @@ import { useCalendar } from '@marceloterreiro/flash-calendar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSupportedDay, monthStart } from '@/core/calendar/periods';
-import { isWorkDay } from '@/core/time/calendar';
+import { isWorkDay, specialDayAt } from '@/core/time/calendar';
 import { dayIso, readIso } from '@/core/time/iso';
-import { dayOf, type Day } from '@/core/time/wall';
+import { DAY, dayOf, type Day } from '@/core/time/wall';
 import { readDate } from '@/core/typed/values';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
@@ -26,7 +26,7 @@ import { useNow } from '@/components/shared/state/useNow';
 
 function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day; today: Day; onPick(day: Day): void }) {
   const formats = useFormats();
-  const { accent } = useTheme();
+  const { accent, warn } = useTheme();
   const calendar = useProjectState((state) => state.plan.calendar);
   const { weeksList } = useCalendar({
     calendarMonthId: dayIso(month),
@@ -46,12 +46,15 @@ function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day;
           {week.map(({ id, isDifferentMonth }) => {
             if (isDifferentMonth) return <Fill key={id} />;
             const day = dayOf(readIso(id)!.wall);
+            const special = specialDayAt(calendar, day);
+            const label = special ? `${formats.fullDate(day)}, ${special.name}` : formats.fullDate(day);
             return (
-              <Touchable key={id} aria-label={formats.fullDate(day)} onPress={() => onPick(day)} style={styles.cell}>
+              <Touchable key={id} aria-label={label} onPress={() => onPick(day)} style={styles.cell}>
                 <View
                   style={[
                     styles.day,
-                    !isWorkDay(calendar, day) && { backgroundColor: accent[3] },
+                    !isWorkDay(calendar, day) && { backgroundColor: (special ? warn : accent)[3] },
+                    special && { borderColor: warn[7] },
                     day === today && { borderColor: accent[11] },
                     day === chosen && { backgroundColor: accent[11] },
                   ]}
@@ -66,6 +69,23 @@ function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day;
         </Row>
       ))}
     </View>
+  );
+}
+
+/** Names the special days of a month. */
+function SpecialDayNames({ month }: { month: Day }) {
+  const formats = useFormats();
+  const { warn } = useTheme();
+  const specialDays = useProjectState((state) => state.plan.specialDays);
+  if (specialDays.length === 0) return null;
+  const [first, next] = [monthStart(month, 0), monthStart(month, 1)];
+  const names = specialDays
+    .filter(({ from, to }) => from < next && to >= first)
+    .map(({ name, from, to }) => `${formats.days({ start: from * DAY, end: (to + 1) * DAY })}: ${name}`);
+  return (
+    <Text variant="secondary" style={[styles.names, { color: warn[12] }]}>
+      {names.join(' · ')}
+    </Text>
   );
 }
 
@@ -125,7 +145,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
           <Button label={common.today} onPress={() => pick(today)} />
         )}
       </Row>
-      <FieldMessage error={error} />
+      <FieldMessage error={error} hint={isSupportedDay(read(text)) ? formats.fullDate(read(text)) : undefined} />
       <Row $gap={0} style={styles.stepper}>
         <IconButton repeats icon="keyboardDoubleArrowLeft" label={t.previousYear} onPress={step(-12)} />
         <IconButton repeats icon="chevronLeft" label={t.previousMonth} onPress={step(-1)} />
@@ -136,6 +156,7 @@ export function DatePicker({ title, value, onPick }: { title: string; value?: Da
         <IconButton repeats icon="keyboardDoubleArrowRight" label={t.nextYear} onPress={step(12)} />
       </Row>
       <MonthGrid month={month} chosen={isSupportedDay(read(text)) ? read(text) : value} today={today} onPick={pick} />
+      <SpecialDayNames month={month} />
     </Sheet>
   );
 }
@@ -145,6 +166,8 @@ const styles = StyleSheet.create({
   month: { flex: 1, textAlign: 'center' },
   // As high as a month of six weeks, so that the stepper stays under the finger.
   grid: { marginHorizontal: -4, minHeight: 6 * TOUCH_TARGET + 24 },
+  // Room for two lines, for the same reason.
+  names: { minHeight: 38, marginTop: -8 },
   weekday: { flex: 1, textAlign: 'center', paddingVertical: 4 },
   cell: {
     flex: 1,
