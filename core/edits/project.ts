@@ -1,12 +1,14 @@
 import { nextResourceColour } from '../model/colours';
 import { defaultsOf } from '../model/defaults';
 import { LIMITS } from '../model/limits';
+import type { Problem } from '../model/problems';
 import { NO_FACTS } from '../model/records';
 import { calendarProblems, fieldProblems } from '../model/rules';
 import { ownStart } from '../plan/dependencies';
 import { placementAt } from '../plan/gap';
 import type { Plan } from '../plan/plan';
 import { sameSpan } from '../plan/position';
+import { foldText } from '../queries/search';
 import { createCalendar, type Calendar, type CalendarSettings } from '../time/calendar';
 import type { SpecialRange } from '../time/special-days';
 import { minuteOfDay } from '../time/wall';
@@ -82,6 +84,20 @@ function followHours(edit: PlanEdit, plan: Plan, hours: Calendar): void {
   }
 }
 
+/** Refuses a new or changed name that another item has. Twins that a merge or a file has made are left alone. */
+function takenNames(field: string, stored: readonly PhaseItem[], edit?: ListEdit<PhaseItem>): Problem[] {
+  if (!edit) return [];
+  const opening = new Map(edit.from.map(({ id, name }) => [id, foldText(name)]));
+  const isRenamed = ({ id, name }: PhaseItem) => opening.get(id) !== foldText(name);
+  const others = [...stored.filter(({ id }) => !opening.has(id)), ...edit.to.filter((item) => !isRenamed(item))];
+  const taken = new Set(others.map(({ name }) => foldText(name)));
+  return edit.to.filter(isRenamed).flatMap(({ id, name }): Problem[] => {
+    const isTaken = taken.has(foldText(name));
+    taken.add(foldText(name));
+    return isTaken && name.trim() ? [{ field, code: 'nameTaken', item: id }] : [];
+  });
+}
+
 export type SettingsOutcome = Outcome<Effect & { tasksMoved: number }>;
 
 /** A new calendar or a holiday is one change: every task's dates are derived from it. */
@@ -94,6 +110,8 @@ export function saveSettings(plan: Plan, patch: SettingsPatch): SettingsOutcome 
     ...calendarProblems(settings),
     ...listProblems('phases', phases?.to ?? []),
     ...listProblems('resources', resources?.to ?? []),
+    ...takenNames('phases', plan.phases, phases),
+    ...takenNames('resources', plan.resources, resources),
     ...listProblems('specialDays', specialDays?.to ?? []),
   ];
   const added = specialDays ? specialDays.to.length - specialDays.from.length : 0;

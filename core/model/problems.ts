@@ -3,6 +3,7 @@ export type ProblemCode =
   | 'tooLong'
   | 'tooMany'
   | 'invalid'
+  | 'nameTaken'
   | 'notANumber'
   | 'notATime'
   | 'unknownZone'
