@@ -3,7 +3,7 @@ import { dependsOnMarked } from '../plan/derive-tasks';
 import { edgeFor, measureGap, placementAt } from '../plan/gap';
 import { findTask, type Plan, type Task, type TaskRecord } from '../plan/plan';
 import { fixedAt, isFixed, locate, sameSpan, type Placement, type Position } from '../plan/position';
-import { durationBetween } from '../time/duration';
+import { durationBetween, type DurationUnit } from '../time/duration';
 import { snapStart, storableStart } from '../time/schedule';
 import type { Wall } from '../time/wall';
 import { existingWall } from '../time/zone';
@@ -14,6 +14,7 @@ export interface Wish {
   start?: Wall;
   /** It gives the duration, counted from wherever the task comes to start. */
   end?: Wall;
+  measuredIn?: DurationUnit;
   /** The start is not the user's choice, but keeps the task where it stood. It is stored only if it has to be. */
   held?: boolean;
   /** The hold lapses unless the parent moves or changes its length. */
@@ -176,7 +177,8 @@ export class TaskPlacer {
       this.result.endBeforeStart.push(id);
       return position;
     }
-    const { value, unit } = durationBetween(calendar, position.start, end, record.durationUnit, record.durationMode);
+    const preferred = wish.measuredIn ?? record.durationUnit;
+    const { value, unit } = durationBetween(calendar, position.start, end, preferred, record.durationMode);
     if (value === record.durationValue && unit === record.durationUnit) return position;
     // Otherwise the end would move once the wait that pushes the task is over.
     if (!fixed && locate(calendar, record, parent).start !== position.start) write(placementFor(position.start), false);

@@ -1,7 +1,7 @@
 import { refuse, type Refusal } from '../model/problems';
 import type { Task } from '../plan/plan';
 import type { Calendar } from '../time/calendar';
-import { durationBetween, type Duration, type DurationMode } from '../time/duration';
+import { durationBetween, type Duration, type DurationMode, type DurationUnit } from '../time/duration';
 import { isWithinYears, snapStart, spanOf, startForEnd, type Span, type Timing } from '../time/schedule';
 import { FIRST_WALL, LAST_WALL, type Wall } from '../time/wall';
 import { existingWall } from '../time/zone';
@@ -12,6 +12,8 @@ export interface TimingPatch {
   start?: Wall;
   end?: Wall;
   duration?: Duration;
+  /** The unit for a duration that is measured up to `end`, in place of the task's own. */
+  measuredIn?: DurationUnit;
   durationMode?: DurationMode;
   milestone?: boolean;
 }
@@ -69,7 +71,7 @@ export function resolveTiming(
     } else {
       const start = snapStart(calendar, timing.start, timing);
       if (end < start) return refuse('end', 'endBeforeStart');
-      const measured = durationBetween(calendar, start, end, unit, timing.durationMode);
+      const measured = durationBetween(calendar, start, end, patch.measuredIn ?? unit, timing.durationMode);
       timing.durationValue = measured.value;
       timing.durationUnit = measured.unit;
     }
@@ -93,7 +95,7 @@ export function writeTiming(edit: PlanEdit, task: Task, patch: TimingPatch): Ref
   edit.update('tasks', task.id, { durationValue, durationUnit, milestone, durationMode });
   const endGivesStart = patch.end !== undefined && !endGivesLength && !milestone;
   if (patch.start !== undefined || endGivesStart) edit.wish(task.id, { start: patch.start ?? start });
-  if (endGivesLength && !milestone) edit.wish(task.id, { end: patch.end });
+  if (endGivesLength && !milestone) edit.wish(task.id, { end: patch.end, measuredIn: patch.measuredIn });
   if (durationMode !== task.durationMode) edit.hold(task);
   return undefined;
 }

@@ -9,9 +9,9 @@ export const editorMessages = defineMessages({
     startMoved: (when: string) => `Moves to the next working time: ${when}`,
     startSkipped: (when: string) => `The clock skips that time. Starts ${when}`,
     endMoved: (when: string) => `That is outside working time. Ends ${when}`,
-    taskAbove: 'The task above',
     addTodo: 'Add to-do',
     todoText: 'To-do',
+    startStopped: (name: string, when: string) => `Waits for ${name}, so it starts ${when}`,
   },
   fr: {
     editTask: 'Modifier la tâche',
@@ -21,9 +21,9 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Reporté au prochain temps ouvré : ${when}`,
     startSkipped: (when) => `Cette heure n’existe pas ce jour-là. Début : ${when}`,
     endMoved: (when) => `Hors du temps ouvré. Fin : ${when}`,
-    taskAbove: 'La tâche au-dessus',
     addTodo: 'Ajouter un élément',
     todoText: 'Élément à faire',
+    startStopped: (name, when) => `Attend ${name}. Début : ${when}`,
   },
   de: {
     editTask: 'Aufgabe bearbeiten',
@@ -33,9 +33,9 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Rückt auf die nächste Arbeitszeit: ${when}`,
     startSkipped: (when) => `Die Uhr überspringt diese Zeit. Beginn: ${when}`,
     endMoved: (when) => `Das liegt außerhalb der Arbeitszeit. Ende: ${when}`,
-    taskAbove: 'Die Aufgabe darüber',
     addTodo: 'To-do hinzufügen',
     todoText: 'To-do',
+    startStopped: (name, when) => `Wartet auf ${name}. Beginn: ${when}`,
   },
   es: {
     editTask: 'Editar tarea',
@@ -45,8 +45,8 @@ export const editorMessages = defineMessages({
     startMoved: (when) => `Pasa al siguiente horario laboral: ${when}`,
     startSkipped: (when) => `El reloj se salta esa hora. Inicio: ${when}`,
     endMoved: (when) => `Queda fuera del horario laboral. Fin: ${when}`,
-    taskAbove: 'La tarea de arriba',
     addTodo: 'Añadir pendiente',
     todoText: 'Pendiente',
+    startStopped: (name, when) => `Espera a ${name}. Inicio: ${when}`,
   },
 });

@@ -18,6 +18,10 @@ export { default as descriptionFill } from '@material-symbols/svg-300/rounded/de
 export { default as milestone } from '@material-symbols/svg-300/rounded/stat_0.svg';
 export { default as arrowUpward } from '@material-symbols/svg-300/rounded/arrow_upward.svg';
 export { default as dragIndicator } from '@material-symbols/svg-300/rounded/drag_indicator.svg';
+export { default as timelapse } from '@material-symbols/svg-300/rounded/timelapse.svg';
+export { default as eventBusy } from '@material-symbols/svg-300/rounded/event_busy.svg';
+export { default as globe } from '@material-symbols/svg-300/rounded/public.svg';
+export { default as arrowSplit } from '@material-symbols/svg-300/rounded/arrow_split.svg';
 export { default as error } from '@material-symbols/svg-300/rounded/error.svg';
 export { default as eventAvailable } from '@material-symbols/svg-300/rounded/event_available.svg';
 export { default as fileOpen } from '@material-symbols/svg-300/rounded/file_open.svg';

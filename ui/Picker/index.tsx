@@ -28,7 +28,10 @@ interface PickerProps {
   title: string;
   /** The options that match the search text. */
   search(text: string): readonly Option[];
-  chosenIds: readonly string[];
+  /** Left out where an option is something to do or to open, rather than a value. */
+  chosenIds?: readonly string[];
+  /** Stands above the options. */
+  note?: string;
   /** Several can be chosen, and the sheet stays open until Done. */
   multiple?: boolean;
   onPick(id: string): void;
@@ -39,7 +42,7 @@ interface PickerProps {
 const ROW_HEIGHT = 48;
 
 /** A searchable list for `present`, of any length. */
-export function Picker({ title, search, chosenIds, multiple, onPick, creation }: PickerProps) {
+export function Picker({ title, search, chosenIds, note, multiple, onPick, creation }: PickerProps) {
   const t = useMessages(commonMessages);
   const { close } = useOverlay();
   const wide = useIsWide();
@@ -66,7 +69,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
   const takeTyped = (): boolean => {
     if (creatable) return create();
     const match = name ? (options.find((option) => creation?.isNamed(option, name)) ?? options[0]) : undefined;
-    if (match && !(multiple && chosenIds.includes(match.id))) pick(match.id);
+    if (match && !(multiple && chosenIds?.includes(match.id))) pick(match.id);
     if (match) setText('');
     return true;
   };
@@ -98,10 +101,10 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
             }}
           />
         </Row>
-        <FieldMessage error={error} hint={options.length === 0 && name && !creatable ? t.noMatches : undefined} />
+        <FieldMessage error={error} hint={options.length === 0 && name && !creatable ? t.noMatches : note} />
         {creatable && <Button icon="add" label={t.createNamed(name)} onPress={create} />}
       </View>
-      <View role={multiple ? 'group' : 'radiogroup'} aria-label={title} style={[styles.list, { height }]}>
+      <View role={multiple || !chosenIds ? 'group' : 'radiogroup'} aria-label={title} style={[styles.list, { height }]}>
         <FlashList
           data={options}
           extraData={chosenIds}
@@ -110,10 +113,10 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
           {...DRAG_HIDES_KEYBOARD}
           maintainVisibleContentPosition={KEEP_OFFSET}
           renderItem={({ item }) => {
-            const chosen = chosenIds.includes(item.id);
+            const chosen = chosenIds?.includes(item.id);
             return (
               <Touchable
-                role={multiple ? 'checkbox' : 'radio'}
+                role={multiple ? 'checkbox' : chosenIds ? 'radio' : 'button'}
                 aria-checked={chosen}
                 onPress={() => pick(item.id)}
                 style={styles.row}
@@ -129,7 +132,7 @@ export function Picker({ title, search, chosenIds, multiple, onPick, creation }:
                     </Text>
                   )}
                 </Fill>
-                {multiple ? <CheckMark checked={chosen} /> : chosen && <Icon name="check" />}
+                {multiple ? <CheckMark checked={Boolean(chosen)} /> : chosen && <Icon name="check" />}
               </Touchable>
             );
           }}

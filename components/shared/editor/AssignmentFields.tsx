@@ -1,36 +1,27 @@
 import { View } from 'react-native';
-import { childIds } from '@/core/plan/family';
-import { findTask, type Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Chip } from '@/ui/Chip';
-import { ParentPicker, PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
-import { usePlan, usePresent } from '@/components/shared/state/project';
+import { PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
+import { usePresent } from '@/components/shared/state/project';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
-import type { TaskForm } from './form';
+import type { Editor } from './useEditor';
 
-interface Props {
-  task: Task;
-  form: TaskForm;
-  parentError?: string;
-  onChange(change: TaskForm): void;
-}
-
-/** Phase, resources and parent. */
-export function AssignmentFields({ task, form, parentError, onChange }: Props) {
+/** Phase and resources. */
+export function AssignmentFields({ editor: { plan, task, patch, newOptions, set } }: { editor: Editor }) {
   const t = useMessages(fieldMessages);
-  const plan = usePlan();
   const present = usePresent();
-  const { phaseId = task.phaseId, resourceIds = task.resourceIds, parentId = task.parentId } = form;
+  const { phaseId = task.phaseId, resourceIds = task.resourceIds } = patch;
   const resources = plan.resources.filter((resource) => resourceIds.includes(resource.id));
-  const children = childIds(plan, task.id).length;
   return (
     <View>
       <PickerRow
         icon="layers"
         label={t.phase}
         value={plan.phases.find((phase) => phase.id === phaseId)?.name ?? t.noPhase}
-        onPress={() => present(<PhasePicker value={phaseId} onPick={(id) => onChange({ phaseId: id })} />)}
+        onPress={() =>
+          present(<PhasePicker value={phaseId} newOptions={newOptions} onPick={(id) => set({ phaseId: id })} />)
+        }
       />
       <PickerRow
         icon="group"
@@ -41,7 +32,8 @@ export function AssignmentFields({ task, form, parentError, onChange }: Props) {
             <ResourcePicker
               title={t.resources}
               value={resourceIds}
-              onChange={(ids) => onChange({ resourceIds: ids })}
+              newOptions={newOptions}
+              onChange={(ids) => set({ resourceIds: ids, resourcesSeen: task.resourceIds })}
             />,
           )
         }
@@ -50,16 +42,6 @@ export function AssignmentFields({ task, form, parentError, onChange }: Props) {
           ? resources.map(({ id, name, colour }) => <Chip key={id} label={name} colour={colour} />)
           : undefined}
       </PickerRow>
-      <PickerRow
-        icon="accountTree"
-        label={t.parent}
-        note={children ? t.children(children) : undefined}
-        value={findTask(plan, parentId)?.name ?? t.noParent}
-        error={parentError}
-        onPress={() =>
-          present(<ParentPicker taskId={task.id} value={parentId} onPick={(id) => onChange({ parentId: id })} />)
-        }
-      />
     </View>
   );
 }

@@ -1,24 +1,25 @@
 import { View } from 'react-native';
-import type { Status } from '@/core/model/records';
 import { allDone } from '@/core/plan/progress';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { NumberInput, StatusChoices } from '@/components/shared/fields/inputs';
+import { withStatus } from './form';
 import type { Editor } from './useEditor';
 
-export function ProgressFields({ editor: { task, form, patch, progress, set, errorAt } }: { editor: Editor }) {
+export function ProgressFields({ editor: { task, form, patch, progress, set, setForm, errorAt } }: { editor: Editor }) {
   const t = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
   const todos = patch.todos?.to ?? task.todos;
   const locked = todos.length > 0;
-  // These two statuses bring their own percent, in place of one typed before.
-  const chooseStatus = (status: Status) =>
-    set({ status, ...((status === 'complete' || status === 'notStarted') && { percent: undefined }) });
   return (
     <View>
-      <StatusChoices value={progress.status} disabled={allDone(todos)} onChange={chooseStatus} />
+      <StatusChoices
+        value={progress.status}
+        disabled={allDone(todos)}
+        onChange={(status) => setForm((typed) => withStatus(typed, status))}
+      />
       <AttributeRow
         icon="percent"
         label={t.percent}

@@ -3,6 +3,8 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { linkMessages } from '@/i18n/messages/links';
+import { scheduleMessages } from '@/i18n/messages/schedule';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
@@ -14,12 +16,15 @@ import { Field, FieldMessage, Input } from '@/ui/Field';
 import { Fill, Row, Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
+import { Toggle } from '@/ui/Toggle';
+import { usePresent } from '@/components/shared/state/project';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
-import { useEffectText } from '@/components/shared/state/useEffectText';
+import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
 import { AssignmentFields } from './AssignmentFields';
 import type { TaskForm } from './form';
+import { LinkFields } from './LinkFields';
 import { MarkFields } from './MarkFields';
 import { ProgressFields } from './ProgressFields';
 import { TimingFields } from './TimingFields';
@@ -40,6 +45,9 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const common = useMessages(commonMessages);
   const fields = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
+  const links = useMessages(linkMessages);
+  const schedule = useMessages(scheduleMessages);
+  const present = usePresent();
   const effectText = useEffectText();
   const problemText = useProblemText();
   const { close, isOnTop } = useOverlay();
@@ -47,8 +55,9 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const apply = useApply();
   const commands = useTaskCommands();
   const editor = useEditor(taskId, initial);
-  const { task, form, set, errorAt, problems, isNew, unsaved } = editor;
+  const { task, form, set, errorAt, problems, effect, isNew, unsaved } = editor;
   const name = form.name ?? task.name;
+  const completedBelow = effect?.completedBelow ?? 0;
 
   function save(): boolean {
     if (problems.length) {
@@ -57,8 +66,10 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
       return false;
     }
     const label = (isNew ? tasks.added : tasks.updated)(name.trim());
-    close();
-    apply(editor.outcome, label, { seen: editor.seen });
+    const outcome = editor.outcome();
+    if (outcome.ok) close();
+    const leavingCompleted = form.leaveCompleted ? undefined : () => editor.outcome({ leaveCompleted: true });
+    if (!apply(outcome, label, { seen: editor.seen, leavingCompleted })) return false;
     if (isNew) onAdded?.(task.id);
     return true;
   }
@@ -103,13 +114,25 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     notes: fields.notes,
     todos: fields.todos,
     parentId: fields.parent,
+    gap: links.gap,
+    waits: links.waits,
   };
   const footer = (
     <>
       <FieldMessage
         error={outOfSight && [labels[outOfSight.field], problemText(outOfSight)].filter(Boolean).join(': ')}
-        hint={editor.outcome.ok ? effectText.preview(editor.outcome) : undefined}
+        hint={joinParts(
+          effect && effectText.preview(effect),
+          completedBelow > 0 && schedule[form.leaveCompleted ? 'completedStay' : 'completedWillMove'](completedBelow),
+        )}
       />
+      {completedBelow > 0 && (
+        <Toggle
+          label={schedule.leaveCompleted}
+          on={Boolean(form.leaveCompleted)}
+          onChange={(on) => set({ leaveCompleted: on })}
+        />
+      )}
       <Row $gap={6}>
         {!isNew && (
           <IconButton
@@ -130,17 +153,13 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
 
   return (
     <Sheet title={isNew ? t.newTask : t.editTask} width={590} pinned={unsaved} header={header} footer={footer}>
-      <TimingFields
-        form={form}
-        patch={editor.patch}
-        placed={editor.placed}
-        errorAt={errorAt}
-        onChange={editor.setForm}
-      />
+      <TimingFields editor={editor} />
       <Divider />
       <ProgressFields editor={editor} />
       <Divider />
-      <AssignmentFields task={task} form={form} parentError={errorAt('parentId')} onChange={set} />
+      <LinkFields editor={editor} onOpenTask={(id) => present(<TaskEditor taskId={id} />)} />
+      <Divider />
+      <AssignmentFields editor={editor} />
       <Divider />
       <Field
         multiline

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
-import type { TaskPatch } from '@/core/edits/save-task';
-import type { Placed } from '@/core/edits/timing';
-import { DURATION_MODES, type DurationMode } from '@/core/time/duration';
+import { DURATION_MODES, type DurationMode, type DurationUnit } from '@/core/time/duration';
 import { dayOf, lastDayOf } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -14,49 +12,48 @@ import { useForeignZone } from '@/components/shared/state/useForeignZone';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { DateButton, NumberInput, TimeInput, UnitButton } from '@/components/shared/fields/inputs';
 import type { DateTimeValue, TypedTiming } from '@/components/shared/fields/typed';
-import { calculatedField, withTimingField, type TimingField, type TaskForm } from './form';
+import { calculatedField, withTimingField, type TimingField } from './form';
+import type { Editor } from './useEditor';
 
-interface Props {
-  form: TaskForm;
-  patch: TaskPatch;
-  /** Where the task would stand: the source of whatever the user has not typed. */
-  placed: Placed;
-  errorAt(field: string): string | undefined;
-  onChange(change: (form: TaskForm) => TaskForm): void;
-}
-
-export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) {
+export function TimingFields({ editor: { form, patch, after, effect, errorAt, set, setForm } }: { editor: Editor }) {
   const t = useMessages(fieldMessages);
   const editor = useMessages(editorMessages);
   const time = useMessages(timeMessages);
   const formats = useFormats();
   const zone = useForeignZone();
-  const { milestone, durationMode } = placed;
+  const placed = after.task;
+  const { milestone = placed.milestone, durationMode = placed.durationMode } = form;
   const start = form.start ?? { day: dayOf(placed.start), time: formats.time(placed.start) };
   const end = form.end ?? { day: lastDayOf(placed), time: formats.endTime(placed) };
   const duration = form.duration ?? { text: formats.typedNumber(placed.durationValue), unit: placed.durationUnit };
   const valid = !errorAt('start') && !errorAt('end') && !errorAt('duration');
 
-  const set = (change: TypedTiming) => onChange((current) => withTimingField(current, change));
+  const setTiming = (change: TypedTiming) => setForm((current) => withTimingField(current, change));
   const noteAt = (corner: TimingField) =>
     !milestone && calculatedField(form) === corner ? editor.calculated : undefined;
   // "2 days" stays 2 days in the other mode, so a typed end gives way to the duration that it led to.
   const setMode = (mode: DurationMode) =>
-    onChange((current) => ({
+    setForm((current) => ({
       ...current,
       durationMode: mode,
       ...(current.end && !current.duration && valid && { end: undefined, duration }),
     }));
+  // A calculated duration is only given in the other unit. Typed, its number stays.
+  const setUnit = (unit: DurationUnit) =>
+    calculatedField(form) === 'duration' ? set({ measuredIn: unit }) : setTiming({ duration: { ...duration, unit } });
 
+  const stop = effect?.stoppedAt[0];
   const startMoved = durationMode === 'working' ? editor.startMoved : editor.startSkipped;
   const hints = {
-    start:
-      valid &&
-      form.start &&
-      patch.start !== undefined &&
-      patch.start !== placed.start &&
-      startMoved(formats.dateTime(placed.start)),
-    end: valid && patch.end !== undefined && patch.end !== placed.end && editor.endMoved(formats.endDateTime(placed)),
+    start: stop
+      ? editor.startStopped(stop.name, formats.dateTime(placed.start))
+      : effect && (patch.start ?? placed.start) !== placed.start && startMoved(formats.dateTime(placed.start)),
+    end:
+      effect &&
+      !stop &&
+      patch.end !== undefined &&
+      patch.end !== placed.end &&
+      editor.endMoved(formats.endDateTime(placed)),
   };
   const dateRow = (corner: 'start' | 'end', value: DateTimeValue) => (
     <AttributeRow
@@ -66,12 +63,12 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
       error={errorAt(corner)}
       hint={hints[corner] || undefined}
     >
-      <DateButton label={t[corner]} day={value.day} onPick={(day) => set({ [corner]: { ...value, day } })} />
+      <DateButton label={t[corner]} day={value.day} onPick={(day) => setTiming({ [corner]: { ...value, day } })} />
       <TimeInput
         label={t[`${corner}Time`]}
         value={value.time}
         invalid={Boolean(errorAt(corner))}
-        onChangeText={(text) => set({ [corner]: { ...value, time: text } })}
+        onChangeText={(text) => setTiming({ [corner]: { ...value, time: text } })}
       />
     </AttributeRow>
   );
@@ -86,9 +83,9 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
             label={t.duration}
             value={duration.text}
             invalid={Boolean(errorAt('duration'))}
-            onChangeText={(text) => set({ duration: { ...duration, text } })}
+            onChangeText={(text) => setTiming({ duration: { ...duration, text } })}
           />
-          <UnitButton unit={duration.unit} onPick={(unit) => set({ duration: { ...duration, unit } })} />
+          <UnitButton unit={duration.unit} onPick={setUnit} />
         </AttributeRow>
       )}
       <AttributeRow icon="schedule" label={t.mode}>
@@ -99,12 +96,7 @@ export function TimingFields({ form, patch, placed, errorAt, onChange }: Props) 
           onChange={setMode}
         />
       </AttributeRow>
-      <Toggle
-        icon="milestone"
-        label={t.milestone}
-        on={milestone}
-        onChange={(on) => onChange((current) => ({ ...current, milestone: on }))}
-      />
+      <Toggle icon="milestone" label={t.milestone} on={milestone} onChange={(on) => set({ milestone: on })} />
       <FieldMessage hint={zone && time.timesIn(zone)} />
     </View>
   );

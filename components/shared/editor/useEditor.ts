@@ -1,21 +1,23 @@
 import { useMemo, useState } from 'react';
-import { addTasks, asNewTask, blankTask } from '@/core/edits/add-tasks';
+import { useShallow } from 'zustand/react/shallow';
+import { blankTask } from '@/core/edits/add-tasks';
+import type { PlacingOptions } from '@/core/edits/plan-edit';
 import { resolveProgress } from '@/core/edits/progress';
 import { withTaskKept } from '@/core/edits/restore';
-import { saveTask } from '@/core/edits/save-task';
-import { resolveTiming, type Placed } from '@/core/edits/timing';
 import { problemAt } from '@/core/model/problems';
 import { findTask } from '@/core/plan/plan';
 import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
 import { newId } from '@/platform/ids';
-import { usePlan, useProject } from '@/components/shared/state/project';
+import { useProject } from '@/components/shared/state/project';
 import { shownProblems } from '@/components/shared/fields/unfinished';
-import { readForm, type TaskForm } from './form';
+import { useNewOptions } from '@/components/shared/fields/useNewOptions';
+import { readDetails, scheduleFormOf, type TaskForm } from './form';
+import { checkDetails, previewSchedule, saveSubject, type Subject } from './preview';
 
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
 export function useEditor(taskId: string | undefined, initial: TaskForm) {
-  const current = usePlan();
+  const { plan: current, newOptions, creating } = useNewOptions();
   const [openedOn] = useState(current);
   const { plan, restoring } = useMemo(
     () => withTaskKept(current, openedOn, taskId, { newId }),
@@ -23,50 +25,54 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
   );
   const [seen] = useState(useProject().journal.position);
   const problemText = useProblemText();
-  const [opening] = useState(() => findTask(plan, taskId ?? null) ?? blankTask(plan, taskId ?? newId(), Date.now()));
-  const [openedAt] = useState(Date.now);
+  const [subject] = useState<Subject>(() => ({
+    opening: findTask(plan, taskId ?? null) ?? blankTask(plan, taskId ?? newId(), Date.now()),
+    isNew: taskId === undefined,
+  }));
+  const { opening, isNew } = subject;
   const [openingForm] = useState(initial);
   const [form, setForm] = useState(initial);
   const [attempted, setAttempted] = useState(false);
   const task = findTask(plan, opening.id) ?? opening;
-  const isNew = taskId === undefined;
 
-  const preview = useMemo(() => {
-    const typed = readForm(plan.calendar, opening, form);
-    const patch = isNew ? asNewTask(opening, typed.patch) : typed.patch;
-    const saved = isNew ? undefined : restoring(saveTask(plan, opening.id, patch));
-    const outcome = saved ?? addTasks(plan, [patch], { newId: () => opening.id, now: () => openedAt });
-    const timing = resolveTiming(plan.calendar, task, patch);
-    const placed: Placed = timing.ok
-      ? timing.placed
-      : {
-          ...task,
-          milestone: patch.milestone ?? task.milestone,
-          durationMode: patch.durationMode ?? task.durationMode,
-        };
-    return {
-      patch,
-      outcome,
-      placed,
-      problems: [...typed.problems, ...(outcome.ok ? [] : outcome.problems)],
-      progress: shownProgress(resolveProgress(task, patch), patch.todos?.to ?? task.todos),
-    };
-  }, [plan, restoring, opening, openedAt, task, form, isNew]);
+  const details = readDetails(opening, task, form);
+  const checked = checkDetails(plan, task, isNew ? { name: '', ...details } : details);
+  const progress = shownProgress(resolveProgress(task, details), details.todos?.to ?? task.todos);
+  const isComplete = progress.status === 'complete';
+  const scheduleForm = useShallow(scheduleFormOf)(form);
+  const schedule = useMemo(
+    () => previewSchedule(plan, subject, scheduleForm, isComplete),
+    [plan, subject, scheduleForm, isComplete],
+  );
+  // Half-typed input leaves the dates as they last were.
+  const [lastResult, setLastResult] = useState(schedule.result);
+  if (schedule.result && schedule.result !== lastResult) setLastResult(schedule.result);
 
-  const { outcome, problems } = preview;
+  const patch = { ...details, ...schedule.patch };
+  const problems = [...checked.problems, ...schedule.problems];
   const touched = (Object.keys(form) as (keyof TaskForm)[]).some(
     (field) => form[field] !== openingForm[field] && !(isNew && form[field] === ''),
   );
+  const changesAnything = checked.changesAnything || Boolean(schedule.result?.changesAnything);
   const shown = shownProblems(problems, attempted);
   return {
-    ...preview,
+    plan,
     task,
     isNew,
     seen,
+    newOptions,
     form,
+    patch,
+    problems,
+    progress,
+    /** The plan and the task with the dates and links that saving gives. */
+    after: schedule.result ?? lastResult ?? { plan, task },
+    effect: schedule.result?.effect,
+    /** The edit that Save makes. */
+    outcome: (options?: PlacingOptions) => creating(restoring(saveSubject(plan, subject, { ...patch, ...options }))),
     setForm,
-    set: (change: TaskForm) => setForm((current) => ({ ...current, ...change })),
-    unsaved: touched && (isNew || problems.length > 0 || (outcome.ok && outcome.changes.length > 0)),
+    set: (change: TaskForm) => setForm((typed) => ({ ...typed, ...change })),
+    unsaved: touched && (isNew || problems.length > 0 || changesAnything),
     /** From here on, fields that are still empty count as mistakes too. */
     markAttempted: () => setAttempted(true),
     attempted,

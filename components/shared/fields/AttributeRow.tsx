@@ -63,11 +63,21 @@ export function AttributeRow({ error, hint, action, below, children, ...heading 
 interface PickerRowProps extends RowProps {
   /** The value in words. It is shown unless there are children. */
   value: string;
+  /** Stands in the place of the chevron. */
+  trailing?: IconName;
   onPress(event: GestureResponderEvent): void;
 }
 
 /** A row that opens a picker. */
-export function PickerRow({ error, hint, value, onPress, children, ...heading }: PickerRowProps) {
+export function PickerRow({
+  error,
+  hint,
+  value,
+  trailing = 'chevronRight',
+  onPress,
+  children,
+  ...heading
+}: PickerRowProps) {
   return (
     <View>
       <Touchable aria-label={`${heading.label}: ${value}`} onPress={onPress} style={styles.picker}>
@@ -79,7 +89,7 @@ export function PickerRow({ error, hint, value, onPress, children, ...heading }:
             </Text>
           )}
         </View>
-        <Icon name="chevronRight" size={20} />
+        <Icon name={trailing} size={20} />
       </Touchable>
       <FieldMessage error={error} hint={hint} />
     </View>

@@ -1,0 +1,204 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import type { WaitItem } from '@/core/edits/waits';
+import { EDGES, LINK_KINDS } from '@/core/model/schema';
+import type { Gap } from '@/core/plan/gap';
+import { DURATION_MODES } from '@/core/time/duration';
+import { readNumber } from '@/core/typed/values';
+import { useFormats, useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { linkMessages } from '@/i18n/messages/links';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import { Button } from '@/ui/Button';
+import { Choices } from '@/ui/Chip/Choices';
+import { FieldMessage } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
+import { useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { AttributeRow } from '@/components/shared/fields/AttributeRow';
+import { NumberInput, UnitButton } from '@/components/shared/fields/inputs';
+import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
+import { withTimingField } from './form';
+import { changeWaits, parentLinkOf, useLinkText, waitLinkOf, waitsIn, type ShownLink } from './links';
+import type { Editor } from './useEditor';
+
+/** A sheet is given its props once. Through this it sees the editor below it as that changes. */
+export function useLive(editor: Editor): StoreApi<Editor> {
+  const [live] = useState(() => createStore(() => editor));
+  useLayoutEffect(() => live.setState(editor, true), [live, editor]);
+  return live;
+}
+
+type Distance = Omit<Gap, 'follows'>;
+
+interface LinkSheetProps {
+  editor: Editor;
+  title: string;
+  /** "Gap" or "Lag". */
+  label: string;
+  link: ShownLink;
+  /** The field of the editor's problems that is about this link. */
+  field: 'gap' | 'waits';
+  onChange(distance: Distance): void;
+  /** The row that chooses the edges. */
+  edges: ReactNode;
+  /** The edges are among the rarer choices, one level down. */
+  edgesAreRare?: boolean;
+}
+
+/** The distance and the edges of one link. It changes the editor's form, which is what saves them. */
+function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAreRare }: LinkSheetProps) {
+  const t = useMessages(linkMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const formats = useFormats();
+  const linkText = useLinkText();
+  const effectText = useEffectText();
+  const problemText = useProblemText();
+  const { close } = useOverlay();
+  const { value, unit, mode } = link;
+  const [text, setText] = useState<string>();
+  const [wantsBefore, setWantsBefore] = useState(value < 0);
+  const [showsMore, setShowsMore] = useState(
+    mode === 'elapsed' || Boolean(edgesAreRare && (link.follows !== 'end' || link.sets !== 'start')),
+  );
+  const isBefore = value ? value < 0 : wantsBefore;
+  const problem = editor.problems.find((one) => one.field === field);
+
+  // A phone's number pad has no minus, so the sign is a choice of its own.
+  const signed = (size: number, before: boolean) => (before && size ? -size : size);
+  function type(typed: string) {
+    const number = typed.trim() ? readNumber(typed) : 0;
+    setText(typed);
+    setWantsBefore(isBefore || number < 0);
+    onChange({ value: signed(Math.abs(number), isBefore || number < 0), unit, mode });
+  }
+  function turn(before: boolean) {
+    setWantsBefore(before);
+    onChange({ value: signed(Math.abs(value), before), unit, mode });
+  }
+
+  const starts = t.starts(formats.dateTime(editor.after.task.start));
+  const footer = (
+    <>
+      <FieldMessage hint={editor.effect && joinParts(starts, effectText.preview(editor.effect))} />
+      <Button large variant="solid" label={common.done} onPress={problem ? haptics.refuse : close} />
+    </>
+  );
+  return (
+    <Sheet title={title} width={440} footer={footer}>
+      <Text variant="strong" aria-live="polite">
+        {linkText(link)}
+      </Text>
+      <View>
+        <AttributeRow icon="hourglass" label={label} error={problemText(problem)}>
+          <NumberInput
+            label={label}
+            value={text ?? (Number.isNaN(value) ? '' : formats.typedNumber(Math.abs(value)))}
+            invalid={Boolean(problem)}
+            onChangeText={type}
+          />
+          <UnitButton unit={unit} onPick={(picked) => onChange({ value, unit: picked, mode })} />
+        </AttributeRow>
+        <AttributeRow icon="fitWidth" label={t.direction}>
+          <Choices
+            label={t.direction}
+            options={[
+              { value: false, label: t.directions.after },
+              { value: true, label: t.directions.before },
+            ]}
+            value={isBefore}
+            onChange={turn}
+          />
+        </AttributeRow>
+        {(showsMore || !edgesAreRare) && edges}
+        {showsMore ? (
+          <AttributeRow icon="schedule" label={t.countedIn}>
+            <Choices
+              label={t.countedIn}
+              options={DURATION_MODES.map((option) => ({ value: option, label: fields.modes[option] }))}
+              value={mode}
+              onChange={(picked) => onChange({ value, unit, mode: picked })}
+            />
+          </AttributeRow>
+        ) : (
+          <Row>
+            <Button variant="text" label={t.more} trailing="keyboardArrowDown" onPress={() => setShowsMore(true)} />
+          </Row>
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+/** Another edge alone moves nothing, so the gap is then measured again. A gap that the user has set stays as it is. */
+export function GapSheet({ live }: { live: StoreApi<Editor> }) {
+  const t = useMessages(linkMessages);
+  const fields = useMessages(fieldMessages);
+  const editor = useStore(live);
+  const link = parentLinkOf(editor);
+  if (!link) return <Closed />;
+  const { follows } = link;
+  return (
+    <LinkSheet
+      editor={editor}
+      title={fields.parent}
+      label={t.gap}
+      link={link}
+      field="gap"
+      onChange={(gap) => editor.setForm((form) => withTimingField(form, { gap, follows }))}
+      edges={
+        <AttributeRow icon="keyboardTab" label={t.countedFrom}>
+          <Choices
+            label={t.countedFrom}
+            options={EDGES.map((edge) => ({ value: edge, label: t.edges[edge] }))}
+            value={follows}
+            onChange={(edge) => editor.set({ follows: edge })}
+          />
+        </AttributeRow>
+      }
+    />
+  );
+}
+
+export function WaitSheet({ live, id }: { live: StoreApi<Editor>; id: string }) {
+  const t = useMessages(linkMessages);
+  const editor = useStore(live);
+  const wait = waitsIn(editor).find((one) => one.id === id);
+  const link = wait && waitLinkOf(editor, wait);
+  if (!link) return <Closed />;
+  const change = (patch: Partial<WaitItem>) =>
+    changeWaits(editor, (all) => all.map((one) => (one.id === id ? { ...one, ...patch } : one)));
+  return (
+    <LinkSheet
+      editor={editor}
+      title={t.waits}
+      label={t.lag}
+      link={link}
+      field="waits"
+      onChange={({ value, unit, mode }) => change({ lagValue: value, lagUnit: unit, lagMode: mode })}
+      edgesAreRare
+      edges={
+        <AttributeRow icon="keyboardTab" label={t.kind}>
+          <Choices
+            label={t.kind}
+            options={LINK_KINDS.map((kind) => ({ value: kind, label: t.kinds[kind] }))}
+            value={wait.kind}
+            onChange={(kind) => change({ kind })}
+          />
+        </AttributeRow>
+      }
+    />
+  );
+}
+
+/** For a sheet whose link another device has taken away. */
+function Closed() {
+  const { remove } = useOverlay();
+  useLayoutEffect(remove, [remove]);
+  return null;
+}

@@ -1,0 +1,65 @@
+import { waitItems, type WaitItem } from '@/core/edits/waits';
+import type { Edge } from '@/core/model/records';
+import { gapOf } from '@/core/plan/dependencies';
+import type { Gap } from '@/core/plan/gap';
+import { findTask, type Task } from '@/core/plan/plan';
+import { useFormats, useMessages } from '@/i18n';
+import { linkMessages } from '@/i18n/messages/links';
+import type { Editor } from './useEditor';
+
+/** How a task stands to another, whether that is its parent or a task that it waits for. */
+export interface ShownLink extends Gap {
+  readonly other: Task;
+  /** The edge of the task itself that the link bears on. */
+  readonly sets: Edge;
+}
+
+export function parentLinkOf({ plan, task, patch, after }: Editor): ShownLink | undefined {
+  const other = findTask(plan, patch.parentId === undefined ? task.parentId : patch.parentId);
+  if (!other) return undefined;
+  const measured = after.task.parentId === other.id ? gapOf(after.plan, after.task) : null;
+  const { follows = 'end', value = 0, unit = 'day', mode = after.task.durationMode } = measured ?? {};
+  const { gap } = patch;
+  return {
+    other,
+    sets: 'start',
+    follows: patch.follows ?? follows,
+    value: gap?.value ?? value,
+    unit: gap?.unit ?? unit,
+    mode: gap?.mode ?? mode,
+  };
+}
+
+export const waitsIn = ({ plan, task, form }: Editor): readonly WaitItem[] =>
+  form.waits?.to ?? waitItems(plan, task.id);
+
+/** Undefined if the task that is waited for has been deleted elsewhere. */
+export function waitLinkOf(
+  { plan }: Editor,
+  { fromId, kind, lagValue, lagUnit, lagMode }: WaitItem,
+): ShownLink | undefined {
+  const other = findTask(plan, fromId);
+  const [follows, sets] = [kind[0] === 'F' ? 'end' : 'start', kind[1] === 'F' ? 'end' : 'start'] as const;
+  return other && { other, follows, sets, value: lagValue, unit: lagUnit, mode: lagMode };
+}
+
+export function changeWaits({ plan, task, setForm }: Editor, change: (waits: readonly WaitItem[]) => WaitItem[]): void {
+  setForm((form) => {
+    const from = form.waits?.from ?? waitItems(plan, task.id);
+    return { ...form, waits: { from, to: change(form.waits?.to ?? from) } };
+  });
+}
+
+/** "2 days after Walls ends" */
+export function useLinkText(): (link: ShownLink) => string {
+  const t = useMessages(linkMessages);
+  const formats = useFormats();
+  return ({ other, follows, sets, value, unit, mode }) => {
+    if (Number.isNaN(value)) return other.name;
+    const length = formats.duration(Math.abs(value), unit);
+    const distance = mode === 'elapsed' ? t.elapsed(length) : length;
+    const text =
+      value === 0 ? t.at[follows](other.name) : t[value < 0 ? 'before' : 'after'][follows](distance, other.name);
+    return sets === 'end' ? t.forEnd(text) : text;
+  };
+}
