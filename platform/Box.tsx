@@ -29,6 +29,8 @@ export interface BoxControlProps extends BoxProps {
   label: string;
   /** Makes it a checkbox. */
   checked?: boolean;
+  /** For a heading that folds. */
+  expanded?: boolean;
   /** The one control of its surface that the Tab key stops at. The arrow keys lead to the others. */
   tabStop: boolean;
   /** What a screen reader offers besides activating it. Browsers have no such list. */
@@ -53,6 +55,7 @@ export const BoxControl = ({
   inlineStyle,
   label,
   checked,
+  expanded,
   actions,
   onAction,
   tabStop: _keyboardOnly,
@@ -63,9 +66,33 @@ export const BoxControl = ({
     role={checked === undefined ? 'button' : 'checkbox'}
     aria-label={label}
     aria-checked={checked}
+    aria-expanded={expanded}
     accessibilityActions={[{ name: 'activate' }, ...actions]}
     onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName)}
     onAccessibilityTap={() => onAction('activate')}
+    style={[baseStyle as ViewStyle, inlineStyle]}
+    {...props}
+  />
+);
+
+export interface BoxSliderProps extends BoxProps {
+  label: string;
+  /** The value has no bounds, so only its text is read out. */
+  value: { now: number; text: string };
+  onStep(direction: 1 | -1): void;
+}
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A handle that the arrow keys and screen readers move in steps. Its touches go to a gesture on an ancestor. */
+export const BoxSlider = ({ baseStyle, inlineStyle, label, value, onStep, ...props }: BoxSliderProps): ReactNode => (
+  <View
+    accessible
+    accessibilityRole="adjustable"
+    aria-label={label}
+    aria-valuetext={value.text}
+    accessibilityActions={STEP_ACTIONS}
+    onAccessibilityAction={(event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)}
     style={[baseStyle as ViewStyle, inlineStyle]}
     {...props}
   />

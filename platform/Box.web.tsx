@@ -40,6 +40,7 @@ export const Box: typeof Native.Box = ({ baseStyle, inlineStyle, testID, childre
 
 export const BoxText: typeof Native.BoxText = ({ baseStyle, inlineStyle, lines, testID, children }) => (
   <div
+    dir="auto"
     className={classOf(lines ? clampedTo(lines) : base.text$raw, baseStyle)}
     style={sized(baseStyle, inlineStyle)}
     data-testid={testID}
@@ -53,6 +54,7 @@ export const BoxControl: typeof Native.BoxControl = ({
   inlineStyle,
   label,
   checked,
+  expanded,
   tabStop,
   onAction,
   testID,
@@ -63,6 +65,7 @@ export const BoxControl: typeof Native.BoxControl = ({
     tabIndex={tabStop ? 0 : -1}
     aria-label={label}
     aria-checked={checked}
+    aria-expanded={expanded}
     // A click that no pointer made comes from a screen reader.
     onClick={(event) => event.detail === 0 && onAction('activate')}
     onKeyDown={(event) => {
@@ -71,6 +74,39 @@ export const BoxControl: typeof Native.BoxControl = ({
       onAction('activate');
     }}
     onFocus={(event) => event.target.matches(':focus-visible') && onAction('focus')}
+    className={classOf(base.box$raw, baseStyle)}
+    style={inlineStyle as CSSProperties}
+    data-testid={testID}
+  >
+    {children}
+  </div>
+);
+
+const KEY_STEPS: Record<string, 1 | -1 | undefined> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
+
+export const BoxSlider: typeof Native.BoxSlider = ({
+  baseStyle,
+  inlineStyle,
+  label,
+  value,
+  onStep,
+  testID,
+  children,
+}) => (
+  <div
+    role="slider"
+    tabIndex={0}
+    aria-label={label}
+    aria-valuemin={value.now - 1}
+    aria-valuenow={value.now}
+    aria-valuemax={value.now + 1}
+    aria-valuetext={value.text}
+    onKeyDown={(event) => {
+      const step = KEY_STEPS[event.key];
+      if (!step || event.altKey || event.metaKey) return;
+      event.preventDefault();
+      onStep(step);
+    }}
     className={classOf(base.box$raw, baseStyle)}
     style={inlineStyle as CSSProperties}
     data-testid={testID}

@@ -3,7 +3,7 @@ import type { ViewPrefs } from '../queries/prefs';
 import { isWorkDay, type Calendar } from '../time/calendar';
 import { DAY, MS_PER_MINUTE, type Day, type Wall } from '../time/wall';
 
-export type GanttScale = ViewPrefs['ganttScale'];
+export type GanttScale = NonNullable<ViewPrefs['ganttScale']>;
 export type HeaderUnit = GanttScale | 'year';
 
 /** A zoom is in pixels per day. The time axis is the project's wall clock, so every day is equally wide. */

@@ -47,7 +47,9 @@ const prefsSchema = v.object({
   foldedGroups: ids,
   filter: v.fallback(filterSchema, NO_FILTER),
   searchText: v.fallback(v.string(), ''),
-  ganttScale: v.fallback(v.picklist(GANTT_SCALES), 'day'),
+  /** Null until the user picks one. The chart then chooses by the plan. */
+  ganttScale: v.fallback(v.nullable(v.picklist(GANTT_SCALES)), null),
+  showCriticalPath: flag(false),
   ganttLabels: v.fallback(v.array(v.picklist(GANTT_LABELS)), ['name']),
   calendarLayout: v.fallback(v.picklist(CALENDAR_LAYOUTS), 'time'),
   todoMode: v.fallback(v.picklist(TODO_MODES), 'withTodos'),

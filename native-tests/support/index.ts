@@ -22,4 +22,4 @@ export { network, SERVER, SERVER_FOR_APP } from './network';
 export { countRenders, countViews } from './renders';
 export { comeToFront, goOffline, goOnline, goToBackground, isAndroid, pressBack, resize } from './system';
 export { eventually, wait } from './time';
-export { holdAndDrag, swipe, tap, touchDown } from './touch';
+export { holdAndDrag, swipe, swipeTrackpad, tap, touchDown } from './touch';

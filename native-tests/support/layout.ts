@@ -49,8 +49,8 @@ export function layOut() {
 export const styleOf = (view) => ({ ...StyleSheet.flatten(view.props.style), ...view.props.jestAnimatedStyle?.value });
 
 /**
- * A view's box in one of its ancestors, from `left`, `top` and translations. That is right for what is placed
- * absolutely, as in the Gantt chart and the day calendar. A size that no style gives is undefined.
+ * A view's box in one of its ancestors, from `left`, `top`, translations and stretches. That is right for what is
+ * placed absolutely, as in the Gantt chart and the day calendar. A size that no style gives is undefined.
  */
 export function boxOf(view, ancestor) {
   const { width, height } = styleOf(view);
@@ -58,8 +58,9 @@ export function boxOf(view, ancestor) {
   for (let node = view; node && node !== ancestor; node = node.parent) {
     if (typeof node.type !== 'string') continue;
     const { left = 0, top = 0, transform = [] } = styleOf(node);
-    const { translateX = 0, translateY = 0 } = Object.assign({}, ...transform);
-    box.x += left + translateX;
+    const { translateX = 0, translateY = 0, scaleX = 1 } = Object.assign({}, ...transform);
+    box.x = box.x * scaleX + left + translateX;
+    box.width &&= box.width * scaleX;
     box.y += top + translateY;
   }
   return box;

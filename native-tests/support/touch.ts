@@ -21,7 +21,9 @@ function detectorAround(view) {
 const isLongPress = ({ handlerName }) => handlerName === 'LongPressGestureHandler';
 const isPan = ({ handlerName }) => handlerName === 'PanGestureHandler';
 const isTap = ({ handlerName }) => handlerName === 'TapGestureHandler';
-const waitsForHold = (gesture) => isLongPress(gesture) || gesture.config.activateAfterLongPress > 0;
+const holdTimeOf = (gesture) =>
+  isLongPress(gesture) ? (gesture.config.minDurationMs ?? 500) : (gesture.config.activateAfterLongPress ?? 0);
+const waitsForHold = (gesture) => holdTimeOf(gesture) > 0;
 
 /**
  * Puts a finger on the middle of a view, or at a point that counts from its corner. It goes to the nearest gesture
@@ -41,15 +43,18 @@ export async function touchDown(name, offset) {
   }
   const start = pointIn(view, offset);
   let at = start;
+  /** Of a second finger, to the right of the first. */
+  let spread = 0;
 
   function call(handler, gestures, { velocity = { x: 0, y: 0 }, success } = {}) {
     const place = { ...at, absoluteX: at.x, absoluteY: at.y };
+    const touches = [{ id: 0, ...place }, ...(spread ? [{ id: 1, ...place, x: at.x + spread }] : [])];
     const event = {
       ...place,
-      allTouches: [{ id: 0, ...place }],
-      changedTouches: [{ id: 0, ...place }],
-      numberOfPointers: 1,
-      numberOfTouches: 1,
+      allTouches: touches,
+      changedTouches: touches,
+      numberOfPointers: touches.length,
+      numberOfTouches: touches.length,
       translationX: at.x - start.x,
       translationY: at.y - start.y,
       velocityX: velocity.x,
@@ -79,9 +84,9 @@ export async function touchDown(name, offset) {
   }
 
   const finger = {
-    async hold() {
-      await wait(HOLD_MS);
-      activate(waitsForHold);
+    async hold(ms = HOLD_MS) {
+      await wait(ms);
+      activate((gesture) => waitsForHold(gesture) && holdTimeOf(gesture) <= ms);
       await wait(STEP_MS);
     },
     async moveBy(x, y) {
@@ -91,6 +96,15 @@ export async function touchDown(name, offset) {
         call('onTouchesMove', enabled());
         activate((gesture) => isPan(gesture) && !waitsForHold(gesture));
         call('onUpdate', enabled().filter(isActive));
+        await wait(STEP_MS);
+      }
+    },
+    /** Puts a second finger down to the right, and takes it through these distances. */
+    async pinch(...distances) {
+      for (const distance of distances) {
+        const handler = spread ? 'onTouchesMove' : 'onTouchesDown';
+        spread = distance;
+        call(handler, enabled());
         await wait(STEP_MS);
       }
     },
@@ -126,4 +140,16 @@ export async function swipe(name, x, y, velocity) {
   const finger = await touchDown(name);
   await finger.moveBy(x, y);
   await finger.lift(velocity);
+}
+
+/** Two fingers on an iPad's trackpad, which move a pan that allows them and send no touches. */
+export async function swipeTrackpad(name, x, y) {
+  const gestures = detectorAround(find(name)).props.gesture.toGestureArray();
+  const event = (part) => ({ numberOfPointers: 0, translationX: x * part, translationY: y * part });
+  for (const { handlers } of gestures.filter(({ config }) => config.enableTrackpadTwoFingerGesture)) {
+    act(() => onUiThread(handlers.onStart)(event(0)));
+    for (const part of [0.5, 1]) act(() => onUiThread(handlers.onUpdate)(event(part)));
+    act(() => onUiThread(handlers.onEnd)({ ...event(1), velocityX: 0, velocityY: 0 }, true));
+  }
+  await wait();
 }

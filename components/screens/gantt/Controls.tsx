@@ -74,7 +74,7 @@ const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; ch
 function ScalePicker() {
   const t = useMessages(ganttMessages);
   const { accent } = useTheme();
-  const current = usePref('ganttScale');
+  const current = usePref('ganttScale') ?? 'day';
   return (
     <View role="radiogroup" aria-label={t.scale} style={styles.picker}>
       <View style={[styles.track, { backgroundColor: accent[3] }]} />

@@ -50,7 +50,7 @@ export class Viewport implements SurfaceInput {
   ) {
     const { metrics, now } = content;
     this.height = metrics.maxHeight;
-    const zoom = ZOOMS[project.state.getState().prefs.ganttScale];
+    const zoom = ZOOMS[project.state.getState().prefs.ganttScale ?? 'day'];
     // The height is not measured yet, and the last rows that may fit may also lie behind other bars.
     const surelyFit = content.layout.rows.slice(0, Math.max(Math.floor(this.height / metrics.rowHeight) - 2, 1));
     const x = Math.round(openingAt(surelyFit, now, zoom, metrics.width));
