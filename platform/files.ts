@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { cacheFile } from './cache-file';
 
 export interface PickedFile {
@@ -12,10 +12,12 @@ export interface PickedFile {
 
 /** Undefined if the user cancels. Any file may be picked: a filter for JSON would grey out `.pj2`. */
 export async function pickFile(): Promise<PickedFile | undefined> {
-  const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+  // In Expo Go on Android the picker's copy lies outside the app's own cache, where it cannot be read. The original can.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory })).assets?.[0];
   if (!asset) return undefined;
   const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, read: () => file.bytes() };
+  return { name: asset.name, size: asset.size ?? file.size, read: () => file.bytes() };
 }
 
 let tookLaunchFile = false;

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -16,9 +16,13 @@ export interface Printable {
 /** The library gives its files random names, and takes US Letter and Android's text size unless told otherwise. */
 async function makePdf({ fileStem, html, page: { width, height, margin } }: Printable): Promise<string> {
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
+  // In Expo Go on Android its file lies outside the app's own cache, where it cannot be moved, mailed or shared.
+  const { base64 } = await printToFileAsync({ html, width, height, margins, textZoom: 100, base64: true });
   const named = cacheFile(`${fileStem}.pdf`);
-  await new File(uri).move(named);
+  named.create();
+  named.write(base64!, { encoding: 'base64' });
+  const originals = new Directory(Paths.cache, 'Print');
+  if (originals.exists) originals.delete();
   return named.uri;
 }
 

@@ -20,3 +20,6 @@ export const FOCUS_RAISES_KEYBOARD: boolean = true;
 
 /** For a list whose rows take every tap: an iPhone's keyboard has no key that puts it away. */
 export const DRAG_HIDES_KEYBOARD: Pick<ScrollViewProps, 'keyboardDismissMode'> = { keyboardDismissMode: 'on-drag' };
+
+/** An iPhone's number pad has no return key. It gets a button above it, which says "Done" in English unless it is named. */
+export const numberPadButton = (label: string): TextInputProps => ({ inputAccessoryViewButtonLabel: label });

@@ -37,3 +37,5 @@ export const FOCUS_RAISES_KEYBOARD: typeof Native.FOCUS_RAISES_KEYBOARD = false;
 
 // React Native for Web would blur the field on any scroll, also on the app's own.
 export const DRAG_HIDES_KEYBOARD: typeof Native.DRAG_HIDES_KEYBOARD = {};
+
+export const numberPadButton: typeof Native.numberPadButton = () => ({});

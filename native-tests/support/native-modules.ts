@@ -1,6 +1,7 @@
 // The native halves of Expo's modules, with the answers and error codes of their Swift and Kotlin source. Their
 // JavaScript halves are the real ones, and expo-file-system brings a disk in memory of its own.
 import { File, Paths } from 'expo-file-system';
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
@@ -46,8 +47,10 @@ export const readFile = (uri) => new File(uri).textSync();
 
 /** Has the user choose this file when the document picker opens next. */
 export function willPick(name, content) {
-  native.picker.getDocumentAsync.mockImplementationOnce(async () => {
-    const { uri, size } = cacheFile(randomUUID(), content);
+  native.picker.getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    const { uri: readable, size } = cacheFile(randomUUID(), content);
+    // As in Expo Go, where the picker's copy is out of the app's reach.
+    const uri = Platform.OS === 'android' && copyToCacheDirectory ? 'file:///host/cache/DocumentPicker/copy' : readable;
     return { canceled: false, assets: [{ uri, name, size, mimeType: 'application/octet-stream' }] };
   });
 }
@@ -66,9 +69,11 @@ export function resetNativeModules() {
   mail.composeAsync.mockResolvedValue({ status: Platform.OS === 'android' ? 'sent' : 'cancelled' });
   print.print.mockResolvedValue(undefined);
   // The "PDF" holds the HTML that it was made of.
-  print.printToFileAsync.mockImplementation(async ({ html }) => ({
-    uri: cacheFile(`${randomUUID()}.pdf`, html).uri,
+  // Its file is out of the app's reach, as in Expo Go on Android.
+  print.printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+    uri: `file:///host/cache/Print/${randomUUID()}.pdf`,
     numberOfPages: 1,
+    base64: base64 ? Buffer.from(html).toString('base64') : undefined,
   }));
   keychain.getValueWithKeyAsync.mockImplementation(async (key) => keychainItems.get(key) ?? null);
   keychain.setValueWithKeyAsync.mockImplementation(async (value, key) => void keychainItems.set(key, value));

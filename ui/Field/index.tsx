@@ -1,7 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
 import { useAlert } from '@/platform/announce';
-import { NO_OUTLINE, useGrowingInput } from '@/platform/text-input';
+import { NO_OUTLINE, numberPadButton, useGrowingInput } from '@/platform/text-input';
 import { scaledText } from '@/platform/text-size';
 import { Icon, type IconName } from '../Icon';
 import { Text, TEXT_STYLES } from '../Text';
@@ -34,6 +36,7 @@ export function Input({
   ...props
 }: InputProps) {
   const theme = useTheme();
+  const common = useMessages(commonMessages);
   const [focused, setFocused] = useState(false);
   const growing = useGrowingInput(ref, props);
   const plain = bare && !focused;
@@ -53,6 +56,7 @@ export function Input({
         placeholderTextColor={theme.accent[11]}
         selectionColor={theme.accent[8]}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        {...numberPadButton(common.done)}
         {...props}
         {...growing}
         onFocus={(event) => {

@@ -59,6 +59,8 @@ const LayerView = memo(function LayerView({ layer, covered }: { layer: Layer; co
     <View
       ref={view}
       style={[StyleSheet.absoluteFill, closing && styles.passive]}
+      // A phone would drop a view that draws nothing, and with it VoiceOver's way out.
+      collapsable={false}
       onAccessibilityEscape={controls.dismiss}
       aria-hidden={covered}
       {...(closing && coveredProps(true))}

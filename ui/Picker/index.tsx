@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { DRAG_HIDES_KEYBOARD, FOCUS_RAISES_KEYBOARD } from '@/platform/text-input';
+import { List } from '../List';
 import { Button } from '../Button';
 import { CheckMark } from '../Checkbox';
 import { Dot } from '../Chip';
@@ -105,7 +105,7 @@ export function Picker({ title, search, chosenIds, note, multiple, onPick, creat
         {creatable && <Button icon="add" label={t.createNamed(name)} onPress={create} />}
       </View>
       <View role={multiple || !chosenIds ? 'group' : 'radiogroup'} aria-label={title} style={[styles.list, { height }]}>
-        <FlashList
+        <List
           data={options}
           extraData={chosenIds}
           keyExtractor={(option) => option.id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormats, useMessages } from '@/i18n';
@@ -6,6 +5,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { projectMessages } from '@/i18n/messages/projects';
 import { shellMessages } from '@/i18n/messages/shell';
 import type { ProjectStore } from '@/store/project-store';
+import { List } from '@/ui/List';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
@@ -87,7 +87,7 @@ export function ProjectList() {
         {projects.length === 0 ? (
           <NoProjects onNew={create} />
         ) : (
-          <FlashList
+          <List
             data={projects}
             keyExtractor={({ id }) => id}
             renderItem={renderRow}

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findTask } from '@/core/plan/plan';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useFontScale } from '@/platform/text-size';
 import type { ProjectStore } from '@/store/project-store';
+import { List, type ListRef, type ListRenderItem } from '@/ui/List';
 import { Reorder, type DragList } from '@/ui/Reorder';
 import { KEEP_OFFSET, useListScroller } from '@/ui/ScrollArea';
 import { isSelecting } from '@/components/shared/batch/selection';
@@ -37,7 +37,7 @@ interface Props {
 
 export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props) {
   const project = useProject();
-  const list = useRef<FlashListRef<ListRow>>(null);
+  const list = useRef<ListRef<ListRow>>(null);
   const viewport = useRef<View>(null);
   const scroller = useListScroller(list, viewport);
   const width = usePanelWidth();
@@ -105,7 +105,7 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
         onMove={actions.move}
         style={styles.fill}
       >
-        <FlashList
+        <List
           ref={list}
           testID="task-list"
           data={rows}

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { focusedInput } from '@/platform/focus';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
+import { List, type ListRef, type ListRenderItem } from '@/ui/List';
 import { useIsCovered } from '@/ui/Overlay';
 import { KEEP_OFFSET, reveal, ScrollerContext, useListScroller } from '@/ui/ScrollArea';
 import { usePref } from '@/components/shared/state/project';
@@ -22,7 +22,7 @@ const keyOf = ({ task, from }: TodoRow) => `${task.id} ${from}`;
 const typeOf = ({ from }: TodoRow) => (from ? 'items' : 'task');
 
 export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: TodoActions }) {
-  const list = useRef<FlashListRef<TodoRow>>(null);
+  const list = useRef<ListRef<TodoRow>>(null);
   const viewport = useRef<View>(null);
   const inset = 8 + Math.max(0, (usePanelWidth() - LIST_WIDTH) / 2);
   const mode = usePref('todoMode');
@@ -55,7 +55,7 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
   return (
     <ScrollerContext value={scroller}>
       <View ref={viewport} collapsable={false} onLayout={revealFocus} style={styles.fill}>
-        <FlashList
+        <List
           ref={list}
           testID="todo-list"
           data={rows}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
+import { List } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { exceptionsTitle, type Exceptions } from './exceptions';
@@ -18,7 +18,7 @@ export function ResultSheet({ exceptions }: { exceptions: Exceptions }) {
   return (
     <Sheet title={exceptionsTitle(t, exceptions)} unscrolled>
       <View style={[styles.list, { height: (Math.min(rows.length, 6) + 0.5) * ROW_HEIGHT }]}>
-        <FlashList
+        <List
           data={rows}
           tabIndex={0}
           renderItem={({ item }) => (

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { deletedMessages } from '@/i18n/messages/deleted';
 import { syncMessages } from '@/i18n/messages/sync';
+import { List } from '@/ui/List';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
 import { Fill, Row } from '@/ui/Layout';
@@ -75,7 +75,7 @@ export function DeletedSheet<Item extends DeletedItem>({ items, hint, ...handler
       </Text>
       {items.length > 0 && (
         <View style={styles.list}>
-          <FlashList
+          <List
             data={items}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
