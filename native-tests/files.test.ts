@@ -89,7 +89,7 @@ test('a legacy file imports, and a repaired one says what was mended', async () 
   await launch();
   willPick('garden.json', readFileSync('examples/garden-legacy.json', 'utf8'));
   await press('Import file');
-  expect(textOf(/^project-row-/)).toContain('7 Mar 2020 – 4 Apr 2020 · 3 tasks');
+  expect(textOf(/^project-row-/)).toContain('7 Mar – 4 Apr 2020 · 3 tasks');
   willPick('KITCHEN.TXT', `\ufeff${KITCHEN.replace('"parentId":null', '"parentId":"gone"')}`);
   await press('Import file');
   expect(textOf()).toMatch(/Imported “Kitchen refit”.*Removed 1 reference/);
