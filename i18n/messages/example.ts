@@ -40,6 +40,7 @@ export const exampleMessages = defineMessages({
       interviews: 'Hold interviews',
       contracts: 'Sign contracts',
     },
+    daysOff: { christmas: 'Christmas', newYear: 'New Year’s Day', street: 'Street closed for the market' },
   },
   fr: {
     name: 'Ouverture du café du coin',
@@ -80,6 +81,7 @@ export const exampleMessages = defineMessages({
       interviews: 'Mener les entretiens',
       contracts: 'Signer les contrats',
     },
+    daysOff: { christmas: 'Noël', newYear: 'Jour de l’an', street: 'Rue fermée pour le marché' },
   },
   de: {
     name: 'Eröffnung des Eckcafés',
@@ -120,6 +122,7 @@ export const exampleMessages = defineMessages({
       interviews: 'Gespräche führen',
       contracts: 'Verträge unterschreiben',
     },
+    daysOff: { christmas: 'Weihnachten', newYear: 'Neujahr', street: 'Straße wegen Markt gesperrt' },
   },
   es: {
     name: 'Apertura del café de la esquina',
@@ -160,5 +163,6 @@ export const exampleMessages = defineMessages({
       interviews: 'Hacer entrevistas',
       contracts: 'Firmar los contratos',
     },
+    daysOff: { christmas: 'Navidad', newYear: 'Año Nuevo', street: 'Calle cortada por el mercado' },
   },
 });
