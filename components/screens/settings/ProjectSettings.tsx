@@ -8,11 +8,12 @@ import { commonMessages } from '@/i18n/messages/common';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { settingsMessages } from '@/i18n/messages/settings';
 import { shellMessages } from '@/i18n/messages/shell';
+import { specialDayMessages } from '@/i18n/messages/special-days';
 import { useProblemText } from '@/i18n/problems';
 import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage } from '@/ui/Field';
-import { Card, Page, Section } from '@/ui/Layout';
+import { Card, Divider, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { DeletedTasksButton } from '@/components/shared/deleted/DeletedTasks';
@@ -23,16 +24,21 @@ import { useApply } from '@/components/shared/state/useApply';
 import { openProject } from '@/components/shared/state/navigation';
 import { Screen } from '@/components/shared/layout/Screen';
 import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
-import { openingForm, settingsPatch, type SettingsForm } from '@/components/shared/project-form/form';
+import { openingForm, settingsPatch, workDaysIn, type SettingsForm } from '@/components/shared/project-form/form';
+import { useSettingsEffect } from '@/components/shared/project-form/useSettingsEffect';
 import { PhaseList, ResourceList } from './NamedLists';
+import { SpecialDays } from './SpecialDays';
 
 const LIST_CARD = { padding: 8, gap: 0 };
+const EFFECT = { paddingBottom: 10 };
 
 export function ProjectSettings() {
   const t = useMessages(settingsMessages);
   const common = useMessages(commonMessages);
   const fields = useMessages(fieldMessages);
   const shell = useMessages(shellMessages);
+  const special = useMessages(specialDayMessages);
+  const effectText = useSettingsEffect();
   const problemText = useProblemText();
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
@@ -51,7 +57,10 @@ export function ProjectSettings() {
   const resources = [...form.resources];
   for (const { id, text } of newResources.items)
     resources.push({ id, name: text, colour: nextResourceColour(resources) });
-  const outcome = saveSettings(plan, settingsPatch(opening, { ...form, phases, resources }));
+  const saving = (specialDays = form.specialDays) =>
+    saveSettings(plan, settingsPatch(plan, opening, { ...form, phases, resources, specialDays }));
+  const outcome = saving();
+  const effect = stage === 'saved' ? undefined : effectText(outcome);
   const problems = shownProblems(outcome.ok ? [] : outcome.problems, stage !== 'editing');
   const errorAt = (field: string, item?: string) => problemText(problemAt(problems, field, item));
 
@@ -82,8 +91,21 @@ export function ProjectSettings() {
           />
           <Section title={t.calendar}>
             <Card>
-              <CalendarFields form={form} errorAt={errorAt} onChange={change} />
-              <FieldMessage hint={outcome.ok && outcome.tasksMoved ? t.recalculates(outcome.tasksMoved) : undefined} />
+              <CalendarFields
+                form={{ ...form, workDays: workDaysIn(plan, form) }}
+                errorAt={errorAt}
+                onChange={(patch) => change(patch.workDays ? { ...patch, workDaysSeen: plan.project.workDays } : patch)}
+              />
+            </Card>
+          </Section>
+          <Section title={special.title}>
+            <Card style={LIST_CARD}>
+              <SpecialDays
+                items={form.specialDays}
+                error={errorAt('specialDays')}
+                preview={saving}
+                onChange={(specialDays) => change({ specialDays })}
+              />
             </Card>
           </Section>
           <Section title={fields.phases}>
@@ -127,6 +149,14 @@ export function ProjectSettings() {
           <DeletedTasksButton />
         </Page>
       </ScrollArea>
+      {effect && (
+        <>
+          <Divider />
+          <Page $width={620} style={EFFECT}>
+            <FieldMessage hint={effect} />
+          </Page>
+        </>
+      )}
     </Screen>
   );
 }

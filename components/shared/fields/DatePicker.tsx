@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isSupportedDay, monthStart } from '@/core/calendar/periods';
 import { isWorkDay, specialDayAt } from '@/core/time/calendar';
 import { dayIso, readIso } from '@/core/time/iso';
-import { DAY, dayOf, type Day } from '@/core/time/wall';
+import { dayOf, type Day } from '@/core/time/wall';
 import { readDate } from '@/core/typed/values';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
@@ -23,6 +23,7 @@ import { TOUCH_TARGET, useIsWide, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useProjectState } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
+import { useDateRangeText } from './useDateRangeText';
 
 function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day; today: Day; onPick(day: Day): void }) {
   const formats = useFormats();
@@ -74,14 +75,14 @@ function MonthGrid({ month, chosen, today, onPick }: { month: Day; chosen?: Day;
 
 /** Names the special days of a month. */
 function SpecialDayNames({ month }: { month: Day }) {
-  const formats = useFormats();
+  const rangeText = useDateRangeText();
   const { warn } = useTheme();
   const specialDays = useProjectState((state) => state.plan.specialDays);
   if (specialDays.length === 0) return null;
   const [first, next] = [monthStart(month, 0), monthStart(month, 1)];
   const names = specialDays
     .filter(({ from, to }) => from < next && to >= first)
-    .map(({ name, from, to }) => `${formats.days({ start: from * DAY, end: (to + 1) * DAY })}: ${name}`);
+    .map((special) => `${rangeText(special)}: ${special.name}`);
   return (
     <Text variant="secondary" style={[styles.names, { color: warn[12] }]}>
       {names.join(' · ')}

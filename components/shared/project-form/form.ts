@@ -1,20 +1,24 @@
-import type { PhaseItem, ResourceItem, SettingsPatch } from '@/core/edits/project';
+import type { PhaseItem, ResourceItem, SettingsPatch, SpecialDayItem } from '@/core/edits/project';
 import { sameValue } from '@/core/model/groups';
 import type { Plan } from '@/core/plan/plan';
 import type { CalendarSettings } from '@/core/time/calendar';
 import { clockText } from '@/core/time/wall';
 import { readClock } from '@/core/typed/values';
+import { withOwnChanges } from '@/components/shared/fields/members';
 
 /** Project settings as they are typed. */
 export interface SettingsForm extends CalendarSettings {
   name: string;
   phases: readonly PhaseItem[];
   resources: readonly ResourceItem[];
+  specialDays: readonly SpecialDayItem[];
+  /** The project's working days at the moment when the user last changed `workDays`. */
+  workDaysSeen: readonly number[];
 }
 
-export function openingForm({ project, phases, resources }: Plan): SettingsForm {
+export function openingForm({ project, phases, resources, specialDays }: Plan): SettingsForm {
   const { name, timeZone, workDays, workStart, workEnd } = project;
-  return { name, timeZone, workDays, workStart, workEnd, phases, resources };
+  return { name, timeZone, workDays, workStart, workEnd, phases, resources, specialDays, workDaysSeen: workDays };
 }
 
 /** Text that is no time is passed on as it is, for the rules to refuse. */
@@ -28,17 +32,23 @@ export function readHours({ workStart, workEnd }: CalendarSettings): Pick<Calend
   return { workStart: tidyClock(workStart), workEnd: tidyClock(workEnd).replace('00:00', '24:00') };
 }
 
+/** The project's working days as they are now, with those that the user has ticked or unticked. */
+export const workDaysIn = ({ project }: Plan, form: SettingsForm): number[] =>
+  withOwnChanges(project.workDays, { from: form.workDaysSeen, to: form.workDays }).sort();
+
 /** Only what differs from the opening values, so that saving overwrites nothing that another device changed. */
-export function settingsPatch(opening: SettingsForm, form: SettingsForm): SettingsPatch {
+export function settingsPatch(plan: Plan, opening: SettingsForm, form: SettingsForm): SettingsPatch {
   const changed = <Value>(before: Value, after: Value) => (sameValue(before, after) ? undefined : after);
   const hours = readHours(form);
   return {
     name: changed(opening.name, form.name),
     timeZone: changed(opening.timeZone, form.timeZone),
-    workDays: changed(opening.workDays, form.workDays),
+    workDays: changed(plan.project.workDays, workDaysIn(plan, form)),
     workStart: changed(opening.workStart, hours.workStart),
     workEnd: changed(opening.workEnd, hours.workEnd),
     phases: { from: opening.phases, to: form.phases },
     resources: { from: opening.resources, to: form.resources },
+    specialDays:
+      form.specialDays === opening.specialDays ? undefined : { from: opening.specialDays, to: form.specialDays },
   };
 }
