@@ -1,8 +1,9 @@
 import { render } from '@testing-library/react-native';
 import { createElement } from 'react';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { wait } from './support';
+import { tap, wait } from './support';
 
 // These prove that the suite notices what would crash a phone's UI thread.
 
@@ -32,6 +33,13 @@ test('an animated style that calls a plain function fails', () => {
     return createElement(Animated.View, { style: useAnimatedStyle(() => ({ width: plainDouble(2) })) });
   }
   expect(() => render(createElement(Box))).toThrow('which is not a worklet');
+});
+
+test('a gesture’s handler that calls a plain function fails', async () => {
+  const gesture = Gesture.Tap().onEnd(() => plainDouble(2));
+  const detector = createElement(GestureDetector, { gesture }, createElement(Animated.View, { testID: 'box' }));
+  render(createElement(GestureHandlerRootView, null, detector));
+  await expect(tap('box')).rejects.toThrow('A worklet called plainDouble');
 });
 
 test('a worklet that captures an instance of a class fails', () => {

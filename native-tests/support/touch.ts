@@ -23,6 +23,8 @@ const isPan = ({ handlerName }) => handlerName === 'PanGestureHandler';
 const isTap = ({ handlerName }) => handlerName === 'TapGestureHandler';
 const holdTimeOf = (gesture) =>
   isLongPress(gesture) ? (gesture.config.minDurationMs ?? 500) : (gesture.config.activateAfterLongPress ?? 0);
+/** Gesture Handler's own rule. Its `shouldUseReanimated` takes Jest for a remote debugger, and is always false here. */
+const runsOnUiThread = ({ isWorklet }, { runOnJS }) => !runOnJS && !isWorklet.includes(false);
 const waitsForHold = (gesture) => holdTimeOf(gesture) > 0;
 
 /**
@@ -61,8 +63,8 @@ export async function touchDown(name, offset) {
       velocityY: velocity.y,
     };
     act(() => {
-      for (const { handlers, shouldUseReanimated } of gestures)
-        (shouldUseReanimated ? onUiThread(handlers[handler]) : handlers[handler])?.(event, success);
+      for (const { handlers, config } of gestures)
+        (runsOnUiThread(handlers, config) ? onUiThread(handlers[handler]) : handlers[handler])?.(event, success);
     });
   }
 

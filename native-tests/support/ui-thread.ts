@@ -76,7 +76,8 @@ export function withUiThread(library) {
       });
   // A hook's list of dependencies stays on the JavaScript thread.
   changeArguments(TAKE_WORKLETS, (value) => (Array.isArray(value) ? value : onUiThread(value)));
-  changeArguments(ANIMATIONS, (value, n) => (n > 0 && typeof value === 'function' ? onUiThread(value) : value));
+  // A callback that a running worklet has made is on the UI thread already.
+  changeArguments(ANIMATIONS, (value) => (value?.__workletHash ? onUiThread(value) : value));
   changeArguments(HAND_BACK, (value) => plainFunctions.get(value) ?? value);
   for (const name of WORKLETS_ON_A_PHONE) if (changed[name]) copies.set(changed[name], changed[name]);
   return changed;
