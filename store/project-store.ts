@@ -54,6 +54,8 @@ const HISTORY_LENGTH = 200;
 /** One project in memory: the snapshot plus the queue, its undo history and its view preferences. */
 export class ProjectStore {
   readonly state: StoreApi<ProjectState>;
+  /** How much of the server's history the plan holds. It trails the journal's position while that is being stored. */
+  private shown: Position;
   private unsaved: Action[] = [];
   private savedPrefs: ViewPrefs;
   private saving: Promise<boolean> = Promise.resolve(true);
@@ -67,6 +69,7 @@ export class ProjectStore {
     prefs: ViewPrefs,
   ) {
     this.savedPrefs = prefs;
+    this.shown = journal.position;
     const plan = derivePlan(facts);
     this.state = createStore<ProjectState>(() => ({ plan, prefs, undoable: [], redoable: [], saveFailed: false }));
   }
@@ -178,10 +181,12 @@ export class ProjectStore {
 
   /** Stores the server's records and joins them into what is shown, where all that is not new keeps its identity. */
   async receive(arrival: Arrival): Promise<void> {
-    const { position, isProvisional } = this.journal;
+    const { position } = this.journal;
+    const removes = this.journal.isReplacedBy(arrival) || holdsErased(arrival.records);
     // They are shown also if storing them fails halfway, since the base may hold them by then.
     await this.journal.absorb(arrival).finally(() => {
-      if (isProvisional || holdsErased(arrival.records)) return this.rebuild();
+      if (removes) return this.rebuild();
+      this.shown = this.journal.position;
       const plan = derivePlan(applyRecords(this.plan.facts, arrival.records), this.plan);
       if (plan !== this.plan) this.state.setState({ plan });
     });
@@ -216,6 +221,7 @@ export class ProjectStore {
   }
 
   private rebuild(): void {
+    this.shown = this.journal.position;
     this.state.setState({ plan: derivePlan(withActions(this.journal.base, this.actions), this.plan) });
   }
 
@@ -229,11 +235,7 @@ export class ProjectStore {
     return { label: entry.label, left, saved };
   }
 
-  private enqueue(
-    changes: readonly Change[],
-    history: Partial<ProjectState>,
-    seen = this.journal.position,
-  ): Promise<boolean> {
+  private enqueue(changes: readonly Change[], history: Partial<ProjectState>, seen = this.shown): Promise<boolean> {
     const { plan } = this;
     const previous = this.unsaved.at(-1) ?? this.journal.queue.at(-1);
     const action = { ...actionFor(plan.facts, changes, this.environment, previous), seen };

@@ -89,6 +89,18 @@ describe('when to sync', () => {
     expect([backend.calls, onServer()]).toEqual([['fetchProjects', 'pushChanges'], ['C']]);
   });
 
+  test('on the way to the background, and there, edits are sent without a timer, since Android stops them', async () => {
+    const { phone, app } = await signedIn();
+    await app.rename('Before');
+    phone.visible = false;
+    phone.hint();
+    await pass(0);
+    expect(onServer()).toEqual(['Before']);
+    await app.rename('After');
+    await pass(0);
+    expect(onServer()).toEqual(['After']);
+  });
+
   test('edits that never pause are still sent', async () => {
     const { app } = await signedIn();
     for (let n = 0; n < 25; n++) await app.rename(`Name ${n}`).then(() => pass(200));

@@ -11,7 +11,9 @@ import { documentKey, readDocument, removeDocuments, writeDocument } from './doc
 import {
   dueForFolding,
   fold,
+  isCurrent,
   joinOwnEdits,
+  notReplaced,
   readSnapshot,
   wholeSnapshot,
   type OwnEdits,
@@ -34,10 +36,6 @@ export class DamagedSnapshotError extends Error {
     super(`${key} is damaged.`);
   }
 }
-
-const isCurrent = (snapshot: Snapshot) => snapshot.schema === SCHEMA;
-const join = (facts: Facts, snapshots: readonly Snapshot[]) =>
-  snapshots.reduce((joined, { records }) => applyRecords(joined, records), facts);
 
 /**
  * One project on the device: snapshots of the server's records, plus the queue of actions on top of them.
@@ -110,27 +108,28 @@ export class Journal {
     });
   }
 
+  /** Whether an arrival is whole and takes the base's place: after an upgrade, or a restore of the server. */
+  isReplacedBy({ position }: Arrival): boolean {
+    return this.isProvisional || position.restores > this.position.restores;
+  }
+
   /** Adds what the server has sent to the base. If it tells nothing new, nothing is written. */
   absorb(arrival: Arrival): Promise<void> {
     return this.inTurn(async () => {
-      const { isProvisional } = this;
-      const joined = applyRecords(isProvisional ? NO_FACTS : this.base, arrival.records);
+      const replaces = this.isReplacedBy(arrival);
       const erases = holdsErased(arrival.records);
+      const joined = applyRecords(replaces ? NO_FACTS : this.base, arrival.records);
       const base = erases ? withoutErasedParts(joined) : joined;
-      const position = furthest(isProvisional ? NOWHERE : this.position, [arrival]);
+      const position = replaces ? arrival.position : furthest(this.position, [arrival]);
       if (base === this.base && position === this.position && !arrival.ownEdits) return;
       const ownEdits = arrival.ownEdits ? { ...this.ownEdits, ...arrival.ownEdits } : this.ownEdits;
 
       const arrived = { ...arrival, schema: SCHEMA };
       const all = [...this.snapshots.values(), arrived];
       // Older snapshots would keep what was erased.
-      const folded = all.every(isCurrent) && !erases ? dueForFolding(all, base) : all;
-      const isWhole = folded.length === all.length;
-      const snapshot = isWhole
-        ? wholeSnapshot(base, position, ownEdits)
-        : folded.length
-          ? fold([...new Set([...folded, arrived])], base)
-          : arrived;
+      const folded = replaces || erases ? all : dueForFolding(all, base);
+      const snapshot =
+        folded.length === all.length ? wholeSnapshot(base, position, ownEdits) : fold(folded, arrived, base);
       const key = this.newKey('snapshot');
       await writeDocument(this.storage, key, snapshot);
       Object.assign(this, { base, position, ownEdits, isProvisional: false });
@@ -200,15 +199,17 @@ export class Journal {
     return changed;
   }
 
-  /** Snapshots of an older schema count only until there is one of the current, which was whole when it was written. */
   private takeSnapshots(all: readonly Snapshot[], added: readonly Snapshot[]): void {
-    const wasProvisional = this.isProvisional;
-    this.isProvisional = !all.some(isCurrent);
-    const counted = this.isProvisional ? all : added.filter(isCurrent);
-    const joined = join(wasProvisional ? NO_FACTS : this.base, counted);
-    this.base = this.isProvisional ? upgradeFacts(joined) : withoutErasedParts(joined);
-    this.position = furthest(wasProvisional ? NOWHERE : this.position, counted);
-    this.ownEdits = joinOwnEdits(all);
+    const counted = notReplaced(all);
+    const isProvisional = !counted.some(isCurrent);
+    // The base is joined anew only if it must be, so that its records keep their identity.
+    const anew = isProvisional || this.isProvisional || added.some((one) => this.isReplacedBy(one));
+    const news = anew ? counted : added.filter((one) => counted.includes(one));
+    const joined = news.reduce((facts, { records }) => applyRecords(facts, records), anew ? NO_FACTS : this.base);
+    this.base = isProvisional ? upgradeFacts(joined) : withoutErasedParts(joined);
+    this.position = furthest(anew ? NOWHERE : this.position, news);
+    this.ownEdits = joinOwnEdits(counted);
+    this.isProvisional = isProvisional;
   }
 
   /** The listed documents of one kind by key. Only those that are not `known` are read. */

@@ -26,6 +26,18 @@ export function readSnapshot(stored: StoredSnapshot): Snapshot {
   return { ...stored, schema: 1, position: { ...cursor, restores: era } };
 }
 
+export const isCurrent = (snapshot: Snapshot): boolean => snapshot.schema === SCHEMA;
+
+/**
+ * A whole snapshot replaces those of an older schema, and those from before a restore of the server. A crash may have
+ * left them behind. Version 0.1 joined them all.
+ */
+export function notReplaced(snapshots: readonly Snapshot[]): readonly Snapshot[] {
+  const current = snapshots.filter(isCurrent);
+  const restores = Math.max(0, ...current.map(({ since, position }) => (since === 0 ? position.restores : 0)));
+  return current.length ? current.filter(({ position }) => position.restores >= restores) : snapshots;
+}
+
 /** Past this many snapshots, the newest are folded into one. */
 const MOST_SNAPSHOTS = 32;
 /** All are, once they hold the project three times over, and this many records more. */
@@ -44,12 +56,12 @@ export const joinOwnEdits = (snapshots: Iterable<Snapshot>): OwnEdits =>
 export function dueForFolding(snapshots: readonly Snapshot[], base: Facts): Snapshot[] {
   const ordered = oldestFirst(snapshots);
   const sizes = ordered.map(sizeOf);
+  if (notReplaced(ordered).length < ordered.length) return ordered;
   if (sum(sizes) > 3 * sum(TABLES.map((table) => base[table].size)) + SPARE_RECORDS) return ordered;
   if (ordered.length <= MOST_SNAPSHOTS) return [];
   let first = MOST_SNAPSHOTS / 2;
   for (let size = sum(sizes.slice(first)); first > 0 && sizes[first - 1]! <= 2 * size;) size += sizes[--first]!;
-  const acrossRestore = ordered[first]!.position.restores !== ordered.at(-1)!.position.restores;
-  return ordered.slice(acrossRestore ? 0 : first);
+  return ordered.slice(first);
 }
 
 export const wholeSnapshot = (base: Facts, position: Position, ownEdits: OwnEdits): Snapshot => ({
@@ -60,8 +72,10 @@ export const wholeSnapshot = (base: Facts, position: Position, ownEdits: OwnEdit
   ownEdits,
 });
 
-/** One snapshot in place of some, oldest first, with their records as the base now has them. */
-export function fold(snapshots: readonly Snapshot[], base: Facts): Snapshot {
+/** One snapshot for the one that has arrived and some others, with their records as the base now has them. */
+export function fold(others: readonly Snapshot[], arrived: Snapshot, base: Facts): Snapshot {
+  if (others.length === 0) return arrived;
+  const snapshots = oldestFirst(new Set([...others, arrived]));
   const lists = TABLES.map((table) => {
     const ids = new Set(snapshots.flatMap(({ records }) => (records[table] ?? []).map(({ id }: Stored) => id)));
     return [table, [...ids].flatMap((id): Stored | [] => base[table].get(id) ?? [])];

@@ -6,22 +6,29 @@ import type { ClockReading } from './clock';
 
 const DRIFT = SYNC_LIMITS.clockDriftMs;
 
-const readingOf = ({ clock, queuedAt }: Action): ClockReading => clock ?? { time: queuedAt, offset: 0, checkedAt: 0 };
+const corrected = ({ time, offset }: ClockReading, now: ClockReading) => time - offset + now.offset;
+
+function readingOf({ clock, queuedAt }: Action, now: ClockReading): ClockReading {
+  if (!clock) return { time: queuedAt, offset: 0, checkedAt: 0 };
+  // A clock that was never checked is taken to have had its error all along.
+  const isUnchecked = clock.checkedAt === 0 && corrected(clock, now) <= now.time + DRIFT;
+  return isUnchecked ? { ...clock, checkedAt: corrected(clock, now) } : clock;
+}
 
 /** An action was made between the last check of the clock before it, and now. */
 const isPossible = (time: number, earliest: number, now: number) => time >= earliest - DRIFT && time <= now + DRIFT;
 
-function needsNewStamps(action: Action, now: number): boolean {
-  const { time, checkedAt } = readingOf(action);
-  return !isPossible(time, checkedAt, now) || action.changes.some(({ updatedAt }) => updatedAt > now + DRIFT);
+function needsNewStamps(action: Action, now: ClockReading): boolean {
+  const { time, checkedAt } = readingOf(action, now);
+  return !isPossible(time, checkedAt, now.time) || action.changes.some(({ updatedAt }) => updatedAt > now.time + DRIFT);
 }
 
 /**
  * The time that the clock gave, or else that time less the error that the clock has now. If neither can be right, the
  * clock has jumped twice, and the earliest possible time overrules the fewest edits of others.
  */
-function likeliestTime({ time, offset }: ClockReading, earliest: number, now: ClockReading): number {
-  const candidates = [time, time - offset + now.offset];
+function likeliestTime(reading: ClockReading, earliest: number, now: ClockReading): number {
+  const candidates = [reading.time, corrected(reading, now)];
   return Math.min(candidates.find((one) => isPossible(one, earliest, now.time)) ?? earliest, now.time);
 }
 
@@ -30,16 +37,16 @@ function likeliestTime({ time, offset }: ClockReading, earliest: number, now: Cl
  * what it replaced. Undefined if all stay as they are.
  */
 export function reviseStamps(base: Facts, queue: readonly Action[], now: ClockReading): Revisions | undefined {
-  const isWrong = (action: Action) => !action.resent && needsNewStamps(action, now.time);
+  const isWrong = (action: Action) => !action.resent && needsNewStamps(action, now);
   const first = queue.findIndex(isWrong);
   if (first < 0) return undefined;
   let facts = withActions(base, queue.slice(0, first));
-  let earliest = first > 0 ? readingOf(queue[first - 1]!).time : 0;
+  let earliest = first > 0 ? readingOf(queue[first - 1]!, now).time : 0;
   let revisions: Revisions | undefined;
   for (const action of queue.slice(first)) {
     let { changes } = action;
     if (!action.resent) {
-      const reading = readingOf(action);
+      const reading = readingOf(action, now);
       const time = likeliestTime(reading, Math.max(earliest, reading.checkedAt), now);
       changes = stampAction(facts, changes, action.id, time);
       const stamps = changes.map(({ updatedAt }) => updatedAt);

@@ -1,5 +1,3 @@
-import { copyFileSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
@@ -14,17 +12,10 @@ import { HttpBackend } from '@/store/sync/http-backend';
 import { readSettings } from '../../settings';
 import { change, clientFor, PASSWORD } from '../../testing/client.mjs';
 import { newDatabase } from '../../testing/processes.mjs';
+import { loadSample } from '../../testing/samples';
 import { onEachDatabase, startServer } from '../../testing/servers';
 import { openDatabase, sqliteFile } from '../open';
 import { STEPS } from './0002';
-
-async function loadSample({ DATA_DIR, DATABASE_URL }, version) {
-  const sample = path.join(import.meta.dirname, '..', 'samples', version);
-  if (!DATABASE_URL) return copyFileSync(`${sample}.db`, sqliteFile(DATA_DIR));
-  const client = new pg.Client(DATABASE_URL);
-  await client.connect();
-  await client.query(readFileSync(`${sample}.sql`, 'utf8')).finally(() => client.end());
-}
 
 /** Adds projects to a database that has not been upgraded, in the rows that version 0.1 wrote. */
 async function addReleasedPlans({ DATA_DIR, DATABASE_URL }) {

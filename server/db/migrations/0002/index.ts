@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import { addAccountTables } from './account-tables';
 import { addWriteLogs } from './write-logs';
+import { clampFutureStamps } from './future-stamps';
 import { addTaskPlacements } from './task-placements';
 
 /** In order, and all in one transaction. A step names the tables that it uses with `db.withTables`. */
@@ -11,6 +12,8 @@ export const STEPS: ((db: Kysely<unknown>) => Promise<void>)[] = [
   addWriteLogs,
   // Starts that are derived from links.
   addTaskPlacements,
+  // After the placements, which tell a cycle's oldest link by its stamp.
+  clampFutureStamps,
 ];
 
 export async function runSteps(db: Kysely<unknown>): Promise<void> {
