@@ -6,11 +6,11 @@ export interface Point {
 /** A tap may slip by less than this. */
 export const TAP_SLOP = 11;
 /** A drag sets off at most this far sideways for each point up or down: about 22°. */
-const SLANT = 0.4;
+export const SLANT = 0.4;
 /** A thumb drifts while it drags. Only further than this, and further than it went up or down, has it swiped. */
-const DRIFT = 80;
+export const DRIFT = 80;
 /** Nobody aims a drag that is this long, and this fast in points per millisecond. */
-const FLICK = { distance: 110, speed: 1.5 };
+export const FLICK = { distance: 110, speed: 1.5 };
 
 /**
  * Tells what a touch means on something that is dragged up and down. A `deliberate` one, such as a mouse's or one that

@@ -4,7 +4,6 @@ import { RIGHT_AFTER } from '@/core/edits/links';
 import { newWait, type WaitItem } from '@/core/edits/waits';
 import { driverOf, followersOf } from '@/core/plan/dependencies';
 import { slackOf } from '@/core/plan/slack';
-import { unitMinutes } from '@/core/time/duration';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { linkMessages } from '@/i18n/messages/links';
@@ -22,7 +21,7 @@ import { usePresent } from '@/components/shared/state/project';
 import { withTimingField } from './form';
 import { FollowerList, ParentPicker, WaitPicker } from './LinkPickers';
 import { GapSheet, useLive, WaitSheet } from './LinkSheets';
-import { changeWaits, parentLinkOf, useLinkText, waitLinkOf, waitsIn } from './links';
+import { changeWaits, parentLinkOf, slackText, useLinkText, waitLinkOf, waitsIn } from './links';
 import type { Editor } from './useEditor';
 
 interface LinkRowProps {
@@ -65,13 +64,9 @@ function SlackRow({ editor: { after } }: { editor: Editor }) {
   const { plan, task } = after;
   if (task.status === 'complete' || plan.tasks.length < 2 || !plan.outline.indexOf.has(task.id)) return null;
   const minutes = slackOf(plan, task);
-  const sizeOf = (unit: 'day' | 'hour' | 'min') => minutes / unitMinutes(plan.calendar, unit, 'working');
-  const unit = sizeOf('day') >= 1 ? 'day' : sizeOf('hour') >= 1 ? 'hour' : 'min';
   return (
     <AttributeRow icon="timelapse" label={t.slack} note={minutes === 0 ? t.delayMovesFinish : t.beforeFinishMoves}>
-      <Text variant="medium">
-        {minutes === 0 ? t.critical : formats.duration(Math.floor(sizeOf(unit) * 10) / 10, unit)}
-      </Text>
+      <Text variant="medium">{minutes === 0 ? t.critical : slackText(formats, plan.calendar, minutes)}</Text>
     </AttributeRow>
   );
 }

@@ -3,7 +3,9 @@ import type { Edge } from '@/core/model/records';
 import { gapOf } from '@/core/plan/dependencies';
 import type { Gap } from '@/core/plan/gap';
 import { findTask, type Task } from '@/core/plan/plan';
-import { useFormats, useMessages } from '@/i18n';
+import type { Calendar } from '@/core/time/calendar';
+import { unitMinutes } from '@/core/time/duration';
+import { useFormats, useMessages, type Formats } from '@/i18n';
 import { linkMessages } from '@/i18n/messages/links';
 import type { Editor } from './useEditor';
 
@@ -35,7 +37,7 @@ export const waitsIn = ({ plan, task, form }: Editor): readonly WaitItem[] =>
 
 /** Undefined if the task that is waited for has been deleted elsewhere. */
 export function waitLinkOf(
-  { plan }: Editor,
+  { plan }: Pick<Editor, 'plan'>,
   { fromId, kind, lagValue, lagUnit, lagMode }: WaitItem,
 ): ShownLink | undefined {
   const other = findTask(plan, fromId);
@@ -62,4 +64,11 @@ export function useLinkText(): (link: ShownLink) => string {
       value === 0 ? t.at[follows](other.name) : t[value < 0 ? 'before' : 'after'][follows](distance, other.name);
     return sets === 'end' ? t.forEnd(text) : text;
   };
+}
+
+/** "2.5 days". It is rounded down, so that it never promises too much. */
+export function slackText(formats: Formats, calendar: Calendar, minutes: number): string {
+  const sizeOf = (unit: 'day' | 'hour' | 'min') => minutes / unitMinutes(calendar, unit, 'working');
+  const unit = sizeOf('day') >= 1 ? 'day' : sizeOf('hour') >= 1 ? 'hour' : 'min';
+  return formats.duration(Math.floor(sizeOf(unit) * 10) / 10, unit);
 }
