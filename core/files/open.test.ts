@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { LIMITS } from '../model/limits';
 import { fieldProblems } from '../model/rules';
 import { bytesOf } from '../testing/files';
 import { msProject, msTask, smallWorkbook, workbook } from '../testing/foreign-files';
 import { hasHermes, runOnHermes } from '../testing/hermes.mjs';
 import { causeOf, opened, pasted, rowsOf } from '../testing/imports';
+import { planWith } from '../testing/plans';
+import { checkSize } from './causes';
+import { exportFile } from './export';
 import { freeName } from './file-name';
 
 const CSV =
@@ -157,4 +161,18 @@ test.skipIf(!hasHermes)('the readers and writers give the same on Hermes', () =>
   expect(runOnHermes(source, import.meta.dirname, ['Europe/Berlin'])).toEqual(
     expected.map((rows) => [rows, rows.map(({ dates }) => dates)]),
   );
+});
+
+test.each([
+  ['2027-03-01 18:00', '2027-03-01', '03-01 18:00 – 03-02 00:00'],
+  ['2027-03-01', '2027-03-01 08:00', '03-01 00:00 – 03-01 08:00'],
+  ['2027-03-01 10:00', '2027-03-01', '03-01 10:00 – 03-01'],
+])('a legacy task from %s to %s stays on its day', (start, end, dates) => {
+  expect(rowsOf(opened([{ name: 'A', start, end }], 'a.json').plan)).toMatchObject([{ dates }]);
+});
+
+test('a plan that is full of Japanese stays within the size of a file', () => {
+  const todos = Array(LIMITS.todosPerTask).fill('語'.repeat(LIMITS.todoText));
+  const task = { id: 'x'.repeat(36), name: '語'.repeat(LIMITS.taskName), notes: '語'.repeat(LIMITS.notes), todos };
+  expect(() => checkSize(exportFile(planWith([task])).length * LIMITS.tasks)).not.toThrow();
 });

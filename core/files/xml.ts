@@ -12,6 +12,8 @@ export interface XmlElement {
 }
 
 const CHUNK = 2 ** 16;
+const NO_ATTRIBUTES = {};
+const MOST_ATTRIBUTES = 1000;
 
 /** The root of a document, with those elements below it that are named. The others cost no memory. */
 export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlElement> {
@@ -20,6 +22,8 @@ export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlEl
   let root: XmlElement | undefined;
   let kept = 0;
   let ended = false;
+  let attributes: XmlElement['attributes'] | undefined;
+  let attributeCount = 0;
   const addText = (more: string) => {
     const element = open[open.length - 1];
     if (element?.children.length === 0) element.text += more;
@@ -27,11 +31,19 @@ export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlEl
   parser.on('text', addText);
   parser.on('cdata', addText);
   parser.on('closetag', () => void open.pop());
+  parser.on('opentagstart', () => {
+    [attributes, attributeCount] = [undefined, 0];
+  });
+  parser.on('attribute', ({ name, value }) => {
+    // The parser holds all of a tag's attributes, wanted or not.
+    if (++attributeCount > MOST_ATTRIBUTES) throw new RefusedFile({ kind: 'foreign' });
+    (attributes ??= {})[name] = value;
+  });
   parser.on('opentag', (tag) => {
     const name = tag.name.slice(tag.name.indexOf(':') + 1);
     const parent = open[open.length - 1];
     const isWanted = !root || (parent && wanted.has(name));
-    const element = isWanted ? { name, attributes: tag.attributes, text: '', children: [] } : undefined;
+    const element = isWanted ? { name, attributes: attributes ?? NO_ATTRIBUTES, text: '', children: [] } : undefined;
     checkLimit('depth', open.push(element));
     if (!element) return;
     checkLimit('values', ++kept);

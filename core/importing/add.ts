@@ -33,7 +33,7 @@ export type TaskDefaults = Partial<Pick<TaskFields, 'phaseId' | 'resourceIds'>>;
 
 /** Gives the id for a name, in any letter case, and creates the record if the plan has none of that name. */
 function idsByName(known: readonly { id: string; name: string }[], create: (name: string, count: number) => string) {
-  const keyOf = (name: string) => name.normalize('NFKC').toLowerCase();
+  const keyOf = (name: string) => name.slice(0, LIMITS.taskName).normalize('NFKC').toLowerCase();
   const ids = new Map(known.map(({ id, name }) => [keyOf(name), id]));
   return (name: string): string => {
     const key = keyOf(name);
@@ -60,6 +60,7 @@ export function* addSourceTasks(
   const remarks = { ...extras.remarks };
   const tasks = flattenOutline(rows);
   checkLimit('tasks', tasks.length);
+  for (const { resources } of tasks) checkLimit('resourcesPerTask', resources.length);
   const ids = tasks.map(() => context.newId());
   const blank = blankTask(plan, '', context.now()).record;
   const placed = yield* placeTasks(plan.calendar, tasks, ids, blank.start, remarks);
@@ -90,7 +91,6 @@ export function* addSourceTasks(
 
   tasks.forEach(({ name, notes, flagged = false }, index) => {
     const { placement, length, progress, position } = placed[index]!;
-    checkLimit('resourcesPerTask', assigned[index]!.resourceIds.length);
     const overflow = name.length > LIMITS.taskName ? name : '';
     draft.create('tasks', ids[index]!, {
       ...TASK_DEFAULTS,

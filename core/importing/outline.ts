@@ -1,4 +1,6 @@
 import { checkLimit } from '../files/causes';
+import { LIMITS } from '../model/limits';
+import { shortened } from './shortened';
 import type { SourceLink, SourceTask } from './source';
 
 /** A row and the rows below it, up to `end`. */
@@ -50,7 +52,8 @@ export function flattenOutline(rows: readonly SourceTask[]): SourceTask[] {
   rows.forEach((source, row) => {
     above = above.filter(({ level }) => level < source.level);
     if (isHeading(row)) {
-      above.push(source);
+      checkLimit('resourcesPerTask', source.resources.length);
+      above.push({ ...source, name: shortened(source.name, LIMITS.taskName) });
       if (source.notes) headingNotes.push(`${source.name}: ${source.notes}`);
       return;
     }

@@ -71,9 +71,12 @@ class Placer {
     const findParent = () => (task.notBefore === undefined ? this.parentAmong(waits, length, span.start) : undefined);
     let parent = findParent();
     // A completed task stands where it is, whatever its links say.
-    if (!isComplete) waits = waits.map((wait) => (wait === parent?.wait ? wait : this.eased(wait, length, span)));
-    parent ??= findParent();
-    const isPushed = !isComplete && waits.length > 0 && this.after(waits, length).start === span.start;
+    const linkedStart = () => (isComplete || waits.length === 0 ? -Infinity : this.after(waits, length).start);
+    if (linkedStart() > span.start) {
+      waits = waits.map((wait) => (wait === parent?.wait ? wait : this.eased(wait, length, span)));
+      parent ??= findParent();
+    }
+    const isPushed = !parent && linkedStart() === span.start;
     const ownStart = isPushed ? Math.min(task.notBefore ?? this.earliest, span.start) : span.start;
     const others = waits.filter((wait) => wait !== parent?.wait);
     const position = (this.positions[index] = positionOf(this.calendar, span));
@@ -82,7 +85,7 @@ class Placer {
   }
 
   private waitsFor(index: number, links: readonly SourceLink[]): Wait[] {
-    const distinct = new Map(links.map((link) => [JSON.stringify([link.from, link.kind, link.lag]), link]));
+    const distinct = new Map(links.map((link) => [`${link.from}${link.kind}${Object.values(link.lag)}`, link]));
     return [...distinct.values()].map(({ from, kind, lag }) => {
       const { position, length } = this.placed[from]!;
       const share = (percent: number) => Math.round((position.minutes * percent) / 100);

@@ -1,5 +1,6 @@
 import { checkLimit } from '../files/causes';
 import { childOf, childrenOf, type XmlElement } from '../files/xml';
+import { LIMITS } from '../model/limits';
 import type { CalendarSettings } from '../time/calendar';
 import type { SpecialRange } from '../time/special-days';
 import { clockMinutes, clockText, DAY, dayOf, HOUR, minuteOfDay, weekdayOf, type Wall } from '../time/wall';
@@ -13,6 +14,9 @@ const STANDARD_DAY: Shifts = [
   [8 * HOUR, 12 * HOUR],
   [13 * HOUR, 17 * HOUR],
 ];
+
+/** Far more than a project holds, so that those near its tasks can be chosen. */
+const MOST_RANGES = 20 * LIMITS.specialDays;
 
 export interface FileCalendar {
   week: Omit<CalendarSettings, 'timeZone'>;
@@ -62,9 +66,9 @@ function specialDaysOf(lineage: readonly XmlElement[], unnamed: string): Special
   return lineage.flatMap(exceptionsOf).flatMap((exception, index) => {
     const place = { table: 'specialDays', number: index + 1 } as const;
     const [from, to] = ['FromDate', 'ToDate'].map((name) => wallIn(childOf(exception, 'TimePeriod'), name, place));
-    if (from === undefined || to === undefined || to < from) return [];
+    if (from === undefined || to === undefined || to < from || count > MOST_RANGES) return [];
     const ranges = occurrencesOf(exception, dayOf(from), dayOf(to));
-    checkLimit('records', (count += ranges.length));
+    count += ranges.length;
     const [name, working] = [textIn(exception, 'Name') || unnamed, isSet(exception, 'DayWorking')];
     return ranges.map((range) => ({ ...range, name, working }));
   });

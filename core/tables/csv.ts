@@ -35,7 +35,7 @@ function separatorByHeadings(text: string): string | undefined {
 export function readSeparated(source: string, given?: Separator): Separated {
   const text = source.replace(/\r\n?/g, '\n');
   // The library builds every cell before we see any. A comma in a note counts too, hence the margin.
-  for (let marks = /[\t;,\n]/g, count = 0; marks.test(text);) checkLimit('values', ++count / 4);
+  for (let marks = /[\t;,\n]/g, count = 0; marks.test(text);) checkLimit('values', ++count / 2);
   const delimiter = given ?? separatorByHeadings(text);
   const guessed = () => Papa.parse(text, { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 10 });
   const options = { delimiter: delimiter ?? guessed().meta.delimiter, newline: '\n' as const };

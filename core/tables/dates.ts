@@ -1,9 +1,9 @@
 import type { Moment } from '../importing/source';
 import { foldText } from '../queries/search';
 import { dayIso, projectWall, readIso } from '../time/iso';
-import { dayOf, minuteOfDay, weekdayOf, type Day } from '../time/wall';
+import { DAY, dayOf, minuteOfDay, weekdayOf, type Day } from '../time/wall';
 import type { Zone } from '../time/zone';
-import { readClock, readDate, type DateOrder } from '../typed/values';
+import { readClock, readDate, readNumber, type DateOrder } from '../typed/values';
 
 /** In the four languages. Any beginning of three letters or more stands for the whole. */
 const MONTHS = [
@@ -35,7 +35,7 @@ function monthNamed(word: string): number {
 
 const TIME = /[ T,]+(?:AT |A |UM )?(\d\d?[:H]\d\d)(?::\d\d(?:[.,]\d+)?)?( ?[AP]\.? ?M\.?| UHR)?$/;
 /** A spreadsheet's count of days, from 1954 to 2119. */
-const SERIAL = /^[2-7]\d{4}$/;
+const SERIAL = /^[2-7]\d{4}([.,]\d+)?$/;
 export const SERIAL_OF_1970 = 25_569;
 const LONGEST = 60;
 
@@ -72,7 +72,10 @@ export function writtenDate(cell: string, { zone, today }: DateSurroundings): Wr
     return { numbers: dayIso(dayOf(wall)), time: minuteOfDay(wall), unmistakable: true };
   }
   const folded = iso ? cell.trim().toUpperCase() : foldText(cell);
-  if (SERIAL.test(folded)) return { numbers: dayIso(Number(folded) - SERIAL_OF_1970), unmistakable: false };
+  if (SERIAL.test(folded)) {
+    const wall = Math.round((readNumber(folded) - SERIAL_OF_1970) * DAY);
+    return { numbers: dayIso(dayOf(wall)), time: minuteOfDay(wall) || undefined, unmistakable: false };
+  }
   if (/^(19|20|21)\d{6}$/.test(folded)) {
     return { numbers: folded.replace(/(....)(..)(..)/, '$1-$2-$3'), unmistakable: false };
   }

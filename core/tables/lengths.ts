@@ -7,6 +7,8 @@ import { readNumber } from '../typed/values';
 
 /** Numbers, durations and links as cells hold them, and as Gantry writes them. */
 
+const LONGEST = 40;
+
 /** "1,000" is a thousand in one country and one in the next. */
 const TWO_READINGS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:[.,]\d+)?$/;
@@ -14,7 +16,7 @@ const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*(?:[.,]\d+)?$/;
 /** NaN for anything that is not one certain number. */
 export function readCellNumber(cell: string): number {
   const text = cell.normalize('NFKC').trim();
-  if (TWO_READINGS.test(text)) return NaN;
+  if (text.length > LONGEST || TWO_READINGS.test(text)) return NaN;
   if (/^\d([.,]\d+)?E[+-]\d\d?$/i.test(text)) return Number(text.replace(',', '.'));
   const [, mark] = GROUPED.exec(text) ?? [];
   return readNumber(mark ? text.split(mark).join('') : text);
@@ -54,7 +56,6 @@ export function readUnit(word: string): Unit | undefined {
 }
 
 const DAYS: Unit = { value: 1, unit: 'day', mode: 'working' };
-const LONGEST = 40;
 
 /** "5 days?", "1,5 Std.", "7 edays", or a bare number where its unit is given. */
 export function readLength(cell: string, bare?: Unit): Amount | undefined {

@@ -114,6 +114,7 @@ describe('dates', () => {
     '2027/4/5',
     '20270405',
     '46482',
+    '46482.375',
     '5 Apr',
   ])('%s', (cell) => expect(rows(['Task|Start', `Dig|${cell}`])).toMatchObject([{ dates: '04-05 – 04-05' }]));
 

@@ -1,5 +1,7 @@
 import type { Steps } from '../files/steps';
+import { shortened } from '../importing/shortened';
 import { NO_LAG, type Moment, type SourceTask } from '../importing/source';
+import { LIMITS } from '../model/limits';
 import { sharePercent } from '../plan/progress';
 import { foldText } from '../queries/search';
 import { DAY, FIRST_WALL, LAST_WALL } from '../time/wall';
@@ -190,7 +192,7 @@ const PLAIN_LINK = { kind: 'FS', lag: NO_LAG } as const;
 const referenceOf = (cell: string) => foldText(cell).replace(/\.0?$/, '');
 
 function addNote(task: SourceTask, heading: string | undefined, text: string): void {
-  task.notes += `${task.notes && '\n'}${heading ? `${heading}: ` : ''}${text}`;
+  task.notes += `${task.notes && '\n'}${heading ? `${shortened(heading, LIMITS.taskName)}: ` : ''}${text}`;
 }
 
 /** Columns of either meaning hold percents, statuses or ticks. */

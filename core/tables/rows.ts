@@ -7,7 +7,9 @@ export interface Row {
 }
 
 /** Room for a title, and for the headings of an outline. */
-export const MOST_ROWS = 2 * FILE_LIMITS.tasks;
+const MOST_ROWS = 2 * FILE_LIMITS.tasks;
+/** Excel's limit, and far more than any field holds. */
+const LONGEST_CELL = 32_767;
 
 export const isBlank = (cell: string | undefined): boolean => !cell || !/\S/.test(cell);
 
@@ -17,7 +19,10 @@ export function addRow(rows: Row[], number: number, cells: readonly string[]): v
   while (width > 0 && isBlank(cells[width - 1])) width--;
   if (width === 0) return;
   checkLimit('columns', width);
-  if (rows.push({ number, cells: Array.from(cells.slice(0, width), (cell = '') => cell) }) > MOST_ROWS) {
+  if (
+    rows.push({ number, cells: Array.from(cells.slice(0, width), (cell = '') => cell.slice(0, LONGEST_CELL)) }) >
+    MOST_ROWS
+  ) {
     checkLimit('tasks', rows.length);
   }
 }

@@ -38,10 +38,11 @@ export function findHeadings(rows: readonly Row[], surroundings: DateSurrounding
 const followsEmptyRow = (rows: readonly Row[], index: number) =>
   index > 0 && rows[index]!.number > rows[index - 1]!.number + 1;
 
-/** Without headings, a title shows by having one cell, and an empty row between itself and the wider rows. */
+/** Without headings, a title shows by having one cell, and a leading "#" or an empty row below it. */
 function titleLength(rows: readonly Row[]): number {
   const firstWide = rows.findIndex((row) => filledIn(row).length > 1);
-  return followsEmptyRow(rows, firstWide) ? firstWide : 0;
+  const isComment = firstWide > 0 && rows.slice(0, firstWide).every(({ cells }) => cells[0]!.startsWith('# '));
+  return isComment || followsEmptyRow(rows, firstWide) ? firstWide : 0;
 }
 
 const TOTAL = /^((GRAND |SUB)?TOTAL(S|ES)?|SUM|SUMME|GESAMT(SUMME)?|SOMME|SUMA):?$/;

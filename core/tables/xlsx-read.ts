@@ -1,5 +1,5 @@
 import SSF from 'ssf';
-import { checkLimit, RefusedFile } from '../files/causes';
+import { checkLimit, checkSize, RefusedFile } from '../files/causes';
 import { part, type Steps } from '../files/steps';
 import { decodeText } from '../files/text';
 import { childOf, childrenOf, readXml, type XmlElement } from '../files/xml';
@@ -71,15 +71,18 @@ function cellText(cell: XmlElement, { strings, kinds, serialOf1970 }: Workbook):
 
 function rowsOf(sheet: XmlElement | undefined, workbook: Workbook): Row[] {
   const rows: Row[] = [];
-  let number = 0;
+  let [number, characters] = [0, 0];
   for (const row of childrenOf(childOf(sheet, 'sheetData'), 'row')) {
     const cells: string[] = [];
     let column = -1;
     for (const cell of row.children) {
       column = Math.max(column + 1, columnOf(cell.attributes.r ?? ''));
       const text = cellText(cell, workbook);
-      if (text) checkLimit('columns', column + 1);
-      if (text) cells[column] = text;
+      if (!text) continue;
+      checkLimit('columns', column + 1);
+      // One long string may be shared by every cell.
+      checkSize((characters += text.length), 'otherMegabytes');
+      cells[column] = text;
     }
     addRow(rows, (number = Number(row.attributes.r) || number + 1), cells);
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { RefusedFile } from '@/core/files/causes';
+import type { Plan } from '@/core/plan/plan';
 import type { DateConventions } from '@/core/tables/date-columns';
 import { importTable, type TableImport, type TableTarget } from '@/core/tables/import-table';
 import { meaningsOf } from '@/core/tables/meanings';
@@ -37,15 +38,20 @@ export interface PreviewRequest {
 interface Reading {
   table: Table;
   layout: Layout;
+  /** The plan that pasted rows were fitted to. */
+  plan?: Plan;
   result: TableImport | RefusedFile;
 }
 
+const planOf = (target: TableTarget) => ('plan' in target ? target.plan : undefined);
+
 async function read(request: PreviewRequest, table: Table, given?: Layout): Promise<Reading> {
-  const { title, conventions, target } = request;
+  const { title, conventions } = request;
+  const target = request.target();
   const layout = given ?? { meanings: meaningsOf(table, conventions) };
   try {
-    const steps = importTable(table, layout, target(), conventions, thisDevice);
-    return { table, layout, result: await withProgress(title, (run) => run(steps)) };
+    const steps = importTable(table, layout, target, conventions, thisDevice);
+    return { table, layout, plan: planOf(target), result: await withProgress(title, (run) => run(steps)) };
   } catch (error) {
     // Another meaning for a column may cure it.
     if (error instanceof RefusedFile) return { table, layout, result: error };
@@ -57,7 +63,8 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
   const t = useMessages(tableMessages);
   const causeText = useCauseText();
   const { close, isOpen } = useOverlay();
-  const [{ table, layout, result }, setReading] = useState(first);
+  const [reading, setReading] = useState(first);
+  const { table, layout, result } = reading;
   const effectText = useEffectText();
   const sideColumns = useSideColumnsText(table, layout.meanings);
   const shown = result instanceof RefusedFile ? undefined : result;
@@ -69,7 +76,7 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
   }
 
   async function confirm() {
-    const latest = await read(request, table, layout);
+    const latest = planOf(request.target()) === reading.plan ? reading : await read(request, table, layout);
     // The second tap of a double tap finds the card closing.
     if (!isOpen()) return;
     if (latest.result instanceof RefusedFile || objectionTo(latest.result)) return setReading(latest);
@@ -97,14 +104,7 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
         <PreviewDateOrder used={shown.dateOrder} onChange={(dateOrder) => change(table, { ...layout, dateOrder })} />
       )}
       {shown && <PreviewTasks plan={shown.after} ids={shown.ids} />}
-      {shown && (
-        <PreviewNotices
-          table={table}
-          result={shown}
-          otherSheets={request.otherSheets}
-          isNew={'name' in request.target()}
-        />
-      )}
+      {shown && <PreviewNotices table={table} result={shown} otherSheets={request.otherSheets} isNew={!reading.plan} />}
       <PreviewColumns
         table={table}
         meanings={layout.meanings}
