@@ -10,21 +10,10 @@ import { namesText } from './words';
 
 export type Cell = string | number | { percent: number } | { wall: Wall; isEnd?: boolean };
 
-const COLUMNS = [
-  'id',
-  'name',
-  'start',
-  'end',
-  'duration',
-  'percent',
-  'status',
-  'phase',
-  'resources',
-  'predecessors',
-  'flag',
-  'notes',
-] as const satisfies readonly Meaning[];
-type Column = (typeof COLUMNS)[number];
+type Column = Exclude<Meaning, 'milestone' | 'outline' | 'skip'>;
+const COLUMNS = 'id name start end duration percent status phase resources predecessors flag notes'.split(
+  ' ',
+) as Column[];
 
 /** The words of a table in the user's language. The reader knows them all. */
 export interface TableTexts {
