@@ -52,7 +52,7 @@ describe('links in the editor', () => {
     await press('Order');
     expect(textOf()).toMatch(/Wed,? 10 Mar.*Right after Order ends \| Sets the start.*Critical.*Finish 9 → 10 Mar/);
     await pickDate('Start', '8/3');
-    expect(textOf()).toMatch(/Waits for Order, so it starts Wed,? 10 Mar/);
+    expect(textOf()).toMatch(/Start \| Wed,? 10 Mar \| Waits for Order, so it starts Wed,? 10 Mar/);
     await press('Right after Order ends');
     await type('Lag', '3');
     await press('More options');
@@ -79,7 +79,11 @@ describe('links in the editor', () => {
 
   test('the 101st wait, and a cycle that another device closes, are refused at the field', async () => {
     const names = Array.from({ length: 100 }, (_, n) => `T${n}`);
-    const { editElsewhere } = await openPlan([{ name: 'Last', waits: names }, { name: 'Extra' }, ...names.map((name) => ({ name }))]);
+    const { editElsewhere } = await openPlan([
+      { name: 'Last', waits: names },
+      { name: 'Extra' },
+      ...names.map((name) => ({ name })),
+    ]);
     await press(row('Last'));
     await press('Also waits for: Add');
     await press('Extra');
@@ -127,7 +131,10 @@ describe('completed tasks', () => {
 
   test('the last tick of a task that is ahead of plan offers to end it today', async () => {
     const { onServer } = await openPlan(
-      [{ ...HOUSE[0], duration: days(5), todos: ['Bricks'] }, { name: 'Roof', parentId: 'Walls', ...RIGHT_AFTER }],
+      [
+        { ...HOUSE[0], duration: days(5), todos: ['Bricks'] },
+        { name: 'Roof', parentId: 'Walls', ...RIGHT_AFTER },
+      ],
       { view: 'todo' },
     );
     await press('Bricks');

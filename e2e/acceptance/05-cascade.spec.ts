@@ -11,7 +11,7 @@ for (const [durationMode, child] of [
     ]);
     await gantry.edit('Parent');
     await gantry.pickDate('Start', /Monday,? 8 March/);
-    await expect(page.getByText('1 child will move with it')).toBeVisible();
+    await expect(page.getByText('1 task follows')).toBeVisible();
     await gantry.save();
     await expect(gantry.row('Child')).toContainText(child);
     await expect(gantry.row('Child')).toContainText('2 days');

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RIGHT_AFTER } from '@/core/edits/links';
 import { newWait, type WaitItem } from '@/core/edits/waits';
-import { driverOf, followersOf } from '@/core/plan/dependencies';
+import { followersOf } from '@/core/plan/dependencies';
 import { slackOf } from '@/core/plan/slack';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { linkMessages } from '@/i18n/messages/links';
-import { problemMessages } from '@/i18n/messages/problems';
+import { useProblemText } from '@/i18n/problems';
 import { newId } from '@/platform/ids';
 import { Button, IconButton } from '@/ui/Button';
 import { FieldMessage } from '@/ui/Field';
@@ -24,17 +24,18 @@ import { GapSheet, useLive, WaitSheet } from './LinkSheets';
 import { changeWaits, parentLinkOf, slackText, useLinkText, waitLinkOf, waitsIn } from './links';
 import type { Editor } from './useEditor';
 
+const NAMED_FOLLOWERS = 2;
+
 interface LinkRowProps {
   text: string;
-  setsStart: boolean;
+  note?: string;
   error?: string;
   onPress?(): void;
   removal?: { label: string; onPress(): void };
 }
 
 /** One link in words, below the row that it belongs to. */
-function LinkRow({ text, setsStart, error, onPress, removal }: LinkRowProps) {
-  const t = useMessages(linkMessages);
+function LinkRow({ text, note, error, onPress, removal }: LinkRowProps) {
   return (
     <View style={styles.indented}>
       <Row $gap={2}>
@@ -43,9 +44,9 @@ function LinkRow({ text, setsStart, error, onPress, removal }: LinkRowProps) {
             <Text variant="medium" numberOfLines={3}>
               {text}
             </Text>
-            {setsStart && (
+            {note && (
               <Text variant="tiny" tone="accent">
-                {t.setsStart}
+                {note}
               </Text>
             )}
           </Fill>
@@ -75,14 +76,13 @@ function SlackRow({ editor: { after } }: { editor: Editor }) {
 export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(id: string): void }) {
   const t = useMessages(linkMessages);
   const fields = useMessages(fieldMessages);
-  const problems = useMessages(problemMessages);
+  const problemText = useProblemText();
   const linkText = useLinkText();
   const present = usePresent();
   const live = useLive(editor);
-  const { plan, task, after, isNew, set, setForm, errorAt } = editor;
+  const { plan, task, after, driver, isNew, set, setForm, errorAt } = editor;
   const parent = parentLinkOf(editor);
   const waits = waitsIn(editor);
-  const driver = after.plan.outline.indexOf.has(task.id) ? driverOf(after.plan, after.task) : undefined;
   const followers = useMemo(() => (isNew ? [] : followersOf(plan, task.id)), [plan, task.id, isNew]);
 
   const pickParent = (parentId: string | null) =>
@@ -90,13 +90,16 @@ export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(
   const addWait = (fromId: string) =>
     changeWaits(editor, (all) => [...all, newWait(newId(), fromId, after.task.durationMode)]);
 
+  const noteOf = (setsStart: boolean) =>
+    setsStart ? t.setsStart : after.task.status === 'complete' ? t.notFollowed : undefined;
+
   function waitRow(wait: WaitItem) {
     const link = waitLinkOf(editor, wait);
     return (
       <LinkRow
         key={wait.id}
-        text={link ? linkText(link) : (problems.taskGone as string)}
-        setsStart={driver?.link?.id === wait.id}
+        text={link ? linkText(link) : problemText({ field: 'waits', code: 'taskGone' })}
+        note={noteOf(driver?.link?.id === wait.id)}
         error={errorAt('waits', wait.id)}
         onPress={link && (() => present(<WaitSheet live={live} id={wait.id} />))}
         removal={{
@@ -119,7 +122,7 @@ export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(
       {parent && (
         <LinkRow
           text={linkText(parent)}
-          setsStart={driver !== undefined && !driver.link}
+          note={noteOf(driver !== undefined && !driver.link)}
           error={errorAt('gap')}
           onPress={() => present(<GapSheet live={live} />)}
         />
@@ -161,8 +164,6 @@ export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(
     </View>
   );
 }
-
-const NAMED_FOLLOWERS = 2;
 
 const styles = StyleSheet.create({
   indented: { marginLeft: 30, marginBottom: 4 },

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { DURATION_MODES, type DurationMode, type DurationUnit } from '@/core/time/duration';
 import { dayOf, lastDayOf } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { editorMessages } from '@/i18n/messages/editor';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { scheduleMessages } from '@/i18n/messages/schedule';
 import { timeMessages } from '@/i18n/messages/time';
 import { Choices } from '@/ui/Chip/Choices';
 import { FieldMessage } from '@/ui/Field';
@@ -15,16 +17,24 @@ import type { DateTimeValue, TypedTiming } from '@/components/shared/fields/type
 import { calculatedField, withTimingField, type TimingField } from './form';
 import type { Editor } from './useEditor';
 
-export function TimingFields({ editor: { form, patch, after, effect, errorAt, set, setForm } }: { editor: Editor }) {
+export function TimingFields({
+  editor: { form, patch, after, driver, effect, errorAt, set, setForm },
+}: {
+  editor: Editor;
+}) {
   const t = useMessages(fieldMessages);
   const editor = useMessages(editorMessages);
   const time = useMessages(timeMessages);
+  const schedule = useMessages(scheduleMessages);
   const formats = useFormats();
   const zone = useForeignZone();
   const placed = after.task;
   const { milestone = placed.milestone, durationMode = placed.durationMode } = form;
-  const start = form.start ?? { day: dayOf(placed.start), time: formats.time(placed.start) };
-  const end = form.end ?? { day: lastDayOf(placed), time: formats.endTime(placed) };
+  const [typing, setTyping] = useState<TimingField>();
+  // A date is shown as saving would store it, unless its time is being typed or the form cannot be saved.
+  const entered = (corner: 'start' | 'end') => (typing === corner || !effect ? form[corner] : undefined);
+  const start = entered('start') ?? { day: dayOf(placed.start), time: formats.time(placed.start) };
+  const end = entered('end') ?? { day: lastDayOf(placed), time: formats.endTime(placed) };
   const duration = form.duration ?? { text: formats.typedNumber(placed.durationValue), unit: placed.durationUnit };
   const valid = !errorAt('start') && !errorAt('end') && !errorAt('duration');
 
@@ -42,18 +52,19 @@ export function TimingFields({ editor: { form, patch, after, effect, errorAt, se
   const setUnit = (unit: DurationUnit) =>
     calculatedField(form) === 'duration' ? set({ measuredIn: unit }) : setTiming({ duration: { ...duration, unit } });
 
-  const stop = effect?.stoppedAt[0];
-  const startMoved = durationMode === 'working' ? editor.startMoved : editor.startSkipped;
+  const waitedFor = driver?.link && driver.task.name;
+  const isElsewhere = (corner: 'start' | 'end') => effect && (patch[corner] ?? placed[corner]) !== placed[corner];
+  function startHint() {
+    const when = formats.dateTime(placed.start);
+    if (waitedFor)
+      return effect?.stoppedAt[0] || isElsewhere('start')
+        ? editor.startStopped(waitedFor, when)
+        : schedule.waitsFor(waitedFor);
+    return isElsewhere('start') && editor[durationMode === 'working' ? 'startMoved' : 'startSkipped'](when);
+  }
   const hints = {
-    start: stop
-      ? editor.startStopped(stop.name, formats.dateTime(placed.start))
-      : effect && (patch.start ?? placed.start) !== placed.start && startMoved(formats.dateTime(placed.start)),
-    end:
-      effect &&
-      !stop &&
-      patch.end !== undefined &&
-      patch.end !== placed.end &&
-      editor.endMoved(formats.endDateTime(placed)),
+    start: startHint(),
+    end: isElsewhere('end') && !(waitedFor && form.duration) && editor.endMoved(formats.endDateTime(placed)),
   };
   const dateRow = (corner: 'start' | 'end', value: DateTimeValue) => (
     <AttributeRow
@@ -68,7 +79,11 @@ export function TimingFields({ editor: { form, patch, after, effect, errorAt, se
         label={t[`${corner}Time`]}
         value={value.time}
         invalid={Boolean(errorAt(corner))}
-        onChangeText={(text) => setTiming({ [corner]: { ...value, time: text } })}
+        onChangeText={(text) => {
+          setTyping(corner);
+          setTiming({ [corner]: { ...value, time: text } });
+        }}
+        onBlur={() => setTyping(undefined)}
       />
     </AttributeRow>
   );

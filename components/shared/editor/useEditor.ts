@@ -5,6 +5,7 @@ import type { PlacingOptions } from '@/core/edits/plan-edit';
 import { resolveProgress } from '@/core/edits/progress';
 import { withTaskKept } from '@/core/edits/restore';
 import { problemAt } from '@/core/model/problems';
+import { driverOf } from '@/core/plan/dependencies';
 import { findTask } from '@/core/plan/plan';
 import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
@@ -48,6 +49,8 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
   const [lastResult, setLastResult] = useState(schedule.result);
   if (schedule.result && schedule.result !== lastResult) setLastResult(schedule.result);
 
+  const after = schedule.result ?? lastResult ?? { plan, task };
+
   const patch = { ...details, ...schedule.patch };
   const problems = [...checked.problems, ...schedule.problems];
   const touched = (Object.keys(form) as (keyof TaskForm)[]).some(
@@ -66,7 +69,9 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
     problems,
     progress,
     /** The plan and the task with the dates and links that saving gives. */
-    after: schedule.result ?? lastResult ?? { plan, task },
+    after,
+    /** The link that then sets the start. */
+    driver: findTask(after.plan, task.id) && driverOf(after.plan, after.task),
     effect: schedule.result?.effect,
     /** The edit that Save makes. */
     outcome: (options?: PlacingOptions) => creating(restoring(saveSubject(plan, subject, { ...patch, ...options }))),
