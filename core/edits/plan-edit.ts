@@ -128,8 +128,8 @@ export class PlanEdit extends Draft {
     return { edited, ...new TaskPlacer(this.plan, edited, this, this.wishes, leaveCompleted).run() };
   }
 
-  /** The edit with its effect. A refusal names `field`, or `linkField` for a cycle. */
-  finish(field: string, options?: PlacingOptions & { linkField?: string }): Outcome<Effect> {
+  /** The edit with its effect. A refusal names `field`, or `linkField` for a cycle. `editedId` is no follower. */
+  finish(field: string, options?: PlacingOptions & { linkField?: string; editedId?: string }): Outcome<Effect> {
     const plan = this.plan!;
     if (this.wishes.size === 0 && !this.changes.some(canMoveTasks)) {
       const nothing = { followers: 0, completedBelow: 0, stayedBehind: 0, stoppedAt: [], finish: undefined };
@@ -152,7 +152,7 @@ export class PlanEdit extends Draft {
       if (!isWithinYears(position) && (!was || isWithinYears(was))) return refuse(field, 'outsideYears');
       const wish = this.wishes.get(id);
       const isAsked = wish !== undefined && !wish.held && (wish.start !== undefined || wish.byGap);
-      if (was && was.start !== position.start && !isAsked) followers++;
+      if (was && was.start !== position.start && !isAsked && id !== options?.editedId) followers++;
     }
     const spanOf = (id: string) => positions[edited.outline.indexOf.get(id) ?? -1];
     return this.doneWith({ ...counts, followers, finish: finishChange(plan.positions, positions), spanOf });

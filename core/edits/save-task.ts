@@ -59,16 +59,20 @@ export function patchTask(edit: PlanEdit, task: Task, patch: TaskPatch): Refusal
 }
 
 /** Ends an edit of one task. A refusal is shown at the field that most likely caused it. */
-export function finishPatch(edit: PlanEdit, patch: TaskPatch): Outcome<Effect> {
+export function finishPatch(edit: PlanEdit, patch: TaskPatch, editedId?: string): Outcome<Effect> {
   const fields = ['gap', 'duration', 'start', 'end', 'waits'] as const;
   const field = fields.find((name) => patch[name] !== undefined) ?? 'start';
   const added = patch.waits?.to.some(({ id }) => !patch.waits!.from.some((wait) => wait.id === id));
-  return edit.finish(field, { leaveCompleted: patch.leaveCompleted, linkField: added ? 'waits' : 'parentId' });
+  return edit.finish(field, {
+    leaveCompleted: patch.leaveCompleted,
+    linkField: added ? 'waits' : 'parentId',
+    editedId,
+  });
 }
 
 export function saveTask(plan: Plan, id: string, patch: TaskPatch): Outcome<Effect> {
   const task = findTask(plan, id);
   if (!task) return refuse('task', 'taskGone');
   const edit = new PlanEdit(plan);
-  return patchTask(edit, task, patch) ?? finishPatch(edit, patch);
+  return patchTask(edit, task, patch) ?? finishPatch(edit, patch, id);
 }
