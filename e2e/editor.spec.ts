@@ -56,7 +56,7 @@ test('pickers link, and create phases and resources @both', async ({ page, gantr
   await gantry.tap('Done');
   await gantry.field('Add to-do').fill('Typed, not added');
   await gantry.save();
-  await expect(gantry.row('Roof')).toContainText(/Shell.*AnabelAnaBen.*0\/1.*Garden/);
+  await expect(gantry.row('Roof')).toContainText(/Shell(Anabel|Ana|Ben){3}0\/1Garden/);
 });
 
 test('a parent is duplicated, or deleted with or without them', async ({ page, gantry }) => {

@@ -46,7 +46,6 @@ export const fieldMessages = defineMessages({
     noParent: 'No parent',
     todos: 'To-do list',
     tasks: (n: number) => en(n, '# task', '# tasks'),
-    children: (n: number) => en(n, '# child', '# children'),
   },
   fr: {
     notes: 'Notes',
@@ -92,7 +91,6 @@ export const fieldMessages = defineMessages({
     noParent: 'Sans parent',
     todos: 'Liste à faire',
     tasks: (n) => fr(n, '# tâche', '# tâches'),
-    children: (n) => fr(n, '# sous-tâche', '# sous-tâches'),
   },
   de: {
     notes: 'Notizen',
@@ -138,7 +136,6 @@ export const fieldMessages = defineMessages({
     noParent: 'Keine Oberaufgabe',
     todos: 'To-do-Liste',
     tasks: (n) => de(n, '# Aufgabe', '# Aufgaben'),
-    children: (n) => de(n, '# Unteraufgabe', '# Unteraufgaben'),
   },
   es: {
     notes: 'Notas',
@@ -184,6 +181,5 @@ export const fieldMessages = defineMessages({
     noParent: 'Sin tarea principal',
     todos: 'Pendientes',
     tasks: (n) => es(n, '# tarea', '# tareas'),
-    children: (n) => es(n, '# subtarea', '# subtareas'),
   },
 });

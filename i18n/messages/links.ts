@@ -45,14 +45,14 @@ export const linkMessages = defineMessages({
     beforeFinishMoves: 'before the finish moves',
   },
   fr: {
-    at: { end: (name) => `Juste après la fin de ${name}`, start: (name) => `Au début de ${name}` },
+    at: { end: (name) => `Juste après la fin de « ${name} »`, start: (name) => `Au début de « ${name} »` },
     after: {
-      end: (length, name) => `${length} après la fin de ${name}`,
-      start: (length, name) => `${length} après le début de ${name}`,
+      end: (length, name) => `${length} après la fin de « ${name} »`,
+      start: (length, name) => `${length} après le début de « ${name} »`,
     },
     before: {
-      end: (length, name) => `${length} avant la fin de ${name}`,
-      start: (length, name) => `${length} avant le début de ${name}`,
+      end: (length, name) => `${length} avant la fin de « ${name} »`,
+      start: (length, name) => `${length} avant le début de « ${name} »`,
     },
     forEnd: (link) => `Fin au plus tôt : ${link}`,
     elapsed: (length) => `${length} (temps écoulé)`,
@@ -87,14 +87,14 @@ export const linkMessages = defineMessages({
     beforeFinishMoves: 'sans décaler la fin du projet',
   },
   de: {
-    at: { end: (name) => `Direkt nach dem Ende von ${name}`, start: (name) => `Mit dem Beginn von ${name}` },
+    at: { end: (name) => `Direkt nach dem Ende von „${name}“`, start: (name) => `Mit dem Beginn von „${name}“` },
     after: {
-      end: (length, name) => `${length} nach dem Ende von ${name}`,
-      start: (length, name) => `${length} nach dem Beginn von ${name}`,
+      end: (length, name) => `${length} nach dem Ende von „${name}“`,
+      start: (length, name) => `${length} nach dem Beginn von „${name}“`,
     },
     before: {
-      end: (length, name) => `${length} vor dem Ende von ${name}`,
-      start: (length, name) => `${length} vor dem Beginn von ${name}`,
+      end: (length, name) => `${length} vor dem Ende von „${name}“`,
+      start: (length, name) => `${length} vor dem Beginn von „${name}“`,
     },
     forEnd: (link) => `Frühestes Ende: ${link}`,
     elapsed: (length) => `${length} (fortlaufend)`,
@@ -129,14 +129,14 @@ export const linkMessages = defineMessages({
     beforeFinishMoves: 'bis sich das Projektende verschiebt',
   },
   es: {
-    at: { end: (name) => `Justo al terminar ${name}`, start: (name) => `Al empezar ${name}` },
+    at: { end: (name) => `Justo al terminar «${name}»`, start: (name) => `Al empezar «${name}»` },
     after: {
-      end: (length, name) => `${length} después del fin de ${name}`,
-      start: (length, name) => `${length} después del inicio de ${name}`,
+      end: (length, name) => `${length} después del fin de «${name}»`,
+      start: (length, name) => `${length} después del inicio de «${name}»`,
     },
     before: {
-      end: (length, name) => `${length} antes del fin de ${name}`,
-      start: (length, name) => `${length} antes del inicio de ${name}`,
+      end: (length, name) => `${length} antes del fin de «${name}»`,
+      start: (length, name) => `${length} antes del inicio de «${name}»`,
     },
     forEnd: (link) => `Fin más temprano: ${link}`,
     elapsed: (length) => `${length} (tiempo continuo)`,

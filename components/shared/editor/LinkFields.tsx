@@ -41,9 +41,7 @@ function LinkRow({ text, note, error, onPress, removal }: LinkRowProps) {
       <Row $gap={2}>
         <Touchable step={3} disabled={!onPress} onPress={onPress} style={styles.link}>
           <Fill>
-            <Text variant="medium" numberOfLines={3}>
-              {text}
-            </Text>
+            <Text variant="medium">{text}</Text>
             {note && (
               <Text variant="tiny" tone="accent">
                 {note}

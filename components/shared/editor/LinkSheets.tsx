@@ -98,7 +98,8 @@ function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAr
         <AttributeRow icon="hourglass" label={label} error={problemText(problem)}>
           <NumberInput
             label={label}
-            value={text ?? (Number.isNaN(value) ? '' : formats.typedNumber(Math.abs(value)))}
+            value={text ?? (value ? formats.typedNumber(Math.abs(value)) : '')}
+            placeholder={formats.number(0)}
             invalid={Boolean(problem)}
             onChangeText={type}
           />

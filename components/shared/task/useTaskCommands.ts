@@ -10,7 +10,7 @@ import { thisDevice } from '@/store/device';
 import { ask } from '@/ui/Confirm';
 import { useProject } from '@/components/shared/state/project';
 import { useApply, type ApplyOptions } from '@/components/shared/state/useApply';
-import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
+import { useEffectText } from '@/components/shared/state/useEffectText';
 
 /** The edits that any view can make to tasks without the editor, each with its toast and its Undo. */
 export function useTaskCommands() {
@@ -50,10 +50,10 @@ export function useTaskCommands() {
       const family = withDescendants(project.plan, ids).size;
       if (family === ids.length) return run('delete');
       const closed = deletion('closeUp');
-      const closing = joinParts(schedule.closeUpDetail, closed.ok && closed.finish && effectText.finish(closed.finish));
+      const finish = closed.ok && closed.finish ? ` (${effectText.finish(closed.finish)})` : '';
       ask({
         title: t.deleteParentQuestion,
-        detail: `${t.deleteParentDetail(family - ids.length)}\n${closing}`,
+        detail: `${t.deleteParentDetail(family - ids.length)} ${schedule.closeUpDetail}${finish}.`,
         answers: [
           { label: t.deleteAll(family), danger: true, onPress: () => run('delete') },
           { label: t.unlinkChildren, onPress: () => run('unlink') },
