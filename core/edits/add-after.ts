@@ -31,10 +31,10 @@ export function addAfter(
   afterId: string,
   patch: TaskPatch,
   context: EditContext,
-  edit = new PlanEdit(plan),
 ): Outcome<Effect & { id: string }> {
   const after = findTask(plan, afterId);
   if (!after) return refuse('task', 'taskGone');
+  const edit = new PlanEdit(plan);
   const written = writeNewTasks(edit, [{ ...patch, parentId: afterId }], context, after);
   if (!written.ok) return written;
   const id = written.ids[0]!;

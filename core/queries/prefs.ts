@@ -34,7 +34,7 @@ export type Filter = v.InferOutput<typeof filterSchema>;
 export const NO_FILTER: Filter = v.parse(filterSchema, {});
 
 const prefsSchema = v.object({
-  compact: flag(false),
+  compact: flag(true),
   /** Quick add links each new task to the one before. */
   chainNewTasks: flag(false),
   showNotes: flag(true),

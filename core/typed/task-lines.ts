@@ -1,6 +1,6 @@
-import type { TaskPatch } from '../edits/save-task';
 import type { Locale } from '../model/records';
-import { readTaskLine } from './task-line';
+import type { Taggable } from './tags';
+import { readTaskLine, type TaskLine } from './task-line';
 
 export const LIST_MARKER = /^(?:[-*+•◦▪–—]\s+(?:\[[ xX]?\]\s+)?|\[[ xX]?\]\s+|\d{1,4}[.)]\s+)/;
 /** A cell that only numbers or marks its row: "•", "7", "1.2" or "A-10". */
@@ -17,5 +17,5 @@ export function readItemLines(text: string): string[] {
 }
 
 /** A task for each line of a plain list. Tables have their own reader, in `core/tables`. */
-export const readTaskLines = (text: string, locale: Locale): TaskPatch[] =>
-  readItemLines(text).map((line) => readTaskLine(line, locale));
+export const readTaskLines = (text: string, locale: Locale, known: Taggable): TaskLine[] =>
+  readItemLines(text).map((line) => readTaskLine(line, locale, known));

@@ -31,7 +31,7 @@ test.each([
   ['1. floor', [{ name: '1. floor' }]],
   ['- One\r\n\r\n2) Two\n- [x] Three\n•\tFour\n', ['One', 'Two', 'Three', 'Four'].map((name) => ({ name }))],
 ])('lines: %j', (text, expected) => {
-  expect(readTaskLines(text, 'de')).toEqual(expected);
+  expect(readTaskLines(text, 'de', { phases: [], resources: [] })).toEqual(expected);
 });
 
 test.each([

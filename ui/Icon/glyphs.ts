@@ -6,6 +6,14 @@ export { default as calendarToday } from '@material-symbols/svg-300/rounded/cale
 export { default as calendarMonth } from '@material-symbols/svg-300/rounded/calendar_month.svg';
 export { default as calendarMonthFill } from '@material-symbols/svg-300/rounded/calendar_month-fill.svg';
 export { default as check } from '@material-symbols/svg-300/rounded/check.svg';
+export { default as checkBoxFill } from '@material-symbols/svg-300/rounded/check_box-fill.svg';
+export { default as checkBoxEmpty } from '@material-symbols/svg-300/rounded/check_box_outline_blank.svg';
+export { default as handshake } from '@material-symbols/svg-300/rounded/handshake.svg';
+export { default as link } from '@material-symbols/svg-300/rounded/link.svg';
+export { default as playlistAdd } from '@material-symbols/svg-300/rounded/playlist_add.svg';
+export { default as selectAll } from '@material-symbols/svg-300/rounded/select_all.svg';
+export { default as startAt } from '@material-symbols/svg-300/rounded/start.svg';
+export { default as swapHoriz } from '@material-symbols/svg-300/rounded/swap_horiz.svg';
 export { default as checklist } from '@material-symbols/svg-300/rounded/checklist.svg';
 export { default as checklistFill } from '@material-symbols/svg-300/rounded/checklist-fill.svg';
 export { default as chevronLeft } from '@material-symbols/svg-300/rounded/chevron_left.svg';

@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { STATUS_COLOURS, taskColour } from '@/core/model/colours';
 import { STATUSES } from '@/core/model/records';
-import { NO_FILTER, type Filter } from '@/core/queries/prefs';
+import { finishSlip } from '@/core/queries/agreed';
+import { filterTasks } from '@/core/queries/filter';
+import { DEFAULT_PREFS, NO_FILTER, type Filter } from '@/core/queries/prefs';
 import { summarise, type Summary } from '@/core/queries/summary';
 import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
@@ -10,17 +12,26 @@ import { commonMessages } from '@/i18n/messages/common';
 import { dashboardMessages } from '@/i18n/messages/dashboard';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
+import { viewMessages } from '@/i18n/messages/views';
+import { useFontScale } from '@/platform/text-size';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
-import { Card, Fill, Page, Section } from '@/ui/Layout';
+import { Card, Column, Fill, Page, Section } from '@/ui/Layout';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
+import { usePanelWidth } from '@/components/shared/layout/panel';
 import { usePlan, useProject } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
 import { openProject } from '@/components/shared/state/navigation';
 import { StatusMark } from '@/components/shared/task/StatusMark';
+import { AgreedPlanCard, AgreeInvitation } from './AgreedPlanCard';
+import { FinishChain } from './FinishChain';
 import { StatCard, StatGrid } from './StatCard';
+import { useOpenTasks } from './useOpenTasks';
+
+const TWO_COLUMNS_FROM = 700;
+const NEXT_TWO_WEEKS = { ...DEFAULT_PREFS, filter: { ...NO_FILTER, nextTwoWeeks: true } };
 
 function Progress({ summary: { percent, byStatus }, total }: { summary: Summary; total: number }) {
   const t = useMessages(dashboardMessages);
@@ -58,10 +69,14 @@ export function Dashboard() {
   const common = useMessages(commonMessages);
   const fields = useMessages(fieldMessages);
   const taskWords = useMessages(taskMessages);
+  const views = useMessages(viewMessages);
   const formats = useFormats();
   const project = useProject();
   const openEditor = useOpenEditor();
-  const { tasks, calendar } = usePlan();
+  const openTasks = useOpenTasks();
+  const twoColumns = usePanelWidth() / useFontScale() >= TWO_COLUMNS_FROM;
+  const plan = usePlan();
+  const { tasks, calendar, agreedPlan } = plan;
   const now = useNow();
   const summary = useMemo(() => summarise(tasks, calendar, now), [tasks, calendar, now]);
   const { extent, nextMilestone: milestone } = summary;
@@ -80,84 +95,95 @@ export function Dashboard() {
   /** A count opens exactly the tasks that it counts. */
   const counted = (count: number, filter: Partial<Filter>) => ({
     figure: formats.number(count),
-    onPress() {
-      project.setPrefs({
-        filter: { ...NO_FILTER, ...filter },
-        searchText: '',
-        ...(filter.flagged && { showCompleted: true }),
-      });
-      openProject(project.id, 'tasks');
-    },
+    onPress: () => openTasks(filter),
   });
   const [first, last] = [dayOf(extent.start), lastDayOf(extent)];
+  const slip = finishSlip(plan);
 
   return (
     <ScrollView tabIndex={0}>
-      <Page>
-        <Progress summary={summary} total={tasks.length} />
-        <Section title={t.attention}>
-          <StatGrid>
-            <StatCard
-              caption={t.overdue}
-              alarming={summary.overdue > 0}
-              {...counted(summary.overdue, { overdue: true })}
-            />
-            <StatCard caption={t.flagged} {...counted(summary.flagged, { flagged: true })} />
-          </StatGrid>
-        </Section>
-        <Section title={t.keyDates}>
-          <StatGrid>
-            <StatCard figure={formats.date(first)} caption={fields.start} detail={relative(first)} />
-            <StatCard figure={formats.date(last)} caption={fields.end} detail={relative(last)} />
-            {milestone ? (
+      <Page $width={twoColumns ? 1200 : undefined} style={twoColumns && styles.columns}>
+        <Column $gap={20} style={twoColumns && styles.column}>
+          <Column>
+            {agreedPlan && slip && <AgreedPlanCard agreedPlan={agreedPlan} slip={slip} />}
+            <Progress summary={summary} total={tasks.length} />
+            {!slip && <AgreeInvitation />}
+          </Column>
+          <Section title={t.attention}>
+            <StatGrid>
               <StatCard
-                full
-                mark={
-                  <StatusMark
-                    milestone
-                    status={milestone.status}
-                    percent={milestone.percent}
-                    colour={taskColour(milestone)}
-                  />
-                }
-                figure={milestone.name}
-                caption={t.nextMilestone}
-                detail={`${formats.weekdayDate(dayOf(milestone.start))} · ${relative(dayOf(milestone.start))}`}
-                onPress={() => openEditor(milestone.id)}
+                narrow
+                caption={t.overdue}
+                alarming={summary.overdue > 0}
+                {...counted(summary.overdue, { overdue: true })}
               />
-            ) : (
-              <StatCard full figure={t.noMilestone} caption={t.nextMilestone} />
-            )}
-          </StatGrid>
-        </Section>
-        <Section title={fields.status}>
-          <StatGrid>
-            {STATUSES.map((status) => (
+              <StatCard narrow caption={t.flagged} {...counted(summary.flagged, { flagged: true })} />
               <StatCard
-                key={status}
-                mark={<StatusMark status={status} percent={40} colour={STATUS_COLOURS[status]} size={22} />}
-                caption={fields.statuses[status]}
-                {...counted(summary.byStatus[status], { statuses: [status] })}
+                narrow
+                caption={views.choices.nextTwoWeeks}
+                {...counted(filterTasks(plan, NEXT_TWO_WEEKS, now).length, { nextTwoWeeks: true })}
               />
-            ))}
-          </StatGrid>
-        </Section>
-        <Section title={t.totalDuration}>
-          <StatGrid>
-            <StatCard figure={formats.duration(last - first + 1, 'day')} caption={t.span} />
-            <StatCard
-              figure={formats.duration(summary.taskDays, 'day')}
-              caption={t.sum}
-              detail={formats.duration(summary.taskMinutes / 60, 'hour')}
-            />
-          </StatGrid>
-        </Section>
+            </StatGrid>
+          </Section>
+          <FinishChain />
+        </Column>
+        <Column $gap={20} style={twoColumns && styles.column}>
+          <Section title={t.keyDates}>
+            <StatGrid>
+              <StatCard figure={formats.date(first)} caption={fields.start} detail={relative(first)} />
+              <StatCard figure={formats.date(last)} caption={fields.end} detail={relative(last)} />
+              {milestone ? (
+                <StatCard
+                  full
+                  mark={
+                    <StatusMark
+                      milestone
+                      status={milestone.status}
+                      percent={milestone.percent}
+                      colour={taskColour(milestone)}
+                    />
+                  }
+                  figure={milestone.name}
+                  caption={t.nextMilestone}
+                  detail={`${formats.weekdayDate(dayOf(milestone.start))} · ${relative(dayOf(milestone.start))}`}
+                  onPress={() => openEditor(milestone.id)}
+                />
+              ) : (
+                <StatCard full figure={t.noMilestone} caption={t.nextMilestone} />
+              )}
+            </StatGrid>
+          </Section>
+          <Section title={fields.status}>
+            <StatGrid>
+              {STATUSES.map((status) => (
+                <StatCard
+                  key={status}
+                  mark={<StatusMark status={status} percent={40} colour={STATUS_COLOURS[status]} size={22} />}
+                  caption={fields.statuses[status]}
+                  {...counted(summary.byStatus[status], { statuses: [status] })}
+                />
+              ))}
+            </StatGrid>
+          </Section>
+          <Section title={t.totalDuration}>
+            <StatGrid>
+              <StatCard figure={formats.duration(last - first + 1, 'day')} caption={t.span} />
+              <StatCard
+                figure={formats.duration(summary.taskDays, 'day')}
+                caption={t.sum}
+                detail={formats.duration(summary.taskMinutes / 60, 'hour')}
+              />
+            </StatGrid>
+          </Section>
+        </Column>
       </Page>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { flex: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 20 },
   shares: { flexDirection: 'row', gap: 3, marginTop: 10 },
   share: { height: 8, minWidth: 8, borderRadius: 4 },

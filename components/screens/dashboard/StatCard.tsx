@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/platform/text-size';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -14,12 +15,15 @@ interface Props {
   alarming?: boolean;
   /** Takes a whole row. */
   full?: boolean;
+  /** Three fit in a phone's row. */
+  narrow?: boolean;
   onPress?(): void;
 }
 
 /** A figure over its caption. With `onPress`, it opens what it counts. */
-export function StatCard({ figure, caption, detail, mark, alarming, full, onPress }: Props) {
+export function StatCard({ figure, caption, detail, mark, alarming, full, narrow, onPress }: Props) {
   const theme = useTheme();
+  const fontScale = useFontScale();
   const hue = alarming ? 'danger' : 'accent';
   const content = (
     <>
@@ -35,7 +39,12 @@ export function StatCard({ figure, caption, detail, mark, alarming, full, onPres
       </Text>
     </>
   );
-  const style = [styles.card, full && styles.full, { borderColor: theme[hue][5] }];
+  const style = [
+    styles.card,
+    full && styles.full,
+    narrow && [styles.narrow, { flexBasis: 100 * fontScale }],
+    { borderColor: theme[hue][5] },
+  ];
   if (!onPress) return <View style={[style, { backgroundColor: theme.accent[2] }]}>{content}</View>;
   return (
     <Touchable aria-label={`${caption}: ${figure}`} hue={hue} step={2} onPress={onPress} style={style}>
@@ -49,6 +58,7 @@ export const StatGrid = ({ children }: { children: ReactNode }) => <View style={
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   card: { flexGrow: 1, flexBasis: 140, padding: 15, gap: 2, borderWidth: 1, borderRadius: 20 },
+  narrow: { paddingRight: 8 },
   full: { flexBasis: '100%' },
   top: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   figure: { flex: 1 },

@@ -1,43 +1,84 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { STATUS_COLOURS } from '@/core/model/colours';
+import { withFoldToggled, type TaskGroup } from '@/core/queries/groups';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
-import { Checkbox } from '@/ui/Checkbox';
+import { Box } from '@/platform/Box';
+import { haptics } from '@/platform/haptics';
 import { Dot } from '@/ui/Chip';
+import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
+import { TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 import { deselect, selectMore, useIsSelecting, useSelection } from '@/components/shared/batch/selection';
-import type { Group } from './rows';
+import { useProject, useProjectState } from '@/components/shared/state/project';
+import { joinParts } from '@/components/shared/state/useEffectText';
+import { SelectionMark } from './RowControls';
 
-export function GroupHeader({ group: { status, tasks } }: { group: Group }) {
+/** A tap folds the group. A hold selects its tasks, as does its box in selection mode. */
+export const GroupHeader = memo(function GroupHeader({ group }: { group: TaskGroup }) {
   const t = useMessages(fieldMessages);
   const batch = useMessages(batchMessages);
   const formats = useFormats();
+  const project = useProject();
   const selecting = useIsSelecting();
+  const { key, tasks } = group;
   const allSelected = useSelection(({ ids }) => ids !== null && tasks.every((task) => ids.has(task.id)));
+  const folded = useProjectState((state) => state.prefs.foldedGroups.includes(key));
+  const name = 'status' in group ? t.statuses[group.status] : (group.phase?.name ?? t.noPhase);
+  const toggleSelection = () => (allSelected ? deselect : selectMore)(tasks.map((task) => task.id));
+  const toggleFold = () => {
+    haptics.select();
+    project.setPrefs({ foldedGroups: withFoldToggled(project.state.getState().prefs.foldedGroups, key) });
+  };
   return (
-    <View style={[styles.header, { backgroundColor: useTheme().accent[1] }]}>
-      <Dot colour={STATUS_COLOURS[status]} size={10} />
-      <Text variant="heading" tone="accent" role="heading" aria-level={2}>
-        {t.statuses[status]}
-      </Text>
-      <Text variant="secondary" tone="accent" style={styles.count}>
-        {formats.number(tasks.length)}
-      </Text>
+    <Box baseStyle={styles.header}>
       {selecting && (
-        <Checkbox
-          hue="select"
-          label={batch.selectGroup(t.statuses[status])}
-          checked={allSelected}
-          onChange={(on) => (on ? selectMore : deselect)(tasks.map((task) => task.id))}
-        />
+        <Touchable
+          role="checkbox"
+          aria-label={batch.selectGroup(name)}
+          aria-checked={allSelected}
+          onPress={toggleSelection}
+          style={styles.box}
+        >
+          <SelectionMark selected={allSelected} />
+        </Touchable>
       )}
-    </View>
+      <Touchable aria-expanded={!folded} onPress={toggleFold} onLongPress={toggleSelection} style={styles.fold}>
+        <Icon name={folded ? 'chevronRight' : 'keyboardArrowDown'} />
+        {'status' in group && <Dot colour={STATUS_COLOURS[group.status]} size={10} />}
+        <Box baseStyle={styles.text}>
+          <Text variant="heading" tone="accent" role="heading" aria-level={2} numberOfLines={2}>
+            {name}
+          </Text>
+          {'span' in group && (
+            <Text variant="secondary" tone="accent">
+              {joinParts(formats.days(group.span), t.tasks(tasks.length))}
+            </Text>
+          )}
+        </Box>
+        <Text variant="strong" tone="accent">
+          {'span' in group ? formats.percent(group.percent) : formats.number(tasks.length)}
+        </Text>
+      </Touchable>
+    </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, paddingLeft: 17, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  count: { flex: 1 },
+  header: { paddingTop: 4, flexDirection: 'row', alignItems: 'center' },
+  box: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
+  fold: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + 4,
+    paddingLeft: 10,
+    paddingRight: 14,
+    borderRadius: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  text: { flex: 1 },
 });

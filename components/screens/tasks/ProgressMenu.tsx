@@ -16,8 +16,14 @@ import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 
 const PERCENTS = [0, 10, 20, 25, 30, 40, 50, 60, 70, 75, 80, 90];
 
-/** Status and percent in two taps, from a row. */
-export function ProgressMenu({ anchor, task }: { anchor: Anchor; task: Task }) {
+interface Props {
+  anchor: Anchor;
+  task: Task;
+  onAddAfter(): void;
+}
+
+/** Status and percent in two taps, from a row, and the way to add a task after it. */
+export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
   const t = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
   const formats = useFormats();
@@ -59,6 +65,9 @@ export function ProgressMenu({ anchor, task }: { anchor: Anchor; task: Task }) {
           )}
         </View>
       </MenuGroup>
+      <View role="menu" aria-label={task.name}>
+        <MenuItem icon="playlistAdd" label={tasks.addAfter} onPress={onAddAfter} />
+      </View>
     </Menu>
   );
 }

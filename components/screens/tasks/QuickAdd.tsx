@@ -1,17 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { addTasks } from '@/core/edits/add-tasks';
+import { addTypedTasks, taggedFields } from '@/core/edits/add-typed';
 import { planAfter } from '@/core/edits/preview';
 import type { TaskPatch } from '@/core/edits/save-task';
 import type { Change } from '@/core/model/changes';
-import { NO_FACTS } from '@/core/model/records';
-import { derivePlan } from '@/core/plan/derive';
 import type { Plan } from '@/core/plan/plan';
-import { liveFilter, UNASSIGNED } from '@/core/queries/filter';
-import type { Filter } from '@/core/queries/prefs';
+import { filterSize, liveFilter, UNASSIGNED } from '@/core/queries/filter';
+import type { Filter, ViewPrefs } from '@/core/queries/prefs';
+import type { TaskLine } from '@/core/typed/task-line';
 import { readTaskLines } from '@/core/typed/task-lines';
 import { useFormats, useMessages, type Formats } from '@/i18n';
-import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { useProblemText } from '@/i18n/problems';
 import { announce } from '@/platform/announce';
@@ -19,14 +17,14 @@ import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { thisDevice } from '@/store/device';
 import { IconButton } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
 import { UNLESS_COVERED } from '@/ui/Overlay';
 import type { TaskForm } from '@/components/shared/editor/form';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
 import { usePastedTable } from '@/components/shared/files/usePastedTable';
-import { usePresent, useProject } from '@/components/shared/state/project';
+import { LineHints } from '@/components/shared/quick-add/LineHints';
+import { usePref, usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { tasksShownNow } from '@/components/shared/state/useShownTasks';
 import { useWorkspace } from '@/components/shared/state/workspace';
@@ -52,23 +50,24 @@ function placedByFilter(plan: Plan, filter: Filter): Pick<TaskPatch, 'phaseId' |
   };
 }
 
-/** The new tasks in a plan of their own. That tells whether the list will show them, however large it is. */
-const addedAlone = ({ facts }: Plan, changes: readonly Change[]): Plan =>
-  planAfter(derivePlan({ ...facts, tasks: NO_FACTS.tasks, todos: NO_FACTS.todos }), changes);
+function wouldBeHidden(plan: Plan, prefs: ViewPrefs, changes: readonly Change[], id: string): boolean {
+  if (filterSize(prefs.filter) === 0 && !prefs.searchText) return false;
+  return !tasksShownNow(planAfter(plan, changes), prefs).some((task) => task.id === id);
+}
 
-/** A line as it would be typed into the editor. */
-function asForm({ name, milestone, duration }: TaskPatch, formats: Formats): TaskForm {
+/** A line as it would be typed into the editor. A tag that names nothing yet stays in the name. */
+function asForm({ name, milestone, duration, tags = [] }: TaskLine, formats: Formats): TaskForm {
   return {
-    name,
+    name: [name, ...tags.flatMap((tag) => (tag.id ? [] : tag.mark + tag.name))].join(' '),
     milestone,
     duration: duration && { text: formats.typedNumber(duration.value), unit: duration.unit },
+    ...taggedFields(tags),
   };
 }
 
 /** Type a name, press return, type the next. The + opens the editor for a new task instead. */
 export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const t = useMessages(taskMessages);
-  const fields = useMessages(fieldMessages);
   const formats = useFormats();
   const problemText = useProblemText();
   const project = useProject();
@@ -78,8 +77,9 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const [text, setText] = useDraft();
   const [error, setError] = useState<string>();
   const [startsFocused] = useState(project.plan.tasks.length === 0);
+  const chained = usePref('chainNewTasks');
   const table = usePastedTable(text);
-  const lines = table ? [] : readTaskLines(text, formats.locale);
+  const lines = table ? [] : readTaskLines(text, formats.locale, project.plan);
   const [first] = lines;
   useShortcut('n', () => input.current?.focus(), UNLESS_COVERED);
 
@@ -88,10 +88,11 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
     const placed = placedByFilter(plan, prefs.filter);
     table?.preview(placed, finish);
     if (!first) return;
-    const outcome = addTasks(
+    const outcome = addTypedTasks(
       plan,
       lines.map((line) => ({ ...line, ...placed })),
       thisDevice,
+      { chained },
     );
     if (!outcome.ok) {
       const problem = outcome.problems[0]!;
@@ -99,7 +100,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
       return setError(problem.item ? t.inLine(problem.item, problemText(problem)) : problemText(problem));
     }
     const lastId = outcome.ids.at(-1)!;
-    const hidden = !tasksShownNow(addedAlone(plan, outcome.changes), prefs).some((task) => task.id === lastId);
+    const hidden = wouldBeHidden(plan, prefs, outcome.changes, lastId);
     const label = lines.length === 1 ? t.added(first.name ?? '') : t.addedMany(lines.length);
     const quiet = lines.length === 1 && !hidden;
     apply(outcome, label, { quiet, detail: hidden ? t.addedHidden : undefined });
@@ -121,41 +122,56 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
       if (typed) setText('');
       onAdded(id);
     };
-    present(<TaskEditor initial={{ ...typed, ...placedByFilter(plan, prefs.filter) }} onAdded={added} />);
+    const parentId = chained ? plan.tasks.at(-1)?.id : undefined;
+    present(
+      <TaskEditor
+        initial={{ ...placedByFilter(plan, prefs.filter), ...typed, ...(parentId && { parentId }) }}
+        onAdded={added}
+      />,
+    );
   }
 
-  const understood = table
-    ? table.label
-    : lines.length > 1
-      ? fields.tasks(lines.length)
-      : first?.milestone
-        ? fields.milestone
-        : first?.duration && formats.duration(first.duration.value, first.duration.unit);
+  function type(typed: string) {
+    setText(typed);
+    setError(undefined);
+  }
+
+  function complete(completed: string) {
+    type(completed);
+    input.current?.focus();
+  }
+
+  function toggleChained() {
+    haptics.select();
+    project.setPrefs({ chainNewTasks: !chained });
+  }
 
   return (
     <View style={styles.bar}>
       <FieldMessage error={error} />
-      {understood && !error ? (
-        <View style={styles.understood}>
-          <Chip hue="select" label={understood} />
-        </View>
-      ) : null}
-      <Row $gap={6} style={styles.line}>
+      {!error && <LineHints text={table ? '' : text} lines={lines} summary={table?.label} onComplete={complete} />}
+      <Row $gap={4} style={styles.line}>
+        <IconButton
+          role="switch"
+          aria-checked={chained}
+          icon={chained ? 'link' : 'linkOff'}
+          label={t.chainNewTasks}
+          variant={chained ? 'solid' : 'text'}
+          hue={chained ? 'select' : 'accent'}
+          onPress={toggleChained}
+        />
         <Input
           ref={input}
           multiline
           label={t.quickAdd}
-          placeholder={t.quickAddHint}
+          placeholder={chained ? t.chainedHint : t.quickAddHint}
           value={text}
           invalid={Boolean(error)}
           autoFocus={startsFocused}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={add}
-          onChangeText={(typed) => {
-            setText(typed);
-            setError(undefined);
-          }}
+          onChangeText={type}
           style={styles.input}
           trailing={
             (first ?? table) && <IconButton icon="arrowUpward" label={t.addTyped} onPress={add} style={styles.send} />
@@ -172,12 +188,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: LIST_WIDTH,
     alignSelf: 'center',
-    paddingLeft: 12,
-    paddingRight: 8,
+    paddingHorizontal: 8,
     paddingVertical: 8,
     gap: 4,
   },
-  understood: { position: 'absolute', top: -16, right: 64, pointerEvents: 'none' },
   line: { alignItems: 'flex-end' },
   input: { maxHeight: 130 },
   send: { marginVertical: -1 },

@@ -26,12 +26,18 @@ interface ControlProps {
   actions: RowActions;
 }
 
-/** Where the status mark stands, with and without a handle before it. */
-export const markLeft = (draggable: boolean): number => (draggable ? TOUCH_TARGET : 6);
+/** Where the status mark stands, with and without a handle or a selection mark before it. */
+export const markLeft = (isLed: boolean): number => (isLed ? TOUCH_TARGET : 6);
 
 const Handle = memo(function Handle({ id, name, actions }: ControlProps) {
   return <ReorderHandle name={name} onStep={(step) => actions.step(id, step)} />;
 });
+
+/** Square, and beside the status mark, so that a selected task is not taken for a completed one. */
+export function SelectionMark({ selected }: { selected: boolean }) {
+  const { select } = useTheme();
+  return <Icon name={selected ? 'checkBoxFill' : 'checkBoxEmpty'} size={26} colour={select[11]} />;
+}
 
 const Flag = memo(function Flag({ id, name, actions, flagged }: ControlProps & { flagged: boolean }) {
   const t = useMessages(taskMessages);
@@ -69,14 +75,22 @@ interface Props {
   task: Task;
   actions: RowActions;
   draggable: boolean;
+  /** Undefined outside selection mode. */
+  selected: boolean | undefined;
 }
 
 /** The handle, the status mark and the flag. They lie over the row, since a button cannot hold buttons. */
-export const RowControls = memo(function RowControls({ task, actions, draggable }: Props) {
+export const RowControls = memo(function RowControls({ task, actions, draggable, selected }: Props) {
   const own = { id: task.id, name: task.name, actions };
   return (
-    <Box baseStyle={[styles.controls, !draggable && styles.indented]}>
-      {draggable && <Handle {...own} />}
+    <Box baseStyle={[styles.controls, !draggable && selected === undefined && styles.indented]}>
+      {selected === undefined ? (
+        draggable && <Handle {...own} />
+      ) : (
+        <Box baseStyle={styles.target}>
+          <SelectionMark selected={selected} />
+        </Box>
+      )}
       <Progress task={task} actions={actions} />
       <Flag {...own} flagged={task.flagged} />
     </Box>

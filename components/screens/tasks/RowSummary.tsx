@@ -1,16 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Task } from '@/core/plan/plan';
-import type { Calendar } from '@/core/time/calendar';
+import type { Plan, Task } from '@/core/plan/plan';
+import { slipOf } from '@/core/queries/agreed';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
+import { taskMessages } from '@/i18n/messages/tasks';
 import { Box } from '@/platform/Box';
 import { Text as PlainText } from '@/ui/Text';
 import { notesPreview } from '@/components/shared/task/notes';
 import { TaskChips } from './TaskChips';
 
-export interface RowDisplay {
-  calendar: Calendar;
+export interface RowDisplay extends Pick<Plan, 'calendar' | 'agreedPlan'> {
+  resourceNames: ReadonlyMap<string, string>;
   compact: boolean;
   showNotes: boolean;
   /** There is room for dates, duration and percent in columns of their own. */
@@ -31,38 +32,59 @@ export const RowSummary = memo(function RowSummary({
   display: RowDisplay;
 }) {
   const t = useMessages(fieldMessages);
+  const { elapsed } = useMessages(taskMessages);
   const formats = useFormats();
-  const { compact, columns } = display;
+  const { compact, columns, calendar } = display;
   const done = task.status === 'complete';
   const late = overdue ? 'danger' : 'accent';
-  const dates = formats.span(task, display.calendar);
-  const duration = task.milestone ? t.milestone : formats.duration(task.durationValue, task.durationUnit);
+  const dates = formats.span(task, calendar);
+  const length = formats.duration(task.durationValue, task.durationUnit);
+  const duration = task.milestone ? t.milestone : task.durationMode === 'elapsed' ? elapsed(length) : length;
   const percent = formats.percent(task.percent);
+  const slip = slipOf(display, task);
   const lines = compact ? 1 : 2;
-  const name = (
+  // An expanded row has chips for them.
+  const resources = compact && task.resourceIds.length > 0 && (
     <Text
-      variant={done ? 'body' : 'strong'}
-      tone={done ? 'accent' : 'plain'}
-      numberOfLines={lines}
-      style={done ? styles.doneName : styles.name}
+      variant="secondary"
+      tone="accent"
+      numberOfLines={1}
+      style={columns ? styles.resourceColumn : styles.resources}
     >
-      {task.name}
+      {task.resourceIds.map((id) => display.resourceNames.get(id)).join(', ')}
     </Text>
   );
   return (
     <>
       <Box baseStyle={styles.text}>
-        {overdue ? (
-          <Box baseStyle={styles.nameLine}>
-            {name}
+        <Box baseStyle={styles.line}>
+          <Text
+            variant={done ? 'body' : 'strong'}
+            tone={done ? 'accent' : 'plain'}
+            numberOfLines={lines}
+            style={done ? styles.doneName : styles.shrinking}
+          >
+            {task.name}
+          </Text>
+          {overdue && (
             <Text variant="tiny" tone="danger">
               {t.overdue}
             </Text>
+          )}
+          {slip !== 0 && (
+            <Text variant="chip" tone={slip > 0 ? 'danger' : 'accent'} style={styles.slip}>
+              {formats.slip(slip, calendar)}
+            </Text>
+          )}
+        </Box>
+        {!columns && (
+          <Box baseStyle={styles.line}>
+            <Text variant="secondary" tone={late} style={styles.shrinking}>
+              {task.milestone ? `${dates} · ${duration}` : `${dates} · ${duration} · ${percent}`}
+            </Text>
+            {resources}
           </Box>
-        ) : (
-          name
         )}
-        {!columns && <Text variant="secondary" tone={late}>{`${dates} · ${duration} · ${percent}`}</Text>}
         {display.showNotes && task.notes !== '' && (
           <Text variant="secondary" numberOfLines={lines}>
             {notesPreview(task.notes)}
@@ -80,6 +102,7 @@ export const RowSummary = memo(function RowSummary({
       </Box>
       {columns && (
         <>
+          {resources}
           <Text variant="secondary" tone={late} style={styles.dates}>
             {dates}
           </Text>
@@ -97,10 +120,13 @@ export const RowSummary = memo(function RowSummary({
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  shrinking: { flexShrink: 1 },
   doneName: { flexShrink: 1, textDecorationLine: 'line-through' },
-  dates: { width: '29%' },
+  slip: { marginLeft: 'auto' },
+  resources: { flex: 1, textAlign: 'right' },
+  resourceColumn: { width: '14%' },
+  dates: { width: '22%' },
   duration: { width: '12%' },
   percent: { width: '7%', textAlign: 'right' },
 });

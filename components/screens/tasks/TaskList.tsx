@@ -10,7 +10,6 @@ import { NoMatches } from '@/components/shared/filter/NoMatches';
 import { PrefSwitch, SortOptions } from '@/components/shared/filter/options';
 import { ViewToolbar } from '@/components/shared/filter/ViewToolbar';
 import { usePref, useProject, useProjectState } from '@/components/shared/state/project';
-import { useShownTasks } from '@/components/shared/state/useShownTasks';
 import { QuickAdd } from './QuickAdd';
 import { useListRows } from './rows';
 import { LIST_WIDTH, TaskRows } from './TaskRows';
@@ -25,6 +24,7 @@ function ListOptions() {
       <MenuGroup title={t.display}>
         <MenuItem label={t.compact} chosen={compact} onPress={() => project.setPrefs({ compact: true })} />
         <MenuItem label={t.expanded} chosen={!compact} onPress={() => project.setPrefs({ compact: false })} />
+        <PrefSwitch pref="groupByPhase" />
         <PrefSwitch pref="groupByStatus" />
         <PrefSwitch pref="showNotes" />
         <PrefSwitch pref="showCompleted" />
@@ -35,7 +35,7 @@ function ListOptions() {
 
 function Content({ addedId, onAdded }: { addedId?: string; onAdded(id: string): void }) {
   const t = useMessages(taskMessages);
-  const rows = useListRows(useShownTasks(), usePref('groupByStatus'));
+  const rows = useListRows();
   const isEmpty = useProjectState((state) => state.plan.tasks.length === 0);
   if (isEmpty) return <Empty icon="listAlt" title={t.empty} hint={t.emptyHint} />;
   return rows.length ? <TaskRows rows={rows} addedId={addedId} onAdded={onAdded} /> : <NoMatches />;

@@ -7,7 +7,6 @@ import { isOverdue } from '@/core/queries/filter';
 import type { Wall } from '@/core/time/wall';
 import { Box } from '@/platform/Box';
 import { toggleProps } from '@/platform/roles';
-import { CheckMark } from '@/ui/Checkbox';
 import { tapOnly } from '@/ui/Overlay/TapShield';
 import { themedStyles, TOUCH_TARGET, translucent } from '@/ui/theme';
 import type { PressState } from '@/ui/Touchable';
@@ -67,7 +66,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
         onLongPress={() => actions.hold(id)}
         style={({ pressed, hovered }: PressState) => [
           styles.main,
-          draggable && styles.afterHandle,
+          (draggable || selected !== undefined) && styles.afterHandle,
           !compact && styles.roomy,
           hovered && styles.hovered,
           pressed && styles.pressed,
@@ -77,12 +76,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
       >
         <RowSummary task={task} overdue={isOverdue(task, now)} display={display} />
       </Pressable>
-      <RowControls task={task} actions={actions} draggable={draggable} />
-      {selected && (
-        <Box baseStyle={[styles.tick, draggable && styles.tickAfterHandle]}>
-          <CheckMark checked hue="select" />
-        </Box>
-      )}
+      <RowControls task={task} actions={actions} draggable={draggable} selected={selected} />
     </Box>
   );
 });
@@ -108,16 +102,4 @@ const useStyles = themedStyles(({ accent, select, dark }) => ({
   pressed: { backgroundColor: translucent(accent[8], 0.22) },
   // The strongest blue on which the row's own text keeps 4.5:1.
   selected: { backgroundColor: translucent(select[9], dark ? 0.25 : 0.11) },
-  tick: {
-    zIndex: 2,
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: markLeft(false),
-    width: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  tickAfterHandle: { left: markLeft(true) },
 }));

@@ -1,9 +1,8 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findTask } from '@/core/plan/plan';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useFontScale } from '@/platform/text-size';
-import type { ProjectStore } from '@/store/project-store';
 import { List, type ListRef, type ListRenderItem } from '@/ui/List';
 import { Reorder, type DragList } from '@/ui/Reorder';
 import { KEEP_OFFSET, useListScroller } from '@/ui/ScrollArea';
@@ -15,16 +14,13 @@ import { GroupHeader } from './GroupHeader';
 import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
 import type { RowDisplay } from './RowSummary';
 import { TaskRow } from './TaskRow';
+import { useListPlace } from './useListPlace';
 import { useRowActions } from './useRowActions';
 
 export const LIST_WIDTH = 860;
-const NEW_LIST_ON = ['searchText', 'filter', 'sortKey', 'groupByStatus'] as const;
 /** Lets the last row scroll clear of a toast. */
 const TOAST_ROOM = 70;
 const COLUMNS_FROM = 700;
-
-/** The top row of each project's list, so that coming back from another view finds the same place. */
-const topRows = new WeakMap<ProjectStore, number>();
 
 const typeOf = (row: ListRow) => (isHeader(row) ? 'header' : 'task');
 
@@ -44,14 +40,17 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
   const columns = width / useFontScale() >= COLUMNS_FROM;
   const inset = Math.max(0, (width - LIST_WIDTH) / 2);
   const calendar = useProjectState((state) => state.plan.calendar);
+  const agreedPlan = useProjectState((state) => state.plan.agreedPlan);
+  const resources = useProjectState((state) => state.plan.resources);
+  const resourceNames = useMemo(() => new Map(resources.map(({ id, name }) => [id, name])), [resources]);
   const compact = usePref('compact');
   const showNotes = usePref('showNotes');
   const draggable = usePref('sortKey') === 'manual';
   const now = useNow();
   const actions = useRowActions(rows, onAdded);
   const display = useMemo<RowDisplay>(
-    () => ({ calendar, compact, showNotes, columns, draggable }),
-    [calendar, compact, showNotes, columns, draggable],
+    () => ({ calendar, agreedPlan, resourceNames, compact, showNotes, columns, draggable }),
+    [calendar, agreedPlan, resourceNames, compact, showNotes, columns, draggable],
   );
 
   const renderItem = useCallback<ListRenderItem<ListRow>>(
@@ -64,28 +63,7 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
     [display, actions, now],
   );
 
-  const [topRow, setTopRow] = useState(() => Math.min(topRows.get(project) ?? 0, rows.length - 1));
-  const revealed = useRef<string | undefined>(undefined);
-  useEffect(() => {
-    if (addedId === revealed.current) return;
-    revealed.current = addedId;
-    const index = rows.findIndex((row) => rowKey(row) === addedId);
-    const visible = list.current?.computeVisibleIndices();
-    if (index < 0 || !visible || (index > visible.startIndex && index < visible.endIndex)) return;
-    void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false });
-  }, [addedId, rows]);
-
-  // Another search, filter or order is another list, read from its top.
-  useEffect(
-    () =>
-      project.state.subscribe(({ prefs }, before) => {
-        if (!NEW_LIST_ON.some((key) => prefs[key] !== before.prefs[key])) return;
-        // FlashList keeps going back to its initial row for a moment after it mounts.
-        setTopRow(0);
-        list.current?.scrollToOffset({ offset: 0, animated: false });
-      }),
-    [project],
-  );
+  const place = useListPlace(list, rows, addedId);
 
   const dragList: DragList = {
     count: rows.length,
@@ -112,13 +90,12 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
           renderItem={renderItem}
           keyExtractor={rowKey}
           getItemType={typeOf}
-          initialScrollIndex={topRow || undefined}
+          {...place}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
           {...DRAG_HIDES_KEYBOARD}
           contentContainerStyle={{ paddingHorizontal: inset, paddingBottom: TOAST_ROOM }}
-          onScroll={() => topRows.set(project, list.current?.getFirstVisibleIndex() ?? 0)}
         />
       </Reorder>
     </View>

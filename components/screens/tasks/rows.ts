@@ -1,30 +1,38 @@
 import { useMemo, useState } from 'react';
-import type { Status } from '@/core/model/records';
 import type { Task } from '@/core/plan/plan';
-import { groupByStatus } from '@/core/queries/groups';
+import { groupedRows, isGroup, type TaskGroup } from '@/core/queries/groups';
+import { usePref } from '@/components/shared/state/project';
+import { useShownGroups, useShownTasks } from '@/components/shared/state/useShownTasks';
 
 type Listed = Pick<Task, 'id'>;
 
-export interface Group {
-  status: Status;
-  tasks: readonly Listed[];
+/** A row of the Task List: a task, or the heading of a group. A task's row looks up the rest itself. */
+export type ListRow = Listed | TaskGroup;
+
+export const isHeader = (row: ListRow): row is TaskGroup => isGroup<TaskGroup>(row);
+
+export const rowKey = (row: ListRow): string => (isHeader(row) ? row.key : row.id);
+
+/** What a heading shows, apart from the number of its tasks. */
+const headingOf = (group: TaskGroup) =>
+  'span' in group ? [group.key, group.phase?.name, group.span.start, group.span.end, group.percent].join() : group.key;
+
+function sameRow(a: ListRow, b: ListRow): boolean {
+  if (!isHeader(a) || !isHeader(b)) return rowKey(a) === rowKey(b);
+  return headingOf(a) === headingOf(b) && sameRows(a.tasks, b.tasks);
 }
 
-/** A row of the Task List: a task, or the header of a status group. A task's row looks up the rest itself. */
-export type ListRow = Listed | Group;
+const sameRows = (a: readonly ListRow[], b: readonly ListRow[]): boolean =>
+  a === b || (a.length === b.length && a.every((row, index) => row === b[index] || sameRow(row, b[index]!)));
 
-export const isHeader = (row: ListRow): row is Group => 'tasks' in row;
-
-export const rowKey = (row: ListRow): string => (isHeader(row) ? `group ${row.status}` : row.id);
-
-const sameRows = (a: readonly ListRow[], b: readonly ListRow[]) =>
-  a === b || (a.length === b.length && a.every((row, index) => row === b[index] || rowKey(row) === rowKey(b[index]!)));
-
-/** The result keeps its identity until a row comes, goes or moves, so that other edits leave the list itself alone. */
-export function useListRows(tasks: readonly Task[], grouped: boolean): readonly ListRow[] {
+/** The result keeps its identity until a row comes, goes or moves or a heading changes, so that other edits leave the list itself alone. */
+export function useListRows(): readonly ListRow[] {
+  const tasks = useShownTasks();
+  const groups = useShownGroups(tasks, 'tasks');
+  const folded = usePref('foldedGroups');
   const rows = useMemo<readonly ListRow[]>(
-    () => (grouped ? groupByStatus(tasks).flatMap((group) => [group, ...group.tasks]) : tasks),
-    [tasks, grouped],
+    () => (groups ? groupedRows(groups, folded) : tasks),
+    [tasks, groups, folded],
   );
   const [kept, keep] = useState(rows);
   if (sameRows(kept, rows)) return kept;

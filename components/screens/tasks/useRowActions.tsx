@@ -10,12 +10,13 @@ import { anchorOf } from '@/ui/Menu';
 import { gapForStep } from '@/ui/Reorder';
 import { isSelecting, selectRangeTo, toggleSelected } from '@/components/shared/batch/selection';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
+import { useAddAfter } from '@/components/shared/quick-add/AddAfter';
 import { usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
+import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 import { ProgressMenu } from './ProgressMenu';
 import type { RowActions } from './RowControls';
 import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
-import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 
 /** The handlers of a row's controls. The result keeps its identity, so that an edit renders only its own row again. */
 export function useRowActions(
@@ -26,6 +27,7 @@ export function useRowActions(
   const project = useProject();
   const present = usePresent();
   const apply = useApply();
+  const addAfter = useAddAfter();
   const commands = useTaskCommands();
   const selectRange = (id: string) =>
     selectRangeTo(
@@ -55,7 +57,7 @@ export function useRowActions(
   const hold: RowActions['hold'] = useLatestCallback((id) => (isSelecting() ? selectRange(id) : toggleSelected(id)));
   const offerProgress: RowActions['offerProgress'] = useLatestCallback((id, event) => {
     const task = findTask(project.plan, id);
-    if (task) present(<ProgressMenu anchor={anchorOf(event)} task={task} />);
+    if (task) present(<ProgressMenu anchor={anchorOf(event)} task={task} onAddAfter={() => addAfter(id, onAdded)} />);
   });
   const toggleFlag: RowActions['toggleFlag'] = useLatestCallback((id) => {
     haptics.select();

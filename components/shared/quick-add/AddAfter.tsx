@@ -1,5 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
-import { addAfter } from '@/core/edits/add-after';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { addTypedAfter } from '@/core/edits/add-typed';
 import { findTask } from '@/core/plan/plan';
 import { readTaskLine } from '@/core/typed/task-line';
 import { useFormats, useMessages } from '@/i18n';
@@ -13,8 +14,10 @@ import { Field } from '@/ui/Field';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { usePlan, usePresent } from '@/components/shared/state/project';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { useEffectText } from '@/components/shared/state/useEffectText';
+import { LineHints } from './LineHints';
 
 function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: string): void }) {
   const t = useMessages(taskMessages);
@@ -25,10 +28,12 @@ function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: strin
   const askToDiscard = useAskToDiscard();
   const apply = useApply();
   const plan = usePlan();
+  const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  const line = useMemo(() => readTaskLine(text.trim(), locale), [text, locale]);
-  const outcome = useMemo(() => addAfter(plan, taskId, line, thisDevice), [plan, taskId, line]);
+  const line = useMemo(() => readTaskLine(text.trim(), locale, plan), [text, locale, plan]);
+  const outcome = useMemo(() => addTypedAfter(plan, taskId, line, thisDevice), [plan, taskId, line]);
   const isTyped = text.trim() !== '';
+  useGuardUnsavedInput(isTyped);
   useOnDismiss(() => (isTyped ? askToDiscard(close) : close()));
 
   function add() {
@@ -39,11 +44,19 @@ function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: strin
     onAdded?.(outcome.id);
   }
 
+  function complete(completed: string) {
+    setText(completed);
+    input.current?.focus();
+  }
+
   const footer = <Button large variant="solid" label={t.addTyped} disabled={!outcome.ok} onPress={add} />;
   return (
     <Sheet title={t.addAfter} pinned={isTyped} footer={footer}>
       <Field
+        ref={input}
         autoFocus
+        returnKeyType="done"
+        submitBehavior="submit"
         label={t.afterNamed(findTask(plan, taskId)?.name ?? '')}
         placeholder={t.quickAddHint}
         value={text}
@@ -52,6 +65,7 @@ function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: strin
         onChangeText={setText}
         onSubmitEditing={add}
       />
+      <LineHints text={text} lines={[line]} onComplete={complete} />
     </Sheet>
   );
 }

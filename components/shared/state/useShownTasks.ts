@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import type { Plan, Task } from '@/core/plan/plan';
 import { filterTasks, hasDates, type TaskQuery } from '@/core/queries/filter';
+import { groupByPhase, groupByStatus, type TaskGroup } from '@/core/queries/groups';
 import { sortTasks } from '@/core/queries/sort';
 import { wallAt } from '@/core/time/zone';
 import { useFormats } from '@/i18n';
+import type { Tab } from './navigation';
 import { usePlan, usePref, useProjectState } from './project';
 import { useNow } from './useNow';
 
@@ -31,4 +33,15 @@ export function useShownTasks(): readonly Task[] {
   const sortKey = usePref('sortKey');
   const { locale } = useFormats();
   return useMemo(() => sortTasks(tasks, sortKey, locale), [tasks, sortKey, locale]);
+}
+
+/** The groups that a view puts these tasks in. Undefined while it does not group. */
+export function useShownGroups(tasks: readonly Task[], tab: Tab): readonly TaskGroup[] | undefined {
+  const plan = usePlan();
+  const byPhase = usePref('groupByPhase');
+  const byStatus = usePref('groupByStatus') && tab === 'tasks';
+  return useMemo(
+    () => (byPhase ? groupByPhase(plan, tasks) : byStatus ? groupByStatus(tasks) : undefined),
+    [plan, tasks, byPhase, byStatus],
+  );
 }

@@ -1,0 +1,55 @@
+import type { Plan } from '../plan/plan';
+import { foldText, matchingNames } from '../queries/search';
+
+/** `@` names a resource and `#` a phase. One that the project does not have yet has no id. */
+export interface Tag {
+  mark: '@' | '#';
+  name: string;
+  id?: string;
+}
+
+export type Taggable = Pick<Plan, 'phases' | 'resources'>;
+
+/** A mark at the start of a word, so not that of an e-mail address, and all up to the next one or a comma. */
+const MARKED = /(?:^|\s)([@#])([^\s@#,;][^@#,;]*?)(?=\s[@#]|[,;]|$)/g;
+/** A new name is one word without digits or punctuation, which leaves "#2", "@5pm" and "@example.com" as text. */
+const NEW_NAME = /^[^\d\s.:!?()/"]+$/;
+const BEING_TYPED = /(?:^|\s)([@#])([^@#,;\n]*)$/;
+
+const listFor = ({ phases, resources }: Taggable, mark: string): readonly { id: string; name: string }[] =>
+  mark === '@' ? resources : phases;
+const spaced = (text: string) => text.replace(/_/g, ' ').trim();
+
+/** The tag that the words begin with, and how many of them it takes: the longest name that is known, or a new one. */
+function leadingTag(mark: Tag['mark'], words: readonly string[], known: Taggable): [Tag, number] | undefined {
+  const byName = new Map(listFor(known, mark).map((item) => [foldText(spaced(item.name)), item]));
+  for (let count = words.length; count > 0; count--) {
+    const item = byName.get(foldText(spaced(words.slice(0, count).join(' '))));
+    if (item && !/^\d+$/.test(item.name)) return [{ mark, name: item.name, id: item.id }, count];
+  }
+  const name = spaced(words[0]!);
+  return name && NEW_NAME.test(words[0]!) ? [{ mark, name }, 1] : undefined;
+}
+
+/** Takes the tags out of a line. A task has one phase, so a second stays text. */
+export function readTags(line: string, known: Taggable): { text: string; tags: Tag[] } {
+  const tags: Tag[] = [];
+  const text = line.replace(MARKED, (whole, mark: Tag['mark'], rest: string) => {
+    const words = rest.trim().split(/\s+/);
+    const found = mark === '#' && tags.some((tag) => tag.mark === '#') ? undefined : leadingTag(mark, words, known);
+    if (!found) return whole;
+    tags.push(found[0]);
+    return ['', ...words.slice(found[1])].join(' ');
+  });
+  return { text: tags.length ? text.replace(/,(\s*,)+/g, ',').replace(/^[\s,]+|[\s,]+$/g, '') : line, tags };
+}
+
+/** The known names that would complete a tag at the end of the text, each with the text that it would give. */
+export function tagSuggestions(text: string, known: Taggable): (Tag & { completed: string })[] {
+  const [, mark, typed = ''] = BEING_TYPED.exec(text) ?? [];
+  if (!mark || typed.startsWith(' ')) return [];
+  const before = text.slice(0, text.length - typed.length);
+  return matchingNames(listFor(known, mark), typed)
+    .filter(({ name }) => foldText(name) !== foldText(typed))
+    .map(({ id, name }) => ({ mark: mark as Tag['mark'], id, name, completed: `${before}${name} ` }));
+}
