@@ -3,6 +3,7 @@ import { fieldProblems } from '../model/rules';
 import { ownStart, waitsOf } from '../plan/dependencies';
 import { placementAt } from '../plan/gap';
 import type { Plan } from '../plan/plan';
+import { timeSpanOf, type TimeSpan } from '../queries/summary';
 import type { Day } from '../time/wall';
 import { fieldsIn } from './add-tasks';
 import { batchEdit } from './batch';
@@ -40,7 +41,7 @@ export function duplicateProject(
   plan: Plan,
   { name, firstDay }: { name: string; firstDay: Day },
   context: EditContext,
-): Outcome<{ id: string }> {
+): Outcome<{ id: string; span: TimeSpan | null }> {
   const problems = fieldProblems('project', { name: name.trim() });
   if (problems.length) return { ok: false, problems };
   const draft = new Draft(NO_FACTS);
@@ -54,5 +55,5 @@ export function duplicateProject(
   const moved = batchEdit(copy, new Set(copy.outline.indexOf.keys()), { firstDay });
   if (!moved.ok) return moved;
   for (const { table, recordId, fields } of moved.changes) draft.update(table, recordId, fields);
-  return draft.doneWith({ id });
+  return draft.doneWith({ id, span: timeSpanOf(copy.tasks.map((task) => moved.spanOf(task.id)!)) });
 }

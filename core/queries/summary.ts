@@ -12,7 +12,7 @@ export interface TimeSpan {
 }
 
 /** From the first start to the last end; null without tasks. */
-export function timeSpanOf(tasks: readonly Task[]): TimeSpan | null {
+export function timeSpanOf(tasks: readonly TimeSpan[]): TimeSpan | null {
   if (tasks.length === 0) return null;
   const extent = { start: Infinity, end: -Infinity };
   for (const { start, end } of tasks) {

@@ -17,6 +17,10 @@ export const projectMessages = defineMessages({
     deleted: (name: string) => `Deleted “${name}”`,
     unreadable: (n: number) =>
       en(n, '# project on this device could not be read.', '# projects on this device could not be read.'),
+    duplicateProject: 'Duplicate project',
+    copyStartsOn: 'The copy starts on',
+    copyOf: (name: string) => `${name} (copy)`,
+    duplicateHint: 'Progress, flags and the agreed plan are reset. Special days keep their dates.',
   },
   fr: {
     empty: 'Aucun projet — créez-en un',
@@ -33,6 +37,11 @@ export const projectMessages = defineMessages({
     deleted: (name) => `« ${name} » supprimé`,
     unreadable: (n) =>
       fr(n, '# projet de cet appareil n’a pas pu être lu.', '# projets de cet appareil n’ont pas pu être lus.'),
+    duplicateProject: 'Dupliquer le projet',
+    copyStartsOn: 'La copie commence le',
+    copyOf: (name) => `${name} (copie)`,
+    duplicateHint:
+      'L’avancement, les drapeaux et le plan convenu sont remis à zéro. Les jours particuliers gardent leurs dates.',
   },
   de: {
     empty: 'Noch keine Projekte – legen Sie eines an',
@@ -54,6 +63,11 @@ export const projectMessages = defineMessages({
         '# Projekt auf diesem Gerät konnte nicht gelesen werden.',
         '# Projekte auf diesem Gerät konnten nicht gelesen werden.',
       ),
+    duplicateProject: 'Projekt duplizieren',
+    copyStartsOn: 'Die Kopie beginnt am',
+    copyOf: (name) => `${name} (Kopie)`,
+    duplicateHint:
+      'Fortschritt, Markierungen und der vereinbarte Plan werden zurückgesetzt. Sondertage behalten ihr Datum.',
   },
   es: {
     empty: 'Aún no hay proyectos: crea uno',
@@ -70,5 +84,9 @@ export const projectMessages = defineMessages({
     deleted: (name) => `«${name}» eliminado`,
     unreadable: (n) =>
       es(n, 'No se pudo leer # proyecto de este dispositivo.', 'No se pudieron leer # proyectos de este dispositivo.'),
+    duplicateProject: 'Duplicar el proyecto',
+    copyStartsOn: 'La copia empieza el',
+    copyOf: (name) => `${name} (copia)`,
+    duplicateHint: 'Se reinician el avance, las marcas y el plan acordado. Los días especiales conservan sus fechas.',
   },
 });

@@ -8,6 +8,7 @@ import { commonMessages } from '@/i18n/messages/common';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { projectMessages } from '@/i18n/messages/projects';
 import { shellMessages } from '@/i18n/messages/shell';
+import type { Workspace } from '@/store/workspace';
 import { IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
 import { Fill } from '@/ui/Layout';
@@ -21,8 +22,10 @@ import { usePresent, useProject, useProjectState } from '@/components/shared/sta
 import { useApply } from '@/components/shared/state/useApply';
 import { openProject, openSettings } from '@/components/shared/state/navigation';
 import { SyncBadge } from '@/components/shared/layout/SyncBadge';
+import { useWorkspace } from '@/components/shared/state/workspace';
+import { DuplicateItem } from './DuplicateSheet';
 
-function ProjectMenu({ anchor }: { anchor: Anchor }) {
+function ProjectMenu({ anchor, workspace }: { anchor: Anchor; workspace: Workspace }) {
   const t = useMessages(projectMessages);
   const common = useMessages(commonMessages);
   const shell = useMessages(shellMessages);
@@ -40,6 +43,7 @@ function ProjectMenu({ anchor }: { anchor: Anchor }) {
   return (
     <Menu anchor={anchor} label={t.actionsFor(name)}>
       <MenuItem icon="settings" label={shell.settings} onPress={() => openSettings(project.id)} />
+      <DuplicateItem workspace={workspace} />
       <ExportItems />
       <MenuItem icon="trash" label={common.delete} danger onPress={confirmDelete} />
     </Menu>
@@ -54,6 +58,7 @@ export function ProjectRow() {
   const present = usePresent();
   // The list stays mounted below an open project, whose edits need not redraw it.
   const inSight = useIsFocused();
+  const workspace = useWorkspace();
   const store = useProject();
   const { project, tasks } = useProjectState((state) => (inSight ? state.plan : undefined)) ?? store.plan;
   const [extent, percent] = useMemo(() => [timeSpanOf(tasks), overallPercent(tasks)] as const, [tasks]);
@@ -81,7 +86,7 @@ export function ProjectRow() {
       <IconButton
         icon="moreHoriz"
         label={t.actionsFor(project.name)}
-        onPress={(event) => present(<ProjectMenu anchor={anchorOf(event)} />)}
+        onPress={(event) => present(<ProjectMenu anchor={anchorOf(event)} workspace={workspace} />)}
         style={styles.more}
       />
     </View>

@@ -6,6 +6,8 @@ import { Empty } from '@/ui/Empty';
 import { Fill } from '@/ui/Layout';
 import { MenuGroup, MenuItem } from '@/ui/Menu';
 import { SelectButton } from '@/components/shared/batch/SelectButton';
+import { useIsSelecting } from '@/components/shared/batch/selection';
+import { SelectionActions } from '@/components/shared/batch/SelectionActions';
 import { NoMatches } from '@/components/shared/filter/NoMatches';
 import { PrefSwitch, SortOptions } from '@/components/shared/filter/options';
 import { ViewToolbar } from '@/components/shared/filter/ViewToolbar';
@@ -41,6 +43,10 @@ function Content({ addedId, onAdded }: { addedId?: string; onAdded(id: string): 
   return rows.length ? <TaskRows rows={rows} addedId={addedId} onAdded={onAdded} /> : <NoMatches />;
 }
 
+function Foot({ onAdded }: { onAdded(id: string): void }) {
+  return useIsSelecting() ? <SelectionActions /> : <QuickAdd onAdded={onAdded} />;
+}
+
 export function TaskList() {
   const [addedId, setAddedId] = useState<string>();
   return (
@@ -51,7 +57,7 @@ export function TaskList() {
       <Fill>
         <Content addedId={addedId} onAdded={setAddedId} />
       </Fill>
-      <QuickAdd onAdded={setAddedId} />
+      <Foot onAdded={setAddedId} />
     </Fill>
   );
 }

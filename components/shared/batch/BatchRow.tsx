@@ -1,9 +1,10 @@
-import type { ComponentProps } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { IconButton } from '@/ui/Button';
+import { reveal, useScroller } from '@/ui/ScrollArea';
 import { TOUCH_TARGET, useIsWide } from '@/ui/theme';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { taskWithCommonValue, type BatchForm } from './form';
@@ -32,9 +33,22 @@ export function useCurrentValueNote(
   };
 }
 
+/** Setting a field can make both its row and the sheet's footer grow. The ref keeps the row clear of the footer. */
+function useRevealOnceSet(isSet: boolean) {
+  const scroller = useScroller();
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (!isSet || !scroller) return undefined;
+    const frame = requestAnimationFrame(() => reveal(scroller, view.current));
+    return () => cancelAnimationFrame(frame);
+  }, [isSet, scroller]);
+  return view;
+}
+
 /** A field of the batch sheet. Once it is set, a blue button unsets it again. */
 export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow> & { onClear: false | (() => void) }) {
   const t = useMessages(batchMessages);
+  const view = useRevealOnceSet(onClear !== false);
   // Where controls share its line, it keeps its room, or they would move under the finger that sets them.
   const room = useIsWide() && <View style={ROOM} />;
   const clear = onClear && (
@@ -47,5 +61,9 @@ export function BatchRow({ onClear, ...row }: ComponentProps<typeof AttributeRow
       style={EDGE}
     />
   );
-  return <AttributeRow {...row} action={clear || room} />;
+  return (
+    <View ref={view} collapsable={false}>
+      <AttributeRow {...row} action={clear || room} />
+    </View>
+  );
 }

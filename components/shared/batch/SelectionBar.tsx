@@ -12,7 +12,7 @@ import { Fill } from '@/ui/Layout';
 import { anchorOf } from '@/ui/Menu';
 import { Text } from '@/ui/Text';
 import { SPRING, useTheme } from '@/ui/theme';
-import { usePref, usePresent, useProjectState } from '@/components/shared/state/project';
+import { usePresent, useProjectState } from '@/components/shared/state/project';
 import { useHistory } from '@/components/shared/state/useApply';
 import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import type { Tab } from '@/components/shared/state/navigation';
@@ -35,7 +35,6 @@ export function SelectionBar({ tab }: { tab: Tab }) {
   const { select } = useTheme();
   const { top } = usePanelInsets();
   const present = usePresent();
-  const grouped = usePref('groupByStatus') && tab === 'tasks';
   const { ids, selected, hidden } = useCounts();
   const said = hidden ? `${t.selected(selected)}, ${t.hidden(hidden)}` : t.selected(selected);
   useEffect(() => announce(said), [said]);
@@ -67,7 +66,7 @@ export function SelectionBar({ tab }: { tab: Tab }) {
           hue="select"
           icon="playlistAddCheck"
           label={t.selectMore}
-          onPress={(event) => present(<SelectMenu anchor={anchorOf(event)} grouped={grouped} />)}
+          onPress={(event) => present(<SelectMenu anchor={anchorOf(event)} tab={tab} />)}
         />
         <View style={styles.edit}>
           <Button

@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 import { timeSpanOf } from '@/core/queries/summary';
 import { snapStart } from '@/core/time/schedule';
-import { clockText, dayOf, lastDayOf } from '@/core/time/wall';
+import { dayOf, lastDayOf } from '@/core/time/wall';
 import { readNumber } from '@/core/typed/values';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { editorMessages } from '@/i18n/messages/editor';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { IconButton } from '@/ui/Button';
-import { Toggle } from '@/ui/Toggle';
-import { DateButton, NumberInput, UnitButton } from '@/components/shared/fields/inputs';
+import { DateButton, NumberInput, TimeInput, UnitButton } from '@/components/shared/fields/inputs';
 import { readTiming } from '@/components/shared/fields/typed';
 import { useProjectState } from '@/components/shared/state/project';
 import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
@@ -20,9 +19,8 @@ const SHIFT_UNITS = ['day', 'week'] as const;
 function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
   const t = useMessages(batchMessages);
   const formats = useFormats();
-  const anyComplete = useProjectState((state) => state.plan.tasks.some((task) => task.status === 'complete'));
   const { shift } = form;
-  const blocked = Boolean(form.start ?? form.end);
+  const blocked = (form.start ?? form.end ?? form.firstDay) !== undefined;
   const type = (text: string) => set({ shift: { ...shift, text } });
   const step = (by: number) => () => {
     const value = (readNumber(shift.text) || 0) + by;
@@ -45,23 +43,42 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
     </>
   );
   return (
-    <>
-      <BatchRow
-        icon="keyboardTab"
-        label={t.shift}
-        note={blocked ? t.notWithDates : undefined}
-        error={errorAt('shift')}
-        onClear={hasText(shift) && (() => type(''))}
-        below={!blocked && controls}
-      />
-      {hasText(shift) && anyComplete && (
-        <Toggle
-          label={t.leaveCompleted}
-          on={form.leaveCompleted ?? false}
-          onChange={(leaveCompleted) => set({ leaveCompleted })}
+    <BatchRow
+      icon="keyboardTab"
+      label={t.shift}
+      note={blocked ? t.notWithDates : undefined}
+      error={errorAt('shift')}
+      onClear={hasText(shift) && (() => type(''))}
+      below={!blocked && controls}
+    />
+  );
+}
+
+function FirstDayRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
+  const t = useMessages(batchMessages);
+  const formats = useFormats();
+  const first = dayOf(timeSpanOf(tasks)?.start ?? 0);
+  const blocked = hasText(form.shift) ? t.notWithShift : (form.start ?? form.end) && t.notWithDates;
+  const isSet = form.firstDay !== undefined;
+  return (
+    <BatchRow
+      icon="startAt"
+      label={t.firstStartsOn}
+      note={blocked ?? t.now(formats.date(first))}
+      error={errorAt('firstDay')}
+      onClear={isSet && (() => set({ firstDay: undefined }))}
+    >
+      {!blocked && (
+        <DateButton
+          label={t.firstStartsOn}
+          day={form.firstDay}
+          placeholder={t.unset}
+          near={first}
+          hue={isSet ? 'select' : undefined}
+          onPick={(firstDay) => set({ firstDay })}
         />
       )}
-    </>
+    </BatchRow>
   );
 }
 
@@ -78,7 +95,8 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
   const value = form[field];
   const extent = timeSpanOf(tasks);
   const follows = form[field === 'start' ? 'end' : 'start'] && hasText(form.duration);
-  const blocked = hasText(form.shift) ? batch.notWithShift : follows ? editor.calculated : undefined;
+  const blocked =
+    hasText(form.shift) || form.firstDay !== undefined ? batch.notWithShift : follows ? editor.calculated : undefined;
   const shared = now(
     (task) => task[field],
     (task) => formats.date(field === 'start' ? dayOf(task.start) : lastDayOf(task)),
@@ -90,7 +108,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
       placeholder={batch.unset}
       near={extent ? (field === 'start' ? dayOf(extent.start) : lastDayOf(extent)) : undefined}
       hue={value && 'select'}
-      onPick={(day) => set({ [field]: { day, time: value?.time ?? clockText(usualTime) } })}
+      onPick={(day) => set({ [field]: { day, time: value?.time ?? formats.clock(usualTime) } })}
     />
   );
   return (
@@ -105,7 +123,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
         value && (
           <>
             {date}
-            <NumberInput
+            <TimeInput
               label={t[`${field}Time`]}
               value={value.time}
               invalid={Boolean(errorAt(field))}
@@ -156,11 +174,12 @@ function DurationRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
   );
 }
 
-/** A shift, or at most two of start, end and duration. A field that the others rule out says so in place of its controls. */
+/** A shift by a time or to a day, or at most two of start, end and duration. A field that the others rule out says so in place of its controls. */
 export function TimingRows(props: BatchFieldsProps) {
   return (
     <View>
       <ShiftRow {...props} />
+      {props.tasks.length > 1 || props.form.firstDay !== undefined ? <FirstDayRow {...props} /> : null}
       <DateRow field="start" {...props} />
       <DateRow field="end" {...props} />
       <DurationRow {...props} />

@@ -10,9 +10,3 @@ export const partlyChanged = ({ leftOut }: Exceptions): number => new Set(leftOu
 
 export const exceptionsTitle = (t: BatchMessages, exceptions: Exceptions): string =>
   exceptions.skipped.length ? t.notChanged(exceptions.skipped.length) : t.partly(partlyChanged(exceptions));
-
-/** "9 change, 2 skipped" */
-export function previewText(t: BatchMessages, { changed, skipped }: BatchReport): string {
-  const parts = [changed && t.willChange(changed), skipped.length && t.willSkip(skipped.length)];
-  return parts.filter(Boolean).join(', ') || t.noChange;
-}

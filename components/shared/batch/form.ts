@@ -1,6 +1,8 @@
 import { batchEdit, type BatchPatch } from '@/core/edits/batch';
+import { sameProgress } from '@/core/edits/progress';
 import type { Problem } from '@/core/model/problems';
 import type { Plan, Task } from '@/core/plan/plan';
+import { ledBy } from '@/core/plan/progress';
 import type { Calendar } from '@/core/time/calendar';
 import { readNumber, readPercent } from '@/core/typed/values';
 import { readTiming, type DurationValue, type TypedTiming } from '@/components/shared/fields/typed';
@@ -15,6 +17,15 @@ export interface BatchForm extends TypedTiming, Omit<BatchPatch, keyof TypedTimi
 export const UNSET: BatchForm = { percent: '', duration: { text: '', unit: 'day' }, shift: { text: '', unit: 'day' } };
 
 export const hasText = ({ text }: { text: string }): boolean => text.trim() !== '';
+
+/** Sets some fields. Of a status and a percent that contradict each other, the one touched last stays set. */
+export function withFields(form: BatchForm, change: Partial<BatchForm>): BatchForm {
+  const next = { ...form, ...change };
+  const both = next.status && { status: next.status, percent: readPercent(next.percent) };
+  if (!both || Number.isNaN(both.percent)) return next;
+  if (sameProgress(ledBy('status', both), both) && sameProgress(ledBy('percent', both), both)) return next;
+  return change.status ? { ...next, percent: '' } : { ...next, status: undefined };
+}
 
 function readBatchForm(calendar: Calendar, form: BatchForm): { patch: BatchPatch; problems: Problem[] } {
   const { start, end, duration, percent, shift, ...chosen } = form;
@@ -35,7 +46,10 @@ const setsAnything = ({ leaveCompleted: _leave, ...fields }: BatchPatch): boolea
 export function previewBatch(plan: Plan, ids: ReadonlySet<string>, form: BatchForm) {
   const { patch, problems } = readBatchForm(plan.calendar, form);
   const edit = batchEdit(plan, ids, patch);
+  const moving = patch.leaveCompleted ? batchEdit(plan, ids, { ...patch, leaveCompleted: false }) : edit;
   return {
+    /** The completed tasks that the edit moves, or would if they were not left. */
+    completed: moving.ok ? moving.completedMoved : 0,
     outcome: problems.length || !edit.ok ? undefined : edit,
     problems: [...problems, ...(edit.ok ? [] : edit.problems)],
     isSet: problems.length > 0 || setsAnything(patch),

@@ -14,6 +14,9 @@ interface Selection {
 /** The tasks chosen for a batch edit. The Task List and the Gantt chart share it. */
 export const useSelection = create<Selection>(() => ({ ids: null, anchorId: null }));
 
+const NONE: ReadonlySet<string> = new Set();
+
+export const useSelectedIds = (): ReadonlySet<string> => useSelection((selection) => selection.ids ?? NONE);
 export const useIsSelecting = (): boolean => useSelection((selection) => selection.ids !== null);
 export const isSelecting = (): boolean => useSelection.getState().ids !== null;
 

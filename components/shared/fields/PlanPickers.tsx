@@ -92,3 +92,23 @@ export function ResourcePicker({ title, value, among, newOptions, onChange }: Re
     />
   );
 }
+
+/** Closes as soon as a resource is picked. */
+export function OneResourcePicker({
+  title,
+  among,
+  newOptions,
+  onPick,
+}: Omit<ResourcePickerProps, 'value' | 'onChange'> & { onPick(id: string): void }) {
+  const { plan, creation } = useCreation(addResource, newOptions, onPick);
+  const resources = sortByName(plan.resources, useFormats().locale).filter(({ id }) => among?.has(id) ?? true);
+  return (
+    <Picker
+      title={title}
+      search={(text) => matchingNames(resources, text)}
+      chosenIds={[]}
+      onPick={onPick}
+      creation={creation}
+    />
+  );
+}

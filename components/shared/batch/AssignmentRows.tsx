@@ -1,17 +1,14 @@
 import { View } from 'react-native';
+import type { Plan } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Button } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
-import { useOverlay } from '@/ui/Overlay';
-import { PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
-import { usePlan, usePresent } from '@/components/shared/state/project';
-import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
+import { OneResourcePicker, PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
+import type { NewOptions } from '@/components/shared/fields/useNewOptions';
+import { usePresent } from '@/components/shared/state/project';
 import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
-import { endSelection } from './selection';
-
-const DELETE = { marginTop: 8 };
 
 function ChoiceButton({ field, value, onPress }: { field: string; value?: string; onPress(): void }) {
   const t = useMessages(batchMessages);
@@ -27,14 +24,48 @@ function ChoiceButton({ field, value, onPress }: { field: string; value?: string
   );
 }
 
-/** Phase, resources and delete. */
-export function MoreRows({ tasks, form, set }: BatchFieldsProps) {
+interface Props extends BatchFieldsProps {
+  /** It has the phases and resources that the sheet's pickers have made. */
+  plan: Plan;
+  newOptions: NewOptions;
+}
+
+function ReplaceRow({ form, set, plan, newOptions, assigned }: Props & { assigned: ReadonlySet<string> }) {
+  const t = useMessages(batchMessages);
+  const present = usePresent();
+  const { replaceResource: chosen } = form;
+  const nameOf = (id?: string) => plan.resources.find((resource) => resource.id === id)?.name;
+  function pickNew(fromId: string) {
+    const onPick = (toId: string) => set({ replaceResource: { fromId, toId } });
+    present(<OneResourcePicker title={t.replaceWith(nameOf(fromId) ?? '')} newOptions={newOptions} onPick={onPick} />);
+  }
+  const pickOld = () =>
+    assigned.size === 1
+      ? pickNew([...assigned][0]!)
+      : present(<OneResourcePicker title={t.replaceResource} among={assigned} onPick={pickNew} />);
+  return (
+    <BatchRow
+      icon="swapHoriz"
+      label={t.replaceResource}
+      onClear={chosen !== undefined && (() => set({ replaceResource: undefined }))}
+    >
+      <ChoiceButton
+        field={t.replaceResource}
+        value={chosen && `${nameOf(chosen.fromId)} → ${nameOf(chosen.toId)}`}
+        onPress={pickOld}
+      />
+    </BatchRow>
+  );
+}
+
+/** Phase and resources. */
+export function AssignmentRows(props: Props) {
+  const { tasks, form, set, plan, newOptions } = props;
   const t = useMessages(batchMessages);
   const fields = useMessages(fieldMessages);
-  const { phases, resources } = usePlan();
+  const { phases, resources } = plan;
+  const assigned = new Set(tasks.flatMap((task) => task.resourceIds));
   const present = usePresent();
-  const { close } = useOverlay();
-  const commands = useTaskCommands();
   const now = useCurrentValueNote(tasks);
   const phaseName = (id: string | null) => phases.find((phase) => phase.id === id)?.name ?? fields.noPhase;
 
@@ -45,8 +76,7 @@ export function MoreRows({ tasks, form, set }: BatchFieldsProps) {
     const some = (list?: readonly string[]) => (list?.length ? list : undefined);
     const choose = (chosen: readonly string[]) =>
       set({ [field]: some(chosen), [opposite]: some(form[opposite]?.filter((id) => !chosen.includes(id))) });
-    const assigned = adding ? undefined : new Set(tasks.flatMap((task) => task.resourceIds));
-    if (assigned?.size === 0) return null;
+    const offered = adding ? { newOptions } : { among: assigned };
     return (
       <BatchRow icon={icon} label={label} onClear={ids.length > 0 && (() => choose([]))}>
         <ChoiceButton
@@ -57,19 +87,11 @@ export function MoreRows({ tasks, form, set }: BatchFieldsProps) {
               .map(({ name }) => name)
               .join(', ') || undefined
           }
-          onPress={() => present(<ResourcePicker title={label} value={ids} among={assigned} onChange={choose} />)}
+          onPress={() => present(<ResourcePicker title={label} value={ids} {...offered} onChange={choose} />)}
         />
       </BatchRow>
     );
   }
-  const remove = () =>
-    commands.remove(
-      tasks.map((task) => task.id),
-      () => {
-        close();
-        endSelection();
-      },
-    );
 
   return (
     <View>
@@ -85,12 +107,14 @@ export function MoreRows({ tasks, form, set }: BatchFieldsProps) {
         <ChoiceButton
           field={fields.phase}
           value={form.phaseId === undefined ? undefined : phaseName(form.phaseId)}
-          onPress={() => present(<PhasePicker value={form.phaseId} onPick={(phaseId) => set({ phaseId })} />)}
+          onPress={() =>
+            present(<PhasePicker value={form.phaseId} newOptions={newOptions} onPick={(phaseId) => set({ phaseId })} />)
+          }
         />
       </BatchRow>
       {resourceRow('addResourceIds', t.addResources, 'groupAdd')}
-      {resourceRow('removeResourceIds', t.removeResources, 'groupRemove')}
-      <Button hue="danger" icon="trash" label={t.deleteTasks(tasks.length)} onPress={remove} style={DELETE} />
+      {assigned.size > 0 && <ReplaceRow {...props} assigned={assigned} />}
+      {assigned.size > 0 && resourceRow('removeResourceIds', t.removeResources, 'groupRemove')}
     </View>
   );
 }

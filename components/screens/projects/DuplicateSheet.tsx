@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { duplicateProject } from '@/core/edits/duplicate-project';
+import { LIMITS } from '@/core/model/limits';
+import { problemAt } from '@/core/model/problems';
+import { fieldProblems } from '@/core/model/rules';
+import type { Day } from '@/core/time/wall';
+import { useFormats, useMessages } from '@/i18n';
+import { commonMessages } from '@/i18n/messages/common';
+import { fieldMessages } from '@/i18n/messages/fields';
+import { projectMessages } from '@/i18n/messages/projects';
+import { taskMessages } from '@/i18n/messages/tasks';
+import { useProblemText } from '@/i18n/problems';
+import { haptics } from '@/platform/haptics';
+import type { Workspace } from '@/store/workspace';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { MenuItem } from '@/ui/Menu';
+import { useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { AttributeRow } from '@/components/shared/fields/AttributeRow';
+import { DatePicker } from '@/components/shared/fields/DatePicker';
+import { DateButton } from '@/components/shared/fields/inputs';
+import { openProject } from '@/components/shared/state/navigation';
+import { usePlan, usePresent } from '@/components/shared/state/project';
+
+function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: Day }) {
+  const t = useMessages(projectMessages);
+  const common = useMessages(commonMessages);
+  const fields = useMessages(fieldMessages);
+  const tasks = useMessages(taskMessages);
+  const formats = useFormats();
+  const problemText = useProblemText();
+  const { close } = useOverlay();
+  const plan = usePlan();
+  const [name, setName] = useState(() => t.copyOf(plan.project.name).slice(0, LIMITS.projectName));
+  const [firstDay, setFirstDay] = useState(picked);
+  const [state, setState] = useState<'editing' | 'saving' | 'failed'>('editing');
+  // The name has no bearing on the dates, so typing it does not copy the plan again.
+  const preview = useMemo(
+    () => duplicateProject(plan, { name: plan.project.name, firstDay }, workspace.device),
+    [plan, firstDay, workspace],
+  );
+  const nameProblem = problemAt(fieldProblems('project', { name: name.trim() }), 'name');
+
+  async function create() {
+    const outcome = duplicateProject(plan, { name, firstDay }, workspace.device);
+    if (!outcome.ok) return haptics.refuse();
+    setState('saving');
+    try {
+      await workspace.createProject(outcome.id, outcome.changes);
+      haptics.complete();
+      close();
+      openProject(outcome.id, 'tasks');
+    } catch {
+      setState('failed');
+    }
+  }
+
+  const footer = (
+    <Button large variant="solid" label={tasks.duplicate} disabled={state === 'saving'} onPress={create} />
+  );
+  return (
+    <Sheet title={t.duplicateProject} width={440} footer={footer}>
+      <Field
+        label={common.name}
+        value={name}
+        error={state === 'failed' ? t.notCreated : problemText(nameProblem)}
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={setName}
+      />
+      <AttributeRow
+        icon="calendarToday"
+        label={fields.start}
+        error={preview.ok ? undefined : problemText(preview.problems[0])}
+        hint={
+          preview.ok && preview.span ? `${formats.days(preview.span)} · ${fields.tasks(plan.tasks.length)}` : undefined
+        }
+      >
+        <DateButton label={fields.start} day={firstDay} onPick={setFirstDay} />
+      </AttributeRow>
+      <Text variant="secondary" tone="accent">
+        {t.duplicateHint}
+      </Text>
+    </Sheet>
+  );
+}
+
+/** For a project's menu: asks when the copy is to start, and then for its name. */
+export function DuplicateItem({ workspace }: { workspace: Workspace }) {
+  const t = useMessages(projectMessages);
+  const tasks = useMessages(taskMessages);
+  const present = usePresent();
+  const confirm = (day: Day) => present(<DuplicateSheet workspace={workspace} picked={day} />);
+  const pickStart = () => present(<DatePicker title={t.copyStartsOn} onPick={confirm} />);
+  return <MenuItem icon="contentCopy" label={tasks.duplicate} onPress={pickStart} />;
+}

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Effect } from '@/core/edits/plan-edit';
+import type { Task } from '@/core/plan/plan';
+import { useFormats, useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
+import { useAlert } from '@/platform/announce';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { usePlan, usePresent } from '@/components/shared/state/project';
+import { ListSheet } from './ListSheet';
+
+interface Props {
+  text: string;
+  tone: 'accent' | 'select' | 'danger';
+  effect?: Effect;
+}
+
+/** What an edit of the selection will do and, on request, each task's dates before and after. */
+export function Preview({ text, tone, effect }: Props) {
+  const t = useMessages(batchMessages);
+  const formats = useFormats();
+  const present = usePresent();
+  const { tasks, calendar } = usePlan();
+  useAlert(tone === 'select' ? text : undefined);
+  const moved = useMemo(() => {
+    const hasNewDates = ({ id, start, end }: Task) => {
+      const span = effect?.spanOf(id);
+      return span !== undefined && (span.start !== start || span.end !== end);
+    };
+    return tasks.filter(hasNewDates);
+  }, [tasks, effect]);
+  const describe = (task: Task) => ({
+    name: task.name,
+    detail: `${formats.span(task, calendar)} → ${formats.span({ ...task, ...effect!.spanOf(task.id) }, calendar)}`,
+  });
+  return (
+    <Row $gap={6}>
+      <Text
+        testID="batch-preview"
+        variant="medium"
+        tone={tone}
+        aria-live="polite"
+        style={[styles.text, moved.length === 0 && styles.alone]}
+      >
+        {text}
+      </Text>
+      {moved.length > 0 && (
+        <Button
+          hue="select"
+          label={t.dates}
+          onPress={() => present(<ListSheet title={t.newDates(moved.length)} rows={moved} describe={describe} />)}
+          style={styles.dates}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, paddingHorizontal: 4 },
+  alone: { textAlign: 'center' },
+  dates: { flexShrink: 0 },
+});
