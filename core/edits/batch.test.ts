@@ -111,7 +111,7 @@ describe('families', () => {
   test('the first starts on a day, and the rest keep their distance', () => {
     const firstDay = dayOf(at('2027-03-10'));
     const outcome = run(plan, 'PCGME', { firstDay });
-    expect([outcome.changed, outcome.completedMoved]).toEqual([5, 1]);
+    expect([outcome.changed, outcome.followers, outcome.completedMoved]).toEqual([5, 0, 1]);
     expect(starts(after(plan, outcome))).toBe('03-10 03-12 03-19 03-15 03-14');
     expect(starts(after(plan, run(plan, 'CG', { firstDay: firstDay + 1, leaveCompleted: true })))).toBe(
       '03-01 03-03 03-11 03-04 03-05',

@@ -128,7 +128,10 @@ function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTo
   const completedMoved = movesStarts(patch)
     ? plan.tasks.filter((task) => task.status === 'complete' && isMoved(task)).length
     : 0;
-  return { ...outcome, changed, skipped, leftOut, completedMoved };
+  // In a block, selected tasks move by their links too.
+  const followers =
+    firstDay === undefined ? outcome.followers : plan.tasks.filter(isMoved).length - tasks.filter(isMoved).length;
+  return { ...outcome, changed, skipped, leftOut, completedMoved, followers };
 }
 
 /** Skipping a task can only hold others back, so a few rounds find all that a wait pushes past the end. */

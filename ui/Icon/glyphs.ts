@@ -12,7 +12,7 @@ export { default as handshake } from '@material-symbols/svg-300/rounded/handshak
 export { default as link } from '@material-symbols/svg-300/rounded/link.svg';
 export { default as playlistAdd } from '@material-symbols/svg-300/rounded/playlist_add.svg';
 export { default as selectAll } from '@material-symbols/svg-300/rounded/select_all.svg';
-export { default as startAt } from '@material-symbols/svg-300/rounded/start.svg';
+export { default as eventUpcoming } from '@material-symbols/svg-300/rounded/event_upcoming.svg';
 export { default as swapHoriz } from '@material-symbols/svg-300/rounded/swap_horiz.svg';
 export { default as checklist } from '@material-symbols/svg-300/rounded/checklist.svg';
 export { default as checklistFill } from '@material-symbols/svg-300/rounded/checklist-fill.svg';

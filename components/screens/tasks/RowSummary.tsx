@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Plan, Task } from '@/core/plan/plan';
 import { slipOf } from '@/core/queries/agreed';
+import { DAY } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
@@ -37,7 +38,9 @@ export const RowSummary = memo(function RowSummary({
   const { compact, columns, calendar } = display;
   const done = task.status === 'complete';
   const late = overdue ? 'danger' : 'accent';
-  const dates = formats.span(task, calendar);
+  // Elapsed days seldom fill working days, and their times would take a narrow row a second line.
+  const skipsTimes = compact && !columns && task.durationMode === 'elapsed' && task.minutes >= DAY;
+  const dates = skipsTimes ? formats.days(task) : formats.span(task, calendar);
   const length = formats.duration(task.durationValue, task.durationUnit);
   const duration = task.milestone ? t.milestone : task.durationMode === 'elapsed' ? elapsed(length) : length;
   const percent = formats.percent(task.percent);

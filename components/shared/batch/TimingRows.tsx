@@ -62,8 +62,8 @@ function FirstDayRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
   const isSet = form.firstDay !== undefined;
   return (
     <BatchRow
-      icon="startAt"
-      label={t.firstStartsOn}
+      icon="eventUpcoming"
+      label={t.firstStartsOnShort}
       note={blocked ?? t.now(formats.date(first))}
       error={errorAt('firstDay')}
       onClear={isSet && (() => set({ firstDay: undefined }))}

@@ -36,6 +36,6 @@ export function useSelectionCommands(tab: Tab): SelectionCommand[] {
       onPress: () => present(<LinkInOrderSheet ids={ids} tab={tab} />),
     },
     { icon: 'linkOff', label: t.unlink, disabled: ids.size === 0, onPress: () => present(<UnlinkSheet ids={ids} />) },
-    { icon: 'startAt', label: t.startOn, disabled: ids.size === 0, onPress: pickFirstDay },
+    { icon: 'eventUpcoming', label: t.startOn, disabled: ids.size === 0, onPress: pickFirstDay },
   ];
 }
