@@ -34,7 +34,7 @@ test('a parent and its child shift once each, the rest follow, and one Undo take
   await gantry.tap('Later');
   await gantry.tap('Later');
   await expect(preview(page)).toHaveText('2 tasks change · 1 task follows');
-  await expect(page.getByRole('group', { name: 'Start' })).toContainText('not with a shift');
+  await expect(page.getByRole('group', { name: 'Start', exact: true })).toContainText('not with a shift');
   await gantry.tap('Apply');
   await expect(bar(page)).toHaveCount(0);
   for (const [id, date] of Object.entries({ Walls: '3 Mar', Roof: '5 Mar', Gutters: '12 Mar', Garden: '15 Mar' })) {

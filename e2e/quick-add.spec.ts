@@ -18,3 +18,12 @@ test('a pasted row is previewed, and a double tap adds it once', async ({ page, 
   await expect(page.getByRole('button', { name: /^Walls/ })).toContainText(/8.*10 Mar/);
   await expect(gantry.field('Quick add')).toBeEmpty();
 });
+
+test('the Enter that confirms Japanese input adds nothing, in Safari’s order of events too', async ({ gantry }) => {
+  await gantry.open([]);
+  await gantry.field('Quick add').fill('屋根');
+  await gantry.field('Quick add').dispatchEvent('keydown', { key: 'Enter', keyCode: 229, isComposing: false });
+  await expect(gantry.field('Quick add')).toHaveValue('屋根');
+  await gantry.field('Quick add').press('Enter');
+  await expect.poll(gantry.rowIds).toHaveLength(1);
+});

@@ -65,6 +65,7 @@ export const batchMessages = defineMessages({
     willUnlink: (n: number) => en(n, '# link is removed', '# links are removed'),
     unlinked: (n: number) => en(n, 'Removed # link', 'Removed # links'),
     firstStartsOnShort: 'First starts on',
+    removeLinks: 'Remove links',
   },
   fr: {
     select: 'Sélectionner',
@@ -130,6 +131,7 @@ export const batchMessages = defineMessages({
     willUnlink: (n) => fr(n, '# lien est retiré', '# liens sont retirés'),
     unlinked: (n) => fr(n, '# lien retiré', '# liens retirés'),
     firstStartsOnShort: 'La première le',
+    removeLinks: 'Retirer les liens',
   },
   de: {
     select: 'Auswählen',
@@ -195,6 +197,7 @@ export const batchMessages = defineMessages({
     willUnlink: (n) => de(n, '# Verknüpfung wird gelöst', '# Verknüpfungen werden gelöst'),
     unlinked: (n) => de(n, '# Verknüpfung gelöst', '# Verknüpfungen gelöst'),
     firstStartsOnShort: 'Erste beginnt am',
+    removeLinks: 'Verknüpfungen lösen',
   },
   es: {
     select: 'Seleccionar',
@@ -260,5 +263,6 @@ export const batchMessages = defineMessages({
     willUnlink: (n) => es(n, 'Se quita # vínculo', 'Se quitan # vínculos'),
     unlinked: (n) => es(n, '# vínculo quitado', '# vínculos quitados'),
     firstStartsOnShort: 'La primera el',
+    removeLinks: 'Quitar vínculos',
   },
 });

@@ -114,7 +114,7 @@ export function UnlinkSheet({ ids }: { ids: ReadonlySet<string> }) {
   const outcome = useMemo(() => unlinkTasks(plan, ids), [plan, ids]);
   const texts = outcome.ok && { preview: t.willUnlink(outcome.removed), result: t.unlinked(outcome.removed) };
   return (
-    <ConfirmSheet title={t.unlink} action={t.unlink} outcome={outcome} texts={texts}>
+    <ConfirmSheet title={t.unlink} action={t.removeLinks} outcome={outcome} texts={texts}>
       <Text tone="accent">{outcome.ok && outcome.between ? t.unlinkBetweenHint : t.unlinkIntoHint}</Text>
     </ConfirmSheet>
   );
