@@ -1,5 +1,5 @@
 import { days, expect, hours, test } from './support';
-import { block, dragPoints, HOUR, pageTitle, shownIds, swipe } from './support/calendar';
+import { block, dragPoints, HOUR, pageTitle, shieldGone, shownIds, slippedTap, swipe } from './support/calendar';
 
 const DAY = 'calendar?day=2027-03-03';
 const at = (time, length, more) => ({ start: `2027-03-03 ${time}`, duration: hours(length), ...more });
@@ -22,7 +22,7 @@ test('months and days are paged by swipe, wheel and buttons, and survive reload 
   await expect(title).toHaveText('March 2027');
   await expect(page.getByRole('button', { name: /2027/ }).first()).toHaveAccessibleName(/^Monday,? 1 March/);
   await gantry.tap('Go to 7 Apr');
-  await expect(page.getByTestId('calendar-pill-Launch')).toHaveText(/14:00\sLaunch/);
+  await expect(page.getByTestId('calendar-pill-Launch')).toHaveText(/14:00\s*Launch/);
   await swipe(page, touch, 1);
   await expect(title).toHaveText('May 2027');
   await touch.drag({ x: 180, y: 350 }, { x: 180, y: 520 }, 5);
@@ -71,13 +71,12 @@ test('blocks move and resize by touch and mouse, children follow, and the grid s
   await expect(page.getByTestId('calendar-drag')).toHaveText('10:45 – 11:45');
   await touch.up();
   await expect(child).toContainText('13:45 – 14:45');
-  await expect(gantry.toast()).toContainText('1 child moved');
+  await expect(gantry.toast()).toContainText('1 task followed');
   await gantry.toast().getByRole('button', { name: 'Undo' }).tap();
   await expect(child).toContainText('13:00 – 14:00');
 
   // One step is less than a tap may wander, and must not open the editor as well.
   await touch.drag(...(await dragPoints(parent, 'edge', 0.25)));
-  await gantry.tap('Move children too');
   await expect(child).toContainText('13:15 – 14:15');
 
   await dragByMouse(page, ...(await dragPoints(parent, 'edge', -2)));
@@ -89,7 +88,7 @@ test('blocks move and resize by touch and mouse, children follow, and the grid s
   await expect(page.getByRole('dialog', { name: 'Edit task' })).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await touch.drag({ x: 200, y: 420 }, { x: 200, y: 300 });
+  await touch.drag({ x: 200, y: 520 }, { x: 200, y: 400 });
   await expect.poll(() => scrollTop(page)).toBeGreaterThan(top + HOUR);
 });
 
@@ -158,7 +157,7 @@ test.describe('in the United States', () => {
     const fit = page.getByTestId('calendar-pill-Fit');
     await expect(fit).toHaveCount(1);
     await gantry.display('Time layout');
-    await expect(fit).toHaveText(['09:00 Fit', 'Fit', 'Fit']);
+    await expect(fit).toHaveText([/^9:00\sAM Fit$/, 'Fit', 'Fit']);
     await fit.first().tap();
     await expect(page.getByRole('dialog', { name: 'Edit task' })).toBeVisible();
   });
@@ -216,4 +215,49 @@ test('a crowded day mounts few blocks, and lists the rest', async ({ page, gantr
   expect((await shownIds(page)).length).toBeLessThan(30);
   await swipe(page, touch, 1);
   await expect(page.getByText('No tasks on this day')).toBeVisible();
+});
+
+test('clumsy touches only look, and a drag shows where it lands', async ({ page, gantry, touch }) => {
+  const tasks = [{ name: 'Walls', start: '2027-03-08 09:00', duration: hours(8) }];
+  await gantry.open(tasks, { view: 'calendar' });
+  const walls = block(page, 'Walls');
+  const date = await slippedTap(touch, page.getByRole('button', { name: / 8 March 2027/ }), 0);
+  await slippedTap(touch, { ...date, x: date.x + 25 }, 0);
+  await shieldGone(page);
+  await expect(walls).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  for (const slip of [5, 7]) {
+    await slippedTap(touch, walls, slip);
+    await expect(gantry.field('Name')).toHaveValue('Walls');
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await shieldGone(page);
+  }
+  await touch.drag({ x: 300, y: 400 }, { x: 100, y: 490 });
+  await expect(pageTitle(page)).toHaveText(/9 Mar/);
+  await touch.drag({ x: 100, y: 400 }, { x: 300, y: 400 }, 4);
+  await expect(walls).toHaveAccessibleName(/^Walls, 8 Mar, Not started/);
+
+  const { x, y } = await walls.boundingBox();
+  await touch.down({ x: x + 50, y: y + 10 });
+  await touch.move({ x: x + 50, y: y + 10 - HOUR });
+  const label = page.getByTestId('calendar-drag');
+  await expect(label).toHaveText(/^Fri,? 5 Mar, 16:00 – Mon,? 8 Mar, 16:00$/);
+  await expect(label).toBeInViewport({ ratio: 1 });
+  expect(await page.getByTestId('calendar-outline').boundingBox()).toMatchObject({ y, height: 7 * HOUR });
+  await touch.up();
+
+  await expect(gantry.toast()).toContainText('5 Mar, 16:00');
+  const toast = await gantry.toast().boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(y);
+  await touch.drag(...(await dragPoints(walls, 'edge', 1)));
+  await expect(walls).toHaveAccessibleName(/5 Mar, 16:00 – 8 Mar, 17:00/);
+});
+
+test('a month of six weeks fits a tablet, and a vertical swipe turns it @tablet', async ({ page, gantry, touch }) => {
+  await gantry.open([{ name: 'Walls' }], { view: 'calendar?month=2027-05' });
+  await expect(page.getByRole('button', { name: / 6 June 2027/ })).toBeInViewport({ ratio: 0.98 });
+  await touch.drag({ x: 700, y: 550 }, { x: 700, y: 350 }, 4);
+  await expect(pageTitle(page)).toHaveText('June 2027');
 });

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anyPlan, anyWall } from '../testing/arbitraries';
 import { at, datesOf, days, edited, hours, planWith, task } from '../testing/plans';
+import { createCalendar } from '../time/calendar';
 import { dayIso } from '../time/iso';
 import { clockText, dayOf, lastDayOf } from '../time/wall';
-import { layOutDay, partsOn, timeOff } from './day';
-import { dragPatch, snapDrag } from './drag';
+import { layOutDay, nearestBusyDay, partsOn, timeOff } from './day';
+import { dragPatch, dragResult, snapDrag } from './drag';
 import { overlap } from './lanes';
-import { ganttWeek, tasksWithin, timeWeek, weeksOf } from './month';
+import { ganttRuns, layOutWeek, tasksWithin, timeRuns, weeksOf } from './month';
 import { periodParams, readPeriod, stepPeriod } from './periods';
 
 const day = (text) => dayOf(at(text));
@@ -57,6 +58,15 @@ describe('a day', () => {
     expect(hoursOf(partsOf(plan, '2027-03-05'))).toEqual(['15:00-24:00']);
     expect(partsOf(plan, '2027-03-06')).toMatchObject([{ from: 0, to: 1440, last: true }]);
     expect(partsOf(plan, '2027-03-07')).toEqual([]);
+  });
+
+  test('the nearest busy day is the next on which any work goes on, or else the last', () => {
+    const plan = planWith([
+      { name: 'Thursday to Tuesday', start: '2027-03-04 09:00', duration: days(4) },
+      { name: 'Later', start: '2027-03-18 09:00' },
+    ]);
+    const from = (date) => dayIso(nearestBusyDay(plan.calendar, plan.tasks, day(`2027-03-${date}`))).slice(8);
+    expect(['02', '07', '10', '25'].map(from)).toEqual(['04', '08', '18', '18']);
   });
 
   test('time off lies round the working hours, or fills the day', () => {
@@ -132,30 +142,55 @@ describe('a month', () => {
   const tasks = tasksWithin(plan.tasks, { from: monday, to: monday + 7 });
   const listed = ({ pills }) => pills.map((pill) => `${pill.task.id} ${pill.from}-${pill.to} at ${pill.line}`);
 
+  const week = (runs, lines, narrow, { calendar } = plan) => layOutWeek(calendar, runs, monday, { lines, narrow });
+
   test('by time, a day lists what starts on it first, and counts what has no room', () => {
-    const roomy = timeWeek(plan.calendar, tasks, monday, { lines: 3, timedLines: 1 });
-    expect(listed(roomy)).toEqual(['Long 3-4 at 0', 'Early 4-5 at 0', 'Late 4-5 at 1', 'Long 4-5 at 2']);
-    const tight = timeWeek(plan.calendar, tasks, monday, { lines: 4, timedLines: 2 });
-    expect(tight.cells[4]).toMatchObject({ count: 3, more: 2 });
+    const runs = timeRuns(plan.calendar, tasks, monday, false);
+    expect(listed(week(runs, 3, false))).toEqual(['Long 3-4 at 0', 'Early 4-5 at 0', 'Late 4-5 at 1', 'Long 4-5 at 2']);
+    expect(week(runs, 2, false).cells[4]).toMatchObject({ count: 3, more: 1 });
+  });
+
+  test('on a phone, a name is given once for days in a row, and a day has at most three pills', () => {
+    const runs = timeRuns(plan.calendar, tasks, monday, true);
+    expect(listed(week(runs, 6, true))).toEqual(['Long 3-5 at 0', 'Early 4-5 at 2', 'Late 4-5 at 4']);
+    expect(week(runs, 5, true).pills[2]).toMatchObject({ line: 4, lines: 1, timed: false });
+    expect(week(runs, 4, true).cells[4]).toMatchObject({ count: 3, more: 1 });
+    expect(week([...runs, ...runs], 20, true).cells[4]).toMatchObject({ count: 6, more: 3 });
   });
 
   test('as a Gantt chart, a bar crosses its days', () => {
-    const week = ganttWeek(tasks, monday, { lines: 3, timedLines: 1 });
-    expect(listed(week)).toEqual(['Long 3-7 at 0', 'Early 4-5 at 1', 'Late 4-5 at 2']);
+    expect(listed(week(ganttRuns(tasks, monday), 3, false))).toEqual([
+      'Long 3-7 at 0',
+      'Early 4-5 at 1',
+      'Late 4-5 at 2',
+    ]);
   });
 
-  test('pills fit their cells, and each task of a day has a pill or is counted', () => {
-    const anyRoom = fc.record({ lines: fc.integer({ min: 1, max: 5 }), timedLines: fc.constantFrom(1, 2) });
+  test('a special range is named once a week, above the pills', () => {
+    const shutdown = { name: 'Shutdown', from: monday + 4, to: monday + 9, working: false };
+    const { specials, pills } = week(ganttRuns(tasks, monday), 4, false, {
+      calendar: createCalendar(plan.project, [shutdown]),
+    });
+    expect(specials).toEqual([{ special: shutdown, from: 4, to: 7 }]);
+    expect(pills.map(({ line }) => line)).toEqual([1, 2, 3]);
+  });
+
+  test('pills fit their cells without overlap, and each task of a day has a pill or is counted', () => {
     fc.assert(
-      fc.property(anyPlan(), anyRoom, (some, room) => {
+      fc.property(anyPlan(), fc.integer({ min: 1, max: 6 }), fc.boolean(), (some, lines, narrow) => {
         const first = dayOf(some.tasks[0].start) - 2;
         const within = tasksWithin(some.tasks, { from: first, to: first + 7 });
-        for (const { cells, pills } of [timeWeek(some.calendar, within, first, room), ganttWeek(within, first, room)]) {
+        const down = (pill) => ({ from: pill.line, to: pill.line + pill.lines });
+        for (const runs of [timeRuns(some.calendar, within, first, narrow), ganttRuns(within, first)]) {
+          const { cells, pills } = layOutWeek(some.calendar, runs, first, { lines, narrow });
           cells.forEach(({ count, more }, column) => {
             const own = pills.filter((pill) => pill.from <= column && column < pill.to);
             expect(own.length + more).toBe(count);
             expect(new Set(own.map((pill) => pill.task)).size).toBe(own.length);
-            expect(own.every((pill) => pill.line + pill.lines <= room.lines - Math.sign(more))).toBe(true);
+            for (const pill of own) {
+              expect(down(pill).to).toBeLessThanOrEqual(lines - Number(narrow && more > 0));
+              expect(own.filter((other) => overlap(down(pill), down(other)))).toHaveLength(1);
+            }
           });
         }
       }),
@@ -211,6 +246,25 @@ describe('a drag', () => {
     ['keeps the wall clock of days', elapsed('2027-03-27 12:00', days(1)), 'resize', 30, '03-27 12:00', '03-28 12:30'],
   ])('%s', (_name, values, grip, distance, start, end) => {
     expect(datesOf(dragged(values, grip, distance), 'A')).toEqual([`2027-${start}`, `2027-${end}`]);
+  });
+
+  test.each(['2027-03-05 17:00 -60', '2027-03-08 09:00 60'])('a milestone comes back from %s minutes', (text) => {
+    const [start, by] = [text.slice(0, 16), Number(text.slice(17))];
+    const [away] = datesOf(dragged({ start, milestone: true }, 'move', by), 'A');
+    expect(datesOf(dragged({ start: away, milestone: true }, 'move', -by), 'A')[0]).toBe(start);
+  });
+
+  test('its result stops at what the task waits for, and tells what follows', () => {
+    const hour = (name, time, more) => ({ name, start: `2027-03-05 ${time}`, duration: hours(1), ...more });
+    const plan = planWith([
+      hour('X', '10:00'),
+      hour('A', '12:00', { waits: ['X'] }),
+      hour('B', '16:00', { parentId: 'A' }),
+    ]);
+    const early = dragResult(plan, task(plan, 'A'), 'move', -180);
+    expect([early.after.start, early.effect.stoppedAt[0].name]).toEqual([at('2027-03-05 11:00'), 'X']);
+    const { effect } = dragResult(plan, task(plan, 'A'), 'resize', 60);
+    expect(effect).toMatchObject({ followers: 1, finish: { to: at('2027-03-08 10:00') } });
   });
 
   test('a resize changes the duration by its snapped distance and keeps the start; a move keeps the duration', () => {

@@ -1,5 +1,5 @@
 import type { Task } from '../plan/plan';
-import { isWorkDay, type Calendar } from '../time/calendar';
+import { isWorkDay, nextWorkingMinute, type Calendar } from '../time/calendar';
 import { DAY, dayOf, lastDayOf, type Day } from '../time/wall';
 import { overlap, packLanes, type Interval } from './lanes';
 
@@ -17,6 +17,19 @@ export const occupies = (calendar: Calendar, task: Task, day: Day): boolean =>
   day >= dayOf(task.start) &&
   day <= lastDayOf(task) &&
   (task.durationMode === 'elapsed' || isWorkDay(calendar, day) || day === dayOf(task.start) || day === lastDayOf(task));
+
+/** The first day from a given one that a task occupies or, if all have ended by then, the last one before it. */
+export function nearestBusyDay(calendar: Calendar, tasks: readonly Task[], from: Day): Day {
+  const nextWorkDay = dayOf(nextWorkingMinute(calendar, from * DAY));
+  let [next, last] = [Infinity, -Infinity];
+  for (const task of tasks) {
+    const [start, end] = [dayOf(task.start), lastDayOf(task)];
+    const resumes = task.durationMode === 'elapsed' ? from : Math.min(nextWorkDay, end);
+    if (end >= from) next = Math.min(next, start >= from ? start : resumes);
+    last = Math.max(last, end);
+  }
+  return next < Infinity ? next : last;
+}
 
 /** The day's parts, by start and then the longer first. A task in working time fills only working hours. */
 export function partsOn(calendar: Calendar, tasks: readonly Task[], day: Day): DayPart[] {

@@ -10,6 +10,10 @@ export const calendarMessages = defineMessages({
     more: (n: number) => en(n, '# more task', '# more tasks'),
     nothing: { month: 'No tasks this month', day: 'No tasks on this day' },
     goTo: (date: string) => `Go to ${date}`,
+    special: (name: string, worked: boolean) => `${name} · ${worked ? 'working day' : 'day off'}`,
+    makeOff: 'Make this a day off',
+    makeWorked: 'Make this a working day',
+    editSpecial: (name: string) => `Edit “${name}”`,
   },
   fr: {
     forms: { month: 'Mois', day: 'Jour' },
@@ -20,6 +24,10 @@ export const calendarMessages = defineMessages({
     more: (n) => fr(n, '# autre tâche', '# autres tâches'),
     nothing: { month: 'Aucune tâche ce mois-ci', day: 'Aucune tâche ce jour' },
     goTo: (date) => `Aller au ${date}`,
+    special: (name, worked) => `${name} · ${worked ? 'jour travaillé' : 'jour chômé'}`,
+    makeOff: 'En faire un jour chômé',
+    makeWorked: 'En faire un jour travaillé',
+    editSpecial: (name) => `Modifier « ${name} »`,
   },
   de: {
     forms: { month: 'Monat', day: 'Tag' },
@@ -30,6 +38,10 @@ export const calendarMessages = defineMessages({
     more: (n) => de(n, '# weitere Aufgabe', '# weitere Aufgaben'),
     nothing: { month: 'Keine Aufgaben in diesem Monat', day: 'Keine Aufgaben an diesem Tag' },
     goTo: (date) => `Zum ${date}`,
+    special: (name, worked) => `${name} · ${worked ? 'Arbeitstag' : 'freier Tag'}`,
+    makeOff: 'Zum freien Tag machen',
+    makeWorked: 'Zum Arbeitstag machen',
+    editSpecial: (name) => `„${name}“ bearbeiten`,
   },
   es: {
     forms: { month: 'Mes', day: 'Día' },
@@ -40,5 +52,9 @@ export const calendarMessages = defineMessages({
     more: (n) => es(n, '# tarea más', '# tareas más'),
     nothing: { month: 'No hay tareas este mes', day: 'No hay tareas este día' },
     goTo: (date) => `Ir al ${date}`,
+    special: (name, worked) => `${name} · ${worked ? 'día laborable' : 'día libre'}`,
+    makeOff: 'Convertir en día libre',
+    makeWorked: 'Convertir en día laborable',
+    editSpecial: (name) => `Editar «${name}»`,
   },
 });

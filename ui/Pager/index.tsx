@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSprin
 import useLatestCallback from 'use-latest-callback';
 import { swallowClick, useScrollLock, useWheel } from '@/platform/pointer';
 import { SPRING } from '../theme';
-import type { PageSteps } from './steps';
+import { TURN_FROM, type PageSteps } from './steps';
 
 interface PagerProps extends PageSteps {
   /** Up and down turn the page too, for content that does not scroll. */
@@ -16,7 +16,6 @@ interface PagerProps extends PageSteps {
 }
 
 const SLOP = 14;
-const FAR_ENOUGH = 50;
 /** A flick counts as far as it would carry in this time. */
 const CARRY_SECONDS = 0.1;
 /** The page follows the finger only by a share, since no neighbour is mounted beside it. */
@@ -66,7 +65,7 @@ export function Pager({ onPrevious, onNext, vertical = false, enabled = true, ch
           axis === 'x'
             ? event.translationX + event.velocityX * CARRY_SECONDS
             : event.translationY + event.velocityY * CARRY_SECONDS;
-        if (success && Math.abs(reach) >= FAR_ENOUGH) turn(axis, -Math.sign(reach));
+        if (success && Math.abs(reach) >= TURN_FROM) turn(axis, -Math.sign(reach));
       });
     return vertical ? pan.activeOffsetY([-SLOP, SLOP]) : pan.failOffsetY([-2 * SLOP, 2 * SLOP]);
   }, [x, y, swiping, turn, vertical, enabled]);

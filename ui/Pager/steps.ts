@@ -3,3 +3,6 @@ export interface PageSteps {
   onPrevious?(): void;
   onNext?(): void;
 }
+
+/** A swipe turns the page from this length. */
+export const TURN_FROM = 50;

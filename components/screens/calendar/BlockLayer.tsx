@@ -2,17 +2,16 @@ import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Block } from '@/core/calendar/day';
-import { dragResult, STEP_MINUTES } from '@/core/calendar/drag';
-import { useFormats } from '@/i18n';
+import type { Day } from '@/core/time/wall';
 import { Box, BoxText } from '@/platform/Box';
 import { useScrollLock } from '@/platform/pointer';
 import { useFontScale } from '@/platform/text-size';
-import { Text, TEXT_STYLES } from '@/ui/Text';
-import { NEARLY_CLEAR, OVERLAY_SHADOW, TOUCH_TARGET, translucent, useTheme } from '@/ui/theme';
-import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
-import { useProjectState } from '@/components/shared/state/project';
+import { tapOnly } from '@/ui/Overlay/TapShield';
+import { TEXT_STYLES } from '@/ui/Text';
+import { NEARLY_CLEAR, TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { BlockDragger, type BlockDrag, type DragSource } from './BlockDragger';
-import { boxOf, EDGE_REACH, GUTTER, hasHandle, heightOf } from './geometry';
+import { DragPreview } from './DragPreview';
+import { boxOf, EDGE_REACH, GUTTER, hasHandle } from './geometry';
 import { nameStyles, useTaskDisplay, type TaskDisplay } from './useTaskDisplay';
 
 const LINE = 18;
@@ -47,7 +46,7 @@ const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, displa
         testID={`calendar-block-${task.id}`}
         role="button"
         aria-label={display.label(task)}
-        onPress={() => onOpen(task.id)}
+        onPress={tapOnly(() => onOpen(task.id))}
         // A short block takes taps below itself too. Blocks come in order of start, so the next one lies on top.
         style={[styles.target, box, lifted && styles.lifted]}
       >
@@ -79,48 +78,25 @@ const BlockView = memo(function BlockView({ block, gridWidth, lineHeight, displa
   );
 });
 
-/** Where the block would land, and the times that it would get. */
-function Preview({ drag: { block, grip, minutes }, gridWidth }: { drag: BlockDrag; gridWidth: number }) {
-  const { select } = useTheme();
-  const formats = useFormats();
-  const display = useTaskDisplay();
-  const calendar = useProjectState((state) => state.plan.calendar);
-  const { task } = block;
-  const { after, changesDay } = dragResult(calendar, task, grip, minutes);
-  const from = grip === 'move' ? block.from + minutes : block.from;
-  const to = grip === 'move' ? block.to + minutes : Math.max(block.to + minutes, from + STEP_MINUTES);
-  const box = boxOf({ ...block, from, to }, gridWidth);
-  const when = changesDay ? formats.span(after, calendar) : display.when(after);
-  const labelAt = grip === 'move' && block.first ? from : to;
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.passive]}>
-      <View style={[styles.preview, box, { backgroundColor: translucent(select[9], 0.2), borderColor: select[9] }]} />
-      <Text
-        testID="calendar-drag"
-        variant="chip"
-        tone="inverse"
-        style={[styles.times, { top: Math.max(0, heightOf(labelAt) - 30), backgroundColor: select[12] }]}
-      >
-        {grip === 'move' ? when : `${when} · ${formats.duration(after.durationValue, after.durationUnit)}`}
-      </Text>
-    </View>
-  );
+interface LayerProps extends DragSource {
+  day: Day;
+  afterHold?: boolean;
+  visibleTop(): number;
 }
 
 /**
  * Blocks over the hour grid, with one gesture for all of them. Touches between them reach the grid and scroll it.
  * With `afterHold`, a touch on a block scrolls too, unless it rests first.
  */
-export function BlockLayer({ afterHold = false, ...source }: DragSource & { afterHold?: boolean }) {
+export function BlockLayer({ day, afterHold = false, visibleTop, ...source }: LayerProps) {
   const display = useTaskDisplay();
-  const openEditor = useOpenEditor();
   const fontScale = useFontScale();
   const view = useRef<View>(null);
   const [drag, setDrag] = useState<BlockDrag>();
   const [dragger] = useState(() => new BlockDragger(source, setDrag));
   useLayoutEffect(() => dragger.use(source));
   const gesture = useMemo(() => dragger.gesture(afterHold), [dragger, afterHold]);
-  useScrollLock(view, () => dragger.drag !== undefined);
+  useScrollLock(view, () => dragger.gripped !== undefined);
   const { blocks, width } = source;
   return (
     <GestureDetector gesture={gesture} touchAction={afterHold ? 'pan-y' : 'none'}>
@@ -133,10 +109,10 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
             lineHeight={LINE * fontScale}
             display={display}
             lifted={block.task.id === drag?.block.task.id}
-            onOpen={openEditor}
+            onOpen={source.onTap}
           />
         ))}
-        {drag && <Preview drag={drag} gridWidth={width} />}
+        {drag && <DragPreview drag={drag} day={day} gridWidth={width} visibleTop={visibleTop} />}
       </View>
     </GestureDetector>
   );
@@ -144,7 +120,6 @@ export function BlockLayer({ afterHold = false, ...source }: DragSource & { afte
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, pointerEvents: 'box-none' },
-  passive: { pointerEvents: 'none', zIndex: 2 },
   reach: { position: 'absolute', backgroundColor: NEARLY_CLEAR },
   target: { position: 'absolute', minHeight: TOUCH_TARGET, borderRadius: 6, zIndex: 1, backgroundColor: NEARLY_CLEAR },
   block: { paddingRight: 2, paddingBottom: 1, borderRadius: 6 },
@@ -160,13 +135,4 @@ const styles = StyleSheet.create({
   },
   details: { ...TEXT_STYLES.secondary, fontSize: 12, lineHeight: LINE, textAlign: 'left' },
   handle: { position: 'absolute', bottom: 0, left: '50%', marginLeft: -12, width: 24, height: 3, borderRadius: 2 },
-  preview: { position: 'absolute', borderWidth: 2, borderRadius: 6 },
-  times: {
-    position: 'absolute',
-    left: 4,
-    paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: 12,
-    boxShadow: OVERLAY_SHADOW,
-  },
 });

@@ -18,6 +18,7 @@ import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import { DayView } from './DayView';
 import { EmptyPeriod } from './EmptyPeriod';
 import { MonthView } from './MonthView';
+import { SpecialDayButton } from './special-days';
 import { usePeriod } from './usePeriod';
 
 function CalendarOptions() {
@@ -75,6 +76,7 @@ export function Calendar() {
         onPrevious={onPrevious}
         onNext={onNext}
       >
+        {!isMonth && <SpecialDayButton day={day} />}
         <Button variant="text" label={common.today} onPress={() => show(kind, today)} />
       </Stepper>
       <Form day={day} today={today} tasks={tasks} show={show} onPrevious={onPrevious} onNext={onNext} />

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { timeOff, type DayPart } from '@/core/calendar/day';
 import type { Interval } from '@/core/calendar/lanes';
-import { clockText, DAY, HOUR, type Day } from '@/core/time/wall';
+import { DAY, HOUR, type Day } from '@/core/time/wall';
+import { useFormats } from '@/i18n';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
+import { List } from '@/ui/List';
 import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET, useIsWide, useTheme } from '@/ui/theme';
@@ -11,6 +12,7 @@ import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { useProjectState } from '@/components/shared/state/project';
 import { MOST_TEXT_SCALE } from './DateMark';
+import { holidayShade } from './special-days';
 import { nameStyles, useTaskDisplay } from './useTaskDisplay';
 
 const nameStyle = nameStyles({});
@@ -20,10 +22,13 @@ const across = ({ from, to }: Interval) => ({ left: share(from), width: share(to
 
 /** The Gantt layout of a day: a row for each task, with its bar across the hours. */
 export function DayBars({ day, parts }: { day: Day; parts: readonly DayPart[] }) {
-  const { accent } = useTheme();
+  const theme = useTheme();
+  const { accent } = theme;
+  const formats = useFormats();
   const display = useTaskDisplay();
   const openEditor = useOpenEditor();
   const calendar = useProjectState((state) => state.plan.calendar);
+  const offColour = holidayShade(calendar, day, theme) ?? accent[3];
   const step = (useIsWide() ? 2 : 3) * HOUR;
   const marks = Array.from({ length: DAY / step }, (_, index) => ({ from: index * step, to: (index + 1) * step }));
 
@@ -55,7 +60,7 @@ export function DayBars({ day, parts }: { day: Day; parts: readonly DayPart[] })
   return (
     <View style={styles.fill}>
       {timeOff(calendar, day).map((off) => (
-        <View key={off.from} style={[styles.column, styles.off, across(off), { backgroundColor: accent[3] }]} />
+        <View key={off.from} style={[styles.column, styles.off, across(off), { backgroundColor: offColour }]} />
       ))}
       {marks.map((mark) => (
         <View
@@ -64,12 +69,12 @@ export function DayBars({ day, parts }: { day: Day; parts: readonly DayPart[] })
           style={[styles.column, styles.ruled, across(mark), { borderColor: accent[5] }]}
         >
           <Text variant="tiny" tone="accent" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-            {clockText(mark.from)}
+            {formats.hour(mark.from)}
           </Text>
         </View>
       ))}
       <View style={styles.rows}>
-        <FlashList
+        <List
           key={day}
           data={parts}
           extraData={display}

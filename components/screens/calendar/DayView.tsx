@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { partsOn } from '@/core/calendar/day';
 import { daysOfWeek } from '@/core/calendar/month';
 import { weekStart } from '@/core/calendar/periods';
+import { specialDayAt } from '@/core/time/calendar';
 import { weekdayOf } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { Pager } from '@/ui/Pager';
@@ -13,6 +14,7 @@ import { usePref, useProjectState } from '@/components/shared/state/project';
 import { DateMark, MOST_TEXT_SCALE } from './DateMark';
 import { DayBars } from './DayBars';
 import { DayGrid } from './DayGrid';
+import { SpecialDayNotice } from './special-days';
 import type { PeriodViewProps } from './usePeriod';
 
 function WeekStrip({ day: chosen, today, show }: Pick<PeriodViewProps, 'day' | 'today' | 'show'>) {
@@ -39,15 +41,17 @@ function WeekStrip({ day: chosen, today, show }: Pick<PeriodViewProps, 'day' | '
   );
 }
 
-export function DayView({ day, today, tasks, show, onPrevious, onNext }: PeriodViewProps) {
+export function DayView({ day, today, tasks, show, ...steps }: PeriodViewProps) {
   const calendar = useProjectState((state) => state.plan.calendar);
   const parts = useMemo(() => partsOn(calendar, tasks, day), [calendar, tasks, day]);
-  const Layout = usePref('calendarLayout') === 'time' ? DayGrid : DayBars;
+  const byTime = usePref('calendarLayout') === 'time';
+  const special = specialDayAt(calendar, day);
   return (
     <>
       {!useIsShortWindow() && <WeekStrip day={day} today={today} show={show} />}
-      <Pager onPrevious={onPrevious} onNext={onNext}>
-        <Layout day={day} parts={parts} />
+      {special && <SpecialDayNotice special={special} />}
+      <Pager {...steps}>
+        {byTime ? <DayGrid day={day} parts={parts} {...steps} /> : <DayBars day={day} parts={parts} />}
       </Pager>
     </>
   );

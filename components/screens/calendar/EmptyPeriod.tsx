@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { occupies } from '@/core/calendar/day';
+import { nearestBusyDay, occupies } from '@/core/calendar/day';
 import { touches } from '@/core/calendar/month';
 import { monthStart, type Period } from '@/core/calendar/periods';
 import type { Task } from '@/core/plan/plan';
-import { dayOf, lastDayOf } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { calendarMessages } from '@/i18n/messages/calendar';
 import { Button } from '@/ui/Button';
@@ -12,7 +11,7 @@ import { TOUCH_TARGET } from '@/ui/theme';
 import { useProjectState } from '@/components/shared/state/project';
 import type { ShowPeriod } from './usePeriod';
 
-/** Below a period without tasks: says so, and leads to the next start or, failing that, the last end. */
+/** Below a period without tasks: says so, and leads to the next day with work or, failing that, the last. */
 export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: readonly Task[]; show: ShowPeriod }) {
   const t = useMessages(calendarMessages);
   const formats = useFormats();
@@ -22,8 +21,7 @@ export function EmptyPeriod({ period, tasks, show }: { period: Period; tasks: re
   const isShown = (task: Task) =>
     kind === 'day' ? occupies(calendar, task, day) : touches(task, { from: day, to: after });
   if (tasks.some(isShown)) return null;
-  const starts = tasks.map((task) => dayOf(task.start)).filter((start) => start >= after);
-  const nearest = starts.length ? Math.min(...starts) : Math.max(...tasks.map(lastDayOf));
+  const nearest = nearestBusyDay(calendar, tasks, after);
   return (
     <View style={styles.line}>
       <Text variant="secondary" tone="accent" style={styles.text}>

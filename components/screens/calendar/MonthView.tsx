@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { daysOfWeek, ganttWeek, tasksWithin, timeWeek, weeksOf } from '@/core/calendar/month';
+import { daysOfWeek, ganttRuns, layOutWeek, tasksWithin, timeRuns, weeksOf } from '@/core/calendar/month';
 import { monthStart } from '@/core/calendar/periods';
 import { weekdayOf } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
@@ -15,7 +15,6 @@ import { MonthWeek } from './MonthWeek';
 import type { PeriodViewProps } from './usePeriod';
 
 const DATE_HEIGHT = 25;
-const FEWEST_LINES = 2;
 
 export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }: PeriodViewProps) {
   const formats = useFormats();
@@ -35,18 +34,19 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   // Where pills take taps, the strip of dates is what is left for a thumb to open a day by.
   const sizes = {
     date: Math.max(DATE_HEIGHT * fontScale, wide ? TOUCH_TARGET : 0),
-    line: (wide ? 24 : 15) * fontScale,
+    line: (wide ? 24 : 16) * fontScale,
   };
   const share = (height ?? 0) / firsts.length;
-  const weekHeight = Math.max(share, sizes.date + FEWEST_LINES * sizes.line + 1);
+  // A narrow cell needs a line for its count too.
+  const weekHeight = Math.max(share, sizes.date + (wide ? 1 : 2) * sizes.line + 1);
   const lines = Math.floor((weekHeight - sizes.date) / sizes.line);
   const weeks = useMemo(() => {
     if (height === undefined) return [];
     const within = tasksWithin(tasks, { from: firsts[0]!, to: firsts.at(-1)! + 7 });
-    const room = { lines, timedLines: wide || lines < 3 ? 1 : 2, countLines: wide ? 0 : 1 } as const;
-    return firsts.map((first) =>
-      layout === 'time' ? timeWeek(calendar, within, first, room) : ganttWeek(within, first, room),
-    );
+    return firsts.map((first) => {
+      const runs = layout === 'time' ? timeRuns(calendar, within, first, !wide) : ganttRuns(within, first);
+      return layOutWeek(calendar, runs, first, { lines, narrow: !wide });
+    });
   }, [height, tasks, firsts, lines, wide, layout, calendar]);
 
   const fits = weekHeight === share;

@@ -1,16 +1,18 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Interval } from '@/core/calendar/lanes';
 import type { Pill, Week } from '@/core/calendar/month';
-import { isWorkDay } from '@/core/time/calendar';
+import { isWorkDay, specialDayAt } from '@/core/time/calendar';
 import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
+import { calendarMessages } from '@/i18n/messages/calendar';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Box, BoxButton, BoxText } from '@/platform/Box';
 import { TEXT_STYLES } from '@/ui/Text';
-import { useIsWide, useTheme } from '@/ui/theme';
+import { FONTS, useIsWide, useTheme } from '@/ui/theme';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { useProjectState } from '@/components/shared/state/project';
 import { DateMark } from './DateMark';
+import { holidayShade } from './special-days';
 import { nameStyles, useTaskDisplay } from './useTaskDisplay';
 import type { ShowPeriod } from './usePeriod';
 
@@ -25,8 +27,7 @@ interface Props {
 }
 
 const wideName = nameStyles(TEXT_STYLES.chip);
-// Cut off rather than ended in dots, which would take a third of the room.
-const narrowName = nameStyles({ ...TEXT_STYLES.tiny, width: 4000, fontSize: 10 });
+const narrowName = nameStyles(TEXT_STYLES.tiny);
 
 const columns = (count: number) => `${(100 * count) / 7}%` as const;
 
@@ -34,29 +35,35 @@ const columns = (count: number) => `${(100 * count) / 7}%` as const;
 export function MonthWeek({ week, month, today, sizes, show }: Props) {
   const fields = useMessages(fieldMessages);
   const formats = useFormats();
-  const { accent } = useTheme();
+  const t = useMessages(calendarMessages);
+  const theme = useTheme();
+  const { accent } = theme;
   const wide = useIsWide();
   const display = useTaskDisplay();
   const openEditor = useOpenEditor();
   const calendar = useProjectState((state) => state.plan.calendar);
 
-  function renderPill({ task, from, to, line, lines, timed }: Pill) {
-    const inlineStyle = {
-      left: columns(from),
-      width: columns(to - from),
-      top: sizes.date + line * sizes.line,
-      height: lines * sizes.line,
-    };
-    const time = timed && (wide || lines > 1) ? `${formats.time(task.start)}${wide ? ' ' : '\n'}` : '';
+  const boxOf = ({ from, to }: Interval, line: number, lines: number) => ({
+    left: columns(from),
+    width: columns(to - from),
+    top: sizes.date + line * sizes.line,
+    height: lines * sizes.line,
+  });
+
+  function renderPill(pill: Pill) {
+    const { task, from, line, lines, timed } = pill;
+    const inlineStyle = boxOf(pill, line, lines);
+    const time = timed ? `${formats.time(task.start)} ` : '';
     const notes = wide && display.notes(task);
     const face = (
       <Box baseStyle={wide ? styles.wideFace : styles.face} inlineStyle={display.tint(task)}>
-        <BoxText
-          baseStyle={(wide ? wideName : narrowName)(task)}
-          inlineStyle={display.textColour}
-          lines={wide ? 1 : undefined}
-        >
-          {`${time}${display.name(task)}${notes ? ` · ${notes}` : ''}`}
+        {lines > 1 && (
+          <BoxText baseStyle={styles.time} inlineStyle={display.textColour} lines={1}>
+            {time}
+          </BoxText>
+        )}
+        <BoxText baseStyle={(wide ? wideName : narrowName)(task)} inlineStyle={display.textColour} lines={1}>
+          {`${lines > 1 ? '' : time}${display.name(task)}${notes ? ` · ${notes}` : ''}`}
         </BoxText>
       </Box>
     );
@@ -79,6 +86,17 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
     );
   }
   const pills = week.pills.map(renderPill);
+  const shadeOf = (day: Day) =>
+    holidayShade(calendar, day, theme) ?? (isWorkDay(calendar, day) ? undefined : accent[2]);
+  function labelOf(day: Day, count: number) {
+    const special = specialDayAt(calendar, day);
+    const parts = [
+      formats.fullDate(day),
+      special && t.special(special.name, special.working),
+      count && fields.tasks(count),
+    ];
+    return parts.filter(Boolean).join(', ');
+  }
   const cellStyle = wide ? wideCells : narrowCells;
 
   return (
@@ -86,10 +104,10 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
       {week.cells.map(({ day, count, more }, column) => (
         <BoxButton
           key={column}
-          label={count ? `${formats.fullDate(day)}, ${fields.tasks(count)}` : formats.fullDate(day)}
+          label={labelOf(day, count)}
           onPress={() => show('day', day)}
           baseStyle={cellStyle[column > 0 ? 'ruled' : 'first']}
-          inlineStyle={{ borderColor: accent[4], backgroundColor: isWorkDay(calendar, day) ? undefined : accent[2] }}
+          inlineStyle={{ borderColor: accent[4], backgroundColor: shadeOf(day) }}
         >
           <DateMark day={day} today={day === today} faint={day < month.from || day >= month.to} />
           {more > 0 && (
@@ -101,13 +119,21 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
           )}
         </BoxButton>
       ))}
-      {wide ? (
-        pills
-      ) : (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
-          {pills}
-        </View>
-      )}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
+        {week.specials.map((days) => (
+          <Box key={days.from} testID="calendar-special-day" baseStyle={styles.special} inlineStyle={boxOf(days, 0, 1)}>
+            <BoxText
+              baseStyle={wide ? TEXT_STYLES.chip : styles.specialName}
+              inlineStyle={{ color: theme.warn[12] }}
+              lines={1}
+            >
+              {days.special.name}
+            </BoxText>
+          </Box>
+        ))}
+        {!wide && pills}
+      </View>
+      {wide && pills}
     </View>
   );
 }
@@ -130,6 +156,9 @@ const FACE = { flex: 1, justifyContent: 'center', overflow: 'hidden' } as const;
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', borderTopWidth: 1 },
   pill: { position: 'absolute', paddingLeft: 2, paddingRight: 1, paddingBottom: 1 },
+  time: { ...TEXT_STYLES.tiny, fontFamily: FONTS.regular, fontSize: 10, textAlign: 'left' },
+  special: { position: 'absolute', paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
+  specialName: { ...TEXT_STYLES.tiny, fontSize: 10 },
   passive: { pointerEvents: 'none' },
   face: { ...FACE, paddingLeft: 2, borderLeftWidth: 2, borderRadius: 4 },
   wideFace: {

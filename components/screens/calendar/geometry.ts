@@ -2,11 +2,7 @@ import type { Block } from '@/core/calendar/day';
 import type { Grip } from '@/core/calendar/drag';
 import { HOUR } from '@/core/time/wall';
 import { TOUCH_TARGET } from '@/ui/theme';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/ui/Touchable/stroke';
 
 export const HOUR_HEIGHT = 48;
 export const GUTTER = 50;
