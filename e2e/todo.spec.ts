@@ -1,5 +1,5 @@
 import { expect, pointOf, test } from './support';
-import { pageTitle, swipe } from './support/calendar';
+import { pageTitle, slippedTap, swipe } from './support/calendar';
 
 const section = (page, id) => page.getByTestId(`todo-task-${id}`);
 const heading = (page, id) => section(page, id).getByRole('button').first();
@@ -160,4 +160,44 @@ test('an empty, over-long or 101st item is refused at its field, and its text is
   }).toPass();
   await gantry.tap('Step 100', 'checkbox');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText('Step 100');
+});
+
+test('Edit and Done keep the place, a double tap deletes one item, and neighbours swap', async ({
+  page,
+  gantry,
+  touch,
+}) => {
+  const items = Array.from({ length: 12 }, (_, n) => `Item ${n}`);
+  await gantry.open(
+    Array.from({ length: 30 }, (_, n) => ({ id: `t${n + 1}`, name: `Task ${n + 1}`, todos: items })),
+    { view: 'todo' },
+  );
+  const list = page.getByTestId('todo-list');
+  const task = section(page, 't16');
+  await expect(async () => {
+    if ((await task.count()) === 0) await list.evaluate((view) => view.scrollBy(0, 500));
+    expect(await task.count()).toBe(1);
+  }).toPass({ intervals: [20] });
+  await task.evaluate((view) => view.scrollIntoView());
+  const belowTop = async () => Math.abs((await task.boundingBox()).y - (await list.boundingBox()).y);
+  await expect.poll(belowTop).toBeLessThan(2);
+  await gantry.tap('Edit');
+  const fields = () =>
+    task.getByRole('textbox', { name: 'To-do', exact: true }).evaluateAll((all) => all.map((one) => one.value));
+  await expect.poll(fields).toEqual(items);
+  await expect.poll(belowTop).toBeLessThan(2);
+
+  const button = (name) => task.getByRole('button', { name, exact: true });
+  await touch.drag(button('Move Item 0'), button('Move Item 1'), 4);
+  await expect.poll(fields).toEqual(['Item 1', 'Item 0', ...items.slice(2)]);
+  const cross = await slippedTap(touch, button('Delete Item 8'), 0);
+  await slippedTap(touch, cross, 0);
+  await expect(gantry.toast()).toContainText('Deleted to-do “Item 8”');
+  expect(await fields()).toHaveLength(11);
+  const toast = await gantry.toast().boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(cross.y - 22);
+
+  await gantry.tap('Done');
+  await expect(task.getByRole('checkbox').first()).toHaveText('Item 1');
+  await expect.poll(belowTop).toBeLessThan(2);
 });

@@ -11,10 +11,10 @@ export interface TodoItem {
 }
 
 /** The list with new items at its end. */
-export const withTodos = (todos: readonly TodoItem[], added: readonly Omit<TodoItem, 'done'>[]): TodoItem[] => [
-  ...todos,
-  ...added.map((item) => ({ ...item, done: false })),
-];
+export const withTodos = (
+  todos: readonly TodoItem[],
+  added: readonly (Omit<TodoItem, 'done'> & { done?: boolean })[],
+): TodoItem[] => [...todos, ...added.map((item) => ({ done: false, ...item }))];
 
 /** Given both, the percent leads wherever the two contradict each other. A form passes on only the one touched last. */
 export interface ProgressPatch {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { readItemLines } from '@/core/typed/task-lines';
+import { readChecklist } from '@/core/typed/checklist';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { haptics } from '@/platform/haptics';
@@ -11,7 +11,7 @@ import { Row } from '@/ui/Layout';
 /** The text of a list's last field, and the items that it would add: one for each line. */
 export interface NewItems {
   text: string;
-  items: readonly { id: string; text: string }[];
+  items: readonly { id: string; text: string; done: boolean }[];
 }
 
 export const NO_NEW_ITEMS: NewItems = { text: '', items: [] };
@@ -33,7 +33,7 @@ export function ItemAdder({ label, value: { text, items }, errorOf, onChange, on
   const error = errorOf() ?? (fault && items.length > 1 ? inLine(String(faulty + 1), fault) : fault);
   const add = () => items.length > 0 && (error ? haptics.refuse() : onAdd());
   const type = (typed: string) =>
-    onChange({ text: typed, items: readItemLines(typed).map((line) => ({ id: newId(), text: line })) });
+    onChange({ text: typed, items: readChecklist(typed).map((item) => ({ ...item, id: newId() })) });
   return (
     <View style={styles.adder}>
       <Row $gap={4}>

@@ -1,0 +1,94 @@
+// Looking never edits. CLUMSY_SEED picks other touches, and WIDE_TESTS makes five times as many.
+import fc from 'fast-check';
+import { expect, hours, test } from './support';
+import { block, shieldGone, slippedTap } from './support/calendar';
+
+const SEED = Number(process.env.CLUMSY_SEED ?? 18);
+const ROUNDS = process.env.WIDE_TESTS ? 5 : 1;
+const DIRECTIONS = 12;
+
+/** A block lies under most points of any day that the swipes may reach. */
+const TASKS = Array.from({ length: 20 }, (_, n) => ({
+  id: `t${n}`,
+  name: `Task ${n}`,
+  start: `2027-03-${String(n + 1).padStart(2, '0')} 09:00`,
+  duration: hours(7),
+  durationMode: 'elapsed',
+  todos: ['a', 'b', 'c'].map((item) => `${item}${n}`),
+}));
+
+const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
+
+/**
+ * `taps` are targets, each with the number of edits that one deliberate tap makes. A clearly vertical drag on a grip
+ * or a block is an edit, so vertical swipes start at `scrollsAt`. The others start anywhere, and every third at `grip`.
+ */
+const VIEWS = {
+  'the list': {
+    view: 'tasks',
+    grip: 22,
+    taps: ({ page, gantry }) => [
+      [gantry.row('t1'), 0],
+      [gantry.button('Move Task 1'), 0],
+      [gantry.row('t2').getByRole('checkbox'), 1],
+      [page.getByRole('button', { name: /Task 3.*Not started/ }).last(), 0],
+    ],
+  },
+  'the calendar': {
+    view: 'calendar?month=2027-03',
+    scrollsAt: 25,
+    taps: ({ page }) => [
+      [page.getByRole('button', { name: / 10 March 2027/ }), 0],
+      [block(page, 't9'), 0],
+      [page.getByTestId('calendar-handle-t9'), 0],
+    ],
+  },
+  'To Do': {
+    view: 'todo',
+    grip: 30,
+    taps: ({ page, gantry }) => [
+      [checkbox(page, 'b0'), 1],
+      [gantry.button('Edit'), 0],
+      [gantry.button('Delete a0'), 1],
+    ],
+  },
+};
+
+for (const [name, { view, grip, scrollsAt = 200, taps }] of Object.entries(VIEWS)) {
+  test(`swipes, slipped taps and double taps on ${name} change no more than one deliberate tap`, async ({
+    page,
+    gantry,
+    touch,
+  }) => {
+    await gantry.open(TASKS, { view });
+    const numbers = fc.sample(fc.noBias(fc.integer({ min: 0, max: 1000 })), { seed: SEED, numRuns: 500 });
+    const between = (least, most) => least + ((most - least) * numbers.pop()) / 1000;
+    const undo = gantry.button('Undo').first();
+
+    for (const [target, edits] of taps({ page, gantry })) {
+      await shieldGone(page);
+      const at = await slippedTap(touch, target, between(0, 9), between(0, 2 * Math.PI));
+      await touch.down({ x: at.x + between(-5, 5), y: at.y + between(-5, 5) });
+      await touch.up();
+      await shieldGone(page);
+      await expect(page.getByRole('dialog').nth(1)).toHaveCount(0);
+      await page.keyboard.press('Escape');
+      if (edits) await undo.tap();
+      await expect(undo, `after a double tap on ${target}`).toBeDisabled();
+    }
+
+    for (let swipe = 0; swipe < ROUNDS * DIRECTIONS; swipe++) {
+      // In steps of 150°, which reach every 30° without going the same way for long.
+      const degrees = (swipe * 150) % 360;
+      const anywhere = (swipe % 3 === 1 && grip) || between(60, 340);
+      const from = { x: degrees % 180 === 90 ? scrollsAt : anywhere, y: between(300, 560) };
+      const [angle, length] = [((degrees + between(-5, 5)) * Math.PI) / 180, between(30, 170)];
+      await touch.drag(from, { x: from.x + length * Math.cos(angle), y: from.y + length * Math.sin(angle) }, 4);
+      await expect(page.getByRole('dialog').or(page.getByRole('menu'))).toHaveCount(0);
+      await expect(
+        page.locator('[aria-label="Undo"]').first(),
+        `after ${degrees}° from ${JSON.stringify(from)}`,
+      ).toBeDisabled();
+    }
+  });
+}
