@@ -5,6 +5,13 @@ import { pdfPages, preview, printed } from './support/documents';
 
 const squeezed = (text) => text.replace(/\s/g, '');
 
+async function previewWithNotes(page, template) {
+  await page.getByRole('radio', { name: template, exact: true }).tap();
+  const notes = page.getByRole('checkbox', { name: 'Notes' });
+  if (!(await notes.isChecked())) await notes.tap();
+  return preview(page, template);
+}
+
 test('each template’s PDF holds all of 150 tasks, each whole on one page, under a repeated head @tablet', async ({
   page,
   gantry,
@@ -12,13 +19,12 @@ test('each template’s PDF holds all of 150 tasks, each whole on one page, unde
 }) => {
   const tasks = buildingTasks(150).map((task, n) => ({ ...task, notes: `${task.notes}\nEnd of ${n}.` }));
   await gantry.open(tasks, { view: 'reports' });
-  await gantry.tap('Notes', 'checkbox');
   for (const [template, size, head] of [
     ['Gantt', [842, 595], 'Feb 2027'],
     ['Tasks & Notes', [595, 842], 'Duration'],
     ['To Do List', [595, 842], 'Start – End'],
   ]) {
-    await preview(page, template);
+    await previewWithNotes(page, template);
     const pages = await pdfPages(browser, (await printed(page, 'Print')).html);
     expect(pages.length).toBeGreaterThan(3);
     for (const one of pages) expect(one).toEqual({ size, text: expect.stringContaining(head) });
@@ -40,12 +46,12 @@ test.describe('in the United States', () => {
     await gantry.open([...names.map((name, n) => ({ id: `t${n}`, name })), { name: 'Long', notes: lines.join('\n') }], {
       view: 'reports',
     });
-    await gantry.tap('Notes', 'checkbox');
     for (const template of ['Gantt', 'Tasks & Notes', 'To Do List']) {
-      const frame = await preview(page, template);
+      const frame = await previewWithNotes(page, template);
       await expect(frame.locator('.entry .name')).toHaveText([...names, 'Long']);
       expect(await frame.locator('html').evaluate((root) => root.scrollWidth - root.clientWidth)).toBe(0);
       const pages = await pdfPages(browser, await page.getByTitle('Preview').getAttribute('srcdoc'));
+      expect(pages[0].text, 'long notes start on the page that has room').toContain('Line 0.');
       expect(pages[0].size.sort()).toEqual([612, 792]);
       expect(pages.flatMap(({ text }) => text.match(/Line \d+\./g) ?? [])).toEqual(lines);
       await gantry.tap('Close');
@@ -86,4 +92,27 @@ test('a finger scrolls the preview both ways at its actual size', async ({ page,
   await expect.poll(async () => (await title()).x).toBeLessThan(before.x - 100);
   await touch.drag(from, { ...from, y: from.y - 150 });
   await expect.poll(async () => (await title()).y).toBeLessThan(before.y - 100);
+});
+
+test('one trade is sent its dates in six taps', async ({ page, gantry }) => {
+  const tasks = [
+    { name: 'Dig', percent: 100, resourceIds: ['Diggers'] },
+    { name: 'Tile', phaseId: 'Shell', resourceIds: ['Roofers'] },
+  ];
+  await gantry.open(tasks, { phases: ['Shell'], resources: ['Diggers', 'Roofers'] });
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('touchstart', () => window.taps++, true);
+  });
+  await gantry.goTo('Reports');
+  await gantry.tap('Current filter', 'checkbox');
+  await page.getByRole('dialog').getByText('Roofers').tap();
+  await gantry.tap('Show 1 task');
+  await gantry.tap('Preview');
+  await expect(page.getByTitle('Preview').contentFrame().getByRole('heading')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  const { html } = await printed(page, 'Save as PDF');
+  expect(await page.evaluate(() => window.taps)).toBe(6);
+  expect(html).toMatch(/Project 50% complete.*Filter: Roofers.*Tile.*Shell · Roofers/s);
+  expect(html).not.toContain('Dig');
 });

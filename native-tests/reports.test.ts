@@ -1,7 +1,11 @@
-import { isAndroid, native, nativeError, openPlan, press, readFile, textOf, toast } from './support';
+import { act } from '@testing-library/react-native';
+import { isAndroid, native, nativeError, openPlan, press, readFile, screen, textOf, toast, wait } from './support';
 
 const TASKS = [{ name: 'Roof', todos: [{ text: 'Beams', done: true }, 'Tiles'] }];
 const PDF = /\/a-b - To Do List\.pdf$/;
+
+const previews = () => screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.source?.html);
+const previewed = () => previews().map(({ props }) => props.source.html);
 
 async function preview(template = 'To Do List') {
   await openPlan(TASKS, { name: 'a/b', view: 'reports' });
@@ -61,4 +65,41 @@ test('Print hands over the PDF, is silent on a cancel, and blames the printer on
   await press('Print');
   expect(textOf()).toContain('The PDF could not be made');
   expect(textOf()).not.toContain('No printer');
+});
+
+test('each template keeps its own choices', async () => {
+  await openPlan(TASKS, { view: 'reports' });
+  for (const name of ['To-dos', 'To-dos', 'Notes', 'To Do List', 'Preview']) await press(name);
+  expect(previewed()).toEqual([expect.stringContaining('Beams')]);
+  await press('Close');
+  const notesTicked = () => screen.getByRole('checkbox', { name: 'Notes' }).props.accessibilityState.checked;
+  expect(notesTicked()).toBe(false);
+  await press(screen.getByRole('radio', { name: 'Gantt' }));
+  expect(notesTicked()).toBe(true);
+});
+
+test('a long report shows its opening first, and one past the limit is refused', async () => {
+  const notes = 'Line\n'.repeat(1000);
+  await openPlan(
+    Array.from({ length: 30 }, (_, n) => ({ id: `t${n}`, name: `Job ${n}`, notes, percent: n < 27 ? 100 : 0 })),
+    { view: 'reports' },
+  );
+  await press('Tasks & Notes');
+  await press('Preview');
+  expect(textOf()).toContain('It would have about 602 pages, and the limit is 500');
+  expect(previewed()).toEqual([]);
+
+  for (const name of ['Close', 'Completed tasks', 'Preview']) await press(name);
+  const jobs = () => previewed().map((html) => html.match(/Job \d+/g).length);
+  async function load() {
+    act(() => previews()[0].props.onLoadEnd());
+    await wait();
+  }
+  expect(jobs()).toEqual([1]);
+  await load();
+  expect(jobs()).toEqual([3, 1]);
+  await load();
+  expect(jobs()).toEqual([3]);
+  await press('E-mail');
+  expect(readFile(native.mail.composeAsync.mock.lastCall[0].attachments[0])).toContain('Job 29');
 });

@@ -1,9 +1,19 @@
 import type { Task } from '../plan/plan';
 import { dayOf, lastDayOf } from '../time/wall';
 import { markup, type Html } from './html';
-import { daysText, DIAMOND, entry, withRepeatedHead, statusText, tickBox, userText, type ReportData } from './parts';
+import {
+  daysText,
+  DIAMOND,
+  entry,
+  withRepeatedHead,
+  statusText,
+  tickBox,
+  nameWithAssignment,
+  type ReportData,
+} from './parts';
 
-const nameCell = (task: Task) => markup`<div class="name">${task.milestone && DIAMOND}${userText(task.name)}</div>`;
+const nameCell = (task: Task, data: ReportData) =>
+  markup`<div class="name">${task.milestone && DIAMOND}${nameWithAssignment(task, data)}</div>`;
 
 export function tasksAndNotes(data: ReportData): Html {
   const { tasks, texts, formats } = data;
@@ -11,9 +21,9 @@ export function tasksAndNotes(data: ReportData): Html {
     markup`<div class="when">${formats.dateWithYear(day)} <small>${time}</small></div>`;
   const row = (task: Task) =>
     markup`${[
-      nameCell(task),
+      nameCell(task, data),
       when(dayOf(task.start), formats.time(task.start)),
-      when(lastDayOf(task), formats.endTime(task)),
+      when(lastDayOf(task), formats.markedEndTime(task, data.plan.calendar)),
     ]}<div class="length">${
       task.milestone ? texts.milestone : formats.duration(task.durationValue, task.durationUnit)
     }</div><div class="state">${statusText(task, data)}</div>`;
@@ -26,7 +36,7 @@ export function tasksAndNotes(data: ReportData): Html {
 export function todoList(data: ReportData): Html {
   const { tasks, texts, formats } = data;
   const row = (task: Task) =>
-    markup`${tickBox(task.status === 'complete')}${nameCell(task)}<div class="days">${daysText(
+    markup`${tickBox(task.status === 'complete')}${nameCell(task, data)}<div class="days">${daysText(
       { first: dayOf(task.start), last: lastDayOf(task) },
       formats,
     )}</div><div class="state">${statusText(task, data)}</div>`;

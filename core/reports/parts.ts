@@ -1,5 +1,5 @@
 import type { Locale, Status } from '../model/records';
-import type { Task, Todo } from '../plan/plan';
+import type { Plan, Task, Todo } from '../plan/plan';
 import type { TimeSpan } from '../queries/summary';
 import type { Calendar } from '../time/calendar';
 import type { DurationUnit } from '../time/duration';
@@ -18,6 +18,11 @@ export interface ReportTexts {
   status: string;
   milestone: string;
   workDone: string;
+  agreed: string;
+  today: string;
+  special(name: string, worked: boolean): string;
+  filtered(choices: string): string;
+  overall(percent: string): string;
   tasks(count: number): string;
   timesIn(zone: string): string;
 }
@@ -29,7 +34,7 @@ export interface ReportFormats {
   numericDate(day: Day): string;
   month(day: Day): string;
   time(wall: Wall): string;
-  endTime(span: TimeSpan): string;
+  markedEndTime(span: TimeSpan, calendar: Calendar): string;
   duration(value: number, unit: DurationUnit): string;
   percent(percent: number): string;
 }
@@ -40,13 +45,18 @@ export interface DayRange {
   last: Day;
 }
 
-/** The input of every template. */
-export interface ReportData {
-  tasks: readonly Task[];
-  range: DayRange;
-  calendar: Calendar;
+/** What is shown below a task's row. */
+export interface Details {
   includeNotes: boolean;
   includeTodos: boolean;
+}
+
+/** The input of every template. */
+export interface ReportData extends Details {
+  plan: Plan;
+  tasks: readonly Task[];
+  range: DayRange;
+  today: Day;
   page: PageSize;
   texts: ReportTexts;
   formats: ReportFormats;
@@ -68,8 +78,20 @@ export function statusText({ status, percent }: Task, { texts, formats }: Report
   return goesWithoutSaying ? texts.statuses[status] : `${texts.statuses[status]} · ${formats.percent(percent)}`;
 }
 
+/** A task's phase and resources. */
+export function assignmentText({ phaseId, resourceIds }: Task, { plan: { facts } }: ReportData): string {
+  const resources = resourceIds.map((id) => facts.resources.get(id)!.name).join(', ');
+  return [phaseId && facts.phases.get(phaseId)!.name, resources].filter(Boolean).join(' · ');
+}
+
+/** A task's name, and after it its phase and resources. */
+export function nameWithAssignment(task: Task, data: ReportData): Html {
+  const assignment = assignmentText(task, data);
+  return markup`${userText(task.name)}${assignment !== '' && markup` <small>${userText(assignment)}</small>`}`;
+}
+
 /** The notes and to-dos that the report shows of a task. */
-export function detailsOf(task: Task, data: ReportData): { notes: string; todos: readonly Todo[] } {
+export function detailsOf(task: Task, data: Details): { notes: string; todos: readonly Todo[] } {
   return { notes: data.includeNotes ? task.notes.trim() : '', todos: data.includeTodos ? task.todos : [] };
 }
 
@@ -92,13 +114,17 @@ export function linesOf(text: string, width: number, fontSize: number): number {
 /** A task with more lines than this may continue on the next page, rather than leave most of one empty. */
 const MOST_LINES_KEPT = 24;
 
+export function mayBreak(task: Task, data: ReportData): boolean {
+  const { notes, todos } = detailsOf(task, data);
+  return todos.length + linesOf(notes, data.page.width, 10) > MOST_LINES_KEPT;
+}
+
 /** A task's row with its notes and to-dos. Blocks, since WebKit lets a page break cut a table's row. */
 export function entry(task: Task, row: Html, data: ReportData): Html {
   const { notes, todos } = detailsOf(task, data);
-  const isLong = todos.length + linesOf(notes, data.page.width, 10) > MOST_LINES_KEPT;
   const noteBlock = notes !== '' && markup`<p class="notes" dir="auto">${notes}</p>`;
   const items = todos.map(({ done, text }) => markup`<p class="item">${tickBox(done)}${userText(text)}</p>`);
-  return markup`<div class="entry${isLong && ' long'}"><div class="row">${row}</div>${noteBlock}${items}</div>`;
+  return markup`<div class="entry${mayBreak(task, data) && ' long'}"><div class="row">${row}</div>${noteBlock}${items}</div>`;
 }
 
 /** A table of one cell, whose head Chromium repeats on each page that it runs over. */

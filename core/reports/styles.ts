@@ -3,7 +3,7 @@ import type { PageSize, Paper } from './paper';
 
 /** Sizes in CSS pixels, and columns as shares of the width. The Gantt's page breaks are worked out from them. */
 export const GANTT = { font: 10, line: 13, padding: 7, indent: 14, head: 36, name: 0.24, chart: 0.54 } as const;
-export const TITLE = { font: 22, line: 27, rest: 44 } as const;
+export const TITLE = { font: 22, line: 27, smallFont: 11, smallLine: 15, rest: 44 } as const;
 
 const INK = '#1c2024';
 const SOFT_INK = '#555b63';
@@ -14,7 +14,7 @@ const COMMON = `
 html{background:#fff;color:${INK};color-scheme:only light;-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body{font:11px/15px "Helvetica Neue",Helvetica,Roboto,Arial,sans-serif}
 header{margin-bottom:12px}
-header p{color:${SOFT_INK};font-size:11px;line-height:15px}
+header p{color:${SOFT_INK};font-size:${TITLE.smallFont}px;line-height:${TITLE.smallLine}px}
 .line{display:flex;justify-content:space-between;gap:16px}
 .kind{font-weight:700;letter-spacing:.4px}
 h1{font-size:${TITLE.font}px;line-height:${TITLE.line}px;margin:1px 0}
@@ -34,7 +34,8 @@ td{padding:0}
 .box{flex:none;position:relative;width:11px;height:11px;margin:2px 7px 0 0;border:1px solid ${INK};border-radius:2px}
 .ticked:after{content:"";position:absolute;left:2.5px;top:0;width:3px;height:6px;border:solid ${INK};border-width:0 1.5px 1.5px 0;transform:rotate(45deg)}
 .diamond{display:inline-block;width:7px;height:7px;margin:0 6px 0 2px;background:${INK};transform:rotate(45deg)}
-small{font-size:inherit;color:${SOFT_INK}}
+small{font-size:inherit;font-weight:400;color:${SOFT_INK}}
+.name small{margin-left:3px;font-style:italic}
 .when{width:17.5%}.length{width:11.5%}.days{width:27%}.state{width:17%}
 .todo .item,.todo .notes,.todo .head>.name{padding-left:18px}
 `;
@@ -58,6 +59,11 @@ const CHART = `
 .grid{position:absolute;z-index:-1;display:flex;top:0;right:0;bottom:0;width:${GANTT.chart * 100}%}
 .grid i{flex:none;border-left:1px solid #e6e7e9}
 .grid i:last-child{border-right:1px solid #e6e7e9}
+.grid b{position:absolute;top:0;bottom:0;min-width:1px}
+.off{background:#fbe9b7}
+.worked{background:#dff3e4}
+.now{border-left:1.5px dashed #ce2c31}
+.agreed{display:block;height:2px;min-width:3px;margin-top:1px;margin-bottom:-3px;background:${SOFT_INK}}
 .free{background:#f3f3f4}
 .bar{display:block;margin-top:1px;height:11px;min-width:3px;border:1px solid ${INK};border-radius:2px}
 .bar i{display:block;margin-top:3px;height:3px;background:${INK}}
@@ -67,11 +73,13 @@ const CHART = `
 .legend{flex:none}
 .legend .bar{display:inline-block;vertical-align:-1px;width:28px;margin:0 6px 0 0;background:#d4d4d4}
 .legend .diamond{margin-left:16px}
+.legend .agreed{display:inline-block;vertical-align:3px;width:20px;margin:0 6px 0 16px}
+.legend .now{margin:0 6px 0 16px}
 `;
 
-/** iOS takes its margins from the print call. Where the engine can, it numbers the pages. */
+/** iOS takes its margins from the print call. Where the engine can, it numbers the pages, and lays out only those on screen. */
 export const stylesFor = (paper: Paper, { width, height, margin }: PageSize): Html =>
   new Html(`
 @page{size:${paper} ${width > height ? 'landscape' : 'portrait'};@bottom-right{content:counter(page) " / " counter(pages);font:9px Helvetica,Roboto,Arial,sans-serif;color:${SOFT_INK}}}
 @supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}}
-@media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}}${COMMON}${CHART}`);
+@media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}.lengthy .entry{content-visibility:auto;contain-intrinsic-size:auto 20px}}${COMMON}${CHART}`);

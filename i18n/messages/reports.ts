@@ -27,8 +27,17 @@ export const reportMessages = defineMessages({
     preparing: 'Preparing the report',
     noPrinter: 'No printer available',
     failed: 'The PDF could not be made or passed on. Try again.',
-    task: 'Task',
-    workDone: 'Work done',
+    currentFilter: 'Current filter',
+    tooLong: 'This report is too long',
+    tooLongHint: (pages: string, most: string) =>
+      `It would have about ${pages} pages, and the limit is ${most}. Leave out notes or to-dos, or choose a date range or a filter.`,
+    printed: {
+      task: 'Task',
+      workDone: 'Work done',
+      agreed: 'Agreed',
+      filtered: (choices: string) => `Filter: ${choices}`,
+      overall: (percent: string) => `Project ${percent} complete`,
+    },
   },
   fr: {
     template: 'Modèle',
@@ -56,8 +65,17 @@ export const reportMessages = defineMessages({
     preparing: 'Préparation du rapport',
     noPrinter: 'Aucune imprimante disponible',
     failed: 'Le PDF n’a pas pu être créé ou transmis. Réessayez.',
-    task: 'Tâche',
-    workDone: 'Travail effectué',
+    currentFilter: 'Filtre actuel',
+    tooLong: 'Ce rapport est trop long',
+    tooLongHint: (pages, most) =>
+      `Il aurait environ ${pages} pages, pour une limite de ${most}. Retirez les notes ou les éléments à faire, ou choisissez une période ou un filtre.`,
+    printed: {
+      task: 'Tâche',
+      workDone: 'Travail effectué',
+      agreed: 'Convenu',
+      filtered: (choices) => `Filtre : ${choices}`,
+      overall: (percent) => `Projet achevé à ${percent}`,
+    },
   },
   de: {
     template: 'Vorlage',
@@ -85,8 +103,17 @@ export const reportMessages = defineMessages({
     preparing: 'Bericht wird erstellt',
     noPrinter: 'Kein Drucker verfügbar',
     failed: 'Das PDF konnte nicht erstellt oder übergeben werden. Versuchen Sie es erneut.',
-    task: 'Aufgabe',
-    workDone: 'Fortschritt',
+    currentFilter: 'Aktueller Filter',
+    tooLong: 'Dieser Bericht ist zu lang',
+    tooLongHint: (pages, most) =>
+      `Er hätte etwa ${pages} Seiten, möglich sind ${most}. Lassen Sie Notizen oder To-dos weg, oder wählen Sie einen Zeitraum oder einen Filter.`,
+    printed: {
+      task: 'Aufgabe',
+      workDone: 'Fortschritt',
+      agreed: 'Vereinbart',
+      filtered: (choices) => `Filter: ${choices}`,
+      overall: (percent) => `Projekt zu ${percent} erledigt`,
+    },
   },
   es: {
     template: 'Plantilla',
@@ -114,7 +141,16 @@ export const reportMessages = defineMessages({
     preparing: 'Preparando el informe',
     noPrinter: 'No hay impresora disponible',
     failed: 'No se pudo crear o enviar el PDF. Vuelve a intentarlo.',
-    task: 'Tarea',
-    workDone: 'Trabajo hecho',
+    currentFilter: 'Filtro actual',
+    tooLong: 'Este informe es demasiado largo',
+    tooLongHint: (pages, most) =>
+      `Tendría unas ${pages} páginas, y el límite es ${most}. Quita las notas o los pendientes, o elige un periodo o un filtro.`,
+    printed: {
+      task: 'Tarea',
+      workDone: 'Trabajo hecho',
+      agreed: 'Acordado',
+      filtered: (choices) => `Filtro: ${choices}`,
+      overall: (percent) => `Proyecto completado al ${percent}`,
+    },
   },
 });

@@ -4,10 +4,13 @@ import { dayOf, lastDayOf, type Day } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { reportMessages } from '@/i18n/messages/reports';
+import { viewMessages } from '@/i18n/messages/views';
 import { Card } from '@/ui/Layout';
 import { Toggle } from '@/ui/Toggle';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import { DatePicker } from '@/components/shared/fields/DatePicker';
+import { FilterSheet } from '@/components/shared/filter/FilterSheet';
+import { useFilterText } from '@/components/shared/filter/useFilterText';
 import { usePresent, useProject } from '@/components/shared/state/project';
 
 interface Props {
@@ -31,6 +34,26 @@ function DayRow({ label, day, onPick }: { label: string; day: Day; onPick(day: D
   );
 }
 
+/** Ticking it while no filter is set opens the filter's sheet. */
+function FilterOptions({ on, onChange }: { on: boolean; onChange(on: boolean): void }) {
+  const t = useMessages(reportMessages);
+  const views = useMessages(viewMessages);
+  const present = usePresent();
+  const text = useFilterText();
+  const choose = () => present(<FilterSheet searched={false} />);
+  const applies = on && text !== '';
+  function toggle() {
+    onChange(!applies);
+    if (text === '') choose();
+  }
+  return (
+    <>
+      <Toggle role="checkbox" label={t.currentFilter} on={applies} onChange={toggle} />
+      {applies && <PickerRow icon="filterList" label={views.filter} value={text} onPress={choose} />}
+    </>
+  );
+}
+
 export function IncludeOptions({ config, onChange }: Props) {
   const t = useMessages(reportMessages);
   const project = useProject();
@@ -49,6 +72,7 @@ export function IncludeOptions({ config, onChange }: Props) {
   // Moving one end past the other moves both, so the range is never backwards.
   return (
     <Card style={TIGHT}>
+      <FilterOptions on={config.useFilter} onChange={(useFilter) => onChange({ useFilter })} />
       {CHOICES.map((choice) => (
         <Toggle
           role="checkbox"

@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { reportedTasks, type ReportConfig } from '@/core/reports/config';
+import { withTemplate, type ReportConfig } from '@/core/reports/config';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { reportMessages } from '@/i18n/messages/reports';
@@ -8,10 +7,11 @@ import { useAlert } from '@/platform/announce';
 import { Button } from '@/ui/Button';
 import { Fill, Page, Row, Divider, Section } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { usePref, usePresent, useProject, useProjectState } from '@/components/shared/state/project';
+import { usePref, usePresent, useProject } from '@/components/shared/state/project';
 import { IncludeOptions } from './IncludeOptions';
 import { ReportPreview } from './ReportPreview';
 import { TemplateList } from './TemplateList';
+import { useReportScope } from './useReport';
 
 const WIDTH = 600;
 
@@ -21,8 +21,7 @@ export function Reports() {
   const project = useProject();
   const present = usePresent();
   const config = usePref('report');
-  const tasks = useProjectState((state) => state.plan.tasks);
-  const count = useMemo(() => reportedTasks(tasks, config).length, [tasks, config]);
+  const count = useReportScope(config).tasks.length;
   const countText = count ? fields.tasks(count) : t.nothing;
   useAlert(countText);
   const change = (patch: Partial<ReportConfig>) => project.setPrefs({ report: { ...config, ...patch } });
@@ -31,7 +30,7 @@ export function Reports() {
       <ScrollView>
         <Page $width={WIDTH} style={styles.page}>
           <Section title={t.template}>
-            <TemplateList value={config.template} onChange={(template) => change({ template })} />
+            <TemplateList value={config.template} onChange={(template) => change(withTemplate(config, template))} />
           </Section>
           <Section title={t.include}>
             <IncludeOptions config={config} onChange={change} />
