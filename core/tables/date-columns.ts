@@ -23,7 +23,7 @@ export function readDateColumns(
   { rows }: Table,
   layout: Layout,
   conventions: DateConventions,
-): { columns: Map<number, DateColumn>; order?: OrderUsed } {
+): { columns: Map<number, DateColumn>; order?: OrderUsed; lacksYear: boolean } {
   const { today } = conventions;
   const written = layout.meanings.flatMap((meaning, column) =>
     meaning === 'start' || meaning === 'end'
@@ -46,5 +46,9 @@ export function readDateColumns(
       dates.map((date) => date && momentOf(hasTimes ? date : { ...date, time: undefined }, order, today)),
     );
   }
-  return { columns, order: all.some(dependsOnOrder) ? { order: shared[0]!, assumed: shared.length > 1 } : undefined };
+  return {
+    columns,
+    lacksYear: all.some(({ lacksYear }) => lacksYear),
+    order: all.some(dependsOnOrder) ? { order: shared[0]!, assumed: shared.length > 1 } : undefined,
+  };
 }

@@ -45,6 +45,7 @@ export interface WrittenDate {
   numbers: string;
   time?: number;
   weekday?: number;
+  lacksYear?: boolean;
   /** It could hardly be anything but a date, whatever its column's heading. */
   unmistakable: boolean;
 }
@@ -91,8 +92,9 @@ export function writtenDate(cell: string, { zone, today }: DateSurroundings): Wr
   const date = leadsWithDay ? text.slice(lead.length) : text;
   const numbers = /[A-Z]/.test(date) ? withMonthName(date, today) : date;
   if (!numbers || !/^\d+[-./ ]+\d+([-./ ]+\d+)?\.?$/.test(numbers)) return undefined;
+  const lacksYear = date.match(/\d+/g)!.length < (numbers === date ? 3 : 2);
   const unmistakable = /^\d+\D+\d+\D+\d\d/.test(numbers) || /^\d{4}\D/.test(numbers);
-  return { numbers, time, weekday: leadsWithDay ? named % 7 : undefined, unmistakable };
+  return { numbers, time, weekday: leadsWithDay ? named % 7 : undefined, lacksYear, unmistakable };
 }
 
 export function momentOf({ numbers, time }: WrittenDate, order: DateOrder, today: Day): Moment | undefined {

@@ -92,8 +92,9 @@ export function readHeading(cell: string): Heading | undefined {
   const key = words.join('');
   const plain = KNOWN.get(key) ?? KNOWN.get(key.replace('%', ''));
   if (plain) return { ...plain, unit: readUnit(aside.replace(/^(IN|EN) |[^A-Z]/g, '')) };
-  const alone = key.length > 2 ? readUnit(key) : undefined;
-  if (alone) return { word: 'duration', rank: LONGEST, unit: alone };
+  // "Days" heads durations, while "Week" or "Month" heads a place in time.
+  const alone = /..(S|GE|EN)$|^STD$/.test(key) ? readUnit(key) : undefined;
+  if (alone?.value === 1) return { word: 'duration', rank: LONGEST, unit: alone };
   const unit = readUnit(words.pop() ?? '');
   const counted = unit && KNOWN.get(words.filter((word) => word !== 'IN' && word !== 'EN').join(''));
   return counted?.word === 'duration' || counted?.word === 'effort' ? { ...counted, unit } : undefined;

@@ -28,6 +28,7 @@ describe('columns', () => {
     [['Phase|Task', 'Shell|', '|Dig'], { phase: 'Shell' }],
     [['Task|Days', 'Dig|3E+00', 'Total|3'], { length: '3d' }],
     [['Spring', '', 'Dig|15/04/2027|13/04/2027'], { dates: '04-13 – 04-15' }],
+    [['Task|Week|Mon', 'Dig|14|x'], { length: '1d', notes: 'Week: 14\nMon: x' }],
     [['Task', 'Dig'], { length: '1d' }],
     [
       ['Task|Status|Owner|Phase', 'Dig|On hold|Ana, Ben[50%]|Shell'],
@@ -89,6 +90,18 @@ test.each([
   'Task, 3d\nFill, 2d',
 ])('%j is a plain list', (text) => expect(paste(text)).toBeUndefined());
 
+test('a short code is a name if nothing else is, and a list under a heading loses its bullets', () => {
+  expect(rows(['T1|3 days', 'T2|2 days'])).toMatchObject([{ name: 'T1', length: '3d' }, { name: 'T2' }]);
+  expect(rows(['To do', '- Dig', '- Fill'])).toMatchObject([{ name: 'Dig' }, { name: 'Fill' }]);
+});
+
+test('commas part cells where a duration stands between them', () => {
+  expect(rows(['Dig, 5 days, Ana', 'Fill, 3 days, Ben'])).toMatchObject([
+    { name: 'Dig', length: '5d' },
+    { name: 'Fill' },
+  ]);
+});
+
 test('a Markdown table is a table', () => {
   const { plan } = pasted('```\n| Task | Days |\n|:---|---:|\n| Dig | 3 |\n```');
   expect(rowsOf(plan)).toMatchObject([{ name: 'Dig', length: '3d' }]);
@@ -139,6 +152,7 @@ describe('dates', () => {
     ['|2027-04-04|2', '04-02 – 04-04', 'elapsed'],
     ['2027-04-05 18:00|2027-04-05 20:00|', '04-05 18:00 – 04-05 20:00', 'elapsed'],
     ['2027-04-05 08:00|2027-04-06 17:00|2', '04-05 – 04-06', 'intoHours'],
+    ['5 Apr|9.4.|', '04-05 – 04-09', 'thisYear'],
     ['2027-04-05|2027-04-09|2', '04-05 – 04-09', 'lengthFromDates'],
   ])('%s keeps its days, with a remark', (cells, dates, remark) => {
     const { plan, remarks } = paste(['Task|Start|End|Days', `Dig|${cells}`]);

@@ -19,13 +19,14 @@ export function pastedTable(text: string, surroundings: DateSurroundings): Table
   const headingsAt = rows.length > 1 || headingScore(rows[0]!.cells) > 1 ? findHeadings(rows, surroundings) : -1;
   const table = tableOf(rows, headingsAt);
   if (headingsAt >= 0 || rows.some(({ cells }) => cells.some((cell) => cell.includes('\n')))) return table;
-  if (separator === '\t') return rows.every(isListItem) ? undefined : table;
   if (table.width === 1) return undefined;
 
   const meanings = meaningsOf(table, surroundings);
   if (meanings.includes('start')) return table;
+  if (separator === '\t') return rows.every(isListItem) && !meanings.includes('duration') ? undefined : table;
   // "Dig, 2d" is a typed line, and in "Buy sand, gravel" the comma is part of the name.
   const isTyped = table.width === 2 && meanings[1] === 'duration';
-  const isProse = separator === ',' && text.includes(', ') && meanings.every((meaning) => meaning !== 'percent');
+  const hasValues = meanings.includes('percent') || (meanings.slice(0, -1).includes('duration') && !/[@#]/.test(text));
+  const isProse = separator === ',' && text.includes(', ') && !hasValues;
   return rows.length > 1 && !isTyped && !isProse && rows.every(({ cells }) => cells.length > 1) ? table : undefined;
 }

@@ -34,6 +34,7 @@ export interface TableReading {
   unread: Unread[];
   /** Absent if no date could be read in two ways. */
   dateOrder?: OrderUsed;
+  lacksYear: boolean;
 }
 
 /** MS Project copies its outline as three spaces to a level. */
@@ -49,6 +50,7 @@ class TableReader {
   readonly unread: Unread[] = [];
   private readonly dates: Map<number, DateColumn>;
   readonly dateOrder: TableReading['dateOrder'];
+  readonly lacksYear: boolean;
   private readonly cellReaders: ((cell: string, task: SourceTask, index: number) => Unread['why'] | undefined)[];
   /** The position among the tasks, for each way in which a predecessor may be named. */
   private readonly positions = new Map<string, number>();
@@ -63,7 +65,11 @@ class TableReader {
   ) {
     this.nameAt = layout.meanings.indexOf('name');
     this.named = table.rows.flatMap(({ cells }, index) => (cells[this.nameAt]?.trim() ? index : []));
-    ({ columns: this.dates, order: this.dateOrder } = readDateColumns(table, layout, conventions));
+    ({
+      columns: this.dates,
+      order: this.dateOrder,
+      lacksYear: this.lacksYear,
+    } = readDateColumns(table, layout, conventions));
     this.cellReaders = layout.meanings.map((meaning, column) => this.readerFor(meaning, column));
     if (layout.meanings.includes('predecessors')) this.indexReferences();
   }
@@ -159,8 +165,9 @@ class TableReader {
       else if (text.length > 0) this.unread.push({ row, column: this.nameAt, text: text.join(' · '), why: 'noName' });
       return undefined;
     }
+    const isList = rows.length > 1 && headings.length <= 1;
     const task: SourceTask = {
-      name: headings.length > 0 || rows.length === 1 ? name : name.replace(LIST_MARKER, ''),
+      name: isList ? name.replace(LIST_MARKER, '') : name,
       notes: '',
       level: 1 + Math.floor(written.search(/\S/) / INDENT),
       phase: this.phaseAbove,
@@ -217,5 +224,5 @@ export function* readTable(table: Table, layout: Layout, conventions: DateConven
     const task = reader.read(row, index);
     if (task) tasks.push(task);
   }
-  return { tasks, unread: reader.unread, dateOrder: reader.dateOrder };
+  return { tasks, unread: reader.unread, dateOrder: reader.dateOrder, lacksYear: reader.lacksYear };
 }

@@ -29,7 +29,8 @@ export function tableCells(plan: Plan, tasks: readonly Task[], texts: TableTexts
   const rows = tasks.map((task) => {
     const row: Record<Column, Cell> = {
       id: numbers.get(task.id)!,
-      name: task.name,
+      // An indent would read as a level of an outline.
+      name: task.name.trim(),
       start: { wall: task.start },
       end: { wall: task.end, isEnd: true },
       duration: lengthText({

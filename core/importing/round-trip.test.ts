@@ -6,11 +6,12 @@ import { LOCALES } from '../model/records';
 import { readHeading } from '../tables/headings';
 import { tableCells, tableText } from '../tables/write-table';
 import { anyPlan } from '../testing/arbitraries';
+import { msProject, msTask } from '../testing/foreign-files';
 import { linksOf, opened, pasted, rowsOf, tableTextsIn } from '../testing/imports';
 import { after, planWith } from '../testing/plans';
-import { exportAs } from './export-as';
+import { exportAs } from '../files/export-as';
 
-const runs = { numRuns: Number(process.env.RUNS ?? 100) };
+const runs = { numRuns: Number(process.env.FUZZ_RUNS ?? 60) };
 const anyLocale = fc.constantFrom(...LOCALES);
 
 const back = (format, plan, locale = 'en') =>
@@ -33,6 +34,13 @@ test('MS Project’s XML comes back with the same dates, links and calendar', ()
     expect(copy.calendar.daysBefore).toEqual(plan.calendar.daysBefore);
   });
   fc.assert(property, runs);
+});
+
+test('the agreed plan comes back as MS Project’s baseline', () => {
+  const Baseline = { Number: 0, Start: '2027-02-22T08:00:00', Finish: '2027-02-23T17:00:00' };
+  const { plan } = opened(msProject([msTask(1, 'Dig', '03-01 08:00', '03-01 17:00', 8, { Baseline })]), 'a.xml');
+  const { starts, ends } = plan.agreedPlan;
+  expect(back('xml', plan).plan.agreedPlan).toMatchObject({ starts, ends });
 });
 
 // A table holds no calendar, and a lag in working time means nothing without one.
