@@ -6,6 +6,9 @@ import { meaningsOf } from './meanings';
 import { isBlank, type Row } from './rows';
 import { findHeadings, tableOf, type Table } from './table';
 
+/** A typed line's resource, phase or decimal comma. */
+const TYPED_MARKS = /[@#]|\d,\d/;
+
 /** An item of a list may be indented by tabs, and a word processor puts one after its bullet. */
 function isListItem({ cells }: Row): boolean {
   const filled = cells.filter((cell) => !isBlank(cell));
@@ -26,7 +29,8 @@ export function pastedTable(text: string, surroundings: DateSurroundings): Table
   if (separator === '\t') return rows.every(isListItem) && !meanings.includes('duration') ? undefined : table;
   // "Dig, 2d" is a typed line, and in "Buy sand, gravel" the comma is part of the name.
   const isTyped = table.width === 2 && meanings[1] === 'duration';
-  const hasValues = meanings.includes('percent') || (meanings.slice(0, -1).includes('duration') && !/[@#]/.test(text));
+  const hasValues =
+    meanings.includes('percent') || (meanings.slice(0, -1).includes('duration') && !TYPED_MARKS.test(text));
   const isProse = separator === ',' && text.includes(', ') && !hasValues;
   return rows.length > 1 && !isTyped && !isProse && rows.every(({ cells }) => cells.length > 1) ? table : undefined;
 }

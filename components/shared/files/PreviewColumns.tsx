@@ -6,13 +6,14 @@ import { shortened } from '@/core/importing/shortened';
 import type { DateOrder } from '@/core/typed/values';
 import { useMessages } from '@/i18n';
 import { tableMessages } from '@/i18n/messages/tables';
+import { Button } from '@/ui/Button';
 import { Choices } from '@/ui/Chip/Choices';
 import { FieldMessage } from '@/ui/Field';
 import type { IconName } from '@/ui/Icon';
 import { Section } from '@/ui/Layout';
 import { anchorOf, Menu, MenuItem, type Anchor } from '@/ui/Menu';
 import { present } from '@/ui/Overlay';
-import { PickerRow } from '@/components/shared/fields/AttributeRow';
+import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { joinParts } from '@/components/shared/state/useEffectText';
 
 const ICONS: Record<Meaning, IconName> = {
@@ -78,7 +79,7 @@ export function PreviewColumns({ table, meanings, onChange }: ColumnsProps) {
   const nameOf = useColumnName(table);
   const choose = (column: number, anchor: Anchor) =>
     present(
-      <Menu anchor={{ ...anchor, x: anchor.x + anchor.width, width: 0 }} label={nameOf(column)}>
+      <Menu anchor={anchor} label={nameOf(column)}>
         {MEANINGS.map((meaning) => (
           <MenuItem
             key={meaning}
@@ -96,14 +97,14 @@ export function PreviewColumns({ table, meanings, onChange }: ColumnsProps) {
         const sample = firstCellIn(table, column);
         return (
           sample !== undefined && (
-            <PickerRow
-              key={column}
-              icon={ICONS[meaning]}
-              label={nameOf(column)}
-              note={quoted(sample)}
-              value={t.meanings[meaning]}
-              onPress={(event) => choose(column, anchorOf(event))}
-            />
+            <AttributeRow key={column} icon={ICONS[meaning]} label={nameOf(column)} note={quoted(sample)}>
+              <Button
+                label={t.meanings[meaning]}
+                aria-label={`${nameOf(column)}: ${t.meanings[meaning]}`}
+                trailing="keyboardArrowDown"
+                onPress={(event) => choose(column, anchorOf(event))}
+              />
+            </AttributeRow>
           )
         );
       })}

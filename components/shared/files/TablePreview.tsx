@@ -12,6 +12,7 @@ import { tableMessages } from '@/i18n/messages/tables';
 import { thisDevice } from '@/store/device';
 import { Button } from '@/ui/Button';
 import { FieldMessage } from '@/ui/Field';
+import { Divider } from '@/ui/Layout';
 import { present, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
@@ -87,6 +88,7 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
   const objection = objectionTo(result);
   const footer = (
     <>
+      <Divider />
       <FieldMessage hint={joinParts(sideColumns, shown?.finish && effectText.finish(shown.finish))} />
       <FieldMessage error={objection ?? (shown?.unread.length ? t.unreadCount(shown.unread.length) : undefined)} />
       <Button
