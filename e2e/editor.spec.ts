@@ -32,8 +32,7 @@ test('a longer task moves all that depends on it round a weekend and a holiday, 
 
   await gantry.edit('Handover');
   await gantry.tap(/^Right after Roof ends/);
-  await gantry.field('Lag').tap();
-  await page.keyboard.type('1,5');
+  await gantry.field('Lag').fill('1,5');
   await expect(page.getByText(/Starts Thu,? 29 Apr, 13:00 · Finish 28 → 30 Apr/)).toBeVisible();
   await gantry.tap('Done');
   await gantry.tap('Start: Thu 29 Apr');

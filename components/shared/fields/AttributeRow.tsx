@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useFontScale } from '@/platform/text-size';
 import { FieldMessage } from '@/ui/Field';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -68,6 +69,8 @@ interface PickerRowProps extends RowProps {
   onPress(event: GestureResponderEvent): void;
 }
 
+const MIN_VALUE_WIDTH = 80;
+
 /** A row that opens a picker. */
 export function PickerRow({
   error,
@@ -78,11 +81,12 @@ export function PickerRow({
   children,
   ...heading
 }: PickerRowProps) {
+  const minWidth = MIN_VALUE_WIDTH * Math.min(useFontScale(), 1.5);
   return (
     <View>
       <Touchable aria-label={`${heading.label}: ${value}`} onPress={onPress} style={styles.picker}>
         <Heading {...heading} />
-        <View style={styles.value}>
+        <View style={[styles.value, { minWidth }]}>
           {children ?? (
             <Text variant="medium" numberOfLines={2} style={styles.valueText}>
               {value}
@@ -139,7 +143,6 @@ const styles = StyleSheet.create({
   },
   value: {
     flex: 1,
-    minWidth: 80,
     paddingVertical: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
