@@ -28,19 +28,21 @@ export interface WorkspaceState {
 export class Workspace {
   readonly state = createStore<WorkspaceState>(() => ({ status: 'loading', projects: new Map(), unreadable: [] }));
   readonly clock: ServerClock;
+  readonly deletions: Deletions;
   /** Called as the user edits any project. */
   onEdited = (): void => {};
   /** The device has had all of the account's projects since signing in. Until then, an empty list says nothing. */
   hasDownloaded = false;
   private readonly prefix: string;
   private readonly downloadedKey: string;
-  readonly deletions: Deletions;
   private readonly tabs: TabChannel;
   private readonly environment: ProjectEnvironment;
   /** The projects that had keys in the storage, whether or not those made a project. */
   private readonly storedIds = new Set<string>();
-  /** The unreadable projects that the server's copy would mend. */
+  /** The unreadable projects that the server's copy would repair. */
   private readonly idsWithDamagedSnapshot = new Set<string>();
+  /** The copies that are stored, but not shown yet. */
+  private readonly unadopted = new Set<ProjectStore>();
   private closed = false;
 
   constructor(
@@ -106,13 +108,16 @@ export class Workspace {
 
   /** Stores the server's copy of a project that the device needs. It is not shown until it is adopted. */
   async storeCopy(id: string, arrived: Arrival): Promise<ProjectStore> {
-    // One try at mending is enough: what fails after it, another copy would not mend.
+    // If this copy does not repair the damage, another would not either.
     this.idsWithDamagedSnapshot.delete(id);
     const prefix = this.prefixOf(id);
     const keys = this.storedIds.has(id) ? await this.device.storage.keys(prefix) : [];
     this.storedIds.add(id);
     const project = await ProjectStore.load(id, prefix, this.environment, keys, arrived);
     if (!project) throw new Error(`The server's copy of ${id} has no project in it.`);
+    this.unadopted.add(project);
+    // Signing out may have passed it by.
+    if (this.closed) await this.discard(project);
     await project.resend(await this.deletions.missingFrom(project.plan.project));
     this.noteUnreadable(id, false);
     this.environment.onWritten(id);
@@ -122,6 +127,7 @@ export class Workspace {
   /** Shows projects. Of two loads of one project that raced, the first stays and catches up. */
   async adopt(loaded: readonly ProjectStore[]): Promise<void> {
     const { projects } = this.state.getState();
+    for (const project of loaded) this.unadopted.delete(project);
     const added = loaded.filter(({ id }) => !projects.has(id));
     const all = [...projects.values(), ...added];
     if (added.length) this.state.setState({ projects: new Map(all.map((project) => [project.id, project])) });
@@ -142,7 +148,7 @@ export class Workspace {
   /** Removes from the device each project that the server has in full. */
   async discardSent(): Promise<void> {
     await this.device.storage.remove([this.downloadedKey]);
-    for (const project of this.projects) if (!project.hasUnsent) await this.discard(project);
+    for (const project of [...this.projects, ...this.unadopted]) if (!project.hasUnsent) await this.discard(project);
   }
 
   get projects(): ProjectStore[] {
@@ -169,14 +175,14 @@ export class Workspace {
   }
 
   private async discardDeleted(isNeeded: (projectId: string) => boolean): Promise<void> {
-    const spent = this.projects.filter(
+    const removable = this.projects.filter(
       ({ id, plan, hasUnsent }) => plan.project.deleted && !hasUnsent && !isNeeded(id),
     );
-    if (spent.length === 0) return;
-    const kept = this.projects.filter((project) => !spent.includes(project));
+    if (removable.length === 0) return;
+    const kept = this.projects.filter((project) => !removable.includes(project));
     this.state.setState({ projects: new Map(kept.map((project) => [project.id, project])) });
     // This only frees space, and is tried again at the next launch.
-    await Promise.all(spent.map((project) => this.discard(project).catch(() => {})));
+    await Promise.all(removable.map((project) => this.discard(project).catch(() => {})));
   }
 
   private async discard({ plan, journal }: ProjectStore): Promise<void> {

@@ -25,9 +25,9 @@ export const deletedMessages = defineMessages({
     restoreNamed: (name) => `Restaurer ${name}`,
     erase: 'Supprimer définitivement',
     eraseNamed: (name) => `Supprimer définitivement ${name}`,
-    eraseQuestion: (what) => `Supprimer définitivement ${what} ?`,
+    eraseQuestion: (what) => `Supprimer définitivement ${what} ?`,
     eraseDetail: 'Le contenu sera effacé du serveur et de tous vos appareils, sans retour possible.',
-    erased: (what) => `Supprimé définitivement : ${what}`,
+    erased: (what) => `Supprimé définitivement : ${what}`,
   },
   de: {
     title: 'Zuletzt gelöscht',

@@ -144,7 +144,7 @@ export class AccountSync {
     const { workspace } = this;
     if (!workspace.needsCopyOf(id)) return false;
     if (!deleted) return true;
-    // A damaged copy can only be removed once it is mended. An erasure that a restore has undone is sent again.
+    // A damaged copy can only be removed once it is repaired. An erasure that a restore has undone is sent again.
     return workspace.hasDamagedCopyOf(id) || (!deleted.erased && workspace.deletions.wasErased(id));
   }
 

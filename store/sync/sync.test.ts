@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { addTasks } from '@/core/edits/add-tasks';
 import { deleteTasks } from '@/core/edits/delete-tasks';
-import { deleteProject } from '@/core/edits/project';
+import { createProject, deleteProject } from '@/core/edits/project';
 import { saveTask } from '@/core/edits/save-task';
 import { SCHEMA } from '@/core/model/schema';
 import { ApiError } from '@/core/sync/protocol';
@@ -231,6 +231,26 @@ test('a first download is loading, then failed until it is whole, and done also 
   const reopened = await relaunch(fresh);
   await reopened.round();
   expect([...seen, download(reopened)]).toEqual(['loading', 'failed', 'failed', 'done', 'done']);
+});
+
+test('signing out during the first download leaves no project on the device', async () => {
+  const { backend, session, phone } = await setUp();
+  for (let n = 0; n < 20; n++) {
+    const { id, changes } = createProject({ name: `Project ${n}`, timeZone: 'UTC' }, phone.device);
+    await phone.workspace.createProject(id, changes);
+  }
+  await phone.round();
+  const fresh = await launch(backend, session);
+  const { storage } = fresh.device;
+  let signedOut;
+  storage.failWhen = (operation) => {
+    if (operation !== 'set' || storage.writes.length !== 14) return;
+    fresh.sync.close();
+    fresh.workspace.close();
+    signedOut = fresh.workspace.discardSent();
+  };
+  await fresh.round().then(() => signedOut);
+  expect([signedOut !== undefined, await storage.keys(`${session.user.id}/projects/`)]).toEqual([true, []]);
 });
 
 describe('deleted on another device', () => {

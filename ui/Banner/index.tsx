@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { useAlert } from '@/platform/announce';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { Fill } from '../Layout';
+import { Fill, Row } from '../Layout';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
 
@@ -20,6 +20,7 @@ const Box = styled.View`
 `;
 
 const TEXT = { minWidth: 150 };
+const BUTTONS = { maxWidth: '100%', justifyContent: 'flex-end' } as const;
 
 interface BannerProps {
   text: string;
@@ -41,8 +42,10 @@ export function Banner({ text, action, onPress, decline }: BannerProps) {
           {text}
         </Text>
       </Fill>
-      {decline && <Button hue="danger" variant="text" {...decline} />}
-      <Button hue="danger" variant="outlined" label={action} onPress={onPress} />
+      <Row $gap={4} $wrap style={BUTTONS}>
+        {decline && <Button hue="danger" variant="text" {...decline} />}
+        <Button hue="danger" variant="outlined" label={action} onPress={onPress} />
+      </Row>
     </Box>
   );
 }

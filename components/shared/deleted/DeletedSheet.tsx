@@ -1,6 +1,7 @@
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayOf } from '@/core/time/wall';
-import { wallAt } from '@/core/time/zone';
+import { wallAt, type Zone } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { deletedMessages } from '@/i18n/messages/deleted';
 import { syncMessages } from '@/i18n/messages/sync';
@@ -21,7 +22,7 @@ export interface DeletedItem {
 }
 
 interface Handlers<Item> {
-  zone: Parameters<typeof wallAt>[0];
+  zone: Zone;
   /** `what` names the item for a toast. */
   onRestore(item: Item, what: string): void;
   onErase(item: Item, what: string): void;
@@ -32,7 +33,11 @@ interface DeletedSheetProps<Item> extends Handlers<Item> {
   hint: string;
 }
 
-const LIST_HEIGHT = 340;
+/** Of a row whose buttons have gone below its text. */
+const ROW_HEIGHT = 100;
+const MOST_ROWS = 3.5;
+/** The next row moves up under the finger, and must not take the second half of a double tap. */
+const DOUBLE_TAP_MS = 350;
 
 function DeletedRow<Item extends DeletedItem>({ item, zone, onRestore, onErase }: Handlers<Item> & { item: Item }) {
   const t = useMessages(deletedMessages);
@@ -66,20 +71,33 @@ function DeletedRow<Item extends DeletedItem>({ item, zone, onRestore, onErase }
 }
 
 /** Recently deleted, for projects and for a project's tasks alike. */
-export function DeletedSheet<Item extends DeletedItem>({ items, hint, ...handlers }: DeletedSheetProps<Item>) {
+export function DeletedSheet<Item extends DeletedItem>({
+  items,
+  hint,
+  onRestore,
+  ...handlers
+}: DeletedSheetProps<Item>) {
   const t = useMessages(deletedMessages);
+  const [countAtFirst] = useState(items.length);
+  const height = Math.min(Math.max(countAtFirst, items.length), MOST_ROWS) * ROW_HEIGHT;
+  const restoredAt = useRef(-Infinity);
+  function restore(item: Item, what: string) {
+    if (performance.now() - restoredAt.current < DOUBLE_TAP_MS) return;
+    restoredAt.current = performance.now();
+    onRestore(item, what);
+  }
   return (
     <Sheet title={t.title} unscrolled>
       <Text variant="secondary" style={styles.hint}>
         {hint}
       </Text>
-      {items.length > 0 && (
-        <View style={styles.list}>
+      {height > 0 && (
+        <View style={[styles.list, { height }]}>
           <List
             data={items}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => <DeletedRow item={item} {...handlers} />}
+            renderItem={({ item }) => <DeletedRow item={item} onRestore={restore} {...handlers} />}
           />
         </View>
       )}
@@ -89,7 +107,7 @@ export function DeletedSheet<Item extends DeletedItem>({ items, hint, ...handler
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: 20, paddingBottom: 8 },
-  list: { height: LIST_HEIGHT, flexShrink: 1 },
+  list: { flexShrink: 1 },
   row: { paddingLeft: 20, paddingRight: 10, paddingVertical: 6, justifyContent: 'flex-end' },
   text: { minWidth: 120 },
 });
