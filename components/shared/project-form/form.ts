@@ -36,6 +36,13 @@ export function readHours({ workStart, workEnd }: CalendarSettings): Pick<Calend
 export const workDaysIn = ({ project }: Plan, form: SettingsForm): number[] =>
   withOwnChanges(project.workDays, { from: form.workDaysSeen, to: form.workDays }).sort();
 
+/** Leaves out the days that are as they were, so that a thousand of them are not checked at each keystroke. */
+function changedDays(from: readonly SpecialDayItem[], to: readonly SpecialDayItem[]): SettingsPatch['specialDays'] {
+  if (from === to) return undefined;
+  const [had, has] = [new Set(from), new Set(to)];
+  return { from: from.filter((day) => !has.has(day)), to: to.filter((day) => !had.has(day)) };
+}
+
 /** Only what differs from the opening values, so that saving overwrites nothing that another device changed. */
 export function settingsPatch(plan: Plan, opening: SettingsForm, form: SettingsForm): SettingsPatch {
   const changed = <Value>(before: Value, after: Value) => (sameValue(before, after) ? undefined : after);
@@ -48,7 +55,6 @@ export function settingsPatch(plan: Plan, opening: SettingsForm, form: SettingsF
     workEnd: changed(opening.workEnd, hours.workEnd),
     phases: { from: opening.phases, to: form.phases },
     resources: { from: opening.resources, to: form.resources },
-    specialDays:
-      form.specialDays === opening.specialDays ? undefined : { from: opening.specialDays, to: form.specialDays },
+    specialDays: changedDays(opening.specialDays, form.specialDays),
   };
 }
