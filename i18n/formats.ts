@@ -113,6 +113,8 @@ export function createFormats({ locale, tag, firstWeekday, twelveHours = false }
     dateWithYear: withYear,
     /** "Fri 5 Mar", with the year unless it is this one. */
     weekdayDate,
+    /** "Fri 5" */
+    weekdayAndDay: (day: Day) => `${weekdayNames.short(day)} ${new Date(day * MS_PER_DAY).getUTCDate()}`,
     /** "Friday 5 March 2027" */
     fullDate: dates({ weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' }),
     /** "05/03/2027", as it may be typed. */

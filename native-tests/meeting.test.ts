@@ -105,6 +105,16 @@ test('in a batch the later of status and percent leads, a common start is named,
   ]);
 });
 
+test('a row moves a start, or an end once work has begun, in two taps', async () => {
+  const { onServer } = await openPlan([{ name: 'Dig' }, { name: 'Pour', percent: 10, ...after('Dig') }]);
+  await press(/^Update Dig/);
+  await press('Wed 3');
+  await press(/^Update Pour/);
+  await press('Mon 8');
+  expect(toast()).toContain('Finish 4 → 8 Mar');
+  expect((await onServer()).task('Pour')).toMatchObject({ start: '2027-03-04T09:00:00+01:00', durationValue: 3 });
+});
+
 test('phases are headings that fold and select, and hidden completed tasks are owned up to', async () => {
   await openPlan(CHAIN, NAMES);
   await press('Display');

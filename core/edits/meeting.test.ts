@@ -12,6 +12,7 @@ import { duplicateProject } from './duplicate-project';
 import { linkInOrder, unlinkTasks } from './link-in-order';
 import { RIGHT_AFTER } from './links';
 import { planAfter } from './preview';
+import { quickDates } from './quick-dates';
 
 const chain = (more = []) =>
   planWith([
@@ -112,6 +113,22 @@ describe('link in order, and unlink', () => {
         expect(starts(linked, isDone)).toEqual(starts(plan, isDone));
       }),
     ));
+});
+
+test('work that is due is offered the coming working days, for its start or, once begun, its end', () => {
+  const plan = planWith([
+    { name: 'Waiting', start: '2027-03-01T09:00' },
+    { name: 'Begun', start: '2027-03-01T09:00', duration: days(5), percent: 10 },
+    { name: 'Done', status: 'complete' },
+    { name: 'Far', start: '2027-03-12T09:00' },
+  ]);
+  const offered = (id) => quickDates(plan.calendar, task(plan, id), dayOf(at('2027-03-05')), 2)?.choices;
+  expect(offered('Waiting').map(({ patch }) => patch)).toEqual([
+    { start: at('2027-03-05 09:00') },
+    { start: at('2027-03-08 09:00') },
+  ]);
+  expect(offered('Begun')).toMatchObject([{ isCurrent: true }, { patch: { end: at('2027-03-08 17:00') } }]);
+  expect([offered('Done'), offered('Far')]).toEqual([undefined, undefined]);
 });
 
 describe('duplicating a project', () => {

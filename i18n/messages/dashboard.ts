@@ -32,6 +32,7 @@ export const dashboardMessages = defineMessages({
     drivesFinish: 'What drives the finish',
     moreInChain: (n: number) => en(n, '# more'),
     criticalTasks: 'All critical tasks',
+    overdueMayDelay: (n: number) => en(n, '# overdue task may still delay it', '# overdue tasks may still delay it'),
   },
   fr: {
     progress: 'Avancement global',
@@ -64,6 +65,8 @@ export const dashboardMessages = defineMessages({
     drivesFinish: 'Ce qui fixe la fin',
     moreInChain: (n) => fr(n, '# de plus'),
     criticalTasks: 'Tâches critiques',
+    overdueMayDelay: (n) =>
+      fr(n, '# tâche en retard peut encore la repousser', '# tâches en retard peuvent encore la repousser'),
   },
   de: {
     progress: 'Gesamtfortschritt',
@@ -96,6 +99,8 @@ export const dashboardMessages = defineMessages({
     drivesFinish: 'Was das Ende bestimmt',
     moreInChain: (n) => de(n, '# weitere'),
     criticalTasks: 'Kritische Aufgaben',
+    overdueMayDelay: (n) =>
+      de(n, '# überfällige Aufgabe kann es noch verzögern', '# überfällige Aufgaben können es noch verzögern'),
   },
   es: {
     progress: 'Avance general',
@@ -128,5 +133,6 @@ export const dashboardMessages = defineMessages({
     drivesFinish: 'Lo que fija el fin',
     moreInChain: (n) => es(n, '# más'),
     criticalTasks: 'Tareas críticas',
+    overdueMayDelay: (n) => es(n, '# tarea atrasada aún puede retrasarlo', '# tareas atrasadas aún pueden retrasarlo'),
   },
 });

@@ -32,6 +32,8 @@ export const taskMessages = defineMessages({
     chainNewTasks: 'Link each new task to the last',
     newNamed: (name: string) => `New: ${name}`,
     elapsed: (duration: string) => `${duration} elapsed`,
+    startsOn: 'Starts on',
+    endsOn: 'Ends on',
   },
   fr: {
     empty: 'Aucune tâche pour l’instant',
@@ -64,6 +66,8 @@ export const taskMessages = defineMessages({
     chainNewTasks: 'Lier chaque nouvelle tâche à la précédente',
     newNamed: (name) => `Nouveau : ${name}`,
     elapsed: (duration) => `${duration} en continu`,
+    startsOn: 'Commence le',
+    endsOn: 'Finit le',
   },
   de: {
     empty: 'Noch keine Aufgaben',
@@ -97,6 +101,8 @@ export const taskMessages = defineMessages({
     chainNewTasks: 'Jede neue Aufgabe an die vorige hängen',
     newNamed: (name) => `Neu: ${name}`,
     elapsed: (duration) => `${duration} fortlaufend`,
+    startsOn: 'Beginnt am',
+    endsOn: 'Endet am',
   },
   es: {
     empty: 'Aún no hay tareas',
@@ -129,5 +135,7 @@ export const taskMessages = defineMessages({
     chainNewTasks: 'Vincular cada tarea nueva a la anterior',
     newNamed: (name) => `Nuevo: ${name}`,
     elapsed: (duration) => `${duration} en continuo`,
+    startsOn: 'Empieza el',
+    endsOn: 'Termina el',
   },
 });

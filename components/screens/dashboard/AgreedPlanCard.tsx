@@ -45,7 +45,15 @@ export function AgreeInvitation() {
 }
 
 /** "Finish 30 Apr, agreed 22 Apr, 6 working days late", and the way to what slipped. */
-export function AgreedPlanCard({ agreedPlan, slip }: { agreedPlan: AgreedPlan; slip: FinishSlip }) {
+export function AgreedPlanCard({
+  agreedPlan,
+  slip,
+  overdue,
+}: {
+  agreedPlan: AgreedPlan;
+  slip: FinishSlip;
+  overdue: number;
+}) {
   const t = useMessages(dashboardMessages);
   const formats = useFormats();
   const { danger } = useTheme();
@@ -80,6 +88,11 @@ export function AgreedPlanCard({ agreedPlan, slip }: { agreedPlan: AgreedPlan; s
           }
         />
       </Row>
+      {overdue > 0 && (
+        <Text variant="secondary" tone="danger">
+          {t.overdueMayDelay(overdue)}
+        </Text>
+      )}
       {slipped > 0 ? (
         <View style={styles.slipped}>
           <Button

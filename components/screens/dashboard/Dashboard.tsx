@@ -105,7 +105,7 @@ export function Dashboard() {
       <Page $width={twoColumns ? 1200 : undefined} style={twoColumns && styles.columns}>
         <Column $gap={20} style={twoColumns && styles.column}>
           <Column>
-            {agreedPlan && slip && <AgreedPlanCard agreedPlan={agreedPlan} slip={slip} />}
+            {agreedPlan && slip && <AgreedPlanCard agreedPlan={agreedPlan} slip={slip} overdue={summary.overdue} />}
             <Progress summary={summary} total={tasks.length} />
             {!slip && <AgreeInvitation />}
           </Column>

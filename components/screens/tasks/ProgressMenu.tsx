@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { quickDates } from '@/core/edits/quick-dates';
 import type { TaskPatch } from '@/core/edits/save-task';
 import { STATUS_COLOURS } from '@/core/model/colours';
 import { STATUSES } from '@/core/model/records';
 import type { Task } from '@/core/plan/plan';
 import { allDone } from '@/core/plan/progress';
+import { dayOf } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { taskMessages } from '@/i18n/messages/tasks';
@@ -12,9 +14,12 @@ import { Choices } from '@/ui/Chip/Choices';
 import { Menu, MenuGroup, MenuItem, type Anchor } from '@/ui/Menu';
 import { useOverlay } from '@/ui/Overlay';
 import { Text } from '@/ui/Text';
+import { useProject } from '@/components/shared/state/project';
+import { useNow } from '@/components/shared/state/useNow';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 
 const PERCENTS = [0, 10, 20, 25, 30, 40, 50, 60, 70, 75, 80, 90];
+const QUICK_DAYS = 8;
 
 interface Props {
   anchor: Anchor;
@@ -22,7 +27,28 @@ interface Props {
   onAddAfter(): void;
 }
 
-/** Status and percent in two taps, from a row, and the way to add a task after it. */
+function DateChoices({ task, onPick }: { task: Task; onPick(patch: TaskPatch): void }) {
+  const t = useMessages(taskMessages);
+  const formats = useFormats();
+  const dates = quickDates(useProject().plan.calendar, task, dayOf(useNow()), QUICK_DAYS);
+  if (!dates) return null;
+  const title = dates.edge === 'start' ? t.startsOn : t.endsOn;
+  return (
+    <MenuGroup title={title}>
+      <View style={styles.pills}>
+        <Choices
+          columns={4}
+          label={title}
+          options={dates.choices.map((value) => ({ value, label: formats.weekdayAndDay(value.day) }))}
+          value={dates.choices.find(({ isCurrent }) => isCurrent)}
+          onChange={(choice) => onPick(choice.isCurrent ? {} : choice.patch)}
+        />
+      </View>
+    </MenuGroup>
+  );
+}
+
+/** Status, percent or a date in two taps, from a row, and the way to add a task after it. */
 export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
   const t = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
@@ -35,7 +61,7 @@ export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
     commands.update(task.id, patch);
   };
   return (
-    <Menu anchor={anchor} label={task.name} role="dialog" width={262}>
+    <Menu anchor={anchor} label={task.name} role="dialog" width={290}>
       <View role="menu" aria-label={t.status}>
         {STATUSES.map((status) => (
           <MenuItem
@@ -49,7 +75,7 @@ export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
         ))}
       </View>
       <MenuGroup title={t.percent}>
-        <View style={styles.percents}>
+        <View style={styles.pills}>
           {task.percentSource === 'todos' ? (
             <Text variant="secondary" style={styles.locked}>
               {tasks.followsTodos}
@@ -65,6 +91,7 @@ export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
           )}
         </View>
       </MenuGroup>
+      <DateChoices task={task} onPick={update} />
       <View role="menu" aria-label={task.name}>
         <MenuItem icon="playlistAdd" label={tasks.addAfter} onPress={onAddAfter} />
       </View>
@@ -73,6 +100,6 @@ export function ProgressMenu({ anchor, task, onAddAfter }: Props) {
 }
 
 const styles = StyleSheet.create({
-  percents: { paddingHorizontal: 5 },
+  pills: { paddingHorizontal: 5 },
   locked: { paddingHorizontal: 7, paddingBottom: 8 },
 });

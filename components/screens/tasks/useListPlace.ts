@@ -36,9 +36,8 @@ export function useListPlace(
 ) {
   const project = useProject();
   const [topRow, setTopRow] = useState(() => openingRow(project, rows));
-  // FlashList draws as if its initial row had reached the top, and leaves blanks if the list cannot scroll that far.
-  const mostRowsInView = Math.ceil(useWindowDimensions().height / TOUCH_TARGET);
-  const reachableRow = Math.max(0, Math.min(topRow, rows.length - mostRowsInView));
+  // FlashList draws from its initial row until it hears of a scroll, so a list too short to scroll would keep blanks.
+  const surelyScrolls = useWindowDimensions().height < rows.length * TOUCH_TARGET;
 
   const revealed = useRef(addedId);
   useEffect(() => {
@@ -66,9 +65,9 @@ export function useListPlace(
   );
 
   return {
-    initialScrollIndex: reachableRow || undefined,
+    initialScrollIndex: (surelyScrolls && topRow) || undefined,
     onLoad() {
-      if (topRow > reachableRow) void list.current?.scrollToIndex({ index: topRow, animated: false });
+      if (!surelyScrolls && topRow > 0) void list.current?.scrollToIndex({ index: topRow, animated: false });
     },
     onScroll() {
       places.set(project, { index: list.current?.getFirstVisibleIndex() ?? 0, prefs: project.state.getState().prefs });
