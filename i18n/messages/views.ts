@@ -87,7 +87,7 @@ export const viewMessages = defineMessages({
     marks: 'Nur',
     choices: {
       thisWeek: 'Diese Woche',
-      nextTwoWeeks: 'Nächste zwei Wochen',
+      nextTwoWeeks: 'Nächste 2 Wochen',
       overdue: 'Überfällig',
       critical: 'Kritisch',
       slipped: 'Verschoben',

@@ -57,7 +57,7 @@ export const StatGrid = ({ children }: { children: ReactNode }) => <View style={
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  card: { flexGrow: 1, flexBasis: 140, padding: 15, gap: 2, borderWidth: 1, borderRadius: 20 },
+  card: { flexGrow: 1, flexBasis: '40%', padding: 15, gap: 2, borderWidth: 1, borderRadius: 20 },
   narrow: { paddingRight: 8 },
   full: { flexBasis: '100%' },
   top: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -81,7 +81,7 @@ export const RowSummary = memo(function RowSummary({
           )}
         </Box>
         {!columns && (
-          <Box baseStyle={styles.line}>
+          <Box baseStyle={styles.facts}>
             <Text variant="secondary" tone={late} style={styles.shrinking}>
               {task.milestone ? `${dates} · ${duration}` : `${dates} · ${duration} · ${percent}`}
             </Text>
@@ -124,10 +124,12 @@ export const RowSummary = memo(function RowSummary({
 const styles = StyleSheet.create({
   text: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   shrinking: { flexShrink: 1 },
   doneName: { flexShrink: 1, textDecorationLine: 'line-through' },
   slip: { marginLeft: 'auto' },
-  resources: { flex: 1, textAlign: 'right' },
+  // They take a line of their own rather than shrink to a letter.
+  resources: { flexGrow: 1, flexShrink: 1, flexBasis: 40, textAlign: 'right' },
   resourceColumn: { width: '14%' },
   dates: { width: '22%' },
   duration: { width: '12%' },
