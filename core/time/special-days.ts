@@ -18,19 +18,30 @@ export interface Stretch {
 const outranks = (a: SpecialRange, b: SpecialRange) =>
   (Number(a.working) - Number(b.working) || a.to - a.from - (b.to - b.from) || (a.name < b.name ? -1 : 1)) < 0;
 
+/** Adds a range to a list in which each outranks those before it. */
+function insertByRank(ranked: SpecialRange[], range: SpecialRange): void {
+  let low = 0;
+  for (let high = ranked.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (outranks(range, ranked[middle]!)) low = middle + 1;
+    else high = middle;
+  }
+  ranked.splice(low, 0, range);
+}
+
 /** Cuts all time into stretches that do not overlap, in order. The first has no beginning. */
 export function stretchesOf(ranges: readonly SpecialRange[]): Stretch[] {
   const sorted = ranges.slice().sort((a, b) => a.from - b.from);
   const stretches: Stretch[] = [{ from: -Infinity, special: undefined }];
-  let open: SpecialRange[] = [];
+  /** The ranges that have begun. One that is over is dropped only once nothing outranks it. */
+  const begun: SpecialRange[] = [];
+  let special: SpecialRange | undefined;
   let next = 0;
-  while (next < sorted.length || open.length > 0) {
-    let day = sorted[next]?.from ?? Infinity;
-    for (let index = 0; index < open.length; index++) day = Math.min(day, open[index]!.to + 1);
-    if (open.length > 0) open = open.filter((range) => range.to >= day);
-    while (sorted[next]?.from === day) open.push(sorted[next++]!);
-    let special = open[0];
-    for (let index = 1; index < open.length; index++) if (outranks(open[index]!, special!)) special = open[index];
+  while (next < sorted.length || special) {
+    const day = Math.min(sorted[next]?.from ?? Infinity, special ? special.to + 1 : Infinity);
+    while (sorted[next]?.from === day) insertByRank(begun, sorted[next++]!);
+    while (begun.length > 0 && begun[begun.length - 1]!.to < day) begun.pop();
+    special = begun[begun.length - 1];
     if (special !== stretches[stretches.length - 1]!.special) stretches.push({ from: day, special });
   }
   return stretches;
