@@ -32,7 +32,8 @@ export function linkOrder({ parents, waits }: Network, breaker?: CycleBreaker): 
   /** The link that each task is following. */
   const links = new Array<number>(count).fill(PARENT_LINK);
   const path = new Array<number>(count).fill(0);
-  const stamps: Stamp[] = [];
+  /** The stamp of that link. Tangled cycles take a task onto the path many times, so it is looked up once. */
+  const stamps = new Array<Stamp | undefined>(breaker ? count : 0).fill(undefined);
   for (let next = 0; next < count; next++) {
     let task = breaker ? breaker.tasks[next]! : next;
     if (depths[task] !== UNSEEN) continue;
@@ -53,8 +54,8 @@ export function linkOrder({ parents, waits }: Network, breaker?: CycleBreaker): 
         depth--;
         continue;
       }
+      if (breaker && (link !== links[task] || !stamps[task])) stamps[task] = breaker.stampOf(task, link);
       links[task] = link;
-      if (breaker) stamps[depth] = breaker.stampOf(task, link);
       if (depths[source] === UNSEEN) {
         path[++depth] = source;
         depths[source] = depth;
@@ -62,9 +63,13 @@ export function linkOrder({ parents, waits }: Network, breaker?: CycleBreaker): 
       }
       if (!breaker) return undefined;
       let oldest = depth;
-      for (let at = depths[source]!; at < depth; at++) if (isLater(stamps[oldest]!, stamps[at]!)) oldest = at;
+      for (let at = depths[source]!; at < depth; at++) {
+        if (isLater(stamps[path[oldest]!]!, stamps[path[at]!]!)) oldest = at;
+      }
       while (depth > oldest) depths[path[depth--]!] = UNSEEN;
-      breaker.ignore(path[oldest]!, links[path[oldest]!]!++);
+      task = path[oldest]!;
+      breaker.ignore(task, links[task]!++);
+      stamps[task] = undefined;
     }
   }
   return order;
