@@ -1,5 +1,5 @@
 import { memberKey } from '../model/groups';
-import type { Stamp } from '../model/records';
+import type { Stamp, Stamps } from '../model/records';
 import { isLater } from './stamps';
 
 /**
@@ -8,6 +8,12 @@ import { isLater } from './stamps';
  */
 
 type Members = readonly unknown[];
+
+export function changedByMember(stamps: Stamps, field: string): boolean {
+  const prefix = memberKey(field, '');
+  for (const key in stamps) if (key.startsWith(prefix)) return true;
+  return false;
+}
 
 export const withMember = (members: Members, member: unknown, present: boolean): Members =>
   [...members.filter((other) => other !== member), ...(present ? [member] : [])].sort();

@@ -1,9 +1,10 @@
+import { changedByMember } from '../merge/sets';
 import { groupMembers, sameValue, type Values } from '../model/groups';
 import type { Facts } from '../model/records';
 import type { Calendar } from '../time/calendar';
 import type { Span } from '../time/schedule';
 import { editedInPlace, inManualOrder, Outline } from './outline';
-import { byOrder, findTask, type Plan, type Task, type TaskRecord, type Todo } from './plan';
+import { byNameCodes, byOrder, findTask, type Plan, type Task, type TaskRecord, type Todo } from './plan';
 import { deletedParentPosition, fixedAt, isFixed, locate, sameSpan, type Position } from './position';
 import { ownProgress, shownProgress } from './progress';
 
@@ -32,6 +33,16 @@ function todosByTask({ live }: Facts['todos'], previous?: Facts['todos']): TodoL
   return lists;
 }
 
+/** The live ones. A list that was written whole keeps its order; one that changed member by member goes by name. */
+function shownResources({ resources: { live } }: Facts, { resourceIds, stamps }: TaskRecord): readonly string[] {
+  if (resourceIds.length === 0) return resourceIds;
+  const shown = resourceIds.filter((id) => live.has(id));
+  if (shown.length > 1 && changedByMember(stamps, 'resourceIds')) {
+    shown.sort((a, b) => byNameCodes(live.get(a)!, live.get(b)!));
+  }
+  return sameValue(shown, resourceIds) ? resourceIds : shown;
+}
+
 /** A task as it is shown at a span. `before` is given back if nothing about it has changed. */
 export function showTask(
   facts: Facts,
@@ -42,11 +53,7 @@ export function showTask(
   before?: Task,
 ): Task {
   const phaseId = record.phaseId !== null && facts.phases.live.has(record.phaseId) ? record.phaseId : null;
-  let { resourceIds } = record;
-  if (resourceIds.length > 0) {
-    const alive = resourceIds.filter((id) => facts.resources.live.has(id));
-    if (alive.length < resourceIds.length) resourceIds = alive;
-  }
+  const resourceIds = shownResources(facts, record);
   if (
     before?.record === record &&
     before.start === start &&
