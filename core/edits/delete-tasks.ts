@@ -1,3 +1,4 @@
+import type { Refusal } from '../model/problems';
 import { withDescendants } from '../plan/family';
 import { findTask, type Plan, type Task } from '../plan/plan';
 import { storableStart } from '../time/schedule';
@@ -19,13 +20,14 @@ export function holdWaiters(edit: PlanEdit, deleted: ReadonlySet<string>): void 
   });
 }
 
-function removing(plan: Plan, ids: Iterable<string>, rest: (edit: PlanEdit, deleted: ReadonlySet<string>) => void) {
+type WriteRest = (edit: PlanEdit, deleted: ReadonlySet<string>) => Refusal | void;
+
+function removing(plan: Plan, ids: Iterable<string>, writeRest: WriteRest) {
   const deleted = new Set([...ids].filter((id) => findTask(plan, id)));
   const edit = new PlanEdit(plan);
   edit.clearIgnoredLinks();
   deleted.forEach((id) => writeTombstone(edit, findTask(plan, id)!));
-  rest(edit, deleted);
-  const outcome = edit.finish('task');
+  const outcome = writeRest(edit, deleted) ?? edit.finish('task');
   return outcome.ok ? { ...outcome, deleted: deleted.size } : outcome;
 }
 

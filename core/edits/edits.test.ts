@@ -107,6 +107,26 @@ describe('settings', () => {
     ]);
   });
 
+  test('new hours go by the start that is shown, where the stored one is no working time', () => {
+    const atClose = planWith([{ name: 'A', milestone: true, start: '2027-03-05 17:00' }]);
+    const monday = edited(atClose, 'A', { milestone: false });
+    const startWith = (hours) => datesOf(after(monday, saveSettings(monday, hours)), 'A')[0];
+    expect([{ workEnd: '18:00' }, { workStart: '10:00' }].map(startWith)).toEqual([
+      '2027-03-08 09:00',
+      '2027-03-08 10:00',
+    ]);
+  });
+
+  test('resources that were assigned one by one are shown by name, whatever their ids', () => {
+    const named = (id, name) => ({ id, name, colour: '#6e56cf' });
+    const bare = planWith([{ name: 'A' }]);
+    const staffed = after(
+      bare,
+      saveSettings(bare, { resources: { from: [], to: [named('1', 'Ben'), named('2', 'Ana')] } }),
+    );
+    expect(edited(staffed, 'A', { resourceIds: ['1', '2'] }).tasks[0].resourceIds).toEqual(['2', '1']);
+  });
+
   test('the tasks of a deleted phase or resource stay', () => {
     const gone = { phases: { from: plan.phases, to: [] }, resources: { from: plan.resources, to: [] } };
     expect(after(plan, saveSettings(plan, gone)).tasks).toMatchObject([{ phaseId: null, resourceIds: [] }]);

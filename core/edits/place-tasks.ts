@@ -1,13 +1,11 @@
-import { parentPosition, startAfterWaits } from '../plan/dependencies';
 import { dependsOnMarked } from '../plan/derive-tasks';
-import { edgeFor, measureGap, placementAt } from '../plan/gap';
-import { findTask, type Plan, type Task, type TaskRecord } from '../plan/plan';
-import { fixedAt, isFixed, locate, sameSpan, type Placement, type Position } from '../plan/position';
-import { durationBetween, type DurationUnit } from '../time/duration';
-import { snapStart, storableStart } from '../time/schedule';
+import { measureGap } from '../plan/gap';
+import { findTask, type Plan, type Task } from '../plan/plan';
+import { isFixed, locate, sameSpan, type Placement, type Position } from '../plan/position';
+import type { DurationUnit } from '../time/duration';
 import type { Wall } from '../time/wall';
-import { existingWall } from '../time/zone';
 import type { Draft } from './draft';
+import { TaskInPlacing } from './place-task';
 
 /** What an edit asks of one task's dates. A wish without a start lets the task stand where its links put it. */
 export interface Wish {
@@ -19,11 +17,19 @@ export interface Wish {
   held?: boolean;
   /** The hold lapses unless the parent moves or changes its length. */
   onlyIfParentChanges?: boolean;
+  /** The hold gives way if an ancestor is moved, which then takes the task along. */
+  goesAlong?: boolean;
   /** The gap has been set, which moves a completed task too. */
   byGap?: boolean;
   /** A start before what the task waits for is stored as it is. Without this the move stops there. */
   passesWaits?: boolean;
 }
+
+/** Whether the user gave the task a new start, outright or by its gap. */
+export const asksForStart = (wish: Wish | undefined): boolean =>
+  wish !== undefined && !wish.held && (wish.start !== undefined || wish.byGap === true);
+
+const isUnmeasured = ({ gapValue, follows }: Placement) => gapValue === null || follows === null;
 
 export interface Placing {
   /** By task of the edited plan. */
@@ -72,21 +78,17 @@ export class TaskPlacer {
       const parent = outline.parents[index]!;
       const wish = this.wishes.get(task.id);
       const isCarried = parent >= 0 && this.carried[parent]!;
-      const isUnmeasured = parent >= 0 && (task.record.gapValue === null || task.record.follows === null);
-      if (!wish && !isCarried && !isUnmeasured && !dependsOnMarked(outline, index, this.shifted)) return;
+      const needsGap = parent >= 0 && isUnmeasured(task.record);
+      if (!wish && !isCarried && !needsGap && !dependsOnMarked(outline, index, this.shifted)) return;
 
       const was = this.formerTask(index);
-      const position = this.place(
-        index,
-        task,
-        was,
-        wish ?? (isCarried ? this.wishBelowMove(index, task, was) : undefined),
-      );
+      const along = isCarried && was && (!wish || wish.goesAlong) ? this.wishBelowMove(index, was, wish) : undefined;
+      const position = this.place(index, was, along ?? wish ?? {});
       const hasMoved = position.start !== was?.start;
       this.positions[index] = position;
       this.shifted[index] = !sameSpan(position, positions[index]!);
       this.carried[index] = isCarried || (wish !== undefined && !wish.held && was !== undefined && hasMoved);
-      if (isCarried && was) this.countBelowMove(index, task, was, hasMoved, wish);
+      if (isCarried && was) this.countBelowMove(index, task, was, hasMoved, wish?.goesAlong ? undefined : wish);
     });
     return this.result;
   }
@@ -104,17 +106,20 @@ export class TaskPlacer {
     return former && !sameSpan(former, this.positions[parent]!) ? former : undefined;
   }
 
-  /** Moving a parent's start takes its completed descendants too, by as much as the edge that they follow. */
-  private wishBelowMove(index: number, task: Task, was: Task | undefined): Wish | undefined {
-    if (!was || was.status !== 'complete') return undefined;
-    if (this.leaveCompleted) return { start: was.start, held: true };
-    const former = isFixed(task.record, task.status) && this.parentIfChanged(index);
+  /**
+   * Moving a parent's start also takes the descendants that their links would not move: those that are complete, and
+   * those with a `hold` that goes along. They move by as much as the edge that they follow.
+   */
+  private wishBelowMove(index: number, was: Task, hold: Wish | undefined): Wish | undefined {
+    if (this.leaveCompleted && was.status === 'complete') return { ...hold, start: was.start, held: true };
+    const { calendar, outline, tasks } = this.plan;
+    const { record, status } = tasks[index]!;
+    const former = (hold || isFixed(record, status)) && this.parentIfChanged(index);
     if (!former) return undefined;
-    const { calendar } = this.plan;
-    const parent = parentPosition(this.plan, index, this.positions)!;
-    const placement = measureGap(calendar, task.record, former, was.start);
+    const parent = this.positions[outline.parents[index]!]!;
+    const placement = measureGap(calendar, record, former, was.start);
     if (former[placement.follows!] === parent[placement.follows!]) return undefined;
-    return { start: locate(calendar, { ...task.record, ...placement }, parent).start, held: true };
+    return { ...hold, start: locate(calendar, { ...record, ...placement }, parent).start, held: true };
   }
 
   private countBelowMove(index: number, task: Task, was: Task, hasMoved: boolean, wish: Wish | undefined): void {
@@ -128,74 +133,28 @@ export class TaskPlacer {
     if (this.left[index] && !isComplete && !wish) this.result.stayedBehind++;
   }
 
-  private place(index: number, task: Task, was: Task | undefined, wish: Wish | undefined): Position {
-    const { calendar, outline } = this.plan;
-    const { id } = task;
-    const parent = parentPosition(this.plan, index, this.positions);
-    const waits = outline.waits[index]!;
-    const fixed = isFixed(task.record, task.status);
-    let { record } = task;
-    const write = (values: Partial<TaskRecord>, yields: boolean) => {
-      this.draft.update('tasks', id, values, yields);
-      record = { ...record, ...values };
-    };
-    const stand = () =>
-      fixed ? fixedAt(calendar, record.actualStart!, record) : locate(calendar, record, parent, waits, this.positions);
-    // A child of a deleted task reads as parentless, and becomes so once it is placed anew.
-    const placementFor = (start: Wall): Placement =>
-      task.parentId === null ? placementAt(start) : measureGap(calendar, record, parent!, start);
-
-    if (task.parentId !== null && record.gapValue === null) write(placementFor(record.start), true);
-    if (task.parentId !== null && record.follows === null) write({ follows: edgeFor(record.start, parent!) }, true);
-    if (wish?.byGap) {
-      const { start } = locate(calendar, record, parent, waits, this.positions);
-      write({ start: storableStart(start), ...(fixed && { actualStart: storableStart(start) }) }, false);
+  private place(index: number, was: Task | undefined, wish: Wish): Position {
+    const { id, parentId, record, milestone } = this.plan.tasks[index]!;
+    const task = new TaskInPlacing(this.plan, this.positions, index, was, this.draft);
+    if (parentId !== null && isUnmeasured(record)) {
+      // A link that was there without a gap, as to a parent that has been restored, follows this edit like any other.
+      const wasThere = was?.parentId === parentId && was.record.stamps.placement === record.stamps.placement;
+      const former = wasThere ? this.parentIfChanged(index) : undefined;
+      task.measureLink(former ?? this.positions[this.plan.outline.parents[index]!]!);
     }
+    if (wish.byGap) task.followGap();
 
-    let position = stand();
-    const lapses = wish?.onlyIfParentChanges && !this.parentIfChanged(index);
-    if (wish?.start !== undefined && !lapses) {
-      const held = wish.held ?? false;
-      const stays = fixed && wish.start === was?.start;
-      const start = stays ? wish.start : this.reachable(task, record, wish, fixed);
-      if (fixed) {
-        if (start !== position.start) write({ actualStart: storableStart(start) }, false);
-        if (start !== position.start && !held) write(placementFor(start), false);
-      } else {
-        const placement = placementFor(held ? wish.start : start);
-        const moved = locate(calendar, { ...record, ...placement }, parent, waits, this.positions);
-        const changesMode = task.parentId !== null && was !== undefined && was.durationMode !== task.durationMode;
-        const isOwnStart = wish.passesWaits && locate(calendar, record, parent).start !== start;
-        if (moved.start !== position.start || changesMode || isOwnStart) write(placement, held);
-      }
-      position = stand();
+    const start = wish.onlyIfParentChanges && !this.parentIfChanged(index) ? undefined : wish.start;
+    if (start !== undefined) {
+      let stop: Task | undefined;
+      if (wish.held) task.holdAt(start);
+      else if (wish.passesWaits) task.setOwnStart(start);
+      else stop = task.moveTo(start);
+      if (stop) this.result.stoppedAt.push(stop);
     }
-
-    if (wish?.end === undefined || record.milestone) return position;
-    const end = existingWall(calendar.zone, wish.end);
-    if (end < position.start) {
+    if (wish.end !== undefined && !milestone && !task.endAt(wish.end, wish.measuredIn)) {
       this.result.endBeforeStart.push(id);
-      return position;
     }
-    const preferred = wish.measuredIn ?? record.durationUnit;
-    const { value, unit } = durationBetween(calendar, position.start, end, preferred, record.durationMode);
-    if (value === record.durationValue && unit === record.durationUnit) return position;
-    // Otherwise the end would move once the wait that pushes the task is over.
-    if (!fixed && locate(calendar, record, parent).start !== position.start) write(placementFor(position.start), false);
-    write({ durationValue: value, durationUnit: unit }, false);
-    return stand();
-  }
-
-  /** The wished start, snapped, and stopped at what the task waits for. */
-  private reachable(task: Task, record: TaskRecord, wish: Wish, fixed: boolean): Wall {
-    const { plan, positions } = this;
-    const start = snapStart(plan.calendar, wish.start!, record);
-    const waits = plan.outline.waits[plan.outline.indexOf.get(task.id)!]!;
-    if (fixed || wish.held || wish.passesWaits || waits.length === 0) return start;
-    const earliest = startAfterWaits(plan, task, waits, positions);
-    if (earliest <= start) return start;
-    const stop = waits.find((wait) => startAfterWaits(plan, task, [wait], positions) === earliest)!;
-    this.result.stoppedAt.push(plan.tasks[stop.source]!);
-    return earliest;
+    return task.position();
   }
 }

@@ -3,14 +3,14 @@ import { refuse, type Refusal } from '../model/problems';
 import type { Edge, Facts } from '../model/records';
 import { ownStart } from '../plan/dependencies';
 import { derivePlan } from '../plan/derive';
-import { placementAt, type Gap } from '../plan/gap';
+import { atCloseAfter, placementAt, type Gap } from '../plan/gap';
 import { findTask, type Plan, type Task } from '../plan/plan';
 import { isFixed, sameSpan } from '../plan/position';
 import { finishOf } from '../plan/slack';
 import { isWithinYears, storableStart, type Span } from '../time/schedule';
 import type { Wall } from '../time/wall';
 import { Draft, type Outcome } from './draft';
-import { TaskPlacer, type Placing, type Wish } from './place-tasks';
+import { asksForStart, TaskPlacer, type Placing, type Wish } from './place-tasks';
 import { factsAfter } from './preview';
 
 /** What an edit does to the schedule. */
@@ -64,16 +64,15 @@ export class PlanEdit extends Draft {
   /** Adds to what is asked of a task. A start of the user's replaces a hold. */
   wish(id: string, wish: Wish): void {
     const known = this.wishes.get(id);
-    const dropsHold = known?.held && !wish.held && (wish.start !== undefined || wish.byGap);
-    this.wishes.set(id, dropsHold ? { end: known.end, ...wish } : { ...known, ...wish });
+    this.wishes.set(id, known?.held && asksForStart(wish) ? { end: known.end, ...wish } : { ...known, ...wish });
   }
 
-  /** Keeps a task where it stands, unless the edit also moves it. */
-  hold({ id, start }: Task): void {
+  /** Keeps a task where it stands, unless the edit also moves it or, with `goesAlong`, one of its ancestors. */
+  hold({ id, start }: Task, { goesAlong = false } = {}): void {
     const known = this.wishes.get(id);
-    if (known?.held || (known?.start === undefined && !known?.byGap)) {
-      this.wish(id, { start, held: true, onlyIfParentChanges: false });
-    }
+    if (asksForStart(known)) return;
+    const isHeldFirmly = known?.held === true && !known.goesAlong;
+    this.wish(id, { start, held: true, onlyIfParentChanges: false, goesAlong: goesAlong && !isHeldFirmly });
   }
 
   /** For a task that loses a wait, which would else come forward. */
@@ -90,7 +89,7 @@ export class PlanEdit extends Draft {
   /** Puts a task at a gap from a parent. `start` only stands in until the shown one is known. */
   setGap(task: Pick<Task, 'id' | 'start' | 'milestone'>, parentId: string, gap: Gap, atClose?: boolean): void {
     const { follows, value: gapValue, unit: gapUnit, mode: gapMode } = gap;
-    const close = task.milestone && (gapValue === 0 || atClose === undefined ? follows === 'end' : atClose);
+    const close = task.milestone && atCloseAfter(follows, gapValue, atClose);
     const placement = {
       start: storableStart(task.start),
       parentId,
@@ -100,7 +99,7 @@ export class PlanEdit extends Draft {
       gapMode,
       atClose: close,
     };
-    if (this.facts.tasks.get(task.id)?.parentId !== parentId) this.clearIgnoredLinks();
+    if (findTask(this.plan!, task.id)?.parentId !== parentId) this.clearIgnoredLinks();
     this.update('tasks', task.id, placement);
     if (this.touches('tasks', task.id, 'start')) this.wish(task.id, { byGap: true });
   }
@@ -109,7 +108,7 @@ export class PlanEdit extends Draft {
   noteCompletion(task: Task, isComplete: boolean): void {
     if (isComplete === (task.status === 'complete')) return;
     this.update('tasks', task.id, { actualStart: isComplete ? storableStart(task.start) : null });
-    if (!isComplete && task.record.actualStart !== null) this.hold(task);
+    if (!isComplete && task.record.actualStart !== null) this.hold(task, { goesAlong: true });
   }
 
   /** A link that is being ignored would revive once its cycle is opened, so every edit of links clears those first. */
@@ -142,21 +141,27 @@ export class PlanEdit extends Draft {
     if (this.hasClearedLinks && edited.outline.hasIgnoredLinks) return refuse(options?.linkField ?? field, 'cycle');
     if (endBeforeStart.length) return endsTooEarly(endBeforeStart);
 
-    let followers = 0;
-    for (let index = 0; index < positions.length; index++) {
-      const position = positions[index]!;
-      const { id } = edited.tasks[index]!;
-      const was = edited.outline === plan.outline ? plan.tasks[index] : findTask(plan, id);
-      if (was && sameSpan(was, position)) continue;
-      // A task that a merge has taken outside the years may be moved towards them.
-      if (!isWithinYears(position) && (!was || isWithinYears(was))) return refuse(field, 'outsideYears');
-      const wish = this.wishes.get(id);
-      const isAsked = wish !== undefined && !wish.held && (wish.start !== undefined || wish.byGap);
-      if (was && was.start !== position.start && !isAsked && id !== options?.editedId) followers++;
+    const moved = movedTasks(plan, edited, positions);
+    // A task that a merge has taken outside the years may be moved towards them.
+    if (moved.some(({ was, now }) => !isWithinYears(now) && (!was || isWithinYears(was)))) {
+      return refuse(field, 'outsideYears');
     }
+    const isAsked = (id: string) => id === options?.editedId || asksForStart(this.wishes.get(id));
+    const followers = moved.filter(({ was, now }) => was && was.start !== now.start && !isAsked(was.id)).length;
     const spanOf = (id: string) => positions[edited.outline.indexOf.get(id) ?? -1];
     return this.doneWith({ ...counts, followers, finish: finishChange(plan.positions, positions), spanOf });
   }
+}
+
+/** The tasks that are new or have other dates. `positions` are by task of the edited plan. */
+function movedTasks(plan: Plan, edited: Plan, positions: readonly Span[]): { was: Task | undefined; now: Span }[] {
+  const moved = [];
+  for (let index = 0; index < positions.length; index++) {
+    const now = positions[index]!;
+    const was = edited.outline === plan.outline ? plan.tasks[index] : findTask(plan, edited.tasks[index]!.id);
+    if (!was || !sameSpan(was, now)) moved.push({ was, now });
+  }
+  return moved;
 }
 
 const endsTooEarly = (ids: readonly string[]): Refusal => ({

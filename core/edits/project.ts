@@ -6,12 +6,12 @@ import { NO_FACTS } from '../model/records';
 import { calendarProblems, fieldProblems } from '../model/rules';
 import { ownStart } from '../plan/dependencies';
 import { placementAt } from '../plan/gap';
-import type { Plan } from '../plan/plan';
+import type { Plan, Task } from '../plan/plan';
 import { sameSpan } from '../plan/position';
 import { foldText } from '../queries/search';
 import { createCalendar, type Calendar, type CalendarSettings } from '../time/calendar';
 import type { SpecialRange } from '../time/special-days';
-import { minuteOfDay } from '../time/wall';
+import { minuteOfDay, type Wall } from '../time/wall';
 import { Draft, type EditContext, type Outcome } from './draft';
 import { listProblems, writeList, type ListEdit } from './lists';
 import { PlanEdit, type Effect } from './plan-edit';
@@ -70,17 +70,17 @@ export function createProject(
 function followHours(edit: PlanEdit, plan: Plan, hours: Calendar): void {
   const former = plan.calendar;
   if (former.opens === hours.opens && former.closes === hours.closes) return;
+  const followed = ({ milestone }: Task, start: Wall): Wall | undefined => {
+    if (milestone && minuteOfDay(start - 1) + 1 === former.closes) return start + hours.closes - former.closes;
+    return minuteOfDay(start) === former.opens ? start + hours.opens - former.opens : undefined;
+  };
   for (const task of plan.tasks) {
     if (task.parentId !== null || task.durationMode !== 'working' || task.status === 'complete') continue;
+    const shown = ownStart(plan, task);
+    const stored = task.record.parentId === null ? task.record.start : shown;
     // A start on a day off stays on its day, so that the task comes back if that is worked again.
-    const own = task.record.parentId === null ? task.record.start : ownStart(plan, task);
-    const shift =
-      task.milestone && minuteOfDay(own - 1) + 1 === former.closes
-        ? hours.closes - former.closes
-        : minuteOfDay(own) === former.opens
-          ? hours.opens - former.opens
-          : 0;
-    if (shift !== 0) edit.update('tasks', task.id, placementAt(own + shift), true);
+    const start = followed(task, stored) ?? followed(task, shown) ?? stored;
+    if (start !== stored) edit.update('tasks', task.id, placementAt(start), true);
   }
 }
 

@@ -3,11 +3,15 @@ import { applyChanges } from '../merge/facts';
 import { stampChanges } from '../merge/stamps';
 import { chainToFinish, driverOf, followersOf, gapOf, waitsOf } from '../plan/dependencies';
 import { derivePlan } from '../plan/derive';
+import { placementAt } from '../plan/gap';
 import { isCritical, slackOf } from '../plan/slack';
 import { after, at, datesOf, days, edited, hours, planWith, specialDay, task, testContext } from '../testing/plans';
+import { dayOf } from '../time/wall';
 import { addTasks } from './add-tasks';
+import { batchEdit } from './batch';
 import { deleteAndCloseUp, deleteTasks } from './delete-tasks';
 import { linkTasks, RIGHT_AFTER } from './links';
+import { planAfter } from './preview';
 import { saveSettings } from './project';
 import { saveTask } from './save-task';
 import { addWait, newWait, waitItems } from './waits';
@@ -199,6 +203,23 @@ describe('special days', () => {
   });
 });
 
+describe('a moved parent takes along', () => {
+  test.each([
+    ['completes', 'notStarted', 'complete'],
+    ['reopens', 'complete', 'inProgress'],
+  ])('the children that the same batch %s', (_name, from, status) => {
+    const plan = planWith([A('03-01', 2), B('03-03', { status: from })]);
+    const outcome = batchEdit(plan, new Set(['A', 'B']), { firstDay: dayOf(on('03-08')), status });
+    expect(starts(after(plan, outcome))).toBe('A 03-08, B 03-10');
+  });
+
+  test('a child whose link has not been measured yet', () => {
+    const link = { table: 'tasks', recordId: 'B', fields: placementAt(on('03-04'), 'A') };
+    const plan = planAfter(planWith([A('03-01', 2), { name: 'B' }]), [link]);
+    expect(starts(edited(plan, 'A', { start: on('03-08') }))).toBe('A 03-08, B 03-11');
+  });
+});
+
 describe('deleting a parent', () => {
   const plan = chain('P', 'A', 'B', 'C');
 
@@ -226,6 +247,26 @@ describe('deleting a parent', () => {
     ]);
     const closed = after(waiting, deleteAndCloseUp(waiting, ['A'], testContext()));
     expect([starts(closed), waitsOf(closed, 'Y')[0].task.id]).toEqual(['X 03-01, Y 03-02', 'X']);
+  });
+
+  test('brings what waited for it forward to its place, and no further', () => {
+    const waiting = planWith([A('03-08', 2), { name: 'Y', start: morning('03-01'), waits: ['A'] }]);
+    expect(starts(after(waiting, deleteAndCloseUp(waiting, ['A'], testContext())))).toBe('Y 03-08');
+  });
+
+  test('and closing up pushes no child that began before it', () => {
+    const early = planWith([{ name: 'X', duration: days(3) }, { ...A('03-04', 1), waits: ['X'] }, B('03-02')]);
+    expect(starts(after(early, deleteAndCloseUp(early, ['A'], testContext())))).toBe('X 03-01, B 03-02');
+  });
+
+  test('and closing up is refused where a task would get its 101st wait', () => {
+    const sources = Array.from({ length: 101 }, (_, n) => `S${n}`);
+    const dense = planWith([
+      ...sources.map((name) => ({ name })),
+      { name: 'A', waits: sources.slice(0, 50) },
+      { name: 'B', parentId: 'A', waits: sources.slice(50) },
+    ]);
+    expect(deleteAndCloseUp(dense, ['A'], testContext()).problems).toMatchObject([{ code: 'tooManyWaits' }]);
   });
 
   test.each(['unlink', 'close up'])('with "%s" loses to a link that another device made before', (answer) => {
@@ -319,6 +360,12 @@ describe('two devices', () => {
     });
     const only = (day) => saveSettings(plan, { workDays: [day] });
     expect(merged(plan, only(1), only(2)).project.workDays).toEqual([2]);
+  });
+
+  test('close a cycle, whose ignored link cannot be set again by its gap', () => {
+    const loose = planWith([{ name: 'X' }, { name: 'Y' }]);
+    const cycle = merged(loose, linkTasks(loose, 'X', ['Y']), linkTasks(loose, 'Y', ['X']));
+    expect(linkTasks(cycle, 'X', ['Y'], RIGHT_AFTER).problems).toEqual([{ field: 'parentId', code: 'cycle' }]);
   });
 
   test('close a cycle through a wait, whose older link is ignored and does not revive', () => {

@@ -27,6 +27,10 @@ export const placementAt = (start: Wall, parentId: string | null = null, follows
 /** A child that starts at or after its parent's end follows the end, and any other follows the start. */
 export const edgeFor = (start: Wall, parent: Position): Edge => (start >= parent.end ? 'end' : 'start');
 
+/** Whether a milestone stands at the close once its gap is set. `former` is what it did, if it keeps parent and edge. */
+export const atCloseAfter = (follows: Edge | null, gapValue: number, former?: boolean): boolean =>
+  gapValue === 0 || former === undefined ? follows === 'end' : former;
+
 /** The placement that puts a child at a start. It keeps the edge that the child follows, if it has one. */
 export function measureGap(calendar: Calendar, task: Placement & Length, parent: Position, wanted: Wall): Placement {
   const start = snapStart(calendar, wanted, task);
