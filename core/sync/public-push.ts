@@ -5,9 +5,10 @@ import { FactsWriter } from '../merge/facts';
 import type { Stored, Table } from '../model/records';
 import { derivePlan } from '../plan/derive';
 import { placementAt } from '../plan/gap';
-import { findTask, type Plan } from '../plan/plan';
+import { findTask, type Plan, type Task } from '../plan/plan';
 import type { Calendar } from '../time/calendar';
-import { storableStart } from '../time/schedule';
+import { snapStart, storableStart } from '../time/schedule';
+import type { Wall } from '../time/wall';
 import { invalid, PushMerger, type Merged, type Push } from './merge-push';
 import { PublicProgress } from './public-progress';
 import { PublicTasks } from './public-tasks';
@@ -34,13 +35,35 @@ function writeEffects(edit: PlanEdit, writer: FactsWriter, merged: Plan): void {
     const was = before && findTask(before, task.id);
     if (!was) continue;
     edit.noteCompletion(was, task.status === 'complete');
-    if (was.durationMode !== task.durationMode) edit.hold(was);
-    const { parentId, follows } = task.record;
-    const parentArrives = parentId !== null && parentId === was.record.parentId && !before.facts.tasks.has(parentId);
-    if (parentArrives && task.parentId !== null && task.record.stamps.placement === was.record.stamps.placement) {
-      edit.update('tasks', task.id, placementAt(was.start, parentId, follows));
+    if (was.durationMode !== task.durationMode) edit.hold(was, { goesAlong: true });
+    if (linkTakesEffect(before, was, task)) {
+      edit.update('tasks', task.id, placementAt(was.start, task.parentId, task.record.follows));
     }
   }
+}
+
+/** Whether a link that was stored already begins to count, as its parent arrives or its cycle is opened. */
+function linkTakesEffect(before: Plan, was: Task, { parentId, record }: Task): boolean {
+  if (parentId === null || record.stamps.placement !== was.record.stamps.placement) return false;
+  return !before.facts.tasks.has(parentId) || before.outline.ignoredParents.has(was.id);
+}
+
+/**
+ * Places the tasks, and gives those whose end lies before their start. A task that comes complete is history: it stands
+ * at the start that was sent, whatever it waits for, or else where its gap puts it.
+ */
+function placeAll(edit: PlanEdit, merged: Plan, tasks: PublicTasks): string[] {
+  const done = merged.tasks.filter(({ id, status }) => status === 'complete' && !edit.plan?.facts.tasks.has(id));
+  const standAt = ({ id }: Task, start: Wall) => edit.update('tasks', id, { actualStart: storableStart(start) });
+  const placedByGap = [];
+  for (const task of done) {
+    const start = tasks.startSentFor(task.id);
+    if (start === undefined) placedByGap.push(task);
+    else standAt(task, snapStart(merged.calendar, start, task));
+  }
+  const { edited, positions, endBeforeStart } = edit.place();
+  for (const task of placedByGap) standAt(task, positions[edited.outline.indexOf.get(task.id)!]!.start);
+  return endBeforeStart;
 }
 
 /** `refused` are the items whose end lies before the start that the push comes to give their task. */
@@ -48,7 +71,7 @@ function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<Rece
   const merger = new PushMerger(push);
   const writer = new FactsWriter(push.facts);
   const progress = new PublicProgress(before, writer);
-  const tasks = new PublicTasks(before, writer, progress);
+  const tasks = new PublicTasks(before, progress);
 
   function read(change: ReceivedChange, current: Stored | undefined, calendar: Calendar | undefined) {
     const { table, payload, updatedAt } = change;
@@ -73,16 +96,12 @@ function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<Rece
   let plan = derivePlan(writer.finish(), before);
   if (progress.write(plan)) plan = derivePlan(writer.finish(), plan);
   const edit = new PlanEdit(before, plan.facts);
-  tasks.wishes.forEach((wish, id) => edit.wish(id, wish));
+  for (const [id, wish] of tasks.wishes()) edit.wish(id, wish);
   writeEffects(edit, writer, plan);
-  const { edited, positions, endBeforeStart } = edit.place();
-  edited.tasks.forEach(({ id, status, record }, index) => {
-    const isNewAndDone = status === 'complete' && record.actualStart === null && !push.facts.tasks.has(id);
-    if (isNewAndDone) edit.update('tasks', id, { actualStart: storableStart(positions[index]!.start) });
-  });
+  const endBeforeStart = placeAll(edit, plan, tasks);
   const lastId = push.items.filter(isSound).at(-1)!.id;
   for (const change of edit.changes) writer.amend(change, lastId);
-  return { merged: merger.result(results, writer), tooEarly: endBeforeStart.map((id) => tasks.endSentBy.get(id)!) };
+  return { merged: merger.result(results, writer), tooEarly: endBeforeStart.map((id) => tasks.endSentBy(id)) };
 }
 
 /** Refusing one end can move the tasks behind it. After this many rounds, every end that is still in doubt is refused. */

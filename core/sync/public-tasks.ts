@@ -1,29 +1,18 @@
-import type { Wish } from '../edits/place-tasks';
+import { asksForStart, type Wish } from '../edits/place-tasks';
 import { completeFields, type FieldsReading } from '../formats/read-fields';
 import { readPublicTask } from '../formats/read-task';
-import type { FactsWriter } from '../merge/facts';
 import { isLater, stampOf } from '../merge/stamps';
 import { groupMembers, type Values } from '../model/groups';
 import { refuse } from '../model/problems';
 import type { TaskFields } from '../model/records';
-import { gapOf } from '../plan/dependencies';
-import { placementAt, type Gap } from '../plan/gap';
+import { gapOf, ownStart } from '../plan/dependencies';
 import { findTask, type Plan, type TaskRecord } from '../plan/plan';
-import type { Placement } from '../plan/position';
 import type { Calendar } from '../time/calendar';
-import { isWithinYears, spanOf, type Timing } from '../time/schedule';
+import { isWithinYears, spanOf } from '../time/schedule';
 import { FIRST_WALL, LAST_WALL, type Wall } from '../time/wall';
+import { readPlacement, type Seen, type Sent, type SentPlacement } from './public-placement';
 import type { PublicProgress } from './public-progress';
 import type { ReceivedChange } from './wire';
-
-type Sent = Partial<TaskFields>;
-
-/** How a task looked to the program that sends it back. */
-interface Seen {
-  start: Wall;
-  parentId: string | null;
-  gap: Gap | null;
-}
 
 const PLACEMENT = groupMembers('tasks', 'start');
 
@@ -33,115 +22,92 @@ const WHOLE_TASK =
     ' ',
   );
 
-/** The gap that a payload sets. In a record that is sent back, only a changed one counts. */
-function sentGap(sent: Sent, seen: Seen | undefined, isNewLink: boolean): Partial<Gap> | undefined {
-  const { gapValue: value, gapUnit: unit, gapMode: mode } = sent;
-  const kept = isNewLink && sent.start === undefined ? undefined : seen?.gap;
-  const differs = (a: unknown, b: unknown) => a !== undefined && a !== b;
-  const isChanged = differs(value, kept?.value) || differs(unit, kept?.unit) || differs(mode, kept?.mode);
-  const gap = { value: value ?? kept?.value, unit: unit ?? kept?.unit, mode: mode ?? kept?.mode };
-  return gap.value !== undefined && (isChanged || (sent.start === undefined && value !== undefined)) ? gap : undefined;
-}
+const withUnnamedReferences = (payload: Values): Values =>
+  WHOLE_TASK.every((name) => payload[name] !== undefined) ? { phaseId: null, parentId: null, ...payload } : payload;
+
+const withoutPlacement = (sent: Sent): Sent =>
+  Object.fromEntries(Object.entries(sent).filter(([name]) => !PLACEMENT.includes(name)));
+
+const wins = ({ id, updatedAt }: ReceivedChange, current: TaskRecord | undefined, group: string) =>
+  !current || isLater([updatedAt, id], stampOf(current, group));
 
 /** Reads the tasks of a public push. Their starts and ends become wishes, to be judged once all of it is merged. */
 export class PublicTasks {
-  readonly wishes = new Map<string, Wish>();
-  readonly endSentBy = new Map<string, ReceivedChange>();
-  /** Tasks that an earlier change of this push has placed. */
-  private readonly placed = new Map<string, Seen>();
+  /** By task that the push has placed: what it asks for, and how the task looks to the changes that follow. */
+  private readonly placed = new Map<string, { wish: Wish; seen: Seen }>();
+  private readonly ends = new Map<string, { end: Wall; change: ReceivedChange }>();
 
   constructor(
     private readonly before: Plan | undefined,
-    private readonly writer: FactsWriter,
     private readonly progress: PublicProgress,
   ) {}
 
+  /** By task. One may come twice, with its start and then with its end. */
+  *wishes(): Generator<[string, Wish]> {
+    for (const [id, { wish }] of this.placed) yield [id, wish];
+    for (const [id, { end }] of this.ends) yield [id, { end }];
+  }
+
+  /** The start that the push gives a task outright, rather than by a gap. */
+  startSentFor(id: string): Wall | undefined {
+    return this.placed.get(id)?.wish.start;
+  }
+
+  endSentBy(id: string): ReceivedChange {
+    return this.ends.get(id)!.change;
+  }
+
   read(change: ReceivedChange, current: TaskRecord | undefined, calendar: Calendar): FieldsReading<'tasks'> {
-    const { id, recordId, updatedAt } = change;
-    const isWhole = WHOLE_TASK.every((name) => change.payload[name] !== undefined);
-    const payload: Values = { ...(isWhole && { phaseId: null, parentId: null }), ...change.payload };
-    const reading = readPublicTask(payload, calendar, current);
+    const reading = readPublicTask(withUnnamedReferences(change.payload), calendar, current);
     if (!reading.ok) return reading;
     const { fields: sent, end } = reading;
     if (end !== undefined && !(end >= FIRST_WALL && end <= LAST_WALL)) return refuse('end', 'outsideYears');
 
     const seen = current && this.seenOf(current);
-    const places = PLACEMENT.some((name) => name in sent);
-    const { placement, wish } = places ? this.placementOf(sent, current, seen) : { placement: {}, wish: {} };
-    const { status, percent, ...rest } = Object.fromEntries(
-      Object.entries(sent).filter(([name]) => !PLACEMENT.includes(name)),
-    ) as Sent;
+    const start = sent.start ?? seen?.start;
+    const places = start !== undefined && PLACEMENT.some((name) => name in sent);
+    const placing = places ? readPlacement(sent, start, current, seen) : undefined;
+    // The progress of a task that exists is written last, by `PublicProgress`.
+    const { status, percent, ...rest } = withoutPlacement(sent);
+    const given: Sent = { ...rest, ...placing?.placement, ...(!current && { status, percent }) };
     // The duration that an end gives is filled in later, under this change's stamp.
-    const length = end !== undefined && current && { durationValue: rest.durationValue ?? current.durationValue };
-    const given = { ...rest, ...placement, ...length, ...(!current && { status, percent }) };
-    const whole = completeFields('tasks', given, current, updatedAt);
+    if (end !== undefined && current) given.durationValue ??= current.durationValue;
+    const whole = completeFields('tasks', given, current, change.updatedAt);
     if (!whole.ok) return whole;
-    const timing = { ...current, ...whole.fields, start: sent.start ?? seen?.start } as Timing;
-    const setsEnd = end === undefined && (sent.start ?? sent.durationValue) !== undefined;
-    if (setsEnd && !isWithinYears(spanOf(calendar, timing))) return refuse('end', 'outsideYears');
 
-    const wins = (group: string) => !current || isLater([updatedAt, id], stampOf(current, group));
-    const { end: earlierEnd, ...earlier } = this.wishes.get(recordId) ?? {};
-    const keepsEnd = !('durationValue' in whole.fields && wins('duration'));
-    const movesNow = places && wins('placement');
-    const isIdle = wish.onlyIfParentChanges || (wish.start === undefined && !wish.byGap);
-    const replaces = movesNow && !(isIdle && this.placed.has(recordId));
-    if (movesNow) this.placed.set(recordId, this.seenAfter({ ...current, ...whole.fields } as TaskFields, sent, seen));
-    if (!keepsEnd && end !== undefined) this.endSentBy.set(recordId, change);
-    if (movesNow || !keepsEnd)
-      this.wishes.set(recordId, { ...(replaces ? wish : earlier), end: keepsEnd ? earlierEnd : end });
+    const task = { ...current, ...whole.fields, start } as TaskFields;
+    const movesEnd = end === undefined && (sent.start ?? sent.durationValue) !== undefined;
+    if (movesEnd && !isWithinYears(spanOf(calendar, task))) return refuse('end', 'outsideYears');
+
+    if (placing && wins(change, current, 'placement')) this.notePlacement(change.recordId, placing, task);
+    if ('durationValue' in whole.fields && wins(change, current, 'duration')) {
+      if (end === undefined) this.ends.delete(change.recordId);
+      else this.ends.set(change.recordId, { end, change });
+    }
     this.progress.noteTask(change, { status, percent }, !current);
     return whole;
   }
 
-  private seenOf(record: TaskRecord): Seen {
-    const shown = this.before && findTask(this.before, record.id);
-    return (
-      this.placed.get(record.id) ??
-      (shown
-        ? { start: shown.start, parentId: shown.parentId, gap: gapOf(this.before!, shown) }
-        : { start: record.lastStart ?? record.start, parentId: record.parentId, gap: null })
-    );
-  }
-
-  private seenAfter(task: TaskFields, sent: Sent, seen: Seen | undefined): Seen {
-    const { parentId, follows, gapValue: value, gapUnit: unit, gapMode: mode } = task;
+  private notePlacement(id: string, { wish }: SentPlacement, task: TaskFields): void {
+    const { start, parentId, follows, gapValue: value, gapUnit: unit, gapMode: mode } = task;
     const gap = value === null ? null : { follows: follows ?? 'start', value, unit, mode };
-    return { start: sent.start ?? seen!.start, parentId, gap };
+    const earlier = this.placed.get(id)?.wish;
+    // A change that moves nothing leaves an earlier move of this push in force.
+    this.placed.set(id, { wish: earlier && !asksForStart(wish) ? earlier : wish, seen: { start, parentId, gap } });
   }
 
-  private placementOf(
-    sent: Sent,
-    current: TaskRecord | undefined,
-    seen: Seen | undefined,
-  ): { placement: Partial<Placement>; wish: Wish } {
-    const start = sent.start ?? seen?.start;
-    if (start === undefined) return { placement: {}, wish: {} };
-    const isNewLink = !seen || (sent.parentId !== undefined && sent.parentId !== seen.parentId);
-    const parentId = isNewLink ? (sent.parentId ?? null) : current!.parentId;
-    const isOldEdge =
-      sent.follows === undefined || (sent.follows === seen?.gap?.follows && (!isNewLink || sent.start !== undefined));
-    const follows = parentId === null ? null : !isOldEdge ? sent.follows! : isNewLink ? null : current!.follows;
-    const gap = parentId === null ? undefined : sentGap(sent, seen, isNewLink);
-    if (gap) {
-      const edge = sent.follows ?? follows;
-      const {
-        value: gapValue,
-        unit: gapUnit = 'day',
-        mode: gapMode = sent.durationMode ?? current?.durationMode ?? 'working',
-      } = gap;
-      const atClose =
-        sent.start !== undefined && !current && sent.atClose !== undefined ? sent.atClose : edge === 'end';
-      return {
-        placement: { ...placementAt(start, parentId, edge), gapValue, gapUnit, gapMode, atClose },
-        wish: { byGap: true },
-      };
-    }
-    const moves = sent.start !== undefined && sent.start !== seen?.start;
-    const wish: Wish = moves ? { start, passesWaits: true } : {};
-    if (moves || isNewLink || !isOldEdge) return { placement: placementAt(start, parentId, follows), wish };
-    // The values stay, under this change's stamp, so that a whole record beats an earlier move.
-    const hold: Wish = sent.start === undefined ? {} : { start, held: true, onlyIfParentChanges: true };
-    return { placement: { start: current!.start }, wish: hold };
+  private seenOf(record: TaskRecord): Seen {
+    const { before } = this;
+    const placed = this.placed.get(record.id);
+    if (placed) return placed.seen;
+    const shown = before && findTask(before, record.id);
+    if (!shown) return { start: record.lastStart ?? record.start, parentId: record.parentId, gap: null };
+    return {
+      start: shown.start,
+      parentId: shown.parentId,
+      gap: gapOf(before, shown),
+      isPushed: ownStart(before, shown) !== shown.start,
+      hasIgnoredLink: before.outline.ignoredParents.has(shown.id),
+    };
   }
 }

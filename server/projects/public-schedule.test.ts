@@ -80,6 +80,16 @@ onEachDatabase((kind) => {
         [{ b: { durationMode: 'elapsed', durationValue: 8, durationUnit: 'hour' } }],
         '03-01 03-03 03-04',
       ],
+      [
+        'moved takes a child that is completed meanwhile',
+        [{ a: { start: '2027-03-08' } }, { b: { percent: 100 } }],
+        '03-08 03-10 03-11',
+      ],
+      [
+        'moved takes a child whose mode is changed',
+        [{ a: { start: '2027-03-08' } }, { c: { durationMode: 'elapsed' } }],
+        '03-08 03-10 03-11',
+      ],
     ])('%s', async (_name, edits, expected) => {
       const { push, starts } = await chain();
       const changes = edits.map((one) => edit(...Object.entries(one)[0]));
@@ -94,6 +104,25 @@ onEachDatabase((kind) => {
       expect(await starts()).toBe('03-01 03-04');
       await push(edit('a', { durationValue: 2 }));
       expect(await starts()).toBe('03-01 03-05');
+    });
+
+    test('whose link a cycle has lost stays away when the records are sent back', async () => {
+      const { push, tasks } = await chain();
+      await push(edit('c', { start: '2027-03-05' }), edit('a', { parentId: 'c' }));
+      const read = Object.values(await tasks());
+      await push(read.toReversed().map((task) => whole(task)));
+      const parents = (list) => list.map(({ parentId }) => parentId);
+      expect([parents(read), parents(Object.values(await tasks()))]).toEqual([
+        ['c', null, 'b'],
+        ['c', null, 'b'],
+      ]);
+    });
+
+    test('whose link counts again, once its cycle is opened, moves nothing', async () => {
+      const { push, starts } = await chain();
+      await push(edit('c', { start: '2027-03-05' }), edit('a', { parentId: 'c' }));
+      await push(edit('a', { parentId: null, start: '2027-04-05' }));
+      expect(await starts()).toBe('04-05 03-03 03-05');
     });
 
     test('gives the start from which an end is measured', async () => {
@@ -158,6 +187,23 @@ onEachDatabase((kind) => {
     await push(edit('a', { start: '2027-03-08' }));
     await push(edit('b', { status: 'inProgress' }));
     expect(await starts()).toBe('03-08 03-10 03-11');
+  });
+
+  test('a task that comes complete stands at its start, whatever it waits for', async () => {
+    const { starts } = await chain(newTask('d', { start: '2027-03-02', status: 'complete' }), wait('c', 'd'));
+    expect(await starts()).toBe('03-01 03-03 03-04 03-02');
+  });
+
+  test('a task that is sent back as a milestone keeps its start', async () => {
+    const { push, tasks, starts } = await project(newTask('a', { start: '2027-03-01T17:00' }));
+    await push(whole((await tasks()).a, { milestone: true }));
+    expect(await starts()).toBe('03-02');
+  });
+
+  test('a milestone at an opening stays at one when its gap changes, and is at the close without a gap', async () => {
+    const { push, tasks } = await chain(newTask('m', { start: '2027-03-04', parentId: 'a', milestone: true }));
+    const startWith = async (gapValue) => (await push(edit('m', { gapValue }))) && dayOf((await tasks()).m.start);
+    expect([await startWith(2), await startWith(0)]).toEqual(['03-05', '03-02T17:00']);
   });
 
   test('status and percent from two senders both count, and the changed one leads in a whole record', async () => {
