@@ -55,7 +55,11 @@ test('pickers link, and create phases and resources @both', async ({ page, gantr
   await gantry.tap('Done');
   await gantry.field('Add to-do').fill('Typed, not added');
   await gantry.save();
-  await expect(gantry.row('Roof')).toContainText(/Shell(Anabel|Ana|Ben){3}0\/1Garden/);
+  await gantry.edit('Roof');
+  for (const name of ['Parent task: Garden', 'Phase: Shell', 'Resources: Ana, Anabel, Ben']) {
+    await expect(gantry.button(name)).toBeVisible();
+  }
+  await expect(gantry.field('To-do')).toHaveValue('Typed, not added');
 });
 
 test('a parent is duplicated, or deleted with or without them', async ({ page, gantry }) => {

@@ -69,7 +69,8 @@ interface PickerRowProps extends RowProps {
   onPress(event: GestureResponderEvent): void;
 }
 
-const MIN_VALUE_WIDTH = 80;
+/** With less room than this beside its label, a value goes below it. */
+const MIN_VALUE_WIDTH = 100;
 
 /** A row that opens a picker. */
 export function PickerRow({
@@ -81,19 +82,21 @@ export function PickerRow({
   children,
   ...heading
 }: PickerRowProps) {
-  const minWidth = MIN_VALUE_WIDTH * Math.min(useFontScale(), 1.5);
+  const flexBasis = MIN_VALUE_WIDTH * useFontScale();
   return (
     <View>
       <Touchable aria-label={`${heading.label}: ${value}`} onPress={onPress} style={styles.picker}>
         <Heading {...heading} />
-        <View style={[styles.value, { minWidth }]}>
-          {children ?? (
-            <Text variant="medium" numberOfLines={2} style={styles.valueText}>
-              {value}
-            </Text>
-          )}
+        <View style={[styles.choice, { flexBasis }]}>
+          <View style={styles.value}>
+            {children ?? (
+              <Text variant="medium" numberOfLines={2} style={styles.valueText}>
+                {value}
+              </Text>
+            )}
+          </View>
+          <Icon name={trailing} size={20} />
         </View>
-        <Icon name={trailing} size={20} />
       </Touchable>
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -138,9 +141,12 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     borderRadius: 15,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    alignContent: 'center',
+    columnGap: 6,
   },
+  choice: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: {
     flex: 1,
     paddingVertical: 4,
