@@ -55,6 +55,7 @@ export function runOnHermes(source, folder, zones) {
     // Metro takes the builds for React Native, which a browser's would replace.
     platform: 'neutral',
     mainFields: ['react-native', 'browser', 'module', 'main'],
+    format: 'iife',
     write: false,
     target: 'es2016',
     // Left as literals, the libraries' unused patterns are dropped rather than built at start-up.
