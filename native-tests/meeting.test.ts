@@ -1,5 +1,6 @@
 import {
   countRenders,
+  countViews,
   days,
   enter,
   eventually,
@@ -130,6 +131,17 @@ test('phases are headings that fold and select, and hidden completed tasks are o
   await longPress('Shell');
   await press('Select all: Finishes');
   expect(textOf()).toContain('3 selected');
+});
+
+test('in a long chain, a tap in selection mode redraws one row, and Apply redraws neither the list nor quick add', async () => {
+  await openPlan(Array.from({ length: 300 }, (_, n) => ({ name: `T${n}`, ...(n > 0 && after(`T${n - 1}`)) })));
+  expect(countViews(find('task-row-T1'))).toBeLessThanOrEqual(21);
+  await longPress(row('T0'));
+  expect(await countRenders(() => press(row('T1')))).toMatchObject({ TaskRow: 1 });
+  await press('Edit');
+  await press('50%');
+  const { TaskRows, QuickAdd, Handle, RowSummary } = await countRenders(() => press('Apply'));
+  expect([TaskRows, QuickAdd, Handle, RowSummary]).toEqual([undefined, undefined, undefined, 2]);
 });
 
 test('the agreed plan reaches the server, marks rows, and can be replaced, cleared and undone', async () => {

@@ -84,9 +84,13 @@ export const RowControls = memo(function RowControls({ task, actions, draggable,
   const own = { id: task.id, name: task.name, actions };
   return (
     <Box baseStyle={[styles.controls, !draggable && selected === undefined && styles.indented]}>
-      {selected === undefined ? (
-        draggable && <Handle {...own} />
-      ) : (
+      {/* Hidden rather than unmounted, so that ending a selection mounts nothing. */}
+      {draggable && (
+        <Box baseStyle={selected === undefined ? styles.handle : styles.hidden}>
+          <Handle {...own} />
+        </Box>
+      )}
+      {selected !== undefined && (
         <Box baseStyle={styles.target}>
           <SelectionMark selected={selected} />
         </Box>
@@ -108,6 +112,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  handle: { flexDirection: 'row', alignSelf: 'stretch' },
+  hidden: { display: 'none' },
   indented: { paddingLeft: markLeft(false) },
   target: {
     width: TOUCH_TARGET,

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { taskMessages } from '@/i18n/messages/tasks';
 import { viewMessages } from '@/i18n/messages/views';
@@ -43,8 +44,19 @@ function Content({ addedId, onAdded }: { addedId?: string; onAdded(id: string): 
   return rows.length ? <TaskRows rows={rows} addedId={addedId} onAdded={onAdded} /> : <NoMatches />;
 }
 
-function Foot({ onAdded }: { onAdded(id: string): void }) {
-  return useIsSelecting() ? <SelectionActions /> : <QuickAdd onAdded={onAdded} />;
+const HIDDEN = { display: 'none' } as const;
+
+/** The selection's commands take the place of quick add, which stays mounted so that it comes back at no cost. */
+function Foot({ children }: { children: ReactNode }) {
+  const selecting = useIsSelecting();
+  return (
+    <>
+      {selecting && <SelectionActions />}
+      <View aria-hidden={selecting} style={selecting && HIDDEN}>
+        {children}
+      </View>
+    </>
+  );
 }
 
 export function TaskList() {
@@ -57,7 +69,9 @@ export function TaskList() {
       <Fill>
         <Content addedId={addedId} onAdded={setAddedId} />
       </Fill>
-      <Foot onAdded={setAddedId} />
+      <Foot>
+        <QuickAdd onAdded={setAddedId} />
+      </Foot>
     </Fill>
   );
 }
