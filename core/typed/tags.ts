@@ -1,4 +1,5 @@
-import type { Plan } from '../plan/plan';
+import { LIMITS } from '../model/limits';
+import type { Phase, Plan } from '../plan/plan';
 import { foldText, matchingNames } from '../queries/search';
 
 /** `@` names a resource and `#` a phase. One that the project does not have yet has no id. */
@@ -16,14 +17,27 @@ const MARKED = /(?:^|\s)([@#])([^\s@#,;][^@#,;]*?)(?=\s[@#]|[,;]|$)/g;
 const NEW_NAME = /^[^\d\s.:!?()/"]+$/;
 const BEING_TYPED = /(?:^|\s)([@#])([^@#,;\n]*)$/;
 
-const listFor = ({ phases, resources }: Taggable, mark: string): readonly { id: string; name: string }[] =>
+const MOST_WORDS = Math.max(LIMITS.phaseName, LIMITS.resourceName) / 2;
+
+type Named = Pick<Phase, 'id' | 'name'>;
+
+const listFor = ({ phases, resources }: Taggable, mark: string): readonly Named[] =>
   mark === '@' ? resources : phases;
 const spaced = (text: string) => text.replace(/_/g, ' ').trim();
 
+const lookups = new WeakMap<readonly Named[], Map<string, Named>>();
+
+/** Cached, since a pasted list is read again at each keystroke. */
+function byFoldedName(list: readonly Named[]): Map<string, Named> {
+  let lookup = lookups.get(list);
+  if (!lookup) lookups.set(list, (lookup = new Map(list.map((item) => [foldText(spaced(item.name)), item]))));
+  return lookup;
+}
+
 /** The tag that the words begin with, and how many of them it takes: the longest name that is known, or a new one. */
 function leadingTag(mark: Tag['mark'], words: readonly string[], known: Taggable): [Tag, number] | undefined {
-  const byName = new Map(listFor(known, mark).map((item) => [foldText(spaced(item.name)), item]));
-  for (let count = words.length; count > 0; count--) {
+  const byName = byFoldedName(listFor(known, mark));
+  for (let count = Math.min(words.length, MOST_WORDS); count > 0; count--) {
     const item = byName.get(foldText(spaced(words.slice(0, count).join(' '))));
     if (item && !/^\d+$/.test(item.name)) return [{ mark, name: item.name, id: item.id }, count];
   }
@@ -41,7 +55,7 @@ export function readTags(line: string, known: Taggable): { text: string; tags: T
     tags.push(found[0]);
     return ['', ...words.slice(found[1])].join(' ');
   });
-  return { text: tags.length ? text.replace(/,(\s*,)+/g, ',').replace(/^[\s,]+|[\s,]+$/g, '') : line, tags };
+  return { text: tags.length ? text.replace(/,(\s*,)+/g, ',').replace(/^[\s,]+|(?<![\s,])[\s,]+$/g, '') : line, tags };
 }
 
 /** The known names that would complete a tag at the end of the text, each with the text that it would give. */
