@@ -4,6 +4,7 @@ import { agreePlan } from '@/core/edits/agreed-plan';
 import { planAfter } from '@/core/edits/preview';
 import { axisOf } from '@/core/reports/axis';
 import { DEFAULT_REPORT, reportedTasks, TEMPLATES } from '@/core/reports/config';
+import { estimatePages, MOST_PAGES } from '@/core/reports/length';
 import { paperFor } from '@/core/reports/paper';
 import { buildReport } from '@/core/reports/report';
 import { after, at, days, edited, planWith, testContext } from '@/core/testing/plans';
@@ -84,6 +85,14 @@ test('the chart shows special days, today, and each agreed bar under its task', 
   expect(html).toMatch(/class="bar" style="margin-left:40%.*class="agreed" style="margin-left:10%;width:10%"/);
   expect(report(plan, { ...range, rangeStart: day('2027-03-04') }).html).not.toMatch(/class="(agreed" style|now)/);
   expect(report(plan, {}).html).toContain('2 Mar 2027 – 5 Mar 2027');
+});
+
+test('2,000 tasks are within the limit with 10 items each, but not with 100', () => {
+  const pagesWith = (count) => {
+    const [task] = planWith([{ name: 'A', todos: Array(count).fill('Item') }]).tasks;
+    return estimatePages(Array(2000).fill(task), { includeNotes: true, includeTodos: true });
+  };
+  expect([pagesWith(10) <= MOST_PAGES, pagesWith(100) <= MOST_PAGES]).toEqual([true, false]);
 });
 
 test('the date header covers any range without gaps, in cells that can be read', () => {

@@ -31,8 +31,13 @@ export function useReportScope(config: ReportConfig) {
 function useAfterDraw<Made>(wanted: boolean, make: () => Made): Made | undefined {
   const [made, setMade] = useState<Made>();
   useEffect(() => {
-    const timer = wanted ? setTimeout(() => setMade(make())) : undefined;
-    return () => clearTimeout(timer);
+    if (!wanted) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setMade(make()))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [wanted, make]);
   return made;
 }
