@@ -67,14 +67,14 @@ export function createProject(
  * Takes each open working task whose own start is at the opening to the new one, and each such milestone at the
  * close to the new close. Otherwise every task of one day would spill into the next.
  */
-function followHours(edit: PlanEdit, plan: Plan, hours: Calendar): void {
+export function followHours(edit: PlanEdit, plan: Plan, hours: Calendar, tasks = plan.tasks): void {
   const former = plan.calendar;
   if (former.opens === hours.opens && former.closes === hours.closes) return;
   const followed = ({ milestone }: Task, start: Wall): Wall | undefined => {
     if (milestone && minuteOfDay(start - 1) + 1 === former.closes) return start + hours.closes - former.closes;
     return minuteOfDay(start) === former.opens ? start + hours.opens - former.opens : undefined;
   };
-  for (const task of plan.tasks) {
+  for (const task of tasks) {
     if (task.parentId !== null || task.durationMode !== 'working' || task.status === 'complete') continue;
     const shown = ownStart(plan, task);
     const stored = task.record.parentId === null ? task.record.start : shown;

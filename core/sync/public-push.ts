@@ -1,5 +1,6 @@
 import { holdWaiters, writeTombstone } from '../edits/delete-tasks';
 import { PlanEdit } from '../edits/plan-edit';
+import { followHours } from '../edits/project';
 import { completeFields, readFields } from '../formats/read-fields';
 import { FactsWriter } from '../merge/facts';
 import type { Stored, Table } from '../model/records';
@@ -27,6 +28,10 @@ function writeEffects(edit: PlanEdit, writer: FactsWriter, merged: Plan): void {
     deleted.add(record.id);
   }
   if (before) holdWaiters(edit, deleted);
+  if (before && before.calendar !== merged.calendar) {
+    const isUnplaced = ({ id, record }: Task) => writer.get('tasks', id)!.stamps.placement === record.stamps.placement;
+    followHours(edit, before, merged.calendar, before.tasks.filter(isUnplaced));
+  }
   for (const { id, deleted: isGone } of writer.recordsWritten('links')) {
     const waiter = isGone && before && findTask(before, before.facts.links.live.get(id)?.toId ?? null);
     if (waiter) edit.holdIfPushed(waiter);

@@ -179,6 +179,12 @@ onEachDatabase((kind) => {
     expect(await starts()).toBe('03-01 03-03 03-04');
   });
 
+  test('new hours take tasks to the new opening, but for those whose start is sent too', async () => {
+    const { push, starts } = await chain(newTask('x'));
+    await push(change('project', { workStart: '08:00', workEnd: '16:00' }), edit('x', { start: '2027-03-01T09:00' }));
+    expect(await starts()).toBe('03-01T08:00 03-03T08:00 03-04T08:00 03-01');
+  });
+
   test('a completed task stays behind a longer parent, and goes along with a moved one', async () => {
     const { push, starts } = await chain();
     await push(edit('b', { percent: 100 }));
