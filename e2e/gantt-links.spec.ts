@@ -28,8 +28,9 @@ test('a drag links, replaces a parent, cancels, unlinks and moves no date @both'
 
   await lift(chart.name('Task1'));
   await touch.move(chart.name('Task3'));
-  await expect(chart.caption).toHaveText('“Task1” becomes the parent of “Task3”, in place of “Task0”');
+  await expect(chart.caption).toHaveText('“Task3” follows “Task1”, in place of “Task0” or as well');
   await touch.up();
+  await gantry.tap('Replace “Task0”');
   await expect(gantry.toast()).toContainText('In place of “Task0”');
   await chart.expectParent('Task3', 'Task1');
   await gantry.toast().getByRole('button', { name: 'Undo' }).tap();

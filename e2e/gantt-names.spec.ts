@@ -139,10 +139,13 @@ test.describe('with motion', () => {
   });
 });
 
-test('the keyboard shows, links and unlinks, and reaches rows out of view', async ({ page, gantry }) => {
+test('the keyboard shows, links and unlinks, and moves a date, and reaches rows out of view', async ({
+  page,
+  gantry,
+}) => {
   await gantry.open([...PLAN, ...staircase(30)], { view });
   const chart = chartOn(page);
-  await expect(chart.name('Far')).toHaveAccessibleName('Far, 5 Jun 2034 – 6 Jun 2034, Not started, 0%, child of Near');
+  await expect(chart.name('Far')).toHaveAccessibleName('Far, 5–6 Jun 2034, Not started, 0%, child of Near');
   await chart.name('Far').press('Enter');
   await chart.expectInView('Far');
   await gantry.button('Unlink from parent').press('Enter');
@@ -161,10 +164,13 @@ test('the keyboard shows, links and unlinks, and reaches rows out of view', asyn
   await expect(chart.name('Task20')).toBeFocused();
   await expect(chart.name('Task20')).toBeInViewport({ ratio: 1 });
 
-  // The names are one stop, and the task's buttons the next.
+  // The names are one stop, and the task's grips the next.
   await page.keyboard.press('Enter');
+  await expect(chart.grip('start')).toBeAttached();
   await page.keyboard.press('Tab');
-  await expect(gantry.button('Edit task')).toBeFocused();
+  await page.keyboard.press('ArrowLeft');
+  await expect(chart.name('Task20')).toHaveAccessibleName(/^Task20, 20–23 Mar/);
+  await expect(chart.grip('start')).toBeFocused();
   await page.keyboard.press('Shift+Tab');
   await expect(chart.name('Task20')).toBeFocused();
   await page.mouse.move(200, 400);

@@ -5,16 +5,25 @@ export interface DrawingPath {
   fill: string;
   stroke?: string;
   strokeWidth?: number;
+  strokeDasharray?: string;
+}
+
+interface DrawingProps {
+  /** Its width and, unless that is given, its height. */
+  size: number;
+  height?: number;
+  viewBox: string;
+  paths: readonly DrawingPath[];
 }
 
 const NO_SHRINK = { flexShrink: 0 };
 
-/** A small square picture, such as an icon. Screen readers pass over it. */
-export function Drawing({ size, viewBox, paths }: { size: number; viewBox: string; paths: readonly DrawingPath[] }) {
+/** A small picture, such as an icon. Screen readers pass over it. */
+export function Drawing({ size, height = size, viewBox, paths }: DrawingProps) {
   return (
     <Svg
       width={size}
-      height={size}
+      height={height}
       viewBox={viewBox}
       strokeLinecap="round"
       strokeLinejoin="round"

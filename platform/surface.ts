@@ -11,6 +11,8 @@ export const hasOnlyMouse = (): boolean => false;
 export const CLIPPED: ViewStyle = { overflow: 'hidden' };
 /** For a view whose transform changes on every frame. */
 export const MOVES_EVERY_FRAME: ViewStyle = {};
+/** For a view inside such a one that is drawn again apart from its neighbours. */
+export const OWN_LAYER: ViewStyle = {};
 /** For a layer that touches pass through, on which a screen reader must still find controls. */
 export const PASS_TOUCHES: ViewStyle = { pointerEvents: 'box-none' };
 

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import type * as Native from './surface';
 
-export const DRAW_AHEAD: typeof Native.DRAW_AHEAD = 0;
+// A browser moves and draws in one frame. The benchmark sets the global, to give it the work that a phone has.
+export const DRAW_AHEAD: typeof Native.DRAW_AHEAD = (globalThis as { DRAW_AHEAD?: number }).DRAW_AHEAD ?? 0;
 
 export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-pointer: coarse)').matches;
 
@@ -13,6 +14,7 @@ export const MOVES_EVERY_FRAME: typeof Native.MOVES_EVERY_FRAME = {
   willChange: 'transform',
   animation: 'at-rest 1s 1s paused',
 } as ViewStyle;
+export const OWN_LAYER: typeof Native.OWN_LAYER = { willChange: 'transform' } as ViewStyle;
 // It is inherited here, and controls undo it.
 export const PASS_TOUCHES: typeof Native.PASS_TOUCHES = { pointerEvents: 'none' };
 
@@ -59,10 +61,11 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
 
     function onKey(event: KeyboardEvent) {
       const step = keySteps(page())[event.key];
-      if (!step || event.altKey || event.metaKey) return;
+      const isSlid = event.key.startsWith('Arrow') && (event.target as HTMLElement).role === 'slider';
+      if (!step || isSlid || event.altKey || event.metaKey) return;
       event.preventDefault();
       if (event.key === 'ArrowUp' || event.key === 'ArrowDown') {
-        const controls = [...element.querySelectorAll<HTMLElement>('[tabindex]')];
+        const controls = [...element.querySelectorAll<HTMLElement>('[tabindex]:not([role=slider])')];
         const index = controls.indexOf(event.target as HTMLElement);
         if (index >= 0) return controls[index + Math.sign(step[1])]?.focus({ preventScroll: true });
       }

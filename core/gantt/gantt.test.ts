@@ -4,10 +4,19 @@ import { anyCalendar } from '../testing/arbitraries';
 import { at, days, planWith, show } from '../testing/plans';
 import { createCalendar, isWorkDay } from '../time/calendar';
 import { DAY, dayOf } from '../time/wall';
-import { barPaths, linkPaths, linksThrough, routeOf } from './drawing';
-import { barOf, layOut, sideOf } from './layout';
-import { cellAt, cellsBetween, daysOffBetween, MAX_ZOOM, scaleAt, tiersAt, xOf, ZOOMS } from './scale';
-import { edgeSpeed, fitted, openingAt, revealAt } from './view';
+import { barOf, sideOf } from './layout';
+import {
+  cellAt,
+  cellsBetween,
+  daysOffBetween,
+  MAX_ZOOM,
+  scaleAt,
+  specialDaysBetween,
+  tiersAt,
+  weekNumber,
+  ZOOMS,
+} from './scale';
+import { edgeSpeed, fitted, openingAt, openingScale, revealAt } from './view';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const anyZoom = between(Math.log(0.001), Math.log(MAX_ZOOM)).map(Math.exp);
@@ -28,6 +37,30 @@ describe('the date header', () => {
   ])('31 March lies in its %s', (unit, count, firstWeekday, ...dates) => {
     const { first, next } = cellAt({ unit, count }, dayOf(at('2027-03-31')), firstWeekday);
     expect([first, next].map((day) => show(day * DAY).slice(0, 10))).toEqual(dates);
+  });
+
+  test.each([
+    ['2026-12-28', 1, 53],
+    ['2027-01-04', 1, 1],
+    ['2024-12-30', 1, 1],
+    ['2026-12-27', 0, 1],
+    ['2027-01-03', 0, 2],
+    ['2022-12-25', 0, 53],
+  ])('the week from %s, where weeks start on day %i, is number %i', (first, firstWeekday, number) => {
+    expect(weekNumber(dayOf(at(first)), firstWeekday)).toBe(number);
+  });
+
+  test('special days are found with their names, and are not shaded twice', () => {
+    const { calendar } = planWith([], {
+      specialDays: [
+        { name: 'Easter', from: '2027-03-26', to: '2027-03-29' },
+        { name: 'May', from: '2027-05-01' },
+      ],
+    });
+    const first = dayOf(at('2027-03-26'));
+    const found = specialDaysBetween(calendar, (first + 1) * 10, (first + 7) * 10, 10);
+    expect(found).toMatchObject([{ first, next: first + 4, special: { name: 'Easter' } }]);
+    expect(daysOffBetween(calendar, first * 10, (first + 7) * 10, 10)).toEqual([]);
   });
 
   test('cells cover a view without gaps, and have room for their text', () =>
@@ -66,57 +99,30 @@ describe('bars', () => {
       }),
     ));
 
-  const elapsed = { durationMode: 'elapsed' };
-  const plan = planWith([
-    { name: 'Years', start: '2027-03-01 00:00', duration: days(3000), percent: 50, ...elapsed },
-    { name: 'Stone', start: '2027-03-03 00:00', milestone: true, parentId: 'Years', ...elapsed },
-    ...Array.from({ length: 40 }, (_, n) => ({ name: `Later ${n}`, start: '2030-01-07 09:00' })),
-    { name: 'Last', start: '2027-03-10 00:00', parentId: 'Years', ...elapsed },
-  ]);
-  const layout = layOut(plan, plan.tasks);
-  const tileAt = (date, firstRow) => ({
-    left: xOf(at(date), 34),
-    width: 400,
-    firstRow,
-    rowCount: 10,
-    rowHeight: 44,
-    zoom: 34,
-  });
-
-  const linesOf = (rows, tile, litRow) => linkPaths(rows, linksThrough(rows, tile.firstRow, 10), tile, litRow);
-
-  test('a tile shows the part of a long bar that crosses it, finished or not', () => {
-    const shapeAt = (date) => barPaths(layout, tileAt(date, 0)).shapes.get('#0090ff');
-    expect(shapeAt('2028-01-01').done).toBe(shapeAt('2028-01-01').whole);
-    expect(shapeAt('2034-01-01')).toEqual({ whole: shapeAt('2028-01-01').whole, done: '' });
-    expect(shapeAt('2040-01-01')).toBeUndefined();
-  });
-
-  test('a link is drawn with its direction where neither end is, and nowhere else', () => {
-    const middle = linesOf(layout, tileAt('2027-03-01', 20));
-    expect(middle.plain).toMatch(/^M10.5 -40V480(M7.5 \d+l3 3l3 -3)+$/);
-    expect(linesOf(layout, tileAt('2027-03-01', 20), 0)).toEqual({ plain: '', highlighted: middle.plain });
-    expect(linesOf(layout, tileAt('2027-04-01', 20)).plain).toBe('');
-    const upward = layOut(plan, [...plan.tasks].reverse());
-    expect(linesOf(upward, tileAt('2027-03-01', 20)).plain).toContain('l3 -3l3 3');
-  });
-
-  test('a hidden parent has no line', () => {
-    expect(linesOf(layOut(plan, plan.tasks.slice(1)), tileAt('2027-03-01', 0)).plain).toBe('');
-  });
-
-  test('a link always enters its child from the left, with room for the arrowhead', () =>
-    fc.assert(
-      fc.property(between(-500, 500), between(6, 500), (left, width) => {
-        expect(routeOf({ left: 0, right: width }, { left, right: left + 50 }).x).toBeLessThan(left - 10);
-      }),
-    ));
-
   test('the chart opens on a bar', () => {
+    const { tasks } = planWith([
+      { name: 'Years', duration: days(3000) },
+      { name: 'Later', start: '2030-01-07 09:00' },
+    ]);
     for (const now of ['2020-01-01', '2027-03-02', '2029-01-01', '2050-01-01']) {
-      const left = openingAt(plan.tasks, at(now), 34, 228);
-      expect(sideOf(barOf(plan.tasks[0], 34), { left, right: left + 228 })).toBe(0);
+      const left = openingAt(tasks, at(now), 34, 228);
+      expect(sideOf(barOf(tasks[0], 34), { left, right: left + 228 })).toBe(0);
     }
+  });
+
+  test.each([
+    [0, 'day'],
+    [1, 'week'],
+    [4, 'month'],
+    [14, 'quarter'],
+    [400, 'day'],
+  ])('rows that are %i days apart open at the scale of a %s', (apart, scale) => {
+    const now = at('2027-03-01 09:00');
+    const rows = Array.from({ length: 12 }, (_, n) => ({
+      start: now + n * apart * DAY,
+      end: now + (n * apart + 1) * DAY,
+    }));
+    expect(openingScale(rows, now, 258)).toBe(scale);
   });
 });
 

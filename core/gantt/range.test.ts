@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blocksOver, contains, rangeToDraw } from './range';
+import { blocksOver, contains, rangeToDraw, roundOutward } from './range';
 
 const viewAt = (from) => [from, from + 100];
 
@@ -27,6 +27,10 @@ test('a scroll draws ahead, a jump only its view, and a view that stands nothing
   expect(rangeToDraw(viewAt(0), 0, 40, before)).toBe(before.drawn);
 });
 
-test('a range that ends on the edge of a block does not touch the next', () => {
-  expect(blocksOver([-1, 200], 100)).toEqual([-1, 1]);
+test('a range is rounded outward to whole blocks, which are the blocks that it touched', () => {
+  expect(roundOutward([-1, 200], 100)).toEqual([-100, 299]);
+  expect([blocksOver([-1, 200], 100), blocksOver([-100, 299], 100)]).toEqual([
+    [-1, 2],
+    [-1, 2],
+  ]);
 });

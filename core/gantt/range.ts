@@ -21,7 +21,14 @@ export function rangeToDraw(view: Range, spare: number, lead: number, before?: {
 }
 
 /** The numbers of the first and the last block of a given size that a range touches. */
-export const blocksOver = ([from, to]: Range, size: number): Range => [
-  Math.floor(from / size),
-  Math.ceil(to / size) - 1,
-];
+export function blocksOver([from, to]: Range, size: number): Range {
+  'worklet';
+  return [Math.floor(from / size), Math.floor(to / size)];
+}
+
+/** The whole of those blocks, for a range of whole numbers. */
+export function roundOutward(range: Range, size: number): Range {
+  'worklet';
+  const [first, last] = blocksOver(range, size);
+  return [first * size, (last + 1) * size - 1];
+}

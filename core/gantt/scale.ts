@@ -1,6 +1,7 @@
 import { weekStart } from '../calendar/periods';
 import type { ViewPrefs } from '../queries/prefs';
-import { isWorkDay, type Calendar } from '../time/calendar';
+import { isWorkDay, specialDayAt, type Calendar } from '../time/calendar';
+import type { SpecialRange } from '../time/special-days';
 import { DAY, MS_PER_MINUTE, type Day, type Wall } from '../time/wall';
 
 export type GanttScale = NonNullable<ViewPrefs['ganttScale']>;
@@ -12,7 +13,10 @@ export const MAX_ZOOM = 240;
 /** The least zoom, unless the whole plan needs less to fit. */
 export const MIN_ZOOM = 0.5;
 
-export const xOf = (wall: Wall, zoom: number): number => (wall / DAY) * zoom;
+export function xOf(wall: Wall, zoom: number): number {
+  'worklet';
+  return (wall / DAY) * zoom;
+}
 
 export const scaleAt = (zoom: number): GanttScale =>
   zoom >= 22 ? 'day' : zoom >= 7 ? 'week' : zoom >= 1.6 ? 'month' : 'quarter';
@@ -75,18 +79,34 @@ export function cellsBetween(
   return cells;
 }
 
+/** Weeks from Monday count as in ISO 8601, by their Thursday. From Sunday, the first is that with 1 January. */
+export function weekNumber(first: Day, firstWeekday: number): number {
+  const deciding = first + (firstWeekday === 0 ? 6 : 3);
+  return Math.floor((deciding - firstOfMonth(dateOf(deciding).getUTCFullYear() * 12)) / 7) + 1;
+}
+
 /** Narrower days would turn their shading into noise. */
 const NARROWEST_SHADE = 3;
 
-/** The runs of non-working days between two positions. */
+/** The runs of the working week's days off between two positions, less the special days. */
 export function daysOffBetween(calendar: Calendar, left: number, right: number, zoom: number): HeaderCell[] {
   const runs: HeaderCell[] = [];
   if (zoom < NARROWEST_SHADE) return runs;
   for (let day = Math.floor(left / zoom); day * zoom < right; day++) {
-    if (isWorkDay(calendar, day)) continue;
+    if (isWorkDay(calendar, day) || specialDayAt(calendar, day)) continue;
     const last = runs.at(-1);
     if (last?.next === day) last.next++;
     else runs.push({ first: day, next: day + 1 });
   }
+  return runs;
+}
+
+/** The special days between two positions, each range as far as it decides its days. */
+export function specialDaysBetween({ firstDays, specials }: Calendar, left: number, right: number, zoom: number) {
+  const runs: (HeaderCell & { special: SpecialRange })[] = [];
+  specials.forEach((special, at) => {
+    const [first, next] = [firstDays[at]!, firstDays[at + 1]!];
+    if (special && next * zoom > left && first * zoom < right) runs.push({ first, next, special });
+  });
   return runs;
 }

@@ -1,7 +1,8 @@
-import type { Task } from '../plan/plan';
+import { GANTT_SCALES } from '../queries/prefs';
 import { DAY, type Wall } from '../time/wall';
-import { barOf, sideOf, type PixelSpan, type Layout } from './layout';
-import { xOf, ZOOMS } from './scale';
+import { gripReach } from './grips';
+import { barOf, sideOf, type PixelSpan, type Layout, type Timed } from './layout';
+import { xOf, ZOOMS, type GanttScale } from './scale';
 
 /** The room between a bar that is brought into view and the view's edge. */
 export const MARGIN = 24;
@@ -21,6 +22,14 @@ export function revealAt(bar: PixelSpan, labelWidth: number, view: PixelSpan, ag
   return again && shows(bar.left) && !shows(end) ? end + MARGIN / 2 - width : atStart;
 }
 
+/** Moves a view no more than it takes to show the grip at each end of a bar that is in it, if there is room for both. */
+export function withGripsInView(bar: PixelSpan, left: number, width: number): number {
+  const reach = gripReach(bar.right - bar.left);
+  const most = bar.left >= left && bar.left <= left + width ? bar.left - reach : Infinity;
+  const least = bar.right >= left && bar.right <= left + width ? bar.right + reach - width : -Infinity;
+  return least > most ? left : Math.min(Math.max(left, least), most);
+}
+
 /** The zoom and the left edge that show all rows' bars, with some room for the last label. */
 export function fitted({ start, end }: Pick<Layout, 'start' | 'end'>, width: number): { zoom: number; left: number } {
   const room = width - MARGIN - Math.min(width / 5, 130);
@@ -31,16 +40,29 @@ export function fitted({ start, end }: Pick<Layout, 'start' | 'end'>, width: num
 export const todayAt = (now: Wall, zoom: number, width: number): number => xOf(now, zoom) - width / 3;
 
 /** The first of the tasks whose bar shows in a view, or −1. */
-export const firstInView = (tasks: readonly Task[], zoom: number, view: PixelSpan): number =>
+export const firstInView = (tasks: readonly Timed[], zoom: number, view: PixelSpan): number =>
   tasks.findIndex((task) => sideOf(barOf(task, zoom), view) === 0);
 
 /** Where the chart opens: at today if one of the top rows is under way about then, else at the first of them. */
-export function openingAt(topRows: readonly Task[], now: Wall, zoom: number, width: number): number {
+export function openingAt(topRows: readonly Timed[], now: Wall, zoom: number, width: number): number {
   const today = todayAt(now, zoom, width);
   if (!topRows[0]) return today;
   const first = barOf(topRows[0], zoom).left - MARGIN;
   const showsToday = xOf(now, zoom) >= first && xOf(now, zoom) < first + width - MARGIN;
   return showsToday || firstInView(topRows, zoom, { left: today, right: today + width }) < 0 ? first : today;
+}
+
+/** The share of the top rows that the first view should show a bar for. */
+const MOST_ROWS = 2 / 3;
+
+/** The finest scale at which most of the top rows open with a bar in view or, failing that, the one with the most. */
+export function openingScale(topRows: readonly Timed[], now: Wall, width: number): GanttScale {
+  const counts = GANTT_SCALES.map((scale) => {
+    const left = openingAt(topRows, now, ZOOMS[scale], width);
+    return topRows.filter((row) => sideOf(barOf(row, ZOOMS[scale]), { left, right: left + width }) === 0).length;
+  });
+  const enough = Math.min(topRows.length * MOST_ROWS, Math.max(...counts));
+  return GANTT_SCALES[counts.findIndex((count) => count >= enough)]!;
 }
 
 /** Narrow, so that the middle of the first and the last row, and a row's arrow, can be rested on. */

@@ -7,6 +7,9 @@ export function chartOn(page) {
   const chart = {
     name: (id) => page.getByTestId(`gantt-name-${id}`),
     bar: (id) => page.getByTestId(`gantt-bar-${id}`),
+    grip: (name) => page.getByTestId(`gantt-grip-${name}`),
+    ghost: (id) => page.getByTestId(`gantt-ghost-${id}`),
+    card: page.getByTestId('gantt-card'),
     arrow: (id) => page.getByTestId(`gantt-arrow-${id}`),
     /** The header's cell that begins on a date such as "2027-03-01". */
     date: (date) => page.getByTestId(`gantt-date-${date}`),

@@ -1,116 +1,96 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { barPaths, linkPaths, linksThrough } from '@/core/gantt/drawing';
-import { BAR_HEIGHT, barOf } from '@/core/gantt/layout';
-import { blocksOver } from '@/core/gantt/range';
+import { gripReach } from '@/core/gantt/grips';
+import { BAR_HEIGHT, barOf, isHeading, type Heading } from '@/core/gantt/layout';
+import { LABEL_GAP } from '@/core/gantt/routes';
 import { MARGIN } from '@/core/gantt/view';
+import { taskColour } from '@/core/model/colours';
 import type { Task } from '@/core/plan/plan';
+import { isCritical } from '@/core/plan/slack';
+import { agreedSpanOf } from '@/core/queries/agreed';
+import { isOverdue } from '@/core/queries/filter';
+import type { TimeSpan } from '@/core/queries/summary';
+import { useFormats } from '@/i18n';
 import { Box, BoxText } from '@/platform/Box';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
-import {
-  mostBands,
-  mostColumns,
-  recycled,
-  rowsOf,
-  useInteraction,
-  useChart,
-  useLayout,
-  useRowsInView,
-  useScene,
-} from './context';
-import { isLinking } from './interaction';
-import { LABEL_GAP, labelWidth, useLabelOf } from './labels';
+import { usePref } from '@/components/shared/state/project';
+import { useNow } from '@/components/shared/state/useNow';
+import { useChart, useDrawnRows, useHighlight, useInteraction, useLayout, useScene, type Drawn } from './context';
+import { labelWidth, useLabelOf } from './labels';
+import { dateDragOf, isInspecting, isLinking } from './modes';
+import { useRecycled } from './recycling';
 
-interface Drawn {
-  zoom: number;
-  origin: number;
-}
-
-const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
-
-const Tile = memo(function Tile(props: Drawn & { column: number; band: number; links: number[]; litRow?: number }) {
-  const { column, band, links, zoom, origin, litRow } = props;
-  const { tileWidth: width, tileRows: rowCount, rowHeight } = useChart().metrics;
-  const layout = useLayout();
-  const { accent, select, dark } = useTheme();
-  const tile = { left: column * width, width, firstRow: band * rowCount, rowCount, rowHeight, zoom };
-  const { shapes, ticks, pauses } = barPaths(layout, tile);
-  const { plain, highlighted } = linkPaths(layout, links, tile, litRow);
-  if (shapes.size === 0 && !plain && !highlighted) return null;
-  return (
-    <Box baseStyle={styles.tile} inlineStyle={{ left: tile.left - origin, top: tile.firstRow * rowHeight }}>
-      <Svg width={width} height={rowCount * rowHeight}>
-        {plain !== '' && <Path d={plain} stroke={accent[dark ? 8 : 11]} {...LINE} />}
-        {highlighted !== '' && <Path d={highlighted} stroke={select[9]} strokeWidth={2} {...LINE} />}
-        {[...shapes].flatMap(([colour, { whole, done }]) => [
-          <Path key={colour} d={whole} fill={translucent(colour, 0.3)} stroke={colour} />,
-          done !== '' && <Path key={`${colour} done`} d={done} fill={colour} />,
-        ])}
-        {ticks !== '' && <Path d={ticks} stroke="#fff" strokeWidth={1.8} {...LINE} />}
-        {pauses !== '' && <Path d={pauses} stroke={accent[1]} strokeWidth={4.5} {...LINE} />}
-        {pauses !== '' && <Path d={pauses} stroke={accent[12]} strokeWidth={1.8} {...LINE} />}
-      </Svg>
-    </Box>
-  );
-});
-
-const Band = memo(function Band({ band }: { band: number }) {
-  const { metrics } = useChart();
-  const { tileWidth, tileRows } = metrics;
-  const layout = useLayout();
-  const links = useMemo(() => linksThrough(layout, band * tileRows, tileRows), [layout, band, tileRows]);
-  const litRow = useInteraction(({ focusId }) => {
-    const row = layout.rowOf.get(focusId ?? '');
-    return links.some((link) => link === row || layout.parentRows[link] === row) ? row : undefined;
-  });
-  const [zoom, origin, first, last] = useScene(
-    (scene) => [scene.zoom, scene.origin, ...blocksOver(scene.drawnTime, tileWidth)] as const,
-  );
-  return recycled(first, last, mostColumns(metrics, tileWidth), (column, key) => (
-    <Tile key={key} band={band} column={column} links={links} zoom={zoom} origin={origin} litRow={litRow} />
-  ));
-});
-
-/** The bars and the links, as a few merged paths in each tile. */
-export function Tiles() {
-  const { metrics } = useChart();
-  const layout = useLayout();
-  const [first, last] = useScene((scene) => rowsOf(scene, layout).map((row) => Math.floor(row / metrics.tileRows)));
-  return recycled(first!, last!, mostBands(metrics, metrics.tileRows), (band, key) => <Band key={key} band={band} />);
-}
+/** The room between a bar's edge and its finished part. */
+const INSET = 3;
+/** Shorter bars have no room for a tick or a pause sign. */
+const ROOM_FOR_SIGN = 14;
 
 interface BarProps extends Drawn {
   task: Task;
   row: number;
-  /** Undefined while the bar is left of the view, where an arrow replaces the label. */
-  labelOf?(task: Task): string;
-  highlight: 'plain' | 'kin' | 'focused' | 'lifted';
+  label: string;
+  highlight: 'plain' | 'related' | 'focused' | 'gripped' | 'lifted';
+  /** Undefined unless the critical path is shown. */
+  critical?: boolean;
+  overdue: boolean;
+  agreed?: TimeSpan;
 }
 
-/** The box of a bar, which carries its label and its highlight. */
-const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, highlight }: BarProps) {
+const Bar = memo(function Bar({ task, row, zoom, origin, label, highlight, critical, overdue, agreed }: BarProps) {
   const { rowHeight, fontScale, width } = useChart().metrics;
-  const { accent, select } = useTheme();
+  const { accent, select, danger, dark } = useTheme();
+  const { milestone, percent, status } = task;
   const { left, right } = barOf(task, zoom);
-  const label = labelOf?.(task) ?? '';
   const [length, room] = [right - left, labelWidth(label, fontScale)];
+  const own = taskColour(task);
+  const colour = critical === false ? translucent(own, 0.35) : own;
+  const paint = {
+    borderColor: critical ? accent[12] : colour,
+    backgroundColor: milestone || percent === 100 ? colour : translucent(own, critical === false ? 0.1 : 0.28),
+  };
+  const outset = highlight === 'gripped' ? gripReach(length) : 0;
+  const agreedBar = agreed && barOf({ ...agreed, milestone }, zoom);
+  const textColours = { color: overdue ? danger[11] : accent[12], backgroundColor: accent[1] };
   // A bar wider than the view has its label at its start as well, and so has a tapped one whose label would be cut off.
-  const labelsStart =
-    label !== '' && length > room + MARGIN && length + (highlight === 'focused' ? room : 0) > width - MARGIN;
+  const labelsStart = label !== '' && length > room + MARGIN && length + (outset ? room : 0) > width - MARGIN;
   return (
     <Box
       testID={`gantt-bar-${task.id}`}
-      baseStyle={styles[highlight]}
+      baseStyle={BAR_STYLES[critical && !milestone ? 'critical' : 'usual'][highlight]}
       inlineStyle={{
         left: left - origin,
         top: (row + 0.5) * rowHeight - BAR_HEIGHT / 2,
         width: length,
-        outlineColor: highlight === 'plain' ? undefined : select[highlight === 'kin' ? 7 : 9],
+        outlineColor: highlight === 'plain' ? undefined : select[highlight === 'related' ? 7 : 9],
+        ...(!milestone && paint),
       }}
     >
+      {milestone ? (
+        <Box baseStyle={critical ? styles.criticalDiamond : styles.diamond} inlineStyle={paint} />
+      ) : (
+        percent > 0 &&
+        percent < 100 && <Box baseStyle={styles.done} inlineStyle={{ width: `${percent}%`, backgroundColor: colour }} />
+      )}
+      {length >= ROOM_FOR_SIGN && status === 'complete' && <Box baseStyle={styles.tick} />}
+      {length >= ROOM_FOR_SIGN && status === 'onHold' && (
+        <Box
+          baseStyle={styles.pause}
+          inlineStyle={{ borderColor: accent[dark && (length * percent) / 100 >= ROOM_FOR_SIGN ? 1 : 12] }}
+        />
+      )}
+      {agreedBar && (
+        <Box
+          testID={`gantt-agreed-${task.id}`}
+          baseStyle={styles.agreed}
+          inlineStyle={{
+            left: agreedBar.left - left - 1,
+            width: agreedBar.right - agreedBar.left,
+            backgroundColor: translucent(accent[12], 0.55),
+          }}
+        />
+      )}
       {labelsStart && (
-        <BoxText baseStyle={styles.innerLabel} inlineStyle={{ color: accent[12], backgroundColor: accent[1] }}>
+        <BoxText baseStyle={styles.innerLabel} inlineStyle={textColours}>
           {label}
         </BoxText>
       )}
@@ -118,10 +98,9 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, highlight }: B
         <BoxText
           baseStyle={styles.label}
           inlineStyle={{
-            marginLeft: length + LABEL_GAP,
-            marginTop: (BAR_HEIGHT * (1 - fontScale)) / 2,
-            width: 2 * room,
-            color: accent[12],
+            marginLeft: Math.max(LABEL_GAP, outset + INSET),
+            top: (BAR_HEIGHT - 2 - LABEL_HEIGHT * fontScale) / 2,
+            ...textColours,
           }}
         >
           {label}
@@ -131,70 +110,146 @@ const Bar = memo(function Bar({ task, row, zoom, origin, labelOf, highlight }: B
   );
 });
 
+const PHASE_HEIGHT = 8;
+
+const PhaseBar = memo(function PhaseBar({ heading, row, zoom, origin }: Drawn & { heading: Heading; row: number }) {
+  const { rowHeight } = useChart().metrics;
+  const formats = useFormats();
+  const { accent } = useTheme();
+  const { left, right } = barOf(heading, zoom);
+  return (
+    <Box
+      testID={`gantt-phase-bar-${heading.phase?.id ?? 'none'}`}
+      baseStyle={styles.phase}
+      inlineStyle={{
+        left: left - origin,
+        top: (row + 0.5) * rowHeight - PHASE_HEIGHT / 2,
+        width: right - left,
+        backgroundColor: accent[7],
+      }}
+    >
+      <Box baseStyle={styles.phaseDone} inlineStyle={{ width: `${heading.percent}%`, backgroundColor: accent[12] }} />
+      <BoxText baseStyle={styles.phaseLabel} inlineStyle={{ color: accent[12], backgroundColor: accent[1] }}>
+        {formats.days(heading)}
+      </BoxText>
+    </Box>
+  );
+});
+
+/** Bars are plain views, which phones draw without a bitmap. Labels hide the lines that pass behind them. */
 export function Bars() {
-  const layout = useLayout();
-  const { metrics } = useChart();
-  const labelOf = useLabelOf();
-  const [focusId, lifted] = useInteraction((state) => [state.focusId, isLinking(state)] as const);
-  const [zoom, origin] = useScene((scene) => [scene.zoom, scene.origin] as const);
-  const { first, firstKey, sides } = useRowsInView();
-  const parentId = layout.rows[layout.rowOf.get(focusId ?? '') ?? -1]?.parentId;
-  return recycled(firstKey, firstKey + sides.length - 1, mostBands(metrics, 1), (n, key) => {
-    const row = first + n - firstKey;
-    const task = layout.rows[row]!;
-    const kin = focusId !== null && (task.parentId === focusId || task.id === parentId);
-    const highlight = task.id === focusId ? (lifted ? 'lifted' : 'focused') : kin ? 'kin' : 'plain';
-    return (
-      <Bar
-        key={key}
-        task={task}
-        row={row}
-        zoom={zoom}
-        origin={origin}
-        labelOf={sides[row - first]! < 0 ? undefined : labelOf}
-        highlight={highlight}
-      />
-    );
+  const { plan } = useLayout();
+  const labelOf = useLabelOf(useChart().metrics);
+  const highlight = useHighlight();
+  const own = useInteraction((state) => (isLinking(state) ? 'lifted' : isInspecting(state) ? 'gripped' : 'focused'));
+  // The ghosts would lie on them.
+  const hidesLabels = useInteraction((state) => dateDragOf(state) !== null);
+  const showCritical = usePref('showCriticalPath');
+  const now = useNow();
+  const [zoom, origin] = useScene(({ sheets: { bars } }) => [bars.zoom, bars.origin] as const);
+  const { rows, first } = useDrawnRows('bars');
+  const highlightOf = ({ id }: Task) => (id === highlight?.id ? own : highlight?.related.has(id) ? 'related' : 'plain');
+  return useRecycled(
+    rows,
+    ({ id }) => id,
+    (row, key, index) =>
+      isHeading(row) ? (
+        <PhaseBar key={key} heading={row} row={first + index} zoom={zoom} origin={origin} />
+      ) : (
+        <Bar
+          key={key}
+          task={row}
+          row={first + index}
+          zoom={zoom}
+          origin={origin}
+          label={hidesLabels ? '' : labelOf(row)}
+          highlight={highlightOf(row)}
+          critical={showCritical ? isCritical(plan, row) : undefined}
+          overdue={isOverdue(row, now)}
+          agreed={agreedSpanOf(plan, row.id)}
+        />
+      ),
+  );
+}
+
+const LABEL_HEIGHT = 18;
+const RING = { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1 } as const;
+
+function barStyles(borderWidth: number) {
+  // In a row, a label outside the bar is as wide as its text.
+  const bar = {
+    position: 'absolute',
+    flexDirection: 'row',
+    height: BAR_HEIGHT,
+    padding: INSET - borderWidth,
+    borderWidth,
+    borderRadius: BAR_HEIGHT / 2,
+    borderColor: 'transparent',
+    cursor: 'pointer',
+  } as const;
+  return StyleSheet.create({
+    plain: bar,
+    related: { ...bar, ...RING, outlineWidth: 1.5 },
+    focused: { ...bar, ...RING },
+    gripped: { ...bar, ...RING },
+    lifted: { ...bar, ...RING, outlineWidth: 3, boxShadow: '0 6px 14px 3px rgba(0, 0, 0, 0.35)' },
   });
 }
 
-const BAR = {
+const BAR_STYLES = { usual: barStyles(1), critical: barStyles(2) };
+
+const DIAMOND = {
   position: 'absolute',
-  flexDirection: 'row',
-  alignItems: 'flex-start',
-  height: BAR_HEIGHT,
-  cursor: 'pointer',
+  left: 1.5,
+  top: 1.5,
+  width: 15,
+  height: 15,
+  borderRadius: 2,
+  transform: [{ rotate: '45deg' }],
 } as const;
-const RINGED = {
-  ...BAR,
-  borderRadius: BAR_HEIGHT / 2,
-  outlineStyle: 'solid',
-  outlineWidth: 2,
-  outlineOffset: 2,
+const LABEL = {
+  position: 'absolute',
+  left: '100%',
+  paddingHorizontal: 3,
+  borderRadius: 6,
+  pointerEvents: 'none',
 } as const;
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', pointerEvents: 'none' },
-  plain: BAR,
-  kin: { ...RINGED, outlineWidth: 1.5 },
-  focused: RINGED,
-  lifted: { ...RINGED, outlineWidth: 3, boxShadow: '0 6px 14px 3px rgba(0, 0, 0, 0.35)' },
-  innerLabel: {
+  done: { borderRadius: BAR_HEIGHT / 2 - INSET },
+  diamond: DIAMOND,
+  criticalDiamond: { ...DIAMOND, borderWidth: 2 },
+  tick: {
     position: 'absolute',
+    left: 4.5,
+    top: 5.5,
+    width: 9,
+    height: 5,
+    borderLeftWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: '#fff',
+    transform: [{ rotate: '-45deg' }],
+  },
+  pause: { position: 'absolute', left: 6, top: 5, width: 6, height: 8, borderLeftWidth: 2, borderRightWidth: 2 },
+  agreed: { position: 'absolute', top: BAR_HEIGHT + 3, height: 3, borderRadius: 1.5, pointerEvents: 'none' },
+  innerLabel: {
+    ...LABEL,
     left: MARGIN,
-    top: 3,
+    top: 2,
     paddingHorizontal: 6,
-    borderRadius: 8,
     fontFamily: FONTS.regular,
     fontSize: 12,
     lineHeight: BAR_HEIGHT - 6,
-    pointerEvents: 'none',
   },
-  label: {
-    flexShrink: 0,
-    fontFamily: FONTS.regular,
+  label: { ...LABEL, fontFamily: FONTS.regular, fontSize: 13, lineHeight: LABEL_HEIGHT },
+  phase: { position: 'absolute', flexDirection: 'row', height: PHASE_HEIGHT, borderRadius: 2 },
+  phaseDone: { borderRadius: 2 },
+  phaseLabel: {
+    ...LABEL,
+    top: (PHASE_HEIGHT - LABEL_HEIGHT) / 2,
+    marginLeft: 6,
+    fontFamily: FONTS.medium,
     fontSize: 13,
-    lineHeight: BAR_HEIGHT,
-    pointerEvents: 'none',
+    lineHeight: LABEL_HEIGHT,
   },
 });

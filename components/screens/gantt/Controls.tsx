@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { GanttScale } from '@/core/gantt/scale';
 import { GANTT_LABELS, GANTT_SCALES } from '@/core/queries/prefs';
 import { useMessages } from '@/i18n';
@@ -21,6 +22,7 @@ export function GanttOptions() {
   const views = useMessages(viewMessages);
   const project = useProject();
   const chosen = usePref('ganttLabels');
+  const critical = usePref('showCriticalPath');
   return (
     <>
       <MenuGroup title={t.barLabels}>
@@ -40,15 +42,26 @@ export function GanttOptions() {
       </MenuGroup>
       <SortOptions />
       <MenuGroup title={views.display}>
+        <PrefSwitch pref="groupByPhase" />
+        <MenuItem
+          toggles
+          label={t.criticalPath}
+          chosen={critical}
+          onPress={() => project.setPrefs({ showCriticalPath: !critical })}
+        />
         <PrefSwitch pref="showCompleted" />
       </MenuGroup>
     </>
   );
 }
 
+/** In a narrower window the four words fit only at their smallest. */
+const TIGHT_BELOW = 360;
+
 const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; chosen: boolean }) {
   const t = useMessages(ganttMessages);
-  const { viewport, interaction } = useChart();
+  const { viewport, interaction, metrics } = useChart();
+  const isTight = metrics.nameWidth + metrics.width < TIGHT_BELOW;
   return (
     <ButtonBase
       role="radio"
@@ -56,14 +69,14 @@ const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; ch
       variant={chosen ? 'solid' : 'text'}
       onPress={() => viewport.setScale(scale, interaction.focused)}
       style={styles.segment}
-      innerStyle={styles.face}
+      innerStyle={[styles.face, isTight && styles.tightFace]}
     >
       <Text
         variant="chip"
         tone={chosen ? 'inverse' : 'accent'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.word}
+        maxFontSizeMultiplier={isTight ? 1 : 1.2}
+        style={!isTight && styles.word}
       >
         {t.scales[scale]}
       </Text>
@@ -74,7 +87,7 @@ const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; ch
 function ScalePicker() {
   const t = useMessages(ganttMessages);
   const { accent } = useTheme();
-  const current = usePref('ganttScale') ?? 'day';
+  const current = useStore(useChart().viewport.scale);
   return (
     <View role="radiogroup" aria-label={t.scale} style={styles.picker}>
       <View style={[styles.track, { backgroundColor: accent[3] }]} />
@@ -122,5 +135,6 @@ const styles = StyleSheet.create({
     borderRadius: 25,
   },
   face: { minHeight: 34, paddingHorizontal: 8, borderRadius: 25, alignItems: 'center', justifyContent: 'center' },
+  tightFace: { paddingHorizontal: 2 },
   word: { fontSize: 14 },
 });

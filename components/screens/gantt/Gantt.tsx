@@ -15,7 +15,7 @@ import { useProject, useProjectState } from '@/components/shared/state/project';
 import { openProject } from '@/components/shared/state/navigation';
 import { ChartContext, LayoutContext, useInteraction, useChart } from './context';
 import { GanttOptions, TimeControls } from './Controls';
-import { DragCaption, TapBar } from './LinkBars';
+import { DatesCaption, LinkCaption, TapBar } from './Captions';
 import { Surface } from './Surface';
 import { useChartState } from './useChartState';
 
@@ -31,12 +31,13 @@ function Footer({ roomy }: { roomy: boolean }) {
   );
   const selecting = useIsSelecting();
   useEffect(() => void ((gone || selecting) && interaction.dismiss()), [gone, selecting, interaction]);
-  useBack(() => interaction.dismiss(), mode !== 'browsing');
+  useBack(() => interaction.dismiss(), mode !== 'browsing' && mode !== 'inspecting');
   useShortcut('escape', () => interaction.dismiss());
   return (
     <>
       {mode === 'tapLinking' ? <TapBar /> : !roomy && <TimeControls />}
-      {mode === 'dragLinking' && <DragCaption />}
+      {mode === 'dragLinking' && <LinkCaption />}
+      {mode === 'dragDates' && <DatesCaption />}
     </>
   );
 }

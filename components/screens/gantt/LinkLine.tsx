@@ -4,7 +4,6 @@ import Animated, {
   clamp,
   useAnimatedReaction,
   useAnimatedStyle,
-  useFrameCallback,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
@@ -13,31 +12,12 @@ import { edgeSpeed } from '@/core/gantt/view';
 import { SPRING, translucent, useTheme } from '@/ui/theme';
 import { panBy, positionOf, rowAt, type Point } from './camera';
 import { useChart } from './context';
+import { useEdgeScroll } from './useEdgeScroll';
 
 const LINE_LENGTH = 100;
 const RING = 52;
 /** A drag that goes straight down scrolls only down, also at the side of the view. */
 const SIDEWAYS_FROM = 30;
-const LONGEST_FRAME_MS = 50;
-
-/** Scrolls while the finger rests at an edge. A drag down the names has no need to move through time. */
-function useEdgeScroll(heldAt: Point) {
-  const { viewport, interaction } = useChart();
-  const { camera } = viewport;
-  const { finger } = interaction.drag;
-  const waited = useSharedValue(0);
-  useFrameCallback(({ timeSincePreviousFrame }) => {
-    const point = finger.get();
-    if (!point) return;
-    const { left, top, width, height } = camera.bounds.get();
-    const seconds = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS) / 1000;
-    const across = (after: number) =>
-      point.x < left || Math.abs(point.x - heldAt.x) < SIDEWAYS_FROM ? 0 : edgeSpeed(point.x - left, width, after);
-    const down = (after: number) => edgeSpeed(point.y - top, height, after);
-    waited.set(across(1) || down(1) ? waited.get() + seconds : 0);
-    if (waited.get()) panBy(camera, (across(waited.get()) * seconds) / 2, down(waited.get()) * seconds);
-  });
-}
 
 /** The line from the place that was held to the finger. It is mounted for the length of a drag. */
 export function LinkLine({ heldAt }: { heldAt: Point }) {
@@ -50,7 +30,22 @@ export function LinkLine({ heldAt }: { heldAt: Point }) {
   const [from] = useState(() => positionOf(camera));
   const grown = useSharedValue(0.3);
   useEffect(() => grown.set(withSpring(1, SPRING)), [grown]);
-  useEdgeScroll(heldAt);
+  useEdgeScroll(
+    (point, seconds) => {
+      'worklet';
+      const { left, top, width, height } = bounds.get();
+      // A drag down the names has no need to move through time.
+      const isSideways = point.x >= left && Math.abs(point.x - heldAt.x) >= SIDEWAYS_FROM;
+      return {
+        x: isSideways ? edgeSpeed(point.x - left, width, seconds) / 2 : 0,
+        y: edgeSpeed(point.y - top, height, seconds),
+      };
+    },
+    (across, down) => {
+      'worklet';
+      panBy(camera, across, down);
+    },
+  );
   useAnimatedReaction(
     () => (y.get() >= 0 ? rowAt(camera, finger.get() ?? heldAt) : -1),
     (row, before) => {

@@ -1,43 +1,57 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { lineage } from '@/core/plan/family';
+import { isHeading, type Heading } from '@/core/gantt/layout';
+import { waitsOf, withPredecessors } from '@/core/plan/dependencies';
 import { findTask, type Task } from '@/core/plan/plan';
+import { isCritical } from '@/core/plan/slack';
+import { isOverdue } from '@/core/queries/filter';
 import { useFormats, useMessages } from '@/i18n';
+import { batchMessages } from '@/i18n/messages/batch';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { ganttMessages } from '@/i18n/messages/gantt';
+import { linkMessages } from '@/i18n/messages/links';
 import { Box, BoxControl, BoxText } from '@/platform/Box';
 import { PASS_TOUCHES } from '@/platform/surface';
 import { CheckMark } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
 import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { useSelection } from '@/components/shared/batch/selection';
-import { useProject, useProjectState } from '@/components/shared/state/project';
-import { useInteraction, useChart, useLayout, useRowsInView } from './context';
-import { dropTargetOf, isLinking, type RowAction } from './interaction';
+import { usePref } from '@/components/shared/state/project';
+import { useNow } from '@/components/shared/state/useNow';
+import { useChart, useDrawnRows, useHighlight, useInteraction, useLayout } from './context';
+import type { RowAction } from './interaction';
+import { dropTargetOf, isLinking } from './modes';
+import { follows } from './useLinkCommands';
 
 /** The opacity of a row's blue. A barred row would close a cycle, and is dimmed. */
-const TINTS = { plain: 0, barred: 0, kin: 0.06, pressed: 0.1, focused: 0.14, chosen: 0.24 };
+const TINTS = { plain: 0, barred: 0, related: 0.06, pressed: 0.1, focused: 0.14, chosen: 0.24 };
 
-interface NameProps {
-  task: Task;
+interface RowProps {
   row: number;
-  state: keyof typeof TINTS;
-  /** Where its bar lies from the view. */
-  side: number;
-  isParent: boolean;
   tabStop: boolean;
-  parentName?: string;
   /** Defined while tasks are being chosen, for a batch or as children. */
   checked?: boolean;
 }
 
-const ARROWS = { before: '‹', after: '›' };
+interface NameProps extends RowProps {
+  task: Task;
+  state: keyof typeof TINTS;
+  isParent: boolean;
+  overdue: boolean;
+  critical: boolean;
+  parentName?: string;
+  waitNames: string;
+}
+
 /** Narrower columns break names over two lines. */
 const ONE_LINE_WIDTH = 200;
+const PAGING = ['nextRows', 'previousRows'] as const;
 
-const Name = memo(function Name({ task, row, state, side, isParent, tabStop, parentName, checked }: NameProps) {
+const Name = memo(function Name(props: NameProps) {
+  const { task, row, state, isParent, overdue, critical, tabStop, parentName, waitNames, checked } = props;
   const t = useMessages(ganttMessages);
   const fields = useMessages(fieldMessages);
+  const links = useMessages(linkMessages);
   const formats = useFormats();
   const { accent, select, danger } = useTheme();
   const { metrics, interaction } = useChart();
@@ -50,16 +64,12 @@ const Name = memo(function Name({ task, row, state, side, isParent, tabStop, par
     fields.statuses[task.status],
     formats.percent(task.percent),
     task.flagged && fields.flagged,
+    overdue && fields.overdue,
+    critical && links.critical,
+    waitNames && t.waitsFor(waitNames),
     parentName && t.childOf(parentName),
   ];
-  const actions = [
-    'show',
-    'edit',
-    'link',
-    ...(parentName ? ['unlink' as const] : []),
-    'nextRows',
-    'previousRows',
-  ] as const;
+  const actions = ['show', 'edit', 'link', ...(parentName ? ['unlink' as const] : []), ...PAGING] as const;
   const tint = TINTS[state] ? translucent(select[9], TINTS[state]) : undefined;
   return (
     <Box
@@ -78,7 +88,7 @@ const Name = memo(function Name({ task, row, state, side, isParent, tabStop, par
         tabStop={tabStop}
         actions={actions.map((name) => ({ name, label: t[name] }))}
         onAction={(action) => interaction.act(task, action as RowAction)}
-        baseStyle={styles.cell}
+        baseStyle={overdue && narrow ? styles.cellOverMark : styles.cell}
         inlineStyle={{ width: nameWidth, height: rowHeight, opacity: state === 'barred' ? 0.35 : undefined }}
       >
         {checked !== undefined && <CheckMark checked={checked} hue="select" />}
@@ -89,68 +99,123 @@ const Name = memo(function Name({ task, row, state, side, isParent, tabStop, par
         >
           {task.name}
         </BoxText>
+        {overdue && (
+          <BoxText baseStyle={narrow ? styles.markBelow : styles.mark} inlineStyle={{ color: danger[tint ? 12 : 11] }}>
+            {fields.overdue}
+          </BoxText>
+        )}
         {task.flagged && (
           <Box baseStyle={narrow ? styles.cornerFlag : styles.flag}>
             <Icon name="flagFill" size={narrow ? 13 : 16} colour={danger[9]} />
           </Box>
         )}
       </BoxControl>
-      {side !== 0 && (
-        <BoxText
-          testID={`gantt-arrow-${task.id}`}
-          baseStyle={side < 0 ? styles.before : styles.after}
-          inlineStyle={{
-            color: accent[11],
-            backgroundColor: accent[3],
-          }}
-        >
-          {side < 0 ? ARROWS.before : ARROWS.after}
-        </BoxText>
-      )}
     </Box>
   );
 });
 
-/** Each row across the whole chart: its name, its rule, its tint, and an arrow toward a bar that is out of sight. */
-export function Names() {
-  const layout = useLayout();
-  const { plan } = useProject();
-  const outline = useProjectState((state) => state.plan.outline);
-  const selected = useSelection((selection) => selection.ids);
-  const current = useInteraction((state) => state);
-  const { mode, focusId, cursorId, pressedId } = current;
-  const linking = isLinking(current);
-  const { first, firstKey, sides } = useRowsInView();
-  const cursor = (layout.rowOf.get(cursorId ?? '') ?? -1) - first;
-  const tabStop = cursor >= 0 && cursor < sides.length ? cursor : 0;
-  const barred = useMemo(
-    () => new Set(linking && focusId ? lineage({ outline }, focusId).slice(1) : []),
-    [outline, linking, focusId],
+const PhaseName = memo(function PhaseName({ heading, row, tabStop, checked }: RowProps & { heading: Heading }) {
+  const t = useMessages(ganttMessages);
+  const fields = useMessages(fieldMessages);
+  const batch = useMessages(batchMessages);
+  const formats = useFormats();
+  const { accent } = useTheme();
+  const { metrics, interaction } = useChart();
+  const { rowHeight, nameWidth } = metrics;
+  const name = heading.phase?.name ?? fields.noPhase;
+  const isChoice = checked !== undefined;
+  return (
+    <Box
+      baseStyle={styles.row}
+      inlineStyle={{
+        top: row * rowHeight,
+        height: rowHeight,
+        borderColor: translucent(accent[11], 0.1),
+        backgroundColor: translucent(accent[9], 0.16),
+      }}
+    >
+      <BoxControl
+        testID={`gantt-phase-${heading.phase?.id ?? 'none'}`}
+        label={
+          isChoice
+            ? batch.selectGroup(name)
+            : [name, formats.days(heading), formats.percent(heading.percent)].join(', ')
+        }
+        checked={checked}
+        expanded={isChoice ? undefined : !heading.folded}
+        tabStop={tabStop}
+        actions={(['show', ...PAGING] as const).map((action) => ({ name: action, label: t[action] }))}
+        onAction={(action) => interaction.act(heading, action as RowAction)}
+        baseStyle={isChoice ? styles.cell : styles.phaseCell}
+        inlineStyle={{ width: nameWidth, height: rowHeight }}
+      >
+        {isChoice ? (
+          <CheckMark checked={checked} hue="select" />
+        ) : (
+          <Icon name={heading.folded ? 'chevronRight' : 'keyboardArrowDown'} size={20} colour={accent[12]} />
+        )}
+        <BoxText lines={2} baseStyle={styles.phase} inlineStyle={{ color: accent[12] }}>
+          {name}
+        </BoxText>
+        <BoxText baseStyle={styles.mark} inlineStyle={{ color: accent[12] }}>
+          {formats.percent(heading.percent)}
+        </BoxText>
+      </BoxControl>
+    </Box>
   );
+});
 
-  function stateOf({ id, parentId }: Task): NameProps['state'] {
-    if (barred.has(id)) return 'barred';
-    if (id === dropTargetOf(current) || selected?.has(id)) return 'chosen';
-    if (id === focusId) return 'focused';
+/** Each row across the whole chart: its name, its rule and its tint. */
+export function Names() {
+  const { plan, rowOf } = useLayout();
+  const highlight = useHighlight();
+  const selected = useSelection((selection) => selection.ids);
+  const showCritical = usePref('showCriticalPath');
+  const now = useNow();
+  const [parentId, isTapping, targetId, cursorId, pressedId] = useInteraction(
+    (state) =>
+      [
+        isLinking(state) ? state.focusId : null,
+        state.mode.kind === 'tapLinking',
+        dropTargetOf(state),
+        state.cursorId,
+        state.pressedId,
+      ] as const,
+  );
+  const { rows, first, firstKey } = useDrawnRows('names');
+  const cursor = (rowOf.get(cursorId ?? '') ?? -1) - first;
+  const tabStop = cursor >= 0 && cursor < rows.length ? cursor : 0;
+  const barred = useMemo(() => (parentId === null ? undefined : withPredecessors(plan, [parentId])), [plan, parentId]);
+
+  function stateOf({ id }: Task): NameProps['state'] {
+    if (barred?.has(id) && id !== parentId) return 'barred';
+    if (id === targetId || selected?.has(id)) return 'chosen';
+    if (id === highlight?.id) return 'focused';
     if (id === pressedId) return 'pressed';
-    return focusId && (parentId === focusId || id === outline.parentOf.get(focusId)) ? 'kin' : 'plain';
+    return highlight?.related.has(id) ? 'related' : 'plain';
   }
 
-  return sides.map((side, index) => {
-    const task = layout.rows[first + index]!;
-    const state = stateOf(task);
-    const canBeChild = mode.kind === 'tapLinking' && state !== 'barred' && task.id !== focusId;
+  return rows.map((row, index) => {
+    const place = { row: first + index, tabStop: index === tabStop };
+    if (isHeading(row)) {
+      const checked = selected ? row.tasks.every(({ id }) => selected.has(id)) : undefined;
+      return <PhaseName key={firstKey + index} {...place} heading={row} checked={checked} />;
+    }
+    const canFollow = isTapping && !barred!.has(row.id);
     return (
       <Name
         key={firstKey + index}
-        task={task}
-        row={first + index}
-        state={state}
-        side={side}
-        isParent={outline.childrenOf.has(task.id)}
-        tabStop={index === tabStop}
-        parentName={findTask(plan, task.parentId)?.name}
-        checked={canBeChild ? task.parentId === focusId : selected?.has(task.id)}
+        {...place}
+        task={row}
+        state={stateOf(row)}
+        isParent={plan.outline.childrenOf.has(row.id)}
+        overdue={isOverdue(row, now)}
+        critical={showCritical && isCritical(plan, row)}
+        parentName={findTask(plan, row.parentId)?.name}
+        waitNames={waitsOf(plan, row.id)
+          .map(({ task }) => task.name)
+          .join(', ')}
+        checked={canFollow ? follows(plan, row, parentId!) : selected?.has(row.id)}
       />
     );
   });
@@ -162,39 +227,34 @@ const nameStyles = (fontSize: number, lineHeight: number) =>
     leaf: { flex: 1, fontSize, lineHeight, fontFamily: FONTS.regular },
   });
 
-const NAME_STYLES = { narrow: nameStyles(13.5, 16), wide: nameStyles(15, 22) };
+const NAME_STYLES = { narrow: nameStyles(13.5, 15), wide: nameStyles(15, 22) };
 
-const ARROW = {
-  width: 20,
-  borderRadius: 10,
-  fontFamily: FONTS.medium,
-  fontSize: 18,
-  lineHeight: 20,
-  textAlign: 'center',
+const CELL = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 6,
+  paddingLeft: 12,
+  paddingRight: 6,
+  pointerEvents: 'auto',
+  cursor: 'pointer',
 } as const;
+const MARK = { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 12 } as const;
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    ...PASS_TOUCHES,
+  row: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, ...PASS_TOUCHES },
+  cell: CELL,
+  cellOverMark: { ...CELL, paddingBottom: 12 },
+  phaseCell: { ...CELL, gap: 2, paddingLeft: 4 },
+  phase: {
+    flex: 1,
+    fontFamily: FONTS.heavy,
+    fontSize: 12,
+    lineHeight: 15,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
   },
-  cell: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingLeft: 12,
-    paddingRight: 6,
-    pointerEvents: 'auto',
-    cursor: 'pointer',
-  },
+  mark: MARK,
+  markBelow: { ...MARK, position: 'absolute', right: 6, bottom: 2 },
   flag: { marginRight: 2 },
   cornerFlag: { position: 'absolute', left: 0, top: 1 },
-  before: { ...ARROW, marginLeft: 4 },
-  after: { ...ARROW, marginLeft: 'auto', marginRight: 8 },
 });

@@ -1,25 +1,47 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fling, stopMotion, lowestY, panBy, THUMB_HEIGHT, thumbTop, zoomBy, type Camera, type Point } from './camera';
+import type { Grip } from '@/core/gantt/grips';
+import { DAY } from '@/core/time/wall';
+import { DRIFT, FLICK, SLANT, TAP_SLOP } from '@/ui/Touchable/stroke';
+import {
+  fling,
+  stopMotion,
+  lowestY,
+  panBy,
+  THUMB_HEIGHT,
+  thumbTop,
+  thumbTravel,
+  zoomBy,
+  type Camera,
+  type Point,
+} from './camera';
+import { gripAt, type Gripped } from './hit-test';
 
 /** The gestures that the chart recognises. Points are relative to its top left corner. */
 export interface TouchHandlers {
   /** A finger has come down at the point, or has stopped being a possible tap. */
   press(point: Point | null): void;
-  /** `braked` if the touch stopped the chart. */
   tap(point: Point, stoppedScroll: boolean): void;
   hold(point: Point): void;
   /** The end of a hold: where it was let go, unless it never moved. */
   drop(point: Point | null): void;
+  /** A grip has begun to move. */
+  grab(grip: Grip, point: Point): void;
+  /** It was let go, this many minutes along the time axis. */
+  release(distance: number): void;
   cancel(): void;
 }
 
-/** While `on`, the finger draws a link and does not pan. */
-export interface LinkDrag {
-  on: SharedValue<boolean>;
+/** What the gesture shares with the interaction, and with the views that follow a drag. */
+export interface DragValues {
+  /** The finger draws a link, and does not pan. */
+  isLinking: SharedValue<boolean>;
+  gripped: SharedValue<Gripped | null>;
   /** Null until it has moved. */
   finger: SharedValue<Point | null>;
+  /** The time that was under the finger as it landed on a grip. */
+  grabbedAt: SharedValue<number>;
 }
 
 interface Fingers extends Point {
@@ -29,10 +51,14 @@ interface Fingers extends Point {
 }
 
 interface Touch {
-  phase: 'over' | 'pressed' | 'panning' | 'scrubbing' | 'pinched';
+  phase: 'over' | 'pressed' | 'panning' | 'scrubbing' | 'pinched' | 'gripping' | 'trackpad';
+  /** The grip that it landed on. */
+  grip: Grip | null;
+  /** How far it has been from there before it counted as moving. */
+  drift: number;
   held: boolean;
   stoppedScroll: boolean;
-  start: Point;
+  start: Fingers;
   last: Fingers;
   /** A swipe along one axis stays on it. */
   freeX: number;
@@ -40,7 +66,9 @@ interface Touch {
 }
 
 const SLOP = 8;
-const HOLD_MS = 350;
+const HOLD_MS = 500;
+/** A finger that has crept further than this is starting a slow scroll, and holds nothing. */
+const HOLD_DRIFT = 5;
 /** Fingers that stand one above the other would make the zoom jump. */
 const LEAST_SPREAD = 30;
 /** A finger that has rested this long flings nothing, although browsers still give its last speed. */
@@ -60,6 +88,12 @@ function fingersOf(touches: readonly Point[]): Fingers {
   };
 }
 
+/** The time under a point, in minutes. */
+export function timeUnder(camera: Camera, { x }: Point): number {
+  'worklet';
+  return ((camera.x.get() + x - camera.bounds.get().left) / camera.zoom.get()) * DAY;
+}
+
 function isOnThumb(camera: Camera, { x, y }: Point): boolean {
   'worklet';
   const bounds = camera.bounds.get();
@@ -71,6 +105,7 @@ function isOnThumb(camera: Camera, { x, y }: Point): boolean {
 function startMoving(camera: Camera, touch: Touch, fingers: Fingers): Touch {
   'worklet';
   const [across, down] = [Math.abs(fingers.x - touch.start.x), Math.abs(fingers.y - touch.start.y)];
+  if (touch.grip && down <= across * SLANT) return { ...touch, phase: 'gripping' };
   const phase = down > across && isOnThumb(camera, touch.start) ? 'scrubbing' : 'panning';
   return { ...touch, phase, freeX: Number(across * 4 > down), freeY: Number(down * 4 > across) };
 }
@@ -79,7 +114,7 @@ function follow(camera: Camera, { phase, last, freeX, freeY }: Touch, fingers: F
   'worklet';
   const bounds = camera.bounds.get();
   if (phase === 'scrubbing') {
-    panBy(camera, 0, ((fingers.y - last.y) * lowestY(bounds)) / (bounds.height - THUMB_HEIGHT));
+    panBy(camera, 0, ((fingers.y - last.y) * lowestY(bounds)) / thumbTravel(bounds));
   } else if (fingers.count === last.count) {
     if (fingers.count > 1) zoomBy(camera, fingers.spread / last.spread, last.x - bounds.left);
     panBy(camera, (last.x - fingers.x) * freeX, (last.y - fingers.y) * freeY);
@@ -90,10 +125,13 @@ function follow(camera: Camera, { phase, last, freeX, freeY }: Touch, fingers: F
  * One gesture for the whole chart, since rows come and go under the finger. Pan and pinch both follow the touches
  * themselves, so that one runs into the other and whatever is under the fingers stays there.
  */
-export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold, drop, cancel }: TouchHandlers) {
-  const nowhere = { x: 0, y: 0, count: 0, spread: 0, time: 0 };
+export function chartGesture(camera: Camera, drag: DragValues, handlers: TouchHandlers) {
+  const { press, tap, hold, drop, grab, release, cancel } = handlers;
+  const nowhere = { x: 0, y: 0, count: 1, spread: 0, time: 0 };
   const rest: Touch = {
     phase: 'over',
+    grip: null,
+    drift: 0,
     held: false,
     stoppedScroll: false,
     start: nowhere,
@@ -115,24 +153,40 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
     if (touch.phase === 'over' || (fingers.x === touch.last.x && fingers.y === touch.last.y && fingers.count === 1))
       return;
     if (touch.phase === 'pressed') {
-      if (Math.hypot(fingers.x - touch.start.x, fingers.y - touch.start.y) < SLOP) return;
+      const distance = Math.hypot(fingers.x - touch.start.x, fingers.y - touch.start.y);
+      if (distance < (touch.grip ? TAP_SLOP + 1 : SLOP))
+        return state.set({ ...touch, drift: Math.max(touch.drift, distance) });
       touch = startMoving(camera, touch, fingers);
-      scheduleOnRN(press, null);
+      if (touch.phase === 'gripping') {
+        drag.grabbedAt.set(timeUnder(camera, touch.start));
+        scheduleOnRN(grab, touch.grip!, touch.start);
+      } else scheduleOnRN(press, null);
     }
-    if (touch.held && link.on.get()) link.finger.set(fingers);
+    if (touch.phase === 'gripping' || (touch.held && drag.isLinking.get())) drag.finger.set(fingers);
     else follow(camera, touch, fingers);
     state.set({ ...touch, last: fingers });
+  };
+
+  /** A flick, or a swipe that has turned away from the row, changes nothing. */
+  const letGo = (start: Fingers, last: Fingers) => {
+    'worklet';
+    const [across, down] = [Math.abs(last.x - start.x), Math.abs(last.y - start.y)];
+    const isFlick = across >= FLICK.distance && across >= FLICK.speed * (last.time - start.time);
+    if (isFlick || down > Math.max(across, DRIFT)) scheduleOnRN(cancel);
+    else scheduleOnRN(release, timeUnder(camera, last) - drag.grabbedAt.get());
   };
 
   const pan = Gesture.Pan()
     .minDistance(SLOP)
     .averageTouches(true)
+    .enableTrackpadTwoFingerGesture(true)
     .onTouchesDown(({ allTouches }) => {
       const fingers = fingersOf(allTouches);
       const stoppedScroll = Date.now() < camera.coastsUntil.get();
       stopMotion(camera);
       if (fingers.count === 1) {
-        state.set({ ...rest, phase: 'pressed', stoppedScroll, start: fingers, last: fingers });
+        const grip = stoppedScroll ? null : gripAt(camera, drag.gripped.get(), fingers);
+        state.set({ ...rest, phase: 'pressed', grip, stoppedScroll, start: fingers, last: fingers });
         scheduleOnRN(press, fingers);
       } else {
         state.set({ ...rest, phase: 'pinched', last: fingers });
@@ -141,20 +195,29 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
       }
     })
     .onTouchesMove(({ allTouches }) => move(fingersOf(allTouches)))
+    // A trackpad moves the pan without any touch.
+    .onStart(() => {
+      if (state.get().phase !== 'over') return;
+      stopMotion(camera);
+      state.set({ ...rest, phase: 'trackpad' });
+    })
     // Browsers report no touches outside the chart, where a drag may well go.
     .onUpdate((event) => {
-      if (event.numberOfPointers === 1) move(fingersOf([event]));
+      if (state.get().phase === 'trackpad') move(fingersOf([{ x: event.translationX, y: event.translationY }]));
+      else if (event.numberOfPointers === 1) move(fingersOf([event]));
     })
     .onTouchesUp(({ changedTouches }) => {
       const { phase, held, stoppedScroll, start } = state.get();
-      if (held) scheduleOnRN(drop, phase === 'pressed' ? null : fingersOf(changedTouches));
+      if (phase === 'gripping') letGo(start, fingersOf(changedTouches));
+      else if (held) scheduleOnRN(drop, phase === 'pressed' ? null : fingersOf(changedTouches));
       else if (phase === 'pressed') scheduleOnRN(tap, start, stoppedScroll);
-      if (held || phase === 'pressed') end();
+      if (held || phase === 'pressed' || phase === 'gripping') end();
     })
     .onEnd(({ velocityX, velocityY }, success) => {
-      const { phase, last, freeX, freeY } = state.get();
-      if (success && phase === 'panning' && Date.now() - last.time < REST_MS)
+      const { phase, held, last, freeX, freeY } = state.get();
+      if (success && (phase === 'panning' || phase === 'trackpad') && Date.now() - last.time < REST_MS)
         fling(camera, -velocityX * freeX, -velocityY * freeY);
+      if (!held && phase !== 'pressed' && phase !== 'gripping') end();
     })
     .onTouchesCancelled(() => {
       if (state.get().phase === 'over') return;
@@ -169,8 +232,8 @@ export function chartGesture(camera: Camera, link: LinkDrag, { press, tap, hold,
     .minDuration(HOLD_MS)
     .onStart(() => {
       const touch = state.get();
-      if (touch.phase !== 'pressed' || touch.stoppedScroll) return;
-      state.set({ ...touch, held: true });
+      if (touch.phase !== 'pressed' || touch.stoppedScroll || touch.drift > HOLD_DRIFT) return;
+      state.set({ ...touch, held: true, grip: null });
       scheduleOnRN(hold, touch.start);
     });
 

@@ -1,68 +1,45 @@
 import { Keyboard } from 'react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
-import { barOf, sideOf } from '@/core/gantt/layout';
+import { saveTask } from '@/core/edits/save-task';
+import { gripPatch, limitSteps, stepAt, stepsFor, type Grip } from '@/core/gantt/grips';
+import { isHeading, shownTask, type Heading, type Row } from '@/core/gantt/layout';
 import type { Task } from '@/core/plan/plan';
 import { haptics } from '@/platform/haptics';
-import { TOUCH_TARGET } from '@/ui/theme';
+import { shieldLastTap } from '@/ui/Overlay/TapShield';
 import { dismissToast, showToast, useToast, type ToastOptions } from '@/ui/Toast';
-import { isSelecting, selectRangeTo, toggleSelected } from '@/components/shared/batch/selection';
-import { rowAt, type Point } from './camera';
-import type { LinkDrag, TouchHandlers } from './gestures';
-import { labelWidth } from './labels';
-import type { LinkCommands } from './useLinkCommands';
+import {
+  deselect,
+  isSelecting,
+  selectMore,
+  selectRangeTo,
+  toggleSelected,
+  useSelection,
+} from '@/components/shared/batch/selection';
+import type { Point } from './camera';
+import type { DragValues, TouchHandlers } from './gestures';
+import { hitAt, type Gripped, type Hit } from './hit-test';
+import {
+  BROWSING,
+  dateDragOf,
+  INSPECTING,
+  isInspecting,
+  isLinking,
+  TAP_LINKING,
+  type ChartMode,
+  type DateDrag,
+  type InteractionState,
+} from './modes';
+import type { ChartCommands } from './useChartCommands';
 import type { ChartContent, Viewport } from './viewport';
 
-/** What touches on the chart do at the moment. In both ways of linking, the highlighted task is the parent. */
-export type ChartMode =
-  | { kind: 'browsing' }
-  /** Each tapped task becomes a child, or stops being one. */
-  | {
-      kind: 'tapLinking';
-      /** What the last tap did. */
-      result: string | null;
-    }
-  /** A held task is being dragged onto its child. */
-  | {
-      kind: 'dragLinking';
-      heldAt: Point;
-      /** The row under the finger, or −1. */
-      row: number;
-      /** The task that a drop would link. */
-      targetId: string | null;
-      hasLeftRow: boolean;
-      /** The parent whose children were being tapped when the drag began. That goes on after the drag. */
-      resumeId: string | null;
-    };
-
-const BROWSING: ChartMode = { kind: 'browsing' };
-const TAP_LINKING: ChartMode = { kind: 'tapLinking', result: null };
-
-export interface InteractionState {
-  mode: ChartMode;
-  /** The highlighted task. */
-  focusId: string | null;
-  pressedId: string | null;
-  /** Where the keyboard was last, and comes back to. */
-  cursorId: string | null;
-}
-
-export const isLinking = ({ mode }: InteractionState): boolean => mode.kind !== 'browsing';
-
-export const dropTargetOf = ({ mode }: InteractionState): string | null =>
-  mode.kind === 'dragLinking' ? mode.targetId : null;
-
-interface ChartCommands extends LinkCommands {
-  edit(id: string): void;
-  labelOf(task: Task): string;
-}
-
-export type RowAction = 'activate' | 'focus' | 'show' | 'edit' | 'link' | 'unlink' | 'nextRows' | 'previousRows';
+export type RowAction =
+  'activate' | 'focus' | 'show' | 'edit' | 'link' | 'unlink' | 'addAfter' | 'nextRows' | 'previousRows';
 
 /** A touch that turns into a swipe within this time does not light its row. */
 const PRESS_DELAY_MS = 70;
 
-/** What taps and holds on the chart mean. */
+/** What taps, holds and drags on the chart mean. */
 export class Interaction {
   readonly state = createStore<InteractionState>(() => ({
     mode: BROWSING,
@@ -70,8 +47,17 @@ export class Interaction {
     pressedId: null,
     cursorId: null,
   }));
-  readonly drag: LinkDrag = { on: makeMutable(false), finger: makeMutable<Point | null>(null) };
+  readonly drag: DragValues = {
+    isLinking: makeMutable(false),
+    gripped: makeMutable<Gripped | null>(null),
+    finger: makeMutable<Point | null>(null),
+    grabbedAt: makeMutable(0),
+  };
+  /** As in `drag`, which this thread reads only slowly. */
+  private gripped: Gripped | null = null;
   private pressTimer?: ReturnType<typeof setTimeout>;
+  /** A task to go to as soon as it has a row. */
+  private awaitedId: string | null = null;
 
   constructor(
     private readonly viewport: Viewport,
@@ -80,17 +66,22 @@ export class Interaction {
   ) {}
 
   update(content: ChartContent, commands: ChartCommands): void {
-    const rowsChanged = content.layout.rows !== this.content.layout.rows;
+    const hasChanged = content.layout !== this.content.layout;
     this.content = content;
     this.commands = commands;
-    // Another task may now be under the finger, and the caption must name the one that a drop would take.
+    if (!hasChanged) return;
+    // The caption must say what letting go would do now, also to another task that has come under the finger.
     const { mode } = this.state.getState();
-    if (rowsChanged && mode.kind === 'dragLinking' && mode.hasLeftRow) this.dragOver(mode.row);
+    if (mode.kind === 'dragLinking' && mode.hasLeftRow) this.dragOver(mode.row);
+    else if (mode.kind === 'dragDates') this.previewDrag(mode);
+    this.shareState();
+    const awaited = shownTask(content.layout, this.awaitedId);
+    this.awaitedId = null;
+    if (awaited) this.inspect(awaited);
   }
 
   get focused(): Task | undefined {
-    const { rows, rowOf } = this.content.layout;
-    return rows[rowOf.get(this.state.getState().focusId ?? '') ?? -1];
+    return shownTask(this.content.layout, this.state.getState().focusId);
   }
 
   readonly touches: TouchHandlers = {
@@ -99,87 +90,143 @@ export class Interaction {
       if (this.state.getState().pressedId) this.state.setState({ pressedId: null });
       if (point) Keyboard.dismiss();
       const hit = point && this.hit(point);
-      if (!hit || hit.part === 'row') return;
-      this.pressTimer = setTimeout(() => this.state.setState({ pressedId: hit.task.id }), PRESS_DELAY_MS);
+      if (!hit || hit.part === 'ground') return;
+      this.pressTimer = setTimeout(() => this.state.setState({ pressedId: hit.row.id }), PRESS_DELAY_MS);
     },
     tap: (point, stoppedScroll) => {
       this.touches.press(null);
       const hit = this.hit(point);
       const choosing = isSelecting() || isLinking(this.state.getState());
-      if (stoppedScroll && (choosing || hit?.part !== 'name')) return;
-      if (!hit || (hit.part === 'row' && !choosing)) return void (choosing || this.dismiss());
-      this.act(hit.task, hit.part === 'bar' && !choosing ? 'edit' : 'activate');
+      if (hit?.part === 'arrow') return this.act(hit.row, 'show');
+      if (stoppedScroll && (choosing || hit?.part !== 'name' || isHeading(hit.row))) return;
+      if (hit && (choosing || hit.part === 'name' || isHeading(hit.row))) this.activate(hit.row);
+      else if (hit?.part === 'bar') this.act(hit.row, 'edit');
+      else if (!choosing) this.dismiss();
     },
     hold: (point) => {
       this.touches.press(null);
       const hit = this.hit(point);
-      if (hit && isSelecting()) return selectRangeTo(hit.task.id, this.content.layout.rows);
-      if (!hit || hit.part === 'row') return;
-      const { mode, focusId } = this.state.getState();
-      const resumeId = mode.kind === 'browsing' ? null : focusId;
+      if (!hit || isHeading(hit.row)) return;
+      if (isSelecting())
+        return selectRangeTo(
+          hit.row.id,
+          this.content.layout.rows.filter((row) => !isHeading(row)),
+        );
+      if (hit.part === 'ground') return;
+      const state = this.state.getState();
+      const resumeId = isLinking(state) ? state.focusId : null;
       haptics.lift();
       dismissToast();
       this.drag.finger.set(null);
       this.setMode(
         { kind: 'dragLinking', heldAt: point, row: -1, targetId: null, hasLeftRow: false, resumeId },
-        hit.task.id,
+        hit.row.id,
       );
     },
     drop: (point) => {
       const { mode, focusId } = this.state.getState();
       if (mode.kind !== 'dragLinking') return;
-      const child = point && this.hit(point)?.task;
+      const child = point && this.hit(point)?.row;
       // A finger that has only strayed within its own row has not moved.
       const stayed = !point || (child?.id === focusId && !mode.hasLeftRow);
       const held = this.focused;
       if (mode.resumeId) this.touches.cancel();
       else this.setMode(stayed ? TAP_LINKING : BROWSING);
       // While children are being tapped, a hold without a drag is only a slow tap.
-      if (stayed && mode.resumeId && held) this.activate(held);
-      else if (!stayed && child && child.id !== focusId) this.commands.link(focusId!, child.id, this.showResult);
+      if (stayed && mode.resumeId && held)
+        this.act(held, this.hit(mode.heldAt)?.part === 'arrow' ? 'show' : 'activate');
+      else if (!stayed && child && !isHeading(child) && child.id !== focusId) {
+        this.commands.link(focusId!, child.id, this.showResult);
+      }
+    },
+    grab: (grip, heldAt) => {
+      this.touches.press(null);
+      if (!isInspecting(this.state.getState())) return;
+      haptics.lift();
+      dismissToast();
+      this.previewDrag({ grip, heldAt, steps: 0 });
+    },
+    release: (distance) => {
+      const [drag, task] = [dateDragOf(this.state.getState()), this.focused];
+      if (!drag) return;
+      if (task) this.moveGrip(task, drag.grip, stepsFor(this.calendar, task, drag.grip, this.stepOf(task), distance));
+      this.setMode(INSPECTING);
     },
     cancel: () => {
       this.touches.press(null);
       const { mode } = this.state.getState();
       if (mode.kind === 'dragLinking') this.setMode(mode.resumeId ? TAP_LINKING : BROWSING, mode.resumeId);
+      else if (mode.kind === 'dragDates') this.setMode(INSPECTING);
     },
   };
 
-  /** The drag has come over another row. */
+  /** A link's drag has come over another row. */
   readonly dragOver = (row: number): void => {
     const { mode, focusId } = this.state.getState();
     if (mode.kind !== 'dragLinking') return;
-    const id = this.content.layout.rows[row]?.id ?? null;
+    const { layout } = this.content;
+    const id = shownTask(layout, layout.rows[row]?.id ?? null)?.id ?? null;
     const targetId = id === focusId ? null : id;
     if (targetId) haptics.select();
     this.state.setState({ mode: { ...mode, row, targetId, hasLeftRow: mode.hasLeftRow || id !== focusId } });
   };
 
-  readonly act = (task: Task, action: RowAction): void => {
+  /** A grip has been dragged by this many minutes of the time axis. */
+  dragGrip(distance: number): void {
+    const [drag, task] = [dateDragOf(this.state.getState()), this.focused];
+    if (!drag || !task) return;
+    const steps = stepsFor(this.calendar, task, drag.grip, this.stepOf(task), distance);
+    if (steps === drag.steps) return;
+    haptics.select();
+    this.previewDrag({ ...drag, steps });
+  }
+
+  /** One step of a grip, by the keyboard or a screen reader. */
+  stepGrip(grip: Grip, direction: 1 | -1): void {
+    const task = this.focused;
+    if (!task) return;
+    const after = this.moveGrip(task, grip, limitSteps(task, grip, this.stepOf(task), direction));
+    if (after) this.viewport.showTime(grip === 'end' ? after.end : after.start);
+  }
+
+  readonly act = (row: Row, action: RowAction): void => {
     const { commands, viewport } = this;
     const actions: Record<RowAction, () => void> = {
-      activate: () => this.activate(task),
+      activate: () => this.activate(row),
       focus: () => {
-        viewport.showRow(this.content.layout.rowOf.get(task.id) ?? 0);
-        this.state.setState({ cursorId: task.id });
+        viewport.showRow(this.content.layout.rowOf.get(row.id) ?? 0);
+        this.state.setState({ cursorId: row.id });
       },
-      show: () => this.reveal(task),
-      edit: () => commands.edit(task.id),
-      link: () => this.state.setState({ focusId: task.id, mode: TAP_LINKING }),
-      unlink: () => commands.unlink(task.id, this.showResult),
+      show: () => {
+        if (!isHeading(row) && !isSelecting() && !isLinking(this.state.getState())) return this.inspect(row);
+        haptics.navigate();
+        viewport.reveal(row);
+      },
+      edit: () => commands.edit(row.id),
+      link: () => this.setMode(TAP_LINKING, row.id),
+      unlink: () => commands.unlink(row.id, this.showResult),
+      addAfter: () => commands.addAfter(row.id, this.goTo),
       nextRows: () => viewport.turnPage(1),
       previousRows: () => viewport.turnPage(-1),
     };
     actions[action]();
   };
 
+  /** Highlights a task and scrolls to it, wherever its row is. */
+  readonly goTo = (id: string): void => {
+    const task = shownTask(this.content.layout, id);
+    if (task) this.inspect(task);
+    else if (this.commands.uncover(id)) this.awaitedId = id;
+  };
+
   stopLinking(): void {
     this.setMode(BROWSING);
   }
 
-  /** Ends linking, and drops the highlight. */
+  /** Ends a drag of dates, or else whatever is going on and the highlight. */
   dismiss(): void {
-    this.setMode(BROWSING, null);
+    if (dateDragOf(this.state.getState()) && this.focused) this.setMode(INSPECTING);
+    else this.setMode(BROWSING, null);
   }
 
   /** Takes the last result out of the link bar. */
@@ -193,49 +240,83 @@ export class Interaction {
   }
 
   private setMode(mode: ChartMode, focusId = this.state.getState().focusId): void {
-    this.drag.on.set(mode.kind === 'dragLinking');
     this.state.setState({ mode, focusId });
+    if (!isLinking(this.state.getState())) this.commands.forgetLinks();
+    this.shareState();
   }
 
-  /** Keeps a link's result off the rows, where the next link begins: in the link bar if that shows, else above them. */
+  /** Tells the gesture and the viewport what they need to know of the state. */
+  private shareState(): void {
+    const state = this.state.getState();
+    const task = isInspecting(state) ? this.focused : undefined;
+    const outcome = dateDragOf(state)?.outcome;
+    const span = task && outcome?.ok ? outcome.spanOf(task.id) : task;
+    const row = this.content.layout.rowOf.get(task?.id ?? '')!;
+    this.gripped = task && span ? { row, start: span.start, end: span.end, milestone: task.milestone } : null;
+    this.drag.gripped.set(this.gripped);
+    this.drag.isLinking.set(state.mode.kind === 'dragLinking');
+    // A link's drag takes the card away, but the rows must not slide under the finger.
+    if (state.mode.kind !== 'dragLinking') this.viewport.makeRoomForCard(task !== undefined);
+  }
+
+  /** Keeps a result off the rows, where the next gesture begins: in the link bar if that shows, else above them. */
   private readonly showResult = (result: ToastOptions): void => {
     if (result.error || this.state.getState().mode.kind !== 'tapLinking')
       showToast({ ...result, above: this.viewport.rowsTop });
-    else this.setMode({ kind: 'tapLinking', result: result.detail ? `${result.text}. ${result.detail}` : result.text });
+    else this.setMode({ kind: 'tapLinking', result });
   };
 
-  private activate(task: Task): void {
-    const { mode, focusId } = this.state.getState();
-    if (isSelecting()) toggleSelected(task.id);
-    else if (mode.kind === 'browsing' || task.id === focusId) this.reveal(task);
-    else if (task.parentId === focusId) this.commands.unlink(task.id, this.showResult);
-    else this.commands.link(focusId!, task.id, this.showResult);
+  private activate(row: Row): void {
+    const state = this.state.getState();
+    if (isHeading(row)) this.activateHeading(row);
+    else if (isSelecting()) toggleSelected(row.id);
+    else if (!isLinking(state) || row.id === state.focusId) this.act(row, 'show');
+    else this.commands.toggleLink(state.focusId!, row.id, this.showResult);
   }
 
-  private reveal(task: Task): void {
+  private activateHeading(heading: Heading): void {
+    const selected = useSelection.getState().ids;
+    const ids = heading.tasks.map(({ id }) => id);
+    if (!selected) this.commands.fold(heading.id);
+    else (ids.every((id) => selected.has(id)) ? deselect : selectMore)(ids);
+  }
+
+  private inspect(task: Task): void {
+    const before = this.state.getState();
     haptics.navigate();
     // It may lie where the bar is going.
     dismissToast();
-    this.viewport.reveal(task, this.labelWidthOf(task), this.state.getState().focusId === task.id);
-    this.state.setState({ focusId: task.id, cursorId: task.id });
+    this.setMode(INSPECTING, task.id);
+    this.state.setState({ cursorId: task.id });
+    const { movesRow } = this.viewport.reveal(task, isInspecting(before) && before.focusId === task.id);
+    if (movesRow) shieldLastTap();
   }
 
-  private labelWidthOf(task: Task): number {
-    return labelWidth(this.commands.labelOf(task), this.content.metrics.fontScale);
+  private get calendar() {
+    return this.content.layout.plan.calendar;
   }
 
-  /** A bar takes the touches on its label, and is at least a thumb wide. An arrow counts as its row's name. */
-  private hit(point: Point): { task: Task; part: 'name' | 'bar' | 'row' } | undefined {
-    const { camera, view } = this.viewport;
-    const task = this.content.layout.rows[rowAt(camera, point)];
-    if (!task) return undefined;
-    const x = view.left + point.x - this.content.metrics.nameWidth;
-    const bar = barOf(task, camera.zoom.get());
-    const side = sideOf(bar, view);
-    if (x < view.left + (side < 0 ? TOUCH_TARGET : 0) || (side > 0 && x > view.right - TOUCH_TARGET))
-      return { task, part: 'name' };
-    const reach = Math.max((TOUCH_TARGET - (bar.right - bar.left)) / 2, 6);
-    const onBar = side >= 0 && x >= bar.left - reach && x <= bar.right + Math.max(reach, this.labelWidthOf(task));
-    return { task, part: onBar ? 'bar' : 'row' };
+  private stepOf(task: Task): number {
+    return stepAt(this.calendar, task, this.viewport.scene.getState().view.zoom);
+  }
+
+  private patchOf(task: Task, grip: Grip, steps: number) {
+    return steps === 0 ? {} : gripPatch(this.calendar, task, grip, steps * this.stepOf(task));
+  }
+
+  /** The preview is the edit itself, not yet applied. */
+  private previewDrag(drag: Pick<DateDrag, 'grip' | 'heldAt' | 'steps'>): void {
+    const task = this.focused;
+    if (!task) return this.dismiss();
+    const outcome = saveTask(this.content.layout.plan, task.id, this.patchOf(task, drag.grip, drag.steps));
+    this.setMode({ ...drag, kind: 'dragDates', outcome });
+  }
+
+  private moveGrip(task: Task, grip: Grip, steps: number) {
+    return steps === 0 ? undefined : this.commands.move(task.id, this.patchOf(task, grip, steps), this.showResult);
+  }
+
+  private hit(point: Point): Hit | undefined {
+    return hitAt(this.viewport.camera, this.content, this.gripped, point);
   }
 }

@@ -1,23 +1,28 @@
 import { useMemo } from 'react';
+import { LABEL_GAP } from '@/core/gantt/routes';
 import type { Task } from '@/core/plan/plan';
 import { GANTT_LABELS } from '@/core/queries/prefs';
 import { useFormats } from '@/i18n';
+import { isolated } from '@/i18n/direction';
 import { usePref, useProjectState } from '@/components/shared/state/project';
+import type { Metrics } from './metrics';
 
-export const LABEL_GAP = 8;
 const LONGEST_PART = 48;
 /** A little over the mean at the labels' size. */
-const LETTER_WIDTH = 6.6;
+const LETTER_WIDTH = 6.4;
+const PADDING = 6;
 
 const shortened = (text: string) =>
   text.length > LONGEST_PART ? `${[...text].slice(0, LONGEST_PART - 1).join('')}…` : text;
 
+const joined = (parts: string[]) => parts.map(isolated).join(' · ');
+
 /** The room that a label takes after its bar. Text cannot be measured before it is drawn, so this is an estimate. */
 export const labelWidth = (label: string, fontScale: number): number =>
-  label ? 2 * LABEL_GAP + label.length * LETTER_WIDTH * fontScale : 0;
+  label ? LABEL_GAP + PADDING + label.length * LETTER_WIDTH * fontScale : 0;
 
-/** The text beside a bar, from the parts that the user has chosen. */
-export function useLabelOf(): (task: Task) => string {
+/** The text beside a bar, from the parts that the user has chosen. If all cannot be in view, the name is left to its column. */
+export function useLabelOf({ width, fontScale }: Metrics): (task: Task) => string {
   const chosen = usePref('ganttLabels');
   const resources = useProjectState((state) => state.plan.facts.resources);
   const formats = useFormats();
@@ -29,10 +34,11 @@ export function useLabelOf(): (task: Task) => string {
       dates: formats.days,
     };
     const parts = GANTT_LABELS.filter((part) => chosen.includes(part));
-    return (task) =>
-      parts
-        .map((part) => shortened(texts[part](task)))
-        .filter(Boolean)
-        .join(' · ');
-  }, [chosen, resources, formats]);
+    return (task) => {
+      const shown = parts.map((part) => shortened(texts[part](task))).filter(Boolean);
+      if (shown.length < 2) return shown[0] ?? '';
+      const label = joined(shown);
+      return parts[0] === 'name' && labelWidth(label, fontScale) > width ? joined(shown.slice(1)) : label;
+    };
+  }, [chosen, resources, formats, width, fontScale]);
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { hasOnlyMouse } from '@/platform/surface';
 import { useFontScale } from '@/platform/text-size';
-import { TOUCH_TARGET } from '@/ui/theme';
+import { TOUCH_TARGET, useIsShortWindow } from '@/ui/theme';
 import { usePanelWidth } from '@/components/shared/layout/panel';
 
 /** The chart's sizes. They are known before its first layout, so it is drawn once. */
@@ -15,18 +15,28 @@ export interface Metrics {
   rowHeight: number;
   upperHeight: number;
   headerHeight: number;
-  /** Pictures are cut into tiles no larger than the view, since Android makes a bitmap of each. */
+  /** Of the tiles that the links are drawn in. */
   tileWidth: number;
   tileRows: number;
+  /** The lines that the highlighted task's card has, and about how much of the view it covers. */
+  cardRows: 1 | 2 | 3;
+  cardHeight: number;
   fontScale: number;
 }
 
+export const CARD_MARGIN = 8;
+const CARD_ROW = 48;
+/** From this width on, the card has its actions beside the name. */
+const WIDE_CARD = 640;
+
 /** The least height of the top bar and the toolbar together. */
 const LEAST_ABOVE = 100;
+const TILE = { leastWidth: 100, width: 512, height: 220 };
 
 export function useMetrics(): Metrics {
   const panelWidth = usePanelWidth();
   const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const fontScale = useFontScale();
   return useMemo(() => {
     const scaled = (size: number) => 2 * Math.round((size * Math.max(fontScale, 1)) / 2);
@@ -34,6 +44,7 @@ export function useMetrics(): Metrics {
     const width = panelWidth - nameWidth;
     const rowHeight = scaled(hasOnlyMouse() ? 36 : TOUCH_TARGET);
     const headerHeight = scaled(56);
+    const cardRows = panelWidth / Math.max(fontScale, 1) < WIDE_CARD ? 3 : isShort ? 1 : 2;
     return {
       nameWidth,
       width,
@@ -41,9 +52,11 @@ export function useMetrics(): Metrics {
       rowHeight,
       upperHeight: scaled(22),
       headerHeight,
-      tileWidth: Math.floor(Math.min(width, 512)),
-      tileRows: Math.max(Math.floor(Math.min(height, 440) / rowHeight), 1),
+      tileWidth: Math.floor(Math.min(Math.max(width, TILE.leastWidth), TILE.width)),
+      tileRows: Math.max(Math.floor(Math.min(height, TILE.height) / rowHeight), 1),
+      cardRows,
+      cardHeight: (cardRows - 1) * CARD_ROW + scaled(CARD_ROW) + 2 * CARD_MARGIN,
       fontScale,
     };
-  }, [panelWidth, height, fontScale]);
+  }, [panelWidth, height, isShort, fontScale]);
 }

@@ -1,91 +1,185 @@
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { contains, rangeToDraw, type Range } from '@/core/gantt/range';
+import { contains, rangeToDraw, roundOutward, type Range } from '@/core/gantt/range';
 import { DRAW_AHEAD } from '@/platform/surface';
-import { positionOf, type Camera } from './camera';
+import { positionOf, type Bounds, type Camera } from './camera';
 
-/** What React draws: the camera's view in coarse steps. Between two scenes the layers only move. */
-export interface Scene {
-  /** During a pinch it trails the camera's, and the drawing is stretched to make up for that. */
+/** What is in view, or drawn: a zoom, the pixels of the time axis at that zoom, and the rows. */
+export interface Area {
   zoom: number;
-  /** Views are placed from here, since phones hold positions as 32-bit floats. */
-  origin: number;
-  /** What is in view, in pixels of the time axis and in rows. */
   time: Range;
   rows: Range;
-  /** The range that decides which rows get an arrow to their bar. It is not updated during a fast scroll. */
-  arrowView: Range;
-  /** What is drawn. It stays until the view is about to leave it, so that most frames of a scroll draw nothing. */
-  drawnTime: Range;
-  drawnRows: Range;
+}
+
+/** A layer's drawing. It stays until the view is about to leave it, and a zoom stretches it up to a point. */
+export interface Sheet extends Area {
+  /** Views are placed from here, since phones hold positions as 32-bit floats. */
+  origin: number;
   /** The number of rows jumped over. Taken off a row's number it gives its key, so views are reused after a jump. */
   skippedRows: number;
 }
 
-const STEP = 8;
-/** A scroll counts as fast above this many pixels between two scenes. */
-const FAST_SCROLL = 40;
-/** How much more is drawn on the side that the view moves to. */
-export const LEAD = { pixels: 256, rows: 6 };
-const MOST_STRETCH = 1.12;
-const FARTHEST_FROM_ORIGIN = 100_000;
+interface Rule {
+  /** By how much a pinch may stretch it: text by little, and lines by more. */
+  stretch: number;
+  /** Whether it is drawn for only some of the time axis, and for only some of the rows. */
+  across: boolean;
+  down: boolean;
+  /** It is drawn in whole tiles, which cost memory on phones, and so less far ahead. */
+  tiled: boolean;
+}
 
-export function sceneOf(camera: Camera, last?: Scene): Scene {
+/** Of those that are due, the first is drawn first. */
+const RULES = {
+  dates: { stretch: 1.12, across: true, down: false, tiled: false },
+  bars: { stretch: 1.15, across: false, down: true, tiled: false },
+  names: { stretch: Infinity, across: false, down: true, tiled: false },
+  links: { stretch: 1.4, across: true, down: true, tiled: true },
+  backdrop: { stretch: 1.5, across: true, down: false, tiled: false },
+} satisfies Record<string, Rule>;
+
+export type SheetName = keyof typeof RULES;
+const SHEET_NAMES = Object.keys(RULES) as SheetName[];
+
+/** What React draws: the camera's view in coarse steps. Between two scenes the layers only move. */
+export interface Scene {
+  view: Area;
+  /** The view that decides which rows get an arrow to their bar. It waits for a frame that draws nothing else. */
+  arrowView: Area;
+  pinching: boolean;
+  /** The day from which the layers are placed. */
+  anchor: number;
+  sheets: Record<SheetName, Sheet>;
+}
+
+/** A scene's view begins up to this far before the camera's, and ends up to this far after it. */
+export const SCENE_STEP = 8;
+/** How much more is drawn on the side that the view moves to. */
+const LEAD = { pixels: 256, rows: 6 };
+const FARTHEST_FROM_ORIGIN = 100_000;
+const FARTHEST_FROM_ANCHOR = 1_000_000;
+const ARROWS_STRETCH = 1.3;
+
+function stretchBetween(one: Area, other: Area): number {
   'worklet';
-  const { x, y, zoom: wanted } = positionOf(camera);
-  const { width, height, rowHeight } = camera.bounds.get();
-  const stretched = last && camera.pinching.get() && Math.max(wanted / last.zoom, last.zoom / wanted) < MOST_STRETCH;
-  const zoom = stretched ? last.zoom : wanted;
-  const left = Math.floor((x * zoom) / wanted / STEP) * STEP;
-  const time: Range = [left, left + Math.ceil((width * zoom) / wanted) + STEP];
-  const arrowView: Range = [time[0] + STEP, time[1] - STEP];
-  const top = Math.floor(y / rowHeight);
-  const rows: Range = [top, top + Math.ceil(height / rowHeight)];
-  const rowsAhead = Math.ceil(DRAW_AHEAD / rowHeight);
-  const alike = last?.zoom === zoom ? last : undefined;
-  if (alike && contains(alike.drawnTime, time, DRAW_AHEAD) && contains(alike.drawnRows, rows, rowsAhead)) {
-    return {
-      ...alike,
-      time,
-      rows,
-      arrowView: Math.abs(left - alike.time[0]) > FAST_SCROLL ? alike.arrowView : arrowView,
-    };
-  }
-  const drawnRows = rangeToDraw(rows, rowsAhead, LEAD.rows, last && { view: last.rows, drawn: last.drawnRows });
-  const jumped = last && (drawnRows[0] > last.drawnRows[1] || drawnRows[1] < last.drawnRows[0]);
+  return Math.max(one.zoom / other.zoom, other.zoom / one.zoom);
+}
+
+function timeAt({ time, zoom }: Area, otherZoom: number): Range {
+  'worklet';
+  return zoom === otherZoom ? time : [(time[0] * otherZoom) / zoom, (time[1] * otherZoom) / zoom];
+}
+
+function aheadOf(rule: Rule): number {
+  'worklet';
+  return rule.tiled ? DRAW_AHEAD / 2 : DRAW_AHEAD;
+}
+
+/** `now` if the view shows a gap or a plain distortion, and `soon` if it is about to. */
+function whenDue(rule: Rule, sheet: Sheet, view: Area, pinching: boolean, bounds: Bounds): 'now' | 'soon' | 'later' {
+  'worklet';
+  const time = timeAt(view, sheet.zoom);
+  const stretch = rule.stretch === Infinity ? 1 : stretchBetween(sheet, view);
+  const covers = (across: number, down: number) =>
+    (!rule.across || contains(sheet.time, time, across)) && (!rule.down || contains(sheet.rows, view.rows, down));
+  if (!covers(0, 0) || stretch > rule.stretch ** 3) return 'now';
+  const ahead = pinching ? 0 : aheadOf(rule);
+  const isFar = rule.stretch !== Infinity && Math.abs(time[0] - sheet.origin) > FARTHEST_FROM_ORIGIN;
+  const stays = covers(ahead, Math.ceil(ahead / bounds.rowHeight)) && stretch <= (pinching ? rule.stretch : 1);
+  return stays && !isFar ? 'later' : 'soon';
+}
+
+function drawSheet(rule: Rule, view: Area, pinching: boolean, bounds: Bounds, last?: Sheet, lastView?: Area): Sheet {
+  'worklet';
+  const alike = last?.zoom === view.zoom ? last : undefined;
+  // A pinch soon draws it again, so it needs only what zooming out brings into view until then.
+  const ahead = pinching && rule.across ? bounds.width * (rule.stretch - 1) + aheadOf(rule) / 8 : aheadOf(rule);
+  const lead = rule.tiled || pinching ? 0 : 1;
+  const timeBefore = alike && lastView?.zoom === view.zoom ? { view: lastView.time, drawn: alike.time } : undefined;
+  const time = rangeToDraw(view.time, Math.ceil(ahead), lead * LEAD.pixels, timeBefore);
+  const rowsBefore = last && lastView && { view: lastView.rows, drawn: last.rows };
+  const rows = rangeToDraw(view.rows, Math.ceil(aheadOf(rule) / bounds.rowHeight), lead * LEAD.rows, rowsBefore);
+  const jumped = last && (rows[0] > last.rows[1] || rows[1] < last.rows[0]);
   return {
-    zoom,
-    origin: alike && Math.abs(left - alike.origin) < FARTHEST_FROM_ORIGIN ? alike.origin : left,
-    time,
-    rows,
-    arrowView,
-    drawnTime: rangeToDraw(time, DRAW_AHEAD, LEAD.pixels, alike && { view: alike.time, drawn: alike.drawnTime }),
-    drawnRows,
-    skippedRows: (last?.skippedRows ?? 0) + (jumped ? Math.max(drawnRows[0], 0) - Math.max(last.drawnRows[0], 0) : 0),
+    zoom: view.zoom,
+    origin: alike && Math.abs(view.time[0] - alike.origin) <= FARTHEST_FROM_ORIGIN ? alike.origin : view.time[0],
+    time: rule.tiled ? roundOutward(time, bounds.tileWidth) : time,
+    rows: rule.tiled ? roundOutward(rows, bounds.tileRows) : rows,
+    skippedRows: (last?.skippedRows ?? 0) + (jumped ? Math.max(rows[0], 0) - Math.max(last.rows[0], 0) : 0),
   };
+}
+
+function sameArea(one: Area, other: Area): boolean {
+  'worklet';
+  return (
+    one.zoom === other.zoom &&
+    one.time[0] === other.time[0] &&
+    one.time[1] === other.time[1] &&
+    one.rows[0] === other.rows[0] &&
+    one.rows[1] === other.rows[1]
+  );
+}
+
+/**
+ * The scene for the camera's view, which is `last` if that will do. So that no frame has much to draw, a sheet that
+ * can wait is drawn only if no other is, and only once a frame has passed since the last, when the chart is `rested`.
+ */
+export function sceneOf(camera: Camera, last?: Scene, rested = true): Scene {
+  'worklet';
+  const { x, y, zoom } = positionOf(camera);
+  const bounds = camera.bounds.get();
+  const pinching = camera.pinching.get();
+  const left = Math.floor(x / SCENE_STEP) * SCENE_STEP;
+  const top = Math.floor(y / bounds.rowHeight);
+  const view: Area = {
+    zoom,
+    time: [left, left + Math.ceil(bounds.width) + SCENE_STEP],
+    rows: [top, top + Math.ceil(bounds.height / bounds.rowHeight)],
+  };
+  const due = SHEET_NAMES.map((name) =>
+    last ? whenDue(RULES[name], last.sheets[name], view, pinching, bounds) : 'now',
+  );
+  if (rested && !due.includes('now') && due.includes('soon')) due[due.indexOf('soon')] = 'now';
+
+  const sheets = due.includes('now') ? { ...last?.sheets } : last!.sheets;
+  SHEET_NAMES.forEach((name, at) => {
+    if (due[at] === 'now')
+      sheets[name] = drawSheet(RULES[name], view, pinching, bounds, last?.sheets[name], last?.view);
+  });
+  const hasJumped = !last || Math.abs(left - timeAt(last.arrowView, zoom)[0]) > 2 * bounds.width;
+  const isCalm =
+    rested && sheets === last?.sheets && (!pinching || stretchBetween(last.arrowView, view) > ARROWS_STRETCH);
+  const arrowView = hasJumped || isCalm ? view : last!.arrowView;
+  const keepsAnchor = last && (pinching || Math.abs(x - last.anchor * zoom) < FARTHEST_FROM_ANCHOR);
+  const isSame = keepsAnchor && sheets === last.sheets && pinching === last.pinching;
+  if (isSame && sameArea(view, last.view) && sameArea(arrowView, last.arrowView)) return last;
+  const anchor = keepsAnchor ? last.anchor : Math.floor(x / zoom);
+  return { view, arrowView, pinching, anchor, sheets: sheets as Scene['sheets'] };
 }
 
 /** Hands each new scene to `draw`. While one is being drawn the next waits, so a slow phone skips some. */
 export function useScenes(camera: Camera, first: Scene, draw: (scene: Scene) => void): void {
   const sent = useSharedValue(first);
   const busy = useSharedValue(false);
-  const deliver = (scene: Scene) => {
+  const rested = useSharedValue(true);
+  const deliver = (scene: Scene, hasNewSheet: boolean) => {
     draw(scene);
     busy.set(false);
+    if (hasNewSheet) requestAnimationFrame(() => rested.set(true));
   };
   const { x, y, zoom, bounds, pinching } = camera;
   useAnimatedReaction(
-    () => [x.get(), y.get(), zoom.get(), bounds.get(), pinching.get(), busy.get()],
+    () => [x.get(), y.get(), zoom.get(), bounds.get(), pinching.get(), busy.get(), rested.get()],
     () => {
       if (busy.get()) return;
       const last = sent.get();
-      const next = sceneOf(camera, last);
-      const same = (part: 'time' | 'rows' | 'arrowView') =>
-        next[part][0] === last[part][0] && next[part][1] === last[part][1];
-      if (next.zoom === last.zoom && same('time') && same('rows') && same('arrowView')) return;
+      const next = sceneOf(camera, last, rested.get());
+      if (next === last) return;
+      const hasNewSheet = next.sheets !== last.sheets;
       sent.set(next);
       busy.set(true);
-      scheduleOnRN(deliver, next);
+      if (hasNewSheet) rested.set(false);
+      scheduleOnRN(deliver, next, hasNewSheet);
     },
   );
 }

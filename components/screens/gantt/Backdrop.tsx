@@ -1,0 +1,114 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  cellsBetween,
+  daysOffBetween,
+  scaleAt,
+  specialDaysBetween,
+  tiersAt,
+  xOf,
+  type HeaderCell,
+} from '@/core/gantt/scale';
+import { useFormats } from '@/i18n';
+import { Box, BoxText } from '@/platform/Box';
+import { FONTS, translucent, useTheme } from '@/ui/theme';
+import { useProjectState } from '@/components/shared/state/project';
+import { useNow } from '@/components/shared/state/useNow';
+import { useChart, useDrawnTime } from './context';
+import { useRecycledCells } from './recycling';
+
+interface StripeProps {
+  left: number;
+  width: number;
+  colour: string;
+  testID?: string;
+}
+
+const Stripe = memo(function Stripe({ left, width, colour, testID }: StripeProps) {
+  const { headerHeight: top, maxHeight: height } = useChart().metrics;
+  return (
+    <Box
+      testID={testID}
+      baseStyle={styles.stripe}
+      inlineStyle={{ left, top, width, height, backgroundColor: colour }}
+    />
+  );
+});
+
+/** Shaded days off, a line at each cell of the header, and now. */
+export function Backdrop() {
+  const { accent, warn } = useTheme();
+  const { firstWeekday } = useFormats();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const { zoom, origin, left, right } = useDrawnTime('backdrop');
+  const today = Math.round(xOf(useNow(), zoom));
+  const { lower } = tiersAt(zoom);
+  const place = ({ first, next }: HeaderCell) => {
+    const from = Math.round(Math.max(first * zoom, left));
+    return { left: from - origin, width: Math.max(Math.round(Math.min(next * zoom, right)) - from, 1) };
+  };
+  const shade = translucent(accent[11], scaleAt(zoom) === 'month' ? 0.035 : 0.055);
+  const rule = translucent(accent[11], 0.08);
+  const lines = useRecycledCells(cellsBetween(lower, left, right, zoom, firstWeekday), ({ first }, key) => (
+    <Stripe key={key} left={Math.round(first * zoom) - origin} width={1} colour={rule} />
+  ));
+  const daysOff = useRecycledCells(daysOffBetween(calendar, left, right, zoom), (run, key) => (
+    <Stripe key={key} testID="gantt-days-off" {...place(run)} colour={shade} />
+  ));
+  return (
+    <>
+      {daysOff}
+      {specialDaysBetween(calendar, left, right, zoom).map(
+        (run) =>
+          !run.special.working && (
+            <Stripe key={run.first} testID="gantt-special-days" {...place(run)} colour={warn[3]} />
+          ),
+      )}
+      {lines}
+      {today >= left && today <= right && (
+        <Stripe testID="gantt-today" left={today - origin - 1} width={2} colour={accent[8]} />
+      )}
+    </>
+  );
+}
+
+const NAME_HEIGHT = 14;
+const NAME_LENGTH = 220;
+
+/** The names of special days, running down their stripes. One that would overlap the one before is left out. */
+export function SpecialDayNames() {
+  const { headerHeight, fontScale } = useChart().metrics;
+  const { warn } = useTheme();
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const { zoom, origin, left, right } = useDrawnTime('dates');
+  const height = NAME_HEIGHT * fontScale;
+  const names = [];
+  let taken = -Infinity;
+  for (const { first, next, special } of specialDaysBetween(calendar, left, right, zoom)) {
+    // In the middle of its first days, also if those are narrower than the text.
+    const middle = first * zoom + Math.min((next - first) * zoom, Math.max(zoom, height + 4)) / 2;
+    if (middle < taken || scaleAt(zoom) === 'quarter') continue;
+    taken = middle + height;
+    const place = { left: middle - origin - NAME_LENGTH / 2, top: headerHeight + 6 + (NAME_LENGTH - height) / 2 };
+    names.push(
+      <BoxText key={first} lines={1} baseStyle={styles.name} inlineStyle={{ ...place, color: warn[12] }}>
+        {special.name}
+      </BoxText>,
+    );
+  }
+  return names;
+}
+
+const styles = StyleSheet.create({
+  stripe: { position: 'absolute' },
+  name: {
+    position: 'absolute',
+    width: NAME_LENGTH,
+    maxWidth: NAME_LENGTH,
+    fontFamily: FONTS.medium,
+    fontSize: 11,
+    lineHeight: NAME_HEIGHT,
+    textAlign: 'left',
+    transform: [{ rotate: '90deg' }],
+  },
+});
