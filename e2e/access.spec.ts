@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { accountMessages } from '../i18n/messages/account';
 import { batchMessages } from '../i18n/messages/batch';
+import { dashboardMessages } from '../i18n/messages/dashboard';
 import { exampleMessages } from '../i18n/messages/example';
 import { fieldMessages } from '../i18n/messages/fields';
 import { projectMessages } from '../i18n/messages/projects';
@@ -24,6 +25,7 @@ async function tour({ page, gantry }, locale, look) {
   await expect(gantry.button(projectMessages[locale].example)).toBeVisible();
   await look('no projects');
   await gantry.tap(projectMessages[locale].example);
+  await gantry.tap(dashboardMessages[locale].agree);
   for (const tab of ['dashboard', 'gantt', 'calendar', 'todo', 'reports', 'tasks']) {
     await gantry.goTo(shell.tabs[tab]);
     await expect(page.getByRole('tab', { name: shell.tabs[tab], selected: true })).toBeVisible();
@@ -35,14 +37,21 @@ async function tour({ page, gantry }, locale, look) {
   await page.getByRole('button', { name: new RegExp(`^${fieldMessages[locale].start}: `) }).tap();
   await atSheet('date picker');
   await page.keyboard.press('Escape');
+  await page.locator('[data-testid^="task-row-"]').nth(3).getByRole('button').last().tap();
+  await atSheet('progress');
+  await gantry.tap(views.display);
+  await gantry.tap(views.groupByPhase, 'menuitemcheckbox');
+  await page.keyboard.press('Escape');
   await gantry.tap(views.filter);
   await atSheet('filter');
   await gantry.tap(batch.select);
   await row.tap();
   await look('selection');
   await gantry.tap(batch.edit);
-  await gantry.tap(batch.more);
   await atSheet('batch');
+  await gantry.tap(batch.allShort);
+  await gantry.tap(batch.linkInOrder);
+  await atSheet('link in order');
   await page.keyboard.press('Escape');
   await gantry.tap(shell.settings);
   await expect(page.getByRole('heading', { level: 1, name: shell.settings })).toBeVisible();
@@ -96,8 +105,8 @@ function clippedTexts(userWords) {
 }
 
 function clipped(page, language) {
-  const { name, tasks, notes } = exampleMessages[language];
-  return page.evaluate(clippedTexts, ['@example.com', name, ...Object.values(tasks), ...Object.values(notes)]);
+  const { name, tasks, notes, resources } = exampleMessages[language];
+  return page.evaluate(clippedTexts, ['@example.com', name, ...[tasks, notes, resources].flatMap(Object.values)]);
 }
 
 for (const [title, checks, { locale = 'en-US', colorScheme = 'light', textSize = 100 }] of [
@@ -144,7 +153,8 @@ test('a task is added, edited and flagged by keyboard alone @tablet', async ({ p
   await tabTo(page.getByRole('radio', { name: 'On hold' }));
   await page.keyboard.press('Space');
   await page.keyboard.press('Control+Enter');
-  await expect(roof).toContainText(/On hold.*3 days/);
+  await expect(roof).toContainText('3 days');
+  await expect(gantry.button('Update Roof: On hold, 0%')).toBeVisible();
   await expect(roof).toBeFocused();
   const flag = page.getByRole('checkbox', { name: 'Flag Roof' });
   await tabTo(flag);

@@ -6,7 +6,9 @@ import { finishOf } from '../plan/slack';
 import { anyCalendar, anyDuration, anyPlan, anyWall } from '../testing/arbitraries';
 import { expectLinksHold } from '../testing/links-hold';
 import { after, at, datesOf, days, planWith, task, visible } from '../testing/plans';
-import { dayOf } from '../time/wall';
+import { workCount } from '../time/calendar';
+import { snapStart } from '../time/schedule';
+import { DAY, dayOf, minuteOfDay } from '../time/wall';
 import { batchEdit } from './batch';
 import { planAfter } from './preview';
 import { revertStep, stepOf } from './undo';
@@ -219,6 +221,18 @@ describe('any batch', () => {
         if (waitsOf(before, was.id).length === 0) expect(task(next, was.id).start).toBe(was.start);
       }
     }));
+
+  test('starts the first of a whole plan on the day, or the next working one', () =>
+    fc.assert(
+      fc.property(anyPlan({ durationMode: 'working', waits: [] }), anyWall, (before, wall) => {
+        const first = before.tasks.reduce((a, b) => (b.start < a.start ? b : a));
+        const next = after(before, run(before, ids(before.tasks), { firstDay: dayOf(wall) }));
+        const wanted = snapStart(before.calendar, dayOf(wall) * DAY + minuteOfDay(first.start), first);
+        expect(task(next, first.id).start).toBe(wanted);
+        const earliest = Math.min(...next.tasks.map(({ start }) => workCount(next.calendar, start)));
+        expect(earliest).toBe(workCount(next.calendar, wanted));
+      }),
+    ));
 
   test('breaks no link', () => forAll(({ next }) => expectLinksHold(next)));
 

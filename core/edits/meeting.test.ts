@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { exportFile } from '../files/export';
 import { gapOf, waitsOf } from '../plan/dependencies';
 import { agreedSpanOf, finishSlip, slipOf } from '../queries/agreed';
 import { anyPlan } from '../testing/arbitraries';
+import { imported } from '../testing/files';
 import { expectLinksHold } from '../testing/links-hold';
 import { after, at, datesOf, days, edited, planWith, task, testContext } from '../testing/plans';
 import { dayOf } from '../time/wall';
@@ -50,6 +52,19 @@ describe('add after', () => {
   });
 });
 
+test('adding after any task of any network keeps its links, and moves no completed task', () =>
+  fc.assert(
+    fc.property(anyPlan(), fc.nat(), (plan, n) => {
+      const { id } = plan.tasks[n % plan.tasks.length];
+      const next = after(plan, addAfter(plan, id, { name: 'New' }, testContext('New')));
+      expectLinksHold(next);
+      expect(next.tasks[plan.outline.indexOf.get(id) + 1]).toMatchObject({ id: 'New', parentId: id });
+      for (const done of plan.tasks.filter(({ status }) => status === 'complete')) {
+        expect(task(next, done.id).start).toBe(done.start);
+      }
+    }),
+  ));
+
 describe('the agreed plan', () => {
   const agreed = (plan, id = 'agreed') => after(plan, agreePlan(plan, testContext(id)));
 
@@ -67,6 +82,11 @@ describe('the agreed plan', () => {
     expect(finishSlip(cleared)).toBeUndefined();
     const again = agreed(cleared, 'third');
     expect([again.agreedPlan.id, again.facts.agreedPlans.size]).toEqual(['agreed', 1]);
+  });
+
+  test('comes through an export and an import', () => {
+    const { plan } = imported(exportFile(edited(agreed(chain()), 'B', { duration: days(4) })));
+    expect(plan.tasks.map((one) => slipOf(plan, one) / 480)).toEqual([0, 3, 3]);
   });
 
   test('is cleared whole after two devices have each agreed one', () => {

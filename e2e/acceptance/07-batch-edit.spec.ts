@@ -8,7 +8,7 @@ test('a flag and 50% set on three of five tasks change only those three @both', 
   await gantry.tap('Edit');
   await gantry.tap('Flagged', 'radio');
   await gantry.field('% complete').fill('50');
-  await expect(page.getByTestId('batch-preview')).toHaveText('3 change');
+  await expect(page.getByTestId('batch-preview')).toHaveText('3 tasks change');
   await gantry.tap('Apply');
   await expect(gantry.toast()).toContainText('Changed 3 tasks');
 

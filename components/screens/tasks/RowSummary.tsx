@@ -54,7 +54,10 @@ export const RowSummary = memo(function RowSummary({
       numberOfLines={1}
       style={columns ? styles.resourceColumn : styles.resources}
     >
-      {task.resourceIds.map((id) => display.resourceNames.get(id)).join(', ')}
+      {task.resourceIds
+        .map((id) => display.resourceNames.get(id))
+        .sort()
+        .join(', ')}
     </Text>
   );
   return (
