@@ -7,7 +7,7 @@ import * as v from 'valibot';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { saveTask } from '@/core/edits/save-task';
 import { SCHEMA } from '@/core/model/schema';
-import { ApiError, START } from '@/core/sync/protocol';
+import { ApiError, START, UnreachableError } from '@/core/sync/protocol';
 import { show, task } from '@/core/testing/plans';
 import sample from '@/store/storage/samples/format-1-queued.json';
 import { HttpBackend } from '@/store/sync/http-backend';
@@ -95,6 +95,15 @@ onEachDatabase((kind) => {
         synced = await app.round();
       }
       expect(datesOn(await open(stored))).toEqual(sample.datesSynced);
+    });
+
+    test('offers back queued notes as soon as its first pull has replaced them', async () => {
+      const { backend, api, open, stored } = await setUp();
+      await api.push('barn', change('tasks/Pour', { notes: 'Later', updatedAt: new Date().toISOString() }));
+      backend.pushChanges = () => Promise.reject(new UnreachableError());
+      const updated = await open(stored);
+      await updated.round();
+      expect(updated.sync.notices.state.getState().notices).toMatchObject([{ kind: 'notes', text: 'Poured' }]);
     });
 
     test('has a field that was set before it was updated, on a record that it had pulled', async () => {

@@ -186,7 +186,11 @@ export class LostWork {
       if (text !== undefined && task && !this.isQueued(stampOf(task, 'notes')[1])) texts.set(task.id, text);
     }
     for (const id of this.tasksWithNewNotes()) {
-      if (this.wasUnseen(taskKey(id), 'notes')) texts.set(id, this.before.tasks.get(id)!.notes);
+      const task = this.before.tasks.get(id)!;
+      const [, writer] = stampOf(task, 'notes');
+      // Notes that are still to be sent have lost already.
+      const isPending = writer !== task.stamps.created[1] && this.isQueued(writer);
+      if (isPending || this.wasUnseen(taskKey(id), 'notes')) texts.set(id, task.notes);
     }
     return [...texts]
       .filter(([id, text]) => !this.isGone(taskKey(id)) && !after.tasks.get(id)!.notes.includes(text))
