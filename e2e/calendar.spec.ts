@@ -163,7 +163,11 @@ test.describe('in the United States', () => {
   });
 });
 
-test('a thumb reaches a full day of the month, and its short blocks @tablet', async ({ page, gantry, touch }) => {
+test('six weeks fit and turn by a vertical swipe, and a thumb reaches a full day’s short blocks @tablet', async ({
+  page,
+  gantry,
+  touch,
+}) => {
   await gantry.open(
     [
       { name: 'Call', ...at('10:00', 0.5) },
@@ -172,8 +176,13 @@ test('a thumb reaches a full day of the month, and its short blocks @tablet', as
       { name: 'Lunch', ...at('15:00', 1) },
       { name: 'Tour', ...at('16:00', 1) },
     ],
-    { view: 'calendar' },
+    { view: 'calendar?month=2027-05' },
   );
+  await expect(page.getByRole('button', { name: / 6 June 2027/ })).toBeInViewport({ ratio: 0.98 });
+  await touch.drag({ x: 700, y: 550 }, { x: 700, y: 350 }, 4);
+  await expect(pageTitle(page)).toHaveText('June 2027');
+  await gantry.tap('Today');
+
   const tapBelowTop = async (target, depth) => {
     const { x, y, width } = await target.boundingBox();
     await page.touchscreen.tap(x + width / 2, y + depth);
@@ -197,24 +206,6 @@ test('a thumb reaches a full day of the month, and its short blocks @tablet', as
   const { x, y } = await block(page, 'Sign').boundingBox();
   await touch.drag({ x: x + 50, y: y + 40 }, { x: x + 50, y: y + 40 + HOUR });
   await expect(block(page, 'Sign')).toContainText('14:00');
-});
-
-test('a crowded day mounts few blocks, and lists the rest', async ({ page, gantry, touch }) => {
-  const crowd = Array.from({ length: 200 }, (_, n) => ({ id: `job${n}`, name: `Job ${n}`, ...at('10:00', 2) }));
-  await gantry.open(crowd, { view: DAY });
-  await gantry.tap('195 more tasks');
-  expect(await shownIds(page)).toHaveLength(5);
-  await page.getByRole('dialog').getByRole('textbox').fill('job 199');
-  await page.getByRole('radio', { name: /Job 199/ }).tap();
-  await expect(gantry.field('Name')).toHaveValue('Job 199');
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-
-  await gantry.display('Gantt layout');
-  await expect(block(page, 'job6')).toBeVisible();
-  expect((await shownIds(page)).length).toBeLessThan(30);
-  await swipe(page, touch, 1);
-  await expect(page.getByText('No tasks on this day')).toBeVisible();
 });
 
 test('clumsy touches only look, and a drag shows where it lands', async ({ page, gantry, touch }) => {
@@ -253,11 +244,4 @@ test('clumsy touches only look, and a drag shows where it lands', async ({ page,
   expect(toast.y + toast.height).toBeLessThan(y);
   await touch.drag(...(await dragPoints(walls, 'edge', 1)));
   await expect(walls).toHaveAccessibleName(/5 Mar, 16:00 – 8 Mar, 17:00/);
-});
-
-test('a month of six weeks fits a tablet, and a vertical swipe turns it @tablet', async ({ page, gantry, touch }) => {
-  await gantry.open([{ name: 'Walls' }], { view: 'calendar?month=2027-05' });
-  await expect(page.getByRole('button', { name: / 6 June 2027/ })).toBeInViewport({ ratio: 0.98 });
-  await touch.drag({ x: 700, y: 550 }, { x: 700, y: 350 }, 4);
-  await expect(pageTitle(page)).toHaveText('June 2027');
 });

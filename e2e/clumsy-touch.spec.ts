@@ -24,8 +24,7 @@ const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true 
  * or a block is an edit, so vertical swipes start at `scrollsAt`. The others start anywhere, and every third at `grip`.
  */
 const VIEWS = {
-  'the list': {
-    view: 'tasks',
+  Tasks: {
     grip: 22,
     taps: ({ page, gantry }) => [
       [gantry.row('t1'), 0],
@@ -34,8 +33,7 @@ const VIEWS = {
       [page.getByRole('button', { name: /Task 3.*Not started/ }).last(), 0],
     ],
   },
-  'the calendar': {
-    view: 'calendar?month=2027-03',
+  Calendar: {
     scrollsAt: 25,
     taps: ({ page }) => [
       [page.getByRole('button', { name: / 10 March 2027/ }), 0],
@@ -44,7 +42,6 @@ const VIEWS = {
     ],
   },
   'To Do': {
-    view: 'todo',
     grip: 30,
     taps: ({ page, gantry }) => [
       [checkbox(page, 'b0'), 1],
@@ -54,17 +51,19 @@ const VIEWS = {
   },
 };
 
-for (const [name, { view, grip, scrollsAt = 200, taps }] of Object.entries(VIEWS)) {
-  test(`swipes, slipped taps and double taps on ${name} change no more than one deliberate tap`, async ({
-    page,
-    gantry,
-    touch,
-  }) => {
-    await gantry.open(TASKS, { view });
-    const numbers = fc.sample(fc.noBias(fc.integer({ min: 0, max: 1000 })), { seed: SEED, numRuns: 500 });
-    const between = (least, most) => least + ((most - least) * numbers.pop()) / 1000;
-    const undo = gantry.button('Undo').first();
+test('swipes, slipped taps and double taps change no more than one deliberate tap', async ({ page, gantry, touch }) => {
+  await gantry.open(TASKS);
+  const numbers = fc.sample(fc.noBias(fc.integer({ min: 0, max: 1000 })), { seed: SEED, numRuns: 1000 });
+  const between = (least, most) => least + ((most - least) * numbers.pop()) / 1000;
+  const undo = page.locator('[aria-label="Undo"]').first();
 
+  for (const [view, { grip, scrollsAt = 200, taps }] of Object.entries(VIEWS)) {
+    // A tap only stops the list while it still runs on from the last swipe.
+    await expect(async () => {
+      await page.keyboard.press('Escape');
+      await gantry.goTo(view);
+      await expect(page.getByRole('tab', { name: view, selected: true })).toBeVisible({ timeout: 500 });
+    }).toPass({ intervals: [0] });
     for (const [target, edits] of taps({ page, gantry })) {
       await shieldGone(page);
       const at = await slippedTap(touch, target, between(0, 9), between(0, 2 * Math.PI));
@@ -85,10 +84,7 @@ for (const [name, { view, grip, scrollsAt = 200, taps }] of Object.entries(VIEWS
       const [angle, length] = [((degrees + between(-5, 5)) * Math.PI) / 180, between(30, 170)];
       await touch.drag(from, { x: from.x + length * Math.cos(angle), y: from.y + length * Math.sin(angle) }, 4);
       await expect(page.getByRole('dialog').or(page.getByRole('menu'))).toHaveCount(0);
-      await expect(
-        page.locator('[aria-label="Undo"]').first(),
-        `after ${degrees}° from ${JSON.stringify(from)}`,
-      ).toBeDisabled();
+      await expect(undo, `${view}, after ${degrees}° from ${JSON.stringify(from)}`).toBeDisabled();
     }
-  });
-}
+  }
+});

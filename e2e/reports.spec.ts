@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { buildingTasks } from '../core/testing/building-plan';
-import { expect, pointOf, test } from './support';
+import { days, expect, pointOf, test } from './support';
 import { pdfPages, preview, printed } from './support/documents';
 
 const squeezed = (text) => text.replace(/\s/g, '');
@@ -81,23 +81,14 @@ test('the choices narrow a report down to nothing, and outlast a reload', async 
   await expect(gantry.button('Print')).toHaveCount(0);
 });
 
-test('a finger scrolls the preview both ways at its actual size', async ({ page, gantry, touch }) => {
-  await gantry.open(buildingTasks(60), { view: 'reports' });
-  const frame = await preview(page, 'Gantt');
-  await gantry.tap('Actual size');
-  const title = () => frame.getByRole('heading').boundingBox();
-  const before = await title();
-  const from = await pointOf(page.getByRole('dialog'));
-  await touch.drag(from, { ...from, x: from.x - 150 });
-  await expect.poll(async () => (await title()).x).toBeLessThan(before.x - 100);
-  await touch.drag(from, { ...from, y: from.y - 150 });
-  await expect.poll(async () => (await title()).y).toBeLessThan(before.y - 100);
-});
-
-test('one trade is sent its dates in six taps', async ({ page, gantry }) => {
+test('one trade is sent its dates in six taps, and a finger scrolls the preview both ways', async ({
+  page,
+  gantry,
+  touch,
+}) => {
   const tasks = [
-    { name: 'Dig', percent: 100, resourceIds: ['Diggers'] },
-    { name: 'Tile', phaseId: 'Shell', resourceIds: ['Roofers'] },
+    { name: 'Dig', percent: 100, duration: days(60), resourceIds: ['Diggers'] },
+    ...Array.from({ length: 60 }, (_, n) => ({ name: `Tile${n}`, phaseId: 'Shell', resourceIds: ['Roofers'] })),
   ];
   await gantry.open(tasks, { phases: ['Shell'], resources: ['Diggers', 'Roofers'] });
   await page.evaluate(() => {
@@ -107,12 +98,21 @@ test('one trade is sent its dates in six taps', async ({ page, gantry }) => {
   await gantry.goTo('Reports');
   await gantry.tap('Current filter', 'checkbox');
   await page.getByRole('dialog').getByText('Roofers').tap();
-  await gantry.tap('Show 1 task');
+  await gantry.tap('Show 60 tasks');
   await gantry.tap('Preview');
-  await expect(page.getByTitle('Preview').contentFrame().getByRole('heading')).toBeVisible();
+  const heading = page.getByTitle('Preview').contentFrame().getByRole('heading');
+  await expect(heading).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   const { html } = await printed(page, 'Save as PDF');
   expect(await page.evaluate(() => window.taps)).toBe(6);
   expect(html).toMatch(/Project 50% complete.*Filter: Roofers.*Tile.*Shell · Roofers/s);
   expect(html).not.toContain('Dig');
+
+  await gantry.tap('Actual size');
+  const before = await heading.boundingBox();
+  const from = await pointOf(page.getByRole('dialog'));
+  await touch.drag(from, { ...from, x: from.x - 150 });
+  await expect.poll(async () => (await heading.boundingBox()).x).toBeLessThan(before.x - 100);
+  await touch.drag(from, { ...from, y: from.y - 150 });
+  await expect.poll(async () => (await heading.boundingBox()).y).toBeLessThan(before.y - 100);
 });

@@ -93,6 +93,25 @@ test('a date is made a day off, which the day and the month name, and is made a 
   expect(await startOf(onServer, 'Walls')).toBe('03-05T10:00');
 });
 
+test('a crowded day mounts few blocks, and lists the rest', async () => {
+  const crowd = Array.from({ length: 200 }, (_, n) => at(`Job ${n}`, '10:00', { id: `job${n}` }));
+  const blocks = () => screen.queryAllByTestId(/^calendar-block-/).length;
+  await openPlan(crowd, { view: FRIDAY });
+  expect(blocks()).toBe(5);
+  await press('195 more tasks');
+  await type('Search', 'job 199');
+  await press('Job 199');
+  expect(field('Name').props.value).toBe('Job 199');
+  await pressBack();
+
+  await press('Display');
+  await press('Gantt layout');
+  expect(blocks()).toBeGreaterThan(6);
+  expect(blocks()).toBeLessThan(30);
+  await swipe('Job 6', -180, 0);
+  expect(textOf()).toContain('No tasks on this day');
+});
+
 test('a block that ends in the repeated hour says so', async () => {
   const night = { name: 'Pour', start: '2027-10-31 02:30', duration: hours(0.75), durationMode: 'elapsed' };
   await openPlan([night], { view: 'calendar?day=2027-10-31' });
