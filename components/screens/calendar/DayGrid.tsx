@@ -102,6 +102,8 @@ export function DayGrid({ day, parts, onPrevious, onNext }: PageSteps & { day: D
       <ScrollView
         ref={scroll}
         testID="calendar-day"
+        // Without a block to focus, the keyboard could not scroll it.
+        tabIndex={blocks.length ? undefined : 0}
         contentOffset={opensAt}
         scrollEventThrottle={16}
         onScroll={(event) => void (offset.current = event.nativeEvent.contentOffset.y)}
