@@ -15,14 +15,13 @@ import type { Workspace } from '@/store/workspace';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { MenuItem } from '@/ui/Menu';
-import { useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { DatePicker } from '@/components/shared/fields/DatePicker';
 import { DateButton } from '@/components/shared/fields/inputs';
-import { openProject } from '@/components/shared/state/navigation';
 import { usePlan, usePresent } from '@/components/shared/state/project';
+import { useCreateProject } from './useCreateProject';
 
 function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: Day }) {
   const t = useMessages(projectMessages);
@@ -31,11 +30,10 @@ function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: D
   const tasks = useMessages(taskMessages);
   const formats = useFormats();
   const problemText = useProblemText();
-  const { close } = useOverlay();
   const plan = usePlan();
   const [name, setName] = useState(() => t.copyOf(plan.project.name).slice(0, LIMITS.projectName));
   const [firstDay, setFirstDay] = useState(picked);
-  const [state, setState] = useState<'editing' | 'saving' | 'failed'>('editing');
+  const { store, failed } = useCreateProject(workspace);
   // The name has no bearing on the dates, so typing it does not copy the plan again.
   const preview = useMemo(
     () => duplicateProject(plan, { name: plan.project.name, firstDay }, workspace.device),
@@ -43,29 +41,19 @@ function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: D
   );
   const nameProblem = problemAt(fieldProblems('project', { name: name.trim() }), 'name');
 
-  async function create() {
+  function create() {
     const outcome = duplicateProject(plan, { name, firstDay }, workspace.device);
-    if (!outcome.ok) return haptics.refuse();
-    setState('saving');
-    try {
-      await workspace.createProject(outcome.id, outcome.changes);
-      haptics.complete();
-      close();
-      openProject(outcome.id, 'tasks');
-    } catch {
-      setState('failed');
-    }
+    if (outcome.ok) void store(outcome);
+    else haptics.refuse();
   }
 
-  const footer = (
-    <Button large variant="solid" label={tasks.duplicate} disabled={state === 'saving'} onPress={create} />
-  );
+  const footer = <Button large variant="solid" label={tasks.duplicate} onPress={create} />;
   return (
     <Sheet title={t.duplicateProject} width={440} footer={footer}>
       <Field
         label={common.name}
         value={name}
-        error={state === 'failed' ? t.notCreated : problemText(nameProblem)}
+        error={failed ? t.notCreated : problemText(nameProblem)}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={setName}

@@ -6,7 +6,6 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { projectMessages } from '@/i18n/messages/projects';
 import { useProblemText } from '@/i18n/problems';
-import { haptics } from '@/platform/haptics';
 import type { Workspace } from '@/store/workspace';
 import { Button } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
@@ -14,10 +13,10 @@ import { Field } from '@/ui/Field';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
-import { openProject } from '@/components/shared/state/navigation';
 import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
 import { readHours } from '@/components/shared/project-form/form';
 import { startingZone } from '@/components/shared/project-form/zones';
+import { useCreateProject } from './useCreateProject';
 
 /** A name is enough: the calendar starts as an office week in the device's zone. */
 export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
@@ -29,28 +28,16 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
   const [name, setName] = useState('');
   const [calendar, setCalendar] = useState<CalendarSettings>(() => ({ ...OFFICE_WEEK, timeZone: startingZone() }));
   const [problems, setProblems] = useState<readonly Problem[]>([]);
-  const [failed, setFailed] = useState(false);
-  const [saving, setSaving] = useState(false);
+  const { store, failed } = useCreateProject(workspace);
   const errorAt = (field: string) => problemText(problemAt(problems, field));
   const unsaved = name !== '';
   useGuardUnsavedInput(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
 
-  async function create() {
-    if (saving) return;
-    setFailed(false);
+  function create() {
     const outcome = createProject({ name, ...calendar, ...readHours(calendar) }, workspace.device);
-    if (!outcome.ok) return setProblems(outcome.problems);
-    setSaving(true);
-    try {
-      await workspace.createProject(outcome.id, outcome.changes);
-      haptics.complete();
-      close();
-      openProject(outcome.id, 'tasks');
-    } catch {
-      setFailed(true);
-      setSaving(false);
-    }
+    if (outcome.ok) void store(outcome);
+    else setProblems(outcome.problems);
   }
 
   return (
@@ -63,7 +50,7 @@ export function NewProjectSheet({ workspace }: { workspace: Workspace }) {
       <Field
         label={common.name}
         value={name}
-        error={failed ? t.notCreated : errorAt('name')}
+        error={errorAt('name') ?? (failed ? t.notCreated : undefined)}
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"
