@@ -53,6 +53,8 @@ const prefsSchema = v.object({
   ganttLabels: v.fallback(v.array(v.picklist(GANTT_LABELS)), ['name']),
   calendarLayout: v.fallback(v.picklist(CALENDAR_LAYOUTS), 'time'),
   todoMode: v.fallback(v.picklist(TODO_MODES), 'withTodos'),
+  /** The country or region whose public holidays were last used. */
+  holidayPlace: v.fallback(v.nullable(v.string()), null),
   report: v.fallback(reportSchema, DEFAULT_REPORT),
 });
 

@@ -4,6 +4,7 @@ import type { SettingsOutcome, SpecialDayItem } from '@/core/edits/project';
 import { problemAt } from '@/core/model/problems';
 import { matchingNames } from '@/core/queries/search';
 import type { Region } from '@/core/sync/holidays';
+import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { specialDayMessages } from '@/i18n/messages/special-days';
@@ -23,10 +24,10 @@ import { Toggle } from '@/ui/Toggle';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import { useDateRangeText } from '@/components/shared/fields/useDateRangeText';
 import { useSettingsEffect } from '@/components/shared/project-form/useSettingsEffect';
-import { usePlan } from '@/components/shared/state/project';
+import { usePlan, usePref, useProject } from '@/components/shared/state/project';
 import { useSession } from '@/components/shared/state/session';
 import { useNow } from '@/components/shared/state/useNow';
-import { asSpecialDays, holidayYears, yearOf } from './holidays';
+import { asSpecialDays, declinedEarlier, holidayYears, withHolidays, yearOf } from './holidays';
 import { useFetched } from './useFetched';
 
 interface Props {
@@ -35,13 +36,14 @@ interface Props {
   onChange(items: readonly SpecialDayItem[]): void;
 }
 
-/** The server's countries and, as special days, the holidays of the chosen country or region. It starts at the device's. */
+/** The server's countries and, as special days, the holidays of the chosen country or region. It starts at the last one used, or the device's. */
 function useHolidays(known: readonly SpecialDayItem[]) {
   const account = useSession((state) => state.open);
   const { locale } = useFormats();
   const [plan, now] = [usePlan(), useNow()];
   const [[first, last]] = useState(() => holidayYears(plan, now));
-  const [place, setPlace] = useState(() => deviceRegion() ?? '');
+  const lastPlace = usePref('holidayPlace');
+  const [place, setPlace] = useState(() => lastPlace ?? deviceRegion() ?? '');
   const countries = useFetched(useCallback(async () => account!.fetchCountries(locale), [account, locale]));
   const country = countries.value?.find(({ id }) => id === place.split('.')[0]);
   const load = useCallback(
@@ -50,7 +52,15 @@ function useHolidays(known: readonly SpecialDayItem[]) {
   );
   const days = useFetched(country && load);
   const failed = [countries, days].find((request) => request.failed);
-  return { countries: countries.value, country, place, setPlace, days: days.value, retry: failed?.retry };
+  return {
+    countries: countries.value,
+    country,
+    place,
+    setPlace,
+    days: days.value,
+    isUsed: place === lastPlace,
+    retry: failed?.retry,
+  };
 }
 
 /** Ticks the public holidays of a country or region, for the plan's years. */
@@ -60,27 +70,28 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
   const problemText = useProblemText();
   const effectText = useSettingsEffect();
   const rangeText = useDateRangeText();
+  const project = useProject();
   const { close } = useOverlay();
-  const { countries, country, place, setPlace, days, retry } = useHolidays(items);
+  const { countries, country, place, setPlace, days, isUsed, retry } = useHolidays(items);
   /** By their first days, so that a choice holds from one region to the next. */
-  const [unticked, setUnticked] = useState<ReadonlySet<number>>(new Set());
+  const [choices, setChoices] = useState<ReadonlyMap<Day, boolean>>(new Map());
 
   const { ticked, all, outcome } = useMemo(() => {
-    const offered = new Set(days?.map(({ id }) => id));
-    const chosen = days?.filter(({ from }) => !unticked.has(from)) ?? [];
-    const list = [...items.filter(({ id }) => !offered.has(id)), ...chosen];
-    return { ticked: chosen, all: list, outcome: preview(list) };
-  }, [days, unticked, items, preview]);
+    const offered = days ?? [];
+    const declined = new Set(isUsed ? declinedEarlier(offered, items) : []);
+    const chosen = offered.filter((day) => choices.get(day.from) ?? !declined.has(day));
+    const list = withHolidays(items, offered, chosen);
+    return { ticked: new Set(chosen), all: list, outcome: preview(list) };
+  }, [days, isUsed, choices, items, preview]);
   const problem = outcome.ok ? undefined : problemAt(outcome.problems, 'specialDays');
 
   function tick(some: readonly SpecialDayItem[], on: boolean) {
-    const next = new Set(unticked);
-    for (const { from } of some) next[on ? 'delete' : 'add'](from);
-    setUnticked(next);
+    setChoices(new Map([...choices, ...some.map(({ from }) => [from, on] as const)]));
   }
   function take() {
     if (problem) return haptics.refuse();
     close();
+    project.setPrefs({ holidayPlace: place });
     onChange(all);
   }
   const placeRow = (label: string, icon: 'globe' | 'layers', options: readonly Region[], id: string | undefined) => (
@@ -109,7 +120,7 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
         <Toggle
           icon="calendarMonth"
           label={title}
-          on={ofYear.every(({ from }) => !unticked.has(from))}
+          on={ofYear.every((day) => ticked.has(day))}
           onChange={(on) => tick(ofYear, on)}
         />
         {ofYear.map((day) => (
@@ -117,7 +128,7 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
             key={day.id}
             role="checkbox"
             label={`${rangeText(day)} · ${day.name}`}
-            on={!unticked.has(day.from)}
+            on={ticked.has(day)}
             onChange={(on) => tick([day], on)}
           />
         ))}
@@ -128,7 +139,7 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
   const footer = days?.length ? (
     <>
       <FieldMessage error={problemText(problem)} hint={effectText(outcome)} />
-      <Button large variant="solid" label={t.take(ticked.length)} onPress={take} />
+      <Button large variant="solid" label={t.take(ticked.size)} onPress={take} />
     </>
   ) : undefined;
   return (

@@ -37,3 +37,22 @@ export function asSpecialDays(
   }
   return [...days.values()];
 }
+
+type Days = readonly SpecialDayItem[];
+
+/** The holidays that a project lacks in a year of which it has most. They were unticked or deleted on purpose. */
+export function declinedEarlier(offered: Days, known: Days): SpecialDayItem[] {
+  const had = new Set(known);
+  return [...new Set(offered.map(({ from }) => yearOf(from)))].flatMap((year) => {
+    const ofYear = offered.filter(({ from }) => yearOf(from) === year);
+    const lacking = ofYear.filter((day) => !had.has(day));
+    return lacking.length < ofYear.length / 2 ? lacking : [];
+  });
+}
+
+/** The special days with the ticked holidays. An unticked one goes by its dates, since two devices may each have added it. */
+export function withHolidays(known: Days, offered: Days, ticked: Days): SpecialDayItem[] {
+  const kept = new Set(ticked);
+  const unticked = new Set(offered.filter((day) => !kept.has(day)).map(datesOf));
+  return [...new Set([...known.filter((day) => day.working || !unticked.has(datesOf(day))), ...ticked])];
+}
