@@ -98,8 +98,9 @@ export function useApply(): (outcome: AnyOutcome, label: string, options?: Apply
     const preview = early.length > 0 ? endTasksOn(after, ids, today) : undefined;
     if (!preview?.ok) return undefined;
     const label = early.length === 1 ? t.endedToday(early[0]!.name) : t.manyEndedToday(early.length);
+    const reason = preview.followers > 0 ? t.wouldPull(preview.followers) : t.doneEarly(early.length);
     return {
-      reason: preview.followers > 0 ? t.wouldPull(preview.followers) : t.doneEarly(early.length),
+      reason: effectText.ifChosen(reason, preview.finish),
       label: t.endToday,
       onPress: () => apply(endTasksOn(project.plan, ids, today), label, { show }),
     };

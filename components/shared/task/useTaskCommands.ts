@@ -49,16 +49,19 @@ export function useTaskCommands() {
       };
       const family = withDescendants(project.plan, ids).size;
       if (family === ids.length) return run('delete');
-      const closed = deletion('closeUp');
-      const finish = closed.ok && closed.finish ? ` (${effectText.finish(closed.finish)})` : '';
+      const answers = [
+        { children: 'delete', label: t.deleteAll(family), danger: true },
+        { children: 'unlink', label: t.unlinkChildren },
+        { children: 'closeUp', label: schedule.closeUp },
+      ] as const;
+      const finishes = answers.flatMap(({ children, label }) => {
+        const outcome = deletion(children);
+        return outcome.ok && outcome.finish ? effectText.ifChosen(label, outcome.finish) : [];
+      });
       ask({
         title: t.deleteParentQuestion,
-        detail: `${t.deleteParentDetail(family - ids.length)} ${schedule.closeUpDetail}${finish}.`,
-        answers: [
-          { label: t.deleteAll(family), danger: true, onPress: () => run('delete') },
-          { label: t.unlinkChildren, onPress: () => run('unlink') },
-          { label: schedule.closeUp, onPress: () => run('closeUp') },
-        ],
+        detail: [`${t.deleteParentDetail(family - ids.length)} ${schedule.closeUpDetail}.`, ...finishes].join('\n'),
+        answers: answers.map(({ children, ...answer }) => ({ ...answer, onPress: () => run(children) })),
       });
     },
   };
