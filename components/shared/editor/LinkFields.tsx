@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StoreApi } from 'zustand';
 import { RIGHT_AFTER } from '@/core/edits/links';
 import { newWait, type WaitItem } from '@/core/edits/waits';
-import { followersOf } from '@/core/plan/dependencies';
-import { slackOf } from '@/core/plan/slack';
+import { dayOf, type Wall } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { linkMessages } from '@/i18n/messages/links';
@@ -16,15 +16,13 @@ import { Fill, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { AttributeRow, PickerRow } from '@/components/shared/fields/AttributeRow';
+import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import { usePresent } from '@/components/shared/state/project';
 import { withTimingField } from './form';
-import { FollowerList, ParentPicker, WaitPicker } from './LinkPickers';
+import { ParentPicker, WaitPicker } from './LinkPickers';
 import { GapSheet, useLive, WaitSheet } from './LinkSheets';
-import { changeWaits, parentLinkOf, slackText, useLinkText, waitLinkOf, waitsIn } from './links';
-import type { Editor } from './useEditor';
-
-const NAMED_FOLLOWERS = 2;
+import { allowedStarts, changeWaits, parentLinkOf, useLinkText, waitLinkOf, waitsIn } from './links';
+import type { Schedule } from './useSchedule';
 
 interface LinkRowProps {
   text: string;
@@ -57,70 +55,84 @@ function LinkRow({ text, note, error, onPress, removal }: LinkRowProps) {
   );
 }
 
-function SlackRow({ editor: { after } }: { editor: Editor }) {
-  const t = useMessages(linkMessages);
-  const formats = useFormats();
-  const { plan, task } = after;
-  if (task.status === 'complete' || plan.tasks.length < 2 || !plan.outline.indexOf.has(task.id)) return null;
-  const minutes = slackOf(plan, task);
-  return (
-    <AttributeRow icon="timelapse" label={t.slack} note={minutes === 0 ? t.delayMovesFinish : t.beforeFinishMoves}>
-      <Text variant="medium">{minutes === 0 ? t.critical : slackText(formats, plan.calendar, minutes)}</Text>
-    </AttributeRow>
-  );
+interface WaitRowProps extends Pick<LinkRowProps, 'text' | 'note' | 'error'> {
+  live: StoreApi<Schedule>;
+  id: string;
+  /** Undefined if the task that is waited for has been deleted elsewhere. */
+  name: string | undefined;
 }
 
-/** The parent, the waits, the tasks that follow, and the slack that they leave. */
-export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(id: string): void }) {
+/** Its props are plain text, so that of a hundred waits only those that change are drawn again. */
+const WaitRow = memo(function WaitRow({ live, id, name, ...texts }: WaitRowProps) {
+  const t = useMessages(linkMessages);
+  const present = usePresent();
+  return (
+    <LinkRow
+      {...texts}
+      onPress={name === undefined ? undefined : () => present(<WaitSheet live={live} id={id} />)}
+      removal={{
+        label: t.stopWaiting(name ?? ''),
+        onPress: () => changeWaits(live.getState(), (all) => all.filter((wait) => wait.id !== id)),
+      }}
+    />
+  );
+});
+
+/** The parent and the waits. Each says whether it sets the start, or else which start it would allow. */
+export const LinkFields = memo(function LinkFields({ schedule }: { schedule: Schedule }) {
   const t = useMessages(linkMessages);
   const fields = useMessages(fieldMessages);
+  const formats = useFormats();
   const problemText = useProblemText();
   const linkText = useLinkText();
   const present = usePresent();
-  const live = useLive(editor);
-  const { plan, task, after, driver, isNew, set, setForm, errorAt } = editor;
-  const parent = parentLinkOf(editor);
-  const waits = waitsIn(editor);
-  const followers = useMemo(() => (isNew ? [] : followersOf(plan, task.id)), [plan, task.id, isNew]);
+  const live = useLive(schedule);
+  const { after, driver, set, setForm } = schedule;
+  const errorAt = (field: string, item?: string) => problemText(schedule.shownProblem(field, item));
+  const parent = parentLinkOf(schedule);
+  const allowed = allowedStarts(schedule);
 
   const pickParent = (parentId: string | null) =>
-    parentId !== (parent?.other.id ?? null) && set({ parentId, follows: undefined, gap: undefined });
+    parentId !== (parent?.other.id ?? null) &&
+    set({ parentId, follows: undefined, gap: undefined, keptStart: undefined });
   const addWait = (fromId: string) =>
-    changeWaits(editor, (all) => [...all, newWait(newId(), fromId, after.task.durationMode)]);
+    changeWaits(schedule, (all) => [...all, newWait(newId(), fromId, after.task.durationMode)]);
 
-  const noteOf = (setsStart: boolean) =>
-    setsStart ? t.setsStart : after.task.status === 'complete' ? t.notFollowed : undefined;
+  function noteOf(setsStart: boolean, earliest: Wall | undefined) {
+    if (setsStart) return t.setsStart;
+    if (after.task.status === 'complete') return t.notFollowed;
+    const isEarlier = earliest !== undefined && dayOf(earliest) < dayOf(after.task.start);
+    return isEarlier ? t.allows(formats.date(dayOf(earliest))) : undefined;
+  }
 
   function waitRow(wait: WaitItem) {
-    const link = waitLinkOf(editor, wait);
+    const link = waitLinkOf(schedule, wait);
     return (
-      <LinkRow
+      <WaitRow
         key={wait.id}
+        live={live}
+        id={wait.id}
+        name={link?.other.name}
         text={link ? linkText(link) : problemText({ field: 'waits', code: 'taskGone' })}
-        note={noteOf(driver?.link?.id === wait.id)}
+        note={noteOf(driver?.link?.id === wait.id, allowed.byWait.get(wait.id))}
         error={errorAt('waits', wait.id)}
-        onPress={link && (() => present(<WaitSheet live={live} id={wait.id} />))}
-        removal={{
-          label: t.stopWaiting(link?.other.name ?? ''),
-          onPress: () => changeWaits(editor, (all) => all.filter(({ id }) => id !== wait.id)),
-        }}
       />
     );
   }
 
   return (
-    <View>
+    <>
       <PickerRow
         icon="accountTree"
         label={fields.parent}
         value={parent?.other.name ?? fields.noParent}
         error={errorAt('parentId')}
-        onPress={() => present(<ParentPicker editor={editor} onPick={pickParent} />)}
+        onPress={() => present(<ParentPicker schedule={schedule} onPick={pickParent} />)}
       />
       {parent && (
         <LinkRow
           text={linkText(parent)}
-          note={noteOf(driver !== undefined && !driver.link)}
+          note={noteOf(driver !== undefined && !driver.link, allowed.byParent)}
           error={errorAt('gap')}
           onPress={() => present(<GapSheet live={live} />)}
         />
@@ -141,27 +153,12 @@ export function LinkFields({ editor, onOpenTask }: { editor: Editor; onOpenTask(
         value={t.add}
         trailing="add"
         error={errorAt('waits')}
-        onPress={() => present(<WaitPicker editor={editor} onPick={addWait} />)}
+        onPress={() => present(<WaitPicker schedule={schedule} onPick={addWait} />)}
       />
-      {waits.map(waitRow)}
-      {followers.length > 0 && (
-        <PickerRow
-          icon="subdirectoryArrowRight"
-          label={t.followers}
-          value={t.someOf(
-            followers
-              .slice(0, NAMED_FOLLOWERS)
-              .map((follower) => follower.task.name)
-              .join(', '),
-            Math.max(0, followers.length - NAMED_FOLLOWERS),
-          )}
-          onPress={() => present(<FollowerList editor={editor} onPick={onOpenTask} />)}
-        />
-      )}
-      <SlackRow editor={editor} />
-    </View>
+      {waitsIn(schedule).map(waitRow)}
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   indented: { marginLeft: 30, marginBottom: 4 },

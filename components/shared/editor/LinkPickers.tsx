@@ -12,15 +12,15 @@ import { Picker, type Option } from '@/ui/Picker';
 import { withNone } from '@/components/shared/fields/PlanPickers';
 import { joinParts } from '@/components/shared/state/useEffectText';
 import { parentLinkOf, waitsIn } from './links';
-import type { Editor } from './useEditor';
+import type { Schedule } from './useSchedule';
 
 interface Props<Id> {
-  editor: Editor;
+  schedule: Schedule;
   onPick(id: Id): void;
 }
 
 /** The tasks that can come before the editor's without closing a cycle. The one above it is first: it is the usual one. */
-function usePredecessors({ plan, task }: Editor, remark?: (other: Task) => string | false): Option[] {
+function usePredecessors({ plan, task }: Schedule, remark?: (other: Task) => string | false): Option[] {
   const t = useMessages(linkMessages);
   const formats = useFormats();
   const [options] = useState(() => {
@@ -37,30 +37,30 @@ function usePredecessors({ plan, task }: Editor, remark?: (other: Task) => strin
   return options;
 }
 
-export function ParentPicker({ editor, onPick }: Props<string | null>) {
+export function ParentPicker({ schedule, onPick }: Props<string | null>) {
   const t = useMessages(fieldMessages);
-  const options = usePredecessors(editor);
+  const options = usePredecessors(schedule);
   return (
     <Picker
       title={t.parent}
       search={(text) => withNone(t.noParent, options, text)}
-      chosenIds={[parentLinkOf(editor)?.other.id ?? UNASSIGNED]}
+      chosenIds={[parentLinkOf(schedule)?.other.id ?? UNASSIGNED]}
       onPick={(id) => onPick(id || null)}
     />
   );
 }
 
 /** Says of each task whether waiting for it would push the editor's. */
-export function WaitPicker({ editor, onPick }: Props<string>) {
+export function WaitPicker({ schedule, onPick }: Props<string>) {
   const t = useMessages(linkMessages);
   const formats = useFormats();
-  const { plan, task } = editor.after;
-  const all = usePredecessors(editor, (other) => {
+  const { plan, task } = schedule.after;
+  const all = usePredecessors(schedule, (other) => {
     const start = snapStart(plan.calendar, other.end, task);
     return task.status !== 'complete' && start > task.start && t.pushesTo(formats.date(dayOf(start)));
   });
-  const parent = parentLinkOf(editor);
-  const linked = new Set(waitsIn(editor).map(({ fromId }) => fromId));
+  const parent = parentLinkOf(schedule);
+  const linked = new Set(waitsIn(schedule).map(({ fromId }) => fromId));
   if (parent?.follows === 'end' && parent.value >= 0) linked.add(parent.other.id);
   const options = all.filter(({ id }) => !linked.has(id));
   return (
@@ -74,7 +74,7 @@ export function WaitPicker({ editor, onPick }: Props<string>) {
 }
 
 /** The tasks that directly follow the editor's, at the dates that saving would give them. */
-export function FollowerList({ editor: { after }, onPick }: Props<string>) {
+export function FollowerList({ schedule: { after }, onPick }: Props<string>) {
   const t = useMessages(linkMessages);
   const formats = useFormats();
   const [options] = useState(() =>

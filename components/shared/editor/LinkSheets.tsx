@@ -24,25 +24,25 @@ import { NumberInput, UnitButton } from '@/components/shared/fields/inputs';
 import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
 import { withTimingField } from './form';
 import { changeWaits, parentLinkOf, useLinkText, waitLinkOf, waitsIn, type ShownLink } from './links';
-import type { Editor } from './useEditor';
+import type { Schedule } from './useSchedule';
 
 /** A sheet is given its props once. Through this it sees the editor below it as that changes. */
-export function useLive(editor: Editor): StoreApi<Editor> {
-  const [live] = useState(() => createStore(() => editor));
-  useLayoutEffect(() => live.setState(editor, true), [live, editor]);
+export function useLive(schedule: Schedule): StoreApi<Schedule> {
+  const [live] = useState(() => createStore(() => schedule));
+  useLayoutEffect(() => live.setState(schedule, true), [live, schedule]);
   return live;
 }
 
 type Distance = Omit<Gap, 'follows'>;
 
 interface LinkSheetProps {
-  editor: Editor;
+  schedule: Schedule;
   title: string;
   /** "Gap" or "Lag". */
   label: string;
   link: ShownLink;
-  /** The field of the editor's problems that is about this link. */
-  field: 'gap' | 'waits';
+  /** Left out for the link to the parent. */
+  waitId?: string;
   onChange(distance: Distance): void;
   /** The row that chooses the edges. */
   edges: ReactNode;
@@ -51,7 +51,7 @@ interface LinkSheetProps {
 }
 
 /** The distance and the edges of one link. It changes the editor's form, which is what saves them. */
-function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAreRare }: LinkSheetProps) {
+function LinkSheet({ schedule, title, label, link, waitId, onChange, edges, edgesAreRare }: LinkSheetProps) {
   const t = useMessages(linkMessages);
   const common = useMessages(commonMessages);
   const fields = useMessages(fieldMessages);
@@ -67,7 +67,7 @@ function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAr
     mode === 'elapsed' || Boolean(edgesAreRare && (link.follows !== 'end' || link.sets !== 'start')),
   );
   const isBefore = value ? value < 0 : wantsBefore;
-  const problem = editor.problems.find((one) => one.field === field);
+  const problem = schedule.problems.find(({ field, item }) => (waitId ? item === waitId : field === 'gap'));
 
   // A phone's number pad has no minus, so the sign is a choice of its own.
   const signed = (size: number, before: boolean) => (before && size ? -size : size);
@@ -82,10 +82,12 @@ function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAr
     onChange({ value: signed(Math.abs(value), before), unit, mode });
   }
 
-  const starts = t.starts(formats.dateTime(editor.after.task.start));
+  const { driver, effect } = schedule;
+  const starts = t.starts(formats.dateTime(schedule.after.task.start));
+  const heldBy = driver?.link && driver.link.id !== waitId ? [driver.task] : [];
   const footer = (
     <>
-      <FieldMessage hint={editor.effect && joinParts(starts, effectText.preview(editor.effect))} />
+      <FieldMessage hint={effect && joinParts(starts, effectText.preview({ ...effect, stoppedAt: heldBy }))} />
       <Button large variant="solid" label={common.done} onPress={problem ? haptics.refuse : close} />
     </>
   );
@@ -137,28 +139,27 @@ function LinkSheet({ editor, title, label, link, field, onChange, edges, edgesAr
 }
 
 /** Another edge alone moves nothing, so the gap is then measured again. A gap that the user has set stays as it is. */
-export function GapSheet({ live }: { live: StoreApi<Editor> }) {
+export function GapSheet({ live }: { live: StoreApi<Schedule> }) {
   const t = useMessages(linkMessages);
   const fields = useMessages(fieldMessages);
-  const editor = useStore(live);
-  const link = parentLinkOf(editor);
+  const schedule = useStore(live);
+  const link = parentLinkOf(schedule);
   if (!link) return <Closed />;
   const { follows } = link;
   return (
     <LinkSheet
-      editor={editor}
+      schedule={schedule}
       title={fields.parent}
       label={t.gap}
       link={link}
-      field="gap"
-      onChange={(gap) => editor.setForm((form) => withTimingField(form, { gap, follows }))}
+      onChange={(gap) => schedule.setForm((form) => withTimingField(form, { gap, follows }))}
       edges={
         <AttributeRow icon="keyboardTab" label={t.countedFrom}>
           <Choices
             label={t.countedFrom}
             options={EDGES.map((edge) => ({ value: edge, label: t.edges[edge] }))}
             value={follows}
-            onChange={(edge) => editor.set({ follows: edge })}
+            onChange={(edge) => schedule.set({ follows: edge })}
           />
         </AttributeRow>
       }
@@ -166,21 +167,21 @@ export function GapSheet({ live }: { live: StoreApi<Editor> }) {
   );
 }
 
-export function WaitSheet({ live, id }: { live: StoreApi<Editor>; id: string }) {
+export function WaitSheet({ live, id }: { live: StoreApi<Schedule>; id: string }) {
   const t = useMessages(linkMessages);
-  const editor = useStore(live);
-  const wait = waitsIn(editor).find((one) => one.id === id);
-  const link = wait && waitLinkOf(editor, wait);
+  const schedule = useStore(live);
+  const wait = waitsIn(schedule).find((one) => one.id === id);
+  const link = wait && waitLinkOf(schedule, wait);
   if (!link) return <Closed />;
   const change = (patch: Partial<WaitItem>) =>
-    changeWaits(editor, (all) => all.map((one) => (one.id === id ? { ...one, ...patch } : one)));
+    changeWaits(schedule, (all) => all.map((one) => (one.id === id ? { ...one, ...patch } : one)));
   return (
     <LinkSheet
-      editor={editor}
+      schedule={schedule}
       title={t.waits}
       label={t.lag}
       link={link}
-      field="waits"
+      waitId={id}
       onChange={({ value, unit, mode }) => change({ lagValue: value, lagUnit: unit, lagMode: mode })}
       edgesAreRare
       edges={

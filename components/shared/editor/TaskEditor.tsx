@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { editorMessages } from '@/i18n/messages/editor';
@@ -11,7 +11,7 @@ import { haptics } from '@/platform/haptics';
 import { useShortcut } from '@/platform/keys';
 import { DRAG_HANDLE } from '@/platform/touch';
 import { Button, IconButton } from '@/ui/Button';
-import { useAskToDiscard } from '@/ui/Confirm';
+import { ask, useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage, Input } from '@/ui/Field';
 import { Fill, Row, Divider } from '@/ui/Layout';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
@@ -23,6 +23,7 @@ import { useApply } from '@/components/shared/state/useApply';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
 import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
 import { AssignmentFields } from './AssignmentFields';
+import { FollowersRow, SlackRow } from './FollowerFields';
 import type { TaskForm } from './form';
 import { LinkFields } from './LinkFields';
 import { MarkFields } from './MarkFields';
@@ -55,7 +56,8 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const apply = useApply();
   const commands = useTaskCommands();
   const editor = useEditor(taskId, initial);
-  const { task, form, set, errorAt, problems, effect, isNew, unsaved } = editor;
+  const { task, form, set, errorAt, problems, isNew, unsaved } = editor;
+  const { effect } = editor.schedule;
   const name = form.name ?? task.name;
   const completedBelow = effect?.completedBelow ?? 0;
 
@@ -76,6 +78,13 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   function duplicate() {
     const id = save() ? commands.duplicate(task.id) : undefined;
     if (id) onAdded?.(id);
+  }
+  // An editor shows stored dates, which would contradict those in the list of followers.
+  function openFollower(id: string) {
+    const open = () => present(<TaskEditor taskId={id} />);
+    if (!effect?.followers) return open();
+    const answers = [{ label: t.saveAndOpen, onPress: () => save() && open() }];
+    ask({ title: t.saveFirst, detail: t.saveFirstDetail, answers, cancel: common.keepEditing });
   }
   useGuardUnsavedInput(unsaved);
   useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
@@ -153,11 +162,15 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
 
   return (
     <Sheet title={isNew ? t.newTask : t.editTask} width={590} pinned={unsaved} header={header} footer={footer}>
-      <TimingFields editor={editor} />
+      <TimingFields schedule={editor.schedule} />
       <Divider />
       <ProgressFields editor={editor} />
       <Divider />
-      <LinkFields editor={editor} onOpenTask={(id) => present(<TaskEditor taskId={id} />)} />
+      <View>
+        <LinkFields schedule={editor.schedule} />
+        <FollowersRow schedule={editor.schedule} onOpen={openFollower} />
+        <SlackRow schedule={editor.schedule} />
+      </View>
       <Divider />
       <AssignmentFields editor={editor} />
       <Divider />

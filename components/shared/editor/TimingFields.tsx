@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { DURATION_MODES, type DurationMode, type DurationUnit } from '@/core/time/duration';
 import { dayOf, lastDayOf } from '@/core/time/wall';
@@ -7,6 +7,7 @@ import { editorMessages } from '@/i18n/messages/editor';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { scheduleMessages } from '@/i18n/messages/schedule';
 import { timeMessages } from '@/i18n/messages/time';
+import { useProblemText } from '@/i18n/problems';
 import { Choices } from '@/ui/Chip/Choices';
 import { FieldMessage } from '@/ui/Field';
 import { Toggle } from '@/ui/Toggle';
@@ -15,17 +16,16 @@ import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { DateButton, NumberInput, TimeInput, UnitButton } from '@/components/shared/fields/inputs';
 import type { DateTimeValue, TypedTiming } from '@/components/shared/fields/typed';
 import { calculatedField, withTimingField, type TimingField } from './form';
-import type { Editor } from './useEditor';
+import type { Schedule } from './useSchedule';
 
-export function TimingFields({
-  editor: { form, patch, after, driver, effect, errorAt, set, setForm },
-}: {
-  editor: Editor;
-}) {
+export const TimingFields = memo(function TimingFields({ schedule }: { schedule: Schedule }) {
+  const { form, patch, after, driver, effect, set, setForm } = schedule;
   const t = useMessages(fieldMessages);
   const editor = useMessages(editorMessages);
   const time = useMessages(timeMessages);
-  const schedule = useMessages(scheduleMessages);
+  const { waitsFor } = useMessages(scheduleMessages);
+  const problemText = useProblemText();
+  const errorAt = (field: TimingField) => problemText(schedule.shownProblem(field));
   const formats = useFormats();
   const zone = useForeignZone();
   const placed = after.task;
@@ -43,11 +43,7 @@ export function TimingFields({
     !milestone && calculatedField(form) === corner ? editor.calculated : undefined;
   // "2 days" stays 2 days in the other mode, so a typed end gives way to the duration that it led to.
   const setMode = (mode: DurationMode) =>
-    setForm((current) => ({
-      ...current,
-      durationMode: mode,
-      ...(current.end && !current.duration && valid && { end: undefined, duration }),
-    }));
+    schedule.setMode(mode, form.end && !form.duration && valid ? { end: undefined, duration } : undefined);
   // A calculated duration is only given in the other unit. Typed, its number stays.
   const setUnit = (unit: DurationUnit) =>
     calculatedField(form) === 'duration' ? set({ measuredIn: unit }) : setTiming({ duration: { ...duration, unit } });
@@ -57,10 +53,9 @@ export function TimingFields({
   function startHint() {
     const when = formats.dateTime(placed.start);
     if (waitedFor)
-      return effect?.stoppedAt[0] || isElsewhere('start')
-        ? editor.startStopped(waitedFor, when)
-        : schedule.waitsFor(waitedFor);
-    return isElsewhere('start') && editor[durationMode === 'working' ? 'startMoved' : 'startSkipped'](when);
+      return effect?.stoppedAt[0] || isElsewhere('start') ? editor.startStopped(waitedFor, when) : waitsFor(waitedFor);
+    if (isElsewhere('start')) return editor[durationMode === 'working' ? 'startMoved' : 'startSkipped'](when);
+    return driver && editor.follows(driver.task.name);
   }
   const hints = {
     start: startHint(),
@@ -115,4 +110,4 @@ export function TimingFields({
       <FieldMessage hint={zone && time.timesIn(zone)} />
     </View>
   );
-}
+});

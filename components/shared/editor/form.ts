@@ -6,6 +6,7 @@ import type { Status } from '@/core/model/records';
 import type { Task } from '@/core/plan/plan';
 import { ledBy } from '@/core/plan/progress';
 import type { Calendar } from '@/core/time/calendar';
+import type { Wall } from '@/core/time/wall';
 import { readPercent } from '@/core/typed/values';
 import type { NewItems } from '@/components/shared/fields/ItemAdder';
 import { withOwnChanges } from '@/components/shared/fields/members';
@@ -18,7 +19,10 @@ export type ScheduleForm = TypedTiming &
   Pick<
     TaskPatch,
     'measuredIn' | 'milestone' | 'durationMode' | 'parentId' | 'follows' | 'gap' | 'waits' | 'leaveCompleted'
-  >;
+  > & {
+    /** The start that was shown when the mode changed, where the links alone would now give another. It beats the gap. */
+    keptStart?: Wall;
+  };
 
 /** What the user has touched in the editor, as they typed it. Everything else shows the task's own value. */
 export interface TaskForm
@@ -31,11 +35,23 @@ export interface TaskForm
   nextTodos?: NewItems;
 }
 
-export function scheduleFormOf(form: TaskForm): ScheduleForm {
-  const { start, end, duration, measuredIn, milestone, durationMode, parentId, follows, gap, waits, leaveCompleted } =
-    form;
-  return { start, end, duration, measuredIn, milestone, durationMode, parentId, follows, gap, waits, leaveCompleted };
-}
+const SCHEDULE_FIELDS = [
+  'start',
+  'end',
+  'duration',
+  'keptStart',
+  'measuredIn',
+  'milestone',
+  'durationMode',
+  'parentId',
+  'follows',
+  'gap',
+  'waits',
+  'leaveCompleted',
+] as const satisfies (keyof ScheduleForm)[];
+
+export const scheduleFormOf = (form: TaskForm): ScheduleForm =>
+  Object.fromEntries(SCHEDULE_FIELDS.map((field) => [field, form[field]]));
 
 export type TimingField = keyof TypedTiming;
 
@@ -52,6 +68,7 @@ export function withTimingField(form: TaskForm, change: TypedTiming & Pick<TaskF
   if (change.start) next.gap = undefined;
   if (change.gap) next.start = undefined;
   if (change.duration) next.measuredIn = undefined;
+  if (change.start ?? change.gap ?? (next.end && next.duration)) next.keptStart = undefined;
   if (!((next.start ?? next.gap) && next.end && next.duration)) return next;
   return { ...next, [change.end ? 'duration' : 'end']: undefined };
 }
@@ -80,9 +97,10 @@ export function readSchedule(
 ): { patch: TaskPatch; problems: Problem[] } {
   const milestone = form.milestone ?? opening.milestone;
   const { timing, problems } = readTiming(calendar, milestone ? { start: form.start } : form);
-  const { measuredIn, follows, gap, waits, leaveCompleted } = form;
+  const { keptStart, measuredIn, follows, gap, waits, leaveCompleted } = form;
+  const placing = keptStart === undefined ? { gap } : { start: keptStart };
   const changed = changedValues(opening, form, ['parentId', 'milestone', 'durationMode']);
-  return { patch: { ...timing, ...changed, measuredIn, follows, gap, waits, leaveCompleted }, problems };
+  return { patch: { ...timing, ...changed, ...placing, measuredIn, follows, waits, leaveCompleted }, problems };
 }
 
 /** `task` is as it is now, with what other devices have changed since `opening`. */

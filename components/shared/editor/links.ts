@@ -1,13 +1,13 @@
 import { waitItems, type WaitItem } from '@/core/edits/waits';
 import type { Edge } from '@/core/model/records';
-import { gapOf } from '@/core/plan/dependencies';
+import { gapOf, ownStart, startAfterWaits } from '@/core/plan/dependencies';
 import type { Gap } from '@/core/plan/gap';
 import { findTask, type Task } from '@/core/plan/plan';
 import type { Calendar } from '@/core/time/calendar';
 import { unitMinutes } from '@/core/time/duration';
 import { useFormats, useMessages, type Formats } from '@/i18n';
 import { linkMessages } from '@/i18n/messages/links';
-import type { Editor } from './useEditor';
+import type { Schedule } from './useSchedule';
 
 /** How a task stands to another, whether that is its parent or a task that it waits for. */
 export interface ShownLink extends Gap {
@@ -16,7 +16,7 @@ export interface ShownLink extends Gap {
   readonly sets: Edge;
 }
 
-export function parentLinkOf({ plan, task, patch, after }: Editor): ShownLink | undefined {
+export function parentLinkOf({ plan, task, patch, after }: Schedule): ShownLink | undefined {
   const other = findTask(plan, patch.parentId === undefined ? task.parentId : patch.parentId);
   if (!other) return undefined;
   const measured = after.task.parentId === other.id ? gapOf(after.plan, after.task) : null;
@@ -32,12 +32,12 @@ export function parentLinkOf({ plan, task, patch, after }: Editor): ShownLink | 
   };
 }
 
-export const waitsIn = ({ plan, task, form }: Editor): readonly WaitItem[] =>
+export const waitsIn = ({ plan, task, form }: Schedule): readonly WaitItem[] =>
   form.waits?.to ?? waitItems(plan, task.id);
 
 /** Undefined if the task that is waited for has been deleted elsewhere. */
 export function waitLinkOf(
-  { plan }: Pick<Editor, 'plan'>,
+  { plan }: Pick<Schedule, 'plan'>,
   { fromId, kind, lagValue, lagUnit, lagMode }: WaitItem,
 ): ShownLink | undefined {
   const other = findTask(plan, fromId);
@@ -45,11 +45,23 @@ export function waitLinkOf(
   return other && { other, follows, sets, value: lagValue, unit: lagUnit, mode: lagMode };
 }
 
-export function changeWaits({ plan, task, setForm }: Editor, change: (waits: readonly WaitItem[]) => WaitItem[]): void {
+export function changeWaits(
+  { plan, task, setForm }: Schedule,
+  change: (waits: readonly WaitItem[]) => WaitItem[],
+): void {
   setForm((form) => {
     const from = form.waits?.from ?? waitItems(plan, task.id);
     return { ...form, waits: { from, to: change(form.waits?.to ?? from) } };
   });
+}
+
+/** The start that each link would give, were it the only one. A new task that cannot be saved has none. */
+export function allowedStarts({ after: { plan, task } }: Schedule) {
+  const waits = plan.outline.waits[plan.outline.indexOf.get(task.id) ?? -1];
+  return {
+    byParent: waits && ownStart(plan, task),
+    byWait: new Map(waits?.map((wait) => [wait.link.id, startAfterWaits(plan, task, [wait])])),
+  };
 }
 
 /** "2 days after Walls ends" */

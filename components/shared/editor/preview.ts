@@ -19,6 +19,23 @@ export function saveSubject(plan: Plan, { opening, isNew }: Subject, patch: Task
   return addTasks(plan, [blank], { newId: () => opening.id, now: Date.now });
 }
 
+/**
+ * The rules only know that the plan leaves the supported years. This names the entry without which it would not,
+ * so that the message stands at that field.
+ */
+function atItsCause(problem: Problem, patch: TaskPatch, saves: (patch: TaskPatch) => boolean): Problem {
+  if (problem.code !== 'outsideYears' || problem.item) return problem;
+  const { from = [], to = [] } = patch.waits ?? {};
+  const wait = to.find(
+    (one) => !from.includes(one) && saves({ ...patch, waits: { from, to: to.filter((other) => other !== one) } }),
+  );
+  if (wait && wait.lagValue !== 0) return { ...problem, field: 'waits', item: wait.id };
+  const field = (['duration', 'gap', 'start', 'end'] as const).find(
+    (name) => patch[name] !== undefined && saves({ ...patch, [name]: undefined }),
+  );
+  return field ? { ...problem, field } : problem;
+}
+
 export interface SchedulePreview {
   patch: TaskPatch;
   problems: readonly Problem[];
@@ -41,9 +58,14 @@ export function previewSchedule(
       ? {}
       : { status: isComplete ? 'complete' : 'inProgress', todos: { from: todos, to: [] } };
   // A new task has dates before it has a name.
-  const outcome = saveSubject(plan, subject, { ...patch, ...completion, name: isNew ? opening.id : undefined });
-  if (!outcome.ok || problems.length)
-    return { patch, problems: [...problems, ...(outcome.ok ? [] : outcome.problems)] };
+  const saving = (one: TaskPatch) =>
+    saveSubject(plan, subject, { ...one, ...completion, name: isNew ? opening.id : undefined });
+  const outcome = saving(patch);
+  if (!outcome.ok) {
+    const refused = outcome.problems.map((problem) => atItsCause(problem, patch, (other) => saving(other).ok));
+    return { patch, problems: [...problems, ...refused] };
+  }
+  if (problems.length) return { patch, problems };
   const changesAnything = outcome.changes.length > 0;
   const after = changesAnything ? planAfter(plan, outcome.changes) : plan;
   return {

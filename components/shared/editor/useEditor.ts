@@ -1,11 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { blankTask } from '@/core/edits/add-tasks';
 import type { PlacingOptions } from '@/core/edits/plan-edit';
 import { resolveProgress } from '@/core/edits/progress';
 import { withTaskKept } from '@/core/edits/restore';
 import { problemAt } from '@/core/model/problems';
-import { driverOf } from '@/core/plan/dependencies';
 import { findTask } from '@/core/plan/plan';
 import { shownProgress } from '@/core/plan/progress';
 import { useProblemText } from '@/i18n/problems';
@@ -13,8 +11,9 @@ import { newId } from '@/platform/ids';
 import { useProject } from '@/components/shared/state/project';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { useNewOptions } from '@/components/shared/fields/useNewOptions';
-import { readDetails, scheduleFormOf, type TaskForm } from './form';
-import { checkDetails, previewSchedule, saveSubject, type Subject } from './preview';
+import { readDetails, type TaskForm } from './form';
+import { checkDetails, saveSubject, type Subject } from './preview';
+import { useSchedule } from './useSchedule';
 
 /** The editor's form, and what saving it would do. Without an id it is for a new task. */
 export function useEditor(taskId: string | undefined, initial: TaskForm) {
@@ -40,23 +39,14 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
   const checked = checkDetails(plan, task, isNew ? { name: '', ...details } : details);
   const progress = shownProgress(resolveProgress(task, details), details.todos?.to ?? task.todos);
   const isComplete = progress.status === 'complete';
-  const scheduleForm = useShallow(scheduleFormOf)(form);
-  const schedule = useMemo(
-    () => previewSchedule(plan, subject, scheduleForm, isComplete),
-    [plan, subject, scheduleForm, isComplete],
-  );
-  // Half-typed input leaves the dates as they last were.
-  const [lastResult, setLastResult] = useState(schedule.result);
-  if (schedule.result && schedule.result !== lastResult) setLastResult(schedule.result);
-
-  const after = schedule.result ?? lastResult ?? { plan, task };
+  const schedule = useSchedule({ plan, subject, form, setForm, isComplete, attempted });
 
   const patch = { ...details, ...schedule.patch };
   const problems = [...checked.problems, ...schedule.problems];
   const touched = (Object.keys(form) as (keyof TaskForm)[]).some(
     (field) => form[field] !== openingForm[field] && !(isNew && form[field] === ''),
   );
-  const changesAnything = checked.changesAnything || Boolean(schedule.result?.changesAnything);
+  const changesAnything = checked.changesAnything || schedule.changesAnything;
   const shown = shownProblems(problems, attempted);
   return {
     plan,
@@ -68,11 +58,7 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
     patch,
     problems,
     progress,
-    /** The plan and the task with the dates and links that saving gives. */
-    after,
-    /** The link that then sets the start. */
-    driver: findTask(after.plan, task.id) && driverOf(after.plan, after.task),
-    effect: schedule.result?.effect,
+    schedule,
     /** The edit that Save makes. */
     outcome: (options?: PlacingOptions) => creating(restoring(saveSubject(plan, subject, { ...patch, ...options }))),
     setForm,
