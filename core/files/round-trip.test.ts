@@ -4,9 +4,11 @@ import { expect, test } from 'vitest';
 import { planAfter } from '../edits/preview';
 import { isWholeRecord } from '../model/defaults';
 import { calendarProblems, fieldProblems } from '../model/rules';
+import { agreedSpanOf } from '../queries/agreed';
 import { anyEdit, anyPlan } from '../testing/arbitraries';
 import { bytesOf, imported, withoutIds } from '../testing/files';
-import { after, datesOf, planWith, testContext } from '../testing/plans';
+import { rowsOf } from '../testing/imports';
+import { after, datesOf, planWith, show, testContext } from '../testing/plans';
 import { RefusedFile } from './causes';
 import { exportFile } from './export';
 import { fileStem } from './file-name';
@@ -57,6 +59,24 @@ test('the stored sample of format 1 opens', () => {
     { milestone: true, parentId: 1 },
   ]);
   expect(datesOf(plan, plan.tasks[1].id)).toEqual(['2027-03-26 15:00', '2027-03-29 11:00']);
+});
+
+test('the stored sample of format 2 opens, with its waits, special days and agreed plan', () => {
+  const { plan, remarks } = imported(sample('extension.pj2'));
+  expect(remarks).toEqual({});
+  expect(rowsOf(plan)).toMatchObject([
+    { name: 'Foundations', dates: '03-22 – 03-24', status: 'complete' },
+    { name: 'Order windows', dates: '03-22 – 03-22' },
+    { name: 'Walls', dates: '03-30 – 04-05', length: '6d', links: '1FS+2ed' },
+    { name: 'Fit windows', dates: '04-06 – 04-07', parent: 'Walls', links: '3;2FS+8d' },
+    { name: 'Clean up', dates: '04-07 – 04-07', parent: undefined, links: '4FF' },
+  ]);
+  expect(plan.specialDays.map(({ name, working }) => [name, working])).toEqual([
+    ['Easter', false],
+    ['Extra Saturday', true],
+  ]);
+  const agreedEnds = plan.tasks.map(({ id }) => show(agreedSpanOf(plan, id).end).slice(5, 10));
+  expect(agreedEnds).toEqual(['03-24', '03-22', '04-02', '04-06', '04-06']);
 });
 
 /** Every place in a JSON value, as its holder and key. */
