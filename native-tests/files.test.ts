@@ -101,7 +101,7 @@ test('pasted rows are previewed, corrected, added and undone', async () => {
   expect(textOf()).toContain('Table, 2 rows');
   await press('Add task');
   expect(textOf()).toMatch(
-    /follow your region.*Dig.*4 May.*Notes: Crew: Ana.*Row 4, Start: “soon” is not a date.*Row 1: Spring.*Into the notes: Crew · Finish/s,
+    /follow your region.*Row 4, Start: “soon” is not a date.*Row 1: Spring.*Dig.*4 May.*Notes: Crew: Ana.*Into the notes: Crew.*Finish/s,
   );
   await pressBack();
   expect((await synced()).tasks).toHaveLength(1);

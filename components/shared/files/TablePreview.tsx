@@ -16,7 +16,7 @@ import { Divider } from '@/ui/Layout';
 import { present, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
-import { joinParts, useEffectText } from '@/components/shared/state/useEffectText';
+import { useEffectText } from '@/components/shared/state/useEffectText';
 import { PreviewColumns, PreviewDateOrder, useSideColumnsText } from './PreviewColumns';
 import { PreviewNotices } from './PreviewNotices';
 import { PreviewTasks } from './PreviewTasks';
@@ -89,7 +89,8 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
   const footer = (
     <>
       <Divider />
-      <FieldMessage hint={joinParts(sideColumns, shown?.finish && effectText.finish(shown.finish))} />
+      <FieldMessage hint={sideColumns} />
+      <FieldMessage hint={shown?.finish && effectText.finish(shown.finish)} />
       <FieldMessage error={objection ?? (shown?.unread.length ? t.unreadCount(shown.unread.length) : undefined)} />
       <Button
         large
@@ -105,8 +106,8 @@ function TablePreview({ request, first }: { request: PreviewRequest; first: Read
       {shown?.dateOrder && (
         <PreviewDateOrder used={shown.dateOrder} onChange={(dateOrder) => change(table, { ...layout, dateOrder })} />
       )}
-      {shown && <PreviewTasks plan={shown.after} ids={shown.ids} />}
       {shown && <PreviewNotices table={table} result={shown} otherSheets={request.otherSheets} isNew={!reading.plan} />}
+      {shown && <PreviewTasks plan={shown.after} ids={shown.ids} />}
       <PreviewColumns
         table={table}
         meanings={layout.meanings}
