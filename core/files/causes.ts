@@ -15,12 +15,18 @@ export const FILE_LIMITS = {
   tasks: 2 * LIMITS.tasks,
   todosPerTask: 2 * LIMITS.todosPerTask,
   records: SYNC_LIMITS.recordsPerProject,
+  /** In a table or XML: a parent and the most waits for each task of a full plan. */
+  links: LIMITS.tasks * (LIMITS.waitsPerTask + 1),
   resourcesPerTask: LIMITS.resourcesPerTask,
   depth: 32,
   columns: 256,
-  /** The cells of a table, or the elements of XML that are read. */
-  values: 1_000_000,
+  rowCharacters: 1_000_000,
+  /** The cells of a table, or the elements of XML that are read. A link takes five. */
+  values: 1_250_000,
 } as const;
+
+/** What a reader passes over, such as empty cells, costs only time. It counts for this share of a value. */
+export const SKIPPED_VALUE = 1 / 4;
 
 export type FileLimit = keyof typeof FILE_LIMITS;
 
@@ -49,6 +55,7 @@ export type Fault =
 /** Why a file was refused. */
 export type Cause =
   | { readonly kind: Fault }
+  | { readonly kind: 'strayQuote'; readonly row: number }
   | { readonly kind: 'limit'; readonly limit: FileLimit }
   | {
       readonly kind: 'value';

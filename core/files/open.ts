@@ -49,7 +49,7 @@ export function* openFile(bytes: Uint8Array, options: OpenOptions, context: Edit
   checkSize(bytes.length, 'otherMegabytes');
   const name = nameOfFile(fileName);
   if (format === 'xml') {
-    const source = yield* part(readMsProject(decodeText(bytes), timeZone, unnamed), 0, 0.8);
+    const source = yield* part(readMsProject(bytes, timeZone, unnamed), 0, 0.8);
     return { project: yield* part(createSourceProject({ ...source, name: source.name || name }, context), 0.8, 1) };
   }
 

@@ -1,26 +1,28 @@
 import escapeHtml from 'escape-html';
 import { SaxesParser } from 'saxes';
-import { checkLimit, RefusedFile } from './causes';
+import { checkLimit, RefusedFile, SKIPPED_VALUE } from './causes';
 import type { Steps } from './steps';
+import { decoderFor } from './text';
 
 export interface XmlElement {
   /** Without its namespace prefix. */
   name: string;
   attributes: Record<string, string | undefined>;
   text: string;
-  children: XmlElement[];
+  children: readonly XmlElement[];
 }
 
 const CHUNK = 2 ** 16;
 const NO_ATTRIBUTES = {};
+const NO_CHILDREN: readonly XmlElement[] = [];
 const MOST_ATTRIBUTES = 1000;
 
 /** The root of a document, with those elements below it that are named. The others cost no memory. */
-export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlElement> {
+export function* readXml(bytes: Uint8Array, wanted: ReadonlySet<string>): Steps<XmlElement> {
   const parser = new SaxesParser({ position: false, xmlns: false });
   const open: (XmlElement | undefined)[] = [];
   let root: XmlElement | undefined;
-  let kept = 0;
+  let [kept, skipped] = [0, 0];
   let ended = false;
   let attributes: XmlElement['attributes'] | undefined;
   let attributeCount = 0;
@@ -43,11 +45,14 @@ export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlEl
     const name = tag.name.slice(tag.name.indexOf(':') + 1);
     const parent = open[open.length - 1];
     const isWanted = !root || (parent && wanted.has(name));
-    const element = isWanted ? { name, attributes: attributes ?? NO_ATTRIBUTES, text: '', children: [] } : undefined;
+    const element = isWanted
+      ? { name, attributes: attributes ?? NO_ATTRIBUTES, text: '', children: NO_CHILDREN }
+      : undefined;
     checkLimit('depth', open.push(element));
-    if (!element) return;
+    if (!element) return checkLimit('values', ++skipped * SKIPPED_VALUE);
     checkLimit('values', ++kept);
-    parent?.children.push(element);
+    if (parent?.children === NO_CHILDREN) parent.children = [element];
+    else (parent?.children as XmlElement[] | undefined)?.push(element);
     root ??= element;
   });
   parser.on('doctype', (declaration) => {
@@ -56,10 +61,11 @@ export function* readXml(text: string, wanted: ReadonlySet<string>): Steps<XmlEl
   parser.on('error', () => {
     throw new RefusedFile({ kind: ended ? 'truncated' : 'notXml' });
   });
-  const source = text.trimStart();
-  for (let at = 0; at < source.length; at += CHUNK) {
-    yield at / source.length;
-    parser.write(source.slice(at, at + CHUNK));
+  const decoder = decoderFor(bytes);
+  for (let at = 0; at < bytes.length; at += CHUNK) {
+    yield at / bytes.length;
+    const text = decoder.decode(bytes.subarray(at, at + CHUNK), { stream: true });
+    parser.write(at === 0 ? text.trimStart() : text);
   }
   ended = true;
   parser.close();

@@ -6,10 +6,11 @@ import { fieldProblems } from '../model/rules';
 import { bytesOf } from '../testing/files';
 import { msProject, msTask, smallWorkbook, workbook } from '../testing/foreign-files';
 import { hasHermes, runOnHermes } from '../testing/hermes.mjs';
-import { causeOf, opened, pasted, rowsOf } from '../testing/imports';
+import { causeOf, opened, pasted, rowsOf, tableTextsIn } from '../testing/imports';
 import { planWith } from '../testing/plans';
-import { checkSize } from '../files/causes';
+import { checkSize, FILE_LIMITS } from '../files/causes';
 import { exportFile } from '../files/export';
+import { exportAs } from '../files/export-as';
 import { freeName } from '../files/file-name';
 
 const CSV =
@@ -56,6 +57,9 @@ test.each([
   ['empty.csv', () => '\ufeff\r\n', 'empty'],
   ['headings.csv', () => 'Task,Start\n', 'noTasks'],
   ['cut.csv', () => 'Task,Notes\nDig,"Mind the', 'truncated'],
+  ['stray.csv', () => 'Task,Notes\nDig,"Big" door\nFill,"a"', 'strayQuote'],
+  ['row.csv', () => `Task,Days\n${'"'.repeat(2 ** 21)}`, 'rowCharacters'],
+  ['links.csv', () => `Task,Pred\n${`Dig,${'1;'.repeat(16_000)}\n`.repeat(13)}`, 'links'],
   ['cut.xml', () => XML.slice(0, -200), 'truncated'],
   ['cut.xlsx', () => smallWorkbook().slice(0, -100), 'damaged'],
   ['crossed.xml', () => '<Project><Tasks></Project></Tasks>', 'notXml'],
@@ -169,6 +173,16 @@ test.each([
   ['2027-03-01 10:00', '2027-03-01', '03-01 10:00 – 03-01'],
 ])('a legacy task from %s to %s stays on its day', (start, end, dates) => {
   expect(rowsOf(opened([{ name: 'A', start, end }], 'a.json').plan)).toMatchObject([{ dates }]);
+});
+
+test('the links of a full plan stay within the elements of XML that are read', () => {
+  expect(FILE_LIMITS.links * 5 + LIMITS.tasks * 100).toBeLessThan(FILE_LIMITS.values);
+});
+
+test.each(['csv', 'xml'])('a long %s is read whole across the pieces in which it is parsed', (format) => {
+  const notes = '語 "a", 😀\nb'.repeat(700);
+  const plan = planWith(Array.from({ length: 60 }, (_, n) => ({ name: `t${n}`, notes: `${n}${notes}` })));
+  expect(rowsOf(opened(exportAs(format, plan, tableTextsIn('en')), `a.${format}`).plan)).toEqual(rowsOf(plan));
 });
 
 test('a plan that is full of Japanese stays within the size of a file', () => {

@@ -81,7 +81,7 @@ export function flattenOutline(rows: readonly SourceTask[]): SourceTask[] {
     for (const link of links) {
       const sources = standIns(link.from, link.kind[0] === 'F' ? 'last' : 'earliest');
       const targets = standIns(row, link.kind[1] === 'S' ? 'first' : 'latest');
-      checkLimit('records', (count += sources.length * targets.length));
+      checkLimit('links', (count += sources.length * targets.length));
       for (const to of targets) {
         for (const from of sources) tasks.get(to)!.links.push({ ...link, from: positions.get(from)! });
       }

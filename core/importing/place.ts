@@ -40,6 +40,14 @@ function progressOf({ status = 'notStarted', percent = 0 }: SourceTask): Progres
   return ledBy(status === 'complete' ? 'status' : 'percent', { status, percent });
 }
 
+const LONGEST_LAG = -FIRST_WALL;
+
+function waitWith(source: number, { fromId, toId, kind }: Pick<Link, 'fromId' | 'toId' | 'kind'>, lag: Amount): Wait {
+  const lagValue = Math.max(-LONGEST_LAG, Math.min(lag.value, LONGEST_LAG)) || 0;
+  const link: LinkFields = { fromId, toId, kind, lagValue, lagUnit: lag.unit, lagMode: lag.mode, deleted: false };
+  return { source, link: link as Link };
+}
+
 /** Fits tasks to a calendar one by one, each after its predecessors. */
 class Placer {
   readonly placed: PlacedTask[] = [];
@@ -90,19 +98,12 @@ class Placer {
       const { position, length } = this.placed[from]!;
       const share = (percent: number) => Math.round((position.minutes * percent) / 100);
       const amount = 'percent' in lag ? this.amountOf(share(lag.percent), length.durationMode) : lag;
-      const link = { fromId: this.ids[from]!, toId: this.ids[index]!, kind, deleted: false };
-      return this.withLag({ source: from, link: link as Link }, amount);
+      return waitWith(from, { fromId: this.ids[from]!, toId: this.ids[index]!, kind }, amount);
     });
   }
 
   private amountOf(minutes: number, mode: DurationMode): Amount {
     return { ...exactDuration(this.calendar, () => minutes, 'day', mode), mode };
-  }
-
-  private withLag({ source, link }: Wait, { value, unit, mode }: Amount): Wait {
-    const longest = -FIRST_WALL;
-    const lagValue = Math.max(-longest, Math.min(value, longest)) || 0;
-    return { source, link: { ...link, lagValue, lagUnit: unit, lagMode: mode } };
   }
 
   private after(waits: readonly Wait[], length: Length): Position {
@@ -144,11 +145,11 @@ class Placer {
     const { link, source } = wait;
     const between = (mode: DurationMode) =>
       minutesBetween(this.calendar, this.positions[source]![sourceEdge(link)], span[targetEdge(link)], mode);
-    const inOwnMode = this.withLag(wait, this.amountOf(between(link.lagMode), link.lagMode));
+    const inOwnMode = waitWith(source, link, this.amountOf(between(link.lagMode), link.lagMode));
     const isRounding =
       distanceMinutes(this.calendar, link.lagValue, link.lagUnit, link.lagMode) === between(link.lagMode) + 1;
     if (!isRounding) remark(this.remarks, 'lagShortened');
-    return pushes(inOwnMode) ? this.withLag(wait, this.amountOf(between('elapsed'), 'elapsed')) : inOwnMode;
+    return pushes(inOwnMode) ? waitWith(source, link, this.amountOf(between('elapsed'), 'elapsed')) : inOwnMode;
   }
 
   /** Of too many waits, those stay that come nearest to pushing. */

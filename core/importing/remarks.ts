@@ -1,6 +1,5 @@
 /** What an import had to change or leave out, in the order in which the user is told. */
 export const REMARKS = [
-  'thisYear',
   'headings',
   'byPosition',
   'elapsed',

@@ -1,7 +1,7 @@
 import { checkLimit, RefusedFile } from '../files/causes';
 import { part, type Steps } from '../files/steps';
 import { childOf, childrenOf, readXml, type XmlElement } from '../files/xml';
-import { remark, type Remarks } from '../importing/remarks';
+import { remark, type Remark, type Remarks } from '../importing/remarks';
 import type { Amount, Moment, SourceLink, SourceProject, SourceTask } from '../importing/source';
 import { sharePercent } from '../plan/progress';
 import { createCalendar, type Calendar } from '../time/calendar';
@@ -45,31 +45,18 @@ function assignedNames(project: XmlElement): Map<string, string[]> {
   return assigned;
 }
 
+const LEFT_OUT: [Remark, (task: XmlElement) => unknown][] = [
+  ['costs', (task) => numberIn(task, 'Cost') || numberIn(task, 'FixedCost')],
+  ['work', (task) => minutesIn(task, 'Work')],
+  ['deadlines', (task) => textIn(task, 'Deadline')],
+  ['customFields', (task) => childOf(task, 'ExtendedAttribute')],
+  ['baselines', (task) => childrenOf(task, 'Baseline').some((one) => numberIn(one, 'Number'))],
+];
+
 /** Counts what the file holds and Gantry has no place for. */
 function remarkOnLeftOut(project: XmlElement, tasks: readonly XmlElement[], remarks: Remarks): void {
-  const count = (test: (task: XmlElement) => unknown) => tasks.filter(test).length;
-  const rates = listIn(project, 'Resource').filter((resource) => numberIn(resource, 'StandardRate'));
-  remark(remarks, 'costs', count((task) => numberIn(task, 'Cost') || numberIn(task, 'FixedCost')) + rates.length);
-  remark(
-    remarks,
-    'work',
-    count((task) => minutesIn(task, 'Work')),
-  );
-  remark(
-    remarks,
-    'deadlines',
-    count((task) => textIn(task, 'Deadline')),
-  );
-  remark(
-    remarks,
-    'customFields',
-    count((task) => childOf(task, 'ExtendedAttribute')),
-  );
-  remark(
-    remarks,
-    'baselines',
-    count((task) => childrenOf(task, 'Baseline').some((one) => numberIn(one, 'Number'))),
-  );
+  for (const [kind, isIn] of LEFT_OUT) remark(remarks, kind, tasks.filter(isIn).length);
+  remark(remarks, 'costs', listIn(project, 'Resource').filter((one) => numberIn(one, 'StandardRate')).length);
   const differs = (calendar: XmlElement) =>
     childOf(calendar, 'WorkWeeks')?.children.length ||
     (textIn(calendar, 'UID') !== textIn(project, 'CalendarUID') &&
@@ -154,8 +141,8 @@ const momentAt = (wall: Wall | undefined): Moment | undefined =>
   wall === undefined ? undefined : { day: dayOf(wall), time: minuteOfDay(wall) };
 
 /** The plan in MS Project's XML. `unnamed` stands in for the name of a task or a day off that has none. */
-export function* readMsProject(text: string, timeZone: string, unnamed: string): Steps<SourceProject> {
-  const project = yield* part(readXml(text, ELEMENTS), 0, 0.9);
+export function* readMsProject(bytes: Uint8Array, timeZone: string, unnamed: string): Steps<SourceProject> {
+  const project = yield* part(readXml(bytes, ELEMENTS), 0, 0.9);
   if (project.name !== 'Project') throw new RefusedFile({ kind: 'foreign' });
   const file = readCalendar(project, unnamed);
   const settings = { timeZone, ...file.week };

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { checkLimit, RefusedFile } from '../files/causes';
+import { checkLimit, RefusedFile, SKIPPED_VALUE } from '../files/causes';
 import { headingRowOf, TITLE_ROWS } from './headings';
 import { addRow, type Row } from './rows';
 
@@ -13,47 +13,62 @@ const withoutApostrophe = (cell: string) => (cell[0] === "'" && LIKE_A_FORMULA.t
 /** The fence around a table from a chat or a wiki, and the rule below its headings. */
 const MARKDOWN_LINE = /^(```\w*|[ :]*---[-: ]*)$/;
 
-export interface Separated {
-  rows: Row[];
-  separator: string;
-  /** A quotation mark opens a cell and none closes it. */
-  cutOff: boolean;
-}
+/** The library builds all cells of a piece of text before we see any. */
+const CHUNK = 2 ** 18;
 
-/** The separator that gives the most headings. A title above them would mislead the library's own guess. */
-function separatorByHeadings(text: string): string | undefined {
+const withLineFeeds = (text: string) => text.replace(/\r\n?/g, '\n');
+
+/** The separator that gives the most headings, since a title above them would mislead the library's own guess. */
+function separatorOf(text: string): string {
+  const head = text.slice(0, 2 ** 16);
   const candidates = [...SEPARATORS, '|'];
   const scores = candidates.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, 2 ** 16), { delimiter, skipEmptyLines: 'greedy' });
+    const { data } = Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' });
     return headingRowOf(data.slice(0, TITLE_ROWS))?.score ?? 0;
   });
   const best = Math.max(...scores);
-  return best > 0 ? candidates[scores.indexOf(best)] : undefined;
+  if (best > 0) return candidates[scores.indexOf(best)]!;
+  return Papa.parse(head, { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 10 }).meta.delimiter;
 }
 
-/** The rows of separated text. Without a given separator, the text decides. */
-export function readSeparated(source: string, given?: Separator): Separated {
-  const text = source.replace(/\r\n?/g, '\n');
-  // The library builds every cell before we see any. A comma in a note counts too, hence the margin.
-  for (let marks = /[\t;,\n]/g, count = 0; marks.test(text);) checkLimit('values', ++count / 2);
-  const delimiter = given ?? separatorByHeadings(text);
-  const guessed = () => Papa.parse(text, { delimitersToGuess: SEPARATORS, skipEmptyLines: 'greedy', preview: 10 });
-  const options = { delimiter: delimiter ?? guessed().meta.delimiter, newline: '\n' as const };
-  const quoted = Papa.parse<string[]>(text, options);
-  // Spreadsheets copy a cell such as `"Big" door` as it stands, so there its marks are part of the text.
-  const stray = quoted.errors.some(({ code }) => code === 'InvalidQuotes' || given !== undefined);
-  const { data, errors } = stray ? Papa.parse<string[]>(text, { ...options, fastMode: true }) : quoted;
+function rowsIn(text: string, delimiter: string): Row[] {
   const rows: Row[] = [];
-  data.forEach((cells, index) => {
-    if (!MARKDOWN_LINE.test(cells.join(''))) addRow(rows, index + 1, cells.map(withoutApostrophe));
-  });
-  return { rows, separator: options.delimiter, cutOff: errors.some(({ code }) => code === 'MissingQuotes') };
+  let [number, cellCount, given] = [0, 0, 0];
+  function chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+    // A row that is not complete yet is read again with the next piece.
+    const error = errors.find(({ row = 0 }) => row < data.length);
+    if (error?.code === 'InvalidQuotes') throw new RefusedFile({ kind: 'strayQuote', row: number + error.row! + 1 });
+    if (error) throw new RefusedFile({ kind: 'truncated' });
+    checkLimit('rowCharacters', Math.min((given += CHUNK), text.length) - meta.cursor);
+    for (const cells of data) {
+      checkLimit('values', (cellCount += cells.length) * SKIPPED_VALUE);
+      number++;
+      if (!MARKDOWN_LINE.test(cells.join(''))) addRow(rows, number, cells.map(withoutApostrophe));
+    }
+  }
+  // The library's types know of pieces only for files.
+  Papa.parse(text, { delimiter, newline: '\n', chunkSize: CHUNK, chunk } as Papa.ParseConfig);
+  return rows;
 }
 
-export function readCsv(text: string): Row[] {
-  const { rows, cutOff } = readSeparated(text);
-  if (cutOff) throw new RefusedFile({ kind: 'truncated' });
-  return rows;
+export function readCsv(source: string): Row[] {
+  const text = withLineFeeds(source);
+  return rowsIn(text, separatorOf(text));
+}
+
+/** On the clipboard, spreadsheets quote only a cell with a line break. In `"Big" door` the marks are part of the text. */
+function asCsv(text: string, separator: string): string {
+  const end = `${separator}\n`;
+  const cell = new RegExp(`(^|[${end}])(?:"[^"]*(?:""[^"]*){0,9999}"(?![^${end}])|("[^${end}]*))`, 'g');
+  return text.replace(cell, (whole, before: string, bare?: string) =>
+    bare ? `${before}"${bare.replace(/"/g, '""')}"` : whole,
+  );
+}
+
+export function readClipboard(source: string): { rows: Row[]; separator: string } {
+  const text = withLineFeeds(source);
+  const separator = text.includes('\t') ? '\t' : separatorOf(text);
+  return { rows: rowsIn(asCsv(text, separator), separator), separator };
 }
 
 export const writeSeparated = (rows: string[][], delimiter: Separator): string =>

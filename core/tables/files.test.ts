@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { smallWorkbook } from '../testing/foreign-files';
+import { smallWorkbook, workbook } from '../testing/foreign-files';
 import { opened, rowsOf } from '../testing/imports';
 
 const TEXT = 'Aufgabe;Anfang;Dauer\r\nTür für 5 €;13.04.2027;1,5\r\n';
@@ -54,5 +54,14 @@ test.each([
     const { plan, otherSheets } = opened(bytes, 'a.xlsx');
     expect(rowsOf(plan)).toMatchObject([{ name: 'Dig 😀', dates: '04-05 – 04-16', length: '2w', percent: 1 }]);
     expect(otherSheets).toEqual(['Cover']);
+  },
+);
+
+test.each(['0\\h', '0.0\\ &quot;h&quot;', 'General\\ \\h', '#,##0 &quot;Std.&quot;'])(
+  'the format %s gives hours',
+  (format) => {
+    const text = (cell) => `<c t="inlineStr"><is><t>${cell}</t></is></c>`;
+    const rows = `<row>${text('Task')}${text('Duration')}</row><row>${text('Dig')}<c s="3"><v>4</v></c></row>`;
+    expect(rowsOf(opened(workbook({ rows }, { format }), 'a.xlsx').plan)).toMatchObject([{ length: '4h' }]);
   },
 );

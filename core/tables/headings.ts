@@ -23,9 +23,10 @@ export type Meaning = (typeof MEANINGS)[number];
 
 /**
  * Headings in the four languages, folded and without spaces or marks. Where a table has two of one meaning, the
- * earlier here wins. `effort` gives the duration and `description` the name only if nothing else does.
+ * earlier here wins. `deadline` gives the end, `effort` the duration and `description` the name only if nothing else
+ * does.
  */
-const WORDS: Record<Meaning | 'effort' | 'description', string> = {
+const WORDS: Record<Meaning | 'deadline' | 'effort' | 'description', string> = {
   name: `TASKNAME NOMDELATACHE NOMDETACHE NOMTACHE VORGANGSNAME AUFGABENNAME NOMBREDETAREA NOMBREDELATAREA ACTIVITYNAME
     TASKTITLE TASK TASKS TACHE TACHES AUFGABE AUFGABEN VORGANG VORGANGE TAREA TAREAS ACTIVITY ACTIVITIES ACTIVITE
     ACTIVITES AKTIVITAT TATIGKEIT ACTIVIDAD ACTIVIDADES ARBEITSPAKET NAME NOM NOMBRE BEZEICHNUNG TITLE TITRE TITEL TITULO
@@ -37,10 +38,12 @@ const WORDS: Record<Meaning | 'effort' | 'description', string> = {
   end: `END ENDDATE ENDS FINISH FINISHDATE FIN DATEDEFIN DATEFIN ENDE ENDDATUM ENDTERMIN FERTIGSTELLEN FECHADEFIN
     FECHAFIN FECHADEFINALIZACION FINALIZACION FINAL PLANNEDFINISH PLANNEDEND PLANNEDENDDATE SCHEDULEDFINISH FINPREVUE
     GEPLANTESENDE FINPREVISTO DUE DUEDATE DUEON ECHEANCE DATEDECHEANCE FALLIG FALLIGAM FALLIGKEIT FALLIGKEITSDATUM
-    VENCIMIENTO FECHADEVENCIMIENTO TO UNTIL AU BIS HASTA`,
+    VENCIMIENTO FECHADEVENCIMIENTO COMPLETIONDATE FERTIGSTELLUNGSDATUM FERTIGSTELLUNGSTERMIN FECHADETERMINO
+    TO UNTIL AU BIS HASTA`,
+  deadline: 'DEADLINE TARGETDATE DATELIMITE FRIST FECHALIMITE',
   duration: `DURATION DUREE DAUER DURACION ORIGINALDURATION PLANNEDDURATION SCHEDULEDDURATION LENGTH DUR NUMBEROF NOOF
     NOMBREDE NBDE NB ANZAHL`,
-  effort: 'EFFORT WORK ESTIMATE ESTIMATED CHARGE TRAVAIL AUFWAND ARBEIT ESFUERZO TRABAJO',
+  effort: 'EFFORT WORK ESTIMATE ESTIMATED EST CHARGE TRAVAIL AUFWAND ARBEIT ESFUERZO TRABAJO',
   percent: `%COMPLETE PERCENTCOMPLETE %COMPLETED %DONE PERCENTDONE % PERCENT PERCENTAGE PROGRESS COMPLETION %ACHEVE
     POURCENTAGEACHEVE POURCENTAGE AVANCEMENT PROGRESSION %ABGESCHLOSSEN PROZENT FORTSCHRITT FERTIGSTELLUNG
     FERTIGSTELLUNGSGRAD %COMPLETADO PORCENTAJECOMPLETADO PORCENTAJE PROGRESO AVANCE COMPLETE DONE ACHEVE TERMINE FAIT
@@ -82,6 +85,8 @@ const KNOWN = new Map(
 );
 
 const LONGEST = 60;
+/** "Start (actual)" gives way to "Start (planned)". */
+const NOT_THE_PLAN = /^(ACTUAL|BASELINE|IST|REEL|REAL)/;
 
 /** What a heading says: "Task_Name", "% complete", "Duration (days)", "Hours". */
 export function readHeading(cell: string): Heading | undefined {
@@ -91,7 +96,10 @@ export function readHeading(cell: string): Heading | undefined {
   const words = main.match(/[A-Z\d%#]+/g) ?? [];
   const key = words.join('');
   const plain = KNOWN.get(key) ?? KNOWN.get(key.replace('%', ''));
-  if (plain) return { ...plain, unit: readUnit(aside.replace(/^(IN|EN) |[^A-Z]/g, '')) };
+  if (plain) {
+    const rank = plain.rank + (NOT_THE_PLAN.test(aside) ? LONGEST : 0);
+    return { word: plain.word, rank, unit: readUnit(aside.replace(/^(IN|EN) |[^A-Z]/g, '')) };
+  }
   // "Days" heads durations, while "Week" or "Month" heads a place in time.
   const alone = /..(S|GE|EN)$|^STD$/.test(key) ? readUnit(key) : undefined;
   if (alone?.value === 1) return { word: 'duration', rank: LONGEST, unit: alone };

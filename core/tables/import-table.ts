@@ -14,7 +14,7 @@ import { workingWeekOf } from './working-week';
 export type TableTarget = { plan: Plan; defaults: TaskDefaults } | { name: string };
 
 /** What a table would do. A preview shows it, and its changes carry it out. */
-export interface TableImport extends Added, Pick<TableReading, 'unread' | 'dateOrder'> {
+export interface TableImport extends Added, Omit<TableReading, 'tasks'> {
   after: Plan;
   /** Where it moves the finish of the plan that it joins. */
   finish?: FinishChange;
@@ -27,7 +27,7 @@ export function* importTable(
   conventions: DateConventions,
   context: EditContext,
 ): Steps<TableImport> {
-  const { tasks, lacksYear, ...reading } = yield* part(readTable(table, layout, conventions), 0, 0.5);
+  const { tasks, ...reading } = yield* part(readTable(table, layout, conventions), 0, 0.5);
   const settings = () => workingWeekOf(tasks, conventions.zone.name);
   const adding =
     'plan' in target
@@ -38,7 +38,6 @@ export function* importTable(
         );
   const added = yield* part(adding, 0.5, 0.9);
   remark(added.remarks, 'headings', tasks.length - added.ids.length);
-  remark(added.remarks, 'thisYear', Number(lacksYear));
   const isNumbered = layout.meanings.some((meaning) => meaning === 'id' || meaning === 'outline');
   remark(added.remarks, 'byPosition', Number(!isNumbered && tasks.some(({ links }) => links.length > 0)));
   const before = 'plan' in target ? target.plan : undefined;

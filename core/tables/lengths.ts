@@ -2,6 +2,7 @@ import { NO_LAG, type Amount, type PercentLag } from '../importing/source';
 import { LINK_KINDS, type LinkKind } from '../model/records';
 import { foldText } from '../queries/search';
 import type { DurationUnit } from '../time/duration';
+import { HOUR } from '../time/wall';
 import { unitNamed } from '../typed/units';
 import { readNumber } from '../typed/values';
 
@@ -35,12 +36,15 @@ const SHORT_UNITS: [RegExp, DurationUnit | 'month'][] = [
   [/^(M|MN)$/, 'min'],
   [/^H$/, 'hour'],
   [/^(D|DYS?|J|JRS?|T|TG|AT|TAGEN)$/, 'day'],
-  [/^(W|S|SM|SEMS)$/, 'week'],
+  [/^(W|KW|S|SM|SEMS)$/, 'week'],
   [/^(MOS?|MONS?|MONTHS?|MOIS|MS|MONATE?N?|MESE?S?)$/, 'month'],
 ];
 const WORKING = /^(WORKING|WORK|BUSINESS|ARBEITS|WERK)|(OUVRES?|OUVRABLES?|LABORABLES?|HABILES)$/;
 /** MS Project marks elapsed time with a letter: "edays", "fTage", "joursé", "díast". */
-const ELAPSED = [/^(ELAPSED|CALENDAR|KALENDER|E|F)/, /(ECOULEE?S?|CALENDAIRES?|NATURALES|TRANSCURRID[OA]S?|E|T)$/];
+const ELAPSED = [
+  /^(ELAPSED|CALENDAR|KALENDER|K(?=T$)|E|F)/,
+  /(ECOULEE?S?|CALENDAIRES?|NATURALES|TRANSCURRID[OA]S?|E|T)$/,
+];
 /** MS Project's defaults. */
 const DAYS_IN_MONTH = { working: 20, elapsed: 30 };
 
@@ -57,10 +61,17 @@ export function readUnit(word: string): Unit | undefined {
 
 const DAYS: Unit = { value: 1, unit: 'day', mode: 'working' };
 
+/** "1:30", "1:30:00", "1h30" or "1h 30m". */
+const HOURS_AND_MINUTES = /^(\d+)(?::([0-5]\d)(?::00)?| ?H ?([0-5]?\d) ?(?:M|MIN)?)$/;
+
 /** "5 days?", "1,5 Std.", "7 edays", or a bare number where its unit is given. */
 export function readLength(cell: string, bare?: Unit): Amount | undefined {
   if (cell.length > LONGEST) return undefined;
-  const [, number = '', rest = ''] = /^([\d.,' ]*\d(?:E[+-]\d+)?)(\D*)$/.exec(foldText(cell)) ?? [];
+  const text = foldText(cell);
+  const [, hours, afterColon, minutes = afterColon] = HOURS_AND_MINUTES.exec(text) ?? [];
+  // Only in a column of durations, since elsewhere it is a time of day.
+  if (hours && bare) return { value: Number(hours) * HOUR + Number(minutes), unit: 'min', mode: 'working' };
+  const [, number = '', rest = ''] = /^([\d.,' ]*\d(?:E[+-]\d+)?)(\D*)$/.exec(text) ?? [];
   const word = rest.replace(/\(\w+\)|[ .?-]/g, '');
   const unit = word ? readUnit(word) : bare;
   const value = readCellNumber(number);
@@ -101,6 +112,8 @@ export const splitLinks = (cell: string): string[] =>
 /** "3", "3FS+2d", "3SS-50%", or GanttProject's "3-FS=P2D". */
 export function readLink(text: string): WrittenLink | undefined {
   if (text.length > LONGEST) return undefined;
+  // "1-3" may be a range.
+  if (/^\d+ ?[-–] ?\d+$/.test(text)) return undefined;
   const plain = foldText(text)
     .replace(/[−–]/, '-')
     .replace(/[=>]P(-?)(?=\d)/, (_whole, minus: string) => minus || '+');

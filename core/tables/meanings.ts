@@ -1,6 +1,6 @@
 import { ROW_MARK } from '../typed/task-lines';
 import type { DateOrder } from '../typed/values';
-import { momentOf, writtenDate, type DateSurroundings } from './dates';
+import { dayIn, EDGES, writtenDate, type DateSurroundings } from './dates';
 import { MEANINGS, readHeading, type Heading, type Meaning } from './headings';
 import { readLength } from './lengths';
 import { cellsIn, type Table } from './table';
@@ -9,10 +9,12 @@ import { readStatus, saysNothing } from './words';
 /** Several columns may have these meanings at once. */
 export const mayRepeat = (meaning: Meaning): boolean => ['notes', 'resources', 'skip'].includes(meaning);
 
-type Content = 'empty' | 'date' | 'duration' | 'percent' | 'status' | 'mark' | 'text';
+type Content = 'empty' | 'date' | 'clock' | 'duration' | 'percent' | 'status' | 'mark' | 'text';
 
-const BY_HEADING = MEANINGS.filter((meaning) => meaning !== 'name');
+const BY_HEADING = MEANINGS.filter((meaning) => !['name', ...EDGES].includes(meaning));
 const SAMPLE = 50;
+/** "9:00", "9h30", "2 pm" or "10.00", but not "10.04", which may be a day and a month. */
+const CLOCK = /^\d\d?(([:h]\d\d){1,2}|\.(00|15|30|45)|(?= ?[ap]m))( ?([ap]m|uhr))?$/i;
 const OUTLINE_NUMBER = /^\d{1,3}(?:\.\d{1,3})*$/;
 
 /** What most cells of a column look like. */
@@ -25,6 +27,7 @@ function contentOf(table: Table, column: number, surroundings: DateSurroundings)
   // Beside "1.2.9", "1.2.10" is no date.
   const numbered = cells.some((cell) => OUTLINE_NUMBER.test(cell) && !isDate(cell));
   if (!numbered && most(isDate)) return 'date';
+  if (most((cell) => CLOCK.test(cell))) return 'clock';
   if (most((cell) => readLength(cell))) return 'duration';
   if (most((cell) => /^[\d.,]+\s?%$/.test(cell))) return 'percent';
   if (cells.every(readStatus)) return 'status';
@@ -33,14 +36,11 @@ function contentOf(table: Table, column: number, surroundings: DateSurroundings)
 
 /** Whether the second column's dates lie before the first's, in whichever order they are read. */
 function runsBackwards({ rows }: Table, first: number, second: number, surroundings: DateSurroundings): boolean {
-  const dayIn = (cell = '', order: DateOrder) => {
-    const date = writtenDate(cell, surroundings);
-    return (date && momentOf(date, order, surroundings.today)?.day) ?? NaN;
-  };
+  const dayOf = (cell = '', order: DateOrder) => dayIn(writtenDate(cell, surroundings), order, surroundings.today);
   const lengths = rows
     .slice(0, SAMPLE)
     .flatMap(({ cells }) =>
-      (['dmy', 'mdy'] as const).map((order) => dayIn(cells[second], order) - dayIn(cells[first], order)),
+      (['dmy', 'mdy'] as const).map((order) => dayOf(cells[second], order) - dayOf(cells[first], order)),
     );
   return lengths.some((days) => days < 0) && !lengths.some((days) => days > 0);
 }
@@ -69,13 +69,15 @@ export function meaningsOf(table: Table, surroundings: DateSurroundings): Meanin
   give('name', (column) => headed('name')(column) && column.content !== 'mark');
   give('name', (column) => headed('description')(column) && column.content === 'text');
   give('name', headed('name'));
+  // Beside "Date", "Start" and "End" stand over times of day. "Completion" may stand over dates.
+  for (const edge of EDGES) give(edge, (column) => headed(edge)(column) && column.content !== 'clock');
+  give('end', (column) => headed('percent')(column) && column.content === 'date');
   for (const meaning of BY_HEADING) give(meaning, headed(meaning));
+  if (!has('start') || !has('duration')) give('end', headed('deadline'));
   give('name', holding('text'));
   if (!has('start') && !has('end')) {
     const [first = -1, second = -1] = columns.flatMap((column, at) => (holding('date')(column) ? at : []));
-    const edges = runsBackwards(table, first, second, surroundings)
-      ? (['end', 'start'] as const)
-      : (['start', 'end'] as const);
+    const edges = runsBackwards(table, first, second, surroundings) ? [...EDGES].reverse() : EDGES;
     for (const edge of edges) give(edge, holding('date'));
   }
   if (!has('start') || !has('end')) give('duration', headed('effort'));

@@ -14,6 +14,16 @@ describe('columns', () => {
     [['Task|End|Start', 'Dig|07/04/2027|05/04/2027'], { dates: '04-05 – 04-07' }],
     [['Task|Total Slack|Duration', 'Dig|0 days|5 days'], { length: '5d', notes: '' }],
     [['Task|Start|End|Effort', 'Dig|05/04/2027|09/04/2027|16h'], { dates: '04-05 – 04-09', notes: 'Effort: 16h' }],
+    [['Task|Days|Deadline', 'Dig|5|16/04/2027'], { dates: '04-12 – 04-16' }],
+    [['Task|Start|Days|Deadline', 'Dig|13/04/2027|2|30/04/2027'], { length: '2d', notes: 'Deadline: 30/04/2027' }],
+    [['Vorgang|Beginn|Fertigstellung', 'Dig|05.04.2027|09.04.2027'], { dates: '04-05 – 04-09' }],
+    [['Task|Start (actual)|Start (plan)', 'Dig|01/04/2027|05/04/2027'], { dates: '04-05 – 04-05' }],
+    [
+      ['Task|Date|Start|End', 'Dig|05/04/2027|10.00|12:00'],
+      { dates: '04-05 – 04-05', notes: 'Start: 10.00\nEnd: 12:00' },
+    ],
+    [['Aufgabe|Dauer (KW)', 'Dig|2'], { length: '2w' }],
+    [['Aufgabe|Dauer (KT)', 'Dig|2'], { length: '2ed' }],
     [['Task|Effort', 'Dig|16h'], { length: '16h' }],
     [['Tasks|Days', 'Dig|3'], { length: '3d' }],
     [['Nom de la tâche|Durée', 'Dig|5 j'], { length: '5d' }],
@@ -62,6 +72,8 @@ describe('columns', () => {
     ['2 díast', '2ed'],
     ['3 working days', '3d'],
     ['90 min', '90min'],
+    ['1:30:00', '90min'],
+    ['1h 30m', '90min'],
     ['1 000 h', '1000h'],
     ['0 days', 'milestone'],
   ])('the duration %s', (cell, length) => expect(rows(['Task|Duration', `Dig|${cell}`])).toMatchObject([{ length }]));
@@ -111,12 +123,21 @@ test('a quoted line break stays in its one task', () => {
   expect(rows(['"Dig the', 'hole"', 'Fill']).map(({ name }) => name)).toEqual(['Dig the hole', 'Fill']);
 });
 
+test('quotation marks in one cell leave the line break of another alone', () => {
+  expect(rows(['Task|Notes|Days', '"Big" door|"5|2', 'Dig|"One', '""Two"" too"|3'])).toMatchObject([
+    { name: '"Big" door', notes: '"5', length: '2d' },
+    { name: 'Dig', notes: 'One\n"Two" too', length: '3d' },
+  ]);
+});
+
 describe('dates', () => {
   test.each([
     'Mon 05/04/27',
     '2027-04-05 09:00',
     '2027-04-05T07:00:00Z',
     '2027-04-05 00:00:00',
+    '2027-04-05T00:00:00.000Z',
+    '\u200e05/\u200e04/\u200e2027',
     '5-Apr-27',
     '5 Apr 2027',
     'April 5th, 2027',
@@ -138,6 +159,32 @@ describe('dates', () => {
     expect(rows('Dig|Mon 4/5/27')).toMatchObject([{ dates: '04-05 – 04-05' }]);
   });
 
+  test('ends and durations settle the order, but one mistyped date does not', () => {
+    expect(rows('Dig|4/5/2027|4/9/2027|5d')).toMatchObject([{ dates: '04-05 – 04-09' }]);
+    expect(rows('Dig|4/5/2027|5/3/2027')).toMatchObject([{ dates: '04-05 – 05-03' }]);
+    const { dateOrder, unread } = paste(['A|5/4/2027|6/4/2027', 'B|7/4/2027|8/4/2027', 'C|3/5/2027|9/4/2027']);
+    expect([dateOrder, unread]).toMatchObject([{ order: 'dmy', assumed: true }, [{ row: 3, why: 'endsFirst' }]]);
+  });
+
+  test.each([
+    [['A|22/11|23 Nov'], ['11-22 – 11-23'], 2027],
+    [['A|20 Dec|7 Jan', 'B|10/1|14/1'], ['12-20 – 2028-01-07', '2028-01-10 – 2028-01-14'], 2027],
+    [['A|4 Jan|30 Nov', 'B|1 Jun|2 Jun'], ['01-04 – 11-30', '06-01 – 06-02'], 2027],
+    [['A|Mon 3 Apr|Tue 4 Apr'], ['2028-04-03 – 2028-04-04'], 2028],
+  ])('%j have no year', (lines, dates, year) => {
+    const { plan, assumedYear } = paste(['Task|Start|End', ...lines]);
+    expect([rowsOf(plan).map((row) => row.dates), assumedYear]).toEqual([dates, year]);
+  });
+
+  test('a month of a year is no day', () => {
+    expect(paste(['Task|Start', 'Dig|Apr-27']).unread).toMatchObject([{ why: 'date' }]);
+  });
+
+  test('a row with nothing but midnights means its days, whatever times the others have', () => {
+    const lines = ['Dig|2027-04-05 00:00|2027-04-07 00:00', 'Fill|2027-04-08 10:00|2027-04-08 12:00'];
+    expect(rows(lines)).toMatchObject([{ dates: '04-05 – 04-07' }, { dates: '04-08 10:00 – 04-08 12:00' }]);
+  });
+
   test('where the cells leave it open, the region’s order is used and said, and the user can overrule it', () => {
     expect(paste('Dig|4/5/2027').dateOrder).toEqual({ order: 'dmy', assumed: true });
     expect(rows('Dig|4/5/2027')).toMatchObject([{ dates: '05-04 – 05-04' }]);
@@ -152,7 +199,6 @@ describe('dates', () => {
     ['|2027-04-04|2', '04-02 – 04-04', 'elapsed'],
     ['2027-04-05 18:00|2027-04-05 20:00|', '04-05 18:00 – 04-05 20:00', 'elapsed'],
     ['2027-04-05 08:00|2027-04-06 17:00|2', '04-05 – 04-06', 'intoHours'],
-    ['5 Apr|9.4.|', '04-05 – 04-09', 'thisYear'],
     ['2027-04-05|2027-04-09|2', '04-05 – 04-09', 'lengthFromDates'],
   ])('%s keeps its days, with a remark', (cells, dates, remark) => {
     const { plan, remarks } = paste(['Task|Start|End|Days', `Dig|${cells}`]);
@@ -179,6 +225,21 @@ describe('links', () => {
       { dates: '02-25 – 02-26', parent: 'B', links: '2SS-2d' },
       { dates: '03-11 13:00 – 03-12 13:00', parent: undefined, links: '1;4FF+1.5d' },
     ]);
+  });
+
+  test('without ids, empty rows count only where the numbers show that they do', () => {
+    expect(rows(['Task|Pred', 'A|', '', 'B|1', 'C|2']).map(({ links }) => links)).toEqual(['', '1', '2']);
+    expect(rows(['Task|Pred', 'A|', '', 'B|1', 'C|3']).map(({ links }) => links)).toEqual(['', '1', '2']);
+  });
+
+  test.each([
+    ['rows from the middle of a plan', ['Task|Pred', 'A|2', 'B|3', 'C|4'], 3],
+    ['an id that two rows have', ['ID|Task|Pred', '1|A', '1|B', '2|C|1'], 1],
+    ['a range', ['ID|Task|Pred', '1|A', '2|B', '3|C|1-2'], 1],
+  ])('%s links nothing, and says so', (_name, lines, count) => {
+    const { plan, unread } = paste(lines);
+    expect(rowsOf(plan).map(({ links }) => links)).toEqual(['', '', '']);
+    expect(unread.map(({ why }) => why)).toEqual(Array(count).fill('link'));
   });
 
   test('dates win over links, and a cycle loses its link up the list', () => {

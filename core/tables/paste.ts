@@ -1,5 +1,5 @@
 import { ROW_MARK } from '../typed/task-lines';
-import { readSeparated } from './csv';
+import { readClipboard } from './csv';
 import type { DateSurroundings } from './dates';
 import { headingScore } from './headings';
 import { meaningsOf } from './meanings';
@@ -17,8 +17,8 @@ function isListItem({ cells }: Row): boolean {
 
 /** The table that pasted text holds. Undefined for a plain list, whose names may well have commas in them. */
 export function pastedTable(text: string, surroundings: DateSurroundings): Table | undefined {
-  const { rows, separator, cutOff } = readSeparated(text, text.includes('\t') ? '\t' : undefined);
-  if (rows.length === 0 || cutOff) return undefined;
+  const { rows, separator } = readClipboard(text);
+  if (rows.length === 0) return undefined;
   const headingsAt = rows.length > 1 || headingScore(rows[0]!.cells) > 1 ? findHeadings(rows, surroundings) : -1;
   const table = tableOf(rows, headingsAt);
   if (headingsAt >= 0 || rows.some(({ cells }) => cells.some((cell) => cell.includes('\n')))) return table;

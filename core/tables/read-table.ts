@@ -1,15 +1,15 @@
 import type { Steps } from '../files/steps';
 import { shortened } from '../importing/shortened';
-import { NO_LAG, type Moment, type SourceTask } from '../importing/source';
+import type { Moment, SourceTask } from '../importing/source';
 import { LIMITS } from '../model/limits';
 import { sharePercent } from '../plan/progress';
-import { foldText } from '../queries/search';
 import { DAY, FIRST_WALL, LAST_WALL } from '../time/wall';
 import { LIST_MARKER } from '../typed/task-lines';
 import type { DateOrder } from '../typed/values';
-import { readDateColumns, type DateColumn, type DateConventions, type OrderUsed } from './date-columns';
+import { readDates, type DateConventions, type TableDates } from './date-columns';
 import { readHeading, type Meaning } from './headings';
-import { readCellNumber, readDays, readLink, splitLinks } from './lengths';
+import { readCellNumber, readDays } from './lengths';
+import { holdsLevels, linkReader } from './references';
 import type { Row } from './rows';
 import { cellsIn, type Table } from './table';
 import { readNames, readStatus, readYesNo, saysNothing } from './words';
@@ -29,12 +29,9 @@ export interface Unread {
   why: 'date' | 'duration' | 'progress' | 'yesNo' | 'link' | 'endsFirst' | 'noName';
 }
 
-export interface TableReading {
+export interface TableReading extends Omit<TableDates, 'rows'> {
   tasks: SourceTask[];
   unread: Unread[];
-  /** Absent if no date could be read in two ways. */
-  dateOrder?: OrderUsed;
-  lacksYear: boolean;
 }
 
 /** MS Project copies its outline as three spaces to a level. */
@@ -48,55 +45,17 @@ const endsFirst = (start: Moment, end: Moment) =>
 
 class TableReader {
   readonly unread: Unread[] = [];
-  private readonly dates: Map<number, DateColumn>;
-  readonly dateOrder: TableReading['dateOrder'];
-  readonly lacksYear: boolean;
   private readonly cellReaders: ((cell: string, task: SourceTask, index: number) => Unread['why'] | undefined)[];
-  /** The position among the tasks, for each way in which a predecessor may be named. */
-  private readonly positions = new Map<string, number>();
-  private readonly named: number[];
   private readonly nameAt: number;
   private phaseAbove?: string;
 
   constructor(
     private readonly table: Table,
     private readonly layout: Layout,
-    conventions: DateConventions,
+    private readonly dates: TableDates['rows'],
   ) {
     this.nameAt = layout.meanings.indexOf('name');
-    this.named = table.rows.flatMap(({ cells }, index) => (cells[this.nameAt]?.trim() ? index : []));
-    ({
-      columns: this.dates,
-      order: this.dateOrder,
-      lacksYear: this.lacksYear,
-    } = readDateColumns(table, layout, conventions));
     this.cellReaders = layout.meanings.map((meaning, column) => this.readerFor(meaning, column));
-    if (layout.meanings.includes('predecessors')) this.indexReferences();
-  }
-
-  /** Names count least, then outline numbers, then ids or, without those, the rows' own numbers. */
-  private indexReferences(): void {
-    const { meanings } = this.layout;
-    const idAt = meanings.indexOf('id');
-    for (const column of [this.nameAt, meanings.indexOf('outline'), idAt]) {
-      const isLevel = meanings[column] === 'outline' && this.holdsLevels(column);
-      this.named.forEach((index, position) => {
-        const cell = this.table.rows[index]!.cells[column];
-        if (cell && !isLevel) this.positions.set(referenceOf(cell), position);
-      });
-    }
-    const byOutline = meanings.some((meaning, column) => meaning === 'outline' && !this.holdsLevels(column));
-    const outlineNumbers =
-      byOutline && cellsIn(this.table, meanings.indexOf('predecessors')).some((cell) => /^\d+\.\d/.test(cell));
-    if (idAt < 0 && !outlineNumbers)
-      this.named.forEach((index, position) => this.positions.set(String(index + 1), position));
-  }
-
-  /** Whether a column has depths (1, 2, 2) rather than outline numbers (1, 1.1, 1.2), which never repeat. */
-  private holdsLevels(column: number): boolean {
-    const cells = cellsIn(this.table, column);
-    const saysLevel = /LEVEL|NIVEAU|EBENE|NIVEL/.test(foldText(this.table.headings[column] ?? ''));
-    return cells.every((cell) => /^\d+$/.test(cell)) && (saysLevel || new Set(cells).size < cells.length);
   }
 
   private readerFor(meaning: Meaning, column: number): (typeof this.cellReaders)[number] {
@@ -104,7 +63,7 @@ class TableReader {
     switch (meaning) {
       case 'start':
       case 'end':
-        return (_cell, task, index) => ((task[meaning] = this.dates.get(column)![index]) ? undefined : 'date');
+        return (_cell, task, index) => ((task[meaning] = this.dates[index]![meaning]) ? undefined : 'date');
       case 'duration': {
         const unit = readHeading(heading)?.unit;
         return (cell, task) => {
@@ -124,12 +83,18 @@ class TableReader {
         return (cell, task) => void (task.phase = cell);
       case 'resources':
         return (cell, task) => void (task.resources = task.resources.concat(readNames(cell)));
-      case 'predecessors':
-        return (cell, task) => this.readLinks(cell, task);
+      case 'predecessors': {
+        const readLinks = linkReader(this.table, this.layout.meanings);
+        return (cell, task, index) => {
+          const { links, isWhole } = readLinks(cell, index);
+          task.links = links;
+          return isWhole ? undefined : 'link';
+        };
+      }
       case 'outline': {
-        const holdsLevels = this.holdsLevels(column);
+        const isLevel = holdsLevels(this.table, column);
         return (cell, task) => {
-          task.level = holdsLevels || cell === '0' ? Number(cell) : cell.replace(/\.0?$/, '').split('.').length;
+          task.level = isLevel || cell === '0' ? Number(cell) : cell.replace(/\.0?$/, '').split('.').length;
         };
       }
       case 'notes': {
@@ -139,17 +104,6 @@ class TableReader {
       default:
         return () => undefined;
     }
-  }
-
-  private readLinks(cell: string, task: SourceTask): 'link' | undefined {
-    const find = (reference = '') => this.positions.get(referenceOf(reference));
-    const texts = /[a-z]{3}/i.test(cell) && find(cell) !== undefined ? [cell] : splitLinks(cell);
-    for (const text of texts) {
-      const { reference, ...link } = (find(text) === undefined && readLink(text)) || { ...PLAIN_LINK, reference: text };
-      const from = find(reference);
-      if (from !== undefined) task.links.push({ ...link, from });
-    }
-    return task.links.length < texts.length ? 'link' : undefined;
   }
 
   /** Undefined for a row without a name. */
@@ -194,10 +148,6 @@ class TableReader {
   }
 }
 
-const PLAIN_LINK = { kind: 'FS', lag: NO_LAG } as const;
-
-const referenceOf = (cell: string) => foldText(cell).replace(/\.0?$/, '');
-
 function addNote(task: SourceTask, heading: string | undefined, text: string): void {
   task.notes += `${task.notes && '\n'}${heading ? `${shortened(heading, LIMITS.taskName)}: ` : ''}${text}`;
 }
@@ -217,12 +167,13 @@ function progressReader(cells: readonly string[]) {
 }
 
 export function* readTable(table: Table, layout: Layout, conventions: DateConventions): Steps<TableReading> {
-  const reader = new TableReader(table, layout, conventions);
+  const { rows: dates, ...decided } = readDates(table, layout, conventions);
+  const reader = new TableReader(table, layout, dates);
   const tasks: SourceTask[] = [];
   for (const [index, row] of table.rows.entries()) {
     if (index % ROWS_PER_STEP === 0) yield index / table.rows.length;
     const task = reader.read(row, index);
     if (task) tasks.push(task);
   }
-  return { tasks, unread: reader.unread, dateOrder: reader.dateOrder, lacksYear: reader.lacksYear };
+  return { tasks, unread: reader.unread, ...decided };
 }

@@ -1,4 +1,4 @@
-import { checkLimit, FILE_LIMITS } from '../files/causes';
+import { checkLimit } from '../files/causes';
 
 /** A row that holds something, with the number that a spreadsheet shows beside it. */
 export interface Row {
@@ -7,7 +7,7 @@ export interface Row {
 }
 
 /** Room for a title, and for the headings of an outline. */
-const MOST_ROWS = 2 * FILE_LIMITS.tasks;
+const ROWS_PER_TASK = 2;
 /** Excel's limit, and far more than any field holds. */
 const LONGEST_CELL = 32_767;
 
@@ -19,10 +19,6 @@ export function addRow(rows: Row[], number: number, cells: readonly string[]): v
   while (width > 0 && isBlank(cells[width - 1])) width--;
   if (width === 0) return;
   checkLimit('columns', width);
-  if (
-    rows.push({ number, cells: Array.from(cells.slice(0, width), (cell = '') => cell.slice(0, LONGEST_CELL)) }) >
-    MOST_ROWS
-  ) {
-    checkLimit('tasks', rows.length);
-  }
+  rows.push({ number, cells: Array.from(cells.slice(0, width), (cell = '') => cell.slice(0, LONGEST_CELL)) });
+  checkLimit('tasks', rows.length / ROWS_PER_TASK);
 }

@@ -1,7 +1,6 @@
 import SSF from 'ssf';
 import { checkLimit, checkSize, RefusedFile } from '../files/causes';
 import { part, type Steps } from '../files/steps';
-import { decodeText } from '../files/text';
 import { childOf, childrenOf, readXml, type XmlElement } from '../files/xml';
 import { unzip } from '../files/zip';
 import { wallIso } from '../time/iso';
@@ -24,7 +23,9 @@ type NumberKind = 'date' | 'hours' | 'percent' | { unit: string };
 function kindOf(format: string): NumberKind {
   const codes = format.replace(/"[^"]*"|\\.|\[[^h\]]*\]/g, '');
   if (SSF.is_date(format)) return /[dy]/i.test(codes) ? 'date' : 'hours';
-  return codes.includes('%') ? 'percent' : { unit: /0[\\ ]*"( ?[^"\d]+)"/.exec(format)?.[1] ?? '' };
+  // A unit follows the digits, in quotation marks or with a backslash before each letter.
+  const [, unit = ''] = /(?:[0#?]|General)((?: |"[^"\d]*"|\\\D)+)/i.exec(format) ?? [];
+  return codes.includes('%') ? 'percent' : { unit: unit.replace(/["\\]/g, '').trimEnd() };
 }
 
 function numberKinds(styles: XmlElement | undefined): NumberKind[] {
@@ -96,7 +97,7 @@ export function* readXlsx(bytes: Uint8Array): Steps<{ rows: Row[]; otherSheets: 
     const entry = entries.get(`xl/${path}`);
     // Each part is read once, however many sheets point at it.
     entries.delete(`xl/${path}`);
-    return entry && (yield* part(readXml(decodeText(entry), ELEMENTS), from, to));
+    return entry && (yield* part(readXml(entry, ELEMENTS), from, to));
   }
   const book = yield* read('workbook.xml', 0.2, 0.2);
   if (!book) throw new RefusedFile({ kind: 'foreign' });

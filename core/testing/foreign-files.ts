@@ -37,13 +37,13 @@ export function msProject(tasks, { exceptions = [], ...more } = {}) {
 }
 
 /** A workbook from each sheet's `sheetData`. Its styles are: general, a date, a percent, and days. */
-export function workbook(sheets, { strings = [], properties = '' } = {}) {
+export function workbook(sheets, { strings = [], properties = '', format = '0&quot; weeks&quot;' } = {}) {
   const names = Object.keys(sheets);
   const list = (item) => names.map(item).join('');
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="r">${properties}<sheets>${list((name, n) => `<sheet name="${name}" r:id="r${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${list((_, n) => `<Relationship Id="r${n}" Target="worksheets/s${n}.xml"/>`)}</Relationships>`,
-    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0&quot; weeks&quot;"/></numFmts><cellXfs>${[0, 14, 9, 164].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${format}"/></numFmts><cellXfs>${[0, 14, 9, 164].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs></styleSheet>`,
     'xl/sharedStrings.xml': `<sst>${strings.map((string) => `<si>${string}</si>`).join('')}</sst>`,
     ...Object.fromEntries(
       names.map((name, n) => [

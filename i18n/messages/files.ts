@@ -32,6 +32,8 @@ export const fileMessages = defineMessages({
       noTasks: 'It holds no tasks.',
       newer: 'It was made by a newer version of Gantry. Update the app to import it.',
     },
+    strayQuote: (row: number) =>
+      `In row ${row}, a quotation mark opens a cell but does not end it. Remove it, or save the file from a spreadsheet.`,
     limits: {
       megabytes: (n: number) => en(n, 'A file may be up to # MB.'),
       tasks: (n: number) => en(n, 'A file may hold up to # tasks.'),
@@ -42,6 +44,8 @@ export const fileMessages = defineMessages({
       resourcesPerTask: (n: number) => en(n, 'A task may have up to # resources.'),
       columns: (n: number) => en(n, 'A table may have up to # columns.'),
       values: (n: number) => en(n, 'A table or XML file may hold up to # values.'),
+      links: (n: number) => en(n, 'A table or XML file may hold up to # links.'),
+      rowCharacters: (n: number) => en(n, 'A row may hold up to # characters.'),
     },
     records: {
       project: 'Project',
@@ -90,6 +94,8 @@ export const fileMessages = defineMessages({
       noTasks: 'Il ne contient aucune tâche.',
       newer: 'Il provient d’une version plus récente de Gantry. Mettez l’app à jour pour l’importer.',
     },
+    strayQuote: (row) =>
+      `À la ligne ${row}, un guillemet ouvre une cellule sans la fermer. Retirez-le ou enregistrez le fichier depuis un tableur.`,
     limits: {
       megabytes: (n) => fr(n, 'Un fichier peut peser jusqu’à # Mo.'),
       tasks: (n) => fr(n, 'Un fichier peut contenir jusqu’à # tâches.'),
@@ -100,6 +106,8 @@ export const fileMessages = defineMessages({
       resourcesPerTask: (n) => fr(n, 'Une tâche peut avoir jusqu’à # ressources.'),
       columns: (n) => fr(n, 'Un tableau peut avoir jusqu’à # colonnes.'),
       values: (n) => fr(n, 'Un tableau ou un fichier XML peut contenir jusqu’à # valeurs.'),
+      links: (n) => fr(n, 'Un tableau ou un fichier XML peut contenir jusqu’à # liens.'),
+      rowCharacters: (n) => fr(n, 'Une ligne peut contenir jusqu’à # caractères.'),
     },
     records: {
       project: 'Projet',
@@ -149,6 +157,8 @@ export const fileMessages = defineMessages({
       noTasks: 'Sie enthält keine Aufgaben.',
       newer: 'Sie stammt aus einer neueren Version von Gantry. Aktualisieren Sie die App, um sie zu importieren.',
     },
+    strayQuote: (row) =>
+      `In Zeile ${row} öffnet ein Anführungszeichen eine Zelle, schließt sie aber nicht. Entfernen Sie es, oder speichern Sie die Datei aus einer Tabellenkalkulation.`,
     limits: {
       megabytes: (n) => de(n, 'Eine Datei darf bis zu # MB groß sein.'),
       tasks: (n) => de(n, 'Eine Datei darf bis zu # Aufgaben enthalten.'),
@@ -159,6 +169,8 @@ export const fileMessages = defineMessages({
       resourcesPerTask: (n) => de(n, 'Eine Aufgabe darf bis zu # Ressourcen haben.'),
       columns: (n) => de(n, 'Eine Tabelle darf bis zu # Spalten haben.'),
       values: (n) => de(n, 'Eine Tabelle oder XML-Datei darf bis zu # Werte enthalten.'),
+      links: (n) => de(n, 'Eine Tabelle oder XML-Datei darf bis zu # Verknüpfungen enthalten.'),
+      rowCharacters: (n) => de(n, 'Eine Zeile darf bis zu # Zeichen enthalten.'),
     },
     records: {
       project: 'Projekt',
@@ -207,6 +219,8 @@ export const fileMessages = defineMessages({
       noTasks: 'No contiene ninguna tarea.',
       newer: 'Se creó con una versión más reciente de Gantry. Actualiza la app para importarlo.',
     },
+    strayQuote: (row) =>
+      `En la fila ${row}, unas comillas abren una celda pero no la cierran. Quítalas o guarda el archivo desde una hoja de cálculo.`,
     limits: {
       megabytes: (n) => es(n, 'Un archivo puede ocupar hasta # MB.'),
       tasks: (n) => es(n, 'Un archivo puede contener hasta # tareas.'),
@@ -217,6 +231,8 @@ export const fileMessages = defineMessages({
       resourcesPerTask: (n) => es(n, 'Una tarea puede tener hasta # recursos.'),
       columns: (n) => es(n, 'Una tabla puede tener hasta # columnas.'),
       values: (n) => es(n, 'Una tabla o un archivo XML puede contener hasta # valores.'),
+      links: (n) => es(n, 'Una tabla o un archivo XML puede contener hasta # vínculos.'),
+      rowCharacters: (n) => es(n, 'Una fila puede contener hasta # caracteres.'),
     },
     records: {
       project: 'Proyecto',

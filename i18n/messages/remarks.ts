@@ -17,7 +17,6 @@ export const remarkMessages = defineMessages({
       ),
     todos: (n: number) =>
       en(n, 'Left out # to-do whose task the file lacks.', 'Left out # to-dos whose tasks the file lacks.'),
-    thisYear: (_n: number) => 'Dates without a year are taken to be in this year.',
     headings: (n: number) =>
       en(
         n,
@@ -80,7 +79,6 @@ export const remarkMessages = defineMessages({
       ),
     cycles: (n) => fr(n, '# lien circulaire a été retiré.', '# liens circulaires ont été retirés.'),
     todos: (n) => fr(n, '# élément à faire sans tâche a été ignoré.', '# éléments à faire sans tâche ont été ignorés.'),
-    thisYear: () => 'Les dates sans année sont placées dans l’année en cours.',
     headings: (n) =>
       fr(
         n,
@@ -147,7 +145,6 @@ export const remarkMessages = defineMessages({
       ),
     cycles: (n) => de(n, '# kreisförmige Verknüpfung wurde gelöst.', '# kreisförmige Verknüpfungen wurden gelöst.'),
     todos: (n) => de(n, '# To-do ohne Aufgabe wurde ausgelassen.', '# To-dos ohne Aufgabe wurden ausgelassen.'),
-    thisYear: () => 'Daten ohne Jahr gelten für dieses Jahr.',
     headings: (n) =>
       de(
         n,
@@ -210,7 +207,6 @@ export const remarkMessages = defineMessages({
       ),
     cycles: (n) => es(n, 'Se quitó # vínculo circular.', 'Se quitaron # vínculos circulares.'),
     todos: (n) => es(n, 'Se omitió # pendiente sin tarea.', 'Se omitieron # pendientes sin tarea.'),
-    thisYear: () => 'Las fechas sin año se sitúan en el año en curso.',
     headings: (n) =>
       es(
         n,

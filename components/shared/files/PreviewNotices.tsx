@@ -72,6 +72,7 @@ export function PreviewNotices({ table, result, otherSheets = [], isNew }: Notic
   const days = project.workDays.map((weekday) => formats.weekday(weekday, 'short')).join(', ');
   const hasOwnWeek = isNew && weekKey(project) !== weekKey(OFFICE_WEEK);
   const adjusted = [
+    ...(result.assumedYear ? [t.assumedYear(result.assumedYear)] : []),
     ...(hasOwnWeek ? [t.week(days, `${project.workStart}–${project.workEnd}`)] : []),
     ...remarksIn(result.remarks).map(([kind, count]) => remarks[kind](count)),
   ];

@@ -20,6 +20,7 @@ export function useCauseText(): (error: unknown) => string | undefined {
     if (!(error instanceof RefusedFile)) return undefined;
     const { why } = error;
     if (why.kind === 'limit') return t.limits[why.limit](FILE_LIMITS[why.limit]);
+    if (why.kind === 'strayQuote') return t.strayQuote(why.row);
     if (why.kind !== 'value') return t.causes[why.kind];
     const { place, value, problem } = why;
     const where = [recordName(place), place.field].filter(Boolean).join(', ');
