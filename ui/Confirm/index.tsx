@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { Button } from '../Button';
@@ -11,7 +11,8 @@ import { Text } from '../Text';
 interface Question {
   title: string;
   detail?: string;
-  answers: readonly { label: string; danger?: boolean; onPress(): void }[];
+  /** A `note` stands below its answer, and says what that would lead to. */
+  answers: readonly { label: string; note?: string; danger?: boolean; onPress(): void }[];
   /** The label of the answer that does nothing. */
   cancel?: string;
 }
@@ -29,17 +30,23 @@ function Confirm({ title, detail, answers, cancel }: Question) {
           </Text>
           {detail && <Text>{detail}</Text>}
           <Column $gap={6} style={styles.answers}>
-            {answers.map(({ label, danger, onPress }) => (
-              <Button
-                key={label}
-                large
-                label={label}
-                hue={danger ? 'danger' : 'accent'}
-                onPress={() => {
-                  close();
-                  onPress();
-                }}
-              />
+            {answers.map(({ label, note, danger, onPress }) => (
+              <View key={label}>
+                <Button
+                  large
+                  label={label}
+                  hue={danger ? 'danger' : 'accent'}
+                  onPress={() => {
+                    close();
+                    onPress();
+                  }}
+                />
+                {note && (
+                  <Text variant="secondary" tone="accent" style={styles.note}>
+                    {note}
+                  </Text>
+                )}
+              </View>
             ))}
             <Button large variant="outlined" label={cancel ?? t.cancel} onPress={close} />
           </Column>
@@ -63,4 +70,8 @@ export function useAskToDiscard(): (discard: () => void) => void {
     });
 }
 
-const styles = StyleSheet.create({ content: { padding: 20, paddingTop: 12, gap: 8 }, answers: { marginTop: 8 } });
+const styles = StyleSheet.create({
+  content: { padding: 20, paddingTop: 12, gap: 8 },
+  answers: { marginTop: 8 },
+  note: { textAlign: 'center', paddingVertical: 2 },
+});

@@ -100,7 +100,7 @@ export function useApply(): (outcome: AnyOutcome, label: string, options?: Apply
     const label = early.length === 1 ? t.endedToday(early[0]!.name) : t.manyEndedToday(early.length);
     const reason = preview.followers > 0 ? t.wouldPull(preview.followers) : t.doneEarly(early.length);
     return {
-      reason: effectText.ifChosen(reason, preview.finish),
+      reason: preview.finish ? `${reason} (${effectText.finish(preview.finish)})` : reason,
       label: t.endToday,
       onPress: () => apply(endTasksOn(project.plan, ids, today), label, { show }),
     };

@@ -19,13 +19,10 @@ export function useEffectText() {
         followers > 0 && followersText(followers),
         finish && finishText(finish),
       );
-  /** For a choice that is still open: "End today (Finish 22 → 19 Apr)". */
-  const ifChosen = (text: string, finish: FinishChange | undefined) =>
-    finish ? `${text} (${finishText(finish)})` : text;
   /** A change of the calendar counts every task with other dates, as its preview does. */
   const result = ({ tasksMoved, ...effect }: Partial<Effect> & { tasksMoved?: number }) =>
     tasksMoved === undefined
       ? describe(t.followed)(effect)
       : describe(t.haveNewDates)({ ...effect, followers: tasksMoved });
-  return { finish: finishText, ifChosen, preview: describe(t.willFollow), result };
+  return { finish: finishText, preview: describe(t.willFollow), result };
 }

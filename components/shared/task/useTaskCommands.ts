@@ -49,19 +49,19 @@ export function useTaskCommands() {
       };
       const family = withDescendants(project.plan, ids).size;
       if (family === ids.length) return run('delete');
-      const answers = [
-        { children: 'delete', label: t.deleteAll(family), danger: true },
-        { children: 'unlink', label: t.unlinkChildren },
-        { children: 'closeUp', label: schedule.closeUp },
-      ] as const;
-      const finishes = answers.flatMap(({ children, label }) => {
+      const answer = (children: Parameters<typeof deletion>[0], label: string) => {
         const outcome = deletion(children);
-        return outcome.ok && outcome.finish ? effectText.ifChosen(label, outcome.finish) : [];
-      });
+        const note = outcome.ok && outcome.finish ? effectText.finish(outcome.finish) : undefined;
+        return { label, note, danger: children === 'delete', onPress: () => run(children) };
+      };
       ask({
         title: t.deleteParentQuestion,
-        detail: [`${t.deleteParentDetail(family - ids.length)} ${schedule.closeUpDetail}.`, ...finishes].join('\n'),
-        answers: answers.map(({ children, ...answer }) => ({ ...answer, onPress: () => run(children) })),
+        detail: `${t.deleteParentDetail(family - ids.length)} ${schedule.closeUpDetail}.`,
+        answers: [
+          answer('delete', t.deleteAll(family)),
+          answer('unlink', t.unlinkChildren),
+          answer('closeUp', schedule.closeUp),
+        ],
       });
     },
   };
