@@ -105,8 +105,12 @@ describe('links in the editor', () => {
       ...names.map((name) => ({ name })),
     ]);
     await press(row('Last'));
+    expect(textOf()).toMatch(/Right after T4 ends \| [^|]*\| Right after T99 ends \| Sets the start/);
     await press('Also waits for: Add');
     await press('Extra');
+    expect(textOf()).toContain('Right after Extra ends');
+    await press('Show all 101');
+    expect(textOf()).toContain('Right after T50 ends');
     await press('Save');
     expect(textOf()).toContain('Add | A task waits for at most 100 others');
     await press('Stop waiting for T0');
@@ -198,7 +202,7 @@ test('deleting a parent can close up the chain', async () => {
   const { onServer } = await openPlan([HOUSE[0], HOUSE[1], { name: 'Gutters', parentId: 'Roof', ...RIGHT_AFTER }]);
   await press(row('Roof'));
   await press('Delete');
-  expect(textOf()).toMatch(/Delete all 2 tasks \(Finish 8 → 2 Mar\)\sDelete and close up \(Finish 8 → 5 Mar\)/);
+  expect(textOf()).toMatch(/Delete all 2 tasks \| Finish 8 → 2 Mar.*Delete and close up \| Finish 8 → 5 Mar/);
   await press('Delete and close up');
   expect((await onServer()).task('Gutters')).toMatchObject({ parentId: 'Walls', gapValue: 2 });
 });

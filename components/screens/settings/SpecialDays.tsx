@@ -4,6 +4,7 @@ import { matchingNames } from '@/core/queries/search';
 import { dayOf } from '@/core/time/wall';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
+import { fieldMessages } from '@/i18n/messages/fields';
 import { specialDayMessages } from '@/i18n/messages/special-days';
 import { newId } from '@/platform/ids';
 import { Button, IconButton } from '@/ui/Button';
@@ -33,6 +34,7 @@ const LISTED = 6;
 
 export function SpecialDays({ items, error, preview, onChange }: Props) {
   const t = useMessages(specialDayMessages);
+  const fields = useMessages(fieldMessages);
   const common = useMessages(commonMessages);
   const { warn } = useTheme();
   const rangeText = useDateRangeText();
@@ -90,7 +92,7 @@ export function SpecialDays({ items, error, preview, onChange }: Props) {
       ))}
       <Column $gap={4} style={styles.foot}>
         <FieldMessage error={error} hint={items.length === 0 ? t.none : undefined} />
-        {items.length > LISTED && <Button variant="text" label={t.showAll(items.length)} onPress={showAll} />}
+        {items.length > LISTED && <Button variant="text" label={fields.showAll(items.length)} onPress={showAll} />}
         <Row $wrap $gap={6}>
           <Button
             icon="add"

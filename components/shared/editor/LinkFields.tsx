@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { RIGHT_AFTER } from '@/core/edits/links';
@@ -23,6 +23,9 @@ import { ParentPicker, WaitPicker } from './LinkPickers';
 import { GapSheet, useLive, WaitSheet } from './LinkSheets';
 import { allowedStarts, changeWaits, parentLinkOf, useLinkText, waitLinkOf, waitsIn } from './links';
 import type { Schedule } from './useSchedule';
+
+/** Further waits are listed on request, unless they are new, wrong or set the start. */
+const LISTED_WAITS = 5;
 
 interface LinkRowProps {
   text: string;
@@ -91,6 +94,11 @@ export const LinkFields = memo(function LinkFields({ schedule }: { schedule: Sch
   const errorAt = (field: string, item?: string) => problemText(schedule.shownProblem(field, item));
   const parent = parentLinkOf(schedule);
   const allowed = allowedStarts(schedule);
+  const [listsAll, setListsAll] = useState(false);
+  const waits = waitsIn(schedule);
+  const needsListing = ({ id }: WaitItem) =>
+    id === driver?.link?.id || !schedule.plan.facts.links.has(id) || schedule.problems.some(({ item }) => item === id);
+  const listed = listsAll ? waits : waits.filter((wait, index) => index < LISTED_WAITS || needsListing(wait));
 
   const pickParent = (parentId: string | null) =>
     parentId !== (parent?.other.id ?? null) &&
@@ -155,7 +163,12 @@ export const LinkFields = memo(function LinkFields({ schedule }: { schedule: Sch
         error={errorAt('waits')}
         onPress={() => present(<WaitPicker schedule={schedule} onPick={addWait} />)}
       />
-      {waitsIn(schedule).map(waitRow)}
+      {listed.map(waitRow)}
+      {listed.length < waits.length && (
+        <Row style={styles.indented}>
+          <Button variant="text" label={fields.showAll(waits.length)} onPress={() => setListsAll(true)} />
+        </Row>
+      )}
     </>
   );
 });
