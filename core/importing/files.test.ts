@@ -155,8 +155,9 @@ test.skipIf(!hasHermes)('the readers and writers give the same on Hermes', () =>
   const listed = Object.entries(files).map(([name, content]) => [name, [...bytesOf(content)]]);
   const source = `
     import '../testing/hermes-text';
-    import { opened, rowsOf, tableTextsIn } from '../testing/imports';
+    import { opened, pasted, rowsOf, tableTextsIn } from '../testing/imports';
     import { exportAs } from '../files/export-as';
+    if (pasted('"Big" door\\t"a\\nb"').plan.tasks[0].notes !== 'a\\nb') throw new Error('Misread the clipboard');
     print(JSON.stringify(${JSON.stringify(listed)}.map(([name, bytes]) => {
       const { plan } = opened(new Uint8Array(bytes), name);
       return [rowsOf(plan), rowsOf(opened(exportAs(name.slice(2), plan, tableTextsIn('en')), name).plan).map((row) => row.dates)];

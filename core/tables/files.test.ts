@@ -57,11 +57,20 @@ test.each([
   },
 );
 
+/** A workbook with one task, and one cell beside its name. */
+function besideName(heading, cell, options) {
+  const text = (value) => `<c t="inlineStr"><is><t>${value}</t></is></c>`;
+  const rows = `<row>${text('Task')}${text(heading)}</row><row>${text('Dig')}${cell}</row>`;
+  return opened(workbook({ rows }, options), 'a.xlsx');
+}
+
+test('a formula without its value is reported', () => {
+  expect(besideName('End', '<c s="1"><f>B1+5</f><v/></c>').unread).toMatchObject([{ text: '=B1+5', why: 'date' }]);
+});
+
 test.each(['0\\h', '0.0\\ &quot;h&quot;', 'General\\ \\h', '#,##0 &quot;Std.&quot;'])(
   'the format %s gives hours',
   (format) => {
-    const text = (cell) => `<c t="inlineStr"><is><t>${cell}</t></is></c>`;
-    const rows = `<row>${text('Task')}${text('Duration')}</row><row>${text('Dig')}<c s="3"><v>4</v></c></row>`;
-    expect(rowsOf(opened(workbook({ rows }, { format }), 'a.xlsx').plan)).toMatchObject([{ length: '4h' }]);
+    expect(rowsOf(besideName('Duration', '<c s="3"><v>4</v></c>', { format }).plan)).toMatchObject([{ length: '4h' }]);
   },
 );

@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { pasted, rowsOf } from '../testing/imports';
 import { planWith } from '../testing/plans';
+import { readClipboard } from './csv';
 import { withMeaning } from './meanings';
 
 /** "|" stands for a tab. */
@@ -128,6 +130,14 @@ test('quotation marks in one cell leave the line break of another alone', () => 
     { name: '"Big" door', notes: '"5', length: '2d' },
     { name: 'Dig', notes: 'One\n"Two" too', length: '3d' },
   ]);
+});
+
+test('no mix of quotation marks and separators is refused on the clipboard', () => {
+  const anyText = fc.string({ unit: fc.constantFrom(...'""\t\n,; a'), maxLength: 14 });
+  fc.assert(
+    fc.property(anyText, (text) => void readClipboard(text)),
+    { numRuns: Number(process.env.FUZZ_RUNS ?? 300) },
+  );
 });
 
 describe('dates', () => {

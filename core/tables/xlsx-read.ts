@@ -12,7 +12,7 @@ import { addRow, type Row } from './rows';
 
 const PARTS = /^xl\/((workbook|styles|sharedStrings|worksheets\/[^/]+)\.xml|_rels\/workbook\.xml\.rels)$/;
 const ELEMENTS = new Set(
-  'workbookPr sheets sheet Relationship numFmts numFmt cellXfs xf si r t sheetData row c v is'.split(' '),
+  'workbookPr sheets sheet Relationship numFmts numFmt cellXfs xf si r t sheetData row c f v is'.split(' '),
 );
 /** Old workbooks from a Mac count their days from 1904. */
 const DAYS_TO_1904 = 1462;
@@ -60,6 +60,8 @@ function cellText(cell: XmlElement, { strings, kinds, serialOf1970 }: Workbook):
   if (type === 'inlineStr') return textOf(childOf(cell, 'is'));
   if (type === 's') return strings[Number(value)] ?? '';
   if (type === 'b') return value === '1' ? 'TRUE' : 'FALSE';
+  // A program that writes formulas may leave their values to Excel. The preview then shows what is missing.
+  if (type === 'n' && value === '' && childOf(cell, 'f')) return `=${childOf(cell, 'f')!.text}`;
   const number = Number(value);
   if (type !== 'n' || value === '' || !Number.isFinite(number)) return value;
   const kind = kinds[Number(style)] ?? { unit: '' };

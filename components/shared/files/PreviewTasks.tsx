@@ -7,7 +7,7 @@ import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { tableMessages } from '@/i18n/messages/tables';
 import { Chip } from '@/ui/Chip';
-import { Column, Fill, Row } from '@/ui/Layout';
+import { Fill, Row, Section } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { StatusMark } from '@/components/shared/task/StatusMark';
@@ -72,7 +72,7 @@ export function PreviewTasks({ plan, ids }: { plan: Plan; ids: readonly string[]
   const extent = timeSpanOf(tasks);
   if (!extent) return null;
   return (
-    <Column $gap={6}>
+    <Section title={t.tasks}>
       <View role="list" style={[styles.card, { backgroundColor: accent[1], borderColor: accent[5] }]}>
         {tasks.slice(0, SHOWN).map((task, index) => (
           <PreviewTask key={index} plan={plan} task={task} />
@@ -83,7 +83,7 @@ export function PreviewTasks({ plan, ids }: { plan: Plan; ids: readonly string[]
           {t.more(tasks.length - SHOWN, formats.days(extent))}
         </Text>
       )}
-    </Column>
+    </Section>
   );
 }
 
