@@ -27,6 +27,10 @@ export function slipOf(plan: Compared, { id, end }: Pick<Task, 'id' | 'end'>): n
   return agreed && agreed.end !== end ? minutesBetween(plan.calendar, agreed.end, end, 'working') : 0;
 }
 
+/** Whether a task ends later than was agreed. An elapsed one can do so over a weekend, without losing working time. */
+export const hasSlipped = (plan: Compared, task: Task): boolean =>
+  task.durationMode === 'elapsed' ? task.end > (agreedSpanOf(plan, task.id)?.end ?? Infinity) : slipOf(plan, task) > 0;
+
 export interface FinishSlip {
   finish: Wall;
   agreed: Wall;

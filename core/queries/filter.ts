@@ -2,7 +2,7 @@ import type { Plan, Task } from '../plan/plan';
 import { isCritical } from '../plan/slack';
 import type { Calendar } from '../time/calendar';
 import { dayOf, lastDayOf, weekdayOf, type Day, type Wall } from '../time/wall';
-import { slipOf } from './agreed';
+import { hasSlipped } from './agreed';
 import { DATE_CHOICES, SWITCHES, type Filter, type ViewPrefs } from './prefs';
 import { mentions, searchWords } from './search';
 
@@ -13,9 +13,10 @@ export const isOverdue = (task: Task, now: Wall): boolean => task.status !== 'co
 
 const overlaps = (task: Task, first: Day, days: number) => dayOf(task.start) < first + days && lastDayOf(task) >= first;
 
-/** A week starts on Monday, or on Sunday where that is the project's first working day after the weekend. */
+/** A week starts on Monday, or on Sunday or Saturday where that is the project's first working day after its weekend. */
 function weekStart({ workDays }: Calendar, day: Day): Day {
-  const firstWeekday = workDays.includes(0) && !workDays.includes(6) ? 0 : 1;
+  const followsWeekend = (weekday: number) => workDays.includes(weekday) && !workDays.includes((weekday + 6) % 7);
+  const firstWeekday = [1, 0, 6].find(followsWeekend) ?? 1;
   return day - ((weekdayOf(day) - firstWeekday + 7) % 7);
 }
 
@@ -78,7 +79,7 @@ export function filterTasks(plan: Plan, query: TaskQuery, now: Wall): readonly T
       (milestone === null || task.milestone === milestone) &&
       (!fitsDates || fitsDates(task)) &&
       (!critical || isCritical(plan, task)) &&
-      (!slipped || slipOf(plan, task) > 0) &&
+      (!slipped || hasSlipped(plan, task)) &&
       (!statuses.length || statuses.includes(task.status)) &&
       (!phaseIds.length || phaseIds.includes(task.phaseId ?? UNASSIGNED)) &&
       (!resourceIds.length || hasResource(task)) &&

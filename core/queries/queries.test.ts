@@ -54,7 +54,7 @@ describe('filter and search', () => {
 });
 
 describe('the filter’s dates, Critical and Slipped', () => {
-  const dates = ['02-26', '03-01', '03-07', '03-08', '03-16', '03-17'];
+  const dates = ['02-27', '03-01', '03-07', '03-08', '03-16', '03-17'];
   const onDays = (settings) =>
     planWith(
       dates.map((name) => ({ name, start: `2027-${name} 09:00`, duration: hours(1), durationMode: 'elapsed' })),
@@ -64,12 +64,22 @@ describe('the filter’s dates, Critical and Slipped', () => {
   test.each([
     [{ thisWeek: true }, {}, ['03-01', '03-07']],
     [{ thisWeek: true }, { workDays: [0, 1, 2, 3, 4] }, ['03-01']],
+    [{ thisWeek: true }, { workDays: [6, 0, 1, 2, 3] }, ['02-27', '03-01']],
     [{ nextTwoWeeks: true }, {}, ['03-07', '03-08', '03-16']],
     [{ nextTwoWeeks: true, overdue: true }, {}, dates.slice(0, 5)],
     [{ critical: true }, {}, ['03-17']],
     [{ slipped: true }, {}, dates],
   ])('%o with %o', (filter, settings, expected) => {
     expect(shown(filter, {}, onDays(settings))).toEqual(expected);
+  });
+
+  test('this week runs across New Year, to the last minute of Sunday', () => {
+    const starts = ['2026-12-27 23:00', '2026-12-28 00:00', '2027-01-03 23:59', '2027-01-04 00:00'];
+    const around = planWith(starts.map((name) => ({ name, start: name, duration: hours(1), durationMode: 'elapsed' })));
+    const query = { ...DEFAULT_PREFS, filter: { ...NO_FILTER, thisWeek: true } };
+    for (const time of ['2026-12-28 00:00', '2027-01-03 23:59']) {
+      expect(names(filterTasks(around, query, at(time)))).toEqual(starts.slice(1, 3));
+    }
   });
 
   test('a task has slipped if it ends later than was agreed', () => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { agreePlan, clearAgreedPlan } from '@/core/edits/agreed-plan';
 import type { AgreedPlan } from '@/core/plan/plan';
-import { slipOf, type FinishSlip } from '@/core/queries/agreed';
+import { hasSlipped, type FinishSlip } from '@/core/queries/agreed';
 import { dayOf, type Wall } from '@/core/time/wall';
 import { wallAt } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
@@ -9,10 +9,10 @@ import { dashboardMessages } from '@/i18n/messages/dashboard';
 import { haptics } from '@/platform/haptics';
 import { thisDevice } from '@/store/device';
 import { Button, IconButton } from '@/ui/Button';
-import { Card, Fill, Row } from '@/ui/Layout';
+import { Card } from '@/ui/Layout';
 import { anchorOf, Menu, MenuItem } from '@/ui/Menu';
 import { Text } from '@/ui/Text';
-import { useTheme } from '@/ui/theme';
+import { TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { usePlan, usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { useOpenTasks } from './useOpenTasks';
@@ -63,31 +63,33 @@ export function AgreedPlanCard({
   const { agree, clear } = useAgreeing();
   const { calendar, tasks } = plan;
   const isLate = slip.minutes > 0;
-  const slipped = tasks.filter((task) => slipOf(plan, task) > 0).length;
+  const slipped = tasks.filter((task) => hasSlipped(plan, task)).length;
   const endDate = (end: Wall) => formats.date(dayOf(end - 1));
+  const withoutLoss = dayOf(slip.finish - 1) > dayOf(slip.agreed - 1) ? t.noWorkingTimeLost : t.onTime;
   const agreedOn = formats.date(dayOf(wallAt(calendar.zone, Date.parse(agreedPlan.agreedAt))));
   return (
     <Card style={isLate && { borderColor: danger[6] }}>
-      <Row style={styles.top}>
-        <Fill testID="agreed-finish">
-          <Text variant="page">{t.finishOn(endDate(slip.finish))}</Text>
-          <Text variant="medium" tone={isLate ? 'danger' : 'accent'}>
-            {t.agreedFor(endDate(slip.agreed), slip.minutes ? formats.lateness(slip.minutes, calendar) : t.onTime)}
-          </Text>
-        </Fill>
-        <IconButton
-          icon="moreHoriz"
-          label={t.agreedPlan}
-          onPress={(event) =>
-            present(
-              <Menu anchor={anchorOf(event)} label={t.agreedPlan} width={290}>
-                <MenuItem icon="handshake" label={t.replaceAgreed} onPress={agree} />
-                <MenuItem icon="trash" danger label={t.clearAgreed} onPress={clear} />
-              </Menu>,
-            )
-          }
-        />
-      </Row>
+      <View testID="agreed-finish">
+        <Text variant="page" style={styles.finish}>
+          {t.finishOn(endDate(slip.finish))}
+        </Text>
+        <Text variant="medium" tone={isLate ? 'danger' : 'accent'}>
+          {t.agreedFor(endDate(slip.agreed), slip.minutes ? formats.lateness(slip.minutes, calendar) : withoutLoss)}
+        </Text>
+      </View>
+      <IconButton
+        icon="moreHoriz"
+        style={styles.menu}
+        label={t.agreedPlan}
+        onPress={(event) =>
+          present(
+            <Menu anchor={anchorOf(event)} label={t.agreedPlan} width={290}>
+              <MenuItem icon="handshake" label={t.replaceAgreed} onPress={agree} />
+              <MenuItem icon="trash" danger label={t.clearAgreed} onPress={clear} />
+            </Menu>,
+          )
+        }
+      />
       {overdue > 0 && (
         <Text variant="secondary" tone="danger">
           {t.overdueMayDelay(overdue)}
@@ -113,6 +115,7 @@ export function AgreedPlanCard({
 const styles = StyleSheet.create({
   invitation: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 10 },
   hint: { flexGrow: 1, flexBasis: 120 },
-  top: { alignItems: 'flex-start' },
+  finish: { marginRight: TOUCH_TARGET },
+  menu: { position: 'absolute', top: 10, right: 10 },
   slipped: { flexDirection: 'row' },
 });
