@@ -13,8 +13,11 @@ export type Taggable = Pick<Plan, 'phases' | 'resources'>;
 
 /** A mark at the start of a word, so not that of an e-mail address, and all up to the next one or a comma. */
 const MARKED = /(?:^|\s)([@#])([^\s@#,;][^@#,;]*?)(?=\s[@#]|[,;]|$)/g;
-/** A new name is one word without digits or punctuation, which leaves "#2", "@5pm" and "@example.com" as text. */
-const NEW_NAME = /^[^\d\s.:!?()/"]+$/;
+/**
+ * A new name has no punctuation and no digit in its first word, which leaves "#2", "@5pm" and "@example.com" as text.
+ * Its words are joined by `_`.
+ */
+const NEW_NAME = /^[^\d\s.:!?()/"_]+(?:_[^\s.:!?()/"]*)?$/;
 const BEING_TYPED = /(?:^|\s)([@#])([^@#,;\n]*)$/;
 
 const MOST_WORDS = Math.max(LIMITS.phaseName, LIMITS.resourceName) / 2;
@@ -58,12 +61,22 @@ export function readTags(line: string, known: Taggable): { text: string; tags: T
   return { text: tags.length ? text.replace(/,(\s*,)+/g, ',').replace(/^[\s,]+|(?<![\s,])[\s,]+$/g, '') : line, tags };
 }
 
-/** The known names that would complete a tag at the end of the text, each with the text that it would give. */
+/** In "#Ground floor" only the user can tell whether the second word belongs to the new name or to the task. */
+function newNameOfAllWords(mark: Tag['mark'], typed: string, known: Taggable): string | undefined {
+  const words = typed.trim().split(/\s+/);
+  const [tag] = leadingTag(mark, words, known) ?? [];
+  return tag && !tag.id && words.length > 1 && NEW_NAME.test(words.join('_')) ? words.join('_') : undefined;
+}
+
+/** The names that would complete a tag at the end of the text, each with the text that it would give. */
 export function tagSuggestions(text: string, known: Taggable): (Tag & { completed: string })[] {
-  const [, mark, typed = ''] = BEING_TYPED.exec(text) ?? [];
+  const [, sign, typed = ''] = BEING_TYPED.exec(text) ?? [];
+  const mark = sign as Tag['mark'] | undefined;
   if (!mark || typed.startsWith(' ')) return [];
   const before = text.slice(0, text.length - typed.length);
-  return matchingNames(listFor(known, mark), typed)
+  const names = matchingNames(listFor(known, mark), typed)
     .filter(({ name }) => foldText(name) !== foldText(typed))
-    .map(({ id, name }) => ({ mark: mark as Tag['mark'], id, name, completed: `${before}${name} ` }));
+    .map(({ id, name }) => ({ mark, id, name, completed: `${before}${name} ` }));
+  const joined = names.length === 0 && newNameOfAllWords(mark, typed, known);
+  return joined ? [{ mark, name: spaced(joined), completed: `${before}${joined} ` }] : names;
 }

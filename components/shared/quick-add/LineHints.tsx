@@ -40,7 +40,12 @@ export function LineHints({ text, lines, summary, onComplete }: Props) {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.strip} contentContainerStyle={styles.hints}>
       {suggestions.map(({ id, mark, name, completed }) => (
-        <Button key={id} icon={TAG_ICONS[mark]} label={name} onPress={() => onComplete(completed)} />
+        <Button
+          key={id ?? name}
+          icon={TAG_ICONS[mark]}
+          label={id ? name : t.newNamed(name)}
+          onPress={() => onComplete(completed)}
+        />
       ))}
       <View style={styles.hints}>
         {label && <Chip hue="select" label={label} />}
