@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import {
   countRenders,
   countViews,
@@ -54,6 +55,40 @@ test('quick add completes tags, makes new ones and remembers to chain, and a row
     phaseId: 'Finishes',
     resourceIds: [mason.id],
   });
+});
+
+test('under a filter, typed tasks and a pasted table go on from the last task shown, and one undo takes the table back', async () => {
+  const { onServer } = await openPlan(CHAIN, NAMES);
+  await press('Link each new task to the last');
+  await press(/^Filter/);
+  await press('Shell');
+  await press(/^Show \d/);
+  await enter('Quick add', 'Walls');
+  await enter('Quick add', 'Task\tDuration\nRoof\t2 days\nSlates\t1 day');
+  await press('Add 2 tasks');
+  const plan = await onServer();
+  expect(startsOf(plan).slice(3)).toEqual(['Walls 03', 'Roof 04', 'Slates 08']);
+  expect(plan.tasks.slice(3).map(({ parentId }) => parentId)).toEqual([
+    'Pour',
+    plan.task('Walls').id,
+    plan.task('Roof').id,
+  ]);
+  await press('Undo');
+  expect((await onServer()).tasks).toHaveLength(4);
+});
+
+test('linking in order keeps a parent that is not selected, unless told otherwise', async () => {
+  const { onServer } = await openPlan(CHAIN, NAMES);
+  await longPress(row('Dig'));
+  await press(row('Paint'));
+  await press('Link in order');
+  await press('Keep other parents');
+  expect(textOf('batch-preview')).toBe('1 new link · 1 parent is replaced · Finish 3 → 2 Mar');
+  await press('Keep other parents');
+  expect(textOf()).toContain('1 task keeps its parent, and also waits for the one before.');
+  await press('Link');
+  const plan = await onServer();
+  expect([plan.task('Paint').parentId, plan.links]).toMatchObject(['Pour', [{ fromId: 'Dig', toId: 'Paint' }]]);
 });
 
 test('a batch shows its dates, leaves completed tasks, and replaces a resource with a new one', async () => {
@@ -152,6 +187,14 @@ test('the agreed plan reaches the server, marks rows, and can be replaced, clear
   await eventually(() => expect(textOf('agreed-finish')).toBe('Finish 5 Mar | Agreed 3 Mar, 2 working days late'));
   await press(/^1 task slipped since/);
   expect([rowIds(), textOf('task-row-Paint')]).toEqual([['Paint'], expect.stringContaining('+2d')]);
+
+  await press(/^Update Paint/);
+  await press('Add after');
+  await type('After “Paint”', 'Snags');
+  const input = field('After “Paint”');
+  for (let returns = 0; returns < 2; returns++) await act(() => input.props.onSubmitEditing());
+  await eventually(() => expect(toast()).toMatch(/Added “Snags”.*hid/));
+  await press('Undo');
 
   await press('Dashboard');
   await press('Agreed plan');

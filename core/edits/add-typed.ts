@@ -47,15 +47,20 @@ function creatingTags<Report>(
   return outcome.ok ? { ...outcome, changes: [...settings.changes, ...outcome.changes] } : outcome;
 }
 
-function chainedToLast(plan: Plan, tasks: readonly TaskPatch[], context: EditContext): NewTask[] {
+function chainedTo(afterId: string | null, tasks: readonly TaskPatch[], context: EditContext): NewTask[] {
   const ids = tasks.map(() => context.newId());
-  return tasks.map((task, index) => ({ ...task, id: ids[index], parentId: ids[index - 1] ?? plan.tasks.at(-1)?.id }));
+  return tasks.map((task, index) => ({ ...task, id: ids[index], parentId: ids[index - 1] ?? afterId }));
 }
 
-/** Appends typed lines. With `chained`, each is the child of the task above it, and starts right after that. */
-export const addTypedTasks = (plan: Plan, lines: readonly TaskLine[], context: EditContext, { chained = false } = {}) =>
+/** New tasks are to form a chain, which hangs from a task unless the plan is empty. */
+export interface Chain {
+  afterId: string | null;
+}
+
+/** Appends typed lines. In a `chain`, each is the child of the one before it, and starts right after that. */
+export const addTypedTasks = (plan: Plan, lines: readonly TaskLine[], context: EditContext, chain?: Chain) =>
   creatingTags(plan, lines, context, (tagged, tasks) =>
-    addTasks(tagged, chained ? chainedToLast(plan, tasks, context) : tasks, context),
+    addTasks(tagged, chain ? chainedTo(chain.afterId, tasks, context) : tasks, context),
   );
 
 export const addTypedAfter = (plan: Plan, afterId: string, line: TaskLine, context: EditContext) =>

@@ -28,6 +28,18 @@ function memberChanges(field: string, from: readonly unknown[], to: readonly unk
   return Object.fromEntries(changed.map((member) => [memberKey(field, member), has.has(member)]));
 }
 
+/** The changes that create records, with later changes to them folded in, since undo expects one for each new record. */
+export function mergedChanges(creations: readonly Change[], later: readonly Change[]): Change[] {
+  const keyOf = ({ table, recordId }: Change) => `${table} ${recordId}`;
+  const merged = new Map(creations.map((change) => [keyOf(change), change]));
+  const others = later.filter((change) => {
+    const created = merged.get(keyOf(change));
+    if (created) merged.set(keyOf(change), { ...created, fields: { ...created.fields, ...change.fields } } as Change);
+    return !created;
+  });
+  return [...merged.values(), ...others];
+}
+
 /** Collects an edit's writes by record, holding only the field groups that really differ. */
 export class Draft {
   private readonly list: Pending[] = [];

@@ -7,7 +7,7 @@ import { timeSpanOf, type TimeSpan } from '../queries/summary';
 import type { Day } from '../time/wall';
 import { fieldsIn } from './add-tasks';
 import { batchEdit } from './batch';
-import { Draft, type EditContext, type Outcome } from './draft';
+import { Draft, mergedChanges, type EditContext, type Outcome } from './draft';
 import { planAfter } from './preview';
 
 const FRESH = { status: 'notStarted', percent: 0, flagged: false, actualStart: null, lastStart: null } as const;
@@ -54,6 +54,6 @@ export function duplicateProject(
   const copy = planAfter(undefined, draft.changes);
   const moved = batchEdit(copy, new Set(copy.outline.indexOf.keys()), { firstDay });
   if (!moved.ok) return moved;
-  for (const { table, recordId, fields } of moved.changes) draft.update(table, recordId, fields);
-  return draft.doneWith({ id, span: timeSpanOf(copy.tasks.map((task) => moved.spanOf(task.id)!)) });
+  const span = timeSpanOf(copy.tasks.map((task) => moved.spanOf(task.id)!));
+  return { ok: true, changes: mergedChanges(draft.changes, moved.changes), id, span };
 }

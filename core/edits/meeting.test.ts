@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { exportFile } from '../files/export';
 import { gapOf, waitsOf } from '../plan/dependencies';
-import { agreedSpanOf, finishSlip, slipOf } from '../queries/agreed';
+import { agreedSpanOf, finishSlip, hasSlipped, slipOf } from '../queries/agreed';
 import { anyPlan } from '../testing/arbitraries';
 import { imported } from '../testing/files';
 import { expectLinksHold } from '../testing/links-hold';
@@ -75,6 +75,20 @@ describe('the agreed plan', () => {
     expect(finishSlip(plan)).toEqual({ finish: at('2027-03-09T17:00'), agreed: at('2027-03-04T17:00'), minutes: 1440 });
   });
 
+  test('an elapsed task slips over a weekend too, while a milestone at the next opening has not', () => {
+    const before = planWith([
+      { name: 'Cure', start: '2027-03-04T17:00', durationMode: 'elapsed', duration: days(1) },
+      { name: 'Check', start: '2027-03-05T17:00', milestone: true },
+    ]);
+    const plan = edited(edited(agreed(before), 'Cure', { duration: days(3) }), 'Check', {
+      start: at('2027-03-08T09:00'),
+    });
+    expect(plan.tasks.map((one) => [slipOf(plan, one), hasSlipped(plan, one)])).toEqual([
+      [0, true],
+      [0, false],
+    ]);
+  });
+
   test('is one record, however often it is replaced and cleared', () => {
     const replaced = agreed(edited(agreed(chain()), 'B', { duration: days(4) }), 'second');
     expect(slipOf(replaced, task(replaced, 'C'))).toBe(0);
@@ -101,17 +115,38 @@ describe('link in order, and unlink', () => {
   const anySelection = fc.shuffledSubarray(Array.from({ length: 12 }, (_, n) => `t${n}`));
 
   test('each task starts right after the one before, or keeps its dates', () => {
-    expect(links(after(stacked, linkInOrder(stacked, [...'ACB'])))).toEqual(['>A 03-01', 'C>B 03-03', 'A>C 03-02']);
-    const kept = after(stacked, linkInOrder(stacked, [...'ABC'], { keepDates: true }));
+    expect(links(after(stacked, linkInOrder(stacked, [...'ACB'], testContext())))).toEqual([
+      '>A 03-01',
+      'C>B 03-03',
+      'A>C 03-02',
+    ]);
+    const kept = after(stacked, linkInOrder(stacked, [...'ABC'], testContext(), { keepDates: true }));
     expect(links(kept)).toEqual(['>A 03-01', 'A>B 03-01', 'B>C 03-01']);
   });
 
   test('a chain can be reversed, while a cycle through a wait is refused', () => {
-    const outcome = linkInOrder(chain(), [...'CBA']);
+    const outcome = linkInOrder(chain(), [...'CBA'], testContext());
     expect(outcome).toMatchObject({ linked: 2, replaced: 2 });
     expect(links(after(chain(), outcome))).toEqual(['B>A 03-08', 'C>B 03-05', '>C 03-04']);
     const waiting = planWith([{ name: 'A' }, { name: 'B', waits: ['A'] }]);
-    expect(linkInOrder(waiting, [...'BA']).problems[0].code).toBe('cycle');
+    expect(linkInOrder(waiting, [...'BA'], testContext()).problems[0].code).toBe('cycle');
+  });
+
+  test('one trade’s tasks keep their places in other chains, unless those parents are to go', () => {
+    const plan = chain([
+      { name: 'X', start: '2027-03-01T09:00' },
+      { name: 'Y', start: '2027-03-01T09:00', duration: days(5) },
+    ]);
+    const link = (from, ids, options) => linkInOrder(from, [...ids], testContext(), options);
+    const third = (ids, options) => links(after(plan, link(plan, ids, options)))[2];
+    expect([third('XC'), third('YC'), third('YC', { keepDates: true })]).toEqual([
+      'B>C 03-04',
+      'B>C 03-08',
+      'B>C 03-04',
+    ]);
+    expect(third('XC', { replaceParents: true })).toBe('X>C 03-02');
+    expect(link(plan, 'XC')).toMatchObject({ linked: 1, replaced: 0 });
+    expect(link(after(plan, link(plan, 'XC')), 'XC').changes).toEqual([]);
   });
 
   test('unlinking cuts the links between the tasks or, without any, those to them', () => {
@@ -120,17 +155,17 @@ describe('link in order, and unlink', () => {
     expect(parents('B')).toEqual([null, null, 'B']);
   });
 
-  test('in any network, linking moves no completed task and unlinking none at all', () =>
+  test('in any network, linking moves no completed task, and keeping dates or unlinking none at all', () =>
     fc.assert(
-      fc.property(anyPlan(), anySelection, (plan, ids) => {
+      fc.property(anyPlan(), anySelection, fc.boolean(), fc.boolean(), (plan, ids, keepDates, replaceParents) => {
         const starts = (from, only = () => true) => plan.tasks.filter(only).map(({ id }) => task(from, id).start);
         expect(starts(after(plan, unlinkTasks(plan, new Set(ids))))).toEqual(starts(plan));
-        const outcome = linkInOrder(plan, ids);
+        const outcome = linkInOrder(plan, ids, testContext(), { keepDates, replaceParents });
         if (!outcome.ok) return void expect(outcome.problems[0].code).toBe('cycle');
         const linked = after(plan, outcome);
-        const isDone = ({ status }) => status === 'complete';
+        const stays = ({ status }) => keepDates || status === 'complete';
         expectLinksHold(linked);
-        expect(starts(linked, isDone)).toEqual(starts(plan, isDone));
+        expect(starts(linked, stays)).toEqual(starts(plan, stays));
       }),
     ));
 });

@@ -55,11 +55,19 @@ test('a tag at the end of the text is completed from the known names', () => {
   expect(['ana@', 'Pour @ ', 'Wire @Ana, 3'].flatMap(completions)).toEqual([]);
 });
 
+test('a new name of several words is offered whole', () => {
+  const [{ name, completed }] = tagSuggestions('Screed #Level 2', plan);
+  expect([name, read(completed)]).toEqual(['Level 2', { name: 'Screed', tags: [{ mark: '#', name: 'Level 2' }] }]);
+  expect(['Ask @Ana about tiles', 'Snag #2 again', 'Tile #Hall'].flatMap((text) => tagSuggestions(text, plan))).toEqual(
+    [],
+  );
+});
+
 test('typed lines make each new name once, and can form a chain', () => {
   const lines = ['Pour, 2d @Mason #Shell', 'Walls @mason @Ana'].map((text) => read(text));
   const next = after(
     plan,
-    addTypedTasks(plan, lines, testContext('mason', 'shell', 'Pour', 'Walls'), { chained: true }),
+    addTypedTasks(plan, lines, testContext('mason', 'shell', 'Pour', 'Walls'), { afterId: 'Dig' }),
   );
   expect(next.tasks.slice(1)).toMatchObject([
     { parentId: 'Dig', phaseId: 'shell', resourceIds: ['mason'] },

@@ -56,6 +56,13 @@ export const batchMessages = defineMessages({
     rightAfterHint: 'Each becomes the child of the one before, and starts right after it.',
     keepsDatesHint: 'Each becomes the child of the one before, and stays where it is.',
     keepDates: 'Keep their dates',
+    keepParents: 'Keep other parents',
+    waitInstead: (n: number) =>
+      en(
+        n,
+        '# task keeps its parent, and also waits for the one before.',
+        '# tasks keep their parents, and also wait for the one before.',
+      ),
     willLink: (n: number) => en(n, '# new link', '# new links'),
     parentsReplaced: (n: number) => en(n, '# parent is replaced', '# parents are replaced'),
     linked: (n: number) => en(n, 'Linked # tasks in order'),
@@ -122,6 +129,13 @@ export const batchMessages = defineMessages({
     rightAfterHint: 'Chacune devient la sous-tâche de la précédente et commence juste après.',
     keepsDatesHint: 'Chacune devient la sous-tâche de la précédente et reste à sa place.',
     keepDates: 'Garder leurs dates',
+    keepParents: 'Garder les autres parentes',
+    waitInstead: (n) =>
+      fr(
+        n,
+        '# tâche garde sa parente et attend aussi la précédente.',
+        '# tâches gardent leur parente et attendent aussi la précédente.',
+      ),
     willLink: (n) => fr(n, '# nouveau lien', '# nouveaux liens'),
     parentsReplaced: (n) => fr(n, '# tâche parente remplacée', '# tâches parentes remplacées'),
     linked: (n) => fr(n, '# tâches enchaînées'),
@@ -188,6 +202,13 @@ export const batchMessages = defineMessages({
     rightAfterHint: 'Jede wird zur Unteraufgabe der vorigen und beginnt direkt danach.',
     keepsDatesHint: 'Jede wird zur Unteraufgabe der vorigen und bleibt, wo sie ist.',
     keepDates: 'Termine behalten',
+    keepParents: 'Andere Oberaufgaben behalten',
+    waitInstead: (n) =>
+      de(
+        n,
+        '# Aufgabe behält ihre Oberaufgabe und wartet auch auf die vorige.',
+        '# Aufgaben behalten ihre Oberaufgabe und warten auch auf die vorige.',
+      ),
     willLink: (n) => de(n, '# neue Verknüpfung', '# neue Verknüpfungen'),
     parentsReplaced: (n) => de(n, '# Oberaufgabe wird ersetzt', '# Oberaufgaben werden ersetzt'),
     linked: (n) => de(n, '# Aufgaben verkettet'),
@@ -254,6 +275,13 @@ export const batchMessages = defineMessages({
     rightAfterHint: 'Cada una pasa a ser subtarea de la anterior y empieza justo después.',
     keepsDatesHint: 'Cada una pasa a ser subtarea de la anterior y se queda donde está.',
     keepDates: 'Mantener sus fechas',
+    keepParents: 'Mantener otras principales',
+    waitInstead: (n) =>
+      es(
+        n,
+        '# tarea mantiene su principal y espera también a la anterior.',
+        '# tareas mantienen su principal y esperan también a la anterior.',
+      ),
     willLink: (n) => es(n, '# vínculo nuevo', '# vínculos nuevos'),
     parentsReplaced: (n) => es(n, 'Se sustituye # tarea principal', 'Se sustituyen # tareas principales'),
     linked: (n) => es(n, '# tareas encadenadas'),

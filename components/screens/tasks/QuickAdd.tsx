@@ -1,12 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { addTypedTasks, taggedFields } from '@/core/edits/add-typed';
-import { planAfter } from '@/core/edits/preview';
+import { addTypedTasks, taggedFields, type Chain } from '@/core/edits/add-typed';
 import type { TaskPatch } from '@/core/edits/save-task';
-import type { Change } from '@/core/model/changes';
 import type { Plan } from '@/core/plan/plan';
-import { filterSize, liveFilter, UNASSIGNED } from '@/core/queries/filter';
-import type { Filter, ViewPrefs } from '@/core/queries/prefs';
+import { liveFilter, UNASSIGNED } from '@/core/queries/filter';
+import { DEFAULT_PREFS, NO_FILTER, type Filter, type ViewPrefs } from '@/core/queries/prefs';
 import type { TaskLine } from '@/core/typed/task-line';
 import { readTaskLines } from '@/core/typed/task-lines';
 import { useFormats, useMessages, type Formats } from '@/i18n';
@@ -23,6 +21,7 @@ import { UNLESS_COVERED } from '@/ui/Overlay';
 import type { TaskForm } from '@/components/shared/editor/form';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
 import { usePastedTable } from '@/components/shared/files/usePastedTable';
+import { wouldBeHidden } from '@/components/shared/quick-add/hidden';
 import { LineHints } from '@/components/shared/quick-add/LineHints';
 import { usePref, usePresent, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
@@ -50,9 +49,11 @@ function placedByFilter(plan: Plan, filter: Filter): Pick<TaskPatch, 'phaseId' |
   };
 }
 
-function wouldBeHidden(plan: Plan, prefs: ViewPrefs, changes: readonly Change[], id: string): boolean {
-  if (filterSize(prefs.filter) === 0 && !prefs.searchText) return false;
-  return !tasksShownNow(planAfter(plan, changes), prefs).some((task) => task.id === id);
+/** A chain goes on from the last task of the phases and resources that the list shows, which new tasks appear under. */
+function chainFor(plan: Plan, { chainNewTasks, filter: { phaseIds, resourceIds } }: ViewPrefs): Chain | undefined {
+  if (!chainNewTasks) return undefined;
+  const alike = tasksShownNow(plan, { ...DEFAULT_PREFS, filter: { ...NO_FILTER, phaseIds, resourceIds } });
+  return { afterId: (alike.at(-1) ?? plan.tasks.at(-1))?.id ?? null };
 }
 
 /** A line as it would be typed into the editor. A tag that names nothing yet stays in the name. */
@@ -86,13 +87,14 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   function add() {
     const { plan, prefs } = project.state.getState();
     const placed = placedByFilter(plan, prefs.filter);
-    table?.preview(placed, finish);
+    const chain = chainFor(plan, prefs);
+    table?.preview({ defaults: placed, chain }, finish);
     if (!first) return;
     const outcome = addTypedTasks(
       plan,
       lines.map((line) => ({ ...line, ...placed })),
       thisDevice,
-      { chained },
+      chain,
     );
     if (!outcome.ok) {
       const problem = outcome.problems[0]!;
@@ -122,7 +124,7 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
       if (typed) setText('');
       onAdded(id);
     };
-    const parentId = chained ? plan.tasks.at(-1)?.id : undefined;
+    const parentId = chainFor(plan, prefs)?.afterId;
     present(
       <TaskEditor
         initial={{ ...placedByFilter(plan, prefs.filter), ...typed, ...(parentId && { parentId }) }}

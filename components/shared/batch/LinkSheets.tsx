@@ -1,12 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Outcome } from '@/core/edits/draft';
-import { linkInOrder, unlinkTasks } from '@/core/edits/link-in-order';
+import { hasParentOutside, linkInOrder, unlinkTasks } from '@/core/edits/link-in-order';
 import type { Effect } from '@/core/edits/plan-edit';
 import { sortTasks } from '@/core/queries/sort';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
+import { thisDevice } from '@/store/device';
 import { Button } from '@/ui/Button';
 import { useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
@@ -75,6 +76,7 @@ export function LinkInOrderSheet({ ids, tab }: { ids: ReadonlySet<string>; tab: 
   const plan = usePlan();
   const sortKey = usePref('sortKey');
   const [keepDates, setKeepDates] = useState(false);
+  const [keepParents, setKeepParents] = useState(true);
   const sorted = useMemo(
     () =>
       sortTasks(
@@ -91,10 +93,17 @@ export function LinkInOrderSheet({ ids, tab }: { ids: ReadonlySet<string>; tab: 
       linkInOrder(
         plan,
         tasks.map(({ id }) => id),
-        { keepDates },
+        thisDevice,
+        { keepDates, replaceParents: !keepParents },
       ),
-    [plan, tasks, keepDates],
+    [plan, tasks, keepDates, keepParents],
   );
+  const withParents = tasks.slice(1).filter((task) => hasParentOutside(task, ids)).length;
+  const waiting = keepParents ? withParents : 0;
+  const hints = [
+    waiting < tasks.length - 1 && (keepDates ? t.keepsDatesHint : t.rightAfterHint),
+    waiting > 0 && t.waitInstead(waiting),
+  ];
   const texts = outcome.ok && {
     preview: joinParts(t.willLink(outcome.linked), outcome.replaced > 0 && t.parentsReplaced(outcome.replaced)),
     result: t.linked(tasks.length),
@@ -102,8 +111,9 @@ export function LinkInOrderSheet({ ids, tab }: { ids: ReadonlySet<string>; tab: 
   return (
     <ConfirmSheet title={t.linkInOrder} action={t.link} outcome={outcome} texts={texts}>
       <Text variant="strong">{chainText(tasks.map(({ name }) => name))}</Text>
-      <Text tone="accent">{keepDates ? t.keepsDatesHint : t.rightAfterHint}</Text>
+      <Text tone="accent">{hints.filter(Boolean).join(' ')}</Text>
       <Toggle label={t.keepDates} on={keepDates} onChange={setKeepDates} />
+      {withParents > 0 && <Toggle label={t.keepParents} on={keepParents} onChange={setKeepParents} />}
     </ConfirmSheet>
   );
 }

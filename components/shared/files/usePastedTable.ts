@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { RefusedFile } from '@/core/files/causes';
-import type { TaskDefaults } from '@/core/importing/add';
 import { LIMITS } from '@/core/model/limits';
+import type { Joining } from '@/core/tables/import-table';
 import { useFormats, useMessages } from '@/i18n';
 import { tableMessages } from '@/i18n/messages/tables';
 import { taskMessages } from '@/i18n/messages/tasks';
@@ -20,7 +20,7 @@ export interface PastedTable {
   /** "Table, 5 rows" */
   label: string;
   /** Opens the preview, from which the user adds the tasks. */
-  preview(defaults: TaskDefaults, onAdded: (lastId: string) => void): void;
+  preview(joining: Joining, onAdded: (lastId: string) => void): void;
 }
 
 /** The table in the text of the quick-add field, if that is one. */
@@ -48,12 +48,12 @@ export function usePastedTable(text: string): PastedTable | undefined {
   const full = problemText({ field: 'name', code: 'tooManyTasks', limit: LIMITS.tasks });
   return {
     label: t.table(table.rows.length),
-    preview: (defaults, onAdded) =>
+    preview: (joining, onAdded) =>
       void load.preview().previewTable({
         title: t.pasted,
         table,
         conventions: conventionsIn(zone, formats),
-        target: () => ({ plan: project.plan, defaults }),
+        target: () => ({ plan: project.plan, ...joining }),
         confirmLabel: t.add,
         objection: ({ after }) => (after.tasks.length > LIMITS.tasks ? full : undefined),
         onConfirm({ changes, ids, after }) {

@@ -13,10 +13,11 @@ import { useAskToDiscard } from '@/ui/Confirm';
 import { Field } from '@/ui/Field';
 import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
-import { usePlan, usePresent } from '@/components/shared/state/project';
+import { usePlan, usePresent, useProject } from '@/components/shared/state/project';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { useEffectText } from '@/components/shared/state/useEffectText';
+import { wouldBeHidden } from './hidden';
 import { LineHints } from './LineHints';
 
 function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: string): void }) {
@@ -24,9 +25,10 @@ function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: strin
   const { locale } = useFormats();
   const problemText = useProblemText();
   const effectText = useEffectText();
-  const { close } = useOverlay();
+  const { close, isOpen } = useOverlay();
   const askToDiscard = useAskToDiscard();
   const apply = useApply();
+  const project = useProject();
   const plan = usePlan();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
@@ -37,10 +39,13 @@ function AddAfterSheet({ taskId, onAdded }: { taskId: string; onAdded?(id: strin
   useOnDismiss(() => (isTyped ? askToDiscard(close) : close()));
 
   function add() {
+    // A second return finds the sheet closing.
+    if (!isOpen()) return;
     if (!outcome.ok) return haptics.refuse();
+    const hidden = wouldBeHidden(plan, project.state.getState().prefs, outcome.changes, outcome.id);
     haptics.complete();
     close();
-    apply(outcome, t.added(line.name!));
+    apply(outcome, t.added(line.name!), { detail: hidden ? t.addedHidden : undefined });
     onAdded?.(outcome.id);
   }
 
