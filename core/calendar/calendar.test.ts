@@ -158,6 +158,18 @@ describe('a month', () => {
     expect(week([...runs, ...runs], 20, true).cells[4]).toMatchObject({ count: 6, more: 3 });
   });
 
+  test('a long task is missing only from the day that is full', () => {
+    const [long, early] = tasks;
+    const wednesday = { task: early, from: 2, to: 3, timed: false };
+    const runs = [wednesday, wednesday, wednesday, { task: long, from: 0, to: 5, timed: true }];
+    const { pills, cells } = week(runs, 6, true);
+    expect(pills.slice(3)).toMatchObject([
+      { from: 0, to: 2, timed: true },
+      { from: 3, to: 5, timed: false },
+    ]);
+    expect(cells.map(({ more }) => more)).toEqual([0, 0, 1, 0, 0, 0, 0]);
+  });
+
   test('as a Gantt chart, a bar crosses its days', () => {
     expect(listed(week(ganttRuns(tasks, monday), 3, false))).toEqual([
       'Long 3-7 at 0',
@@ -186,6 +198,7 @@ describe('a month', () => {
           cells.forEach(({ count, more }, column) => {
             const own = pills.filter((pill) => pill.from <= column && column < pill.to);
             expect(own.length + more).toBe(count);
+            if (count > 0 && lines > 2) expect(own).not.toEqual([]);
             expect(new Set(own.map((pill) => pill.task)).size).toBe(own.length);
             for (const pill of own) {
               expect(down(pill).to).toBeLessThanOrEqual(lines - Number(narrow && more > 0));

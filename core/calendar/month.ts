@@ -13,7 +13,7 @@ export interface Run extends Interval {
   timed: boolean;
 }
 
-/** A run that has found room. It is `lines` high from its `line`. */
+/** A run, or a piece of one, that has found room. It is `lines` high from its `line`. */
 export interface Pill extends Run {
   line: number;
   lines: number;
@@ -101,32 +101,41 @@ function freeLine(used: number, lines: number, room: number): number {
   return -1;
 }
 
-/** Gives each run in turn the first lines that are free in all its columns. `counted` columns keep their last line. */
+/**
+ * Gives each run in turn the first free lines, in pieces round the days that are full. `counted` columns keep
+ * their last line.
+ */
 function pack(calendar: Calendar, runs: readonly Run[], first: Day, capacity: CellCapacity, counted: boolean[]) {
   const room = Math.min(capacity.lines, MOST_LINES);
   const cells = daysOfWeek(first).map((day) => ({ day, count: 0, more: 0 }));
   const taken = cells.map(
     ({ day }, column) => (specialDayAt(calendar, day) ? 1 : 0) | (counted[column] ? 1 << (room - 1) : 0),
   );
+  const usedIn = (column: number) => {
+    const { count, more } = cells[column]!;
+    return capacity.narrow && count - more >= MOST_PILLS_WHEN_NARROW ? ~0 : taken[column]!;
+  };
   const pills: Pill[] = [];
-  for (const run of runs) {
-    const { from, to } = run;
-    let used = 0;
-    for (let column = from; column < to; column++) {
-      const { count, more } = cells[column]!;
-      used |= capacity.narrow && count - more >= MOST_PILLS_WHEN_NARROW ? ~0 : taken[column]!;
-    }
+
+  /** Takes as many of a run's columns as have a free line in common, and at least one. Gives the column after them. */
+  function place(run: Run, from: number): number {
+    let [used, to] = [usedIn(from), from + 1];
+    while (to < run.to && freeLine(used | usedIn(to), 1, room) >= 0) used |= usedIn(to++);
+    const timed = run.timed && from === run.from;
     const isShort = capacity.narrow && to - from < DAYS_FOR_ONE_LINE;
     // Without room for its time, a short pill shows its name alone.
-    const lines = isShort && run.timed && freeLine(used, 2, room) >= 0 ? 2 : 1;
+    const lines = isShort && timed && freeLine(used, 2, room) >= 0 ? 2 : 1;
     const line = freeLine(used, lines, room);
-    if (line >= 0) pills.push({ ...run, timed: run.timed && (!isShort || lines > 1), line, lines });
+    if (line >= 0) pills.push({ task: run.task, from, to, timed: timed && (!isShort || lines > 1), line, lines });
     for (let column = from; column < to; column++) {
       cells[column]!.count++;
       if (line >= 0) taken[column]! |= bitsOf(line, lines);
       else cells[column]!.more++;
     }
+    return to;
   }
+
+  for (const run of runs) for (let from = run.from; from < run.to;) from = place(run, from);
   return { cells, pills };
 }
 

@@ -40,14 +40,17 @@ export function MonthView({ day: month, today, tasks, show, onPrevious, onNext }
   // A narrow cell needs a line for its count too.
   const weekHeight = Math.max(share, sizes.date + (wide ? 1 : 2) * sizes.line + 1);
   const lines = Math.floor((weekHeight - sizes.date) / sizes.line);
+  // In large type, a day's cell is too narrow for a name, and a time would leave no room for one.
+  const largeType = fontScale > MOST_TEXT_SCALE;
   const weeks = useMemo(() => {
     if (height === undefined) return [];
     const within = tasksWithin(tasks, { from: firsts[0]!, to: firsts.at(-1)! + 7 });
     return firsts.map((first) => {
-      const runs = layout === 'time' ? timeRuns(calendar, within, first, !wide) : ganttRuns(within, first);
-      return layOutWeek(calendar, runs, first, { lines, narrow: !wide });
+      const runs = layout === 'time' ? timeRuns(calendar, within, first, !wide || largeType) : ganttRuns(within, first);
+      const shown = largeType ? runs.map((run) => ({ ...run, timed: false })) : runs;
+      return layOutWeek(calendar, shown, first, { lines, narrow: !wide });
     });
-  }, [height, tasks, firsts, lines, wide, layout, calendar]);
+  }, [height, tasks, firsts, lines, wide, largeType, layout, calendar]);
 
   const fits = weekHeight === share;
   const days = { from: month, to: monthStart(month, 1) };
