@@ -4,7 +4,7 @@ import { agreedSpanOf } from '../queries/agreed';
 import { isWorkDay } from '../time/calendar';
 import { DAY, dayOf, lastDayOf, type Wall } from '../time/wall';
 import { axisOf, type AxisCell } from './axis';
-import { showsToday, specialsOf } from './gantt-key';
+import { bandClass, showsToday, specialsOf } from './gantt-key';
 import { markup, type Html } from './html';
 import { printableArea } from './paper';
 import {
@@ -101,7 +101,7 @@ export function gantt(data: ReportData, titleHeight: number): Html {
   const isFree = ({ from }: AxisCell) => lower.length === days && !isWorkDay(plan.calendar, from);
   const bands = specialsOf(data).map(
     ({ from, to, special }) =>
-      markup`<b class="${special.working ? 'worked' : 'off'}" style="left:${percentage(from / days)};width:${percentage((to - from) / days)}"></b>`,
+      markup`<b class="${bandClass(special)}" style="left:${percentage(from / days)};width:${percentage((to - from) / days)}"></b>`,
   );
   const today =
     showsToday(data) && markup`<b class="now" style="left:${percentage(shareAt((data.today + 0.5) * DAY))}"></b>`;

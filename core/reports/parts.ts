@@ -62,6 +62,12 @@ export interface ReportData extends Details {
   formats: ReportFormats;
 }
 
+/** A paragraph of the heading. Its height is estimated from `text`. */
+export interface Remark {
+  html: Html;
+  text: string;
+}
+
 /** Users' text, which may run in either direction. */
 export const userText = (text: string): Html => markup`<bdi>${text}</bdi>`;
 

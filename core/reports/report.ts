@@ -5,7 +5,7 @@ import { dayOf, lastDayOf, type Day } from '../time/wall';
 import { zoneLabel } from '../time/zone';
 import { includesOf, type ReportConfig } from './config';
 import { gantt } from './gantt';
-import { ganttLegend, specialDaysText } from './gantt-key';
+import { ganttLegend, specialDaysKey } from './gantt-key';
 import { markup } from './html';
 import { estimatePages, LENGTHY_FROM, tasksForPages } from './length';
 import { tasksAndNotes, todoList } from './lists';
@@ -67,11 +67,13 @@ export function buildReport(plan: Plan, tasks: readonly Task[], config: ReportCo
   const title = `${name} – ${texts.templates[template]}`;
   const scope = [daysText(range, formats), texts.tasks(tasks.length), texts.timesIn(zoneLabel(timeZone))];
   const progress = texts.overall(formats.percent(overallPercent(plan.tasks)));
-  const remarks = [filterText && texts.filtered(filterText), template === 'gantt' && specialDaysText(data)].filter(
-    (remark): remark is string => Boolean(remark),
-  );
+  const filtered = filterText && texts.filtered(filterText);
+  const remarks = [
+    filtered ? { html: userText(filtered), text: filtered } : undefined,
+    template === 'gantt' ? specialDaysKey(data) : undefined,
+  ].filter((remark) => remark !== undefined);
   const { width } = printableArea(page);
-  const smallLines = remarks.reduce((sum, remark) => sum + linesOf(remark, width, TITLE.smallFont), 0);
+  const smallLines = remarks.reduce((sum, remark) => sum + linesOf(remark.text, width, TITLE.smallFont), 0);
   // Bold type is wider than the estimate's.
   const titleHeight = TITLE.rest + TITLE.line * linesOf(name, width, TITLE.font * 1.1) + TITLE.smallLine * smallLines;
   const { text } = markup`<!doctype html>
@@ -84,6 +86,6 @@ export function buildReport(plan: Plan, tasks: readonly Task[], config: ReportCo
 <div class="line"><p class="kind">${texts.templates[template]}</p><p>${progress} · ${formats.dateWithYear(today)}</p></div>
 <h1>${userText(name)}</h1>
 <div class="line"><p>${scope.join(' · ')}</p>${template === 'gantt' && ganttLegend(data)}</div>
-${remarks.map((remark) => markup`<p>${userText(remark)}</p>`)}</header>${LAYOUTS[template](data, titleHeight)}</body></html>`;
+${remarks.map((remark) => markup`<p>${remark.html}</p>`)}</header>${LAYOUTS[template](data, titleHeight)}</body></html>`;
   return { title, html: text, page };
 }

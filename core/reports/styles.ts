@@ -62,6 +62,8 @@ const CHART = `
 .grid b{position:absolute;top:0;bottom:0;min-width:1px}
 .off{background:#fbe9b7}
 .worked{background:#dff3e4}
+.sample{display:inline-block;vertical-align:-1px;width:10px;height:10px;margin-right:4px;border:1px solid ${RULE}}
+bdi+.sample{margin-left:8px}
 .now{border-left:1.5px dashed #ce2c31}
 .agreed{display:block;height:2px;min-width:3px;margin-top:1px;margin-bottom:-3px;background:${SOFT_INK}}
 .free{background:#f3f3f4}

@@ -79,7 +79,7 @@ test('the chart shows special days, today, and each agreed bar under its task', 
   const first = planWith([{ name: 'Dig', start: '2027-03-02 00:00', durationMode: 'elapsed' }], { specialDays });
   const plan = edited(after(first, agreePlan(first, testContext())), 'Dig', { start: at('2027-03-05 00:00') });
   const { html } = report(plan, range);
-  expect(html).toContain('Fair &lt;b&gt; · day off: 9 Mar 2027 – 12 Mar 2027');
+  expect(html).toContain('<i class="sample off"></i><bdi>Fair &lt;b&gt; · day off: 9 Mar 2027 – 12 Mar 2027');
   expect(html).toContain('class="off" style="left:80%;width:20%"');
   expect(html).toContain('class="now" style="left:5%"');
   expect(html).toMatch(/class="bar" style="margin-left:40%.*class="agreed" style="margin-left:10%;width:10%"/);
