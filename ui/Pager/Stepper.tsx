@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAlert } from '@/platform/announce';
+import { useFontScale } from '@/platform/text-size';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { TOUCH_TARGET } from '../theme';
@@ -14,9 +15,13 @@ interface StepperProps extends PageSteps {
   children?: ReactNode;
 }
 
+/** With less room than this beside the buttons, at the usual text size, the title takes a line of its own. */
+const TITLE_WIDTH = 80;
+
 /** A page's title, and arrows that do what swiping it does. */
 export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, children }: StepperProps) {
   useAlert(title);
+  const flexBasis = TITLE_WIDTH * useFontScale();
   return (
     <View style={styles.line}>
       <Text
@@ -26,22 +31,32 @@ export function Stepper({ title, previousLabel, nextLabel, onPrevious, onNext, c
         aria-level={2}
         aria-live="polite"
         numberOfLines={2}
-        style={styles.title}
+        style={[styles.title, { flexBasis }]}
       >
         {title}
       </Text>
-      {children}
-      {(onPrevious ?? onNext) && (
-        <>
-          <IconButton repeats icon="chevronLeft" label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
-          <IconButton repeats icon="chevronRight" label={nextLabel} disabled={!onNext} onPress={onNext} />
-        </>
-      )}
+      <View style={styles.buttons}>
+        {children}
+        {(onPrevious ?? onNext) && (
+          <>
+            <IconButton repeats icon="chevronLeft" label={previousLabel} disabled={!onPrevious} onPress={onPrevious} />
+            <IconButton repeats icon="chevronRight" label={nextLabel} disabled={!onNext} onPress={onNext} />
+          </>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: TOUCH_TARGET, paddingLeft: 16, paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, marginRight: 4 },
+  line: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 16,
+    paddingRight: 6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  title: { flexGrow: 1, marginRight: 4 },
+  buttons: { flexShrink: 1, marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
 });

@@ -36,10 +36,13 @@ const styles = StyleSheet.create({
   line: {
     minHeight: TOUCH_TARGET + 8,
     paddingHorizontal: 16,
+    paddingVertical: 4,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 12,
+    columnGap: 12,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, textAlign: 'center' },
 });

@@ -17,9 +17,9 @@ export const holidayShade = (calendar: Calendar, day: Day, { warn }: Theme): str
 /** Names the special day that is open. */
 export function SpecialDayNotice({ special }: { special: SpecialRange }) {
   const t = useMessages(calendarMessages);
-  const { warn } = useTheme();
+  const hue = useTheme()[special.working ? 'accent' : 'warn'];
   return (
-    <Text variant="chip" numberOfLines={2} style={[styles.notice, { color: warn[12], backgroundColor: warn[4] }]}>
+    <Text variant="chip" numberOfLines={2} style={[styles.notice, { color: hue[12], backgroundColor: hue[4] }]}>
       {t.special(special.name, special.working)}
     </Text>
   );

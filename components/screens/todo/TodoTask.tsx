@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   item: {
     minHeight: TOUCH_TARGET,
     marginLeft: 20,
