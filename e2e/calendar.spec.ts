@@ -1,5 +1,5 @@
-import { days, expect, hours, test } from './support';
-import { block, dragPoints, HOUR, pageTitle, shieldGone, shownIds, slippedTap, swipe } from './support/calendar';
+import { days, expect, hours, pointOf, test } from './support';
+import { block, dragPoints, HOUR, pageTitle, shieldGone, shownIds, swipe } from './support/calendar';
 
 const DAY = 'calendar?day=2027-03-03';
 const at = (time, length, more) => ({ start: `2027-03-03 ${time}`, duration: hours(length), ...more });
@@ -212,14 +212,14 @@ test('clumsy touches only look, and a drag shows where it lands', async ({ page,
   const tasks = [{ name: 'Walls', start: '2027-03-08 09:00', duration: hours(8) }];
   await gantry.open(tasks, { view: 'calendar' });
   const walls = block(page, 'Walls');
-  const date = await slippedTap(touch, page.getByRole('button', { name: / 8 March 2027/ }), 0);
-  await slippedTap(touch, { ...date, x: date.x + 25 }, 0);
+  const date = await pointOf(page.getByRole('button', { name: / 8 March 2027/ }));
+  await touch.tapQuickly([date, { ...date, x: date.x + 15 }]);
   await shieldGone(page);
   await expect(walls).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   for (const slip of [5, 7]) {
-    await slippedTap(touch, walls, slip);
+    await touch.tapQuickly([walls], { x: 0, y: slip });
     await expect(gantry.field('Name')).toHaveValue('Walls');
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -1,7 +1,7 @@
 // Looking never edits. CLUMSY_SEED picks other touches, and WIDE_TESTS makes five times as many.
 import fc from 'fast-check';
-import { expect, hours, test } from './support';
-import { block, shieldGone, slippedTap } from './support/calendar';
+import { expect, hours, pointOf, test } from './support';
+import { block, shieldGone } from './support/calendar';
 
 const SEED = Number(process.env.CLUMSY_SEED ?? 18);
 const ROUNDS = process.env.WIDE_TESTS ? 5 : 1;
@@ -66,9 +66,9 @@ test('swipes, slipped taps and double taps change no more than one deliberate ta
     }).toPass({ intervals: [0] });
     for (const [target, edits] of taps({ page, gantry })) {
       await shieldGone(page);
-      const at = await slippedTap(touch, target, between(0, 9), between(0, 2 * Math.PI));
-      await touch.down({ x: at.x + between(-5, 5), y: at.y + between(-5, 5) });
-      await touch.up();
+      const at = await pointOf(target);
+      const again = { x: at.x + between(-10, 10), y: at.y + between(-10, 10) };
+      await touch.tapQuickly([at, again], { x: between(-6, 6), y: between(-6, 6) });
       await shieldGone(page);
       await expect(page.getByRole('dialog').nth(1)).toHaveCount(0);
       await page.keyboard.press('Escape');
@@ -82,7 +82,8 @@ test('swipes, slipped taps and double taps change no more than one deliberate ta
       const anywhere = (swipe % 3 === 1 && grip) || between(60, 340);
       const from = { x: degrees % 180 === 90 ? scrollsAt : anywhere, y: between(300, 560) };
       const [angle, length] = [((degrees + between(-5, 5)) * Math.PI) / 180, between(30, 170)];
-      await touch.drag(from, { x: from.x + length * Math.cos(angle), y: from.y + length * Math.sin(angle) }, 4);
+      const to = { x: from.x + length * Math.cos(angle), y: from.y + length * Math.sin(angle) };
+      await touch.quickly(() => touch.drag(from, to, 4));
       await expect(page.getByRole('dialog').or(page.getByRole('menu'))).toHaveCount(0);
       await expect(undo, `${view}, after ${degrees}° from ${JSON.stringify(from)}`).toBeDisabled();
     }

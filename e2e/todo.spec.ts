@@ -1,5 +1,5 @@
 import { expect, pointOf, test } from './support';
-import { pageTitle, slippedTap, swipe } from './support/calendar';
+import { pageTitle, swipe } from './support/calendar';
 
 const section = (page, id) => page.getByTestId(`todo-task-${id}`);
 const heading = (page, id) => section(page, id).getByRole('button').first();
@@ -162,7 +162,7 @@ test('an empty, over-long or 101st item is refused at its field, and its text is
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText('Step 100');
 });
 
-test('Edit and Done keep the place, a double tap deletes one item, and neighbours swap', async ({
+test('Edit and Done keep the place, a double tap deletes one item, neighbours swap, and quick ticks all count', async ({
   page,
   gantry,
   touch,
@@ -190,8 +190,8 @@ test('Edit and Done keep the place, a double tap deletes one item, and neighbour
   const button = (name) => task.getByRole('button', { name, exact: true });
   await touch.drag(button('Move Item 0'), button('Move Item 1'), 4);
   await expect.poll(fields).toEqual(['Item 1', 'Item 0', ...items.slice(2)]);
-  const cross = await slippedTap(touch, button('Delete Item 8'), 0);
-  await slippedTap(touch, cross, 0);
+  const cross = await pointOf(button('Delete Item 8'));
+  await touch.tapQuickly([cross, cross]);
   await expect(gantry.toast()).toContainText('Deleted to-do “Item 8”');
   expect(await fields()).toHaveLength(11);
   const toast = await gantry.toast().boundingBox();
@@ -200,4 +200,9 @@ test('Edit and Done keep the place, a double tap deletes one item, and neighbour
   await gantry.tap('Done');
   await expect(task.getByRole('checkbox').first()).toHaveText('Item 1');
   await expect.poll(belowTop).toBeLessThan(2);
+
+  // A thumb that runs down the list lands low on one item and high on the next.
+  const { x, y } = await pointOf(task.getByRole('checkbox').first());
+  await touch.tapQuickly([12, 44 - 8, 88 + 15, 132].map((down) => ({ x, y: y + down })));
+  await expect(task.getByRole('checkbox', { checked: true })).toHaveCount(4);
 });

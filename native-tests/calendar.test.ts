@@ -11,6 +11,7 @@ import {
   screen,
   styleOf,
   swipe,
+  TABLET,
   textOf,
   toast,
   touchDown,
@@ -118,23 +119,45 @@ test('a block that ends in the repeated hour says so', async () => {
   expect(textOf('calendar-block-Pour')).toContain('02:30 – 02:15 (winter time)');
 });
 
-test('in To Do, a swipe over an item does not tick it, a tap is shielded from its double, and “[x]” ticks', async () => {
-  const { onServer } = await openPlan([{ name: 'Pack', todos: ['Tent', 'Stove'] }], { view: 'todo' });
-  async function touch(name, travel) {
-    find('app').props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 100, pageY: 200 } });
-    fireEvent.press(find(name), { nativeEvent: { pageX: 100 + travel, pageY: 200, changedTouches: [] } });
-    const shielded = screen.queryByTestId('tap-shield') !== null;
-    await wait();
-    return shielded;
-  }
-  expect([await touch('Tent', 60), await touch('Stove', 7)]).toEqual([false, true]);
+test('in large type, a month’s pills give their room to the names', async () => {
+  const walls = at('Walls', '09:00', { start: '2027-03-02 09:00', duration: days(3) });
+  await openPlan([walls], { view: 'calendar', size: { ...TABLET, fontScale: 2 } });
+  expect(screen.getAllByTestId('calendar-pill-Walls').map((pill) => textOf(pill))).toEqual(['Walls']);
+});
+
+/** As a phone tells of a touch: the app's root may take it as it lands, and else it presses as it lifts. No time passes. */
+const land = (pageY, identifier = 0) =>
+  !find('app').props.onStartShouldSetResponderCapture({ nativeEvent: { identifier, pageX: 100, pageY } });
+const lift = (name, pageY, identifier = 0) =>
+  fireEvent.press(find(name), { nativeEvent: { identifier, pageX: 100, pageY, changedTouches: [] } });
+const tapAt = (name, pageY, slip = 0) => land(pageY) && lift(name, pageY + slip);
+const ticked = async (onServer) => (await onServer()).todos.flatMap(({ text, done }) => (done ? text : [])).sort();
+
+test('in To Do, quick taps down a list all tick, a double tap ticks once, and a swipe does not', async () => {
+  const { onServer } = await openPlan([{ name: 'Pack', todos: ['a', 'b', 'c', 'd', 'e', 'f'] }], { view: 'todo' });
+  tapAt('a', 200, 60);
+  tapAt('b', 256, 7);
+  // The shield is not on screen yet, so the phone aims this one at the item too.
+  tapAt('b', 266);
+  tapAt('c', 280);
+  // A second thumb lands before the first has lifted.
+  land(330);
+  land(500, 1);
+  lift('d', 330);
+  await wait();
+  tapAt('e', 376);
+  await wait(330);
+  tapAt('e', 376);
+  await wait();
   await press('Edit');
   await type('Add to-do', '[x] z');
   await press('Done');
-  const { todos } = await onServer();
-  expect(Object.fromEntries(todos.map(({ text, done }) => [text, done]))).toEqual({
-    Tent: false,
-    Stove: true,
-    z: true,
-  });
+  expect(await ticked(onServer)).toEqual(['b', 'c', 'd', 'z']);
+});
+
+test('every one of quick taps on an arrow turns the page', async () => {
+  await openPlan([at('Walls', '10:00')], { view: FRIDAY });
+  for (let n = 0; n < 3; n++) tapAt('Next day', 180);
+  await wait();
+  expect(textOf()).toMatch(/Mon,? 8 Mar/);
 });

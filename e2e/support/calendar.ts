@@ -30,11 +30,3 @@ export const pageTitle = (page) => page.getByRole('main').getByRole('heading', {
 
 /** Waits until the app takes a second tap on the same spot as a tap of its own. */
 export const shieldGone = (page) => page.waitForFunction(() => !document.querySelector('[data-testid="tap-shield"]'));
-
-/** A tap whose finger slips by a distance, downwards unless an angle is given. Gives the point where it landed. */
-export async function slippedTap(touch, target, distance, angle = Math.PI / 2) {
-  const at = await touch.down(target);
-  await touch.move({ x: at.x + distance * Math.cos(angle), y: at.y + distance * Math.sin(angle) }, 1);
-  await touch.up();
-  return at;
-}

@@ -6,9 +6,29 @@ export async function pointOf(target) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Runs in the page. Timers that fall due between `holdTimers()` and `releaseTimers()` fire at the latter. */
+function installTimerHold() {
+  const { setTimeout: set, clearTimeout: clear } = window;
+  let due;
+  window.setTimeout = (callback, ms, ...values) => {
+    const id = set(() => (due ? due.set(id, () => callback(...values)) : callback(...values)), ms);
+    return id;
+  };
+  window.clearTimeout = (id) => {
+    due?.delete(id);
+    clear(id);
+  };
+  window.holdTimers = () => (due = new Map());
+  window.releaseTimers = () => {
+    due.forEach((fire) => fire());
+    due = undefined;
+  };
+}
+
 /** Real touch input, through the browser's own gesture handling. Targets are locators or points. */
 export async function touchFor(page) {
   const cdp = await page.context().newCDPSession(page);
+  await page.addInitScript(installTimerHold);
   let fingers = [];
   const send = (type) =>
     cdp.send('Input.dispatchTouchEvent', { type, touchPoints: fingers.map((at, id) => ({ ...at, id })) });
@@ -55,6 +75,25 @@ export async function touchFor(page) {
         cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: began + step * 0.012 });
       for (let step = 0; step < 8; step++) await sendAt(step, step ? 'touchMove' : 'touchStart');
       await Promise.all([sendAt(8, 'touchMove'), sendAt(8, 'touchEnd', [])]);
+    },
+    /** Makes touches while the page's timers stand still, so that they are quick ones however slow the machine is. */
+    async quickly(makeTouches) {
+      await page.evaluate(() => window.holdTimers());
+      await makeTouches();
+      await page.evaluate(() => window.releaseTimers());
+    },
+    /** Taps each target in quick succession. All are located first, and each finger slips by `slip`. */
+    async tapQuickly(targets, slip = { x: 0, y: 0 }) {
+      const points = await Promise.all(targets.map(pointOf));
+      const sendAt = (type, ...touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await touch.quickly(async () => {
+        for (const { x, y } of points) {
+          // Sent in one go, since the browser takes a finger that lingers for a long press.
+          const slipped = { x: x + slip.x, y: y + slip.y };
+          await Promise.all([sendAt('touchStart', { x, y }), sendAt('touchMove', slipped), sendAt('touchEnd')]);
+          await frame();
+        }
+      });
     },
     async drag(from, to, steps) {
       await touch.down(from);
