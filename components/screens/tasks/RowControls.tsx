@@ -48,25 +48,26 @@ const Flag = memo(function Flag({ id, name, actions, flagged }: ControlProps & {
       aria-label={t.flagNamed(name)}
       aria-checked={flagged}
       onPress={() => actions.toggleFlag(id)}
-      style={[styles.target, styles.flag]}
+      style={styles.flag}
     >
       <Icon name={flagged ? 'flagFill' : 'flag'} size={22} colour={flagged ? danger[9] : accent[8]} />
     </Touchable>
   );
 });
 
-const Progress = memo(function Progress({ task, actions }: { task: Task; actions: RowActions }) {
+type ProgressProps = ControlProps & Pick<Task, 'status' | 'percent' | 'milestone'> & { colour: string; isLed: boolean };
+
+const Progress = memo(function Progress({ id, name, actions, isLed, ...mark }: ProgressProps) {
   const t = useMessages(taskMessages);
   const fields = useMessages(fieldMessages);
   const formats = useFormats();
-  const { id, name, status, percent } = task;
   return (
     <Touchable
-      aria-label={t.progressOf(name, fields.statuses[status], formats.percent(percent))}
+      aria-label={t.progressOf(name, fields.statuses[mark.status], formats.percent(mark.percent))}
       onPress={(event) => actions.offerProgress(id, event)}
-      style={styles.target}
+      style={isLed ? styles.ledMark : styles.mark}
     >
-      <StatusMark status={status} percent={percent} colour={taskColour(task)} milestone={task.milestone} />
+      <StatusMark {...mark} />
     </Touchable>
   );
 });
@@ -80,10 +81,10 @@ interface Props {
 }
 
 /** The handle, the status mark and the flag. They lie over the row, since a button cannot hold buttons. */
-export const RowControls = memo(function RowControls({ task, actions, draggable, selected }: Props) {
+export function RowControls({ task, actions, draggable, selected }: Props) {
   const own = { id: task.id, name: task.name, actions };
   return (
-    <Box baseStyle={[styles.controls, !draggable && selected === undefined && styles.indented]}>
+    <>
       {/* Hidden rather than unmounted, so that ending a selection mounts nothing. */}
       {draggable && (
         <Box baseStyle={selected === undefined ? styles.handle : styles.hidden}>
@@ -91,36 +92,39 @@ export const RowControls = memo(function RowControls({ task, actions, draggable,
         </Box>
       )}
       {selected !== undefined && (
-        <Box baseStyle={styles.target}>
+        <Box baseStyle={styles.selection}>
           <SelectionMark selected={selected} />
         </Box>
       )}
-      <Progress task={task} actions={actions} />
+      <Progress
+        {...own}
+        status={task.status}
+        percent={task.percent}
+        milestone={task.milestone}
+        colour={taskColour(task)}
+        isLed={draggable || selected !== undefined}
+      />
       <Flag {...own} flagged={task.flagged} />
-    </Box>
+    </>
   );
-});
+}
+
+const TARGET = {
+  position: 'absolute',
+  top: '50%',
+  marginTop: -TOUCH_TARGET / 2,
+  width: TOUCH_TARGET,
+  height: TOUCH_TARGET,
+  borderRadius: TOUCH_TARGET / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
 
 const styles = StyleSheet.create({
-  controls: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  handle: { flexDirection: 'row', alignSelf: 'stretch' },
+  handle: { position: 'absolute', top: 0, bottom: 0, left: 0, flexDirection: 'row' },
   hidden: { display: 'none' },
-  indented: { paddingLeft: markLeft(false) },
-  target: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  flag: { marginLeft: 'auto' },
+  selection: { ...TARGET, left: 0 },
+  mark: { ...TARGET, left: markLeft(false) },
+  ledMark: { ...TARGET, left: markLeft(true) },
+  flag: { ...TARGET, right: 0 },
 });

@@ -11,7 +11,7 @@ import { usePref, useProject, useProjectState } from '@/components/shared/state/
 import { useNow } from '@/components/shared/state/useNow';
 import { usePanelWidth } from '@/components/shared/layout/panel';
 import { GroupHeader } from './GroupHeader';
-import { gapsAround, isHeader, rowKey, type ListRow } from './rows';
+import { gapsAround, isHeader, kindOf, rowKey, type ListRow } from './rows';
 import type { RowDisplay } from './RowSummary';
 import { TaskRow } from './TaskRow';
 import { useListPlace } from './useListPlace';
@@ -21,8 +21,6 @@ export const LIST_WIDTH = 860;
 /** Lets the last row scroll clear of a toast. */
 const TOAST_ROOM = 70;
 const COLUMNS_FROM = 700;
-
-const typeOf = (row: ListRow) => (isHeader(row) ? 'header' : 'task');
 
 interface Props {
   rows: readonly ListRow[];
@@ -89,7 +87,7 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
           data={rows}
           renderItem={renderItem}
           keyExtractor={rowKey}
-          getItemType={typeOf}
+          getItemType={kindOf}
           {...place}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}

@@ -4,7 +4,8 @@ import { groupedRows, isGroup, type TaskGroup } from '@/core/queries/groups';
 import { usePref } from '@/components/shared/state/project';
 import { useShownGroups, useShownTasks } from '@/components/shared/state/useShownTasks';
 
-type Listed = Pick<Task, 'id'>;
+/** The notes may be out of date, and only serve `kindOf`. */
+type Listed = Pick<Task, 'id' | 'notes'>;
 
 /** A row of the Task List: a task, or the heading of a group. A task's row looks up the rest itself. */
 export type ListRow = Listed | TaskGroup;
@@ -12,6 +13,9 @@ export type ListRow = Listed | TaskGroup;
 export const isHeader = (row: ListRow): row is TaskGroup => isGroup<TaskGroup>(row);
 
 export const rowKey = (row: ListRow): string => (isHeader(row) ? row.key : row.id);
+
+/** The list reuses a row for another of its kind, which then mounts nothing and mostly keeps its height. */
+export const kindOf = (row: ListRow): string => (isHeader(row) ? 'header' : row.notes ? 'taskWithNotes' : 'task');
 
 /** What a heading shows, apart from the number of its tasks. */
 const headingOf = (group: TaskGroup) =>
