@@ -13,6 +13,8 @@ export const CLIPPED: ViewStyle = { overflow: 'hidden' };
 export const MOVES_EVERY_FRAME: ViewStyle = {};
 /** For a view inside such a one that is drawn again apart from its neighbours. */
 export const OWN_LAYER: ViewStyle = {};
+/** For a row that draws nothing outside its own box. */
+export const SELF_CONTAINED: ViewStyle = {};
 /** For a layer that touches pass through, on which a screen reader must still find controls. */
 export const PASS_TOUCHES: ViewStyle = { pointerEvents: 'box-none' };
 

@@ -15,6 +15,8 @@ export const MOVES_EVERY_FRAME: typeof Native.MOVES_EVERY_FRAME = {
   animation: 'at-rest 1s 1s paused',
 } as ViewStyle;
 export const OWN_LAYER: typeof Native.OWN_LAYER = { willChange: 'transform' } as ViewStyle;
+// Its neighbours are then not painted again when it changes.
+export const SELF_CONTAINED: typeof Native.SELF_CONTAINED = { contain: 'content' } as ViewStyle;
 // It is inherited here, and controls undo it.
 export const PASS_TOUCHES: typeof Native.PASS_TOUCHES = { pointerEvents: 'none' };
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { shellMessages } from '@/i18n/messages/shell';
@@ -18,7 +18,7 @@ import { useProject, useProjectState } from '@/components/shared/state/project';
 import { useHistory } from '@/components/shared/state/useApply';
 import { useForeignZone } from '@/components/shared/state/useForeignZone';
 
-function HistoryButtons() {
+const HistoryButtons = memo(function HistoryButtons() {
   const t = useMessages(commonMessages);
   const { undo, redo } = useHistory();
   const canUndo = useProjectState((state) => state.undoable.length > 0);
@@ -32,7 +32,12 @@ function HistoryButtons() {
       <IconButton repeats icon="redo" label={t.redo} disabled={!canRedo} onPress={redo} />
     </>
   );
-}
+});
+
+const SettingsButton = memo(function SettingsButton({ projectId }: { projectId: string }) {
+  const t = useMessages(shellMessages);
+  return <IconButton icon="settings" label={t.settings} onPress={() => openSettings(projectId)} />;
+});
 
 /** The frame of each view of a project: the top bar and, on phones, the tabs. */
 export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode }) {
@@ -55,7 +60,7 @@ export function ProjectFrame({ tab, children }: { tab: Tab; children: ReactNode 
         <>
           {tabsInBar && <TabStrip projectId={id} current={tab} />}
           <HistoryButtons />
-          {!wide && <IconButton icon="settings" label={t.settings} onPress={() => openSettings(id)} />}
+          {!wide && <SettingsButton projectId={id} />}
         </>
       }
     >

@@ -34,7 +34,7 @@ const TabButton = memo(function TabButton({
 });
 
 /** On phones, every view of the project is one tap away. */
-export function TabStrip({ projectId, current }: { projectId: string; current: Tab }) {
+export const TabStrip = memo(function TabStrip({ projectId, current }: { projectId: string; current: Tab }) {
   return (
     <View role="tablist" aria-label={useMessages(shellMessages).views} style={styles.strip}>
       {TABS.map((tab) => (
@@ -42,7 +42,7 @@ export function TabStrip({ projectId, current }: { projectId: string; current: T
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingHorizontal: 6 },

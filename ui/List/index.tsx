@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps, type ViewProps } from 'react-native';
 
 export type { FlashListRef as ListRef, ListRenderItem } from '@shopify/flash-list';
 
@@ -19,7 +19,10 @@ function Cell({ index: _index, onLayout, ...props }: ViewProps & { index: number
   return <View {...props} onLayout={reportSize} />;
 }
 
+/** FlashList wraps this in Animated, and renders it for each new row. Its default would be wrapped twice. */
+const plainScrollView = (props: ScrollViewProps) => <ScrollView scrollEventThrottle={1} {...props} />;
+
 /** Every long list in the app. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
-  return <FlashList CellRendererComponent={Cell} {...props} />;
+  return <FlashList CellRendererComponent={Cell} renderScrollComponent={plainScrollView} {...props} />;
 }

@@ -7,6 +7,7 @@ import { isOverdue } from '@/core/queries/filter';
 import type { Wall } from '@/core/time/wall';
 import { Box } from '@/platform/Box';
 import { toggleProps } from '@/platform/roles';
+import { SELF_CONTAINED } from '@/platform/surface';
 import { tapOnly } from '@/ui/Overlay/TapShield';
 import { themedStyles, TOUCH_TARGET, translucent } from '@/ui/theme';
 import type { PressState } from '@/ui/Touchable';
@@ -82,7 +83,7 @@ export const TaskRow = memo(function TaskRow({ id, now, display, actions }: Prop
 });
 
 const useStyles = themedStyles(({ accent, select, dark }) => ({
-  row: { paddingVertical: 1 },
+  row: { paddingVertical: 1, ...SELF_CONTAINED },
   shrunk: { transform: [{ scale: 0.97 }] },
   main: {
     minHeight: TOUCH_TARGET + 2,
