@@ -10,7 +10,8 @@ import secondSample from './samples/format-2.json';
 
 async function open({ vault, values }) {
   const { account } = await readSession({ read: async () => vault });
-  const backend = new StandIn();
+  // The hardest server to meet: it has lost everything, and its clock is behind the samples' stamps.
+  const backend = new StandIn(() => Date.UTC(2027, 0, 1));
   backend.sessions.set(account.token, account.user);
   const app = await launch(backend, account, testDevice(memoryStorage(new Map(Object.entries(values)))));
   return { app, relaunchElsewhere: () => launch(backend, account) };

@@ -132,7 +132,7 @@ export class AccountSync {
 
   private async drain(project: ProjectStore, pause?: () => Promise<void>): Promise<void> {
     const sync = this.syncOf(project);
-    await project.reviseStamps();
+    await sync.reviseStamps();
     if (project.journal.isProvisional) await sync.pull();
     for (await pause?.(); project.journal.queue.length > 0; await pause?.()) {
       await sync.push();

@@ -1,6 +1,8 @@
 import { copyProject, copyTasks } from '@/core/edits/copy';
 import { isErased } from '@/core/merge/erasing';
 import { actionIdOf, stampOf } from '@/core/merge/stamps';
+import type { Change } from '@/core/model/changes';
+import { isWholeRecord } from '@/core/model/defaults';
 import { TABLES, type Facts, type Stored } from '@/core/model/records';
 import type { Plan } from '@/core/plan/plan';
 import type { Delta, Overwrite } from '@/core/sync/protocol';
@@ -27,6 +29,15 @@ export interface Exchange extends Answers {
 const notesKey = (taskId: string) => `notes/${taskId}`;
 const taskKey = (recordId: string): RecordKey => ({ table: 'tasks', recordId });
 const recordIn = (facts: Facts, { table, recordId }: RecordKey): Stored | undefined => facts[table].get(recordId);
+
+const creates = ({ table, fields }: Change) => isWholeRecord(table, fields);
+
+/** The task of a to-do, or the one that waits. */
+function taskHolding(record: object | undefined): RecordKey[] {
+  const { taskId, toId } = (record ?? {}) as { taskId?: string; toId?: string };
+  const id = taskId ?? toId;
+  return id ? [taskKey(id)] : [];
+}
 
 /**
  * Finds the work of this device that another has overruled without seeing it. Either this device syncs second, and
@@ -77,13 +88,8 @@ export class LostWork {
     // A restored server counts versions anew, and may get these edits only now.
     if (delta.rewound) for (const key in ownEdits) if (ownEdits[key]) edits[key] = Math.max(1, delta.version);
     for (const outgoing of taken) {
-      const { table, recordId } = outgoing.change;
-      // Whoever deletes a record has seen it created.
-      const creates = this.creates(outgoing);
-      for (const holder of this.editedBy(outgoing)) {
-        if (!creates || holder.table !== table) edits[pathOfKey(holder)] = delta.version;
-      }
-      if (this.notesOf(outgoing) !== undefined) edits[notesKey(recordId)] = delta.version;
+      for (const holder of this.editedBy(outgoing)) edits[pathOfKey(holder)] = delta.version;
+      if (this.notesOf(outgoing) !== undefined) edits[notesKey(outgoing.change.recordId)] = delta.version;
     }
     for (const id of this.tasksWithNewNotes()) {
       if (ownEdits[notesKey(id)] || edits[notesKey(id)]) edits[notesKey(id)] = 0;
@@ -95,10 +101,6 @@ export class LostWork {
     return this.queued.has(actionIdOf(changeId));
   }
 
-  private creates({ change }: Outgoing): boolean {
-    return recordIn(this.before, change)?.stamps.created[1] === change.id;
-  }
-
   private wasUnseen(key: RecordKey, field: Overwrite['field']): boolean {
     const { ownEdits, delta } = this.exchange;
     const edited = ownEdits[field === 'notes' ? notesKey(key.recordId) : pathOfKey(key)];
@@ -107,11 +109,9 @@ export class LostWork {
     return delta.rewound || (this.earliestSeen.get(`${field} ${pathOfKey(key)}`) ?? Infinity) < edited;
   }
 
-  /** The records whose deletion hides a record: the project, itself, and the task of a to-do or of a wait. */
+  /** The records whose deletion hides a record: the project, itself, and the task that it belongs to. */
   private holdersOf({ table, recordId }: RecordKey): RecordKey[] {
-    const { todos, links } = this.before;
-    const taskId = table === 'todos' ? todos.get(recordId)?.taskId : table === 'links' && links.get(recordId)?.toId;
-    return [this.projectKey, { table, recordId }, ...(taskId ? [taskKey(taskId)] : [])];
+    return [this.projectKey, { table, recordId }, ...taskHolding(recordIn(this.before, { table, recordId }))];
   }
 
   private isGone(key: RecordKey): boolean {
@@ -121,7 +121,8 @@ export class LostWork {
   /** The holders of a change, if it is work of this device's user. */
   private editedBy({ action, change }: Outgoing): RecordKey[] {
     if (change.yields || change.fields.deleted || isErased(change.fields)) return [];
-    const holders = this.holdersOf(change);
+    // Whoever deletes a record has seen it created.
+    const holders = creates(change) ? [this.projectKey, ...taskHolding(change.fields)] : this.holdersOf(change);
     return action.resent ? holders.filter((holder) => this.exchange.ownEdits[pathOfKey(holder)]) : holders;
   }
 
@@ -163,9 +164,8 @@ export class LostWork {
   }
 
   /** The notes that a change of the user's puts in the place of others. */
-  private notesOf(outgoing: Outgoing): string | undefined {
-    const { action, change } = outgoing;
-    if (change.table !== 'tasks' || this.creates(outgoing)) return undefined;
+  private notesOf({ action, change }: Outgoing): string | undefined {
+    if (change.table !== 'tasks' || creates(change)) return undefined;
     return action.resent && !this.exchange.ownEdits[notesKey(change.recordId)] ? undefined : change.fields.notes;
   }
 

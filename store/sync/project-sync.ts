@@ -48,6 +48,8 @@ export class ProjectSync {
   private readonly outbox = new Outbox();
   /** The replies to an action that spans several batches. They are stored as one, so that a large upload is written once. */
   private held?: { since: Position; deltas: Delta[] };
+  /** The last action of the queue when its stamps were last looked at. */
+  private lastRevised?: string;
 
   constructor(
     private readonly project: ProjectStore,
@@ -55,6 +57,11 @@ export class ProjectSync {
     private readonly notices: Notices,
     private readonly newId: () => string,
   ) {}
+
+  reviseStamps(): Promise<void> {
+    this.lastRevised = this.project.journal.queue.at(-1)?.id;
+    return this.project.reviseStamps();
+  }
 
   async pull(): Promise<void> {
     const { position: since, isProvisional } = this.project.journal;
@@ -68,6 +75,8 @@ export class ProjectSync {
   /** Sends the next batch of the queue, and takes the actions that are fully answered off it. */
   async push(): Promise<void> {
     const { project, outbox } = this;
+    // An edit that was made while the clock was being checked has reached the queue only since.
+    while (this.lastRevised !== project.journal.queue.at(-1)?.id) await this.reviseStamps();
     const { position: since, queue } = project.journal;
     // Another tab has stored newer records. The next reply starts from those.
     if (this.held?.since !== since) this.held = { since, deltas: [] };

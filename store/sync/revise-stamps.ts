@@ -37,23 +37,19 @@ function likeliestTime(reading: ClockReading, earliest: number, now: ClockReadin
  * what it replaced. Undefined if all stay as they are.
  */
 export function reviseStamps(base: Facts, queue: readonly Action[], now: ClockReading): Revisions | undefined {
-  const isWrong = (action: Action) => !action.resent && needsNewStamps(action, now);
-  const first = queue.findIndex(isWrong);
+  const own = queue.filter(({ resent }) => !resent);
+  const first = own.findIndex((action) => needsNewStamps(action, now));
   if (first < 0) return undefined;
-  let facts = withActions(base, queue.slice(0, first));
-  let earliest = first > 0 ? readingOf(queue[first - 1]!, now).time : 0;
+  let facts = withActions(base, [...queue.filter(({ resent }) => resent), ...own.slice(0, first)]);
+  let time = first > 0 ? readingOf(own[first - 1]!, now).time : 0;
   let revisions: Revisions | undefined;
-  for (const action of queue.slice(first)) {
-    let { changes } = action;
-    if (!action.resent) {
-      const reading = readingOf(action, now);
-      const time = likeliestTime(reading, Math.max(earliest, reading.checkedAt), now);
-      changes = stampAction(facts, changes, action.id, time);
-      const stamps = changes.map(({ updatedAt }) => updatedAt);
-      if (time !== reading.time || stamps.some((stamp, index) => stamp !== action.changes[index]!.updatedAt)) {
-        (revisions ??= {})[action.id] = { clock: { time, offset: now.offset, checkedAt: time }, stamps };
-      }
-      earliest = time;
+  for (const action of own.slice(first)) {
+    const reading = readingOf(action, now);
+    time = likeliestTime(reading, Math.max(time, reading.checkedAt), now);
+    const changes = stampAction(facts, action.changes, action.id, time);
+    const stamps = changes.map(({ updatedAt }) => updatedAt);
+    if (time !== reading.time || stamps.some((stamp, index) => stamp !== action.changes[index]!.updatedAt)) {
+      (revisions ??= {})[action.id] = { clock: { time, offset: now.offset, checkedAt: time }, stamps };
     }
     facts = withActions(facts, [{ ...action, changes }]);
   }
