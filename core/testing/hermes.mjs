@@ -59,7 +59,8 @@ export function runOnHermes(source, folder, zones) {
     write: false,
     target: 'es2016',
     // Left as literals, the libraries' unused patterns are dropped rather than built at start-up.
-    supported: { 'regexp-unicode-property-escapes': true },
+    // Hermes spreads objects itself, several times as fast as esbuild's stand-in.
+    supported: { 'regexp-unicode-property-escapes': true, 'object-rest-spread': true },
   }).outputFiles;
   const plugins = ['@babel/plugin-transform-classes', '@babel/plugin-transform-block-scoping'];
   const { code } = transformSync(bundle.text, { plugins, configFile: false, compact: true });
