@@ -8,7 +8,10 @@ import type { IconName } from '@/ui/Icon';
 import { OneResourcePicker, PhasePicker, ResourcePicker } from '@/components/shared/fields/PlanPickers';
 import type { NewOptions } from '@/components/shared/fields/useNewOptions';
 import { usePresent } from '@/components/shared/state/project';
-import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, memoFor, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
+
+const FIELDS = ['phaseId', 'addResourceIds', 'removeResourceIds', 'replaceResource'] as const;
+type FieldsProps = BatchFieldsProps<(typeof FIELDS)[number]>;
 
 function ChoiceButton({ field, value, onPress }: { field: string; value?: string; onPress(): void }) {
   const t = useMessages(batchMessages);
@@ -24,7 +27,7 @@ function ChoiceButton({ field, value, onPress }: { field: string; value?: string
   );
 }
 
-interface Props extends BatchFieldsProps {
+interface Props extends FieldsProps {
   /** It has the phases and resources that the sheet's pickers have made. */
   plan: Plan;
   newOptions: NewOptions;
@@ -59,7 +62,7 @@ function ReplaceRow({ form, set, plan, newOptions, assigned }: Props & { assigne
 }
 
 /** Phase and resources. */
-export function AssignmentRows(props: Props) {
+export const AssignmentRows = memoFor(FIELDS, function AssignmentRows(props: Props) {
   const { tasks, form, set, plan, newOptions } = props;
   const t = useMessages(batchMessages);
   const fields = useMessages(fieldMessages);
@@ -117,4 +120,4 @@ export function AssignmentRows(props: Props) {
       {assigned.size > 0 && resourceRow('removeResourceIds', t.removeResources, 'groupRemove')}
     </View>
   );
-}
+});

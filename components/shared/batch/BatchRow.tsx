@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentProps } from 'react';
+import { memo, useEffect, useRef, type ComponentProps, type FunctionComponent } from 'react';
 import { View } from 'react-native';
 import type { Task } from '@/core/plan/plan';
 import { useMessages } from '@/i18n';
@@ -14,12 +14,25 @@ const EDGE = { marginRight: -2, marginLeft: -4 };
 const ROOM = { width: TOUCH_TARGET, ...EDGE };
 
 /** What each group of the sheet's fields is given. */
-export interface BatchFieldsProps {
+export interface BatchFieldsProps<Field extends keyof BatchForm> {
   /** The selected tasks. */
   tasks: readonly Task[];
-  form: BatchForm;
+  form: Pick<BatchForm, Field>;
   set(change: Partial<BatchForm>): void;
-  errorAt(field: string): string | undefined;
+  errorAt(field: Field): string | undefined;
+}
+
+/** Draws a group again only for its own fields, their errors, or another plan, which also gives other `tasks`. */
+export function memoFor<Field extends keyof BatchForm, Props extends BatchFieldsProps<Field>>(
+  fields: readonly Field[],
+  Group: FunctionComponent<Props>,
+) {
+  return memo(
+    Group,
+    (a, b) =>
+      a.tasks === b.tasks &&
+      fields.every((field) => a.form[field] === b.form[field] && a.errorAt(field) === b.errorAt(field)),
+  );
 }
 
 /** Says what the selected tasks have now: their shared value, or "mixed". */

@@ -3,11 +3,14 @@ import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Choices } from '@/ui/Chip/Choices';
 import { NumberInput, StatusChoices } from '@/components/shared/fields/inputs';
-import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, memoFor, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
+
+const FIELDS = ['status', 'percent', 'flagged'] as const;
+type FieldsProps = BatchFieldsProps<(typeof FIELDS)[number]>;
 
 const QUICK_PERCENTS = ['25', '50', '75'];
 
-export function ProgressRows({ tasks, form, set, errorAt }: BatchFieldsProps) {
+export const ProgressRows = memoFor(FIELDS, function ProgressRows({ tasks, form, set, errorAt }: FieldsProps) {
   const t = useMessages(fieldMessages);
   const formats = useFormats();
   const now = useCurrentValueNote(tasks);
@@ -79,4 +82,4 @@ export function ProgressRows({ tasks, form, set, errorAt }: BatchFieldsProps) {
       />
     </View>
   );
-}
+});

@@ -11,12 +11,15 @@ import { IconButton } from '@/ui/Button';
 import { DateButton, NumberInput, TimeInput, UnitButton } from '@/components/shared/fields/inputs';
 import { readTiming } from '@/components/shared/fields/typed';
 import { useProjectState } from '@/components/shared/state/project';
-import { BatchRow, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
+import { BatchRow, memoFor, useCurrentValueNote, type BatchFieldsProps } from './BatchRow';
 import { hasText } from './form';
+
+const FIELDS = ['shift', 'firstDay', 'start', 'end', 'duration'] as const;
+type FieldsProps = BatchFieldsProps<(typeof FIELDS)[number]>;
 
 const SHIFT_UNITS = ['day', 'week'] as const;
 
-function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
+function ShiftRow({ form, set, errorAt }: FieldsProps) {
   const t = useMessages(batchMessages);
   const formats = useFormats();
   const { shift } = form;
@@ -54,7 +57,7 @@ function ShiftRow({ form, set, errorAt }: BatchFieldsProps) {
   );
 }
 
-function FirstDayRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
+function FirstDayRow({ tasks, form, set, errorAt }: FieldsProps) {
   const t = useMessages(batchMessages);
   const formats = useFormats();
   const first = dayOf(timeSpanOf(tasks)?.start ?? 0);
@@ -82,7 +85,7 @@ function FirstDayRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
   );
 }
 
-function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { field: 'start' | 'end' }) {
+function DateRow({ field, tasks, form, set, errorAt }: FieldsProps & { field: 'start' | 'end' }) {
   const t = useMessages(fieldMessages);
   const batch = useMessages(batchMessages);
   const editor = useMessages(editorMessages);
@@ -138,7 +141,7 @@ function DateRow({ field, tasks, form, set, errorAt }: BatchFieldsProps & { fiel
   );
 }
 
-function DurationRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
+function DurationRow({ tasks, form, set, errorAt }: FieldsProps) {
   const t = useMessages(fieldMessages);
   const editor = useMessages(editorMessages);
   const formats = useFormats();
@@ -175,7 +178,7 @@ function DurationRow({ tasks, form, set, errorAt }: BatchFieldsProps) {
 }
 
 /** A shift by a time or to a day, or at most two of start, end and duration. A field that the others rule out says so in place of its controls. */
-export function TimingRows(props: BatchFieldsProps) {
+export const TimingRows = memoFor(FIELDS, function TimingRows(props: FieldsProps) {
   return (
     <View>
       <ShiftRow {...props} />
@@ -185,4 +188,4 @@ export function TimingRows(props: BatchFieldsProps) {
       <DurationRow {...props} />
     </View>
   );
-}
+});
