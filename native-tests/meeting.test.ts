@@ -170,7 +170,7 @@ test('phases are headings that fold and select, and hidden completed tasks are o
 
 test('in a long chain, a tap in selection mode redraws one row, and Apply redraws neither the list nor quick add', async () => {
   await openPlan(Array.from({ length: 300 }, (_, n) => ({ name: `T${n}`, ...(n > 0 && after(`T${n - 1}`)) })));
-  expect(countViews(find('task-row-T1'))).toBeLessThanOrEqual(21);
+  expect(countViews(find('task-row-T1'))).toBeLessThanOrEqual(20);
   await longPress(row('T0'));
   expect(await countRenders(() => press(row('T1')))).toMatchObject({ TaskRow: 1 });
   await press('Edit');

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { boxOf, nativeViews } from './layout';
+import { boxOf, frame, nativeViews } from './layout';
 import { wait } from './time';
 
 const PRESS = {
@@ -84,4 +84,11 @@ export const rowIds = () =>
 export function toast() {
   const view = nativeViews().findLast(({ props }) => props.testID === 'toast');
   return view && textOf(view);
+}
+
+/** Tells a list that it has been scrolled to `y`, in content of this height. */
+export async function scrollList(name, y, height) {
+  const sizes = { contentSize: { ...frame(), height }, layoutMeasurement: frame() };
+  fireEvent.scroll(find(name), { nativeEvent: { contentOffset: { x: 0, y }, ...sizes } });
+  await wait();
 }

@@ -11,6 +11,7 @@ export {
   press,
   row,
   rowIds,
+  scrollList,
   textOf,
   toast,
   type,
