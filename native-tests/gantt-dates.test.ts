@@ -140,7 +140,7 @@ test('a screen reader moves each grip by a day', async () => {
   await chooseAction('Move the task', 'increment');
   expect([await datesOf('Walls', 'Roof'), find('Move the end').props['aria-valuetext']]).toEqual([
     '2-5 8-8',
-    'Fri 5 Mar, 17:00',
+    '2–5 Mar',
   ]);
 });
 

@@ -4,6 +4,9 @@ import type { View, ViewStyle } from 'react-native';
 /** How far beyond its edges a surface is drawn. Phones move it on one thread and draw it, later, on another. */
 export const DRAW_AHEAD: number = 260;
 
+/** Runs drawing that can wait where it delays no frame. On a phone that is at once, since frames have another thread. */
+export const betweenFrames = (job: () => void): void => job();
+
 /** Whether there is a mouse and no touch screen, so that targets may be smaller than a thumb. */
 export const hasOnlyMouse = (): boolean => false;
 
@@ -15,6 +18,8 @@ export const MOVES_EVERY_FRAME: ViewStyle = {};
 export const OWN_LAYER: ViewStyle = {};
 /** For a row that draws nothing outside its own box. */
 export const SELF_CONTAINED: ViewStyle = {};
+/** For the first child of such a view, if that has no size of its own. */
+export const LAYER_GROUND: ViewStyle = {};
 /** For a layer that touches pass through, on which a screen reader must still find controls. */
 export const PASS_TOUCHES: ViewStyle = { pointerEvents: 'box-none' };
 

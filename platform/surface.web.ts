@@ -2,10 +2,14 @@ import { useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import type * as Native from './surface';
 
-// A browser moves and draws in one frame. The benchmark sets the global, to give it the work that a phone has.
-export const DRAW_AHEAD: typeof Native.DRAW_AHEAD = (globalThis as { DRAW_AHEAD?: number }).DRAW_AHEAD ?? 0;
-
 export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-pointer: coarse)').matches;
+
+// A browser moves and draws in one frame, so it draws ahead only to spread a fling's work over several. The benchmark
+// sets the global, to give it the work that a phone has.
+export const DRAW_AHEAD: typeof Native.DRAW_AHEAD =
+  (globalThis as { DRAW_AHEAD?: number }).DRAW_AHEAD ?? (hasOnlyMouse() ? 0 : 88);
+
+export const betweenFrames: typeof Native.betweenFrames = (job) => (DRAW_AHEAD ? void setTimeout(job) : job());
 
 // Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
 export const CLIPPED: typeof Native.CLIPPED = { contain: 'strict' } as ViewStyle;
@@ -17,10 +21,18 @@ export const MOVES_EVERY_FRAME: typeof Native.MOVES_EVERY_FRAME = {
 export const OWN_LAYER: typeof Native.OWN_LAYER = { willChange: 'transform' } as ViewStyle;
 // Its neighbours are then not painted again when it changes.
 export const SELF_CONTAINED: typeof Native.SELF_CONTAINED = { contain: 'content' } as ViewStyle;
+// Chromium would make several layers of content that lies far apart.
+export const LAYER_GROUND: typeof Native.LAYER_GROUND = {
+  position: 'absolute',
+  left: -110_000,
+  width: 220_000,
+  height: 220_000,
+};
 // It is inherited here, and controls undo it.
 export const PASS_TOUCHES: typeof Native.PASS_TOUCHES = { pointerEvents: 'none' };
 
 const LINE = 40;
+const DRAWER_EDGE = 20;
 /** A notch of a mouse wheel is far larger than a step of a trackpad's pinch. */
 const LARGEST_ZOOM_STEP = 25;
 
@@ -81,6 +93,17 @@ export const useSurfaceInput: typeof Native.useSurfaceInput = (view, input) => {
       element.setPointerCapture(event.pointerId);
       takeFocus();
     }
+
+    // Nothing round the view needs a drag's moves, unless it is the drawer's from the window's edge, yet the gesture
+    // library and React would measure or search the page for each.
+    let isOwnDrag = false;
+    const keepMove = (event: Event) => isOwnDrag && element.contains(event.target as Node) && event.stopPropagation();
+    addEventListener('pointerdown', (event) => (isOwnDrag = event.clientX > DRAWER_EDGE), {
+      ...options,
+      capture: true,
+    });
+    addEventListener('touchmove', keepMove, { signal: listening.signal, passive: true, capture: true });
+    element.addEventListener('pointermove', (event) => event.buttons && keepMove(event), options);
 
     element.addEventListener('wheel', onWheel, { ...options, capture: true });
     // Else a tap's click lands on what the tap has opened, and a swipe starts an unseen fling that eats the next tap.

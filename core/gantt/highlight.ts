@@ -2,7 +2,7 @@ import { driverOf, drivingChain, followersOf, waitsOf } from '../plan/dependenci
 import { findTask, type Plan, type Task } from '../plan/plan';
 import { isCritical } from '../plan/slack';
 import type { Layout } from './layout';
-import type { LinkTone } from './link-tiles';
+import type { LinkTone } from './link-pen';
 import type { RowLink } from './routes';
 
 /** The highlighted task, and what is shown with it. */

@@ -23,7 +23,7 @@ test('a line leaves the edge that is followed, ends at its target, and crosses n
       anyEdge,
       fc.constantFrom(0, 4, 6, 9),
       (source, target, fromEdge, toEdge, to) => {
-        const route = routeOf({ from: 5, to, fromEdge, toEdge }, source, target, ROW);
+        const route = routeOf({ from: 5, to, fromEdge, toEdge }, source, target, ROW).map(({ x, y }) => [x, y]);
         expect(route[0]).toEqual([fromEdge === 'end' ? source.right : source.left, 5.5 * ROW]);
         const [x, y] = route.at(-1);
         expect(Math.abs(y - (to + 0.5) * ROW)).toBeLessThanOrEqual(BAR_HEIGHT / 2 + 1);

@@ -55,7 +55,12 @@ export function uprightOf({ fromEdge, toEdge }: RowLink, source: PixelSpan, targ
   return toEdge === 'start' && dropsOn(x, target) ? Math.max(x, target.left + 2) : x;
 }
 
-export type Corner = readonly [x: number, y: number];
+export interface Corner {
+  readonly x: number;
+  readonly y: number;
+}
+
+const at = (x: number, y: number): Corner => ({ x, y });
 
 /**
  * A link's corners, from the edge that is followed to the arrow's tip. It runs sideways only in front of its target or
@@ -65,19 +70,16 @@ export function routeOf(link: RowLink, source: PixelSpan, target: PixelSpan, row
   const x = uprightOf(link, source, target);
   const down = Math.sign(link.to - link.from);
   const [fromY, toY] = [(link.from + 0.5) * rowHeight, (link.to + 0.5) * rowHeight];
-  const leaving: Corner[] = [
-    [link.fromEdge === 'end' ? source.right : source.left, fromY],
-    [x, fromY],
-  ];
+  const [edge, turn] = [at(link.fromEdge === 'end' ? source.right : source.left, fromY), at(x, fromY)];
   const between = toY - (down * rowHeight) / 2;
   const side = toY - down * (HALF + 1);
   if (link.toEdge === 'end') {
     const end = Math.max(target.right - STUB, (target.left + target.right) / 2);
-    return [...leaving, [x, between], [end, between], [end, side]];
+    return [edge, turn, at(x, between), at(end, between), at(end, side)];
   }
-  const tip: Corner = [target.left - 1, toY];
+  const tip = at(target.left - 1, toY);
   const before = target.left - APPROACH;
-  if (x <= before) return [...leaving, [x, toY], tip];
-  if (dropsOn(x, target) && x < target.right + 2) return [...leaving, [x, side]];
-  return [...leaving, [x, between], [before, between], [before, toY], tip];
+  if (x <= before) return [edge, turn, at(x, toY), tip];
+  if (dropsOn(x, target) && x < target.right + 2) return [edge, turn, at(x, side)];
+  return [edge, turn, at(x, between), at(before, between), at(before, toY), tip];
 }

@@ -55,11 +55,15 @@ export function waitsOf(plan: Plan, id: string): Required<Predecessor>[] {
 /** The tasks that directly depend on a task, in manual order. Here `task` is the one that follows. */
 export function followersOf({ outline, tasks }: Plan, id: string): Predecessor[] {
   const source = outline.indexOf.get(id);
-  return tasks.flatMap((task, index) => {
-    if (outline.parents[index] === source) return { task };
-    const wait = outline.waits[index]!.find((its) => its.source === source);
-    return wait ? { task, link: wait.link } : [];
-  });
+  const followers: Predecessor[] = [];
+  const isFromSource = (wait: Wait) => wait.source === source;
+  for (let index = 0; index < tasks.length; index++) {
+    const waits = outline.waits[index]!;
+    const wait = waits.length > 0 ? waits.find(isFromSource) : undefined;
+    if (outline.parents[index] === source) followers.push({ task: tasks[index]! });
+    else if (wait) followers.push({ task: tasks[index]!, link: wait.link });
+  }
+  return followers;
 }
 
 /** The earliest start that some of a task's waits allow. */

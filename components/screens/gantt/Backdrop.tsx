@@ -21,16 +21,18 @@ interface StripeProps {
   left: number;
   width: number;
   colour: string;
+  /** Draws lines at its sides, and leaves it unfilled. */
+  lines?: 'left' | 'both';
   testID?: string;
 }
 
-const Stripe = memo(function Stripe({ left, width, colour, testID }: StripeProps) {
+const Stripe = memo(function Stripe({ left, width, colour, lines, testID }: StripeProps) {
   const { headerHeight: top, maxHeight: height } = useChart().metrics;
   return (
     <Box
       testID={testID}
-      baseStyle={styles.stripe}
-      inlineStyle={{ left, top, width, height, backgroundColor: colour }}
+      baseStyle={styles[lines ?? 'filled']}
+      inlineStyle={{ left, top, width, height, [lines ? 'borderColor' : 'backgroundColor']: colour }}
     />
   );
 });
@@ -49,9 +51,21 @@ export function Backdrop() {
   };
   const shade = translucent(accent[11], scaleAt(zoom) === 'month' ? 0.035 : 0.055);
   const rule = translucent(accent[11], 0.08);
-  const lines = useRecycledCells(cellsBetween(lower, left, right, zoom, firstWeekday), ({ first }, key) => (
-    <Stripe key={key} left={Math.round(first * zoom) - origin} width={1} colour={rule} />
-  ));
+  // There are many days, so one view draws the lines on both sides of every other one.
+  const inPairs = lower.unit === 'day';
+  const cells = cellsBetween(lower, left, right, zoom, firstWeekday).filter(({ first }) => !inPairs || first % 2 === 0);
+  const lines = useRecycledCells(cells, ({ first, next }, key) => {
+    const from = Math.round(first * zoom);
+    return (
+      <Stripe
+        key={key}
+        left={from - origin}
+        width={inPairs ? Math.round(next * zoom) - from + 1 : 2}
+        lines={inPairs ? 'both' : 'left'}
+        colour={rule}
+      />
+    );
+  });
   const daysOff = useRecycledCells(daysOffBetween(calendar, left, right, zoom), (run, key) => (
     <Stripe key={key} testID="gantt-days-off" {...place(run)} colour={shade} />
   ));
@@ -100,7 +114,9 @@ export function SpecialDayNames() {
 }
 
 const styles = StyleSheet.create({
-  stripe: { position: 'absolute' },
+  filled: { position: 'absolute' },
+  left: { position: 'absolute', borderLeftWidth: 1 },
+  both: { position: 'absolute', borderLeftWidth: 1, borderRightWidth: 1 },
   name: {
     position: 'absolute',
     width: NAME_LENGTH,

@@ -113,7 +113,7 @@ const Bar = memo(function Bar({ task, row, zoom, origin, label, highlight, criti
 const PHASE_HEIGHT = 8;
 
 const PhaseBar = memo(function PhaseBar({ heading, row, zoom, origin }: Drawn & { heading: Heading; row: number }) {
-  const { rowHeight } = useChart().metrics;
+  const { rowHeight, fontScale } = useChart().metrics;
   const formats = useFormats();
   const { accent } = useTheme();
   const { left, right } = barOf(heading, zoom);
@@ -129,7 +129,14 @@ const PhaseBar = memo(function PhaseBar({ heading, row, zoom, origin }: Drawn & 
       }}
     >
       <Box baseStyle={styles.phaseDone} inlineStyle={{ width: `${heading.percent}%`, backgroundColor: accent[12] }} />
-      <BoxText baseStyle={styles.phaseLabel} inlineStyle={{ color: accent[12], backgroundColor: accent[1] }}>
+      <BoxText
+        baseStyle={styles.phaseLabel}
+        inlineStyle={{
+          top: (PHASE_HEIGHT - LABEL_HEIGHT * fontScale) / 2,
+          color: accent[12],
+          backgroundColor: accent[1],
+        }}
+      >
         {formats.days(heading)}
       </BoxText>
     </Box>
@@ -246,7 +253,6 @@ const styles = StyleSheet.create({
   phaseDone: { borderRadius: 2 },
   phaseLabel: {
     ...LABEL,
-    top: (PHASE_HEIGHT - LABEL_HEIGHT) / 2,
     marginLeft: 6,
     fontFamily: FONTS.medium,
     fontSize: 13,

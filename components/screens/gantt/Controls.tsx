@@ -55,13 +55,10 @@ export function GanttOptions() {
   );
 }
 
-/** In a narrower window the four words fit only at their smallest. */
-const TIGHT_BELOW = 360;
-
 const Segment = memo(function Segment({ scale, chosen }: { scale: GanttScale; chosen: boolean }) {
   const t = useMessages(ganttMessages);
   const { viewport, interaction, metrics } = useChart();
-  const isTight = metrics.nameWidth + metrics.width < TIGHT_BELOW;
+  const { isTight } = metrics;
   return (
     <ButtonBase
       role="radio"

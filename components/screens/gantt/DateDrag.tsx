@@ -6,6 +6,7 @@ import { BAR_HEIGHT, barOf, isHeading } from '@/core/gantt/layout';
 import { edgeSpeed } from '@/core/gantt/view';
 import { sameSpan } from '@/core/plan/position';
 import { Box } from '@/platform/Box';
+import { betweenFrames } from '@/platform/surface';
 import { translucent, useTheme } from '@/ui/theme';
 import { slideBy, type Point } from './camera';
 import { useChart, useInteraction, useLayout, useScene } from './context';
@@ -41,10 +42,11 @@ export function GripTracker({ heldAt }: { heldAt: Point }) {
   // While one distance is being previewed the next waits, so a slow phone skips some.
   const sent = useSharedValue(0);
   const busy = useSharedValue(false);
-  const deliver = (distance: number) => {
-    interaction.dragGrip(distance);
-    busy.set(false);
-  };
+  const deliver = (distance: number) =>
+    betweenFrames(() => {
+      interaction.dragGrip(distance);
+      busy.set(false);
+    });
   useAnimatedReaction(
     () => [x.get(), finger.get(), busy.get()],
     () => {

@@ -2,25 +2,53 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { GRIP_SIZE, gripCentres, GRIPS, type Grip } from '@/core/gantt/grips';
-import { barOf, shownTask } from '@/core/gantt/layout';
-import type { Task } from '@/core/plan/plan';
+import { barOf } from '@/core/gantt/layout';
 import { useFormats, useMessages } from '@/i18n';
 import { ganttMessages } from '@/i18n/messages/gantt';
 import { Box, BoxSlider } from '@/platform/Box';
 import { MOVES_EVERY_FRAME, PASS_TOUCHES } from '@/platform/surface';
 import { useTheme } from '@/ui/theme';
-import { useChart, useInteraction, useLayout, useScene } from './context';
-import { isInspecting } from './modes';
+import { useChart, useInspected, useLayout, useScene } from './context';
 import { snapped } from './Planes';
 
 /** A shorter bar would be hidden by the knob in its middle, so it is the knob itself. */
 const ROOM_FOR_KNOB = 44;
 
-/** A grip is placed on the UI thread, so that it keeps its size in a pinch and its place under the finger. */
-const Handle = memo(function Handle({ grip, task, hasKnob }: { grip: Grip; task: Task; hasKnob: boolean }) {
+function Knob({ grip }: { grip: Grip }) {
   const t = useMessages(ganttMessages);
   const formats = useFormats();
   const { select, accent } = useTheme();
+  const { interaction } = useChart();
+  const { plan } = useLayout();
+  const task = useInspected();
+  const shows = useScene(({ sheets }) => {
+    const bar = task && grip === 'move' && barOf(task, sheets.bars.zoom);
+    return !bar || bar.right - bar.left >= ROOM_FOR_KNOB;
+  });
+  if (!task) return null;
+  const now = grip === 'end' ? task.end : task.start;
+  return (
+    <BoxSlider
+      testID={`gantt-grip-${grip}`}
+      label={t.grips[grip]}
+      value={{ now, text: formats.span(task, plan.calendar) }}
+      onStep={(direction) => interaction.stepGrip(grip, direction)}
+      baseStyle={[styles.target, grip === 'move' && styles.onBar]}
+    >
+      {shows && (
+        <Box
+          baseStyle={grip === 'move' ? styles.slider : styles.knob}
+          inlineStyle={{ backgroundColor: select[9], borderColor: accent[1] }}
+        >
+          <Box baseStyle={styles[grip]} />
+        </Box>
+      )}
+    </BoxSlider>
+  );
+}
+
+/** A grip is placed on the UI thread, so that it keeps its size in a pinch and its place under the finger. */
+const Handle = memo(function Handle({ grip }: { grip: Grip }) {
   const { viewport, interaction } = useChart();
   const { x, y, zoom, bounds } = viewport.camera;
   const { gripped } = interaction.drag;
@@ -32,46 +60,18 @@ const Handle = memo(function Handle({ grip, task, hasKnob }: { grip: Grip; task:
     const translateY = bar ? snapped((bar.row + 0.5) * rowHeight - y.get()) : 0;
     return { transform: [{ translateX: snapped(centre) }, { translateY }] };
   });
-  const texts = { start: formats.dateTime(task.start), move: formats.days(task), end: formats.endDateTime(task) };
   return (
     <Animated.View style={[styles.handle, placed]}>
-      <BoxSlider
-        testID={`gantt-grip-${grip}`}
-        label={t.grips[grip]}
-        value={{ now: grip === 'end' ? task.end : task.start, text: texts[grip] }}
-        onStep={(direction) => interaction.stepGrip(grip, direction)}
-        baseStyle={[styles.target, grip === 'move' && styles.onBar]}
-      >
-        {hasKnob && (
-          <Box
-            baseStyle={grip === 'move' ? styles.slider : styles.knob}
-            inlineStyle={{ backgroundColor: select[9], borderColor: accent[1] }}
-          >
-            <Box baseStyle={styles[grip]} />
-          </Box>
-        )}
-      </BoxSlider>
+      <Knob grip={grip} />
     </Animated.View>
   );
 });
 
 /** The highlighted bar's grips. While its row is far from the view they are not mounted, and cost a scroll nothing. */
 export function Grips() {
-  const layout = useLayout();
-  const task = shownTask(
-    layout,
-    useInteraction((state) => (isInspecting(state) ? state.focusId : null)),
-  );
-  const row = layout.rowOf.get(task?.id ?? '') ?? -1;
-  const [isNear, isLong] = useScene(({ sheets: { bars } }) => {
-    const bar = task && barOf(task, bars.zoom);
-    return [
-      row >= bars.rows[0] && row <= bars.rows[1],
-      bar !== undefined && bar.right - bar.left >= ROOM_FOR_KNOB,
-    ] as const;
-  });
-  if (!task || !isNear) return null;
-  return GRIPS.map((grip) => <Handle key={grip} grip={grip} task={task} hasKnob={grip !== 'move' || isLong} />);
+  const row = useLayout().rowOf.get(useInspected()?.id ?? '');
+  const isNear = useScene(({ sheets: { bars } }) => row !== undefined && row >= bars.rows[0] && row <= bars.rows[1]);
+  return isNear && GRIPS.map((grip) => <Handle key={grip} grip={grip} />);
 }
 
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;

@@ -1,7 +1,8 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { linkTones } from '@/core/gantt/highlight';
-import { LinkTiles, type LinkPicture } from '@/core/gantt/link-tiles';
+import type { LinkPicture } from '@/core/gantt/link-pen';
+import { LinkTiles } from '@/core/gantt/link-tiles';
 import { blocksOver } from '@/core/gantt/range';
 import { Box } from '@/platform/Box';
 import { Drawing } from '@/platform/Drawing';

@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { isHeading, type Heading } from '@/core/gantt/layout';
-import { waitsOf, withPredecessors } from '@/core/plan/dependencies';
-import { findTask, type Task } from '@/core/plan/plan';
+import { withPredecessors } from '@/core/plan/dependencies';
+import { findTask, type Plan, type Task } from '@/core/plan/plan';
 import { isCritical } from '@/core/plan/slack';
 import { isOverdue } from '@/core/queries/filter';
 import { useFormats, useMessages } from '@/i18n';
@@ -165,6 +165,11 @@ const PhaseName = memo(function PhaseName({ heading, row, tabStop, checked }: Ro
   );
 });
 
+function waitNamesOf({ outline, tasks }: Plan, { id }: Task): string {
+  const waits = outline.waits[outline.indexOf.get(id)!]!;
+  return waits.length === 0 ? '' : waits.map(({ source }) => tasks[source]!.name).join(', ');
+}
+
 /** Each row across the whole chart: its name, its rule and its tint. */
 export function Names() {
   const { plan, rowOf } = useLayout();
@@ -212,9 +217,7 @@ export function Names() {
         overdue={isOverdue(row, now)}
         critical={showCritical && isCritical(plan, row)}
         parentName={findTask(plan, row.parentId)?.name}
-        waitNames={waitsOf(plan, row.id)
-          .map(({ task }) => task.name)
-          .join(', ')}
+        waitNames={waitNamesOf(plan, row)}
         checked={canFollow ? follows(plan, row, parentId!) : selected?.has(row.id)}
       />
     );

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { MOVES_EVERY_FRAME, OWN_LAYER } from '@/platform/surface';
+import { Box } from '@/platform/Box';
+import { LAYER_GROUND, MOVES_EVERY_FRAME, OWN_LAYER } from '@/platform/surface';
 import { useChart, useScene } from './context';
 import type { SheetName } from './scene';
 
@@ -46,7 +47,12 @@ export function SheetLayer({ name, children }: { name: SheetName; children: Reac
     () => [styles.sheet, { transform: [{ translateX: origin / zoom - anchor }, { scaleX: 1 / zoom }] }],
     [zoom, origin, anchor],
   );
-  return <View style={style}>{children}</View>;
+  return (
+    <View style={style}>
+      <Box baseStyle={styles.ground} />
+      {children}
+    </View>
+  );
 }
 
 /** Moves with the rows only. It has their size, since Android's screen reader skips what lies outside its parent. */
@@ -59,5 +65,6 @@ export function RowPlane({ height, children }: { height: number; children: React
 const styles = StyleSheet.create({
   plane: { position: 'absolute', width: 0, height: 0, ...MOVES_EVERY_FRAME },
   sheet: { position: 'absolute', width: 0, height: 0, ...OWN_LAYER },
+  ground: LAYER_GROUND,
   rows: { position: 'absolute', left: 0, right: 0, ...MOVES_EVERY_FRAME },
 });

@@ -1,11 +1,12 @@
 import { createContext, use, useRef, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
 import type { Highlight } from '@/core/gantt/highlight';
-import type { Layout, Row } from '@/core/gantt/layout';
+import { shownTask, type Layout, type Row } from '@/core/gantt/layout';
 import { sameValue } from '@/core/model/groups';
+import type { Task } from '@/core/plan/plan';
 import type { Interaction } from './interaction';
 import type { Metrics } from './metrics';
-import type { InteractionState } from './modes';
+import { isInspecting, type InteractionState } from './modes';
 import type { Scene, SheetName } from './scene';
 import type { Viewport } from './viewport';
 
@@ -38,6 +39,13 @@ export const useScene = <Part>(select: (scene: Scene) => Part): Part => usePart(
 
 export const useInteraction = <Part>(select: (state: InteractionState) => Part): Part =>
   usePart(useChart().interaction.state, select);
+
+/** The task that has the grips and the card. */
+export const useInspected = (): Task | undefined =>
+  shownTask(
+    useLayout(),
+    useInteraction((state) => (isInspecting(state) ? state.focusId : null)),
+  );
 
 /** The zoom that a sheet is drawn at, and the position that its views count from. */
 export interface Drawn {

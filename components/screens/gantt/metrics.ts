@@ -18,6 +18,8 @@ export interface Metrics {
   /** Of the tiles that the links are drawn in. */
   tileWidth: number;
   tileRows: number;
+  /** The window is so narrow for its text that words must be small, or wrap. */
+  isTight: boolean;
   /** The lines that the highlighted task's card has, and about how much of the view it covers. */
   cardRows: 1 | 2 | 3;
   cardHeight: number;
@@ -26,6 +28,8 @@ export interface Metrics {
 
 export const CARD_MARGIN = 8;
 const CARD_ROW = 48;
+const CARD_WRAP = 28;
+const TIGHT_BELOW = 360;
 /** From this width on, the card has its actions beside the name. */
 const WIDE_CARD = 640;
 
@@ -44,6 +48,7 @@ export function useMetrics(): Metrics {
     const width = panelWidth - nameWidth;
     const rowHeight = scaled(hasOnlyMouse() ? 36 : TOUCH_TARGET);
     const headerHeight = scaled(56);
+    const isTight = panelWidth / Math.max(fontScale, 1) < TIGHT_BELOW;
     const cardRows = panelWidth / Math.max(fontScale, 1) < WIDE_CARD ? 3 : isShort ? 1 : 2;
     return {
       nameWidth,
@@ -53,9 +58,10 @@ export function useMetrics(): Metrics {
       upperHeight: scaled(22),
       headerHeight,
       tileWidth: Math.floor(Math.min(Math.max(width, TILE.leastWidth), TILE.width)),
-      tileRows: Math.max(Math.floor(Math.min(height, TILE.height) / rowHeight), 1),
+      tileRows: Math.max(Math.floor(Math.min(height, TILE.height * (hasOnlyMouse() ? 2 : 1)) / rowHeight), 1),
+      isTight,
       cardRows,
-      cardHeight: (cardRows - 1) * CARD_ROW + scaled(CARD_ROW) + 2 * CARD_MARGIN,
+      cardHeight: (cardRows - 1) * CARD_ROW + scaled(CARD_ROW + (isTight ? CARD_WRAP : 0)) + 2 * CARD_MARGIN,
       fontScale,
     };
   }, [panelWidth, height, isShort, fontScale]);

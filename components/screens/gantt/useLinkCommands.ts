@@ -90,10 +90,9 @@ export function useLinkCommands(): LinkCommands {
     });
   }
 
-  function unlink(childId: string, show: ShowResult): void {
+  function unlink(childId: string, show: ShowResult, former?: TaskRecord): void {
     const parentId = taskOf(childId)?.parentId;
     if (!parentId) return;
-    const former = made.formerRecords.get(childId);
     const back = former && former.parentId !== parentId ? former : undefined;
     const outcome = back ? restorePlacement(project.plan, back) : linkTasks(project.plan, null, [childId]);
     const detail = back && taskOf(back.parentId) && t.backUnder(nameOf(back.parentId!));
@@ -115,7 +114,7 @@ export function useLinkCommands(): LinkCommands {
     unlink,
     toggleLink(parentId, childId, show) {
       const child = taskOf(childId);
-      if (child?.parentId === parentId) unlink(childId, show);
+      if (child?.parentId === parentId) unlink(childId, show, made.formerRecords.get(childId));
       else (child && follows(project.plan, child, parentId) ? stopWaiting : link)(parentId, childId, show);
     },
     forgetLinks() {
