@@ -139,7 +139,7 @@ test.describe('with motion', () => {
   });
 });
 
-test('the keyboard shows, links and unlinks, and moves a date, and reaches rows out of view', async ({
+test('the keyboard shows, links, unlinks, moves a date and reaches rows out of view', async ({
   page,
   gantry,
 }) => {

@@ -43,24 +43,26 @@ export const todayAt = (now: Wall, zoom: number, width: number): number => xOf(n
 export const firstInView = (tasks: readonly Timed[], zoom: number, view: PixelSpan): number =>
   tasks.findIndex((task) => sideOf(barOf(task, zoom), view) === 0);
 
-/** Where the chart opens: at today if one of the top rows is under way about then, else at the first of them. */
+/** The share of the top rows that the first view should show a bar for. */
+const MOST_ROWS = 2 / 3;
+
+const countInView = (rows: readonly Timed[], zoom: number, left: number, width: number) =>
+  rows.filter((row) => sideOf(barOf(row, zoom), { left, right: left + width }) === 0).length;
+
+/** Where the chart opens: at today if enough of the top rows are under way about then, else at the first of them. */
 export function openingAt(topRows: readonly Timed[], now: Wall, zoom: number, width: number): number {
   const today = todayAt(now, zoom, width);
   if (!topRows[0]) return today;
   const first = barOf(topRows[0], zoom).left - MARGIN;
   const showsToday = xOf(now, zoom) >= first && xOf(now, zoom) < first + width - MARGIN;
-  return showsToday || firstInView(topRows, zoom, { left: today, right: today + width }) < 0 ? first : today;
+  const enough = Math.min(topRows.length * MOST_ROWS, countInView(topRows, zoom, first, width));
+  return showsToday || countInView(topRows, zoom, today, width) < enough ? first : today;
 }
-
-/** The share of the top rows that the first view should show a bar for. */
-const MOST_ROWS = 2 / 3;
 
 /** The finest scale at which most of the top rows open with a bar in view or, failing that, the one with the most. */
 export function openingScale(topRows: readonly Timed[], now: Wall, width: number): GanttScale {
-  const counts = GANTT_SCALES.map((scale) => {
-    const left = openingAt(topRows, now, ZOOMS[scale], width);
-    return topRows.filter((row) => sideOf(barOf(row, ZOOMS[scale]), { left, right: left + width }) === 0).length;
-  });
+  const zooms = GANTT_SCALES.map((scale) => ZOOMS[scale]);
+  const counts = zooms.map((zoom) => countInView(topRows, zoom, openingAt(topRows, now, zoom, width), width));
   const enough = Math.min(topRows.length * MOST_ROWS, Math.max(...counts));
   return GANTT_SCALES[counts.findIndex((count) => count >= enough)]!;
 }
