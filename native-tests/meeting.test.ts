@@ -198,7 +198,7 @@ test('the agreed plan reaches the server, marks rows, and can be replaced, clear
 
   await press('Dashboard');
   await press('Agreed plan');
-  await press('Replace with today’s dates');
+  await press('Replace with the current dates');
   expect(textOf('agreed-finish')).toContain('Agreed 5 Mar, on time');
   await press('Agreed plan');
   await press('Clear the agreed plan');

@@ -84,8 +84,8 @@ export const accountMessages = defineMessages({
   },
   fr: {
     greeting: 'Ravi de vous voir.',
-    greetingHint: 'Vos plannings sur tous vos appareils, même hors ligne.',
-    newGreeting: 'Place au planning.',
+    greetingHint: 'Vos plans sur tous vos appareils, même hors ligne.',
+    newGreeting: 'À vous de planifier.',
     expired: 'Votre session a pris fin. Vos modifications restent sur cet appareil.',
     email: 'E-mail',
     password: 'Mot de passe',
@@ -171,7 +171,7 @@ export const accountMessages = defineMessages({
   de: {
     greeting: 'Schön, Sie zu sehen.',
     greetingHint: 'Ihre Pläne auf jedem Gerät, auch offline.',
-    newGreeting: 'Planen wir los.',
+    newGreeting: 'Jetzt wird geplant.',
     expired: 'Ihre Sitzung ist beendet. Ihre Änderungen sind auf diesem Gerät sicher.',
     email: 'E-Mail',
     password: 'Passwort',

@@ -86,13 +86,13 @@ export const fileMessages = defineMessages({
       foreign:
         'Gantry lit les projets .pj2 et à l’ancien format, le CSV, Excel (.xlsx) et le XML de MS Project. Ce fichier n’en fait pas partie.',
       notXml: 'Il est endommagé : ce n’est pas du XML valide.',
-      entities: 'Son XML déclare des entités, dont aucun planning n’a besoin.',
+      entities: 'Son XML déclare des entités, dont aucun plan n’a besoin.',
       damaged: 'Il est tronqué ou endommagé : son contenu compressé n’est pas celui annoncé.',
       msProject:
         'Il est dans un format propre à MS Project. Dans MS Project, choisissez Fichier, Enregistrer sous, puis le type XML, et importez ce fichier.',
       oldExcel: 'C’est un ancien classeur Excel, ou il a un mot de passe. Enregistrez-le en .xlsx sans mot de passe.',
       noTasks: 'Il ne contient aucune tâche.',
-      newer: 'Il provient d’une version plus récente de Gantry. Mettez l’app à jour pour l’importer.',
+      newer: 'Il provient d’une version plus récente de Gantry. Mettez l’application à jour pour l’importer.',
     },
     strayQuote: (row) =>
       `À la ligne ${row}, un guillemet ouvre une cellule sans la fermer. Retirez-le ou enregistrez le fichier depuis un tableur.`,
@@ -153,7 +153,7 @@ export const fileMessages = defineMessages({
       damaged: 'Sie ist abgeschnitten oder beschädigt: Ihr gepackter Inhalt entspricht nicht den Angaben.',
       msProject:
         'Sie hat ein eigenes Format von MS Project. Wählen Sie dort Datei, Speichern unter und den Typ XML. Importieren Sie dann diese Datei.',
-      oldExcel: 'Sie ist eine ältere Excel-Mappe oder hat ein Kennwort. Speichern Sie sie ohne Kennwort als .xlsx.',
+      oldExcel: 'Sie ist eine ältere Excel-Mappe oder hat ein Passwort. Speichern Sie sie ohne Passwort als .xlsx.',
       noTasks: 'Sie enthält keine Aufgaben.',
       newer: 'Sie stammt aus einer neueren Version von Gantry. Aktualisieren Sie die App, um sie zu importieren.',
     },
@@ -217,7 +217,7 @@ export const fileMessages = defineMessages({
         'Está en un formato propio de MS Project. En MS Project, elige Archivo, Guardar como y el tipo XML. Luego importa ese archivo.',
       oldExcel: 'Es un libro de Excel antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña.',
       noTasks: 'No contiene ninguna tarea.',
-      newer: 'Se creó con una versión más reciente de Gantry. Actualiza la app para importarlo.',
+      newer: 'Se creó con una versión más reciente de Gantry. Actualiza la aplicación para importarlo.',
     },
     strayQuote: (row) =>
       `En la fila ${row}, unas comillas abren una celda pero no la cierran. Quítalas o guarda el archivo desde una hoja de cálculo.`,

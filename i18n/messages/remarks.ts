@@ -74,8 +74,8 @@ export const remarkMessages = defineMessages({
     references: (n) =>
       fr(
         n,
-        '# référence à un parent, une phase ou une ressource absents du fichier a été retirée.',
-        '# références à des parents, phases ou ressources absents du fichier ont été retirées.',
+        '# référence à une tâche, une phase ou une ressource absentes du fichier a été retirée.',
+        '# références à des tâches, phases ou ressources absentes du fichier ont été retirées.',
       ),
     cycles: (n) => fr(n, '# lien circulaire a été retiré.', '# liens circulaires ont été retirés.'),
     todos: (n) => fr(n, '# élément à faire sans tâche a été ignoré.', '# éléments à faire sans tâche ont été ignorés.'),
@@ -89,8 +89,8 @@ export const remarkMessages = defineMessages({
     elapsed: (n) =>
       fr(
         n,
-        '# tâche tombe hors du temps de travail. Elle compte en temps écoulé pour garder ses dates.',
-        '# tâches tombent hors du temps de travail. Elles comptent en temps écoulé pour garder leurs dates.',
+        '# tâche tombe hors du temps ouvré. Elle compte en temps écoulé pour garder ses dates.',
+        '# tâches tombent hors du temps ouvré. Elles comptent en temps écoulé pour garder leurs dates.',
       ),
     intoHours: (n) =>
       fr(
@@ -107,8 +107,8 @@ export const remarkMessages = defineMessages({
     lagShortened: (n) =>
       fr(
         n,
-        '# lien retarderait sa tâche : son décalage est réduit.',
-        '# liens retarderaient leurs tâches : leur décalage est réduit.',
+        '# lien retarderait sa tâche : son délai est réduit.',
+        '# liens retarderaient leurs tâches : leur délai est réduit.',
       ),
     tooManyLinks: (n) =>
       fr(
@@ -173,8 +173,8 @@ export const remarkMessages = defineMessages({
     lagShortened: (n) =>
       de(
         n,
-        '# Verknüpfung würde ihre Aufgabe verschieben und erhält einen kürzeren Abstand.',
-        '# Verknüpfungen würden ihre Aufgaben verschieben und erhalten kürzere Abstände.',
+        '# Verknüpfung würde ihre Aufgabe verschieben und erhält eine kürzere Wartezeit.',
+        '# Verknüpfungen würden ihre Aufgaben verschieben und erhalten kürzere Wartezeiten.',
       ),
     tooManyLinks: (n) =>
       de(
@@ -217,8 +217,8 @@ export const remarkMessages = defineMessages({
     elapsed: (n) =>
       es(
         n,
-        '# tarea cae fuera del tiempo laborable. Cuenta tiempo transcurrido para conservar sus fechas.',
-        '# tareas caen fuera del tiempo laborable. Cuentan tiempo transcurrido para conservar sus fechas.',
+        '# tarea cae fuera del tiempo laborable. Cuenta tiempo continuo para conservar sus fechas.',
+        '# tareas caen fuera del tiempo laborable. Cuentan tiempo continuo para conservar sus fechas.',
       ),
     intoHours: (n) =>
       es(

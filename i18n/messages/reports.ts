@@ -94,7 +94,7 @@ export const reportMessages = defineMessages({
     actualSize: 'Originalgröße',
     fitWidth: 'An Breite anpassen',
     nothing: 'Nichts zu berichten',
-    nothingHint: 'Legen Sie Aufgaben an, erweitern Sie den Zeitraum oder nehmen Sie erledigte Aufgaben auf.',
+    nothingHint: 'Fügen Sie Aufgaben hinzu, erweitern Sie den Zeitraum oder nehmen Sie erledigte Aufgaben auf.',
     email: 'E-Mail',
     print: 'Drucken',
     savePdf: 'Als PDF speichern',

@@ -140,7 +140,7 @@ export const shellMessages = defineMessages({
         '# elementos cambiados en otro dispositivo se dejaron como están',
       ),
     notSaved:
-      'Sin guardar. El almacenamiento del dispositivo está lleno o falla. Mantén la app abierta y libera espacio.',
+      'Sin guardar. El almacenamiento del dispositivo está lleno o falla. Mantén la aplicación abierta y libera espacio.',
     loadFailed: 'No se pudieron leer tus proyectos',
     loadFailedHint: 'El almacenamiento del dispositivo no respondió. No se ha eliminado nada.',
     projectMissing: 'Este proyecto no está aquí',

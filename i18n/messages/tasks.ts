@@ -65,14 +65,14 @@ export const taskMessages = defineMessages({
     chainedHint: 'Suite de la chaîne, 3j',
     chainNewTasks: 'Lier chaque nouvelle tâche à la précédente',
     newNamed: (name) => `Nouveau : ${name}`,
-    elapsed: (duration) => `${duration} en continu`,
+    elapsed: (duration) => `${duration} en temps écoulé`,
     startsOn: 'Commence le',
     endsOn: 'Finit le',
   },
   de: {
     empty: 'Noch keine Aufgaben',
     emptyHint:
-      'Unten einen Namen eingeben, bestätigen, dann den nächsten. „Streichen, 3t @Ana #Ausbau“ setzt Dauer, Ressource und Phase. Das Kettenglied neben dem Feld hängt jede Aufgabe an die vorige.',
+      'Geben Sie unten einen Namen ein, bestätigen Sie, dann den nächsten. „Streichen, 3t @Ana #Ausbau“ setzt Dauer, Ressource und Phase. Das Kettenglied neben dem Feld hängt jede Aufgabe an die vorige.',
     quickAdd: 'Schnell hinzufügen',
     quickAddHint: 'Aufgabe, 3t @wer #Phase',
     addTask: 'Aufgabe hinzufügen',

@@ -46,10 +46,10 @@ export const todoMessages = defineMessages({
     deleted: (text) => `To-do „${text}“ gelöscht`,
     unsaved: 'Manche To-dos sind leer, zu lang oder zu viele und wurden nicht gespeichert.',
     noTodos: 'Noch keine To-dos',
-    noTodosHint: 'Eine Aufgabe lässt sich in Schritte teilen. Das Abhaken bestimmt ihren Fortschritt.',
+    noTodosHint: 'Teilen Sie eine Aufgabe in Schritte. Das Abhaken bestimmt ihren Fortschritt.',
     addTodos: 'To-dos hinzufügen',
     noTasks: 'Hier gibt es keine Aufgaben',
-    noTasksHint: 'To-dos gehören zu Aufgaben. Neue Aufgaben entstehen in der Aufgabenliste.',
+    noTasksHint: 'To-dos gehören zu Aufgaben. Fügen Sie eine in der Aufgabenliste hinzu.',
     goToTasks: 'Zu den Aufgaben',
   },
   es: {
