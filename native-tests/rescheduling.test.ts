@@ -12,6 +12,7 @@ import {
   textOf,
   toast,
   type,
+  wait,
 } from './support';
 
 /** Walls 1–2 March, Roof 5 March; Order 1–9 March. */
@@ -116,6 +117,21 @@ describe('links in the editor', () => {
     await press('Stop waiting for T0');
     await editElsewhere('tasks/Extra', { parentId: 'Last' });
     await eventually(() => expect(textOf()).toContain('Add | A task cannot be its own ancestor'));
+  });
+
+  test('a task says why it has lost its parent, when two devices have linked a pair both ways', async () => {
+    const { editElsewhere, onServer } = await openPlan(HOUSE);
+    goOffline();
+    await press(row('Order'));
+    await press('Parent task: No parent');
+    await press('Walls');
+    await press('Save');
+    await wait(1000);
+    await editElsewhere('tasks/Walls', { parentId: 'Order' });
+    goOnline();
+    await onServer();
+    await press(row('Order'));
+    await eventually(() => expect(textOf()).toMatch(/No parent.*No longer follows Walls: with a link made on another/));
   });
 
   test('a new task stays on Monday in elapsed time, and stands right after the parent that it is given', async () => {

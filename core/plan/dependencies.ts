@@ -52,6 +52,15 @@ export function waitsOf(plan: Plan, id: string): Required<Predecessor>[] {
     .map(({ source, link }) => ({ task: plan.tasks[source]!, link }));
 }
 
+/** The tasks that a task no longer follows or waits for, because a merge made that link part of a cycle. */
+export function ignoredPredecessorsOf(plan: Plan, id: string): Task[] {
+  const { ignoredParents, ignoredWaits } = plan.outline;
+  const waits = Array.from(ignoredWaits, (linkId) => plan.facts.links.get(linkId)!).filter(({ toId }) => toId === id);
+  const ids = new Set(waits.map(({ fromId }) => fromId));
+  if (ignoredParents.has(id)) ids.add(plan.facts.tasks.get(id)!.parentId!);
+  return Array.from(ids, (other) => findTask(plan, other)!);
+}
+
 /** The tasks that directly depend on a task, in manual order. Here `task` is the one that follows. */
 export function followersOf({ outline, tasks }: Plan, id: string): Predecessor[] {
   const source = outline.indexOf.get(id);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { RIGHT_AFTER } from '@/core/edits/links';
 import { newWait, type WaitItem } from '@/core/edits/waits';
+import { ignoredPredecessorsOf } from '@/core/plan/dependencies';
 import { dayOf, type Wall } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -169,6 +170,11 @@ export const LinkFields = memo(function LinkFields({ schedule }: { schedule: Sch
           <Button variant="text" label={fields.showAll(waits.length)} onPress={() => setListsAll(true)} />
         </Row>
       )}
+      {ignoredPredecessorsOf(after.plan, after.task.id).map(({ id, name }) => (
+        <View key={id} style={styles.indented}>
+          <FieldMessage hint={t.ignored(name)} />
+        </View>
+      ))}
     </>
   );
 });
