@@ -9,7 +9,7 @@ import { useBack } from '@/platform/keys';
 import { KeyboardAvoider } from '@/ui/Layout/KeyboardAvoider';
 import { useIsWide, useTheme } from '@/ui/theme';
 import { dismissToast } from '@/ui/Toast';
-import { PANEL_BORDER, PANEL_INSET, SIDEBAR_WIDTH } from '@/components/shared/layout/panel';
+import { PANEL_BORDER, PANEL_INSET, useSidebarWidth } from '@/components/shared/layout/panel';
 import { setDrawerOpen, useCurrentRoute } from '@/components/shared/state/navigation';
 import { Sidebar } from './Sidebar';
 
@@ -18,6 +18,7 @@ export function Shell({ children }: { children: ReactNode }) {
   const t = useMessages(commonMessages);
   const { accent } = useTheme();
   const wide = useIsWide();
+  const sidebarWidth = useSidebarWidth();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const open = useCurrentRoute((route) => route.drawerOpen) && !wide;
   useBack(() => setDrawerOpen(false), open);
@@ -40,7 +41,7 @@ export function Shell({ children }: { children: ReactNode }) {
         overlayAccessibilityLabel={t.close}
         overlayStyle={styles.shade}
         drawerStyle={{
-          width: wide ? SIDEBAR_WIDTH : 280,
+          width: wide ? sidebarWidth : 280,
           backgroundColor: accent[2],
           paddingTop: top,
           paddingBottom: bottom,

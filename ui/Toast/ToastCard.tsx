@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Box } from '@/platform/Box';
 import { swallowClick } from '@/platform/pointer';
+import { useFontScale } from '@/platform/text-size';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -10,6 +10,9 @@ import { dismissToast, type ToastOptions } from '.';
 
 /** A longer move is a swipe. The card follows a mouse, which would else click the button that it began on. */
 const SLOP = 10;
+
+/** With less room than this for the text, the buttons go below it. */
+const MIN_TEXT_WIDTH = 130;
 
 interface ToastCardProps extends ToastOptions {
   /** The mouse or the focus has come onto it. */
@@ -22,6 +25,7 @@ export function ToastCard({ text, detail, error, actions = [], onHold, onRelease
   const { danger } = useTheme();
   const styles = useStyles();
   const downX = useRef(0);
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const textStyle = error && styles.errorText;
   return (
     <View
@@ -37,7 +41,7 @@ export function ToastCard({ text, detail, error, actions = [], onHold, onRelease
       onTouchCancel={onRelease}
     >
       {error && <Icon name="error" colour={danger[11]} />}
-      <Box baseStyle={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <Text variant="medium" numberOfLines={error ? undefined : 4} style={textStyle}>
           {text}
         </Text>
@@ -46,7 +50,7 @@ export function ToastCard({ text, detail, error, actions = [], onHold, onRelease
             {detail}
           </Text>
         ) : null}
-      </Box>
+      </View>
       {actions.map(({ label, onPress }) => (
         <Button
           key={label}
@@ -83,5 +87,5 @@ const useStyles = themedStyles(({ accent, danger }) => ({
   },
   error: { backgroundColor: danger[4], borderColor: danger[6] },
   errorText: { color: danger[12] },
-  text: { flexGrow: 1, flexBasis: 130, paddingVertical: 5 },
+  text: { flexGrow: 1, paddingVertical: 5 },
 }));

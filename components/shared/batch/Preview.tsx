@@ -5,11 +5,15 @@ import type { Task } from '@/core/plan/plan';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { useAlert } from '@/platform/announce';
+import { useFontScale } from '@/platform/text-size';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { usePlan, usePresent } from '@/components/shared/state/project';
 import { ListSheet } from './ListSheet';
+
+/** With less room than this for the text, the button goes below it. */
+const MIN_TEXT_WIDTH = 150;
 
 interface Props {
   text: string;
@@ -31,18 +35,19 @@ export function Preview({ text, tone, effect }: Props) {
     };
     return tasks.filter(hasNewDates);
   }, [tasks, effect]);
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const describe = (task: Task) => ({
     name: task.name,
     detail: `${formats.span(task, calendar)} → ${formats.span({ ...task, ...effect!.spanOf(task.id) }, calendar)}`,
   });
   return (
-    <Row $gap={6}>
+    <Row $gap={6} style={styles.row}>
       <Text
         testID="batch-preview"
         variant="medium"
         tone={tone}
         aria-live="polite"
-        style={[styles.text, moved.length === 0 && styles.alone]}
+        style={[styles.text, { flexBasis }, moved.length === 0 && styles.alone]}
       >
         {text}
       </Text>
@@ -59,7 +64,8 @@ export function Preview({ text, tone, effect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingHorizontal: 4 },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
   alone: { textAlign: 'center' },
   dates: { flexShrink: 0 },
 });

@@ -33,6 +33,16 @@ function Heading({ icon, label, note }: Pick<RowProps, 'icon' | 'label' | 'note'
   );
 }
 
+/** Indented like the label, so that it is not read with the next row. */
+function RowMessage({ error, hint }: Pick<RowProps, 'error' | 'hint'>) {
+  if (!error && !hint) return null;
+  return (
+    <View style={styles.message}>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
 interface AttributeRowProps extends RowProps {
   /** A button at the end of the label's line. */
   action?: ReactNode;
@@ -56,7 +66,7 @@ export function AttributeRow({ error, hint, action, below, children, ...heading 
         {action}
       </View>
       {!wide && below ? <View style={styles.below}>{below}</View> : null}
-      <FieldMessage error={error} hint={hint} />
+      <RowMessage error={error} hint={hint} />
     </View>
   );
 }
@@ -98,7 +108,7 @@ export function PickerRow({
           <Icon name={trailing} size={20} />
         </View>
       </Touchable>
-      <FieldMessage error={error} hint={hint} />
+      <RowMessage error={error} hint={hint} />
     </View>
   );
 }
@@ -125,6 +135,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 30, flexShrink: 1 },
   text: { flexShrink: 1 },
   note: { marginTop: -3 },
+  message: { marginLeft: 30, marginTop: -2, marginBottom: 8 },
   controls: {
     flexWrap: 'wrap',
     flexGrow: 1,

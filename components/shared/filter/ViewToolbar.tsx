@@ -5,14 +5,19 @@ import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { viewMessages } from '@/i18n/messages/views';
 import { useShortcut } from '@/platform/keys';
+import { useFontScale } from '@/platform/text-size';
 import { IconButton } from '@/ui/Button';
 import { Input } from '@/ui/Field';
 import { anchorOf, Menu } from '@/ui/Menu';
 import { UNLESS_COVERED } from '@/ui/Overlay';
+import { usePanelWidth } from '@/components/shared/layout/panel';
 import { usePref, usePresent, useProject } from '@/components/shared/state/project';
 import { FilterSheet } from './FilterSheet';
 import { FilterStatus, ResourceSuggestions } from './FilterStatus';
 import { useFilter } from './useFilter';
+
+/** In a narrower panel, or with larger text, "Search resources" would be cut off. */
+const LONG_PLACEHOLDER_FROM = 360;
 
 interface Props {
   /** The items of the view's Display menu. */
@@ -36,6 +41,7 @@ export function ViewToolbar({ options, children, keywords = true, maxWidth }: Pr
   const [ownText, setOwnText] = useState('');
   const text = keywords ? sharedText : ownText;
   const setText = keywords ? (searchText: string) => project.setPrefs({ searchText }) : setOwnText;
+  const hasRoom = usePanelWidth() / useFontScale() >= LONG_PLACEHOLDER_FROM;
   useShortcut('/', () => input.current?.focus(), UNLESS_COVERED);
   return (
     <View style={[styles.toolbar, { maxWidth }]}>
@@ -44,7 +50,7 @@ export function ViewToolbar({ options, children, keywords = true, maxWidth }: Pr
           ref={input}
           icon="search"
           label={common.search}
-          placeholder={keywords ? common.search : t.searchResources}
+          placeholder={keywords || !hasRoom ? common.search : t.searchResources}
           value={text}
           autoCorrect={false}
           autoCapitalize="none"

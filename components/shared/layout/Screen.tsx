@@ -11,6 +11,7 @@ import { Fill } from '@/ui/Layout';
 import { useIsCramped } from '@/ui/Layout/KeyboardAvoider';
 import { Text } from '@/ui/Text';
 import { useIsLandscapePhone, useIsWide, useTheme } from '@/ui/theme';
+import { TOP_BAR_TEXT_LIMIT } from './panel';
 import { SyncBadge } from './SyncBadge';
 import { SyncNotice } from './SyncNotice';
 import { setDrawerOpen } from '@/components/shared/state/navigation';
@@ -68,7 +69,7 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
             <Text
               variant={overline || !wide ? 'heading' : 'title'}
               numberOfLines={wide || subtitle ? 1 : 2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={TOP_BAR_TEXT_LIMIT}
               role="heading"
               aria-level={1}
             >

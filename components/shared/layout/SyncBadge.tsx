@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { useProjectsWhere } from '@/components/shared/state/workspace';
+import { TOP_BAR_TEXT_LIMIT } from './panel';
 import { useSyncState } from '@/components/shared/state/sync';
 
 const ICONS: Partial<Record<SyncStatus, IconName>> = { synced: 'cloudDone', syncing: 'sync', offline: 'cloudOff' };
@@ -37,7 +38,11 @@ export function SyncBadge({ projectId, compact }: SyncBadgeProps) {
       style={[styles.badge, inTrouble && pill]}
     >
       {!compact && <Icon name={ICONS[status] ?? 'warning'} size={16} colour={color} />}
-      <Text variant={compact ? 'tiny' : 'chip'} style={[styles.text, { color }]}>
+      <Text
+        variant={compact ? 'tiny' : 'chip'}
+        maxFontSizeMultiplier={compact ? TOP_BAR_TEXT_LIMIT : undefined}
+        style={[styles.text, { color }]}
+      >
         {t.status[status]}
       </Text>
     </View>
