@@ -4,7 +4,7 @@ import type { Stored, Table } from '../model/records';
 import { gapOf, ownStart } from '../plan/dependencies';
 import { shownProject } from '../plan/derive';
 import { offsetFromParent } from '../plan/family';
-import type { Link, Plan, Project, Task } from '../plan/plan';
+import { byId, type Link, type Plan, type Project, type Task } from '../plan/plan';
 import { isCritical, slackOf } from '../plan/slack';
 import { instantIso } from '../time/iso';
 import { instantsOf, storableStart } from '../time/schedule';
@@ -61,33 +61,33 @@ export function publicTask(plan: Plan, task: Task): PublicRecord {
 
 export type ListTable = Exclude<Table, 'project'>;
 
-/** The records that a plan shows, in their order. Waits of deleted tasks, and those that a cycle has lost, are out. */
-function shownRecords(plan: Plan): { [T in Exclude<ListTable, 'tasks'>]: readonly Stored<T>[] } {
-  const inOrder = (a: Link, b: Link) => a.stamps.created[0] - b.stamps.created[0] || (a.id < b.id ? -1 : 1);
-  return {
-    phases: plan.phases,
-    resources: plan.resources,
-    specialDays: plan.specialDays,
-    todos: plan.tasks.flatMap((task) => task.todos),
-    links: plan.outline.waits.flatMap((waits) => waits.map(({ link }) => link).sort(inOrder)),
-    agreedPlans: plan.agreedPlan ? [plan.agreedPlan] : [],
-  };
-}
+const byAge = (a: Link, b: Link) => a.stamps.created[0] - b.stamps.created[0] || byId(a, b);
 
-/** The live records of a plan, or those of them that are `wanted`. */
-export function publicPlan(plan: Plan, ownership: Ownership, wanted = (_table: ListTable, _id: string) => true) {
+/** The records that a plan shows, in their order. Waits of deleted tasks, and those that a cycle has lost, are out. */
+const SHOWN: Record<Exclude<ListTable, 'tasks'>, (plan: Plan) => readonly Stored[]> = {
+  phases: (plan) => plan.phases,
+  resources: (plan) => plan.resources,
+  specialDays: (plan) => plan.specialDays,
+  todos: (plan) => plan.tasks.flatMap((task) => task.todos),
+  links: (plan) => plan.outline.waits.flatMap((waits) => waits.map(({ link }) => link).sort(byAge)),
+  agreedPlans: (plan) => (plan.agreedPlan ? [plan.agreedPlan] : []),
+};
+
+/** The live records of a plan, or `only` those with the given ids. */
+export function publicPlan(plan: Plan, ownership: Ownership, only?: { [T in Table]?: ReadonlySet<string> }) {
   const projectId = plan.project.id;
-  const shown = shownRecords(plan);
-  const list = (table: keyof typeof shown): PublicRecord[] =>
-    (shown[table] as readonly Stored[])
-      .filter(({ id }) => wanted(table, id))
-      .map((record) =>
-        Object.assign(publicRecord(table, record, plan.calendar.zone), table !== 'todos' && { projectId }),
-      );
+  function wanted<R extends { id: string }>(table: ListTable, shown: (plan: Plan) => readonly R[]): readonly R[] {
+    const ids = only?.[table];
+    return ids ? shown(plan).filter(({ id }) => ids.has(id)) : only ? [] : shown(plan);
+  }
+  const list = (table: keyof typeof SHOWN): PublicRecord[] =>
+    wanted(table, SHOWN[table]).map((record) =>
+      Object.assign(publicRecord(table, record, plan.calendar.zone), table !== 'todos' && { projectId }),
+    );
   const lists: Record<ListTable, PublicRecord[]> = {
     phases: list('phases'),
     resources: list('resources'),
-    tasks: plan.tasks.filter(({ id }) => wanted('tasks', id)).map((task) => publicTask(plan, task)),
+    tasks: wanted('tasks', () => plan.tasks).map((task) => publicTask(plan, task)),
     todos: list('todos'),
     links: list('links'),
     specialDays: list('specialDays'),

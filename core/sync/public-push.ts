@@ -27,7 +27,7 @@ function writeEffects(edit: PlanEdit, writer: FactsWriter, merged: Plan): void {
     writeTombstone(edit, was ?? record);
     deleted.add(record.id);
   }
-  if (before) holdWaiters(edit, deleted);
+  if (before && deleted.size > 0) holdWaiters(edit, deleted);
   if (before && before.calendar !== merged.calendar) {
     const isUnplaced = ({ id, record }: Task) => writer.get('tasks', id)!.stamps.placement === record.stamps.placement;
     followHours(edit, before, merged.calendar, before.tasks.filter(isUnplaced));
@@ -36,9 +36,9 @@ function writeEffects(edit: PlanEdit, writer: FactsWriter, merged: Plan): void {
     const waiter = isGone && before && findTask(before, before.facts.links.live.get(id)?.toId ?? null);
     if (waiter) edit.holdIfPushed(waiter);
   }
-  for (const task of merged.tasks) {
-    const was = before && findTask(before, task.id);
-    if (!was) continue;
+  for (const [index, task] of merged.tasks.entries()) {
+    const was = before && before.tasks[index] !== task ? findTask(before, task.id) : undefined;
+    if (!before || !was) continue;
     edit.noteCompletion(was, task.status === 'complete');
     if (was.durationMode !== task.durationMode) edit.hold(was, { goesAlong: true });
     if (linkTakesEffect(before, was, task)) {

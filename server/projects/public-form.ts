@@ -3,7 +3,7 @@ import { publicPlan, publicProject } from '../../core/formats/public-records';
 import { timestamp } from '../../core/formats/values';
 import { holdsErased, withoutErasedParts } from '../../core/merge/erasing';
 import { applyRecords } from '../../core/merge/facts';
-import { NO_FACTS, TABLES, type Stored } from '../../core/model/records';
+import { NO_FACTS, TABLES, type Stored, type Table } from '../../core/model/records';
 import { tasksMovedBy } from '../../core/plan/date-changes';
 import { derivePlan } from '../../core/plan/derive';
 import { findTask, type Plan } from '../../core/plan/plan';
@@ -45,19 +45,18 @@ const ownershipOf = ({ head }: ProjectRows) => ({ ownerId: head.owner_id, versio
 
 /** The named records as they now stand, the task of each named to-do included. */
 function describe(rows: ProjectRows, plan: Plan, keys: readonly RecordKey[]) {
-  const paths = new Set<string>();
+  const named: { [T in Table]?: Set<string> } = {};
+  const idsIn = (table: Table) => (named[table] ??= new Set());
   const tombstones = [];
   for (const { table, recordId: id } of keys) {
-    const path = pathOf(table, id);
     const record: Stored | undefined = plan.facts[table].get(id);
-    if (record?.deleted && table !== 'project' && !paths.has(path)) {
-      tombstones.push({ path, id, deleted: true, updatedAt: timestamp(record.updatedAt) });
+    if (record?.deleted && table !== 'project' && !idsIn(table).has(id)) {
+      tombstones.push({ path: pathOf(table, id), id, deleted: true, updatedAt: timestamp(record.updatedAt) });
     }
-    paths.add(path);
+    idsIn(table).add(id);
   }
-  for (const key of keys)
-    if (key.table === 'todos') paths.add(pathOf('tasks', plan.facts.todos.get(key.recordId)?.taskId ?? ''));
-  return { ...publicPlan(plan, ownershipOf(rows), (table, id) => paths.has(pathOf(table, id))), tombstones };
+  named.todos?.forEach((id) => idsIn('tasks').add(plan.facts.todos.get(id)?.taskId ?? ''));
+  return { ...publicPlan(plan, ownershipOf(rows), named), tombstones };
 }
 
 export function publicUnchanged(project: Stored<'project'>, ownerId: string, version: number) {
