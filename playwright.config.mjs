@@ -5,6 +5,7 @@ import { launchOptions } from './scripts/chromium.mjs';
 const touch = { hasTouch: true, isMobile: true };
 /** The acceptance checks and, in the wide run, every test with @both in its title. */
 const AT_BOTH_SIZES = process.env.WIDE_TESTS ? /@both/ : /acceptance.\d/;
+const LEFT_OUT = process.env.WIDE_TESTS ? [] : [/@wide/];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,6 +20,8 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     launchOptions: launchOptions({ preferHeadlessShell: true }),
+    // A tab that has compiled the app once starts it in half the time. Its storage is cleared between tests.
+    reuseContext: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     reducedMotion: 'reduce',
@@ -29,7 +32,12 @@ export default defineConfig({
   },
   // A test runs on the phone or, with @tablet in its title, on the tablet.
   projects: [
-    { name: 'phone', grepInvert: /@tablet/, use: { ...touch, viewport: { width: 360, height: 740 } } },
-    { name: 'tablet', grep: [/@tablet/, AT_BOTH_SIZES], use: { ...touch, viewport: { width: 1180, height: 820 } } },
+    { name: 'phone', grepInvert: [/@tablet/, ...LEFT_OUT], use: { ...touch, viewport: { width: 360, height: 740 } } },
+    {
+      name: 'tablet',
+      grep: [/@tablet/, AT_BOTH_SIZES],
+      grepInvert: LEFT_OUT,
+      use: { ...touch, viewport: { width: 1180, height: 820 } },
+    },
   ],
 });

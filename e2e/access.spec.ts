@@ -111,15 +111,16 @@ function clipped(page, language) {
 
 for (const [title, checks, { locale = 'en-US', colorScheme = 'light', textSize = 100 }] of [
   ['has a serious axe-core finding or clipped text', [seriousFindings, clipped], {}],
-  ['has a serious axe-core finding in the dark @tablet', [seriousFindings], { colorScheme: 'dark' }],
+  ['has a serious axe-core finding in the dark @tablet @wide', [seriousFindings], { colorScheme: 'dark' }],
   ['clips text at 200% text size', [clipped], { textSize: 200 }],
-  ...['fr-FR', 'de-DE', 'es-ES'].map((locale) => [`clips text in ${locale}`, [clipped], { locale }]),
+  // German has the longest words.
+  ['clips text in de-DE', [clipped], { locale: 'de-DE' }],
+  ...['fr-FR', 'es-ES'].map((locale) => [`clips text in ${locale} @wide`, [clipped], { locale }]),
 ]) {
   test.describe(() => {
     test.use({ locale, colorScheme });
-    test(`no screen ${title}`, async ({ page, gantry }) => {
+    test(`no screen ${title}`, async ({ page, gantry, cdp }) => {
       test.slow();
-      const cdp = await page.context().newCDPSession(page);
       await cdp.send('Page.setFontSizes', { fontSizes: { standard: (16 * textSize) / 100 } });
       const language = locale.slice(0, 2);
       const faults = [];

@@ -12,7 +12,7 @@ const PLAN = [
   ...staircase(20),
 ];
 
-for (const device of ['a phone', 'a tablet @tablet']) {
+for (const device of ['a phone', 'a tablet @tablet @wide']) {
   test(`dates are dragged, a chain is walked and a phase folds, on ${device}`, async ({ page, gantry, touch }) => {
     await gantry.open(PLAN, { view, phases: ['Shell'] });
     const chart = chartOn(page);
@@ -54,7 +54,7 @@ for (const device of ['a phone', 'a tablet @tablet']) {
 test.describe('in German', () => {
   test.use({ locale: 'de-DE', viewport: { width: 320, height: 640 } });
 
-  test('the scales and the card fit a narrow phone, and a low window keeps its camera', async ({
+  test('the scales and the card fit a narrow phone, and a low window keeps its camera @wide', async ({
     page,
     gantry,
     touch,

@@ -5,7 +5,7 @@ test('an addition that the search hides says so', async ({ page, gantry }) => {
   await gantry.field('Search').fill('roof');
   await gantry.field('Quick add').tap();
   await page.keyboard.type('Roof tiles\n');
-  await expect(page.locator('#announcements')).toHaveText('Added “Roof tiles”');
+  await expect(page.locator('#announcements')).toHaveText('Added “Roof tiles”. Finish 1 → 2 Mar');
   await page.keyboard.type('Walls\n');
   await expect(gantry.toast()).toContainText('The search or filter hides it.');
 });

@@ -40,7 +40,11 @@ test('each template’s PDF holds all of 150 tasks, each whole on one page, unde
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 
-  test('names appear as typed, and notes longer than a Letter page lose no line', async ({ page, gantry, browser }) => {
+  test('names appear as typed, and notes longer than a Letter page lose no line @wide', async ({
+    page,
+    gantry,
+    browser,
+  }) => {
     const names = ['安装橱柜', 'تركيب الحوض', 'Tür <b> & Öl', 'W'.repeat(200)];
     const lines = Array.from({ length: 150 }, (_, n) => `Line ${n}.`);
     await gantry.open([...names.map((name, n) => ({ id: `t${n}`, name })), { name: 'Long', notes: lines.join('\n') }], {

@@ -4,7 +4,8 @@ for (const reducedMotion of ['reduce', 'no-preference']) {
   test.describe(`motion: ${reducedMotion}`, () => {
     test.use({ reducedMotion });
 
-    test('a toast goes by a swipe, when a sheet opens, or by itself', async ({ page, gantry, touch }) => {
+    const tag = reducedMotion === 'reduce' ? '@wide' : [];
+    test('a toast goes by a swipe, when a sheet opens, or by itself', { tag }, async ({ page, gantry, touch }) => {
       await gantry.open([{ name: 'Walls' }]);
       const opacity = () => gantry.toast().evaluate((card) => Number(getComputedStyle(card.parentElement).opacity));
       const rename = async (name) => {

@@ -36,6 +36,14 @@ async function watch(page, today, faults) {
   await page.context().addInitScript(shiftClock, Date.parse(today) - Date.now());
 }
 
+/** Tests share a tab. This is what Playwright itself leaves behind in it. */
+async function forgetLastTest(page) {
+  await page.context().setOffline(false);
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Page.resetNavigationHistory');
+  await cdp.detach();
+}
+
 function gantryFor(page, account) {
   const gantry = {
     /** Opens the app, signed in to the test's account, on its Project List or at another address. */
@@ -115,8 +123,15 @@ export const test = base.extend({
   /** A new account for each test, with a client for the API. */
   account: async ({ server }, provide) => provide({ ...(await signUp(server.address)), address: server.address }),
 
+  /** The test's line to Chromium's own protocol. What is set through it ends with the test. */
+  cdp: async ({ page }, provide) => {
+    const cdp = await page.context().newCDPSession(page);
+    await provide(cdp);
+    await cdp.detach();
+  },
   page: async ({ page, today }, provide) => {
     const faults = [];
+    await forgetLastTest(page);
     await watch(page, today, faults);
     await provide(page);
     expect([...new Set(faults)]).toEqual([]);
@@ -131,5 +146,5 @@ export const test = base.extend({
     await page.close();
     expect(faults).toEqual([]);
   },
-  touch: async ({ page }, provide) => provide(await touchFor(page)),
+  touch: async ({ page, cdp }, provide) => provide(await touchFor(page, cdp)),
 });

@@ -26,8 +26,7 @@ function installTimerHold() {
 }
 
 /** Real touch input, through the browser's own gesture handling. Targets are locators or points. */
-export async function touchFor(page) {
-  const cdp = await page.context().newCDPSession(page);
+export async function touchFor(page, cdp) {
   await page.addInitScript(installTimerHold);
   let fingers = [];
   const send = (type) =>
