@@ -20,10 +20,9 @@ export default defineConfig({
       // No result may depend on the device's zone.
       core('America/Los_Angeles', CORE),
       ...['UTC', 'Asia/Tokyo'].map((zone) => core(zone, process.env.WIDE_TESTS ? CORE : TIME)),
-      {
-        extends: true,
-        test: { name: 'rest', include: ['{app,components,i18n,platform,server,store,ui}/**/*.test.ts'] },
-      },
+      // These too keep their state in objects that each test makes.
+      { extends: true, test: { name: 'server and store', include: ['{server,store}/**/*.test.ts'], isolate: false } },
+      { extends: true, test: { name: 'rest', include: ['{app,components,i18n,platform,ui}/**/*.test.ts'] } },
     ],
   },
 });

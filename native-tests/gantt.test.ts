@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { RIGHT_AFTER } from '@/core/edits/links';
+import { runs } from '@/core/testing/runs';
 import { staircase } from '@/core/testing/staircase';
 import {
   boxOf,
@@ -287,7 +288,10 @@ test('swipes, slow scrolls, flings, pinches and slipped taps change no data', as
     onGrip: fc.option(fc.constantFrom('start', 'move', 'end'), { freq: 2 }),
     by: fc.record({ x: between(-150, 150), y: between(-150, 150) }),
   });
-  for (const { kind, at, onGrip, by } of fc.sample(anyTouch, { numRuns: 40, seed: Number(process.env.SEED ?? 15) })) {
+  for (const { kind, at, onGrip, by } of fc.sample(anyTouch, {
+    numRuns: runs(40),
+    seed: Number(process.env.SEED ?? 15),
+  })) {
     const hasGrips = screen.queryByTestId('gantt-grip-move') !== null;
     const finger = await (kind === 'name'
       ? touchDown('gantt', { ...at, x: 40 })

@@ -1,6 +1,7 @@
 import { chmodSync, copyFileSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { runs } from '../core/testing/runs';
 import { HttpBackend } from '@/store/sync/http-backend';
 import { sqliteFile } from './db/open';
 import { change, clientFor, newProject, newTask, PASSWORD, signUp } from './testing/client.mjs';
@@ -17,7 +18,7 @@ onEachDatabase((kind) => {
     const acknowledged = [];
     let count = 0;
 
-    for (const signal of ['SIGKILL', 'SIGKILL', 'SIGTERM']) {
+    for (const signal of [...Array(runs(2)).fill('SIGKILL'), 'SIGTERM']) {
       const api = clientFor(server.address, owner.token);
       const stopAt = acknowledged.length + 40;
       let stopped;

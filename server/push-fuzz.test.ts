@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { runs } from '../core/testing/runs';
 import { SCHEMA } from '@/core/model/schema';
 import { groupsOf } from '@/core/model/groups';
 import { TABLES } from '@/core/model/records';
@@ -10,7 +11,7 @@ import { newProject, newTask, signUp } from './testing/client.mjs';
 import { onEachDatabase, serverForSuite } from './testing/servers';
 
 /** For a longer hunt, raise this and set SEED. */
-const RUNS = Number(process.env.FUZZ_RUNS ?? 40);
+const RUNS = runs(40);
 
 /** Few ids, so that changes meet, and links form chains and cycles. */
 const id = fc.constantFrom('a', 'b', 'c', 'constructor', '__proto__');

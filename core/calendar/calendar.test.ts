@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { anyPlan, anyWall } from '../testing/arbitraries';
 import { at, datesOf, days, edited, hours, planWith, task } from '../testing/plans';
+import { runs } from '../testing/runs';
 import { createCalendar } from '../time/calendar';
 import { dayIso } from '../time/iso';
 import { clockText, dayOf, lastDayOf } from '../time/wall';
@@ -112,7 +113,7 @@ describe('a day', () => {
           expect(blocks.filter((b) => overlap(a, b) && overlap(across(a), across(b)))).toHaveLength(1);
         }
       }),
-      { numRuns: 60 },
+      { numRuns: runs(60) },
     );
   });
 
@@ -127,7 +128,7 @@ describe('a day', () => {
         }
         expect(sum).toBe(first.minutes);
       }),
-      { numRuns: 40 },
+      { numRuns: runs(40) },
     );
   });
 });
@@ -207,7 +208,7 @@ describe('a month', () => {
           });
         }
       }),
-      { numRuns: 60 },
+      { numRuns: runs(60) },
     );
   });
 });
@@ -291,7 +292,7 @@ describe('a drag', () => {
         expect(resized.minutes).toBe(Math.max(15, before.minutes + Math.round(by / 15) * 15));
         expect(task(dragged(values, 'move', by), 'A').minutes).toBe(before.minutes);
       }),
-      { numRuns: 60 },
+      { numRuns: runs(60) },
     );
   });
 });

@@ -9,6 +9,7 @@ import { anyEdit, anyPlan } from '../testing/arbitraries';
 import { bytesOf, imported, withoutIds } from '../testing/files';
 import { rowsOf } from '../testing/imports';
 import { after, datesOf, planWith, show, testContext } from '../testing/plans';
+import { runs } from '../testing/runs';
 import { RefusedFile } from './causes';
 import { exportFile } from './export';
 import { fileStem } from './file-name';
@@ -35,7 +36,7 @@ test('export then import keeps any plan, under new ids', () => {
       expect(copy.remarks).toEqual({});
       expect(copy.changes.filter(({ table, recordId }) => plan.facts[table].has(recordId))).toEqual([]);
     }),
-    { numRuns: 100 },
+    { numRuns: runs(100) },
   );
 });
 

@@ -12,6 +12,7 @@ import { checkSize, FILE_LIMITS } from '../files/causes';
 import { exportFile } from '../files/export';
 import { exportAs } from '../files/export-as';
 import { freeName } from '../files/file-name';
+import { runs } from '../testing/runs';
 
 const CSV =
   'ID;Task;Start;End;Duration;%;Predecessors;WBS\n1;Tür;5.4.27;6.4.27;2d;50%;;1\n2;"Pour";7 Apr 2027;;1,5 edays;;1SS+2d;2\n';
@@ -138,7 +139,7 @@ test.each([
 ])('damage to %s gives valid records or a refusal', (_name, read) => {
   fc.assert(
     fc.property(anyDamage, (damage) => expectValidOrRefused(() => read(damage))),
-    { numRuns: Number(process.env.FUZZ_RUNS ?? 150) },
+    { numRuns: runs(150) },
   );
 });
 

@@ -10,8 +10,9 @@ import { msProject, msTask } from '../testing/foreign-files';
 import { linksOf, opened, pasted, rowsOf, tableTextsIn } from '../testing/imports';
 import { after, planWith } from '../testing/plans';
 import { exportAs } from '../files/export-as';
+import { runs } from '../testing/runs';
 
-const runs = { numRuns: Number(process.env.FUZZ_RUNS ?? 60) };
+const cases = { numRuns: runs(60) };
 const anyLocale = fc.constantFrom(...LOCALES);
 
 const back = (format, plan, locale = 'en') =>
@@ -33,7 +34,7 @@ test('MS Project’s XML comes back with the same dates, links and calendar', ()
     expect(linksOf(copy)).toEqual(linksOf(plan));
     expect(copy.calendar.daysBefore).toEqual(plan.calendar.daysBefore);
   });
-  fc.assert(property, runs);
+  fc.assert(property, cases);
 });
 
 test('the agreed plan comes back as MS Project’s baseline', () => {
@@ -50,7 +51,7 @@ test.each(['csv', 'xlsx'])('%s comes back with the same dates and links, under a
     expect([essence(copy), unread]).toEqual([essence(plan), []]);
     expect(linksOf(copy, false)).toEqual(linksOf(plan, false));
   });
-  fc.assert(property, runs);
+  fc.assert(property, cases);
 });
 
 const USUAL = fc.constant({ timeZone: 'Europe/Berlin', specialDays: [] });
@@ -59,7 +60,7 @@ test.each(['csv', 'xlsx'])('%s comes back with the same lags too, under the usua
   const property = fc.property(anyPlan({ calendar: USUAL }), (plan) => {
     expect(linksOf(back(format, plan).plan)).toEqual(linksOf(plan));
   });
-  fc.assert(property, runs);
+  fc.assert(property, cases);
 });
 
 test('copied rows paste as the same tasks, without links to those that were not copied', () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { pasted, rowsOf } from '../testing/imports';
 import { planWith } from '../testing/plans';
+import { runs } from '../testing/runs';
 import { readClipboard } from './csv';
 import { withMeaning } from './meanings';
 
@@ -136,7 +137,7 @@ test('no mix of quotation marks and separators is refused on the clipboard', () 
   const anyText = fc.string({ unit: fc.constantFrom(...'""\t\n,; a'), maxLength: 14 });
   fc.assert(
     fc.property(anyText, (text) => void readClipboard(text)),
-    { numRuns: Number(process.env.FUZZ_RUNS ?? 300) },
+    { numRuns: runs(300) },
   );
 });
 

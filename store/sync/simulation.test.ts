@@ -10,6 +10,7 @@ import { SCHEMA } from '@/core/model/schema';
 import { START } from '@/core/sync/protocol';
 import { anyEdit, anyWall } from '@/core/testing/arbitraries';
 import { expectLinksHold } from '@/core/testing/links-hold';
+import { runs } from '@/core/testing/runs';
 import { memoryStorage, testDevice } from '../testing/device';
 import { downgrade } from '../testing/old-device';
 import { devicesInStep, launch } from '../testing/synced';
@@ -183,7 +184,7 @@ async function simulate(steps) {
 
 test('three devices converge and lose nothing, through wrong clocks, lost replies, crashes, restores and an update', async () => {
   await fc.assert(fc.asyncProperty(fc.array(anyStep, { minLength: 20, maxLength: 70, size: 'max' }), simulate), {
-    numRuns: Number(process.env.SIMULATIONS ?? 150),
+    numRuns: runs(150),
     // Shrinking takes minutes.
     endOnFailure: !process.env.SHRINK,
   });
