@@ -8,7 +8,7 @@ function project(platform) {
   return {
     ...preset,
     roots: [here('')],
-    testMatch: [here('**/*.test.ts')],
+    testMatch: [here(process.env.ALL_FILES_AS_ONE ? 'jest/all-files.js' : '**/*.test.ts')],
     cacheDirectory: '<rootDir>/.expo/jest',
     resolver: here('jest/resolver.js'),
     moduleNameMapper: {

@@ -11,6 +11,7 @@ import {
   launch,
   newAccount,
   openPlan,
+  NOW_ON_SERVER,
   press,
   row,
   SERVER,
@@ -23,7 +24,7 @@ const shows = (text) => eventually(() => expect(textOf()).toContain(text));
 
 /** Another device's edit, made offline before it had seen anything but the new plan. */
 function overrule({ id, account }, path, fields) {
-  const edit = change(path, { updatedAt: new Date(Date.now() + 5000).toISOString(), ...fields });
+  const edit = change(path, { updatedAt: NOW_ON_SERVER, ...fields });
   return new HttpBackend(SERVER).pushChanges(account.token, id, START, [{ ...edit, seen: 1 }]);
 }
 
@@ -57,7 +58,7 @@ test('Recently deleted restores a family of tasks, and deletes another task for 
   const tasks = [{ name: 'Walls' }, { name: 'Roof', parentId: 'Walls' }, { name: 'Fence' }, { name: 'Gate' }];
   const { id, account, onServer } = await openPlan(tasks, { view: 'settings' });
   const deletion = (name, changeId) => ({
-    ...change(`tasks/${name}`, { deleted: true, updatedAt: new Date().toISOString() }),
+    ...change(`tasks/${name}`, { deleted: true, updatedAt: NOW_ON_SERVER }),
     id: changeId,
   });
   await account.push(id, deletion('Walls', 'one.0'), deletion('Roof', 'one.1'), deletion('Fence', 'two.0'));

@@ -13,7 +13,12 @@ const WEB_BUILD = { name: 'Web build', command: `node scripts/build-web.mjs --ma
 
 /** The longest come first, so that the cores finish together. */
 const STEPS = [
-  { name: 'Native tests', command: `npx jest --maxWorkers ${workers}`, summary: /(?<=^Tests:).*/m },
+  {
+    name: 'Native tests',
+    command: `npx jest --maxWorkers ${workers}`,
+    env: { ...env, ALL_FILES_AS_ONE: '1' },
+    summary: /(?<=^Tests:).*/m,
+  },
   { name: 'Unit tests', command: `npx vitest run --maxWorkers ${workers}`, env, summary: /(?<=^ +Tests ).*/m },
   // These catch imports that only a browser accepts.
   { name: 'Phone bundles', command: `npx expo export ${PHONES} --max-workers 1`, env: { SHARE_TRANSFORMS: '1' } },

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import { Linking } from 'react-native';
+import { toast } from 'sonner-native';
 import { App } from '@/app/App';
 import { planWith } from '@/core/testing/plans';
 import { upload } from '@/e2e/support/seed';
@@ -11,7 +12,7 @@ import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
 import { PHONE, setWindow } from './layout';
-import { SERVER, SERVER_FOR_APP } from './network';
+import { NOW_ON_SERVER, SERVER, SERVER_FOR_APP } from './network';
 import { resetStores } from './stores';
 import { eventually, wait } from './time';
 
@@ -29,6 +30,8 @@ export function quit() {
   if (screen.isDetached !== true) screen.unmount();
   session.state.getState().open?.close();
   resetStores();
+  // The library keeps its toasts outside React.
+  toast.dismiss();
 }
 
 /** A new account whose session is in the keychain. Gives a client for the API, which is also the second device. */
@@ -53,7 +56,7 @@ export async function openPlan(tasks, { view = 'tasks', size, ...settings } = {}
     account,
     onServer: () => onServer(account, id),
     /** Another device's edit, through the API: `editElsewhere('tasks/Roof', { name: 'Slates' })`. */
-    editElsewhere: (path, fields) => account.push(id, change(path, { updatedAt: new Date().toISOString(), ...fields })),
+    editElsewhere: (path, fields) => account.push(id, change(path, { updatedAt: NOW_ON_SERVER, ...fields })),
   };
 }
 

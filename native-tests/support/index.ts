@@ -19,7 +19,7 @@ export {
 export { takeLogged } from './console';
 export { boxOf, PHONE, styleOf, TABLET } from './layout';
 export { cacheFile, keychainItems, native, nativeError, readFile, willPick } from './native-modules';
-export { network, SERVER, SERVER_FOR_APP } from './network';
+export { network, NOW_ON_SERVER, SERVER, SERVER_FOR_APP } from './network';
 export { countRenders, countViews } from './renders';
 export { comeToFront, goOffline, goOnline, goToBackground, isAndroid, pressBack, resize } from './system';
 export { eventually, wait } from './time';

@@ -2,6 +2,8 @@
 export const SERVER = process.env.TEST_SERVER_URL;
 /** Where the app reaches the same server, over a line that a test can watch and cut. */
 export const SERVER_FOR_APP = 'https://gantry.test';
+/** The server keeps the real time, unlike the tests, and takes a stamp in the future for its own now. */
+export const NOW_ON_SERVER = '2100-01-01T00:00:00Z';
 
 export const network = {
   online: true,
