@@ -1,5 +1,5 @@
 import { driverOf, ownStart } from '../plan/dependencies';
-import type { Plan, Task } from '../plan/plan';
+import type { Task } from '../plan/plan';
 import { minutesBetween } from '../time/duration';
 import { shiftedStart, snapStart } from '../time/schedule';
 import { DAY, minuteOfDay, type Day } from '../time/wall';
