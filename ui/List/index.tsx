@@ -22,6 +22,9 @@ function Cell({ index: _index, onLayout, ...props }: ViewProps & { index: number
 /** FlashList wraps this in Animated, and renders it for each new row. Its default would be wrapped twice. */
 const plainScrollView = (props: ScrollViewProps) => <ScrollView scrollEventThrottle={1} {...props} />;
 
+/** For a list that shows many rows at once. FlashList would else open it two rows at a time, with a layout after each. */
+export const SHORT_ROWS = { overrideProps: { initialDrawBatchSize: 24 } };
+
 /** Every long list in the app. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return <FlashList CellRendererComponent={Cell} renderScrollComponent={plainScrollView} {...props} />;

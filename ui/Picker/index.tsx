@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { commonMessages } from '@/i18n/messages/common';
 import { DRAG_HIDES_KEYBOARD, FOCUS_RAISES_KEYBOARD } from '@/platform/text-input';
-import { List } from '../List';
+import { List, SHORT_ROWS } from '../List';
 import { Button } from '../Button';
 import { CheckMark } from '../Checkbox';
 import { Dot } from '../Chip';
@@ -106,6 +106,7 @@ export function Picker({ title, search, chosenIds, note, multiple, onPick, creat
       </View>
       <View role={multiple || !chosenIds ? 'group' : 'radiogroup'} aria-label={title} style={[styles.list, { height }]}>
         <List
+          {...SHORT_ROWS}
           data={options}
           extraData={chosenIds}
           keyExtractor={(option) => option.id}

@@ -4,7 +4,7 @@ import type { Interval } from '@/core/calendar/lanes';
 import { DAY, HOUR, type Day } from '@/core/time/wall';
 import { useFormats } from '@/i18n';
 import { SCROLLS_VERTICALLY } from '@/platform/pointer';
-import { List } from '@/ui/List';
+import { List, SHORT_ROWS } from '@/ui/List';
 import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET, useIsWide, useTheme } from '@/ui/theme';
@@ -75,6 +75,7 @@ export function DayBars({ day, parts }: { day: Day; parts: readonly DayPart[] })
       ))}
       <View style={styles.rows}>
         <List
+          {...SHORT_ROWS}
           key={day}
           data={parts}
           extraData={display}

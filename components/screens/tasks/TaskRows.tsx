@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { findTask } from '@/core/plan/plan';
 import { DRAG_HIDES_KEYBOARD } from '@/platform/text-input';
 import { useFontScale } from '@/platform/text-size';
-import { List, type ListRef, type ListRenderItem } from '@/ui/List';
+import { List, SHORT_ROWS, type ListRef, type ListRenderItem } from '@/ui/List';
 import { Reorder, type DragList } from '@/ui/Reorder';
 import { KEEP_OFFSET, useListScroller } from '@/ui/ScrollArea';
 import { isSelecting } from '@/components/shared/batch/selection';
@@ -88,6 +88,7 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
           renderItem={renderItem}
           keyExtractor={rowKey}
           getItemType={kindOf}
+          {...SHORT_ROWS}
           {...place}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
