@@ -218,7 +218,7 @@ test('deleting a parent can close up the chain', async () => {
   const { onServer } = await openPlan([HOUSE[0], HOUSE[1], { name: 'Gutters', parentId: 'Roof', ...RIGHT_AFTER }]);
   await press(row('Roof'));
   await press('Delete');
-  expect(textOf()).toMatch(/Delete all 2 tasks \| Finish 8 → 2 Mar.*Delete and close up \| Finish 8 → 5 Mar/);
+  expect(textOf()).toMatch(/Delete both tasks \| Finish 8 → 2 Mar.*Delete and close up \| Finish 8 → 5 Mar/);
   await press('Delete and close up');
   expect((await onServer()).task('Gutters')).toMatchObject({ parentId: 'Walls', gapValue: 2 });
 });

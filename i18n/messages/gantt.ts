@@ -104,7 +104,7 @@ export const ganttMessages = defineMessages({
     fit: 'Einpassen',
     barLabels: 'Balkentext',
     labels: { name: 'Name', percent: '% erledigt', resource: 'Ressource', dates: 'Termine' },
-    holdHint: 'Zum Verknüpfen Aufgabe halten',
+    holdHint: 'Halten zum Verknüpfen',
     show: 'Balken zeigen',
     edit: 'Aufgabe bearbeiten',
     link: 'Unteraufgaben verknüpfen',

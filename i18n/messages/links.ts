@@ -118,7 +118,7 @@ export const linkMessages = defineMessages({
     countedIn: 'Zählweise',
     more: 'Weitere Optionen',
     kind: 'Art der Verknüpfung',
-    kinds: { FS: 'Ende–Anfang', SS: 'Anfang–Anfang', FF: 'Ende–Ende', SF: 'Anfang–Ende' },
+    kinds: { FS: 'Ende–Beginn', SS: 'Beginn–Beginn', FF: 'Ende–Ende', SF: 'Beginn–Ende' },
     waits: 'Wartet auch auf',
     add: 'Hinzufügen',
     stopWaiting: (name) => `Nicht mehr auf ${name} warten`,

@@ -37,7 +37,7 @@ export const syncMessages = defineMessages({
     status: {
       synced: 'Synchronisé',
       syncing: 'Synchronisation',
-      offline: 'Hors ligne – tout est enregistré',
+      offline: 'Hors ligne – enregistré',
       appOutdated: 'Mettez Gantry à jour',
       serverOutdated: 'Serveur à mettre à jour',
       error: 'Non synchronisé',

@@ -16,7 +16,7 @@ import { viewMessages } from '@/i18n/messages/views';
 import { useFontScale } from '@/platform/text-size';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
-import { Card, Column, Fill, Page, Section } from '@/ui/Layout';
+import { Card, Column, Page, Section } from '@/ui/Layout';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
@@ -31,11 +31,14 @@ import { StatCard, StatGrid } from './StatCard';
 import { useOpenTasks } from './useOpenTasks';
 
 const TWO_COLUMNS_FROM = 700;
+/** With less room than this beside the ring, the text goes below it. */
+const PROGRESS_TEXT_WIDTH = 140;
 const NEXT_TWO_WEEKS = { ...DEFAULT_PREFS, filter: { ...NO_FILTER, nextTwoWeeks: true } };
 
 function Progress({ summary: { percent, byStatus }, total }: { summary: Summary; total: number }) {
   const t = useMessages(dashboardMessages);
   const formats = useFormats();
+  const flexBasis = PROGRESS_TEXT_WIDTH * useFontScale();
   return (
     <Card style={styles.progress}>
       <ProgressRing percent={percent} size={104} thickness={9}>
@@ -43,7 +46,7 @@ function Progress({ summary: { percent, byStatus }, total }: { summary: Summary;
           {formats.percent(percent)}
         </Text>
       </ProgressRing>
-      <Fill>
+      <View style={[styles.progressText, { flexBasis }]}>
         <Text variant="heading">{t.progress}</Text>
         <Text tone="accent">{t.completeOf(formats.number(byStatus.complete), total)}</Text>
         <View style={styles.shares}>
@@ -59,7 +62,7 @@ function Progress({ summary: { percent, byStatus }, total }: { summary: Summary;
                 ),
             )}
         </View>
-      </Fill>
+      </View>
     </Card>
   );
 }
@@ -184,7 +187,8 @@ export function Dashboard() {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: 20 },
+  progress: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 20 },
+  progressText: { flexGrow: 1, flexShrink: 1 },
   shares: { flexDirection: 'row', gap: 3, marginTop: 10 },
   share: { height: 8, minWidth: 8, borderRadius: 4 },
 });

@@ -10,6 +10,7 @@ import { settingsMessages } from '@/i18n/messages/settings';
 import { shellMessages } from '@/i18n/messages/shell';
 import { specialDayMessages } from '@/i18n/messages/special-days';
 import { useProblemText } from '@/i18n/problems';
+import { useFontScale } from '@/platform/text-size';
 import { Button, IconButton } from '@/ui/Button';
 import { useAskToDiscard } from '@/ui/Confirm';
 import { Field, FieldMessage } from '@/ui/Field';
@@ -22,6 +23,7 @@ import { ItemAdder, NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
 import { usePlan, useProject } from '@/components/shared/state/project';
 import { useApply } from '@/components/shared/state/useApply';
 import { openProject } from '@/components/shared/state/navigation';
+import { usePanelWidth } from '@/components/shared/layout/panel';
 import { Screen } from '@/components/shared/layout/Screen';
 import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
 import { openingForm, settingsPatch, workDaysIn, type SettingsForm } from '@/components/shared/project-form/form';
@@ -29,6 +31,8 @@ import { useSettingsEffect } from '@/components/shared/project-form/useSettingsE
 import { PhaseList, ResourceList } from './NamedLists';
 import { SpecialDays } from './SpecialDays';
 
+/** In a narrower panel, or with larger text, Save is a tick, so that the title stays whole. */
+const WORDED_SAVE_FROM = 320;
 const LIST_CARD = { padding: 8, gap: 0 };
 const EFFECT = { paddingBottom: 10 };
 
@@ -72,6 +76,7 @@ export function ProjectSettings() {
     if (stage === 'saved') leave();
     // eslint-disable-next-line react-hooks/exhaustive-deps -- leaves once, after the guard above has been lifted
   }, [stage]);
+  const isTight = usePanelWidth() / useFontScale() < WORDED_SAVE_FROM;
   // A refusal is also a toast, since its field may be scrolled out of sight.
   const save = () => setStage(apply(outcome, t.saved) ? 'saved' : 'refused');
 
@@ -79,7 +84,13 @@ export function ProjectSettings() {
     <Screen
       title={shell.settings}
       leading={<IconButton icon="arrowBack" label={common.close} onPress={leave} />}
-      actions={<Button variant="solid" label={common.save} onPress={save} />}
+      actions={
+        isTight ? (
+          <IconButton variant="solid" icon="check" label={common.save} onPress={save} />
+        ) : (
+          <Button variant="solid" label={common.save} onPress={save} />
+        )
+      }
     >
       <ScrollArea>
         <Page $width={620}>

@@ -5,6 +5,7 @@ import { wallAt, type Zone } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { deletedMessages } from '@/i18n/messages/deleted';
 import { syncMessages } from '@/i18n/messages/sync';
+import { useFontScale } from '@/platform/text-size';
 import { List } from '@/ui/List';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
@@ -35,6 +36,8 @@ interface DeletedSheetProps<Item> extends Handlers<Item> {
 
 /** Of a row whose buttons have gone below its text. */
 const ROW_HEIGHT = 100;
+/** With less room than this for the text, they do. */
+const MIN_TEXT_WIDTH = 120;
 const MOST_ROWS = 3.5;
 /** The next row moves up under the finger, and must not take the second half of a double tap. */
 const DOUBLE_TAP_MS = 350;
@@ -43,6 +46,7 @@ function DeletedRow<Item extends DeletedItem>({ item, zone, onRestore, onErase }
   const t = useMessages(deletedMessages);
   const sync = useMessages(syncMessages);
   const formats = useFormats();
+  const minWidth = MIN_TEXT_WIDTH * useFontScale();
   const descendants = (item.family?.length ?? 1) - 1;
   const what = sync.named(item.name, descendants);
   const date = t.deletedOn(formats.date(dayOf(wallAt(zone, item.at))));
@@ -54,7 +58,7 @@ function DeletedRow<Item extends DeletedItem>({ item, zone, onRestore, onErase }
     });
   return (
     <Row $gap={4} $wrap style={styles.row}>
-      <Fill style={styles.text}>
+      <Fill style={{ minWidth }}>
         <Text variant="strong" numberOfLines={2}>
           {item.name}
         </Text>
@@ -79,7 +83,7 @@ export function DeletedSheet<Item extends DeletedItem>({
 }: DeletedSheetProps<Item>) {
   const t = useMessages(deletedMessages);
   const [countAtFirst] = useState(items.length);
-  const height = Math.min(Math.max(countAtFirst, items.length), MOST_ROWS) * ROW_HEIGHT;
+  const height = Math.min(Math.max(countAtFirst, items.length), MOST_ROWS) * ROW_HEIGHT * useFontScale();
   const restoredAt = useRef(-Infinity);
   function restore(item: Item, what: string) {
     if (performance.now() - restoredAt.current < DOUBLE_TAP_MS) return;
@@ -109,5 +113,4 @@ const styles = StyleSheet.create({
   hint: { paddingHorizontal: 20, paddingBottom: 8 },
   list: { flexShrink: 1 },
   row: { paddingLeft: 20, paddingRight: 10, paddingVertical: 6, justifyContent: 'flex-end' },
-  text: { minWidth: 120 },
 });

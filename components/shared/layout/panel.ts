@@ -9,7 +9,7 @@ export const PANEL_INSET = 10;
 export const PANEL_BORDER = 2;
 
 /** The top bar's text grows no further than this, since the bar never scrolls away. */
-export const TOP_BAR_TEXT_LIMIT = 1.4;
+export const TOP_BAR_TEXT_LIMIT = 1.3;
 
 /** It grows with the text, so that the views' names stay whole. */
 export function useSidebarWidth(): number {

@@ -1,13 +1,15 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import type { CalendarSettings } from '@/core/time/calendar';
 import { zoneLabel } from '@/core/time/zone';
 import { useFormats, useMessages } from '@/i18n';
 import { settingsMessages } from '@/i18n/messages/settings';
+import { useFontScale } from '@/platform/text-size';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { Pills } from '@/ui/Chip/Choices';
 import { Field, FieldMessage } from '@/ui/Field';
-import { Column, Fill, Row } from '@/ui/Layout';
+import { Column, Row } from '@/ui/Layout';
 import { present } from '@/ui/Overlay';
 import { Picker } from '@/ui/Picker';
 import { Text } from '@/ui/Text';
@@ -23,11 +25,15 @@ interface Props {
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
 const WEEK = { marginHorizontal: -5 };
 const TOP = { alignItems: 'flex-start' } as const;
+const HOURS = { ...TOP, flexWrap: 'wrap' } as const;
+/** With less room than this each, the two hours stand one below the other. */
+const HOUR_WIDTH = 110;
 
 export function CalendarFields({ form, errorAt, onChange }: Props) {
   const t = useMessages(settingsMessages);
   const formats = useFormats();
   const [openingZone] = useState(form.timeZone);
+  const hour = { flexGrow: 1, flexBasis: HOUR_WIDTH * useFontScale() };
   const { workDays, timeZone } = form;
   const toggleDay = (day: number) =>
     onChange({
@@ -62,9 +68,9 @@ export function CalendarFields({ form, errorAt, onChange }: Props) {
         </Pills>
         <FieldMessage error={errorAt('workDays')} />
       </Column>
-      <Row style={TOP}>
+      <Row style={HOURS}>
         {(['workStart', 'workEnd'] as const).map((field) => (
-          <Fill key={field}>
+          <View key={field} style={hour}>
             <Field
               label={t[field]}
               value={form[field]}
@@ -74,7 +80,7 @@ export function CalendarFields({ form, errorAt, onChange }: Props) {
               onChangeText={(text) => onChange({ [field]: text })}
               onBlur={() => onChange({ [field]: tidyClock(form[field]) })}
             />
-          </Fill>
+          </View>
         ))}
       </Row>
       <Column $gap={2} style={TOP}>
