@@ -161,4 +161,6 @@ test('a task is added, edited and flagged by keyboard alone @tablet', async ({ p
   await tabTo(flag);
   await page.keyboard.press('Space');
   await expect(flag).toBeChecked();
+  await page.keyboard.press('Enter');
+  await expect(flag).not.toBeChecked();
 });

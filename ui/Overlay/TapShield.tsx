@@ -32,7 +32,8 @@ const endsSwipe = ({ changedTouches, identifier, pageX, pageY }: NativeTouchEven
 export const tapOnly =
   (onPress: PressHandler | null | undefined, repeats = false): PressHandler =>
   (event) => {
-    if (endsSwipe(event.nativeEvent)) return;
+    // For Enter on anything but a button, a browser passes the bare keyboard event.
+    if (event.nativeEvent && endsSwipe(event.nativeEvent)) return;
     if (!repeats) shieldLastTap();
     onPress?.(event);
   };
