@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SettingsOutcome, SpecialDayItem } from '@/core/edits/project';
 import { problemAt } from '@/core/model/problems';
 import { matchingNames } from '@/core/queries/search';
@@ -14,12 +14,13 @@ import { newId } from '@/platform/ids';
 import { deviceRegion } from '@/platform/region';
 import { Button } from '@/ui/Button';
 import { FieldMessage } from '@/ui/Field';
-import { Divider } from '@/ui/Layout';
+import { Column, Divider } from '@/ui/Layout';
 import { present, useOverlay } from '@/ui/Overlay';
 import { Picker } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import { useDateRangeText } from '@/components/shared/fields/useDateRangeText';
@@ -72,6 +73,9 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
   const rangeText = useDateRangeText();
   const project = useProject();
   const { close } = useOverlay();
+  // A phone's sheet grows upwards, so a list that arrives would move Region to where Country was.
+  const { height } = useWindowDimensions();
+  const minHeight = useIsWide() ? undefined : height;
   const { countries, country, place, setPlace, days, isUsed, retry } = useHolidays(items);
   /** By their first days, so that a choice holds from one region to the next. */
   const [choices, setChoices] = useState<ReadonlyMap<Day, boolean>>(new Map());
@@ -144,22 +148,24 @@ export function HolidaySheet({ items, preview, onChange }: Props) {
   ) : undefined;
   return (
     <Sheet title={t.holidays} width={480} footer={footer}>
-      {countries && (
-        <View>
-          {placeRow(t.country, 'globe', countries, country?.id)}
-          {country?.regions.length
-            ? placeRow(t.region, 'layers', [{ id: country.id, name: t.wholeCountry }, ...country.regions], place)
-            : null}
-        </View>
-      )}
-      {retry && <FieldMessage error={t.needsServer} />}
-      {retry && <Button label={common.retry} onPress={retry} />}
-      {!retry && (!countries || (country && !days)) && <Skeleton />}
-      {days?.length === 0 && <FieldMessage hint={t.noHolidays} />}
-      {[...new Set(days?.map(({ from }) => yearOf(from)))].map(yearGroup)}
-      <Text variant="tiny" tone="accent">
-        {t.credit}
-      </Text>
+      <Column $gap={12} style={{ minHeight }}>
+        {countries && (
+          <View>
+            {placeRow(t.country, 'globe', countries, country?.id)}
+            {country?.regions.length
+              ? placeRow(t.region, 'layers', [{ id: country.id, name: t.wholeCountry }, ...country.regions], place)
+              : null}
+          </View>
+        )}
+        {retry && <FieldMessage error={t.needsServer} />}
+        {retry && <Button label={common.retry} onPress={retry} />}
+        {!retry && (!countries || (country && !days)) && <Skeleton />}
+        {days?.length === 0 && <FieldMessage hint={t.noHolidays} />}
+        {[...new Set(days?.map(({ from }) => yearOf(from)))].map(yearGroup)}
+        <Text variant="tiny" tone="accent">
+          {t.credit}
+        </Text>
+      </Column>
     </Sheet>
   );
 }
