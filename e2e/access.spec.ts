@@ -113,6 +113,7 @@ for (const [title, checks, { locale = 'en-US', colorScheme = 'light', textSize =
   ['has a serious axe-core finding or clipped text', [seriousFindings, clipped], {}],
   ['has a serious axe-core finding in the dark @tablet @wide', [seriousFindings], { colorScheme: 'dark' }],
   ['clips text at 200% text size', [clipped], { textSize: 200 }],
+  ['clips text at 200% text size @tablet @wide', [clipped], { textSize: 200 }],
   // German has the longest words.
   ['clips text in de-DE', [clipped], { locale: 'de-DE' }],
   ...['fr-FR', 'es-ES'].map((locale) => [`clips text in ${locale} @wide`, [clipped], { locale }]),

@@ -71,7 +71,7 @@ export const dashboardMessages = defineMessages({
       fr(n, '# tâche en retard peut encore la repousser', '# tâches en retard peuvent encore la repousser'),
   },
   de: {
-    progress: 'Gesamtfortschritt',
+    progress: 'Fortschritt gesamt',
     completeOf: (done, n) => de(n, `${done} von # Aufgabe erledigt`, `${done} von # Aufgaben erledigt`),
     keyDates: 'Eckdaten',
     nextMilestone: 'Nächster Meilenstein',

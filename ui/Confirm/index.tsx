@@ -6,7 +6,7 @@ import { Column } from '../Layout';
 import { present, useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
 import { CentredCard } from '../Sheet/CentredCard';
-import { Text } from '../Text';
+import { Text, TITLE_LIMIT } from '../Text';
 
 interface Question {
   title: string;
@@ -25,7 +25,7 @@ function Confirm({ title, detail, answers, cancel }: Question) {
       <Backdrop />
       <CentredCard width={350}>
         <ScrollView role="alertdialog" aria-modal aria-label={title} contentContainerStyle={styles.content}>
-          <Text variant="title" tone="accent" role="heading" aria-level={2}>
+          <Text variant="title" tone="accent" maxFontSizeMultiplier={TITLE_LIMIT} role="heading" aria-level={2}>
             {title}
           </Text>
           {detail && <Text>{detail}</Text>}

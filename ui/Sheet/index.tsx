@@ -9,7 +9,7 @@ import { KeyboardAvoider, useIsCramped } from '../Layout/KeyboardAvoider';
 import { useOverlay } from '../Overlay';
 import { Backdrop } from '../Overlay/Backdrop';
 import { ScrollArea } from '../ScrollArea';
-import { Text } from '../Text';
+import { Text, TITLE_LIMIT } from '../Text';
 import { useIsWide } from '../theme';
 import { BottomCard } from './BottomCard';
 import { CentredCard } from './CentredCard';
@@ -60,7 +60,7 @@ export function Sheet({ title, header, footer, width = 500, pinned, unscrolled, 
         <View collapsable={false} style={styles.header}>
           {header ?? (
             <Fill style={styles.title}>
-              <Text variant="title" tone="accent" role="heading" aria-level={2}>
+              <Text variant="title" tone="accent" maxFontSizeMultiplier={TITLE_LIMIT} role="heading" aria-level={2}>
                 {title}
               </Text>
             </Fill>

@@ -15,6 +15,9 @@ export const TEXT_STYLES = StyleSheet.create({
   label: { fontFamily: FONTS.heavy, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
 });
 
+/** A card's title grows no further than this, at which a long word still fits a phone's width. */
+export const TITLE_LIMIT = 1.5;
+
 type Tone = 'plain' | 'accent' | 'danger' | 'select' | 'inverse';
 
 const useTones = themedStyles(({ accent, danger, select }) => ({
