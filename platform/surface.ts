@@ -7,6 +7,9 @@ export const DRAW_AHEAD: number = 260;
 /** Runs drawing that can wait where it delays no frame. On a phone that is at once, since frames have another thread. */
 export const betweenFrames = (job: () => void): void => job();
 
+/** Whether each finger's move comes as an event of its own, so that a pinch has several in a frame. */
+export const ONE_EVENT_PER_FINGER: boolean = false;
+
 /** Whether there is a mouse and no touch screen, so that targets may be smaller than a thumb. */
 export const hasOnlyMouse = (): boolean => false;
 

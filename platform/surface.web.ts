@@ -9,7 +9,19 @@ export const hasOnlyMouse: typeof Native.hasOnlyMouse = () => !matchMedia('(any-
 export const DRAW_AHEAD: typeof Native.DRAW_AHEAD =
   (globalThis as { DRAW_AHEAD?: number }).DRAW_AHEAD ?? (hasOnlyMouse() ? 0 : 88);
 
-export const betweenFrames: typeof Native.betweenFrames = (job) => (DRAW_AHEAD ? void setTimeout(job) : job());
+export const betweenFrames: typeof Native.betweenFrames = (job) => {
+  if (DRAW_AHEAD === 0) return job();
+  const run = () => {
+    clearTimeout(timer);
+    cancelAnimationFrame(frame);
+    job();
+  };
+  const timer = setTimeout(run);
+  // A busy page puts its timers off for as long as it has frames to make.
+  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(run)));
+};
+
+export const ONE_EVENT_PER_FINGER: typeof Native.ONE_EVENT_PER_FINGER = true;
 
 // Unlike hidden overflow, containment cannot be scrolled by a change of focus, and keeps layout from spreading.
 export const CLIPPED: typeof Native.CLIPPED = { contain: 'strict' } as ViewStyle;

@@ -1,8 +1,9 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Grip } from '@/core/gantt/grips';
 import { DAY } from '@/core/time/wall';
+import { ONE_EVENT_PER_FINGER } from '@/platform/surface';
 import { DRIFT, FLICK, SLANT, TAP_SLOP } from '@/ui/Touchable/stroke';
 import {
   fling,
@@ -65,6 +66,7 @@ interface Touch {
   freeY: number;
 }
 
+const { KEY } = PointerType;
 const SLOP = 8;
 const HOLD_MS = 500;
 /** A finger that has crept further than this is starting a slow scroll, and holds nothing. */
@@ -167,6 +169,22 @@ export function chartGesture(camera: Camera, drag: DragValues, handlers: TouchHa
     state.set({ ...touch, last: fingers });
   };
 
+  const unfollowed = makeMutable<Fingers | null>(null);
+  const catchUp = () => {
+    'worklet';
+    const fingers = unfollowed.get();
+    unfollowed.set(null);
+    if (fingers) move(fingers);
+  };
+
+  /** Follows a pinch once in a frame. */
+  const moveTouches = (fingers: Fingers) => {
+    'worklet';
+    if (!ONE_EVENT_PER_FINGER || fingers.count === 1) return move(fingers);
+    if (!unfollowed.get()) requestAnimationFrame(catchUp);
+    unfollowed.set(fingers);
+  };
+
   /** A flick, or a swipe that has turned away from the row, changes nothing. */
   const letGo = (start: Fingers, last: Fingers) => {
     'worklet';
@@ -180,7 +198,9 @@ export function chartGesture(camera: Camera, drag: DragValues, handlers: TouchHa
     .minDistance(SLOP)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
-    .onTouchesDown(({ allTouches }) => {
+    .onTouchesDown(({ allTouches, pointerType }) => {
+      // In a browser the library makes a touch of Enter, which the focused name has handled.
+      if (pointerType === KEY) return;
       const fingers = fingersOf(allTouches);
       const stoppedScroll = Date.now() < camera.coastsUntil.get();
       stopMotion(camera);
@@ -194,7 +214,7 @@ export function chartGesture(camera: Camera, drag: DragValues, handlers: TouchHa
         scheduleOnRN(cancel);
       }
     })
-    .onTouchesMove(({ allTouches }) => move(fingersOf(allTouches)))
+    .onTouchesMove(({ allTouches }) => moveTouches(fingersOf(allTouches)))
     // A trackpad moves the pan without any touch.
     .onStart(() => {
       if (state.get().phase !== 'over') return;
@@ -207,6 +227,7 @@ export function chartGesture(camera: Camera, drag: DragValues, handlers: TouchHa
       else if (event.numberOfPointers === 1) move(fingersOf([event]));
     })
     .onTouchesUp(({ changedTouches }) => {
+      catchUp();
       const { phase, held, stoppedScroll, start } = state.get();
       if (phase === 'gripping') letGo(start, fingersOf(changedTouches));
       else if (held) scheduleOnRN(drop, phase === 'pressed' ? null : fingersOf(changedTouches));

@@ -34,8 +34,8 @@ const RULES = {
   dates: { stretch: 1.17, across: true, down: false, tiled: false },
   bars: { stretch: 1.2, across: false, down: true, tiled: false },
   names: { stretch: Infinity, across: false, down: true, tiled: false },
-  links: { stretch: 1.4, across: true, down: true, tiled: true },
-  backdrop: { stretch: 1.5, across: true, down: false, tiled: false },
+  links: { stretch: 1.6, across: true, down: true, tiled: true },
+  backdrop: { stretch: 1.7, across: true, down: false, tiled: false },
 } satisfies Record<string, Rule>;
 
 export type SheetName = keyof typeof RULES;
@@ -57,7 +57,7 @@ export interface Scene {
 /** A scene's view begins up to this far before the camera's, and ends up to this far after it. */
 export const SCENE_STEP = 8;
 /** How much more is drawn on the side that the view moves to. */
-const LEAD = { pixels: 256, rows: 6 };
+const LEAD = { pixels: 256, rows: 5 };
 /** At this many pixels between two scenes, no sheet can wait for another. */
 const RACING_FROM = 100;
 const FARTHEST_FROM_ORIGIN = 100_000;
@@ -200,7 +200,7 @@ export function sceneOf(camera: Camera, last?: Scene, rested = true): Scene {
     : view;
   const keepsAnchor = last && (pinching || Math.abs(x - last.anchor * zoom) < FARTHEST_FROM_ANCHOR);
   const isSame = keepsAnchor && sheets === last.sheets && pinching === last.pinching;
-  if (isSame && sameArea(view, last.view) && sameArea(arrowView, last.arrowView)) return last;
+  if (isSame && (pinching || sameArea(view, last.view)) && sameArea(arrowView, last.arrowView)) return last;
   const anchor = keepsAnchor ? last.anchor : Math.floor(x / zoom);
   return { view, arrowView, pinching, isUrgent, anchor, sheets: sheets as Scene['sheets'] };
 }
