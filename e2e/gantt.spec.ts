@@ -142,7 +142,9 @@ test('pan and pinch keep names, dates and bars together, and draw only the view 
     const find = (id) => document.querySelector(`[data-testid^="${id}"]`);
     globalThis.slips = [];
     (function watch() {
-      const bar = find('gantt-bar-');
+      // Names and bars are drawn ahead by different amounts.
+      const isInView = (part) => Math.abs(part.getBoundingClientRect().y - 400) < 100;
+      const bar = [...document.querySelectorAll('[data-testid^="gantt-bar-"]')].find(isInView);
       const day = new Date(Date.UTC(2027, 2, 1 + Number(bar.dataset.testid.split('Task')[1]))).toISOString();
       const parts = [bar, find(bar.dataset.testid.replace('bar', 'name')), find(`gantt-date-${day.slice(0, 10)}`)];
       const [drawn, name, date] = parts.map((part) => part?.getBoundingClientRect());
