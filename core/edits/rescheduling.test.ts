@@ -324,6 +324,12 @@ test('the finish is reported, with the chain that sets it', () => {
   expect([chainToFinish(plan).map(({ id }) => id), slackOf(plan, task(plan, 'Side'))]).toEqual([['A', 'B'], 20 * 60]);
 });
 
+test('the chain to the finish leaves out what a weekend gives slack', () => {
+  const cure = { name: 'Cure', parentId: 'A', ...RIGHT_AFTER, duration: days(3), durationMode: 'elapsed' };
+  const plan = planWith([A('03-01', 3), cure, { name: 'Z', parentId: 'Cure', ...RIGHT_AFTER }]);
+  expect(chainToFinish(plan).map(({ id }) => id)).toEqual(['Z']);
+});
+
 describe('two devices', () => {
   const plan = planWith([A('03-01', 1), B('03-02'), { name: 'C', parentId: 'B' }], { resources: ['Ana', 'Ben'] });
   const both = (id, first, second) => merged(plan, saveTask(plan, id, first), saveTask(plan, id, second));

@@ -4,7 +4,7 @@ import { measureGap, placementAt, type Gap } from './gap';
 import type { Wait } from './outline';
 import { byId, findTask, type Link, type Plan, type Task } from './plan';
 import { deletedParentPosition, isFixed, locate, type Position } from './position';
-import { finishOf } from './slack';
+import { finishOf, isCritical } from './slack';
 
 /** What a task depends on, and what depends on it, over both kinds of link. */
 
@@ -99,15 +99,14 @@ export function drivingChain(plan: Plan, task: Task): Task[] {
   return chain.reverse();
 }
 
-/** The open tasks of the chain that sets the finish. */
+/** The critical tasks of the chain that sets the finish. Those before a task that runs into days off have slack. */
 export function chainToFinish(plan: Plan): Task[] {
   const finish = finishOf(plan.tasks);
-  const isOpen = (task: Task) => task.status !== 'complete';
   const last = plan.outline.linkOrder
     .map((index) => plan.tasks[index]!)
-    .filter((task) => task.end === finish && isOpen(task))
+    .filter((task) => task.end === finish && task.status !== 'complete')
     .pop();
-  return last ? drivingChain(plan, last).filter(isOpen) : [];
+  return last ? drivingChain(plan, last).filter((task) => isCritical(plan, task)) : [];
 }
 
 function marksFor({ outline, tasks }: Pick<Plan, 'outline' | 'tasks'>, ids: Iterable<string>): boolean[] {
