@@ -12,6 +12,7 @@ import { authenticate } from './accounts/sessions';
 import { signInRoutes } from './accounts/sign-in-routes';
 import { userRoutes } from './accounts/user-routes';
 import { openDatabase } from './db/open';
+import { finishWiping } from './db/wipe';
 import { healthRoute } from './health';
 import { holidayRoutes } from './holidays/routes';
 import { limitJsonBodies } from './json-limits';
@@ -71,6 +72,8 @@ export async function createServer(settings: Settings): Promise<FastifyInstance>
     requestTimeout: 300_000,
     frameworkErrors: sendError,
   });
+  // It needs free space, and is tried again at the next start.
+  await finishWiping(db).catch(({ code }) => app.log.warn({ code }, 'could not rewrite the database file'));
   app.decorateRequest('userId', '');
   limitJsonBodies(app);
   app.setErrorHandler(sendError);

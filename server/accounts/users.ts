@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locale } from '../../core/model/records';
 import { LONGEST_DISPLAY_NAME } from '../../core/sync/credentials';
 import { ApiError, type AccountStanding, type NewAccount, type User } from '../../core/sync/protocol';
-import { wipeDeleted } from '../db/open';
+import { wipeDeleted } from '../db/wipe';
 import type { Database, Schema } from '../db/schema';
 import { hashPassword } from './passwords';
 import { closeSessionsOf } from './sessions';

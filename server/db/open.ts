@@ -1,7 +1,7 @@
 import { chmodSync, mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import { UsageError, type Settings } from '../settings';
 import { migrate } from './migrations';
@@ -56,9 +56,4 @@ export async function openDatabase({ databaseUrl, dataDir }: Pick<Settings, 'dat
     throw error;
   }
   return db;
-}
-
-/** SQLite overwrites deleted rows in its file, but keeps them in its log until this. Call it outside a transaction. */
-export async function wipeDeleted(db: Database): Promise<void> {
-  if (db.getExecutor().adapter instanceof SqliteAdapter) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { Locale, Table } from '../../core/model/records';
 
-/** Times are ms since 1970. Only text and integers are used, which both databases treat alike. */
+/** Times are ms since 1970. Only text and numbers are used, which both databases treat alike. */
 export interface Schema {
   users: {
     id: string;
@@ -27,6 +27,8 @@ export interface Schema {
   writes: { project_id: string; version: number; mark: string; overwrites: string | null };
   /** Every write to any of an account's projects, numbered in the order in which they were committed. */
   account_writes: { owner_id: string; version: number; mark: string; project_id: string };
+  /** Programs' changes that were dated in the future. The id is JSON, since PostgreSQL's text cannot hold every string. */
+  retimed_changes: { project_id: string; path: string; dated_at: number; change_id: string; counted_at: number };
   records: {
     project_id: string;
     kind: Table;

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { TABLES, type Table } from '../../core/model/records';
 import type { ProjectHistory } from '../../core/sync/exchange';
+import type { RetimedChange } from '../../core/sync/future-stamps';
 import type { Merged, Written } from '../../core/sync/merge-push';
 import { noSuchProject, START, type Cursor, type Overwrite } from '../../core/sync/protocol';
-import type { RecordKey } from '../../core/sync/wire';
+import { pathOf, type ReceivedChange, type RecordKey } from '../../core/sync/wire';
 import { refuseIfOverLimit } from '../accounts/project-limit';
-import { wipeDeleted } from '../db/open';
+import { wipeDeleted } from '../db/wipe';
 import type { Database, Schema } from '../db/schema';
 import { logAccountWrite } from './listing';
 import { newMark } from './mark';
@@ -154,6 +155,39 @@ export class ProjectRows implements ProjectHistory {
     await this.db.insertInto('writes').values(write).execute();
     await this.db.updateTable('projects').set(next).where('id', '=', project_id).execute();
     this.head = { ...this.head, ...next };
+  }
+
+  /** The retimed changes to these changes' records, from the earliest of their times on. */
+  async retimedFrom(changes: readonly ReceivedChange[]): Promise<RetimedChange[]> {
+    if (this.head.version === 0) return [];
+    const earliest = changes.reduce((least, { updatedAt }) => Math.min(least, updatedAt), Infinity);
+    const found = [];
+    for (const paths of inChunks(changes.map(({ table, recordId }) => pathOf(table, recordId)))) {
+      const query = this.db.selectFrom('retimed_changes').selectAll().where('project_id', '=', this.head.id);
+      found.push(await query.where('path', 'in', paths).where('dated_at', '>=', earliest).execute());
+    }
+    return found.flat().map(({ path, dated_at, change_id, counted_at }) => ({
+      path,
+      sent: [dated_at, JSON.parse(change_id)],
+      countedAt: counted_at,
+    }));
+  }
+
+  async saveRetimed(changes: readonly RetimedChange[]): Promise<void> {
+    for (const chunk of inChunks(changes)) {
+      const rows = chunk.map(({ path, sent: [dated_at, id], countedAt }) => ({
+        project_id: this.head.id,
+        path,
+        dated_at,
+        change_id: JSON.stringify(id),
+        counted_at: countedAt,
+      }));
+      await this.db
+        .insertInto('retimed_changes')
+        .values(rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
   }
 
   async removeTodosOf(taskIds: readonly string[]): Promise<void> {

@@ -7,7 +7,7 @@ import { NO_FACTS, TABLES, type Stored, type Table } from '../../core/model/reco
 import { tasksMovedBy } from '../../core/plan/date-changes';
 import { derivePlan } from '../../core/plan/derive';
 import { findTask, type Plan } from '../../core/plan/plan';
-import { withoutFutureStamps } from '../../core/sync/future-stamps';
+import { retimedAmong, withoutFutureStamps } from '../../core/sync/future-stamps';
 import { listWritten } from '../../core/sync/merge-push';
 import { noSuchProject, type Cursor } from '../../core/sync/protocol';
 import { mergePublicPush } from '../../core/sync/public-push';
@@ -86,15 +86,14 @@ export async function publicPush(rows: ProjectRows, items: readonly Received[]) 
   const { projectId, recordCount } = rows;
   const before = await currentPlan(rows);
   const facts = before?.facts ?? NO_FACTS;
-  const merged = mergePublicPush(
-    { projectId, items: withoutFutureStamps(items, facts, Date.now()), facts, recordCount },
-    before,
-  );
+  const keys = items.filter(isSound);
+  const timed = withoutFutureStamps(items, facts, Date.now(), await rows.retimedFrom(keys));
+  const merged = mergePublicPush({ projectId, items: timed, facts, recordCount }, before);
   await saveMerge(rows, facts, merged);
   const { results } = merged;
+  await rows.saveRetimed(retimedAmong(items, timed, results));
   const { version } = rows.head;
   if (version === 0) return { results, records: [], version };
-  const keys = items.filter(isSound);
   const plan = derivePlan(applyRecords(facts, listWritten(merged.written)), before);
   const { project, tombstones, ...lists } = describe(rows, plan, keys);
   const records = [
