@@ -75,6 +75,29 @@ onEachDatabase((kind) => {
     });
   });
 
+  test('the sample of schema 0002 opens, with its link, special day and deleted task, and takes edits', async () => {
+    const env = await emptyDatabase();
+    await loadSample(env, '0002');
+    const { address, stop } = await startServer(env);
+    onTestFinished(stop);
+    const { body } = await clientFor(address).post('/auth/signin', { email: 'ana@example.com', password: PASSWORD });
+    const api = clientFor(address, body.token);
+    const house = async () => (await api.get('/projects/house')).body;
+    expect(await house()).toMatchObject({
+      project: { name: 'House', version: 2 },
+      links: [{ fromId: 'walls', toId: 'roof', kind: 'FS', lagValue: 1 }],
+      specialDays: [{ name: 'Fair', from: '2027-03-02', working: false }],
+      tasks: [
+        { name: 'Paint', start: '2027-03-08T09:00:00+01:00', parentId: 'roof', notes: 'White' },
+        { name: 'Roof', start: '2027-03-05T09:00:00+01:00', percent: 50 },
+        { name: 'Walls', end: '2027-03-03T17:00:00+01:00', phaseId: 'build', resourceIds: ['ben'] },
+      ],
+    });
+    const updatedAt = '2027-02-01T00:00:00Z';
+    await api.push('house', change('tasks/door', { deleted: false, updatedAt }));
+    expect((await house()).tasks).toContainEqual(expect.objectContaining({ name: 'Door', notes: 'Oak' }));
+  });
+
   test('plans of version 0.1 keep every date, and its queued edits give the dates that they gave', async () => {
     const env = await emptyDatabase();
     await loadSample(env, '0001');
