@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { ProjectList } from '@/components/screens/projects/ProjectList';
 import { navigation, updateCurrentRoute, type StackParams } from '@/components/shared/state/navigation';
+import { session } from '@/store/session/current';
 import { dismissLayers } from '@/ui/Overlay';
 import { useTheme } from '@/ui/theme';
 import { ProjectRoute } from './routes/ProjectRoute';
@@ -46,9 +47,11 @@ const DOCUMENT_TITLE = { formatter: () => 'Gantry' };
 let lastRouteKey: string | undefined;
 
 function onStateChange() {
-  const key = navigation.getCurrentRoute()?.key;
+  const { key, name } = navigation.getCurrentRoute() ?? {};
+  // A project that another device deletes loses its views. Its user has not left, and can still save a form.
+  const keepsForm = name === 'project' && session.hasUnsavedInput;
   // A browser's Back changes the screen beneath an open sheet.
-  if (key !== lastRouteKey) dismissLayers();
+  if (key !== lastRouteKey && !keepsForm) dismissLayers();
   lastRouteKey = key;
   updateCurrentRoute();
 }

@@ -104,3 +104,25 @@ test('an error that is not the network’s is logged and shown', async () => {
     expect.stringContaining('Out of order'),
   ]);
 });
+
+test.each([
+  ['offers to restore a project that was deleted', { deleted: true }],
+  ['makes a copy of a project that was deleted for good', { erased: true }],
+])('Save %s under the open editor', async (_title, deletion) => {
+  const plan = await openPlan([{ name: 'Roof' }, { name: 'Fence', parentId: 'Roof' }]);
+  await press(row('Roof'));
+  await type('Notes', 'Typed in the meeting');
+  await overrule(plan, 'project', deletion);
+  const [project] = session.state.getState().open.workspace.projects;
+  await eventually(() => expect(project.plan.project.deleted).toBe(true));
+  await press('Save');
+  if (deletion.deleted) await press('Restore');
+  await eventually(async () => {
+    const [{ id }] = (await plan.account.get('/projects')).body.projects;
+    expect([id === plan.id, (await plan.account.get(`/projects/${id}`)).body.tasks]).toMatchObject([
+      !deletion.erased,
+      [{ notes: 'Typed in the meeting' }, { name: 'Fence', parentId: 'Roof' }],
+    ]);
+  });
+  await shows(deletion.erased ? 'Typed in the meeting' : '0 of 2 tasks complete');
+});

@@ -30,7 +30,10 @@ interface KeptTask {
   restoring<Report>(outcome: Outcome<Report>): Outcome<Report>;
 }
 
-/** For a form whose task another device may delete while it is open. `opening` is the plan that the form opened on. */
+/**
+ * For a form whose task another device may delete while it is open. `opening` is the plan that the form opened on.
+ * Once the whole project is deleted for good, the edit is one of that plan, and can only go into a copy of it.
+ */
 export function withTaskKept(
   current: Plan,
   opening: Plan,
@@ -42,6 +45,7 @@ export function withTaskKept(
     restoring: (outcome) =>
       outcome.ok && outcome.changes.length ? { ...outcome, changes: rewrite(outcome.changes) } : outcome,
   });
+  if (current.project.erased) return kept(opening, (changes) => changes);
   const record = taskId === undefined ? undefined : current.facts.tasks.get(taskId);
   if (!record?.deleted) return kept(current, (changes) => changes);
   if (record.erased) return kept(opening, (changes) => copyTasks(planAfter(opening, changes), [record.id], context));

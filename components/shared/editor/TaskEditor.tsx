@@ -31,6 +31,7 @@ import { ProgressFields } from './ProgressFields';
 import { TimingFields } from './TimingFields';
 import { TodoField } from './TodoField';
 import { useEditor } from './useEditor';
+import { useSaveInCopy } from './useSaveInCopy';
 
 interface Props {
   /** Without one, the editor makes a new task. */
@@ -54,6 +55,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const { close, isOnTop } = useOverlay();
   const askToDiscard = useAskToDiscard();
   const apply = useApply();
+  const saveInCopy = useSaveInCopy();
   const commands = useTaskCommands();
   const editor = useEditor(taskId, initial);
   const { task, form, set, errorAt, problems, isNew, unsaved } = editor;
@@ -69,6 +71,10 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     }
     const label = (isNew ? tasks.added : tasks.updated)(name.trim());
     const outcome = editor.outcome();
+    if (outcome.ok && outcome.changes.length > 0 && editor.erasedPlan) {
+      saveInCopy(editor.erasedPlan, outcome.changes, close);
+      return false;
+    }
     if (outcome.ok) close();
     const leavingCompleted = form.leaveCompleted ? undefined : () => editor.outcome({ leaveCompleted: true });
     if (!apply(outcome, label, { seen: editor.seen, leavingCompleted })) return false;

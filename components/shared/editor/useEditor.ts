@@ -53,6 +53,8 @@ export function useEditor(taskId: string | undefined, initial: TaskForm) {
     task,
     isNew,
     seen,
+    /** Once another device has deleted the project for good, the plan that Save makes a copy of. */
+    erasedPlan: current.project.erased ? openedOn : undefined,
     newOptions,
     form,
     patch,
