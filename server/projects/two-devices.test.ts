@@ -303,6 +303,41 @@ onEachDatabase((kind) => {
       else expect((await account.get(`/projects/${id}`)).status).toBe(404);
     });
 
+    test.each([
+      ['its task', ['tasks']],
+      ['its project', ['project']],
+      ['its task, and then its project', ['tasks', 'project']],
+    ])('keeps in the copy a text that was still on offer, when it erases %s', async (_what, tables) => {
+      const { a, b, id, sync } = await setUp();
+      await a.edit(set('Walls', { notes: 'Mine' }));
+      await b.edit(set('Walls', { notes: 'Theirs' }));
+      await sync(b, a);
+      for (const table of tables) {
+        await b.edit(table === 'tasks' ? remove('Walls') : deleteProject);
+        await erase(b, table, table === 'tasks' ? 'Walls' : id);
+        await sync(b, a);
+      }
+      await accept(a);
+      await sync(a, b);
+      const copy = b.workspace.projects.flatMap(({ plan }) => plan.tasks).find(({ name }) => name === 'Walls');
+      expect([copy?.notes, told(a)]).toEqual(['Theirs\nMine', []]);
+    });
+
+    test('takes a task’s name out of a notice that is also about another', async () => {
+      const { a, b, sync } = await setUp(SECRET_TASKS);
+      const both = (edit) => (plan) => ({
+        ok: true,
+        changes: ['Walls', 'Fence'].flatMap((id) => edit(id)(plan).changes),
+      });
+      await a.edit(both((id) => set(id, { flagged: true })));
+      await b.edit(both(remove));
+      await sync(b, a);
+      expect(told(a)).toEqual([['deleted', secret, 'Fence']]);
+      await erase(a, 'tasks', 'Walls');
+      await sync(a, b);
+      expect([told(a), (await everythingStored([a, b])).includes(secret)]).toEqual([[['deleted', 'Fence']], false]);
+    });
+
     test('turns an offer to restore into the offer of a copy', async () => {
       const { a, b, sync } = await setUp();
       await a.edit(set('Walls', { flagged: true }));

@@ -1,4 +1,5 @@
 import { copyProject, copyTasks } from '@/core/edits/copy';
+import { planAfter } from '@/core/edits/preview';
 import { isErased } from '@/core/merge/erasing';
 import { actionIdOf, stampOf } from '@/core/merge/stamps';
 import type { Change } from '@/core/model/changes';
@@ -9,7 +10,7 @@ import type { Delta, Overwrite } from '@/core/sync/protocol';
 import type { RecordKey } from '@/core/sync/wire';
 import type { Action } from '../storage/actions';
 import type { OwnEdits } from '../storage/snapshots';
-import { distinct, pathOfKey, subjectOf, type Finding, type Notice } from './notices';
+import { changesOffered, distinct, isProjectCopy, pathOfKey, subjectOf, type Finding, type Notice } from './notices';
 import type { Answers, Outgoing } from './outbox';
 
 /** A reply of the server's, and what the device knew before it. */
@@ -74,11 +75,10 @@ export class LostWork {
     ];
   }
 
-  /** The notices that offer back what can no longer be put back. */
-  obsoleteNotices(): Notice[] {
-    return this.exchange.notices.filter(
-      ({ kind, subjects }) => kind !== 'erased' && subjects.every((key) => this.isGone(key)),
-    );
+  /** Whether a notice's offer can no longer be taken for one of its subjects. Its work is then in a copy. */
+  isObsolete(notice: Notice, subject: RecordKey): boolean {
+    if (notice.kind !== 'erased') return this.isGone(subject);
+    return !isProjectCopy(notice) && this.isGone(this.projectKey);
   }
 
   /** What to add to the device's `OwnEdits`, if anything. */
@@ -144,7 +144,7 @@ export class LostWork {
     const edits = tombstones.some(isNewly('erased'))
       ? queue.flatMap((action) => action.changes.map((change) => ({ action, change })))
       : taken;
-    const offered = notices.flatMap(({ kind, subjects }) => (kind === 'deleted' || kind === 'notes' ? subjects : []));
+    const offered = notices.flatMap(({ kind, subjects }) => (kind === 'refused' ? [] : subjects));
     return distinct([
       ...edits.flatMap((outgoing) => this.editedBy(outgoing).filter(deletedElsewhere)),
       ...tombstones.filter(isNewly('deleted')).filter((key) => this.wasUnseen(key, 'deleted')),
@@ -153,8 +153,11 @@ export class LostWork {
   }
 
   private copyOf(erased: readonly RecordKey[], newId: () => string): Finding[] {
-    const { plan } = this.exchange;
     if (erased.length === 0) return [];
+    // Some offers hold text that the plan does not have.
+    const plan = this.exchange.notices
+      .filter((notice) => notice.kind !== 'deleted' && this.isObsolete(notice, notice.subjects[0]!))
+      .reduce((so, notice) => planAfter(so, changesOffered(so, notice)), this.exchange.plan);
     const isProject = erased.some(({ table }) => table === 'project');
     const projectId = isProject ? newId() : plan.project.id;
     const ids = erased.map(({ recordId }) => recordId);

@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
+import { putNotesBack, restoreRecords } from '@/core/edits/restore';
 import type { Change } from '@/core/model/changes';
 import type { Values } from '@/core/model/groups';
 import type { Facts } from '@/core/model/records';
+import type { Plan } from '@/core/plan/plan';
 import { pathOf, type RecordKey } from '@/core/sync/wire';
 import type { KeyValueStore } from '@/platform/storage.types';
 import { documentKey, readDocument, removeDocuments, writeDocument } from '../storage/documents';
@@ -30,6 +32,17 @@ export type Finding = { readonly subjects: readonly Subject[] } & (
 );
 
 export type Notice = Finding & { readonly id: string; readonly projectId: string };
+
+/** Whether a notice offers a new project, rather than changes to its own. */
+export const isProjectCopy = (notice: Notice): boolean =>
+  notice.kind === 'erased' && notice.copy.projectId !== notice.projectId;
+
+/** The changes that put back the work that a notice is about. */
+export function changesOffered(plan: Plan, notice: Notice): readonly Change[] {
+  if (notice.kind === 'erased') return notice.copy.changes;
+  if (notice.kind === 'notes') return putNotesBack(plan, notice.subjects[0]!.recordId, notice.text);
+  return notice.kind === 'deleted' ? restoreRecords(plan, notice.subjects) : [];
+}
 
 function nameOf(facts: Facts, { table, recordId }: RecordKey): string {
   const link = table === 'links' ? facts.links.get(recordId) : undefined;
@@ -77,10 +90,23 @@ export class Notices {
     const alike = this.about(projectId).filter((one) => one.kind === finding.kind && textOf(one) === textOf(finding));
     const told = new Set(alike.flatMap(({ subjects }) => subjects.map(pathOfKey)));
     const subjects = finding.subjects.filter((subject) => !told.has(pathOfKey(subject)));
-    if (subjects.length === 0) return;
-    const notice = { ...finding, subjects, projectId, id: `${this.device.now()}-${this.device.newId()}` };
+    if (subjects.length > 0) await this.store(projectId, { ...finding, subjects });
+  }
+
+  private async store(projectId: string, finding: Finding): Promise<void> {
+    const notice = { ...finding, projectId, id: `${this.device.now()}-${this.device.newId()}` };
     await writeDocument(this.device.storage, this.prefix + notice.id, notice);
     this.state.setState(({ notices }) => ({ notices: [...notices, notice] }));
+  }
+
+  /** Takes subjects, with their names, out of a project's notices. A notice that is left with none is dismissed. */
+  async prune(projectId: string, isObsolete: (notice: Notice, subject: Subject) => boolean): Promise<void> {
+    for (const notice of this.about(projectId)) {
+      const subjects = notice.subjects.filter((subject) => !isObsolete(notice, subject));
+      if (subjects.length === notice.subjects.length) continue;
+      if (subjects.length > 0) await this.store(projectId, { ...notice, subjects });
+      await this.dismiss([notice]);
+    }
   }
 
   /** One that cannot be removed is shown again at the next launch. */

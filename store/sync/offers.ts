@@ -1,6 +1,5 @@
-import { putNotesBack, restoreRecords } from '@/core/edits/restore';
 import type { AccountSync } from './account-sync';
-import { distinct, type Notice } from './notices';
+import { changesOffered, distinct, isProjectCopy, type Notice } from './notices';
 
 /** The first notice, with those that can be shown and answered together with it. */
 export function firstNotices(all: readonly Notice[]): Notice[] {
@@ -13,18 +12,14 @@ export const subjectsOf = (notices: readonly Notice[]) => distinct(notices.flatM
 
 async function putBack(sync: AccountSync, notices: readonly Notice[], label: string): Promise<boolean> {
   const notice = notices[0]!;
-  if (notice.kind === 'erased' && notice.copy.projectId !== notice.projectId) {
+  if (notice.kind === 'erased' && isProjectCopy(notice)) {
     return sync.workspace.createProject(notice.copy.projectId, notice.copy.changes).then(
       () => true,
       () => false,
     );
   }
   const project = await sync.open(notice.projectId);
-  const subjects = subjectsOf(notices);
-  if (notice.kind === 'erased') return project.commit(notice.copy.changes, label);
-  if (notice.kind === 'notes')
-    return project.commit(putNotesBack(project.plan, subjects[0]!.recordId, notice.text), label);
-  return project.commit(restoreRecords(project.plan, subjects), label);
+  return project.commit(changesOffered(project.plan, { ...notice, subjects: subjectsOf(notices) }), label);
 }
 
 /**

@@ -135,7 +135,7 @@ export class ProjectSync {
       after: applyRecords(plan.facts, records),
     });
     for (const finding of lost.findings(this.newId)) await this.notices.add(project.id, finding);
-    await this.notices.dismiss(lost.obsoleteNotices());
+    await this.notices.prune(project.id, (notice, subject) => lost.isObsolete(notice, subject));
     const position = { version, mark, restores: since.restores + Number(rewound) };
     await project.receive({ records, since: rewound ? 0 : since.version, position, ownEdits: lost.ownEditsNow() });
   }
