@@ -45,7 +45,7 @@ export const deletedMessages = defineMessages({
     erased: (what) => `${what} endgültig gelöscht`,
   },
   es: {
-    title: 'Eliminados recientemente',
+    title: 'Eliminados hace poco',
     noProjects: 'Los proyectos eliminados se quedan aquí hasta que los elimines definitivamente.',
     noTasks: 'Las tareas eliminadas se quedan aquí hasta que las elimines definitivamente.',
     incomplete: 'Conéctate al servidor para ver los proyectos eliminados antes.',
@@ -54,7 +54,7 @@ export const deletedMessages = defineMessages({
     restoreNamed: (name) => `Restaurar ${name}`,
     erase: 'Eliminar definitivamente',
     eraseNamed: (name) => `Eliminar definitivamente ${name}`,
-    eraseQuestion: (what) => `¿Eliminar definitivamente ${what}?`,
+    eraseQuestion: (what) => `¿Eliminar ${what} para siempre?`,
     eraseDetail: 'El contenido se borra del servidor y de todos tus dispositivos, y no se puede deshacer.',
     erased: (what) => `Eliminado definitivamente: ${what}`,
   },

@@ -1,3 +1,4 @@
+import { ScrollView, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useAlert } from '@/platform/announce';
 import { Button } from '../Button';
@@ -20,6 +21,8 @@ const Box = styled.View`
 `;
 
 const TEXT = { minWidth: 150 };
+/** Of the window's height. A longer text scrolls, so that the buttons and the screen below stay within reach. */
+const MOST_TEXT_SHARE = 0.25;
 const BUTTONS = { maxWidth: '100%', justifyContent: 'flex-end' } as const;
 
 interface BannerProps {
@@ -33,14 +36,17 @@ interface BannerProps {
 /** An error that stays on screen until it is resolved. */
 export function Banner({ text, action, onPress, decline }: BannerProps) {
   const { danger } = useTheme();
+  const maxHeight = useWindowDimensions().height * MOST_TEXT_SHARE;
   useAlert(text);
   return (
     <Box role="alert">
       <Icon name="warning" colour={danger[11]} />
       <Fill style={TEXT}>
-        <Text variant="secondary" style={{ color: danger[12] }}>
-          {text}
-        </Text>
+        <ScrollView style={{ maxHeight }} alwaysBounceVertical={false}>
+          <Text variant="secondary" style={{ color: danger[12] }}>
+            {text}
+          </Text>
+        </ScrollView>
       </Fill>
       <Row $gap={4} $wrap style={BUTTONS}>
         {decline && <Button hue="danger" variant="text" {...decline} />}
