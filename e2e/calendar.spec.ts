@@ -131,6 +131,17 @@ test('a long task shows its part of each day, and scrolls unless it is held firs
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 
+  test('a right-to-left name sets the direction of its block and its pill, also after “AM” @both @wide', async ({
+    page,
+    gantry,
+  }) => {
+    await gantry.open([{ id: 'Paint', name: 'לצבוע את הקיר (PVC) מחר!', ...at('10:00', 2) }], { view: DAY });
+    const expectRightToLeft = (part) => expect(part.getByText('PVC')).toHaveCSS('direction', 'rtl');
+    await expectRightToLeft(block(page, 'Paint'));
+    await gantry.tap('Month');
+    await expectRightToLeft(page.getByTestId('calendar-pill-Paint'));
+  });
+
   test('the week starts on Sunday, and the display options apply to both forms @tablet', async ({ page, gantry }) => {
     await gantry.open(
       [

@@ -119,6 +119,11 @@ test('a block that ends in the repeated hour says so', async () => {
   expect(textOf('calendar-block-Pour')).toContain('02:30 – 02:15 (winter time)');
 });
 
+test('the time before a right-to-left name leaves the line’s direction to the name', async () => {
+  await openPlan([at('לצבוע (PVC) מחר!', '09:00', { id: 'Paint' })], { view: 'calendar', size: TABLET });
+  expect(textOf('calendar-pill-Paint')).toBe('\u200f\u206809:00\u2069 לצבוע (PVC) מחר!');
+});
+
 test('in large type, a month’s pills give their room to the names', async () => {
   const walls = at('Walls', '09:00', { start: '2027-03-02 09:00', duration: days(3) });
   await openPlan([walls], { view: 'calendar', size: { ...TABLET, fontScale: 2 } });

@@ -4,6 +4,7 @@ import type { Pill, Week } from '@/core/calendar/month';
 import { isWorkDay, specialDayAt } from '@/core/time/calendar';
 import type { Day } from '@/core/time/wall';
 import { useFormats, useMessages } from '@/i18n';
+import { prefixFor } from '@/i18n/direction';
 import { calendarMessages } from '@/i18n/messages/calendar';
 import { fieldMessages } from '@/i18n/messages/fields';
 import { Box, BoxButton, BoxText } from '@/platform/Box';
@@ -53,7 +54,7 @@ export function MonthWeek({ week, month, today, sizes, show }: Props) {
   function renderPill(pill: Pill) {
     const { task, from, line, lines, timed } = pill;
     const inlineStyle = boxOf(pill, line, lines);
-    const time = timed ? `${formats.time(task.start)} ` : '';
+    const time = timed ? `${prefixFor(task.name, formats.time(task.start))} ` : '';
     const notes = wide && display.notes(task);
     const face = (
       <Box baseStyle={wide ? styles.wideFace : styles.face} inlineStyle={display.tint(task)}>
