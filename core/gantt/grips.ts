@@ -10,6 +10,8 @@ export type Grip = (typeof GRIPS)[number];
 
 export const GRIP_SIZE = 44;
 const LEAST_OUTSET = 10;
+/** Half the width of the knob that shows a grip. */
+const KNOB_REACH = GRIP_SIZE / 4;
 
 /** How far outside a bar of this length the middles of its outer grips lie. */
 function gripOutset(length: number): number {
@@ -18,13 +20,18 @@ function gripOutset(length: number): number {
 }
 
 /** How far outside a bar of this length the knobs reach that show its grips. */
-export const gripReach = (length: number): number => gripOutset(length) + GRIP_SIZE / 4;
+export const gripReach = (length: number): number => gripOutset(length) + KNOB_REACH;
 
-/** The middle of each grip. They never overlap, and that for moving keeps to the part of a long bar that is in view. */
+/**
+ * The middle of each grip. They never overlap. On a long bar, that for moving keeps to the part in view, and the others
+ * step onto the bar where the view's edge would cut them.
+ */
 export function gripCentres({ left, right }: PixelSpan, view: PixelSpan): Record<Grip, number> {
   'worklet';
   const outset = gripOutset(right - left);
-  const [start, end] = [left - outset, right + outset];
+  const inset = Math.min((right - left) / 2 - GRIP_SIZE, KNOB_REACH);
+  const start = Math.min(Math.max(left - outset, view.left + KNOB_REACH), left + inset);
+  const end = Math.max(Math.min(right + outset, view.right - KNOB_REACH), right - inset);
   const middle = (Math.max(left, view.left) + Math.min(right, view.right)) / 2;
   return { start, move: Math.min(Math.max(middle, start + GRIP_SIZE), end - GRIP_SIZE), end };
 }

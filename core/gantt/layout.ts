@@ -79,3 +79,15 @@ export function barOf({ start, end, milestone }: Timed, zoom: number): PixelSpan
 /** Where a bar lies from a view: −1 before it, 1 after it, 0 if some of it shows. */
 export const sideOf = (bar: PixelSpan, view: PixelSpan): -1 | 0 | 1 =>
   bar.right <= view.left ? -1 : bar.left >= view.right ? 1 : 0;
+
+/**
+ * The first of `count` rows in a run where the fewest spans cross a stripe, among `rowCount` rows. Those beyond the
+ * spans are empty.
+ */
+export function clearestRows(spans: readonly PixelSpan[], stripe: PixelSpan, count: number, rowCount: number): number {
+  const crossings = Array.from(
+    { length: Math.max(rowCount - count, 0) + 1 },
+    (_, first) => spans.slice(first, first + count).filter((span) => sideOf(span, stripe) === 0).length,
+  );
+  return crossings.indexOf(Math.min(...crossings));
+}

@@ -10,8 +10,8 @@ import {
   type HeaderCell,
 } from '@/core/gantt/scale';
 import { useFormats } from '@/i18n';
-import { Box, BoxText } from '@/platform/Box';
-import { FONTS, translucent, useTheme } from '@/ui/theme';
+import { Box } from '@/platform/Box';
+import { translucent, useTheme } from '@/ui/theme';
 import { useProjectState } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
 import { useChart, useDrawnTime } from './context';
@@ -86,45 +86,8 @@ export function Backdrop() {
   );
 }
 
-const NAME_HEIGHT = 14;
-const NAME_LENGTH = 220;
-
-/** The names of special days, running down their stripes. One that would overlap the one before is left out. */
-export function SpecialDayNames() {
-  const { headerHeight, fontScale } = useChart().metrics;
-  const { warn } = useTheme();
-  const calendar = useProjectState((state) => state.plan.calendar);
-  const { zoom, origin, left, right } = useDrawnTime('dates');
-  const height = NAME_HEIGHT * fontScale;
-  const names = [];
-  let taken = -Infinity;
-  for (const { first, next, special } of specialDaysBetween(calendar, left, right, zoom)) {
-    // In the middle of its first days, also if those are narrower than the text.
-    const middle = first * zoom + Math.min((next - first) * zoom, Math.max(zoom, height + 4)) / 2;
-    if (middle < taken || scaleAt(zoom) === 'quarter') continue;
-    taken = middle + height;
-    const place = { left: middle - origin - NAME_LENGTH / 2, top: headerHeight + 6 + (NAME_LENGTH - height) / 2 };
-    names.push(
-      <BoxText key={first} lines={1} baseStyle={styles.name} inlineStyle={{ ...place, color: warn[12] }}>
-        {special.name}
-      </BoxText>,
-    );
-  }
-  return names;
-}
-
 const styles = StyleSheet.create({
   filled: { position: 'absolute' },
   left: { position: 'absolute', borderLeftWidth: 1 },
   both: { position: 'absolute', borderLeftWidth: 1, borderRightWidth: 1 },
-  name: {
-    position: 'absolute',
-    width: NAME_LENGTH,
-    maxWidth: NAME_LENGTH,
-    fontFamily: FONTS.medium,
-    fontSize: 11,
-    lineHeight: NAME_HEIGHT,
-    textAlign: 'left',
-    transform: [{ rotate: '90deg' }],
-  },
 });

@@ -16,7 +16,7 @@ import { FONTS, translucent, useTheme } from '@/ui/theme';
 import { usePref } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
 import { useChart, useDrawnRows, useHighlight, useInteraction, useLayout, useScene, type Drawn } from './context';
-import { labelWidth, useLabelOf } from './labels';
+import { hasInnerLabel, INNER_LABEL_HEIGHT, useLabelOf } from './labels';
 import { dateDragOf, isInspecting, isLinking } from './modes';
 import { useRecycled } from './recycling';
 
@@ -37,11 +37,12 @@ interface BarProps extends Drawn {
 }
 
 const Bar = memo(function Bar({ task, row, zoom, origin, label, highlight, critical, overdue, agreed }: BarProps) {
-  const { rowHeight, fontScale, width } = useChart().metrics;
+  const { metrics } = useChart();
+  const { rowHeight, fontScale } = metrics;
   const { accent, select, danger, dark } = useTheme();
   const { milestone, percent, status } = task;
   const { left, right } = barOf(task, zoom);
-  const [length, room] = [right - left, labelWidth(label, fontScale)];
+  const length = right - left;
   const own = taskColour(task);
   const colour = critical === false ? translucent(own, 0.35) : own;
   const paint = {
@@ -51,8 +52,6 @@ const Bar = memo(function Bar({ task, row, zoom, origin, label, highlight, criti
   const outset = highlight === 'gripped' ? gripReach(length) : 0;
   const agreedBar = agreed && barOf({ ...agreed, milestone }, zoom);
   const textColours = { color: overdue ? danger[11] : accent[12], backgroundColor: accent[1] };
-  // A bar wider than the view has its label at its start as well, and so has a tapped one whose label would be cut off.
-  const labelsStart = label !== '' && length > room + MARGIN && length + (outset ? room : 0) > width - MARGIN;
   return (
     <Box
       testID={`gantt-bar-${task.id}`}
@@ -89,8 +88,11 @@ const Bar = memo(function Bar({ task, row, zoom, origin, label, highlight, criti
           }}
         />
       )}
-      {labelsStart && (
-        <BoxText baseStyle={styles.innerLabel} inlineStyle={textColours}>
+      {hasInnerLabel(label, length, highlight === 'gripped', metrics) && (
+        <BoxText
+          baseStyle={styles.innerLabel}
+          inlineStyle={{ top: (BAR_HEIGHT - 2 - INNER_LABEL_HEIGHT * fontScale) / 2, ...textColours }}
+        >
           {label}
         </BoxText>
       )}
@@ -242,11 +244,10 @@ const styles = StyleSheet.create({
   innerLabel: {
     ...LABEL,
     left: MARGIN,
-    top: 2,
     paddingHorizontal: 6,
     fontFamily: FONTS.regular,
     fontSize: 12,
-    lineHeight: BAR_HEIGHT - 6,
+    lineHeight: INNER_LABEL_HEIGHT,
   },
   label: { ...LABEL, fontFamily: FONTS.regular, fontSize: 13, lineHeight: LABEL_HEIGHT },
   phase: { position: 'absolute', flexDirection: 'row', height: PHASE_HEIGHT, borderRadius: 2 },

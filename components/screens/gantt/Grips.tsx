@@ -9,21 +9,26 @@ import { Box, BoxSlider } from '@/platform/Box';
 import { MOVES_EVERY_FRAME, PASS_TOUCHES } from '@/platform/surface';
 import { useTheme } from '@/ui/theme';
 import { useChart, useInspected, useLayout, useScene } from './context';
+import { hasInnerLabel, INNER_LABEL_HEIGHT, useLabelOf } from './labels';
 import { snapped } from './Planes';
 
 /** A shorter bar would be hidden by the knob in its middle, so it is the knob itself. */
 const ROOM_FOR_KNOB = 44;
+const SLIDER_HEIGHT = 16;
 
 function Knob({ grip }: { grip: Grip }) {
   const t = useMessages(ganttMessages);
   const formats = useFormats();
   const { select, accent } = useTheme();
-  const { interaction } = useChart();
+  const { interaction, metrics } = useChart();
+  const labelOf = useLabelOf(metrics);
   const { plan } = useLayout();
   const task = useInspected();
-  const shows = useScene(({ sheets }) => {
-    const bar = task && grip === 'move' && barOf(task, sheets.bars.zoom);
-    return !bar || bar.right - bar.left >= ROOM_FOR_KNOB;
+  const place = useScene(({ sheets }) => {
+    if (!task || grip !== 'move') return 'centred';
+    const { left, right } = barOf(task, sheets.bars.zoom);
+    if (right - left < ROOM_FOR_KNOB) return 'hidden';
+    return hasInnerLabel(labelOf(task), right - left, true, metrics) ? 'belowLabel' : 'centred';
   });
   if (!task) return null;
   const now = grip === 'end' ? task.end : task.start;
@@ -35,10 +40,14 @@ function Knob({ grip }: { grip: Grip }) {
       onStep={(direction) => interaction.stepGrip(grip, direction)}
       baseStyle={[styles.target, grip === 'move' && styles.onBar]}
     >
-      {shows && (
+      {place !== 'hidden' && (
         <Box
           baseStyle={grip === 'move' ? styles.slider : styles.knob}
-          inlineStyle={{ backgroundColor: select[9], borderColor: accent[1] }}
+          inlineStyle={{
+            top: place === 'belowLabel' ? (INNER_LABEL_HEIGHT * metrics.fontScale + SLIDER_HEIGHT) / 2 : 0,
+            backgroundColor: select[9],
+            borderColor: accent[1],
+          }}
         >
           <Box baseStyle={styles[grip]} />
         </Box>
@@ -89,7 +98,7 @@ const styles = StyleSheet.create({
   },
   onBar: PASS_TOUCHES,
   knob: { ...CENTRED, width: 20, height: 30, borderRadius: 10, borderWidth: 1.5 },
-  slider: { ...CENTRED, width: 22, height: 16, borderRadius: 8, borderWidth: 1.5 },
+  slider: { ...CENTRED, width: 22, height: SLIDER_HEIGHT, borderRadius: 8, borderWidth: 1.5 },
   start: { ...CHEVRON, marginLeft: 2, transform: [{ rotate: '45deg' }] },
   end: { ...CHEVRON, marginRight: 2, transform: [{ rotate: '225deg' }] },
   move: {

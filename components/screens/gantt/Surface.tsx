@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { translucent, useTheme } from '@/ui/theme';
 import { useIsSelecting } from '@/components/shared/batch/selection';
 import { Arrows } from './Arrows';
-import { Backdrop, SpecialDayNames } from './Backdrop';
+import { Backdrop } from './Backdrop';
 import { Bars } from './Bars';
 import { lowestY, THUMB_HEIGHT, thumbTop } from './camera';
 import { HighlightContext, useChart, useInteraction, useLayout } from './context';
@@ -25,6 +25,7 @@ import { isLinking } from './modes';
 import { Names } from './Names';
 import { RowPlane, SheetLayer, TimePlane } from './Planes';
 import { useScenes } from './scene';
+import { SpecialDayNames } from './SpecialDayNames';
 import { TaskCard } from './TaskCard';
 
 function Thumb() {
@@ -107,7 +108,6 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
                 </SheetLayer>
                 <SheetLayer name="dates">
                   <DateCells />
-                  <SpecialDayNames />
                 </SheetLayer>
               </TimePlane>
               <PinnedTitle />
@@ -118,6 +118,7 @@ export const Surface = memo(function Surface({ rowCount }: { rowCount: number })
                   <Links />
                 </SheetLayer>
                 <SheetLayer name="bars">
+                  <SpecialDayNames />
                   <Bars />
                 </SheetLayer>
                 <Ghosts />

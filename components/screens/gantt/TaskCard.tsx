@@ -18,9 +18,10 @@ import { slackText } from '@/components/shared/editor/links';
 import { joinParts } from '@/components/shared/state/useEffectText';
 import { useNow } from '@/components/shared/state/useNow';
 import { Chain } from './Chain';
-import { useChart, useInspected, useLayout } from './context';
+import { useChart, useInspected, useInteraction, useLayout } from './context';
 import type { RowAction } from './interaction';
 import { CARD_MARGIN } from './metrics';
+import { dateDragOf } from './modes';
 
 function Facts() {
   const t = useMessages(ganttMessages);
@@ -61,7 +62,7 @@ interface ActionProps {
 }
 
 const Action = memo(function Action({ action, icon, text, label, disabled }: ActionProps) {
-  const { interaction } = useChart();
+  const { interaction, metrics } = useChart();
   const press = () => interaction.focused && interaction.act(interaction.focused, action);
   return (
     <ButtonBase
@@ -69,7 +70,7 @@ const Action = memo(function Action({ action, icon, text, label, disabled }: Act
       disabled={disabled}
       onPress={press}
       style={styles.action}
-      innerStyle={styles.actionFace}
+      innerStyle={[styles.actionFace, metrics.cardRows < 3 && styles.padded]}
     >
       <Icon name={icon} size={20} />
       <Text variant="tiny" tone="accent" maxFontSizeMultiplier={1.4} style={styles.actionText}>
@@ -102,13 +103,20 @@ const Card = memo(function Card({ hasParent }: { hasParent: boolean }) {
   const t = useMessages(ganttMessages);
   const { accent } = useTheme();
   const { cardRows } = useChart().metrics;
+  // It would cover the ghosts of the tasks that follow.
+  const isHidden = useInteraction((state) => dateDragOf(state) !== null);
   const actions = <Actions hasParent={hasParent} />;
   return (
     <View
       testID="gantt-card"
       role="group"
       aria-label={t.card}
-      style={[styles.card, cardRows === 2 && styles.narrowed, { backgroundColor: accent[2], borderColor: accent[6] }]}
+      style={[
+        styles.card,
+        cardRows === 2 && styles.narrowed,
+        isHidden && styles.hidden,
+        { backgroundColor: accent[2], borderColor: accent[6] },
+      ]}
     >
       <Box baseStyle={styles.line}>
         <Facts />
@@ -140,6 +148,7 @@ const styles = StyleSheet.create({
     boxShadow: OVERLAY_SHADOW,
   },
   narrowed: { left: 'auto', width: 620 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4, gap: 4 },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingTop: 5, paddingBottom: 2 },
   name: { textAlign: 'left' },
@@ -156,5 +165,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  padded: { paddingHorizontal: 12 },
   actionText: { fontSize: 12, textAlign: 'center' },
 });

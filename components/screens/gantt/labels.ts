@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { LABEL_GAP } from '@/core/gantt/routes';
+import { MARGIN } from '@/core/gantt/view';
 import type { Task } from '@/core/plan/plan';
 import { GANTT_LABELS } from '@/core/queries/prefs';
 import { useFormats } from '@/i18n';
@@ -20,6 +21,14 @@ const joined = (parts: string[]) => parts.map(isolated).join(' · ');
 /** The room that a label takes after its bar. Text cannot be measured before it is drawn, so this is an estimate. */
 export const labelWidth = (label: string, fontScale: number): number =>
   label ? LABEL_GAP + PADDING + label.length * LETTER_WIDTH * fontScale : 0;
+
+export const INNER_LABEL_HEIGHT = 14;
+
+/** A bar wider than the view has its label at its start as well, and so has a gripped one whose label would be cut off. */
+export function hasInnerLabel(label: string, length: number, gripped: boolean, { width, fontScale }: Metrics): boolean {
+  const room = labelWidth(label, fontScale);
+  return label !== '' && length > room + MARGIN && length + (gripped ? room : 0) > width - MARGIN;
+}
 
 /** The text beside a bar, from the parts that the user has chosen. If all cannot be in view, the name is left to its column. */
 export function useLabelOf({ width, fontScale }: Metrics): (task: Task) => string {
