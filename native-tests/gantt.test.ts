@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Toaster } from 'sonner-native';
 import { RIGHT_AFTER } from '@/core/edits/links';
 import { runs } from '@/core/testing/runs';
 import { staircase } from '@/core/testing/staircase';
@@ -11,6 +12,7 @@ import {
   eventually,
   find,
   holdAndDrag,
+  native,
   openPlan,
   press,
   pressBack,
@@ -27,15 +29,14 @@ import {
   type,
   wait,
 } from './support';
-import { bar, name, placeOf } from './support/gantt';
-import { nativeViews } from './support/layout';
+import { bar, DEVICES, name, placeOf, viewWidth } from './support/gantt';
+import { frameInWindow, nativeViews } from './support/layout';
 
 const view = 'gantt';
-const VIEW_WIDTH = 258;
 
 function isInView(id) {
   const { x, width } = placeOf(bar(id));
-  return x >= 0 && x + width <= VIEW_WIDTH;
+  return x >= 0 && x + width <= viewWidth();
 }
 
 async function display(option) {
@@ -67,6 +68,50 @@ test('a hold and a drag link two tasks, but not in a circle, nor when the system
   expect(textOf('gantt-caption')).toContain('“Task1” becomes the parent of “Task2”');
   await finger.cancel();
   expect((await onServer()).tasks.map(({ parentId }) => parentId)).toEqual([null, 'Task0', null]);
+});
+
+test('a name tap, a lift, each new target and the link are felt', async () => {
+  const { onServer } = await openPlan(staircase(4), { view });
+  await tap(name('Task3'));
+  await wait();
+  const finger = await touchDown(name('Task0'));
+  await finger.hold();
+  for (const id of ['Task1', 'Task2']) await finger.moveTo(name(id));
+  await finger.lift();
+  expect(native.haptics.impactAsync.mock.calls.flat()).toEqual(['soft', 'medium', 'light', 'light', 'heavy']);
+  expect((await onServer()).task('Task2').parentId).toBe('Task0');
+});
+
+test('a link’s result is a toast above the rows or, while children are tapped, stands in the link bar', async () => {
+  await openPlan(staircase(5), { view });
+  await holdStill('Task0');
+  await tap(name('Task1'));
+  await wait();
+  expect(textOf('gantt-link-bar')).toContain('“Task0” is now the parent of “Task1”');
+  expect(screen.queryByTestId('toast')).toBe(null);
+
+  // A drag that is cancelled goes back to the children of the earlier parent.
+  const finger = await touchDown(name('Task3'));
+  await finger.hold();
+  await finger.moveTo(name('Task4'));
+  expect(textOf('gantt-caption')).toContain('“Task3” becomes the parent of “Task4”');
+  await finger.cancel();
+  expect([textOf('gantt-link-bar'), screen.queryByTestId('gantt-caption')]).toEqual([
+    expect.stringMatching(/^Tap the children of “Task0”/),
+    null,
+  ]);
+  await swipe(name('Task3'), 0, 44);
+  await tap(name('Task2'));
+  expect(textOf('gantt-link-bar')).toContain('“Task0” is now the parent of “Task2”');
+
+  await press('Done');
+  await holdAndDrag(name('Task3'), name('Task4'));
+  expect(toast()).toContain('“Task3” is now the parent of “Task4”');
+  const rowsTop = frameInWindow().y + boxOf(find('gantt-view'), find('gantt')).y;
+  expect(screen.UNSAFE_getByType(Toaster).props.positionerStyle).toMatchObject({ top: 0, height: rowsTop });
+  await press('Tasks');
+  await wait();
+  expect(screen.queryByTestId('toast')).toBe(null);
 });
 
 test('a fling runs on to the last rows, and a drag from there scrolls sideways and upward', async () => {
@@ -107,22 +152,25 @@ test('a plan without tasks leads to the Task List', async () => {
   expect(textOf()).toContain('Type a name below');
 });
 
-test('a rest of 0.4 s before a scroll links nothing, nor does a scroll that creeps off', async () => {
-  const { onServer } = await openPlan(staircase(40), { view });
-  for (const [creep, rest] of [
-    [0, 400],
-    [6, 600],
-  ]) {
-    const top = placeOf(name('Task8')).y;
-    const finger = await touchDown(name('Task8'));
-    await finger.moveBy(0, -creep);
-    await finger.hold(rest);
-    await finger.moveBy(0, creep - 88);
-    await finger.lift();
-    expect(placeOf(name('Task8')).y).toBe(top - 88);
-  }
-  expect((await onServer()).tasks.filter(({ parentId }) => parentId)).toEqual([]);
-});
+test.each(DEVICES)(
+  'a rest of 0.4 s before a scroll links nothing, nor does a scroll that creeps off, on %s',
+  async (_, size) => {
+    const { onServer } = await openPlan(staircase(40), { size, view });
+    for (const [creep, rest] of [
+      [0, 400],
+      [6, 600],
+    ]) {
+      const top = placeOf(name('Task8')).y;
+      const finger = await touchDown(name('Task8'));
+      await finger.moveBy(0, -creep);
+      await finger.hold(rest);
+      await finger.moveBy(0, creep - 88);
+      await finger.lift();
+      expect(placeOf(name('Task8')).y).toBe(top - 88);
+    }
+    expect((await onServer()).tasks.filter(({ parentId }) => parentId)).toEqual([]);
+  },
+);
 
 const FAMILY = [
   { name: 'C', duration: days(2) },
@@ -137,37 +185,40 @@ async function holdStill(id) {
   await finger.lift();
 }
 
-test('linking onto a child asks, offers to start right after, and a second tap puts all back', async () => {
-  const { onServer } = await openPlan(FAMILY, { view });
-  const placement = async () => {
-    const { parentId, follows, gapValue, start } = (await onServer()).task('D');
-    return [parentId, follows, gapValue, start.slice(5, 10)];
-  };
-  await holdStill('G');
-  await tap(name('D'));
-  expect(textOf()).toContain('Waiting pushes “D” to Mon 8 Mar');
-  await press('Replace “C”');
-  expect(await placement()).toEqual(['G', 'start', 3, '03-04']);
-  await press('Start right after');
-  expect(await placement()).toEqual(['G', 'end', 0, '03-08']);
-  await tap(name('D'));
-  expect(await placement()).toEqual(['C', 'end', 1, '03-04']);
+test.each(DEVICES)(
+  'linking onto a child asks, offers to start right after, and a second tap puts all back, on %s',
+  async (_, size) => {
+    const { onServer } = await openPlan(FAMILY, { size, view });
+    const placement = async () => {
+      const { parentId, follows, gapValue, start } = (await onServer()).task('D');
+      return [parentId, follows, gapValue, start.slice(5, 10)];
+    };
+    await holdStill('G');
+    await tap(name('D'));
+    expect(textOf()).toContain('Waiting pushes “D” to Mon 8 Mar');
+    await press('Replace “C”');
+    expect(await placement()).toEqual(['G', 'start', 3, '03-04']);
+    await press('Start right after');
+    expect(await placement()).toEqual(['G', 'end', 0, '03-08']);
+    await tap(name('D'));
+    expect(await placement()).toEqual(['C', 'end', 1, '03-04']);
 
-  await tap(name('D'));
-  await press('Also wait for “G”');
-  expect([await placement(), find(name('D')).props['aria-checked']]).toEqual([['C', 'end', 1, '03-08'], true]);
-  await tap(name('D'));
-  expect([await placement(), (await onServer()).links]).toEqual([['C', 'end', 1, '03-04'], []]);
+    await tap(name('D'));
+    await press('Also wait for “G”');
+    expect([await placement(), find(name('D')).props['aria-checked']]).toEqual([['C', 'end', 1, '03-08'], true]);
+    await tap(name('D'));
+    expect([await placement(), (await onServer()).links]).toEqual([['C', 'end', 1, '03-04'], []]);
 
-  // An arrow only shows its bar.
-  await tap('gantt-arrow-Far');
-  await wait();
-  expect([isInView('Far'), (await onServer()).task('Far').parentId]).toEqual([true, 'C']);
-  expect(textOf()).not.toContain('already follows');
-});
+    // An arrow only shows its bar.
+    await tap('gantt-arrow-Far');
+    await wait();
+    expect([isInView('Far'), (await onServer()).task('Far').parentId]).toEqual([true, 'C']);
+    expect(textOf()).not.toContain('already follows');
+  },
+);
 
 test('a screen reader shows a bar, links, unlinks, edits and turns pages', async () => {
-  const { onServer } = await openPlan([...FAMILY, ...staircase(30)], { view });
+  const { onServer } = await openPlan([...FAMILY, ...staircase(40)], { view });
   await chooseAction(name('Far'), 'show');
   await wait();
   expect(isInView('Far')).toBe(true);
@@ -176,7 +227,14 @@ test('a screen reader shows a bar, links, unlinks, edits and turns pages', async
   await chooseAction(name('Far'), 'activate');
   expect((await onServer()).task('Far').parentId).toBe('G');
   await chooseAction(name('G'), 'nextRows');
-  expect(placeOf(name('Task10')).y).toBeLessThan(44);
+  // Each page begins with the last row of the one before.
+  const page = frameInWindow().height - 56 - 44;
+  const scrolled = (n) => (FAMILY.length + n) * 44 - placeOf(name(`Task${n}`)).y;
+  expect(scrolled(10)).toBe(page);
+  await chooseAction(name('Task10'), 'nextRows');
+  expect(scrolled(24)).toBe(2 * page);
+  await chooseAction(name('Task24'), 'previousRows');
+  expect(scrolled(10)).toBe(page);
   await chooseAction(name('Task10'), 'edit');
   expect(textOf()).toContain('Save');
 });
@@ -205,37 +263,44 @@ test('phases fold, show their span and percent, and select their tasks', async (
   expect(textOf()).toContain('2 selected');
 });
 
-test('special days, week numbers, overdue tasks, the critical path and the agreed plan show', async () => {
-  const tasks = [
-    { name: 'Late', start: '2027-02-24 09:00' },
-    { name: 'Long', start: '2027-03-01 09:00', duration: days(8) },
-    { name: 'November', start: '2026-11-23 09:00', percent: 100 },
-  ];
-  const specialDays = [
-    { name: 'Fair', from: '2027-03-03' },
-    { name: 'Push', from: '2027-03-06', working: true },
-  ];
-  const { editElsewhere } = await openPlan(tasks, { view: 'dashboard', specialDays });
-  await press(/^Agree/);
-  await press('Gantt');
-  await press('Week');
-  await editElsewhere('tasks/Long', { durationValue: 9 });
-  await eventually(() => expect(placeOf(bar('Long')).width - placeOf('gantt-agreed-Long').width).toBeCloseTo(15));
-  await tap(name('Long'));
-  await wait();
-  expect(textOf('gantt-date-2027-03-01')).toBe('W9\n1 – 7');
-  const shades = screen.getAllByTestId('gantt-special-days', { includeHiddenElements: true });
-  expect(shades.map((shade) => styleOf(shade).width)).toEqual([15]);
-  for (const day of ['Fair', 'Push']) screen.getByText(day, { includeHiddenElements: true });
-  expect([textOf(name('Late')), textOf(name('November'))]).toEqual(['Late | Overdue', 'November']);
+test.each(DEVICES)(
+  'special days, week numbers, overdue tasks, the critical path and the agreed plan show, on %s',
+  async (_, size) => {
+    const tasks = [
+      { name: 'Late', start: '2027-02-24 09:00' },
+      { name: 'Long', start: '2027-03-01 09:00', duration: days(8) },
+      { name: 'November', start: '2026-11-23 09:00', percent: 100 },
+    ];
+    const specialDays = [
+      { name: 'Fair', from: '2027-03-03' },
+      { name: 'Push', from: '2027-03-06', working: true },
+    ];
+    const { editElsewhere } = await openPlan(tasks, { size, view: 'dashboard', specialDays });
+    await press(/^Agree/);
+    await press('Gantt');
+    await press('Week');
+    await editElsewhere('tasks/Long', { durationValue: 9 });
+    await eventually(() => expect(placeOf(bar('Long')).width - placeOf('gantt-agreed-Long').width).toBeCloseTo(15));
+    await tap(name('Long'));
+    await wait();
+    expect(textOf('gantt-date-2027-03-01')).toBe('W9\n1 – 7');
+    const shades = screen.getAllByTestId('gantt-special-days', { includeHiddenElements: true });
+    expect(shades.map((shade) => styleOf(shade).width)).toEqual([15]);
+    // Each name is turned about its middle, and begins below the bar and the label that cross its day.
+    for (const day of ['Fair', 'Push']) {
+      const { top, width, lineHeight } = styleOf(screen.getByText(day, { includeHiddenElements: true }));
+      expect(Math.floor((top - (width - lineHeight) / 2) / 44)).toBe(2);
+    }
+    expect([textOf(name('Late')), textOf(name('November'))]).toEqual(['Late | Overdue', 'November']);
 
-  await display('Critical path');
-  expect(['Late', 'Long'].map((id) => styleOf(find(bar(id))).borderWidth)).toEqual([1, 2]);
-  expect(find(name('Long')).props['aria-label']).toContain('Critical');
-  await tap(name('November'));
-  await wait();
-  expect(textOf('gantt-pinned-title')).toMatch(/^Nov/);
-});
+    await display('Critical path');
+    expect(['Late', 'Long'].map((id) => styleOf(find(bar(id))).borderWidth)).toEqual([1, 2]);
+    expect(find(name('Long')).props['aria-label']).toContain('Critical');
+    await tap(name('November'));
+    await wait();
+    expect(textOf('gantt-pinned-title')).toMatch(/^Nov/);
+  },
+);
 
 test('the first view shows most bars, until a scale is picked', async () => {
   const weekly = staircase(20).map((task, n) => ({ ...task, start: task.start + n * 4 * 1440 }));
@@ -248,20 +313,23 @@ test('the first view shows most bars, until a scale is picked', async () => {
   expect(placeOf(bar('Task0')).width).toBeCloseTo(3 * 34);
 });
 
-test('a long label can be panned to its end, also by a trackpad, and leaves the name to its column', async () => {
-  const resources = ['Plasterers-and-decorators', 'Scaffolding-crew'];
-  await openPlan([{ name: 'Walls', resourceIds: resources }], { view, resources });
-  for (const label of ['% complete', 'Resource', 'Dates']) await display(label);
-  const label = '0% · Plasterers-and-decorators, Scaffolding-crew · 1 Mar';
-  expect(textOf(bar('Walls'))).toBe(label);
-  await swipeTrackpad('gantt', -300, 0);
-  expect(placeOf(bar('Walls')).x + 7 * label.length).toBeLessThan(VIEW_WIDTH + 150);
-  await swipe('gantt-view', -200, 0);
-  expect([placeOf(bar('Walls')).x + 8 * label.length < VIEW_WIDTH, textOf(bar('Walls'))]).toEqual([true, label]);
-});
+test.each(DEVICES)(
+  'a long label can be panned to its end, also by a trackpad, and leaves the name to its column if it must, on %s',
+  async (_, size) => {
+    const resources = ['Plasterers-and-decorators', 'Scaffolding-crew'];
+    await openPlan([{ name: 'Walls', resourceIds: resources }], { size, view, resources });
+    for (const label of ['% complete', 'Resource', 'Dates']) await display(label);
+    const label = `${size === TABLET ? 'Walls · ' : ''}0% · Plasterers-and-decorators, Scaffolding-crew · 1 Mar`;
+    expect(textOf(bar('Walls'))).toBe(label);
+    await swipeTrackpad('gantt', -300, 0);
+    expect(placeOf(bar('Walls')).x + 7 * label.length).toBeLessThan(viewWidth() + 150);
+    await swipe('gantt-view', -200, 0);
+    expect([placeOf(bar('Walls')).x + 8 * label.length < viewWidth(), textOf(bar('Walls'))]).toEqual([true, label]);
+  },
+);
 
-test('a view no higher than the scroll thumb keeps its camera', async () => {
-  await openPlan(staircase(40), { view });
+test.each(DEVICES)('a view no higher than the scroll thumb keeps its camera, on %s', async (_, size) => {
+  await openPlan(staircase(40), { size, view });
   await resize({ width: 844, height: 254 });
   const finger = await touchDown('gantt', { x: 600 - 6, y: 56 + 10 });
   await finger.moveBy(0, 12);
@@ -271,15 +339,15 @@ test('a view no higher than the scroll thumb keeps its camera', async () => {
   expect([x, y].map(Number.isFinite)).toEqual([true, true]);
 });
 
-test('a right-to-left name keeps its direction to itself in a label', async () => {
-  await openPlan([{ id: 'Paint', name: 'לצבוע (PVC) מחר!' }], { view });
+test.each(DEVICES)('a right-to-left name keeps its direction to itself in a label, on %s', async (_, size) => {
+  await openPlan([{ id: 'Paint', name: 'לצבוע (PVC) מחר!' }], { size, view });
   await display('% complete');
   expect(textOf(bar('Paint'))).toBe('\u200e\u2068לצבוע (PVC) מחר!\u2069 · 0%');
 });
 
-test('swipes, slow scrolls, flings, pinches and slipped taps change no data', async () => {
+test.each(DEVICES)('swipes, slow scrolls, flings, pinches and slipped taps change no data, on %s', async (_, size) => {
   const linked = staircase(60).map((task, n) => ({ ...task, parentId: n % 4 ? `Task${n - 1}` : null }));
-  const { onServer } = await openPlan(linked, { view });
+  const { onServer } = await openPlan(linked, { size, view });
   const before = await onServer();
   const between = (min, max) => fc.integer({ min, max });
   const anyTouch = fc.record({

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 const modules = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+  ExpoHaptics: { impactAsync: jest.fn(), notificationAsync: jest.fn() },
   ExpoMailComposer: { isAvailableAsync: jest.fn(), composeAsync: jest.fn() },
   ExpoPrint: { print: jest.fn(), printToFileAsync: jest.fn() },
   ExpoSecureStore: {
@@ -22,6 +23,7 @@ Object.assign(globalThis.expo.modules, modules);
 /** Each native function is a `jest.fn`: read its calls, or give it another answer. */
 export const native = {
   clipboard: { setStringAsync: jest.fn() },
+  haptics: modules.ExpoHaptics,
   picker: modules.ExpoDocumentPicker,
   localization: { getLocales: jest.fn(), getCalendars: jest.fn() },
   mail: modules.ExpoMailComposer,
