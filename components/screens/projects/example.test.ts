@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { planAfter } from '@/core/edits/preview';
 import { chainToFinish } from '@/core/plan/dependencies';
+import { slackOf } from '@/core/plan/slack';
 import { expectLinksHold } from '@/core/testing/links-hold';
 import { testContext } from '@/core/testing/plans';
 import { isWorkDay } from '@/core/time/calendar';
