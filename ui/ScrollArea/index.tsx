@@ -10,6 +10,8 @@ export interface Scroller {
   offset(): number;
   scrollTo(offset: number): void;
   viewport(): Measurable | null;
+  /** Measuring it gives the offset at that very moment, while scroll events may lag behind. */
+  content?(): Measurable | null;
 }
 
 export const ScrollerContext = createContext<Scroller | null>(null);
@@ -19,14 +21,19 @@ export const useScroller = (): Scroller | null => use(ScrollerContext);
 
 const CLEARANCE = 12;
 
-/** Scrolls just far enough to show a view. Of one that is too high, it shows the end, where people type. */
+/** Scrolls just far enough to show a view. Of one that is too high, it shows the focused field, or else the end. */
 export function reveal(scroller: Scroller, view: Measurable | null): void {
   scroller.viewport()?.measureInWindow((_x, top, _width, height) =>
     view?.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) => {
+      const field = viewHeight + 2 * CLEARANCE > height && focusedInput();
+      if (field && field !== view) return reveal(scroller, field);
       const below = viewTop + viewHeight + CLEARANCE - (top + height);
       const above = viewTop - CLEARANCE - top;
-      if (below > 0) scroller.scrollTo(scroller.offset() + below);
-      else if (above < 0) scroller.scrollTo(scroller.offset() + Math.max(above, below));
+      if (below <= 0 && above >= 0) return;
+      const distance = below > 0 ? below : Math.max(above, below);
+      const content = scroller.content?.();
+      if (content) content.measureInWindow((_contentX, contentTop) => scroller.scrollTo(top - contentTop + distance));
+      else scroller.scrollTo(scroller.offset() + distance);
     }),
   );
 }
@@ -41,6 +48,8 @@ export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
       offset: () => offset.current,
       scrollTo: (y) => view.current?.scrollTo({ y, animated: false }),
       viewport: () => view.current?.getNativeScrollRef() ?? null,
+      // Phones and browsers both have this method, which the types lack.
+      content: () => (view.current as { getInnerViewRef?(): Measurable | null } | null)?.getInnerViewRef?.() ?? null,
     }),
     [],
   );
