@@ -5,6 +5,7 @@ import { scaleAt, specialDaysBetween } from '@/core/gantt/scale';
 import { useFormats } from '@/i18n';
 import { BoxText } from '@/platform/Box';
 import { FONTS, useTheme } from '@/ui/theme';
+import { useProjectState } from '@/components/shared/state/project';
 import { useChart, useDrawnTime, useLayout, useScene } from './context';
 import { labelWidth, useLabelOf } from './labels';
 
@@ -17,20 +18,18 @@ const PAGE_ROWS = 12;
  * The names of special days, running down their stripes where the fewest bars and labels cross those. One that would
  * overlap the one before is left out.
  */
-export function SpecialDayNames() {
+function UprightNames({ runs }: { runs: ReturnType<typeof specialDaysBetween> }) {
   const { metrics } = useChart();
   const { rowHeight, maxHeight, fontScale } = metrics;
   const { warn } = useTheme();
   const formats = useFormats();
   const labelOf = useLabelOf(metrics);
-  const { plan, rows } = useLayout();
-  const dates = useDrawnTime('dates');
+  const { rows } = useLayout();
   const pageRows = Math.min(Math.floor(maxHeight / rowHeight), PAGE_ROWS);
   const [zoom, origin, firstPage, lastPage] = useScene(
     ({ sheets: { bars } }) =>
       [bars.zoom, bars.origin, ...bars.rows.map((row) => Math.floor(Math.max(row, 0) / pageRows))] as const,
   );
-  if (scaleAt(zoom) === 'quarter') return null;
 
   /** What a row's bar takes with its grips and its label. */
   function roomOf(row: Row): PixelSpan {
@@ -45,7 +44,7 @@ export function SpecialDayNames() {
   const height = NAME_HEIGHT * fontScale;
   const names = [];
   let taken = -Infinity;
-  for (const { first, next, special } of specialDaysBetween(plan.calendar, dates.left, dates.right, dates.zoom)) {
+  for (const { first, next, special } of runs) {
     // In the middle of its first days, also if those are narrower than the text.
     const middle = first * zoom + Math.min((next - first) * zoom, Math.max(zoom, height + 4)) / 2;
     if (middle < taken) continue;
@@ -64,6 +63,14 @@ export function SpecialDayNames() {
     }
   }
   return names;
+}
+
+/** Mounts the names only while a special day is near, so that other scrolls and edits pay nothing for them. */
+export function SpecialDayNames() {
+  const calendar = useProjectState((state) => state.plan.calendar);
+  const { zoom, left, right } = useDrawnTime('dates');
+  const runs = scaleAt(zoom) === 'quarter' ? [] : specialDaysBetween(calendar, left, right, zoom);
+  return runs.length > 0 && <UprightNames runs={runs} />;
 }
 
 const styles = StyleSheet.create({
