@@ -20,6 +20,9 @@ test.describe('with the device in another zone', () => {
       { view },
     );
     const chart = chartOn(page);
+    await gantry.tap('Day', 'radio');
+    await gantry.tap('Today');
+    await chart.settled();
     const xOf = async (date, part = 0) => (await chart.date(date).boundingBox()).x + 34 * part;
     expect((await pointOf(page.getByTestId('gantt-today'))).x).toBeCloseTo(await xOf('2027-03-26', 0.5), 0);
     expect((await chart.box('Spring')).x).toBeCloseTo(await xOf('2027-03-27'), 0);
@@ -195,6 +198,7 @@ test('the scroll thumb reaches the last row, and the range grows with an edit @b
 }) => {
   await gantry.open(staircase(200), { view });
   const chart = chartOn(page);
+  await gantry.tap('Week', 'radio');
   const box = await chart.view();
   const x = box.x + box.width - 6;
   await touch.drag({ x, y: box.y + 20 }, { x, y: box.y + box.height });
