@@ -18,6 +18,8 @@ import { useEdgeScroll } from './useEdgeScroll';
 /** A grip scrolls from further inside the view than a link does, and slower, since a day has to be hit. */
 const EDGE_INSET = 14;
 const EDGE_PACE = 0.25;
+/** A date is aimed at rather than travelled to, so the scroll stops gathering pace at about a phone's width a second. */
+const FULL_PACE_AFTER_S = 0.75;
 
 /** Tells the interaction how far a grip has come, and scrolls at the sides. It is mounted for the length of a drag. */
 export function GripTracker({ heldAt }: { heldAt: Point }) {
@@ -29,7 +31,11 @@ export function GripTracker({ heldAt }: { heldAt: Point }) {
     (point, seconds) => {
       'worklet';
       const { left, width } = camera.bounds.get();
-      const speed = edgeSpeed(point.x - left - EDGE_INSET, width - 2 * EDGE_INSET, seconds);
+      const speed = edgeSpeed(
+        point.x - left - EDGE_INSET,
+        width - 2 * EDGE_INSET,
+        Math.min(seconds, FULL_PACE_AFTER_S),
+      );
       // A grip that stood at an edge and is dragged away from it scrolls nothing.
       return { x: speed * (point.x - heldAt.x) > 0 ? speed * EDGE_PACE : 0, y: 0 };
     },
