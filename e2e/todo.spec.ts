@@ -88,8 +88,8 @@ test('edit mode adds, renames, moves and deletes, each as one step @both', async
   expect(await texts(page)).toEqual(['Stove', 'Rope', 'Lamp']);
 });
 
-test('at 200% text size, the title is whole and a long word stays on screen', async ({ page, gantry }) => {
-  await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+test('at 200% text size, the title is whole and a long word stays on screen', async ({ page, gantry, cdp }) => {
+  await cdp.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   const word = 'Bewehrungsabnahmeprotokoll';
   await gantry.open([{ name: 'Pack', todos: [word] }], { view: 'todo', phases: ['Design'] });
   await expect(page.getByText(word)).toBeInViewport({ ratio: 1 });

@@ -41,6 +41,7 @@ async function forgetLastTest(page) {
   await page.context().setOffline(false);
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('Page.resetNavigationHistory');
+  await cdp.send('Page.setFontSizes', { fontSizes: { standard: 16 } });
   await cdp.detach();
 }
 
