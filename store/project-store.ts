@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EditContext } from '@/core/edits/draft';
 import { revertStep, stepOf, type Step } from '@/core/edits/undo';
 import { holdsErased } from '@/core/merge/erasing';
-import { applyChanges, applyRecords } from '@/core/merge/facts';
+import { applyChanges } from '@/core/merge/facts';
 import type { Change, StampedChange } from '@/core/model/changes';
 import { NO_FACTS, type Facts } from '@/core/model/records';
 import { SCHEMA } from '@/core/model/schema';
@@ -16,6 +16,7 @@ import { readDocument, writeDocument } from './storage/documents';
 import { Journal, type Arrival } from './storage/journal';
 import { withActions } from './storage/replay';
 import type { ServerClock } from './sync/clock';
+import { applyWithoutEchoes } from './sync/echoes';
 import { reviseStamps } from './sync/revise-stamps';
 
 export interface HistoryEntry {
@@ -187,7 +188,7 @@ export class ProjectStore {
     await this.journal.absorb(arrival).finally(() => {
       if (removes) return this.rebuild();
       this.shown = this.journal.position;
-      const plan = derivePlan(applyRecords(this.plan.facts, arrival.records), this.plan);
+      const plan = derivePlan(applyWithoutEchoes(this.plan.facts, arrival.records), this.plan);
       if (plan !== this.plan) this.state.setState({ plan });
     });
     if (this.journal.position !== position) this.environment.onWritten(this.id);

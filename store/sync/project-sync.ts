@@ -8,6 +8,7 @@ import { toPending } from '@/core/sync/wire';
 import type { ProjectStore } from '../project-store';
 import { isOld } from '../storage/actions';
 import type { Position } from '../storage/coverage';
+import { applyWithoutEchoes } from './echoes';
 import { LostWork } from './lost-work';
 import type { Notices } from './notices';
 import { Outbox, type Answers, type Outgoing } from './outbox';
@@ -132,7 +133,7 @@ export class ProjectSync {
       ownEdits: journal.ownEdits,
       notices: this.notices.about(project.id),
       plan,
-      after: applyRecords(plan.facts, records),
+      after: applyWithoutEchoes(plan.facts, records),
     });
     for (const finding of lost.findings(this.newId)) await this.notices.add(project.id, finding);
     await this.notices.prune(project.id, (notice, subject) => lost.isObsolete(notice, subject));
