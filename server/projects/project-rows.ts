@@ -4,6 +4,7 @@ import type { ProjectHistory } from '../../core/sync/exchange';
 import type { RetimedChange } from '../../core/sync/future-stamps';
 import type { Merged, Written } from '../../core/sync/merge-push';
 import { noSuchProject, START, type Cursor, type Overwrite } from '../../core/sync/protocol';
+import type { WrittenKey } from '../../core/sync/public-pull';
 import { pathOf, type ReceivedChange, type RecordKey } from '../../core/sync/wire';
 import { refuseIfOverLimit } from '../accounts/project-limit';
 import { wipeDeleted } from '../db/wipe';
@@ -129,7 +130,7 @@ export class ProjectRows implements ProjectHistory {
   }
 
   /** The records that were written after a version, and whether that may have moved tasks. */
-  async keysSince(version: number): Promise<(RecordKey & { movesDates: boolean })[]> {
+  async keysSince(version: number): Promise<WrittenKey[]> {
     const query = this.records().clearSelect().select(['kind', 'id', 'dates_version']);
     const rows = await query.where('version', '>', version).execute();
     return rows.map(({ kind, id, dates_version }) => ({

@@ -1,28 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { SCHEMA } from '@/core/model/schema';
 import { SYNC_LIMITS } from '@/core/sync/protocol';
 import { change, clientFor, newProject, newTask, signUp } from '../testing/client.mjs';
+import { publicProjects } from '../testing/public-project';
 import { onEachDatabase, serverForSuite } from '../testing/servers';
 
 onEachDatabase((kind) => {
   const server = serverForSuite(kind);
-  let api;
-  beforeAll(async () => {
-    api = await signUp(server.address);
-  });
-
-  async function project(...changes) {
-    const id = randomUUID();
-    const push = async (...more) => (await api.push(id, ...more)).body;
-    const read = async (query = '') => (await api.get(`/projects/${id}${query}`)).body;
-    const task = async (taskId) => (await read()).tasks.find((found) => found.id === taskId);
-    return { id, push, read, task, first: await push(newProject(), ...changes) };
-  }
+  const project = publicProjects(server);
   const todo = (id, payload) => change(`todos/${id}`, { taskId: 'roof', text: id, ...payload });
 
   test('records come back with their derived fields', async () => {
-    const { id, read, first } = await project(
+    const { api, id, read, first } = await project(
       change('phases/build', { name: 'Build' }),
       change('resources/ana', { name: 'Ana', colour: '#FF0000' }),
       newTask('roof', { start: '2027-03-26T14:00:00.000Z', durationValue: 4, durationUnit: 'hour', end: '2030-01-01' }),
@@ -102,8 +91,9 @@ onEachDatabase((kind) => {
   });
 
   test('a task that would end after the last year is refused', async () => {
-    const { first } = await project(newTask('roof', { durationValue: 20_000, durationUnit: 'week' }));
-    expect(first.results[1]).toMatchObject({ status: 422, reason: 'end must stay within the years 1900 to 2200.' });
+    const { tryPush } = await project();
+    const { results } = await tryPush(newTask('roof', { durationValue: 20_000, durationUnit: 'week' }));
+    expect(results[0]).toMatchObject({ status: 422, reason: 'end must stay within the years 1900 to 2200.' });
   });
 
   test('a resource that is named twice is assigned once', async () => {
@@ -129,25 +119,14 @@ onEachDatabase((kind) => {
     expect((await push(change('tasks/a', { flagged: true }))).records).toMatchObject([{ parentId: null }]);
   });
 
-  test('a pull since a version has what was written since, and names what was deleted', async () => {
-    const { push, read } = await project(newTask('roof'), newTask('walls'), newTask('door'));
-    await push(change('tasks/walls', { durationValue: 2 }), change('tasks/door', { deleted: true }));
-    expect(await read('?since=1')).toMatchObject({
-      tasks: [{ id: 'walls', end: '2027-03-02T17:00:00+01:00' }],
-      tombstones: [{ path: 'tasks/door', deleted: true }],
-      version: 2,
-    });
-    expect((await read('?since=2')).tasks).toEqual([]);
-    expect((await read('?since=7')).tasks).toHaveLength(2);
-  });
-
   test('a deleted project is gone from the list and from its address', async () => {
-    const { id } = await project(change('project', { deleted: true }));
+    const { api, id } = await project(change('project', { deleted: true }));
     expect((await api.get('/projects')).body.projects.map((listed) => listed.id)).not.toContain(id);
     expect((await api.get(`/projects/${id}`)).status).toBe(404);
   });
 
   test('a project that is refused leaves nothing behind', async () => {
+    const api = await signUp(server.address);
     const reply = await api.push('refused', newProject({ timeZone: 'Mars/Olympus' }), newTask('roof'));
     expect(reply.body.results).toMatchObject([
       { status: 422, reason: 'timeZone must be an IANA time zone.' },
@@ -175,9 +154,9 @@ onEachDatabase((kind) => {
   });
 
   test('items of the wrong type are refused with their cause, and nothing is stored', async () => {
-    const { push } = await project(newTask('roof'));
+    const { tryPush } = await project(newTask('roof'));
     const edit = (payload) => change('tasks/roof', payload);
-    const reply = await push(
+    const reply = await tryPush(
       null,
       { ...edit({}), payload: 'text' },
       edit({ updatedAt: 'yesterday' }),
@@ -195,7 +174,7 @@ onEachDatabase((kind) => {
   });
 
   test('an id that is a list fails only its own item', async () => {
-    const { id } = await project();
+    const { api, id } = await project();
     const deep = '['.repeat(20) + ']'.repeat(20);
     const body = `{"changes": [{"id": ${deep}}, ${JSON.stringify(newTask('roof'))}]}`;
     const reply = await api.call('PUT', `/projects/${id}/changes`, body);
@@ -209,6 +188,7 @@ onEachDatabase((kind) => {
     ['too many changes', { changes: Array(SYNC_LIMITS.changesPerPush + 1).fill(0) }, 413, /25000/],
     ['too large a body', { changes: ['x'.repeat(SYNC_LIMITS.bodyBytes)] }, 413, /16777216/],
   ])('a push with %s is refused as a whole', async (_name, body, status, message) => {
+    const api = await signUp(server.address);
     const reply = await api.call('PUT', '/projects/any/changes', body);
     expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(message) } });
     if (status === 413) expect(reply.headers.get('connection')).toBe('keep-alive');
@@ -221,6 +201,7 @@ onEachDatabase((kind) => {
     ['/projects/any/thing', 404],
     ['/nothing', 404],
   ])('%s is refused', async (path, status) => {
+    const api = await signUp(server.address);
     expect(await api.get(path)).toMatchObject({ status, body: { message: expect.any(String) } });
   });
 });

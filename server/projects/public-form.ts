@@ -4,12 +4,12 @@ import { timestamp } from '../../core/formats/values';
 import { holdsErased, withoutErasedParts } from '../../core/merge/erasing';
 import { applyRecords } from '../../core/merge/facts';
 import { NO_FACTS, TABLES, type Stored, type Table } from '../../core/model/records';
-import { tasksMovedBy } from '../../core/plan/date-changes';
 import { derivePlan } from '../../core/plan/derive';
-import { findTask, type Plan } from '../../core/plan/plan';
+import type { Plan } from '../../core/plan/plan';
 import { retimedAmong, withoutFutureStamps } from '../../core/sync/future-stamps';
 import { listWritten } from '../../core/sync/merge-push';
 import { noSuchProject, type Cursor } from '../../core/sync/protocol';
+import { recordsAffectedBy } from '../../core/sync/public-pull';
 import { mergePublicPush } from '../../core/sync/public-push';
 import { saveMerge } from '../../core/sync/save-merge';
 import { isSound, pathOf, type Received, type RecordKey } from '../../core/sync/wire';
@@ -64,22 +64,14 @@ export function publicUnchanged(project: Stored<'project'>, ownerId: string, ver
   return { project: publicProject(project, { ownerId, version }), ...nothing };
 }
 
-/** The whole project or, from a version on, what has been written since and every task that may have moved with it. */
+/** The whole project or, from a version on, what has been written since and all that may have changed with it. */
 export async function publicPull(rows: ProjectRows, since: number) {
   const plan = (await currentPlan(rows))!;
   if (plan.project.deleted) throw noSuchProject();
   // A version that is yet to come was counted before a restore.
   if (since === 0 || since > rows.head.version) return publicPlan(plan, ownershipOf(rows));
   const written = await rows.keysSince(since);
-  const causes = written.flatMap(({ table, recordId, movesDates }) => {
-    const record: Stored = plan.facts[table].get(recordId)!;
-    // A tick can complete a task that has an actual start, or reopen it.
-    const holder = 'taskId' in record ? findTask(plan, record.taskId)?.record : undefined;
-    if (holder && holder.actualStart !== null) return { table: 'tasks' as const, record: holder };
-    return movesDates ? { table, record } : [];
-  });
-  const moved = [...tasksMovedBy(plan, causes)].map((recordId): RecordKey => ({ table: 'tasks', recordId }));
-  return describe(rows, plan, [...written, ...moved]);
+  return describe(rows, plan, [...written, ...recordsAffectedBy(plan, written)]);
 }
 
 export async function publicPush(rows: ProjectRows, items: readonly Received[]) {

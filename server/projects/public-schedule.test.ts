@@ -1,34 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import networks from '@/core/testing/network-cases.json';
-import { change, newProject, newTask, signUp } from '../testing/client.mjs';
+import { change, newTask } from '../testing/client.mjs';
+import { dayOf, publicProjects } from '../testing/public-project';
 import { onEachDatabase, serverForSuite } from '../testing/servers';
 
-const dayOf = (iso) => iso.slice(5, 16).replace('T09:00', '');
 const edit = (id, payload) => change(`tasks/${id}`, payload);
 const whole = ({ updatedAt: _updatedAt, ...task }, changed) => edit(task.id, { ...task, ...changed });
 const wait = (fromId, toId, more) => change(`links/${fromId}-${toId}`, { fromId, toId, ...more });
 
 onEachDatabase((kind) => {
-  const server = serverForSuite(kind);
-  let api;
-  beforeAll(async () => {
-    api = await signUp(server.address);
-  });
-
-  async function project(...changes) {
-    const id = randomUUID();
-    async function push(...more) {
-      const { body } = await api.push(id, ...more);
-      expect(body.results.filter(({ status }) => status !== 200)).toEqual([]);
-      return body;
-    }
-    const read = async (query = '') => (await api.get(`/projects/${id}${query}`)).body;
-    const tasks = async () => Object.fromEntries((await read()).tasks.map((task) => [task.id, task]));
-    const starts = async () => (await read()).tasks.map((task) => dayOf(task.start)).join(' ');
-    await push(newProject(), ...changes);
-    return { id, push, read, tasks, starts };
-  }
+  const project = publicProjects(serverForSuite(kind));
   /** A on 1 and 2 March, then B and C for a day each. */
   const chain = (...more) =>
     project(
@@ -126,15 +107,14 @@ onEachDatabase((kind) => {
     });
 
     test('gives the start from which an end is measured', async () => {
-      const { id, push, tasks } = await chain();
+      const { push, tryPush, tasks } = await chain();
       await push(edit('b', { end: '2027-03-09' }), edit('a', { durationValue: 3 }));
       expect((await tasks()).b).toMatchObject({ start: '2027-03-04T09:00:00+01:00', durationValue: 4 });
-      const { body } = await api.push(
-        id,
+      const { results } = await tryPush(
         edit('b', { end: '2027-03-05', name: 'Short' }),
         edit('a', { durationValue: 9 }),
       );
-      expect(body.results).toMatchObject([{ status: 422, reason: 'end must not be before start.' }, { status: 200 }]);
+      expect(results).toMatchObject([{ status: 422, reason: 'end must not be before start.' }, { status: 200 }]);
       expect((await tasks()).b).toMatchObject({ name: 'b', durationValue: 4 });
     });
   });
@@ -169,12 +149,12 @@ onEachDatabase((kind) => {
   });
 
   test('a special day moves the plan, and deleting it brings every date back', async () => {
-    const { id, push, read, starts } = await chain();
+    const { push, tryPush, read, starts } = await chain();
     const closed = { name: 'Closed', from: '2027-03-02', to: '2027-03-03', working: false };
     await push(change('specialDays/closed', closed));
     expect([await starts(), (await read()).specialDays]).toMatchObject(['03-01 03-05 03-08', [closed]]);
-    const { body } = await api.push(id, change('specialDays/closed', { to: '2027-03-01' }));
-    expect(body.results).toMatchObject([{ status: 422, reason: 'to must not be before from.' }]);
+    const { results } = await tryPush(change('specialDays/closed', { to: '2027-03-01' }));
+    expect(results).toMatchObject([{ status: 422, reason: 'to must not be before from.' }]);
     await push(change('specialDays/closed', { deleted: true }));
     expect(await starts()).toBe('03-01 03-03 03-04');
   });
