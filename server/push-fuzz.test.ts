@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { runs } from '../core/testing/runs';
+import { publicPlan } from '@/core/formats/public-records';
+import { applyRecords } from '@/core/merge/facts';
 import { SCHEMA } from '@/core/model/schema';
 import { groupsOf } from '@/core/model/groups';
-import { TABLES } from '@/core/model/records';
+import { NO_FACTS, TABLES } from '@/core/model/records';
+import { derivePlan } from '@/core/plan/derive';
 import { START } from '@/core/sync/protocol';
+import { runs } from '@/core/testing/runs';
 import { HttpBackend } from '@/store/sync/http-backend';
 import { newProject, newTask, signUp } from './testing/client.mjs';
 import { onEachDatabase, serverForSuite } from './testing/servers';
@@ -88,10 +91,13 @@ onEachDatabase((kind) => {
           : (await api.push(project, ...changes.map((change) => [change]))).body;
         expect(reply.results ?? reply).toHaveLength(changes.length);
         statuses.push(...reply.results.map(({ status }) => status));
-        const [{ deleted }] = (await app.fetchProject(api.token, project, START)).stored.project;
-        for (const query of ['', '?since=1']) {
-          expect((await api.get(`/projects/${project}${query}`)).status).toBe(deleted ? 404 : 200);
-        }
+        const { stored: records, version } = await app.fetchProject(api.token, project, START);
+        const plan = derivePlan(applyRecords(NO_FACTS, records));
+        const [whole, part] = [await api.get(`/projects/${project}`), await api.get(`/projects/${project}?since=1`)];
+        expect([whole.status, part.status]).toEqual(Array(2).fill(plan.project.deleted ? 404 : 200));
+        // The server answers from a plan that it keeps in memory, which must be the one that its rows give.
+        const fromRows = JSON.parse(JSON.stringify(publicPlan(plan, { ownerId: api.user.id, version })));
+        if (!plan.project.deleted) expect(whole.body).toMatchObject(fromRows);
       }
     }
     await fc.assert(fc.asyncProperty(pushes, check), { numRuns: RUNS });

@@ -27,8 +27,8 @@ export class PublicProgress {
     if (todo !== was) for (const { taskId } of was ? [was, todo] : [todo]) this.todoChanges.set(taskId, change);
   }
 
-  /** `merged` has the rest of the push. Says whether there was anything to write. */
-  write(merged: Plan): boolean {
+  /** `merged` has the rest of the push. */
+  write(merged: Plan): void {
     this.todoChanges.forEach((change, id) => {
       const task = findTask(merged, id);
       if (!task || this.createdWithStatus.has(id)) return;
@@ -40,7 +40,6 @@ export class PublicProgress {
       const asked = this.meant(id, patch, Boolean(findTask(merged, id)?.todos.length));
       this.set(id, change, manualProgress(ownProgress(this.writer.get('tasks', id)!), asked), asked);
     }
-    return this.todoChanges.size + this.sent.length > 0;
   }
 
   private formerTask(id: string): Task | undefined {

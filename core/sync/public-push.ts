@@ -3,7 +3,7 @@ import { PlanEdit } from '../edits/plan-edit';
 import { followHours } from '../edits/project';
 import { completeFields, readFields } from '../formats/read-fields';
 import { FactsWriter } from '../merge/facts';
-import type { Stored, Table } from '../model/records';
+import { TABLES, type Stored, type Table } from '../model/records';
 import { derivePlan } from '../plan/derive';
 import { placementAt } from '../plan/gap';
 import { findTask, type Plan, type Task } from '../plan/plan';
@@ -71,6 +71,16 @@ function placeAll(edit: PlanEdit, merged: Plan, tasks: PublicTasks): string[] {
   return endBeforeStart;
 }
 
+/** A plan that was derived from a writer, with what that has written since. Other tables keep their identity. */
+function caughtUp(plan: Plan, writer: FactsWriter): Plan {
+  const news = new FactsWriter(plan.facts);
+  for (const table of TABLES) {
+    for (const record of writer.recordsWritten(table))
+      if (record !== news.get(table, record.id)) news.set(table, record);
+  }
+  return derivePlan(news.finish(), plan);
+}
+
 /** `refused` are the items whose end lies before the start that the push comes to give their task. */
 function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<ReceivedChange>) {
   const merger = new PushMerger(push);
@@ -96,24 +106,29 @@ function attempt(push: Push, before: Plan | undefined, refused: ReadonlySet<Rece
     if (result.status === 200 && item.table === 'todos') progress.noteTodo(item, todo);
     return result;
   });
-  if (!results.some(({ status }) => status === 200)) return { merged: merger.result(results, writer), tooEarly: [] };
+  const mergedInto = (plan: Plan | undefined) => ({ ...merger.result(results, writer), plan });
+  if (!results.some(({ status }) => status === 200)) return { merged: mergedInto(before), tooEarly: [] };
 
-  let plan = derivePlan(writer.finish(), before);
-  if (progress.write(plan)) plan = derivePlan(writer.finish(), plan);
+  const withoutProgress = derivePlan(writer.finish(), before);
+  progress.write(withoutProgress);
+  const plan = caughtUp(withoutProgress, writer);
   const edit = new PlanEdit(before, plan.facts);
   for (const [id, wish] of tasks.wishes()) edit.wish(id, wish);
   writeEffects(edit, writer, plan);
   const endBeforeStart = placeAll(edit, plan, tasks);
   const lastId = push.items.filter(isSound).at(-1)!.id;
   for (const change of edit.changes) writer.amend(change, lastId);
-  return { merged: merger.result(results, writer), tooEarly: endBeforeStart.map((id) => tasks.endSentBy(id)) };
+  return { merged: mergedInto(caughtUp(plan, writer)), tooEarly: endBeforeStart.map((id) => tasks.endSentBy(id)) };
 }
 
 /** Refusing one end can move the tasks behind it. After this many rounds, every end that is still in doubt is refused. */
 const ROUNDS = 3;
 
-/** Merges a push in the public form. Its facts are all the project's, and `before` is their plan, if it exists yet. */
-export function mergePublicPush(push: Push, before: Plan | undefined): Merged {
+/**
+ * Merges a push in the public form, and gives the plan after it too. The push's facts are all the project's, and
+ * `before` is their plan. A project that does not exist has none.
+ */
+export function mergePublicPush(push: Push, before: Plan | undefined): Merged & { plan: Plan | undefined } {
   const refused = new Set<ReceivedChange>();
   for (let round = 1; ; round++) {
     const { merged, tooEarly } = attempt(push, before, refused);

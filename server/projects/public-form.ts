@@ -82,11 +82,13 @@ export async function publicPush(rows: ProjectRows, items: readonly Received[]) 
   const timed = withoutFutureStamps(items, facts, Date.now(), await rows.retimedFrom(keys));
   const merged = mergePublicPush({ projectId, items: timed, facts, recordCount }, before);
   await saveMerge(rows, facts, merged);
-  const { results } = merged;
+  const { results, plan } = merged;
   await rows.saveRetimed(retimedAmong(items, timed, results));
   const { version } = rows.head;
-  if (version === 0) return { results, records: [], version };
-  const plan = derivePlan(applyRecords(facts, listWritten(merged.written)), before);
+  if (!plan) return { results, records: [], version };
+  // Saving may have removed records that belong to something erased. After a rollback nobody knows this cursor.
+  if (rows.recordCount === merged.recordCount) recentPlans.set(projectId, { cursor: rows.cursor, plan });
+  else recentPlans.delete(projectId);
   const { project, tombstones, ...lists } = describe(rows, plan, keys);
   const records = [
     ...(keys.some((key) => key.table === 'project') ? [{ path: 'project', ...project }] : []),
