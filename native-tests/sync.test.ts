@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { SCHEMA } from '@/core/model/schema';
-import { START } from '@/core/sync/protocol';
 import { change, newProject } from '@/server/testing/client.mjs';
 import { session } from '@/store/session/current';
 import { HttpBackend } from '@/store/sync/http-backend';
@@ -12,21 +11,15 @@ import {
   newAccount,
   openPlan,
   NOW_ON_SERVER,
+  overrule,
   press,
   row,
-  SERVER,
   takeLogged,
   textOf,
   type,
 } from './support';
 
 const shows = (text) => eventually(() => expect(textOf()).toContain(text));
-
-/** Another device's edit, made offline before it had seen anything but the new plan. */
-function overrule({ id, account }, path, fields) {
-  const edit = change(path, { updatedAt: NOW_ON_SERVER, ...fields });
-  return new HttpBackend(SERVER).pushChanges(account.token, id, START, [{ ...edit, seen: 1 }]);
-}
 
 afterEach(() => jest.restoreAllMocks());
 

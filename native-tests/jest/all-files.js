@@ -11,6 +11,7 @@ const ON_ONE_PLATFORM = {
   'meeting.test.ts': 'android',
   'rescheduling.test.ts': 'ios',
   'sync.test.ts': 'ios',
+  'typed-input.test.ts': 'android',
 };
 const runsHere = (file) => process.env.WIDE_TESTS || (ON_ONE_PLATFORM[file] ?? Platform.OS) === Platform.OS;
 

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { App } from '@/app/App';
+import { START } from '@/core/sync/protocol';
 import { planWith } from '@/core/testing/plans';
 import { upload } from '@/e2e/support/seed';
 import { secureStorage } from '@/platform/secure-storage';
@@ -11,6 +12,7 @@ import { change, signUp } from '@/server/testing/client.mjs';
 import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
+import { HttpBackend } from '@/store/sync/http-backend';
 import { PHONE, setWindow } from './layout';
 import { NOW_ON_SERVER, SERVER, SERVER_FOR_APP } from './network';
 import { resetStores } from './stores';
@@ -58,6 +60,12 @@ export async function openPlan(tasks, { view = 'tasks', size, ...settings } = {}
     /** Another device's edit, through the API: `editElsewhere('tasks/Roof', { name: 'Slates' })`. */
     editElsewhere: (path, fields) => account.push(id, change(path, { updatedAt: NOW_ON_SERVER, ...fields })),
   };
+}
+
+/** Another device's edit, made offline before it had seen anything but the new plan. */
+export function overrule({ id, account }, path, fields) {
+  const edit = change(path, { updatedAt: NOW_ON_SERVER, ...fields });
+  return new HttpBackend(SERVER).pushChanges(account.token, id, START, [{ ...edit, seen: 1 }]);
 }
 
 /** A project as the API gives it, once the app has sent everything. `task` finds one by its name. */

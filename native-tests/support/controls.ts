@@ -67,6 +67,8 @@ export async function type(label, text) {
   await wait();
 }
 
+export const typeWithoutLeaving = (label, text) => fire(field(label), 'changeText', text);
+
 /** Types a text, and presses the keyboard's return key. */
 export async function enter(label, text) {
   fireEvent.changeText(field(label), text);

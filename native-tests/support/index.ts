@@ -1,6 +1,6 @@
 export { screen } from '@testing-library/react-native';
 export { days, hours } from '@/core/testing/plans';
-export { launch, newAccount, onServer, openPlan, quit } from './app';
+export { launch, newAccount, onServer, openPlan, overrule, quit } from './app';
 export {
   chooseAction,
   enter,
@@ -15,6 +15,7 @@ export {
   textOf,
   toast,
   type,
+  typeWithoutLeaving,
 } from './controls';
 export { takeLogged } from './console';
 export { boxOf, PHONE, styleOf, TABLET } from './layout';

@@ -18,6 +18,7 @@ import { Card, Divider, Page, Section } from '@/ui/Layout';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { DeletedTasksButton } from '@/components/shared/deleted/DeletedTasks';
+import { useKeepTyped } from '@/components/shared/deleted/useKeepTyped';
 import { shownProblems } from '@/components/shared/fields/unfinished';
 import { ItemAdder, NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
 import { usePlan, useProject } from '@/components/shared/state/project';
@@ -26,7 +27,13 @@ import { openProject } from '@/components/shared/state/navigation';
 import { usePanelWidth } from '@/components/shared/layout/panel';
 import { Screen } from '@/components/shared/layout/Screen';
 import { CalendarFields } from '@/components/shared/project-form/CalendarFields';
-import { openingForm, settingsPatch, workDaysIn, type SettingsForm } from '@/components/shared/project-form/form';
+import {
+  acceptedChanges,
+  openingForm,
+  settingsPatch,
+  workDaysIn,
+  type SettingsForm,
+} from '@/components/shared/project-form/form';
 import { useSettingsEffect } from '@/components/shared/project-form/useSettingsEffect';
 import { PhaseList, ResourceList } from './NamedLists';
 import { SpecialDays } from './SpecialDays';
@@ -71,6 +78,7 @@ export function ProjectSettings() {
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : openProject(id));
   const unsaved = stage !== 'saved' && (!outcome.ok || outcome.changes.length > 0);
   useGuardUnsavedInput(unsaved);
+  useKeepTyped((before) => acceptedChanges(before, settingsPatch(before, opening, { ...form, phases, resources })));
   usePreventRemove(unsaved, ({ data }) => askToDiscard(() => navigation.dispatch(data.action)));
   useEffect(() => {
     if (stage === 'saved') leave();

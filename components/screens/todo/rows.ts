@@ -9,7 +9,7 @@ export interface TodoRow {
   from: number;
 }
 
-/** `runsOn` says which tasks show their further items in rows of their own. */
+/** `spansRows` says which tasks show their further items in rows of their own. */
 export function todoRows(tasks: readonly Task[], spansRows: (task: Task) => boolean): TodoRow[] {
   return tasks.flatMap((task) => {
     const count =

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { withTodos, type TodoItem } from '@/core/edits/progress';
 import { saveTask } from '@/core/edits/save-task';
+import type { Change } from '@/core/model/changes';
 import type { Problem } from '@/core/model/problems';
 import { fieldProblems } from '@/core/model/rules';
 import { findTask, type Plan, type Task } from '@/core/plan/plan';
@@ -10,6 +11,7 @@ import { allDone } from '@/core/plan/progress';
 import { useMessages } from '@/i18n';
 import { todoMessages } from '@/i18n/messages/todo';
 import { haptics } from '@/platform/haptics';
+import { useKeepTyped } from '@/components/shared/deleted/useKeepTyped';
 import { NO_NEW_ITEMS, type NewItems } from '@/components/shared/fields/ItemAdder';
 import { useProject } from '@/components/shared/state/project';
 import { useTaskCommands } from '@/components/shared/task/useTaskCommands';
@@ -23,6 +25,22 @@ export function nextProblems(plan: Plan, task: Task, { items }: NewItems): reado
   if (items.length === 0) return [];
   const outcome = saveTask(plan, task.id, { todos: { from: task.todos, to: withTodos(task.todos, items) } });
   return outcome.ok ? [] : outcome.problems;
+}
+
+/** A task's items, with the typed names that the rules accept. */
+const renamed = (task: Task, renames: TodoDraft['renames']): TodoItem[] =>
+  task.todos.map((todo) => {
+    const text = renames[todo.id];
+    return text === undefined || renameProblem(text) ? todo : { ...todo, text };
+  });
+
+/** What saving a task's typed text would write. */
+function typedChanges(plan: Plan, taskId: string, { renames, next }: TodoDraft): readonly Change[] {
+  const task = findTask(plan, taskId);
+  if (!task) return [];
+  const to = withTodos(renamed(task, renames), nextProblems(plan, task, next).length > 0 ? [] : next.items);
+  const outcome = saveTask(plan, taskId, { todos: { from: task.todos, to } });
+  return outcome.ok ? outcome.changes : [];
 }
 
 /** The edits of the To Do view. Each is saved at once, but typed text only when it is finished. */
@@ -56,16 +74,9 @@ export function useTodoActions() {
       const task = findTask(project.plan, id);
       if (!task) return type(id, EMPTY_DRAFT);
       const { renames } = typedIn(id);
-      const refused: Record<string, string> = {};
-      const to = task.todos.map((todo) => {
-        const text = renames[todo.id];
-        if (text === undefined) return todo;
-        if (!renameProblem(text)) return { ...todo, text };
-        refused[todo.id] = text;
-        return todo;
-      });
-      change(task, to);
-      type(id, { renames: refused });
+      const refused = task.todos.filter((todo) => renameProblem(renames[todo.id]));
+      change(task, renamed(task, renames));
+      type(id, { renames: Object.fromEntries(refused.map((todo) => [todo.id, renames[todo.id]!])) });
     }
 
     function saveNext(id: string) {
@@ -97,13 +108,17 @@ export function useTodoActions() {
     };
   }, [project, store, change]);
 
+  useKeepTyped(
+    (plan) => [...store.getState().typed].flatMap(([id, draft]) => typedChanges(plan, id, draft)),
+    () => store.setState({ typed: new Map() }),
+  );
   useEffect(() => {
     const leaving = AppState.addEventListener('change', (state) => state === 'background' && actions.saveTyped());
     return () => {
       leaving.remove();
-      actions.saveTyped();
+      if (!project.plan.project.deleted) actions.saveTyped();
     };
-  }, [actions]);
+  }, [project, actions]);
   return actions;
 }
 

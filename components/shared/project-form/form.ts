@@ -1,4 +1,11 @@
-import type { PhaseItem, ResourceItem, SettingsPatch, SpecialDayItem } from '@/core/edits/project';
+import {
+  saveSettings,
+  type PhaseItem,
+  type ResourceItem,
+  type SettingsPatch,
+  type SpecialDayItem,
+} from '@/core/edits/project';
+import type { Change } from '@/core/model/changes';
 import { sameValue } from '@/core/model/groups';
 import type { Plan } from '@/core/plan/plan';
 import type { CalendarSettings } from '@/core/time/calendar';
@@ -57,4 +64,11 @@ export function settingsPatch(plan: Plan, opening: SettingsForm, form: SettingsF
     resources: { from: opening.resources, to: form.resources },
     specialDays: changedDays(opening.specialDays, form.specialDays),
   };
+}
+
+/** The changes of a patch, less its settings that the rules refuse, such as a half-typed time. */
+export function acceptedChanges(plan: Plan, { workStart, workEnd, ...others }: SettingsPatch): readonly Change[] {
+  const settings = [{ workStart, workEnd }, ...Object.entries(others).map(([field, value]) => ({ [field]: value }))];
+  const outcome = saveSettings(plan, Object.assign({}, ...settings.filter((one) => saveSettings(plan, one).ok)));
+  return outcome.ok ? outcome.changes : [];
 }
