@@ -133,6 +133,20 @@ for (const [title, checks, { locale = 'en-US', colorScheme = 'light', textSize =
   });
 }
 
+test.describe(() => {
+  test.use({ locale: 'es-ES' });
+  test('at 200% text size, a wide action breaks no word of the top bar’s title @wide', async ({
+    page,
+    gantry,
+    cdp,
+  }) => {
+    await cdp.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await gantry.start();
+    await expect(gantry.button(projectMessages.es.new)).toBeVisible();
+    expect(await clipped(page, 'es')).toEqual([]);
+  });
+});
+
 test('a task is added, edited and flagged by keyboard alone @tablet', async ({ page, gantry }) => {
   await gantry.open([{ name: 'Walls' }]);
   const tabTo = async (target) => {

@@ -20,6 +20,9 @@ interface Props {
   onPress?(): void;
 }
 
+/** For a caption's longest word. It grows with the text, up to twice, which a small phone still has room for. */
+const MIN_WIDTH = 95;
+
 /** A figure over its caption. With `onPress`, it opens what it counts. */
 export function StatCard({ figure, caption, detail, mark, alarming, full, narrow, onPress }: Props) {
   const theme = useTheme();
@@ -43,7 +46,7 @@ export function StatCard({ figure, caption, detail, mark, alarming, full, narrow
     styles.card,
     full && styles.full,
     narrow && [styles.narrow, { flexBasis: 100 * fontScale }],
-    { borderColor: theme[hue][5] },
+    { minWidth: MIN_WIDTH * Math.min(fontScale, 2), borderColor: theme[hue][5] },
   ];
   if (!onPress) return <View style={[style, { backgroundColor: theme.accent[2] }]}>{content}</View>;
   return (

@@ -10,13 +10,15 @@ import { viewMessages } from '@/i18n/messages/views';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { Pills } from '@/ui/Chip/Choices';
-import { Fill, Row, Section } from '@/ui/Layout';
+import { Row, Section } from '@/ui/Layout';
 import { useOverlay } from '@/ui/Overlay';
 import type { Option } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 import { usePlan } from '@/components/shared/state/project';
 import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import { useFilter } from './useFilter';
+
+const GROWS = { flexGrow: 1 };
 
 interface FacetProps<Id> {
   title: string;
@@ -58,7 +60,7 @@ export function FilterSheet({ searched }: { searched: boolean }) {
     onPress: () => change({ [choice]: !filter[choice] }),
   });
   const footer = (
-    <Row $gap={6}>
+    <Row $gap={6} $wrap>
       <Button
         large
         variant="outlined"
@@ -66,9 +68,7 @@ export function FilterSheet({ searched }: { searched: boolean }) {
         disabled={filterSize(filter) === 0}
         onPress={() => change(NO_FILTER)}
       />
-      <Fill>
-        <Button large variant="solid" label={t.showCount(shown)} onPress={close} />
-      </Fill>
+      <Button large variant="solid" label={t.showCount(shown)} onPress={close} style={GROWS} />
     </Row>
   );
   return (

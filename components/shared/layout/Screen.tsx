@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '@/i18n';
 import { shellMessages } from '@/i18n/messages/shell';
 import { coveredProps } from '@/platform/focus';
+import { useFontScale } from '@/platform/text-size';
 import { IconButton } from '@/ui/Button';
 import { Fill } from '@/ui/Layout';
 import { useIsCramped } from '@/ui/Layout/KeyboardAvoider';
@@ -18,6 +19,8 @@ import { setDrawerOpen } from '@/components/shared/state/navigation';
 import { SaveWarning } from './SaveWarning';
 
 export const TOP_BAR_HEIGHT = 56;
+/** On an upright phone, an action that leaves the title less room than this goes below it, so that no word breaks. */
+const MIN_TITLE_WIDTH = 100;
 
 /** The room that the status bar and the home bar need inside the panel. A wide window's panel stands clear of both. */
 export function usePanelInsets(): { top: number; bottom: number } {
@@ -45,6 +48,8 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
   const sideways = useIsLandscapePhone();
   const insets = usePanelInsets();
   const cramped = useIsCramped();
+  const wraps = !wide && !sideways;
+  const minWidth = MIN_TITLE_WIDTH * Math.min(useFontScale(), TOP_BAR_TEXT_LIMIT);
   const first = leading ?? (!wide && <IconButton icon="menu" label={t.menu} onPress={() => setDrawerOpen(true)} />);
   return (
     <View
@@ -56,11 +61,17 @@ export function Screen({ title, overline, subtitle, leading, actions, cover, chi
         style={[{ paddingTop: insets.top }, cramped && styles.gone]}
       >
         <View
-          style={[styles.bar, wide && styles.wideBar, sideways && styles.lowBar, !first && styles.indented]}
+          style={[
+            styles.bar,
+            wraps && styles.wrapping,
+            wide && styles.wideBar,
+            sideways && styles.lowBar,
+            !first && styles.indented,
+          ]}
           {...coveredProps(Boolean(cover))}
         >
           {first}
-          <Fill style={styles.titles}>
+          <Fill style={[styles.titles, wraps && { minWidth }]}>
             {overline && (
               <Text variant="label" tone="accent" numberOfLines={1}>
                 {overline}
@@ -102,6 +113,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   gone: { display: 'none' },
   bar: { minHeight: TOP_BAR_HEIGHT, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   wideBar: { minHeight: 64, paddingHorizontal: 12 },
   lowBar: { minHeight: 48 },
   indented: { paddingLeft: 16 },
