@@ -111,7 +111,8 @@ test('a long task shows its part of each day, and scrolls unless it is held firs
   await expect(handle).toBeVisible();
   const [edge, lower] = await dragPoints(long, 'edge', 0.5);
   await touch.down(edge);
-  await page.waitForTimeout(600);
+  // Longer than a hold, which must not take the touch from the edge.
+  await touch.rest(600);
   await touch.move(lower);
   await touch.up();
   await expect(long).toHaveAccessibleName(/2 Mar, 12:00 – 4 Mar, 12:30/);

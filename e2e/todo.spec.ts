@@ -1,4 +1,4 @@
-import { expect, pointOf, test } from './support';
+import { expect, pointOf, standsStill, test } from './support';
 import { pageTitle, swipe } from './support/calendar';
 
 const section = (page, id) => page.getByTestId(`todo-task-${id}`);
@@ -115,7 +115,7 @@ test('an item held at the edge scrolls to the end of its own list, and lands the
   const { x } = await touch.down(gantry.button('Move Step 1'));
   await touch.move({ x, y: 735 });
   await expect(gantry.button('Move Step 22')).toBeInViewport();
-  await page.waitForTimeout(1500);
+  await standsStill(page, '[data-testid="todo-task-Pack"]');
   await touch.up();
   await expect(section(page, 'Pack').getByRole('checkbox').last()).toHaveAccessibleName('Step 1');
   await expect(gantry.button('Move Step 1')).toBeInViewport();

@@ -22,6 +22,7 @@ import {
   readFile,
   SERVER,
   SERVER_FOR_APP,
+  signIn,
   takeLogged,
   textOf,
   toast,
@@ -32,13 +33,6 @@ import {
 const NO_PROJECTS = 'No projects yet';
 const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const signedInApi = () => clientFor(SERVER, session.state.getState().open.token);
-
-async function signIn(email, { server = SERVER_FOR_APP, button = 'Sign in' } = {}) {
-  await type('E-mail', email);
-  await type('Password', PASSWORD);
-  await type('Server', server);
-  await press(button);
-}
 
 async function fromMenu(item, menu = 'Menu') {
   await press(menu);

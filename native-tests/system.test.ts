@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { PASSWORD, signUp } from '@/server/testing/client.mjs';
+import { signUp } from '@/server/testing/client.mjs';
 import {
   comeToFront,
   eventually,
@@ -21,20 +21,13 @@ import {
   quit,
   row,
   SERVER,
-  SERVER_FOR_APP,
+  signIn,
   textOf,
   type,
   wait,
 } from './support';
 
 const NO_PROJECTS = 'No projects yet';
-
-async function signIn(email) {
-  await type('E-mail', email);
-  await type('Password', PASSWORD);
-  await type('Server', SERVER_FOR_APP);
-  await press('Sign in');
-}
 
 describe('the keychain', () => {
   test('alone holds the token, opens the account after a restart without a network, and loses it on sign-out', async () => {

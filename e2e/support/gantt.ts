@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { standsStill } from './touch';
 
 export { staircase } from '../../core/testing/staircase';
 
@@ -36,17 +37,7 @@ export function chartOn(page) {
         ? expect(chart.name(id)).toHaveAccessibleName(new RegExp(`child of ${parent}$`))
         : expect(chart.name(id)).not.toHaveAccessibleName(/child of/),
     lifted: () => expect(chart.caption).toBeVisible(),
-    /** Waits until the chart has stood still for some frames. */
-    settled: () =>
-      page.evaluate(async () => {
-        const place = () =>
-          JSON.stringify(document.querySelector('[data-testid^="gantt-bar-"]').getBoundingClientRect());
-        for (let still = 0, last; still < 8;) {
-          await new Promise(requestAnimationFrame);
-          still = place() === last ? still + 1 : 0;
-          last = place();
-        }
-      }),
+    settled: () => standsStill(page, '[data-testid^="gantt-bar-"]'),
   };
   return chart;
 }

@@ -8,7 +8,7 @@ import { touchFor } from './touch';
 
 export { expect };
 export { days, hours } from '../../core/testing/plans';
-export { pointOf, pressBack } from './touch';
+export { pointOf, pressBack, standsStill } from './touch';
 
 /** Every test starts on Monday 1 March 2027, at 08:00 in Berlin. The clock runs on from there. */
 const TODAY = '2027-03-01T07:00:00Z';

@@ -6,6 +6,17 @@ export async function pointOf(target) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Waits until the first element that a selector finds has stood still for some frames. */
+export const standsStill = (page, selector) =>
+  page.evaluate(async (part) => {
+    const place = () => JSON.stringify(document.querySelector(part).getBoundingClientRect());
+    for (let still = 0, last; still < 8;) {
+      await new Promise(requestAnimationFrame);
+      still = place() === last ? still + 1 : 0;
+      last = place();
+    }
+  }, selector);
+
 /** Runs in the page. Timers that fall due between `holdTimers()` and `releaseTimers()` fire at the latter. */
 function installTimerHold() {
   const { setTimeout: set, clearTimeout: clear } = window;
@@ -51,9 +62,11 @@ export async function touchFor(page, cdp) {
         await frame();
       }
     },
+    /** Keeps the fingers still. The time is part of the gesture, which the browser and the app both measure. */
+    rest: (ms) => page.waitForTimeout(ms),
     /** Lifts the fingers after they have come to rest. A lift in motion is a fling, which swallows the next tap. */
     async drop() {
-      await page.waitForTimeout(120);
+      await touch.rest(120);
       await touch.up();
     },
     async up() {

@@ -8,11 +8,12 @@ import { START } from '@/core/sync/protocol';
 import { planWith } from '@/core/testing/plans';
 import { upload } from '@/e2e/support/seed';
 import { secureStorage } from '@/platform/secure-storage';
-import { change, signUp } from '@/server/testing/client.mjs';
+import { change, PASSWORD, signUp } from '@/server/testing/client.mjs';
 import { loadPreferences } from '@/store/preferences';
 import { session } from '@/store/session/current';
 import { writeSession } from '@/store/session/stored-session';
 import { HttpBackend } from '@/store/sync/http-backend';
+import { press, type } from './controls';
 import { PHONE, setWindow } from './layout';
 import { NOW_ON_SERVER, SERVER, SERVER_FOR_APP } from './network';
 import { resetStores } from './stores';
@@ -41,6 +42,13 @@ export async function newAccount() {
   const account = await signUp(SERVER);
   await writeSession(secureStorage, { account: { server: SERVER_FOR_APP, token: account.token, user: account.user } });
   return account;
+}
+
+export async function signIn(email, { server = SERVER_FOR_APP, button = 'Sign in' } = {}) {
+  await type('E-mail', email);
+  await type('Password', PASSWORD);
+  await type('Server', server);
+  await press(button);
 }
 
 /**

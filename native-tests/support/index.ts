@@ -1,6 +1,6 @@
 export { screen } from '@testing-library/react-native';
 export { days, hours } from '@/core/testing/plans';
-export { launch, newAccount, onServer, openPlan, overrule, quit } from './app';
+export { launch, newAccount, onServer, openPlan, overrule, quit, signIn } from './app';
 export {
   chooseAction,
   enter,
