@@ -15,7 +15,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Tasks keep their wall-clock times.',
     recalculates: (n: number) => en(n, 'Changes the dates of # task', 'Changes the dates of # tasks'),
     saved: 'Project settings saved',
-    added: (name: string) => `Added “${name}”`,
     findOrCreate: 'Search, or type a new name',
   },
   fr: {
@@ -32,7 +31,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Les tâches gardent leurs heures locales.',
     recalculates: (n) => fr(n, 'Change les dates de # tâche', 'Change les dates de # tâches'),
     saved: 'Réglages du projet enregistrés',
-    added: (name) => `Ajout de « ${name} »`,
     findOrCreate: 'Chercher ou créer',
   },
   de: {
@@ -49,7 +47,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Aufgaben behalten ihre Uhrzeiten.',
     recalculates: (n) => de(n, 'Ändert die Termine von # Aufgabe', 'Ändert die Termine von # Aufgaben'),
     saved: 'Projekteinstellungen gespeichert',
-    added: (name) => `„${name}“ hinzugefügt`,
     findOrCreate: 'Suchen oder neu anlegen',
   },
   es: {
@@ -66,7 +63,6 @@ export const settingsMessages = defineMessages({
     zoneKeepsClock: 'Las tareas conservan sus horas locales.',
     recalculates: (n) => es(n, 'Cambia las fechas de # tarea', 'Cambia las fechas de # tareas'),
     saved: 'Ajustes del proyecto guardados',
-    added: (name) => `Se añadió «${name}»`,
     findOrCreate: 'Buscar o crear',
   },
 });

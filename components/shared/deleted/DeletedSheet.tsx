@@ -10,6 +10,7 @@ import { List } from '@/ui/List';
 import { Button, IconButton } from '@/ui/Button';
 import { ask } from '@/ui/Confirm';
 import { Fill, Row } from '@/ui/Layout';
+import { KEEP_OFFSET } from '@/ui/ScrollArea';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -100,7 +101,7 @@ export function DeletedSheet<Item extends DeletedItem>({
           <List
             data={items}
             keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
+            maintainVisibleContentPosition={KEEP_OFFSET}
             renderItem={({ item }) => <DeletedRow item={item} onRestore={restore} {...handlers} />}
           />
         </View>

@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { syncMessages } from '@/i18n/messages/sync';
-import type { ProjectState } from '@/store/project-store';
 import { statusOf, type SyncStatus } from '@/store/sync/sync-state';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { useProjectsWhere } from '@/components/shared/state/workspace';
-import { TOP_BAR_TEXT_LIMIT } from './panel';
 import { useSyncState } from '@/components/shared/state/sync';
+import { TOP_BAR_TEXT_LIMIT } from './panel';
+import { useProjectsNotSaved } from './SaveWarning';
 
 const ICONS: Partial<Record<SyncStatus, IconName>> = { synced: 'cloudDone', syncing: 'sync', offline: 'cloudOff' };
-
-const hasFailed = (state: ProjectState) => state.saveFailed;
 
 interface SyncBadgeProps {
   /** Without one it speaks of the whole account. */
@@ -27,7 +24,7 @@ export function SyncBadge({ projectId, compact }: SyncBadgeProps) {
   const status = useSyncState((state) => statusOf(state, projectId));
   const inTrouble = status !== 'synced' && status !== 'syncing';
   // "Changes saved" would contradict the warning that the device's storage fails.
-  const notSaved = useProjectsWhere(hasFailed).length > 0;
+  const notSaved = useProjectsNotSaved().length > 0;
   if (notSaved || (compact && !inTrouble)) return null;
   const color = inTrouble ? theme.warn[12] : theme.accent[11];
   const pill = { backgroundColor: theme.warn[4], paddingHorizontal: compact ? 5 : 8 };
