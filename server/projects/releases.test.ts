@@ -1,8 +1,5 @@
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer } from 'node:http';
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
 import * as v from 'valibot';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { saveTask } from '@/core/edits/save-task';
@@ -13,6 +10,7 @@ import sample from '@/store/storage/samples/format-1-queued.json';
 import { HttpBackend } from '@/store/sync/http-backend';
 import { statusOf } from '@/store/sync/sync-state';
 import { memoryStorage, testDevice } from '@/store/testing/device';
+import { backendThat } from '@/store/testing/scripted-server';
 import { devicesInStep, launch } from '@/store/testing/synced';
 import { change, clientFor, PASSWORD } from '../testing/client.mjs';
 import { newDatabase } from '../testing/processes.mjs';
@@ -32,17 +30,6 @@ const datesOn = ({ workspace }) =>
   );
 const barnOn = ({ workspace }) => workspace.state.getState().projects.get('barn');
 const statusOn = ({ sync }) => statusOf(sync.state.getState());
-
-/** A server that answers every call with what `answer` gives for the request and its body. */
-async function backendThat(answer) {
-  const server = createServer(async (request, response) => {
-    const [status, body] = await answer(request, await text(request));
-    response.writeHead(status).end(JSON.stringify(body));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  return new HttpBackend(`http://127.0.0.1:${server.address().port}`);
-}
 
 onEachDatabase((kind) => {
   /** The upgraded server of a device that version 0.1 left with queued edits and an unsent project. */

@@ -132,7 +132,8 @@ describe('when to sync', () => {
     await app.rename('Barn');
     await pass(120_000);
     expect(app.status()).toBe('offline');
-    expect(backend.calls.filter((name) => name === 'pushChanges').length).toBeLessThan(20);
+    // After 1, 2 and 4 seconds, and then every 8.
+    expect(backend.calls).toEqual(Array(18).fill('fetchProjects'));
     backend.refuse = undefined;
     await pass(8000);
     expect([app.status(), onServer()]).toEqual(['synced', ['Barn']]);

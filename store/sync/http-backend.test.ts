@@ -1,20 +1,13 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { saveTask } from '@/core/edits/save-task';
 import { START } from '@/core/sync/protocol';
+import { backendThat } from '../testing/scripted-server';
 import { devicesInStep, launch } from '../testing/synced';
 import { HttpBackend } from './http-backend';
 import { statusOf } from './sync-state';
 
 afterEach(() => vi.useRealTimers().unstubAllGlobals());
-
-async function backendThat(answer) {
-  const server = createServer((_request, response) => answer(response)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close().closeAllConnections());
-  return new HttpBackend(`http://127.0.0.1:${server.address().port}`);
-}
 
 test.each([
   [200, '<html>Welcome to the hotel</html>'],
@@ -25,7 +18,7 @@ test.each([
   [511, '<html>Log in first</html>'],
 ])('a captive portal’s %i %s is no acknowledgement', async (status, body) => {
   const { backend, session, apps } = await devicesInStep(1, ['Roof']);
-  const portal = await backendThat((response) => response.writeHead(status).end(body));
+  const portal = await backendThat(() => [status, body]);
   const app = await launch(portal, session, apps[0].device);
   await app.edit((plan) => saveTask(plan, 'Roof', { flagged: true }));
   const stored = new Map(app.device.storage.values);
@@ -43,7 +36,7 @@ test.each([
   const { backend: standIn, session, apps } = await devicesInStep(1, ['Roof']);
   await apps[0].edit((plan) => saveTask(plan, 'Roof', { flagged: true }));
   const results = [{ id: apps[0].project.journal.queue[0].changes[0].id, status }];
-  const backend = await backendThat((response) => response.end(JSON.stringify({ results, records: [], version: 2 })));
+  const backend = await backendThat(() => [200, { results, records: [], version: 2 }]);
   backend.fetchProjects = (...call) => standIn.fetchProjects(...call);
   const app = await launch(backend, session, apps[0].device);
   await app.round();
