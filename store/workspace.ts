@@ -145,6 +145,12 @@ export class Workspace {
     return this.projects.reduce((sum, project) => sum + project.journal.queue.length + Number(project.hasUnsaved), 0);
   }
 
+  /** Whether `discardSent` may leave projects on the device: those with unsent edits, and any that were not read. */
+  get leavesProjects(): boolean {
+    const { status, unreadable } = this.state.getState();
+    return this.unsent > 0 || unreadable.length > 0 || status !== 'ready';
+  }
+
   /** Removes from the device each project that the server has in full. */
   async discardSent(): Promise<void> {
     await this.device.storage.remove([this.downloadedKey]);

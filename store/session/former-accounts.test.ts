@@ -59,6 +59,19 @@ onEachDatabase((kind) => {
     expect(phone.lost()).toEqual([]);
   });
 
+  test('so is a project that signing out had left behind as unreadable', async () => {
+    const phone = await phoneWith();
+    const { account, session, device } = phone;
+    await device.storage.set(`${account.user.id}/projects/barn/queue/1`, '{"Barn');
+    await session.state.getState().open.workspace.load();
+    await session.signOut();
+    expect(phone.holds('Barn')).toBe(true);
+    const { token } = await session.backend(server.address).signIn({ email: account.email, password: PASSWORD });
+    await session.backend(server.address).deleteAccount(token, PASSWORD);
+    await session.formerAccounts.check(() => false);
+    expect(phone.holds('Barn')).toBe(false);
+  });
+
   test('the projects of an account whose session has merely ended are kept, and offered to nobody', async () => {
     const phone = await phoneWith('House');
     await phone.account.post('/auth/signout', {});

@@ -94,7 +94,7 @@ export class Session {
     // What cannot be removed is still out of any other account's sight.
     await Promise.allSettled([
       open?.discard(),
-      stored.account && open?.workspace.unsent && this.formerAccounts.add(formerAccount(stored.account, true)),
+      stored.account && open?.workspace.leavesProjects && this.formerAccounts.add(formerAccount(stored.account, true)),
       this.environment.clearCachedFiles(),
       this.revokeEnded(),
     ]);
