@@ -208,7 +208,8 @@ export class ProjectStore {
   async resend(changes: readonly StampedChange[]): Promise<void> {
     if (changes.length === 0) return;
     const { newId, now } = this.environment;
-    await this.journal.append({ id: newId(), schema: SCHEMA, queuedAt: now(), changes, resent: true });
+    const queuedAt = queueTime(now(), this.journal.queue.at(-1));
+    await this.journal.append({ id: newId(), schema: SCHEMA, queuedAt, changes, resent: true });
     this.rebuild();
   }
 
@@ -260,6 +261,9 @@ export class ProjectStore {
   }
 }
 
+/** The queue is read back in the order of these times, so they rise even if the clock is put back. */
+const queueTime = (now: number, previous?: Action) => Math.max(now, (previous?.queuedAt ?? 0) + 1);
+
 function actionFor(
   facts: Facts,
   changes: readonly Change[],
@@ -268,6 +272,6 @@ function actionFor(
 ): Action {
   const id = environment.newId();
   const clock = environment.clock.read();
-  const queuedAt = Math.max(clock.time, (previous?.queuedAt ?? 0) + 1);
+  const queuedAt = queueTime(clock.time, previous);
   return { id, schema: SCHEMA, queuedAt, clock, changes: stampAction(facts, changes, id, clock.time) };
 }

@@ -39,7 +39,10 @@ export const isProjectCopy = (notice: Notice): boolean =>
 
 /** The changes that put back the work that a notice is about. */
 export function changesOffered(plan: Plan, notice: Notice): readonly Change[] {
-  if (notice.kind === 'erased') return notice.copy.changes;
+  if (notice.kind === 'erased') {
+    // Another tab may have taken the offer. Writing the copies again would overrule what was done to them since.
+    return notice.copy.changes.filter(({ table, recordId }) => !plan.facts[table].has(recordId));
+  }
   if (notice.kind === 'notes') return putNotesBack(plan, notice.subjects[0]!.recordId, notice.text);
   return notice.kind === 'deleted' ? restoreRecords(plan, notice.subjects) : [];
 }

@@ -13,6 +13,7 @@ export const subjectsOf = (notices: readonly Notice[]) => distinct(notices.flatM
 async function putBack(sync: AccountSync, notices: readonly Notice[], label: string): Promise<boolean> {
   const notice = notices[0]!;
   if (notice.kind === 'erased' && isProjectCopy(notice)) {
+    if (sync.workspace.state.getState().projects.has(notice.copy.projectId)) return true;
     return sync.workspace.createProject(notice.copy.projectId, notice.copy.changes).then(
       () => true,
       () => false,

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { addTasks } from '@/core/edits/add-tasks';
 import { deleteTasks } from '@/core/edits/delete-tasks';
 import { createProject, deleteProject } from '@/core/edits/project';
+import { eraseRecords } from '@/core/edits/restore';
 import { saveTask } from '@/core/edits/save-task';
 import { SCHEMA } from '@/core/model/schema';
 import { ApiError } from '@/core/sync/protocol';
@@ -295,6 +296,28 @@ describe('deleted on another device', () => {
     expect([reopened.project.plan.project.deleted, names(reopened)]).toEqual([false, ['Tiles', 'Walls']]);
   });
 
+  test.each([
+    ['tasks', (plan) => deleteTasks(plan, ['Roof'], 'delete')],
+    ['project', deleteProject],
+  ])(
+    'a copy of erased %s that is accepted again, as in a second tab, keeps the edits made to it',
+    async (table, remove) => {
+      const { phone, tablet } = await setUp(['Roof']);
+      await tablet.edit(remove);
+      const { project } = tablet;
+      await project.erase(eraseRecords(project.plan, [{ table, recordId: table === 'tasks' ? 'Roof' : project.id }]));
+      await phone.edit(set('Roof', { notes: 'Still needed' }));
+      for (const app of [tablet, phone]) await app.round();
+      const offer = phone.sync.notices.state.getState().notices;
+      await acceptOffer(phone.sync, offer, 'Copy');
+      const copy = phone.workspace.projects.at(-1);
+      await copy.commit(saveTask(copy.plan, copy.plan.tasks[0].id, { notes: 'Edited' }).changes, 'Edit');
+      phone.device.time += 500;
+      expect(await acceptOffer(phone.sync, offer, 'Copy')).toBe(true);
+      expect(copy.plan.tasks).toMatchObject([{ notes: 'Edited' }]);
+    },
+  );
+
   test('editing and then deleting on one device raises no question', async () => {
     const { phone } = await setUp();
     await phone.edit(set('Roof', { notes: 'Soon gone' }));
@@ -331,6 +354,23 @@ describe('a server restored from a backup', () => {
     await phone.sync.round(async () => ++batches === 2 && restore());
     await tablet.round();
     expect(tablet.project.plan.tasks.filter(({ flagged }) => flagged)).toHaveLength(600);
+  });
+
+  test('gets the user’s actions in their order, although the clock was put back between them', async () => {
+    const { backend, phone, relaunch } = await setUp();
+    const restore = backend.backUp();
+    await phone.edit(set('Roof', { flagged: true })).then(phone.round);
+    restore();
+    phone.device.time += 900;
+    await phone.edit((plan, context) => addTasks(plan, [{ name: 'Door' }], context));
+    phone.device.time -= 900;
+    let batches = 0;
+    await phone.sync.round(async () => (backend.offline = ++batches === 2));
+    await phone.edit(set(phone.project.plan.tasks[2].id, { name: 'Red door' }));
+    backend.offline = false;
+    const reopened = await relaunch(phone);
+    await reopened.round();
+    expect([names(reopened), notices(reopened)]).toEqual([['Roof', 'Walls', 'Red door'], []]);
   });
 
   test('gets back a whole project', async () => {
