@@ -1,6 +1,6 @@
-import type { Change } from '../model/changes';
 import { refuse, type Refusal } from '../model/problems';
 import type { Edge, Facts } from '../model/records';
+import { writesTiming } from '../plan/date-changes';
 import { ownStart } from '../plan/dependencies';
 import { derivePlan } from '../plan/derive';
 import { atCloseAfter, placementAt, type Gap } from '../plan/gap';
@@ -32,12 +32,6 @@ export interface FinishChange {
 export function finishChange(before: readonly Span[], after: readonly Span[]): FinishChange | undefined {
   const [from, to] = before === after ? [null, null] : [finishOf(before), finishOf(after)];
   return from === null || to === null || from === to ? undefined : { from, to };
-}
-
-/** Whether a change can move any task, completion aside. */
-function canMoveTasks({ table, fields }: Change): boolean {
-  if (table !== 'tasks') return table === 'links' || table === 'specialDays' || table === 'project';
-  return 'start' in fields || 'durationValue' in fields || 'durationMode' in fields || 'deleted' in fields;
 }
 
 export interface PlacingOptions {
@@ -130,7 +124,7 @@ export class PlanEdit extends Draft {
   /** The edit with its effect. A refusal names `field`, or `linkField` for a cycle. `editedId` is no follower. */
   finish(field: string, options?: PlacingOptions & { linkField?: string; editedId?: string }): Outcome<Effect> {
     const plan = this.plan!;
-    if (this.wishes.size === 0 && !this.changes.some(canMoveTasks)) {
+    if (this.wishes.size === 0 && !this.changes.some(writesTiming)) {
       const nothing = { followers: 0, completedBelow: 0, stayedBehind: 0, stoppedAt: [], finish: undefined };
       return this.doneWith({ ...nothing, spanOf: (id: string) => findTask(plan, id) });
     }

@@ -37,6 +37,9 @@ export function readMemberKey(table: Table, key: string): { field: string; membe
   return read && { field: key.slice(0, colon), member: read(key.slice(colon + 1)) };
 }
 
+/** The fields that bear on where tasks stand, completion aside. */
+export const timingFields = perTable((fields) => fields.filter(([, { timing }]) => timing).map(([name]) => name));
+
 /** The group of a field or of a member's key. */
 export const groupOf = (table: Table, key: string): string => groupsOf(table)[key] ?? key;
 

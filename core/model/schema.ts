@@ -23,6 +23,8 @@ export interface Field<Value = unknown> {
   readonly member?: (text: string) => unknown;
   /** Its form over HTTP and in files, where that is not the stored value. See `core/formats/values.ts`. */
   readonly form?: 'start' | 'end' | 'date' | 'timestamp';
+  /** It bears on where tasks stand. Completion does too, through progress and the actual start, which are not marked. */
+  readonly timing?: true;
   /** Not part of the public form. */
   readonly internal?: true;
   /** The table whose ids it holds. */
@@ -34,10 +36,13 @@ const field = <Value>(valid: v.GenericSchema<Value>, more: Omit<Field<NoInfer<Va
   ...more,
 });
 
+const timing: typeof field = (valid, more) => field(valid, { ...more, timing: true });
+
 const unit = v.picklist(DURATION_UNITS);
 const mode = v.picklist(DURATION_MODES);
 const order = field(rule.order, { default: 0 });
 const deleted = field(v.boolean(), { default: false });
+const deletedFromSchedule = timing(v.boolean(), { default: false });
 /** Deleted for good. See `core/merge/erasing.ts`. */
 const erased = field(v.boolean(), { default: false, internal: true });
 
@@ -45,11 +50,11 @@ const erased = field(v.boolean(), { default: false, internal: true });
 export const FIELDS = {
   project: {
     name: field(rule.name(LIMITS.projectName)),
-    timeZone: field(rule.zone),
+    timeZone: timing(rule.zone),
     /** 0 is Sunday. */
-    workDays: field(rule.weekdays, { default: [1, 2, 3, 4, 5], member: Number }),
-    workStart: field(rule.clock, { default: '09:00', group: 'hours' }),
-    workEnd: field(rule.clock, { default: '17:00', group: 'hours' }),
+    workDays: timing(rule.weekdays, { default: [1, 2, 3, 4, 5], member: Number }),
+    workStart: timing(rule.clock, { default: '09:00', group: 'hours' }),
+    workEnd: timing(rule.clock, { default: '17:00', group: 'hours' }),
     createdAt: field(rule.timestamp, { form: 'timestamp' }),
     deleted,
     erased,
@@ -63,34 +68,34 @@ export const FIELDS = {
   /** A range of dates that is off or worked, both ends included. */
   specialDays: {
     name: field(rule.name(LIMITS.specialDayName)),
-    from: field(rule.day, { group: 'range', form: 'date' }),
-    to: field(rule.day, { group: 'range', form: 'date' }),
-    working: field(v.boolean(), { default: false }),
-    deleted,
+    from: timing(rule.day, { group: 'range', form: 'date' }),
+    to: timing(rule.day, { group: 'range', form: 'date' }),
+    working: timing(v.boolean(), { default: false }),
+    deleted: deletedFromSchedule,
   },
   tasks: {
     name: field(rule.name(LIMITS.taskName)),
     notes: field(rule.text(LIMITS.notes), { default: '' }),
 
     /** The start that was shown when the placement was set. It counts unless there is a parent and a gap. */
-    start: field(rule.start, { group: 'placement', form: 'start' }),
-    parentId: field(v.nullable(rule.id), { default: null, group: 'placement', refers: 'tasks' }),
+    start: timing(rule.start, { group: 'placement', form: 'start' }),
+    parentId: timing(v.nullable(rule.id), { default: null, group: 'placement', refers: 'tasks' }),
     /** The parent's edge that the gap counts from. Like the gap, it is null until the link has been measured. */
-    follows: field(v.nullable(v.picklist(EDGES)), { default: null, group: 'placement' }),
-    gapValue: field(v.nullable(rule.distance), { default: null, group: 'placement' }),
-    gapUnit: field(unit, { default: 'day', group: 'placement' }),
-    gapMode: field(mode, { default: 'working', group: 'placement' }),
+    follows: timing(v.nullable(v.picklist(EDGES)), { default: null, group: 'placement' }),
+    gapValue: timing(v.nullable(rule.distance), { default: null, group: 'placement' }),
+    gapUnit: timing(unit, { default: 'day', group: 'placement' }),
+    gapMode: timing(mode, { default: 'working', group: 'placement' }),
     /** A milestone whose gap ends between two working days stands at the close, rather than at the next opening. */
-    atClose: field(v.boolean(), { default: false, group: 'placement' }),
+    atClose: timing(v.boolean(), { default: false, group: 'placement' }),
     /** Where it stands while it is complete. */
     actualStart: field(v.nullable(rule.start), { default: null, form: 'start', internal: true }),
     /** Where it stood when it was deleted. The children that were kept are measured from there. */
-    lastStart: field(v.nullable(rule.start), { default: null, form: 'start', internal: true }),
+    lastStart: timing(v.nullable(rule.start), { default: null, form: 'start', internal: true }),
 
-    durationValue: field(rule.length, { default: 1, group: 'duration' }),
-    durationUnit: field(unit, { default: 'day', group: 'duration' }),
-    milestone: field(v.boolean(), { default: false, group: 'duration' }),
-    durationMode: field(mode, { default: 'working' }),
+    durationValue: timing(rule.length, { default: 1, group: 'duration' }),
+    durationUnit: timing(unit, { default: 'day', group: 'duration' }),
+    milestone: timing(v.boolean(), { default: false, group: 'duration' }),
+    durationMode: timing(mode, { default: 'working' }),
 
     /** Where status and percent contradict each other, the one that was written later leads. */
     status: field(v.picklist(STATUSES), { default: 'notStarted' }),
@@ -105,7 +110,7 @@ export const FIELDS = {
       refers: 'resources',
     }),
     order,
-    deleted,
+    deleted: deletedFromSchedule,
     erased,
   },
   todos: {
@@ -117,13 +122,13 @@ export const FIELDS = {
   },
   /** The task `toId` waits for the task `fromId`. */
   links: {
-    fromId: field(rule.id, { group: 'tasks', refers: 'tasks' }),
-    toId: field(rule.id, { group: 'tasks', refers: 'tasks' }),
-    kind: field(v.picklist(LINK_KINDS), { default: 'FS' }),
-    lagValue: field(rule.distance, { default: 0, group: 'lag' }),
-    lagUnit: field(unit, { default: 'day', group: 'lag' }),
-    lagMode: field(mode, { default: 'working', group: 'lag' }),
-    deleted,
+    fromId: timing(rule.id, { group: 'tasks', refers: 'tasks' }),
+    toId: timing(rule.id, { group: 'tasks', refers: 'tasks' }),
+    kind: timing(v.picklist(LINK_KINDS), { default: 'FS' }),
+    lagValue: timing(rule.distance, { default: 0, group: 'lag' }),
+    lagUnit: timing(unit, { default: 'day', group: 'lag' }),
+    lagMode: timing(mode, { default: 'working', group: 'lag' }),
+    deleted: deletedFromSchedule,
   },
   /** The dates of all tasks on the day that they were agreed, as three lists of one length. */
   agreedPlans: {

@@ -1,25 +1,25 @@
-import { sameValue, type Values } from '../model/groups';
+import type { Change } from '../model/changes';
+import { fieldsOf, readMemberKey, sameValue, timingFields, type Values } from '../model/groups';
 import type { Stored, Table } from '../model/records';
 import { withDependants } from './dependencies';
-import { TIMING_FIELDS } from './derive-tasks';
 import type { Plan } from './plan';
 
-/** Which tasks a write can move, for a reader that has only the records and the plan as they are now. */
+/** Which writes can move tasks, and which tasks, told without scheduling. */
 
-const DATE_FIELDS: Partial<Record<Table, readonly string[]>> = {
-  project: ['timeZone', 'workDays', 'workStart', 'workEnd'],
-  specialDays: ['from', 'to', 'working', 'deleted'],
-  tasks: [...TIMING_FIELDS, 'actualStart', 'lastStart', 'deleted'],
-  links: ['fromId', 'toId', 'kind', 'lagValue', 'lagUnit', 'lagMode', 'deleted'],
-};
+/** Whether a change can move any task, completion aside. */
+export function writesTiming({ table, fields }: Change): boolean {
+  const declared = fieldsOf(table);
+  for (const key in fields) if (declared[readMemberKey(table, key)?.field ?? key]?.timing) return true;
+  return false;
+}
 
 export function movesDates(table: Table, before: Values | undefined, after: Values): boolean {
   // Progress decides whether a task stands at its actual start.
-  const progress = table === 'tasks' && after.actualStart !== null ? ['status', 'percent'] : [];
-  return [...(DATE_FIELDS[table] ?? []), ...progress].some((field) => !sameValue(before?.[field], after[field]));
+  const completion = after.actualStart === null ? ['actualStart'] : ['actualStart', 'status', 'percent'];
+  return [...timingFields(table), ...completion].some((field) => !sameValue(before?.[field], after[field]));
 }
 
-/** At least the tasks that have moved because of these records. */
+/** At least the tasks that have moved because of these records, given the plan that holds them. */
 export function tasksMovedBy(plan: Plan, records: readonly { table: Table; record: Stored }[]): Set<string> {
   const ids = new Set(records.flatMap(({ table, record }) => (table === 'tasks' ? record.id : [])));
   const changesLinks = records.some(({ table, record }) => table === 'links' && 'tasks' in record.stamps);

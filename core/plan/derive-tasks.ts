@@ -1,5 +1,5 @@
 import { changedByMember } from '../merge/sets';
-import { groupMembers, sameValue, type Values } from '../model/groups';
+import { sameValue, timingFields, type Values } from '../model/groups';
 import type { Facts } from '../model/records';
 import type { Calendar } from '../time/calendar';
 import type { Span } from '../time/schedule';
@@ -95,10 +95,7 @@ export function showTask(
 const standsFixed = (record: TaskRecord, todos: readonly Todo[]) =>
   record.actualStart !== null && isFixed(record, shownProgress(ownProgress(record), todos).status);
 
-/** The fields of a task that bear on where it stands, unless it is complete. */
-export const TIMING_FIELDS = ['start', 'durationValue', 'durationMode'].flatMap((field) =>
-  groupMembers('tasks', field),
-);
+const TIMING_FIELDS = timingFields('tasks');
 
 function bearsOnDates(before: Task, record: TaskRecord, todos: readonly Todo[]): boolean {
   const old = before.record;

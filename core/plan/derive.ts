@@ -2,10 +2,9 @@ import { isLater, stampOf } from '../merge/stamps';
 import { memberKey, sameValue } from '../model/groups';
 import type { Facts } from '../model/records';
 import { createCalendar } from '../time/calendar';
+import { WEEKDAYS } from '../time/wall';
 import { deriveTasks } from './derive-tasks';
 import { byId, byNameCodes, byOrder, type AgreedPlan, type Plan, type Project, type SpecialDay } from './plan';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** Where two devices have each removed the other's last working day, the earlier removal is ignored. */
 export function shownProject(project: Project): Project {

@@ -1,5 +1,5 @@
 import { stretchesOf, type SpecialRange } from './special-days';
-import { clockMinutes, DAY, dayOf, weekdayOf, type Day, type Wall } from './wall';
+import { clockMinutes, DAY, dayOf, weekdayOf, WEEKDAYS, type Day, type Wall } from './wall';
 import { zoneNamed, type Zone } from './zone';
 
 export interface CalendarSettings {
@@ -31,7 +31,6 @@ export interface Calendar {
 
 /** Weeks are counted from Sunday 1969-12-28, which is day −4. */
 const WEEK_SHIFT = 4;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** The working days from a fixed origin up to a day, by the working week alone. */
 function weekCount(workDaysBefore: readonly number[], day: Day): number {
