@@ -94,6 +94,8 @@ function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTo
   const { shift, firstDay, start, end, duration, flagged, phaseId } = patch;
   const leavesCompleted = patch.leaveCompleted === true && movesStarts(patch);
   const setsTiming = (start ?? end ?? duration) !== undefined;
+  const setsResources = (patch.addResourceIds ?? patch.removeResourceIds ?? patch.replaceResource) !== undefined;
+  const setsDetails = setsResources || flagged !== undefined || phaseId !== undefined;
   const edit = new PlanEdit(plan);
   const [skipped, applied, leftOut]: [Task[], Task[], BatchReport['leftOut']] = [[], [], []];
 
@@ -110,7 +112,7 @@ function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTo
     if (isLeft || (end !== undefined && !movesStarts(patch))) edit.hold(task);
     else if (shift) edit.wish(task.id, { start: startAfterShift(calendar, task, shift) });
     writeProgress(edit, task, patch);
-    edit.update('tasks', task.id, { flagged, phaseId, resourceIds: resourcesAfter(task, patch) });
+    if (setsDetails) edit.update('tasks', task.id, { flagged, phaseId, resourceIds: resourcesAfter(task, patch) });
     applied.push(task);
     for (const why of omissions(task, patch)) leftOut.push({ task, why });
   }

@@ -17,6 +17,8 @@ export class TaskInPlacing {
   private readonly isFixed: boolean;
   /** With what has been written so far. */
   private record: TaskRecord;
+  /** Where its links put it, until the next write. */
+  private linked?: Position;
 
   /** `was` is the task before the edit. */
   constructor(
@@ -53,14 +55,14 @@ export class TaskInPlacing {
   /** Keeps the task at a start. Nothing is written if it stands there anyway. */
   holdAt(wanted: Wall): void {
     if (this.isFixed) this.setActualStart(wanted);
-    else this.placeIfDifferent(this.placementFor(wanted), true);
+    else this.placeIfDifferent(wanted, true);
   }
 
   /** Makes this the task's own start, even if a wait pushes it later. */
   setOwnStart(wanted: Wall): void {
     if (this.isFixed) return void this.moveTo(wanted);
     const start = this.snapped(wanted);
-    if (start === this.ownStart()) this.placeIfDifferent(this.placementFor(start), false);
+    if (start === this.ownStart()) this.placeIfDifferent(start, false);
     else this.write(this.placementFor(start));
   }
 
@@ -73,7 +75,7 @@ export class TaskInPlacing {
     const { plan, task, waits, positions } = this;
     const start = this.snapped(wanted);
     const earliest = waits.length > 0 ? startAfterWaits(plan, task, waits, positions) : start;
-    this.placeIfDifferent(this.placementFor(Math.max(start, earliest)), false);
+    this.placeIfDifferent(Math.max(start, earliest), false);
     if (earliest <= start) return undefined;
     const stop = waits.find((wait) => startAfterWaits(plan, task, [wait], positions) === earliest)!;
     return plan.tasks[stop.source];
@@ -102,11 +104,13 @@ export class TaskInPlacing {
   }
 
   /** A child in a new mode takes the placement in any case, since its gap counts in that mode. */
-  private placeIfDifferent(placement: Placement, yields: boolean): void {
+  private placeIfDifferent(start: Wall, yields: boolean): void {
     const { task, was } = this;
     const changesMode = task.parentId !== null && was !== undefined && was.durationMode !== task.durationMode;
-    const moves = this.linkedPosition({ ...this.record, ...placement }).start !== this.linkedPosition().start;
-    if (moves || changesMode) this.write(placement, yields);
+    const standsAt = this.linkedPosition().start;
+    if (standsAt === start && !changesMode) return;
+    const placement = this.placementFor(start);
+    if (changesMode || this.located({ ...this.record, ...placement }).start !== standsAt) this.write(placement, yields);
   }
 
   /** A child of a deleted task reads as parentless, and becomes so once it is placed anew. */
@@ -115,7 +119,11 @@ export class TaskInPlacing {
     return measureGap(this.plan.calendar, this.record, this.parent!, start);
   }
 
-  private linkedPosition(record = this.record): Position {
+  private linkedPosition(): Position {
+    return (this.linked ??= this.located(this.record));
+  }
+
+  private located(record: TaskRecord): Position {
     return locate(this.plan.calendar, record, this.parent, this.waits, this.positions);
   }
 
@@ -130,5 +138,6 @@ export class TaskInPlacing {
   private write(values: Partial<TaskRecord>, yields = false): void {
     this.draft.update('tasks', this.task.id, values, yields);
     this.record = { ...this.record, ...values };
+    this.linked = undefined;
   }
 }

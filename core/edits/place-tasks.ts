@@ -1,5 +1,5 @@
-import { dependsOnMarked } from '../plan/derive-tasks';
 import { measureGap } from '../plan/gap';
+import { dependsOnMarked } from '../plan/outline';
 import { findTask, type Plan, type Task } from '../plan/plan';
 import { isFixed, locate, sameSpan, type Placement, type Position } from '../plan/position';
 import type { DurationUnit } from '../time/duration';
@@ -123,11 +123,12 @@ export class TaskPlacer {
   }
 
   private countBelowMove(index: number, task: Task, was: Task, hasMoved: boolean, wish: Wish | undefined): void {
+    const isComplete = was.status === 'complete';
+    if ((wish && !wish.held) || (hasMoved && !isComplete)) return;
     const parent = this.plan.outline.parents[index]!;
     const edge = task.record.follows ?? 'start';
     const edgeMoved = (this.parentIfChanged(index) ?? this.positions[parent]!)[edge] !== this.positions[parent]![edge];
-    if ((wish && !wish.held) || !(edgeMoved || this.left[parent])) return;
-    const isComplete = was.status === 'complete';
+    if (!edgeMoved && !this.left[parent]) return;
     if (isComplete) this.result.completedBelow++;
     this.left[index] = !hasMoved && (isComplete || wish !== undefined || this.left[parent]!);
     if (this.left[index] && !isComplete && !wish) this.result.stayedBehind++;

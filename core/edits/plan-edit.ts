@@ -1,6 +1,6 @@
 import { refuse, type Refusal } from '../model/problems';
 import type { Edge, Facts } from '../model/records';
-import { writesTiming } from '../plan/date-changes';
+import { bearsOnSchedule, writesTiming } from '../plan/date-changes';
 import { ownStart } from '../plan/dependencies';
 import { derivePlan } from '../plan/derive';
 import { atCloseAfter, placementAt, type Gap } from '../plan/gap';
@@ -115,9 +115,10 @@ export class PlanEdit extends Draft {
     ignoredWaits.forEach((id) => this.update('links', id, { deleted: true }, true));
   }
 
-  /** Writes the placements, and refuses nothing. */
+  /** Writes the placements, and refuses nothing. `edited` lacks the changes that do not bear on the schedule. */
   place({ leaveCompleted = false }: PlacingOptions = {}): Placing & { edited: Plan } {
-    const edited = derivePlan(factsAfter(this.facts, this.changes), this.plan);
+    const changes = this.changes.filter((change) => bearsOnSchedule(this.facts, change));
+    const edited = derivePlan(factsAfter(this.facts, changes), this.plan);
     return { edited, ...new TaskPlacer(this.plan, edited, this, this.wishes, leaveCompleted).run() };
   }
 

@@ -1,6 +1,6 @@
 import type { Change } from '../model/changes';
 import { fieldsOf, readMemberKey, sameValue, timingFields, type Values } from '../model/groups';
-import type { Stored, Table } from '../model/records';
+import type { Facts, Stored, Table } from '../model/records';
 import { withDependants } from './dependencies';
 import type { Plan } from './plan';
 
@@ -9,9 +9,17 @@ import type { Plan } from './plan';
 /** Whether a change can move any task, completion aside. */
 export function writesTiming({ table, fields }: Change): boolean {
   const declared = fieldsOf(table);
-  for (const key in fields) if (declared[readMemberKey(table, key)?.field ?? key]?.timing) return true;
+  for (const key in fields)
+    if ((declared[key] ?? declared[readMemberKey(table, key)?.field ?? ''])?.timing) return true;
   return false;
 }
+
+/** Whether the schedule depends on a change. A task's progress counts only where it has or gets an actual start. */
+export const bearsOnSchedule = ({ tasks }: Facts, change: Change): boolean =>
+  change.table !== 'tasks' ||
+  writesTiming(change) ||
+  'actualStart' in change.fields ||
+  tasks.get(change.recordId)!.actualStart !== null;
 
 export function movesDates(table: Table, before: Values | undefined, after: Values): boolean {
   // Progress decides whether a task stands at its actual start.

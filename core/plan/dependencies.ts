@@ -1,7 +1,6 @@
 import { FIRST_WALL, type Wall } from '../time/wall';
-import { dependsOnMarked } from './derive-tasks';
 import { measureGap, placementAt, type Gap } from './gap';
-import type { Wait } from './outline';
+import { dependsOnMarked, type Wait } from './outline';
 import { byId, findTask, type Link, type Plan, type Task } from './plan';
 import { deletedParentPosition, isFixed, locate, type Position } from './position';
 import { finishOf, isCritical } from './slack';

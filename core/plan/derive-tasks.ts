@@ -3,7 +3,7 @@ import { sameValue, timingFields, type Values } from '../model/groups';
 import type { Facts } from '../model/records';
 import type { Calendar } from '../time/calendar';
 import type { Span } from '../time/schedule';
-import { editedInPlace, inManualOrder, Outline } from './outline';
+import { dependsOnMarked, inManualOrder, inSameOutline, Outline } from './outline';
 import { byNameCodes, byOrder, findTask, type Plan, type Task, type TaskRecord, type Todo } from './plan';
 import { deletedParentPosition, fixedAt, isFixed, locate, sameSpan, type Position } from './position';
 import { ownProgress, shownProgress } from './progress';
@@ -110,83 +110,54 @@ function bearsOnDates(before: Task, record: TaskRecord, todos: readonly Todo[]):
 
 type Derived = Pick<Plan, 'outline' | 'tasks' | 'positions'>;
 
-/** Whether one of the tasks that this one depends on is marked. */
-export function dependsOnMarked({ parents, waits }: Outline, index: number, marks: readonly boolean[]): boolean {
-  if (parents[index]! >= 0 && marks[parents[index]!]) return true;
-  const own = waits[index]!;
-  for (let wait = 0; wait < own.length; wait++) if (marks[own[wait]!.source]) return true;
-  return false;
-}
+/** Whether only tasks and to-dos differ, so that the rest of the previous plan holds. */
+const sharesTheRest = (facts: Facts, calendar: Calendar, previous: Plan) =>
+  calendar === previous.calendar &&
+  facts.phases.live === previous.facts.phases.live &&
+  facts.resources.live === previous.facts.resources.live &&
+  facts.tasks.tombstoneBuckets === previous.facts.tasks.tombstoneBuckets;
 
 /**
- * One pass in link order gives every task's dates. Where the previous plan's outline and calendar still hold,
- * `stale` limits it to the marked tasks and those behind a task that has moved.
+ * One pass in link order gives every task's dates. Where the previous plan's outline and calendar still hold, it places
+ * only the tasks whose timing has changed and those behind a task that has moved.
  */
-function schedule(
-  facts: Facts,
-  calendar: Calendar,
-  outline: Outline,
-  records: readonly TaskRecord[],
-  todos: TodoLists,
-  previous?: Plan,
-  stale?: readonly boolean[],
-): Derived {
-  const count = records.length;
-  const positions = stale ? previous!.positions.slice() : new Array<Position>(count);
-  const tasks = stale ? previous!.tasks.slice() : new Array<Task>(count);
-  const moved = new Array<boolean>(count).fill(false);
+export function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): Derived {
+  const todos = todosByTask(facts.todos, previous?.facts.todos);
+  const sameTodos = facts.todos.live === previous?.facts.todos.live;
+  const inPlace = previous && inSameOutline(facts, previous);
+  const records = inPlace ?? inManualOrder(facts.tasks);
+  const outline = inPlace ? previous.outline : new Outline(records, facts.links.live);
   const { linkOrder, parents, waits } = outline;
-  const sameOutline = previous?.outline === outline;
+  const base = inPlace && sharesTheRest(facts, calendar, previous) ? previous : undefined;
+  const count = records.length;
+  const positions = base ? base.positions.slice() : new Array<Position>(count);
+  const tasks = base ? base.tasks.slice() : new Array<Task>(count);
+  /** By task, from the first that is placed anew. */
+  let moved: boolean[] | undefined;
   for (let step = 0; step < count; step++) {
     const index = linkOrder[step]!;
-    if (stale && !stale[index] && !dependsOnMarked(outline, index, moved)) continue;
     const record = records[index]!;
-    const items = todos.get(record.id) ?? NO_TODOS;
+    const before = inPlace ? previous.tasks[index] : previous && findTask(previous, record.id);
+    const items = before && sameTodos ? before.todos : (todos.get(record.id) ?? NO_TODOS);
+    if (base && before && !(moved && dependsOnMarked(outline, index, moved))) {
+      if (record === before.record && items === before.todos) continue;
+      if (!bearsOnDates(before, record, items)) {
+        tasks[index] = showTask(facts, record, positions[index]!, before.parentId, items, before);
+        continue;
+      }
+    }
     const parent = parents[index]!;
     const anchor = parent >= 0 ? positions[parent] : deletedParentPosition(facts, calendar, record);
     const position = standsFixed(record, items)
       ? fixedAt(calendar, record.actualStart!, record)
       : locate(calendar, record, anchor, waits[index], positions);
-    if (stale) moved[index] = !sameSpan(position, positions[index]!);
+    if (base) (moved ??= new Array<boolean>(count).fill(false))[index] = !sameSpan(position, positions[index]!);
     positions[index] = position;
-    const before = previous && (sameOutline ? previous.tasks[index] : findTask(previous, record.id));
     tasks[index] = showTask(facts, record, position, parent >= 0 ? record.parentId : null, items, before);
   }
-  return { outline, positions, tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks };
-}
-
-export function deriveTasks(facts: Facts, calendar: Calendar, previous?: Plan): Derived {
-  const todos = todosByTask(facts.todos, previous?.facts.todos);
-  const edited = previous && editedInPlace(facts, previous.facts, previous.outline);
-  if (!edited) {
-    const records = inManualOrder(facts.tasks);
-    return schedule(facts, calendar, new Outline(records, facts.links.live), records, todos, previous);
-  }
-
-  const { outline, positions, facts: former } = previous;
-  const records = previous.tasks.map((task) => task.record);
-  let changed = edited.map(({ id }) => outline.indexOf.get(id)!);
-  changed.forEach((index, at) => (records[index] = edited[at]!));
-  const restIsAsBefore =
-    calendar === previous.calendar &&
-    facts.phases.live === former.phases.live &&
-    facts.resources.live === former.resources.live &&
-    facts.tasks.tombstoneBuckets === former.tasks.tombstoneBuckets;
-  if (!restIsAsBefore) return schedule(facts, calendar, outline, records, todos, previous);
-
-  const todosAt = (index: number) => todos.get(records[index]!.id) ?? NO_TODOS;
-  if (facts.todos.live !== former.todos.live) {
-    changed = changed.concat(previous.tasks.flatMap((task, index) => (task.todos === todosAt(index) ? [] : index)));
-  }
-  if (changed.some((index) => bearsOnDates(previous.tasks[index]!, records[index]!, todosAt(index)))) {
-    const stale = new Array<boolean>(records.length).fill(false);
-    changed.forEach((index) => (stale[index] = true));
-    return schedule(facts, calendar, outline, records, todos, previous, stale);
-  }
-  const tasks = changed.length ? previous.tasks.slice() : (previous.tasks as Task[]);
-  changed.forEach((index) => {
-    const before = tasks[index]!;
-    tasks[index] = showTask(facts, records[index]!, before, before.parentId, todosAt(index), before);
-  });
-  return { outline, positions, tasks };
+  return {
+    outline,
+    positions: base && !moved ? base.positions : positions,
+    tasks: previous && sameValue(previous.tasks, tasks) ? previous.tasks : tasks,
+  };
 }

@@ -1,7 +1,7 @@
 import { isLater, stampOf } from '../merge/stamps';
 import type { Facts, Stamp } from '../model/records';
 import { linkOrder, PARENT_LINK } from './link-order';
-import { byId, byOrder, type Link, type TaskRecord } from './plan';
+import { byId, byOrder, type Link, type Plan, type TaskRecord } from './plan';
 
 export interface Wait {
   /** The index of the task that is waited for. */
@@ -103,22 +103,30 @@ export class Outline {
 export const inManualOrder = (tasks: Facts['tasks']): TaskRecord[] => Array.from(tasks.live.values()).sort(byOrder);
 
 /**
- * The live task records that differ, if the outline still holds: no task came, went or changed its place in the list,
- * and no link changed. A merge keeps a table's order, so the two are read side by side.
+ * The live tasks in manual order, if a plan's outline still holds for them: no task came, went or changed its place in
+ * the list, and no link changed.
  */
-export function editedInPlace(facts: Facts, former: Facts, outline: Outline): TaskRecord[] | undefined {
-  const [records, formerRecords] = [facts.tasks.live, former.tasks.live];
-  if (facts.links.live !== former.links.live || records.size !== formerRecords.size) return undefined;
-  if (records === formerRecords) return [];
-  const [now, before] = [Array.from(records.values()), Array.from(formerRecords.values())];
-  const edited: TaskRecord[] = [];
-  for (let index = 0; index < now.length; index++) {
-    const record = now[index]!;
-    const old = before[index]!;
-    if (record === old) continue;
-    if (record.id !== old.id || record.order !== old.order || record.parentId !== old.parentId) return undefined;
-    if (record.stamps.placement !== old.stamps.placement && outline.hasIgnoredLinks) return undefined;
-    edited.push(record);
+export function inSameOutline(facts: Facts, { facts: former, outline, tasks }: Plan): TaskRecord[] | undefined {
+  const { live } = facts.tasks;
+  if (facts.links.live !== former.links.live || live.size !== tasks.length) return undefined;
+  const records = new Array<TaskRecord>(tasks.length);
+  const { hasIgnoredLinks } = outline;
+  for (let index = 0; index < tasks.length; index++) {
+    const { id, record: old } = tasks[index]!;
+    const record = live.get(id);
+    if (record !== old) {
+      if (record?.order !== old.order || record.parentId !== old.parentId) return undefined;
+      if (hasIgnoredLinks && record.stamps.placement !== old.stamps.placement) return undefined;
+    }
+    records[index] = record;
   }
-  return edited;
+  return records;
+}
+
+/** Whether one of the tasks that this one depends on is marked. */
+export function dependsOnMarked({ parents, waits }: Outline, index: number, marks: readonly boolean[]): boolean {
+  if (parents[index]! >= 0 && marks[parents[index]!]) return true;
+  const own = waits[index]!;
+  for (let wait = 0; wait < own.length; wait++) if (marks[own[wait]!.source]) return true;
+  return false;
 }

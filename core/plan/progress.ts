@@ -1,4 +1,4 @@
-import { isLater, stampOf } from '../merge/stamps';
+import { isLater } from '../merge/stamps';
 import type { Stamps, Status } from '../model/records';
 
 export interface Progress {
@@ -28,7 +28,7 @@ export function ledBy(lead: keyof Progress, { status, percent }: Progress): Prog
 export function ownProgress(record: Progress & { readonly stamps: Stamps }): Progress {
   const { stamps } = record;
   if (stamps.status === stamps.percent) return record;
-  const [status, percent] = [stampOf(record, 'status'), stampOf(record, 'percent')];
+  const { status = stamps.created, percent = stamps.created } = stamps;
   return isLater(status, percent)
     ? ledBy('status', record)
     : isLater(percent, status)
