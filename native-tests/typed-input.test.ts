@@ -1,5 +1,5 @@
 import { session } from '@/store/session/current';
-import { eventually, openPlan, overrule, press, textOf, type, typeWithoutLeaving } from './support';
+import { eventually, openPlan, overrule, press, pressBack, textOf, type, typeWithoutLeaving } from './support';
 
 const HOW = [
   ['deleted', { deleted: true }, 'Restore'],
@@ -53,11 +53,13 @@ test.each(['project', 'tasks/Pack'].flatMap((path) => HOW.map((how) => [path, ..
   },
 );
 
-test('Restore makes a copy of a project that was deleted for good under the question', async () => {
+test('the offer outlasts Back, and makes a copy of a project that is deleted for good under it', async () => {
   const plan = await openPlan([], { view: 'settings' });
   await type('Name', 'Barn');
   await overrule(plan, 'project', { deleted: true });
   await offered('Restore');
+  await pressBack();
+  await press('Keep editing');
   await overrule(plan, 'project', { erased: true });
   await erasedHere();
   await press('Restore');

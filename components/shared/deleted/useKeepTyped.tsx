@@ -10,22 +10,50 @@ import { syncMessages } from '@/i18n/messages/sync';
 import { thisDevice } from '@/store/device';
 import type { ProjectState } from '@/store/project-store';
 import { subjectOf } from '@/store/sync/notices';
-import { ask } from '@/ui/Confirm';
+import { Button } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
+import { present, useOnDismiss, useOverlay } from '@/ui/Overlay';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { useSaveInCopy } from '@/components/shared/editor/useSaveInCopy';
 import { useProject } from '@/components/shared/state/project';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useApply } from '@/components/shared/state/useApply';
 import { holdersOf, keepTyped } from './keep-typed';
 
 const recordIn = ({ facts }: Plan, { table, recordId }: RecordKey) => facts[table].get(recordId);
+
+/** It holds the only copy of the input, so it is guarded like a form. */
+function KeepTypedSheet({ cause, label, onKeep }: { cause: string; label: string; onKeep(): void }) {
+  const t = useMessages(deletedMessages);
+  const common = useMessages(commonMessages);
+  const { close } = useOverlay();
+  const askToDiscard = useAskToDiscard();
+  useGuardUnsavedInput(true);
+  useOnDismiss(() => askToDiscard(close));
+  function keep() {
+    close();
+    onKeep();
+  }
+  const footer = (
+    <>
+      <Button large variant="solid" label={label} onPress={keep} />
+      <Button large variant="text" hue="danger" label={common.discard} onPress={close} />
+    </>
+  );
+  return (
+    <Sheet title={t.keepTyped} width={440} pinned footer={footer}>
+      <Text>{cause}</Text>
+    </Sheet>
+  );
+}
 
 /**
  * For fields that stand in a screen. Unlike a sheet's, they go when another device deletes their project, task or
  * to-do, so this offers to bring that back with their input. `typedInto` gives the input as changes to a plan.
  */
 export function useKeepTyped(typedInto: (plan: Plan) => readonly Change[], onKept = () => {}): void {
-  const t = useMessages(deletedMessages);
   const sync = useMessages(syncMessages);
-  const common = useMessages(commonMessages);
   const project = useProject();
   const apply = useApply();
   const saveInCopy = useSaveInCopy();
@@ -48,7 +76,7 @@ export function useKeepTyped(typedInto: (plan: Plan) => readonly Change[], onKep
       onKept();
       apply({ ok: true, changes: keepTyped(project.plan, before, typed, thisDevice) }, done(what));
     }
-    ask({ title: t.keepTyped, detail: cause(what), answers: [{ label, onPress: keep }], cancel: common.discard });
+    present(<KeepTypedSheet cause={cause(what)} label={label} onKeep={keep} />);
   });
   useEffect(() => project.state.subscribe((state, before) => offer(state, before)), [project]);
 }
