@@ -1,12 +1,12 @@
-import { readItemLines } from './task-lines';
+import { filledLines, readItemLines } from './task-lines';
 
-const TICK_BOX = /^\s*(?:[-*+•]\s+)?\[([ xX]?)\]\s+(?=\S)/;
+const TICK_BOX = /^(?:[-*+•◦▪–—]\s+|\d{1,4}[.)]\s+)?\[([ xX]?)\]\s+(.+)/;
 
-/** An item for each line of typed or pasted text. One that starts with "[x]" is done. */
+/** An item for each line of typed or pasted text. One that starts with "[x]", after any bullet or number, is done. */
 export function readChecklist(text: string): { text: string; done: boolean }[] {
-  const written = text.split(/[\n\r\u2028\u2029]/).filter((line) => line.trim());
-  return readItemLines(text).map((line, index) => ({
-    text: line.replace(TICK_BOX, ''),
-    done: Boolean(TICK_BOX.exec(written[index]!)?.[1]?.trim()),
-  }));
+  const items = readItemLines(text);
+  return filledLines(text).map((line, index) => {
+    const [, tick = '', item = items[index]!] = TICK_BOX.exec(line) ?? [];
+    return { text: item, done: tick.trim() !== '' };
+  });
 }
