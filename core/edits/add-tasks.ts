@@ -7,7 +7,7 @@ import { NO_TODOS, showTask } from '../plan/derive-tasks';
 import { placementAt } from '../plan/gap';
 import { findTask, type Plan, type Task, type TaskRecord } from '../plan/plan';
 import { locate, positionOf, type Position } from '../plan/position';
-import { shownProgress } from '../plan/progress';
+import { ownProgress, shownProgress } from '../plan/progress';
 import { nextOpening } from '../time/calendar';
 import { spanOf, storableStart } from '../time/schedule';
 import type { Wall } from '../time/wall';
@@ -140,7 +140,7 @@ export function duplicateTask(plan: Plan, id: string, context: EditContext): Out
   const draft = new Draft(plan.facts);
   const copyId = context.newId();
   const { record, phaseId, resourceIds } = task;
-  const { status, percent } = task.todos.length ? resolveProgress(task, {}) : task;
+  const { status, percent } = ownProgress(record);
   const placement = task.parentId === null && placementAt(ownStart(plan, task));
   draft.create('tasks', copyId, { ...fieldsIn(record), ...placement, status, percent, phaseId, resourceIds });
   writeTaskOrders(draft, plan.tasks, copyId, plan.outline.indexOf.get(id)! + 1);

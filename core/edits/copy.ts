@@ -1,15 +1,16 @@
 import type { Change } from '../model/changes';
 import { fieldsOf, type Values } from '../model/groups';
 import { TABLES, type Stored, type Table } from '../model/records';
-import { findTask, type Plan } from '../plan/plan';
+import type { Plan } from '../plan/plan';
+import { ownProgress } from '../plan/progress';
 import type { EditContext } from './draft';
 
 /** Copies of what is about to be erased. They are made from the facts, so the originals may be deleted already. */
 
-function creating(plan: Plan, table: Table, record: Stored, recordId: string, overrides?: Values): Change {
+function creating(table: Table, record: Stored, recordId: string, overrides?: Values): Change {
   // Which of a task's status and percent leads follows from their stamps, which a copy does not have.
-  const shown = table === 'tasks' ? findTask(plan, record.id) : undefined;
-  const values: Values = { ...record, ...(shown && { status: shown.status, percent: shown.percent }), ...overrides };
+  const own = 'percent' in record ? ownProgress(record) : undefined;
+  const values: Values = { ...record, status: own?.status, percent: own?.percent, ...overrides };
   const fields = Object.fromEntries(Object.keys(fieldsOf(table)).map((name) => [name, values[name]]));
   return { table, recordId, fields } as Change;
 }
@@ -20,9 +21,7 @@ export const copyProject = (plan: Plan, id: string): Change[] =>
     plan.facts[table]
       .values()
       .map((record: Stored) =>
-        table === 'project'
-          ? creating(plan, table, record, id, { deleted: false })
-          : creating(plan, table, record, record.id),
+        table === 'project' ? creating(table, record, id, { deleted: false }) : creating(table, record, record.id),
       ),
   );
 
@@ -34,13 +33,13 @@ export function copyTasks(plan: Plan, ids: readonly string[], { newId }: Pick<Ed
   return [
     ...ids.map((id) => {
       const task = tasks.get(id)!;
-      return creating(plan, 'tasks', task, copies.get(id)!, { parentId: copyOf(task.parentId), deleted: false });
+      return creating('tasks', task, copies.get(id)!, { parentId: copyOf(task.parentId), deleted: false });
     }),
     ...[...todos.live.values()]
       .filter(({ taskId }) => copies.has(taskId))
-      .map((todo) => creating(plan, 'todos', todo, newId(), { taskId: copyOf(todo.taskId) })),
+      .map((todo) => creating('todos', todo, newId(), { taskId: copyOf(todo.taskId) })),
     ...[...links.live.values()]
       .filter(({ toId }) => copies.has(toId))
-      .map((link) => creating(plan, 'links', link, newId(), { fromId: copyOf(link.fromId), toId: copyOf(link.toId) })),
+      .map((link) => creating('links', link, newId(), { fromId: copyOf(link.fromId), toId: copyOf(link.toId) })),
   ];
 }

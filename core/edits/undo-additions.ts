@@ -1,4 +1,5 @@
 // Undoing a step deletes the records that it added, new or restored, unless another device has built on them since.
+import { mergeChange } from '../merge/records';
 import type { Change } from '../model/changes';
 import { fieldsOf, perTable, sameValue, type Values } from '../model/groups';
 import { TABLES, type Facts, type Table, type Stored } from '../model/records';
@@ -18,10 +19,14 @@ interface Addition {
 
 export function additionsOf({ changes, found }: Written): Map<string, Addition> {
   const additions = new Map<string, Addition>();
-  changes.forEach(({ table, recordId, fields }, index) => {
-    const before = found[index];
-    const isAdded = before === undefined || (before.deleted === true && fields.deleted === false);
-    if (isAdded) additions.set(recordId, { table, added: { ...before, ...fields } });
+  changes.forEach((change, index) => {
+    const { table, recordId, fields } = change;
+    if (!found[index]) return void additions.set(recordId, { table, added: fields });
+    // A step may bring a record back with one change, and edit it with the next.
+    const before = (additions.get(recordId)?.added ?? found[index]) as Stored;
+    if (!additions.has(recordId) && !(before.deleted && fields.deleted === false)) return;
+    const added = mergeChange(before, { ...change, id: '', updatedAt: before.updatedAt + 1 })!;
+    additions.set(recordId, { table, added });
   });
   return additions;
 }
