@@ -3,7 +3,7 @@ import { LIMITS } from '../model/limits';
 import { refuse, type Refusal } from '../model/problems';
 import type { LinkFields } from '../model/records';
 import { ownStart, parentPosition, startAfterWaits } from '../plan/dependencies';
-import { measureGap, placementAt } from '../plan/gap';
+import { measureGap, placementAt, placementOf } from '../plan/gap';
 import type { Link, Plan, Task } from '../plan/plan';
 import { isFixed, type Placement } from '../plan/position';
 import { minutesBetween } from '../time/duration';
@@ -14,16 +14,6 @@ import type { PlanEdit } from './plan-edit';
 
 type Source = Pick<LinkFields, 'fromId' | 'kind' | 'lagValue' | 'lagUnit' | 'lagMode'>;
 
-const placementOf = ({ start, parentId, follows, gapValue, gapUnit, gapMode, atClose }: Placement): Placement => ({
-  start,
-  parentId,
-  follows,
-  gapValue,
-  gapUnit,
-  gapMode,
-  atClose,
-});
-
 /** The link from a task's parent, as a wait. */
 function parentAsSource({ parentId, record }: Task): Source[] {
   if (parentId === null) return [];
@@ -33,14 +23,15 @@ function parentAsSource({ parentId, record }: Task): Source[] {
 
 /**
  * Where a child stands once it hangs from the place of `head`, the first of the deleted tasks above it. Of those that
- * follow the end, the earliest takes that place and the others keep their distance from it. The rest stay.
+ * follow the end, the earliest takes that place, unless it lies later, and the others keep their distance from it.
+ * The rest stay.
  */
 function closedUp(plan: Plan, child: Task, head: Task, firstStart: number): Placement {
   const { calendar } = plan;
   const own = ownStart(plan, child);
   const distance = minutesBetween(calendar, firstStart, own, child.durationMode);
-  const takesPlace = child.record.follows === 'end';
   const fromHead = { ...child, start: ownStart(plan, head) };
+  const takesPlace = child.record.follows === 'end' && fromHead.start <= firstStart;
   const start = takesPlace ? shiftedStart(calendar, fromHead, distance, child.durationMode) : own;
   if (head.parentId === null) return placementAt(start);
   if (takesPlace && distance === 0) {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { applyChanges } from '../merge/facts';
 import { stampChanges } from '../merge/stamps';
@@ -5,8 +6,10 @@ import { chainToFinish, driverOf, followersOf, gapOf, waitsOf } from '../plan/de
 import { derivePlan } from '../plan/derive';
 import { placementAt } from '../plan/gap';
 import { isCritical, slackOf } from '../plan/slack';
+import { anyPlan } from '../testing/arbitraries';
 import { after, at, datesOf, days, edited, hours, planWith, specialDay, task, testContext } from '../testing/plans';
 import { dayOf } from '../time/wall';
+import { addAfter } from './add-after';
 import { addTasks } from './add-tasks';
 import { batchEdit } from './batch';
 import { deleteAndCloseUp, deleteTasks } from './delete-tasks';
@@ -259,6 +262,21 @@ describe('deleting a parent', () => {
     expect(starts(after(early, deleteAndCloseUp(early, ['A'], testContext())))).toBe('X 03-01, B 03-02');
   });
 
+  test('and closing up leaves a child where it is if the place lies later', () => {
+    const overtaken = edited(edited(plan, 'A', { status: 'complete' }), 'P', { duration: days(5) });
+    expect(starts(after(overtaken, deleteAndCloseUp(overtaken, ['A'], testContext())))).toBe(
+      'P 03-01, B 03-03, C 03-04',
+    );
+  });
+
+  test('and closing up moves nothing later, in any network', () =>
+    fc.assert(
+      fc.property(anyPlan(), fc.subarray(['t0', 't1', 't2', 't3']), (before, ids) => {
+        const closed = after(before, deleteAndCloseUp(before, ids, testContext()));
+        expect(closed.tasks.filter(({ id, start }) => start > task(before, id).start)).toEqual([]);
+      }),
+    ));
+
   test('and closing up is refused where a task would get its 101st wait', () => {
     const sources = Array.from({ length: 101 }, (_, n) => `S${n}`);
     const dense = planWith([
@@ -337,6 +355,11 @@ describe('two devices', () => {
   test('move a parent and nudge its child', () => {
     const nudge = saveTask(plan, 'B', { start: at('2027-03-02 10:00') });
     expect(startOf(merged(plan, saveTask(plan, 'A', { start: on('03-08') }), nudge), 'B')).toBe('03-09 10:00');
+  });
+
+  test('each add a task after the same one: both stay, and the rest follows the later', () => {
+    const adding = (name, length) => addAfter(plan, 'A', { name, duration: days(length) }, testContext(name));
+    expect(starts(merged(plan, adding('X', 1), adding('Y', 2)))).toBe('A 03-01, X 03-02, Y 03-02, B 03-04, C 03-05');
   });
 
   test('lengthen different tasks of one chain', () => {

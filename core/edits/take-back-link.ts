@@ -1,4 +1,5 @@
 import { refuse } from '../model/problems';
+import { placementOf } from '../plan/gap';
 import { findTask, type Plan, type TaskRecord } from '../plan/plan';
 import type { Outcome } from './draft';
 import { PlanEdit, type Effect } from './plan-edit';
@@ -7,11 +8,10 @@ import { PlanEdit, type Effect } from './plan-edit';
 
 /** Gives a task the parent, edge and gap of an earlier record of it. */
 export function restorePlacement(plan: Plan, former: TaskRecord): Outcome<Effect> {
-  const { id, start, parentId, follows, gapValue, gapUnit, gapMode, atClose } = former;
-  if (!findTask(plan, id)) return refuse('parentId', 'taskGone');
+  if (!findTask(plan, former.id)) return refuse('parentId', 'taskGone');
   const edit = new PlanEdit(plan);
   edit.clearIgnoredLinks();
-  edit.update('tasks', id, { start, parentId, follows, gapValue, gapUnit, gapMode, atClose });
+  edit.update('tasks', former.id, placementOf(former));
   return edit.finish('parentId');
 }
 

@@ -13,6 +13,25 @@ export interface Gap {
   readonly mode: DurationMode;
 }
 
+/** A record's placement, without its other fields. */
+export const placementOf = ({
+  start,
+  parentId,
+  follows,
+  gapValue,
+  gapUnit,
+  gapMode,
+  atClose,
+}: Placement): Placement => ({
+  start,
+  parentId,
+  follows,
+  gapValue,
+  gapUnit,
+  gapMode,
+  atClose,
+});
+
 /** A placement without a gap: that of a task without a parent, or of a link that has yet to be measured. */
 export const placementAt = (start: Wall, parentId: string | null = null, follows: Edge | null = null): Placement => ({
   start: storableStart(start),
