@@ -3,10 +3,11 @@ import type { Status } from '../model/records';
 import { fieldProblems } from '../model/rules';
 import type { Plan, Task } from '../plan/plan';
 import { allDone } from '../plan/progress';
+import { timeSpanOf } from '../queries/summary';
 import type { Calendar } from '../time/calendar';
 import { durationMinutes, type Duration } from '../time/duration';
 import { shiftedStart, snapStart } from '../time/schedule';
-import type { Day, Wall } from '../time/wall';
+import { dayOf, type Day, type Wall } from '../time/wall';
 import type { Outcome } from './draft';
 import { wishFirstOn } from './move-to-day';
 import { PlanEdit, type Effect, type PlacingOptions } from './plan-edit';
@@ -136,6 +137,26 @@ function attempt(plan: Plan, tasks: readonly Task[], patch: BatchPatch, pushedTo
   return { ...outcome, changed, skipped, leftOut, completedMoved, followers };
 }
 
+/** A task that hangs from one that a wait holds in place may never come to the day. */
+const MOST_TRIES = 30;
+
+/**
+ * Days off fall differently at a block's new place, so a task with a negative gap can overtake the first. The block then
+ * goes later, until none of it starts before the day.
+ */
+function attemptFrom(plan: Plan, tasks: readonly Task[], patch: BatchPatch, day: Day): Outcome<BatchReport> {
+  const on = (firstDay: Day) => attempt(plan, tasks, { ...patch, firstDay }, new Set());
+  const moving = tasks.filter(({ status }) => !patch.leaveCompleted || status !== 'complete');
+  for (let tries = 0, tried = day; tries < MOST_TRIES; tries++) {
+    const outcome = on(tried);
+    const span = outcome.ok && timeSpanOf(moving.map(({ id }) => outcome.spanOf(id)!));
+    if (!span || dayOf(span.start) >= day) return outcome;
+    // One day can move a task by three, over a weekend.
+    tried += Math.ceil((day - dayOf(span.start)) / 3);
+  }
+  return on(day);
+}
+
 /** Skipping a task can only hold others back, so a few rounds find all that a wait pushes past the end. */
 const ROUNDS = 3;
 
@@ -147,6 +168,7 @@ export function batchEdit(plan: Plan, selected: ReadonlySet<string>, patch: Batc
   const problems = patchProblems(patch);
   if (problems.length) return { ok: false, problems };
   const tasks = plan.tasks.filter((task) => selected.has(task.id));
+  if (patch.firstDay !== undefined) return attemptFrom(plan, tasks, patch, patch.firstDay);
   const pushedTooFar = new Set<string>();
   for (let round = 0; round < ROUNDS; round++) {
     const outcome = attempt(plan, tasks, patch, pushedTooFar);
