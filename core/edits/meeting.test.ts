@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { exportFile } from '../files/export';
 import { gapOf, waitsOf } from '../plan/dependencies';
 import { agreedSpanOf, finishSlip, hasSlipped, slipOf } from '../queries/agreed';
+import { timeSpanOf } from '../queries/summary';
 import { anyPlan } from '../testing/arbitraries';
 import { imported } from '../testing/files';
 import { expectLinksHold } from '../testing/links-hold';
@@ -14,6 +15,7 @@ import { duplicateProject } from './duplicate-project';
 import { linkInOrder, unlinkTasks } from './link-in-order';
 import { RIGHT_AFTER } from './links';
 import { planAfter } from './preview';
+import { saveSettings } from './project';
 import { quickDates } from './quick-dates';
 
 const chain = (more = []) =>
@@ -87,6 +89,17 @@ describe('the agreed plan', () => {
       [0, true],
       [0, false],
     ]);
+  });
+
+  test('a later close is no slip, and a later day still is', () => {
+    const plan = agreed(chain([{ name: 'Half', parentId: 'C', ...RIGHT_AFTER, duration: days(0.5) }]));
+    const longer = after(plan, saveSettings(plan, { workEnd: '18:00' }));
+    expect([longer.tasks.filter((one) => hasSlipped(longer, one)), finishSlip(longer).minutes]).toEqual([[], 0]);
+    const late = edited(longer, 'B', { duration: days(3) });
+    expect(late.tasks.map((one) => slipOf(late, one) / 540)).toEqual([0, 2, 2, 2]);
+    expect(late.agreedPlan).toBe(longer.agreedPlan);
+    const anew = edited(agreed(longer), 'Half', { duration: days(1) });
+    expect(slipOf(anew, task(anew, 'Half'))).toBe(270);
   });
 
   test('is one record, however often it is replaced and cleared', () => {
@@ -210,11 +223,12 @@ describe('duplicating a project', () => {
     expect([copy.project.name, copy.agreedPlan, task(copy, 'Pour')]).toEqual(['Next', undefined, undefined]);
   });
 
-  test('keeps every link of any network', () =>
+  test('keeps every link and gap of any network, and starts nothing before the day', () =>
     fc.assert(
-      fc.property(anyPlan(), (plan) => {
-        const copy = duplicate(plan, '2028-06-05');
-        const shape = (one) => one.tasks.map((shown) => [gapOf(one, shown)?.follows, waitsOf(one, shown.id).length]);
+      fc.property(anyPlan(), fc.integer({ min: 1, max: 7 }), (plan, day) => {
+        const copy = duplicate(plan, `2028-06-0${day}`);
+        expect(timeSpanOf(copy.tasks).start).toBeGreaterThanOrEqual(at(`2028-06-0${day}`));
+        const shape = (one) => one.tasks.map((shown) => [gapOf(one, shown), waitsOf(one, shown.id).length]);
         expect(shape(copy)).toEqual(shape(plan));
         expectLinksHold(copy);
       }),

@@ -23,8 +23,14 @@ const sameWeek = (a: Project, b: Project) =>
 
 const byDate = (a: SpecialDay, b: SpecialDay) => a.from - b.from || a.to - b.to || byId(a, b);
 
-/** Two devices may each have agreed a plan. */
-const latestFirst = (a: AgreedPlan, b: AgreedPlan) => (isLater(stampOf(a, 'dates'), stampOf(b, 'dates')) ? -1 : 1);
+/** Of the plans that two devices have each agreed, the later counts. */
+function shownAgreedPlan({ agreedPlans }: Facts, { stamps }: Project): AgreedPlan | undefined {
+  if (agreedPlans.live.size === 0) return undefined;
+  const latest = Array.from(agreedPlans.live.values()).reduce((a, b) =>
+    isLater(stampOf(a, 'dates'), stampOf(b, 'dates')) ? a : b,
+  );
+  return { ...latest, hoursHaveChanged: stamps.hours !== undefined && isLater(stamps.hours, stampOf(latest, 'dates')) };
+}
 
 /**
  * The plan that the facts describe. Any merge of valid changes gives a valid plan, and nothing is written for that:
@@ -48,6 +54,7 @@ export function derivePlan(facts: Facts, previous?: Plan): Plan {
   const specialDays = sorted('specialDays', byDate);
   const sameCalendar = previous?.specialDays === specialDays && sameWeek(previous.project, project);
   const calendar = sameCalendar ? previous.calendar : createCalendar(project, specialDays);
+  const sameAgreement = previous?.project === project && previous.facts.agreedPlans === facts.agreedPlans;
   return {
     facts,
     project,
@@ -55,7 +62,7 @@ export function derivePlan(facts: Facts, previous?: Plan): Plan {
     specialDays,
     phases: sorted('phases', byOrder),
     resources: sorted('resources', byNameCodes),
-    agreedPlan: Array.from(facts.agreedPlans.live.values()).sort(latestFirst)[0],
+    agreedPlan: sameAgreement ? previous.agreedPlan : shownAgreedPlan(facts, project),
     ...deriveTasks(facts, calendar, previous),
   };
 }

@@ -11,8 +11,12 @@ export type Resource = Stored<'resources'>;
 export type Todo = Stored<'todos'>;
 export type Link = Stored<'links'>;
 export type SpecialDay = Stored<'specialDays'>;
-export type AgreedPlan = Stored<'agreedPlans'>;
 export type TaskRecord = Stored<'tasks'>;
+
+export interface AgreedPlan extends Stored<'agreedPlans'> {
+  /** The working hours were set after it was agreed. */
+  readonly hoursHaveChanged: boolean;
+}
 
 type Unshown = Exclude<keyof Placement, 'parentId'> | 'actualStart' | 'lastStart' | 'deleted' | 'erased';
 
