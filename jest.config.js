@@ -17,10 +17,10 @@ function project(platform) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       ...preset.moduleNameMapper,
     },
-    transform: { '\\.(m?js|jsx|tsx?|svg)$': [here('jest/transformer.js'), script[1]], ...assets },
+    transform: { '\\.(m?js|jsx|tsx?)$': [here('jest/transformer.js'), script[1]], ...assets },
     // These packages ship TypeScript, Flow or ES modules.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|sonner-native|@gorhom|@shopify|@marceloterreiro|@material-symbols|@exodus))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|sonner-native|@gorhom|@shopify|@marceloterreiro|@exodus))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [here('jest/globals.js'), ...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],

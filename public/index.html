@@ -48,6 +48,17 @@
       .tappable:active {
         opacity: 0.6;
       }
+      [data-glyph] {
+        position: relative;
+        flex: none;
+        line-height: 1;
+        font-weight: normal;
+        /* Hinting would drop thin strokes. */
+        text-rendering: geometricPrecision;
+      }
+      [data-glyph]::before {
+        content: attr(data-glyph);
+      }
       @keyframes at-rest {
         to {
           transform: none;

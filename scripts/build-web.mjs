@@ -4,15 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { changedAt, installPackages, ROOT, run } from './run.mjs';
 
 const FOLDERS = ['app', 'assets', 'components', 'core', 'i18n', 'platform', 'public', 'store', 'ui'];
-const FILES = [
-  'app.json',
-  'app.config.js',
-  'index.ts',
-  'metro.config.js',
-  'package-lock.json',
-  'scripts/glyph-module.js',
-  'scripts/glyph-transformer.js',
-];
+const FILES = ['app.json', 'app.config.js', 'index.ts', 'metro.config.js', 'package-lock.json'];
 
 /** The server sends these copies, which spares each first visit the wait for compression. */
 function compress(folder) {

@@ -1,10 +1,9 @@
-// Compiles as Metro does: with Expo's preset, and an icon file to its path data. Jest would compile every file once
-// per platform, and again whenever its configuration changes, so the results are kept here, by their source.
+// Compiles as Metro does, with Expo's preset. Jest would compile every file once per platform, and again whenever its
+// configuration changes, so the results are kept here, by their source.
 const { createHash } = require('node:crypto');
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
-const { glyphModule } = require('../../scripts/glyph-module.js');
 
 const CACHE = path.join(tmpdir(), 'gantry-jest');
 const COMPILER = [
@@ -27,7 +26,7 @@ exports.createTransformer = (options) => {
     const kept = path.join(CACHE, getCacheKey(source, file, settings));
     if (existsSync(kept)) return JSON.parse(readFileSync(kept, 'utf8'));
     babel ??= require('babel-jest').createTransformer({ ...options, presets: ['babel-preset-expo'] });
-    const result = babel.process(file.endsWith('.svg') ? glyphModule(source) : source, file, settings);
+    const result = babel.process(source, file, settings);
     // Another worker must never read half a file.
     const draft = `${kept}.${process.pid}`;
     mkdirSync(CACHE, { recursive: true });

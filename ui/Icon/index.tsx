@@ -1,22 +1,18 @@
 import { memo } from 'react';
-import { Drawing } from '@/platform/Drawing';
-import { useTheme } from '../theme';
-import * as glyphs from './glyphs';
+import { Glyph } from '@/platform/Glyph';
+import { FONTS, useTheme } from '../theme';
+import { CHARACTERS, type IconName } from './symbols';
 
-export type IconName = keyof typeof glyphs;
+export type { IconName };
 
-/** Decoration only: the control round it carries the label. */
-export const Icon = memo(function Icon({
-  name,
-  size = 24,
-  colour,
-}: {
+interface IconProps {
   name: IconName;
   size?: number;
   colour?: string;
-}) {
-  const theme = useTheme();
-  return (
-    <Drawing size={size} viewBox="0 -960 960 960" paths={[{ d: glyphs[name], fill: colour ?? theme.accent[11] }]} />
-  );
+}
+
+/** Decoration only: the control round it carries the label. */
+export const Icon = memo(function Icon({ name, size = 24, colour }: IconProps) {
+  const { accent } = useTheme();
+  return <Glyph character={CHARACTERS[name]} font={FONTS.icons} size={size} colour={colour ?? accent[11]} />;
 });

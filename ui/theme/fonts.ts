@@ -3,6 +3,7 @@ import { Jost_400Regular } from '@expo-google-fonts/jost/400Regular';
 import { Jost_500Medium } from '@expo-google-fonts/jost/500Medium';
 import { Jost_600SemiBold } from '@expo-google-fonts/jost/600SemiBold';
 import { Jost_800ExtraBold } from '@expo-google-fonts/jost/800ExtraBold';
+import icons from '@/assets/icons.ttf';
 
 export const FONTS = {
   regular: 'Jost400',
@@ -10,6 +11,7 @@ export const FONTS = {
   semibold: 'Jost600',
   heavy: 'Jost800',
   heading: 'Bricolage700',
+  icons: 'GantryIcons',
 } as const;
 
 export const FONT_FILES = {
@@ -18,4 +20,5 @@ export const FONT_FILES = {
   [FONTS.semibold]: Jost_600SemiBold,
   [FONTS.heavy]: Jost_800ExtraBold,
   [FONTS.heading]: BricolageGrotesque_700Bold,
+  [FONTS.icons]: icons,
 };
