@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { Problem } from '@/core/model/problems';
 import { problemMessages } from './messages/problems';
 import { useMessages } from '.';
@@ -8,8 +9,11 @@ export function useProblemText(): {
   (problem: Problem | undefined): string | undefined;
 } {
   const t = useMessages(problemMessages);
-  return (problem?: Problem) => {
-    const message = problem && t[problem.code];
-    return (typeof message === 'function' ? message(problem?.limit ?? 0) : message) as string;
-  };
+  return useCallback(
+    (problem?: Problem) => {
+      const message = problem && t[problem.code];
+      return (typeof message === 'function' ? message(problem?.limit ?? 0) : message) as string;
+    },
+    [t],
+  );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -7,8 +8,10 @@ import { usePresent } from '@/components/shared/state/project';
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import type { Editor } from './useEditor';
 
+type Props = Pick<Editor, 'plan' | 'task' | 'newOptions' | 'set'> & Pick<Editor['patch'], 'phaseId' | 'resourceIds'>;
+
 /** Phase and resources. */
-export function AssignmentFields({ editor: { plan, task, patch, newOptions, set } }: { editor: Editor }) {
+export const AssignmentFields = memo(function AssignmentFields({ plan, task, newOptions, set, ...patch }: Props) {
   const t = useMessages(fieldMessages);
   const present = usePresent();
   const { phaseId = task.phaseId, resourceIds = task.resourceIds } = patch;
@@ -44,4 +47,4 @@ export function AssignmentFields({ editor: { plan, task, patch, newOptions, set 
       </PickerRow>
     </View>
   );
-}
+});

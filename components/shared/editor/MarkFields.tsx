@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { taskColour } from '@/core/model/colours';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -11,8 +12,10 @@ import { ColourMenu, colourName } from '@/components/shared/fields/ColourButton'
 import { PickerRow } from '@/components/shared/fields/AttributeRow';
 import type { Editor } from './useEditor';
 
+type Props = Pick<Editor, 'task' | 'progress' | 'set'> & Pick<Editor['form'], 'colour' | 'flagged'>;
+
 /** Flag and colour. */
-export function MarkFields({ editor: { task, form, progress, set } }: { editor: Editor }) {
+export const MarkFields = memo(function MarkFields({ task, progress, set, ...form }: Props) {
   const t = useMessages(fieldMessages);
   const { colour = task.colour, flagged = task.flagged } = form;
   const name = colour === null ? undefined : colourName(colour);
@@ -40,4 +43,4 @@ export function MarkFields({ editor: { task, form, progress, set } }: { editor: 
       </PickerRow>
     </View>
   );
-}
+});

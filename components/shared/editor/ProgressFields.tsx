@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { allDone } from '@/core/plan/progress';
 import { useMessages } from '@/i18n';
@@ -8,10 +9,11 @@ import { NumberInput, StatusChoices } from '@/components/shared/fields/inputs';
 import { withStatus } from './form';
 import type { Editor } from './useEditor';
 
-export function ProgressFields({ editor: { task, form, patch, progress, set, setForm, errorAt } }: { editor: Editor }) {
+type Props = Pick<Editor, 'todos' | 'progress' | 'set' | 'setForm' | 'errorAt'> & Pick<Editor['form'], 'percent'>;
+
+export const ProgressFields = memo(function ProgressFields({ todos, progress, set, setForm, errorAt, ...form }: Props) {
   const t = useMessages(fieldMessages);
   const tasks = useMessages(taskMessages);
-  const todos = patch.todos?.to ?? task.todos;
   const locked = todos.length > 0;
   return (
     <View>
@@ -38,4 +40,4 @@ export function ProgressFields({ editor: { task, form, patch, progress, set, set
       </AttributeRow>
     </View>
   );
-}
+});

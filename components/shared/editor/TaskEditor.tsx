@@ -58,7 +58,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
   const saveInCopy = useSaveInCopy();
   const commands = useTaskCommands();
   const editor = useEditor(taskId, initial);
-  const { task, form, set, errorAt, problems, isNew, unsaved } = editor;
+  const { plan, task, form, patch, progress, set, setForm, errorAt, problems, isNew, unsaved } = editor;
   const { effect } = editor.schedule;
   const name = form.name ?? task.name;
   const completedBelow = effect?.completedBelow ?? 0;
@@ -170,7 +170,7 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
     <Sheet title={isNew ? t.newTask : t.editTask} width={590} pinned={unsaved} header={header} footer={footer}>
       <TimingFields schedule={editor.schedule} />
       <Divider />
-      <ProgressFields editor={editor} />
+      <ProgressFields {...{ progress, set, setForm, errorAt }} todos={editor.todos} percent={form.percent} />
       <Divider />
       <View>
         <LinkFields schedule={editor.schedule} />
@@ -178,7 +178,12 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
         <SlackRow schedule={editor.schedule} />
       </View>
       <Divider />
-      <AssignmentFields editor={editor} />
+      <AssignmentFields
+        {...{ plan, task, set }}
+        newOptions={editor.newOptions}
+        phaseId={patch.phaseId}
+        resourceIds={patch.resourceIds}
+      />
       <Divider />
       <Field
         multiline
@@ -188,8 +193,8 @@ export function TaskEditor({ taskId, initial = {}, onAdded }: Props) {
         onChangeText={(notes) => set({ notes })}
         style={styles.notes}
       />
-      <TodoField editor={editor} />
-      <MarkFields editor={editor} />
+      <TodoField {...{ task, progress, set, errorAt }} todos={form.todos} nextTodos={form.nextTodos} />
+      <MarkFields {...{ task, progress, set }} colour={form.colour} flagged={form.flagged} />
     </Sheet>
   );
 }

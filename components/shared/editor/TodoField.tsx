@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { resumesWork, withTodos, type TodoItem } from '@/core/edits/progress';
 import { useMessages } from '@/i18n';
 import { fieldMessages } from '@/i18n/messages/fields';
@@ -6,7 +7,9 @@ import { NO_NEW_ITEMS } from '@/components/shared/fields/ItemAdder';
 import { TodoItems } from '@/components/shared/fields/TodoItems';
 import type { Editor } from './useEditor';
 
-export function TodoField({ editor: { task, form, progress, set, errorAt } }: { editor: Editor }) {
+type Props = Pick<Editor, 'task' | 'progress' | 'set' | 'errorAt'> & Pick<Editor['form'], 'todos' | 'nextTodos'>;
+
+export const TodoField = memo(function TodoField({ task, progress, set, errorAt, ...form }: Props) {
   const t = useMessages(fieldMessages);
   const items = form.todos ?? task.todos;
   const { nextTodos = NO_NEW_ITEMS } = form;
@@ -41,4 +44,4 @@ export function TodoField({ editor: { task, form, progress, set, errorAt } }: { 
       />
     </Section>
   );
-}
+});

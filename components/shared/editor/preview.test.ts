@@ -9,7 +9,7 @@ import { anyDistance, anyDuration, anyPlan, anyWall } from '@/core/testing/arbit
 import { after, days, planWith } from '@/core/testing/plans';
 import { clockText, dayOf, minuteOfDay } from '@/core/time/wall';
 import { readDetails, withTimingField } from './form';
-import { previewSchedule, saveSubject } from './preview';
+import { checkDetails, previewSchedule, saveSubject } from './preview';
 
 const anyDate = anyWall.map((wall) => ({ day: dayOf(wall), time: clockText(minuteOfDay(wall)) }));
 const anyTiming = fc.oneof(
@@ -41,17 +41,19 @@ test('saving gives every task the dates that the editor showed', () => {
       const from = waitItems(plan, opening.id);
       const form = timings.reduce((typed, change) => withTimingField(typed, change), {
         ...choices,
-        name: 'Edited',
+        name: isNew ? 'New' : undefined,
         parentId: pick(parent)?.id,
         waits: pick(waitFor) && { from, to: [...from.slice(1), newWait('wait', pick(waitFor).id, 'working')] },
         todos: ticked === undefined ? undefined : opening.todos.map((todo) => ({ ...todo, done: ticked })),
       });
       const details = readDetails(opening, opening, form);
       const { status } = shownProgress(resolveProgress(opening, details), details.todos?.to ?? opening.todos);
-      const { patch, result } = previewSchedule(plan, { opening, isNew }, form, status === 'complete');
+      const { patch, result, wholeEdit } = previewSchedule(plan, { opening, isNew }, form, status === 'complete');
       const saved = saveSubject(plan, { opening, isNew }, { ...details, ...patch });
       expect(saved.ok).toBe(result !== undefined);
       if (result) expect(datesIn(after(plan, saved))).toEqual(datesIn(result.plan));
+      if (wholeEdit && !checkDetails(plan, opening, details).changesAnything)
+        expect(wholeEdit.changes).toEqual(saved.changes);
     }),
   );
 });

@@ -41,6 +41,8 @@ export interface SchedulePreview {
   problems: readonly Problem[];
   /** Undefined while there are problems. */
   result?: { effect: Effect; changesAnything: boolean; plan: Plan; task: Task };
+  /** The edit that Save makes if the other fields change nothing. Undefined if the preview stands in for any of them. */
+  wholeEdit?: Outcome<Effect>;
 }
 
 /** The plan as the form's dates and links would leave it. Of the other fields, only completion bears on that. */
@@ -53,10 +55,10 @@ export function previewSchedule(
   const { opening, isNew } = subject;
   const { patch, problems } = readSchedule(plan.calendar, opening, form);
   const { status, todos } = findTask(plan, opening.id) ?? opening;
-  const completion: TaskPatch =
-    isComplete === (status === 'complete')
-      ? {}
-      : { status: isComplete ? 'complete' : 'inProgress', todos: { from: todos, to: [] } };
+  const keepsCompletion = isComplete === (status === 'complete');
+  const completion: TaskPatch = keepsCompletion
+    ? {}
+    : { status: isComplete ? 'complete' : 'inProgress', todos: { from: todos, to: [] } };
   // A new task has dates before it has a name.
   const saving = (one: TaskPatch) =>
     saveSubject(plan, subject, { ...one, ...completion, name: isNew ? opening.id : undefined });
@@ -72,6 +74,7 @@ export function previewSchedule(
     patch,
     problems,
     result: { effect: outcome, changesAnything, plan: after, task: findTask(after, opening.id)! },
+    wholeEdit: keepsCompletion && !isNew ? outcome : undefined,
   };
 }
 

@@ -26,7 +26,7 @@ export function useSchedule({ plan, subject, form: wholeForm, setForm, isComplet
   if (preview.result && preview.result !== lastResult) setLastResult(preview.result);
 
   return useMemo(() => {
-    const { patch, problems, result } = preview;
+    const { patch, problems, result, wholeEdit } = preview;
     const task = findTask(plan, subject.opening.id) ?? subject.opening;
     const after = result ?? lastResult ?? { plan, task };
     const shown = shownProblems(problems, attempted);
@@ -53,6 +53,7 @@ export function useSchedule({ plan, subject, form: wholeForm, setForm, isComplet
       /** The link that then sets the start. */
       driver: findTask(after.plan, task.id) && driverOf(after.plan, after.task),
       effect: result?.effect,
+      wholeEdit,
       changesAnything: Boolean(result?.changesAnything),
       shownProblem: (field: string, item?: string) => problemAt(shown, field, item),
       set,

@@ -25,13 +25,16 @@ export function useNewOptions(opening?: NewOptions) {
   const stored = usePlan();
   const [created, setCreated] = useState(opening?.created ?? []);
   const plan: Plan = useMemo(() => (created.length ? planAfter(stored, created) : stored), [stored, created]);
-  const newOptions: NewOptions = {
-    created,
-    onCreate(all) {
-      setCreated(all);
-      opening?.onCreate(all);
-    },
-  };
+  const newOptions = useMemo<NewOptions>(
+    () => ({
+      created,
+      onCreate(all) {
+        setCreated(all);
+        opening?.onCreate(all);
+      },
+    }),
+    [created, opening],
+  );
   function creating<Edit extends Outcome>(outcome: Edit): Edit {
     if (!outcome.ok) return outcome;
     const used = created.filter(({ recordId }) => outcome.changes.some((change) => assigns(change, recordId)));
