@@ -34,12 +34,7 @@ const LINKING: LinkingOptions<StackParams> = {
 };
 
 // Without a bounded card, a list in a browser would mount all its rows. Swiping back would fight the charts.
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  gestureEnabled: false,
-
-  cardStyle: { flex: 1 },
-};
+const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false, cardStyle: { flex: 1 } };
 // A detached list would do the same, and lose its place.
 const OVER_THE_VIEW = { detachPreviousScreen: false };
 const DOCUMENT_TITLE = { formatter: () => 'Gantry' };

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import { create } from 'zustand';
 import { haptics } from '@/platform/haptics';
 import type { IconName } from '@/ui/Icon';
@@ -58,7 +58,11 @@ export function openProjectList(): void {
 
 export function openProject(projectId: string, tab: Tab = 'dashboard'): void {
   leave();
-  navigation.navigate('project', { projectId, screen: tab }, { pop: true });
+  const now = useCurrentRoute.getState();
+  const showsProject = now.projectId === projectId && TABS.includes(now.screen as Tab);
+  // By way of the stack, every screen would render twice: once for the route's params, and once for the tab.
+  if (showsProject) navigation.dispatch(CommonActions.navigate(tab));
+  else navigation.navigate('project', { projectId, screen: tab }, { pop: true });
 }
 
 export function openSettings(projectId: string): void {
