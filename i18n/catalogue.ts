@@ -1,4 +1,5 @@
 import type { Locale } from '@/core/model/records';
+import { cachedFormat } from './cached-format';
 
 /** A feature's texts in every language. English sets the shape, so a missing translation fails the type check. */
 export type Catalogue<Messages> = Record<Locale, Messages>;
@@ -9,12 +10,10 @@ export const defineMessages = <Messages>(
 
 /** Hermes has no Intl.PluralRules, and these four languages need only one rule each. */
 function counter(locale: Locale, isSingular: (count: number) => boolean) {
-  let numbers: Intl.NumberFormat | undefined;
+  const numberText = cachedFormat(() => new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }));
   /** Chooses the form for a count, and puts the count in the place of `#`. */
-  return (count: number, one: string, other = one): string => {
-    numbers ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
-    return (isSingular(Math.abs(count)) ? one : other).replace('#', numbers.format(count));
-  };
+  return (count: number, one: string, other = one): string =>
+    (isSingular(Math.abs(count)) ? one : other).replace('#', numberText(count));
 }
 
 export const en = counter('en', (count) => count === 1);

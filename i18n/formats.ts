@@ -13,6 +13,7 @@ import {
   type Wall,
 } from '@/core/time/wall';
 import type { DateOrder } from '@/core/typed/values';
+import { cachedFormat } from './cached-format';
 import type { Language } from './language';
 import { timeMessages } from './messages/time';
 
@@ -35,17 +36,6 @@ function twelveHourText(minutes: number): string {
   if (minutes === DAY) return clockText(minutes);
   const hour = Math.floor(minutes / HOUR);
   return `${hour % 12 || 12}${clockText(minutes).slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
-}
-
-/** Caches its results, since Intl is slow on phones and lists ask for the same days again and again. */
-function cachedFormat<Format extends { format(value: number): string }>(create: () => Format, scale = 1) {
-  let format: Format | undefined;
-  const texts = new Map<number, string>();
-  return (value: number): string => {
-    let text = texts.get(value);
-    if (text === undefined) texts.set(value, (text = (format ??= create()).format(value * scale)));
-    return text;
-  };
 }
 
 /** Dates, times and numbers in a language. Dates are the project's wall clock, so the device's zone plays no part. */
