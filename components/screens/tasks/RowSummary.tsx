@@ -20,6 +20,9 @@ export interface RowDisplay extends Pick<Plan, 'calendar' | 'agreedPlan'> {
   draggable: boolean;
 }
 
+/** Dates longer than this, as two days with their times are, share no line with anything else. */
+const LONGEST_SHORT_DATES = 24;
+
 /** Memoised, since an edit changes few of a row's texts. */
 const Text = memo(PlainText);
 
@@ -44,6 +47,8 @@ export const RowSummary = memo(function RowSummary({
   const length = formats.duration(task.durationValue, task.durationUnit);
   const duration = task.milestone ? t.milestone : task.durationMode === 'elapsed' ? elapsed(length) : length;
   const percent = formats.percent(task.percent);
+  const facts = task.milestone ? duration : `${duration} · ${percent}`;
+  const hasLongDates = dates.length > LONGEST_SHORT_DATES;
   const slip = slipOf(display, task);
   const lines = compact ? 1 : 2;
   // An expanded row has chips for them.
@@ -83,10 +88,15 @@ export const RowSummary = memo(function RowSummary({
             </Text>
           )}
         </Box>
+        {!columns && hasLongDates && (
+          <Text variant="secondary" tone={late}>
+            {dates}
+          </Text>
+        )}
         {!columns && (
           <Box baseStyle={styles.facts}>
             <Text variant="secondary" tone={late} style={styles.shrinking}>
-              {task.milestone ? `${dates} · ${duration}` : `${dates} · ${duration} · ${percent}`}
+              {hasLongDates ? facts : `${dates} · ${facts}`}
             </Text>
             {resources}
           </Box>
@@ -110,7 +120,7 @@ export const RowSummary = memo(function RowSummary({
         <>
           {resources}
           <Text variant="secondary" tone={late} style={styles.dates}>
-            {dates}
+            {hasLongDates ? dates.replace('– ', '–\n') : dates}
           </Text>
           <Text variant="secondary" tone="accent" style={styles.duration}>
             {duration}
