@@ -12,6 +12,8 @@ interface ButtonProps extends ButtonBaseProps {
   large?: boolean;
   /** For a screen that holds little but its buttons. */
   tall?: boolean;
+  /** The most that its label grows with the user's text size, in a bar that cannot grow. */
+  textLimit?: number;
 }
 
 /** A pill. `solid` is for the one main action of a screen. */
@@ -21,6 +23,7 @@ export function Button({
   trailing,
   large,
   tall,
+  textLimit,
   variant = 'filled',
   hue = 'accent',
   ...props
@@ -35,7 +38,11 @@ export function Button({
       innerStyle={[styles.pill, large && styles.large, tall && styles.tall]}
     >
       {icon && <Icon name={icon} size={20} colour={labelColour} />}
-      <Text variant="medium" style={[styles.label, variant === 'solid' && styles.main, { color: labelColour }]}>
+      <Text
+        variant="medium"
+        maxFontSizeMultiplier={textLimit}
+        style={[styles.label, variant === 'solid' && styles.main, { color: labelColour }]}
+      >
         {label}
       </Text>
       {trailing && <Icon name={trailing} size={20} colour={labelColour} />}

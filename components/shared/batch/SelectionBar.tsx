@@ -16,6 +16,7 @@ import { usePresent, useProjectState } from '@/components/shared/state/project';
 import { useHistory } from '@/components/shared/state/useApply';
 import { useFilteredTasks } from '@/components/shared/state/useShownTasks';
 import type { Tab } from '@/components/shared/state/navigation';
+import { TOP_BAR_TEXT_LIMIT } from '@/components/shared/layout/panel';
 import { TOP_BAR_HEIGHT, usePanelInsets } from '@/components/shared/layout/Screen';
 import { BatchSheet } from './BatchSheet';
 import { SelectMenu } from './SelectMenu';
@@ -52,11 +53,11 @@ export function SelectionBar({ tab }: { tab: Tab }) {
       <LinearGradient colors={[select[5], select[3]]} style={[styles.bar, { paddingTop: top }]}>
         <IconButton hue="select" icon="close" label={common.cancel} onPress={endSelection} />
         <Fill style={styles.count}>
-          <Text variant="heading" tone="select" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+          <Text variant="heading" tone="select" maxFontSizeMultiplier={TOP_BAR_TEXT_LIMIT} numberOfLines={1}>
             {t.selected(selected)}
           </Text>
           {hidden > 0 && (
-            <Text variant="chip" tone="select" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+            <Text variant="chip" tone="select" maxFontSizeMultiplier={TOP_BAR_TEXT_LIMIT} numberOfLines={1}>
               {t.hidden(hidden)}
             </Text>
           )}
@@ -73,6 +74,7 @@ export function SelectionBar({ tab }: { tab: Tab }) {
             hue="select"
             variant="solid"
             label={t.edit}
+            textLimit={TOP_BAR_TEXT_LIMIT}
             disabled={selected === 0}
             onPress={() => ids && present(<BatchSheet ids={ids} />)}
           />
