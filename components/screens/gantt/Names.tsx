@@ -14,7 +14,7 @@ import { Box, BoxControl, BoxText } from '@/platform/Box';
 import { PASS_TOUCHES } from '@/platform/surface';
 import { CheckMark } from '@/ui/Checkbox';
 import { Icon } from '@/ui/Icon';
-import { FONTS, translucent, useTheme } from '@/ui/theme';
+import { FONTS, translucent, useTheme, type ColourScale } from '@/ui/theme';
 import { useSelection } from '@/components/shared/batch/selection';
 import { usePref } from '@/components/shared/state/project';
 import { useNow } from '@/components/shared/state/useNow';
@@ -47,6 +47,12 @@ interface NameProps extends RowProps {
 const ONE_LINE_WIDTH = 200;
 const PAGING = ['nextRows', 'previousRows'] as const;
 
+const rowFrame = (row: number, height: number, accent: ColourScale) => ({
+  top: row * height,
+  height,
+  borderColor: translucent(accent[11], 0.1),
+});
+
 const Name = memo(function Name(props: NameProps) {
   const { task, row, state, isParent, overdue, critical, tabStop, parentName, waitNames, checked } = props;
   const t = useMessages(ganttMessages);
@@ -75,9 +81,7 @@ const Name = memo(function Name(props: NameProps) {
     <Box
       baseStyle={styles.row}
       inlineStyle={{
-        top: row * rowHeight,
-        height: rowHeight,
-        borderColor: translucent(accent[11], 0.1),
+        ...rowFrame(row, rowHeight, accent),
         backgroundColor: state === 'barred' ? translucent(accent[1], 0.72) : tint,
       }}
     >
@@ -127,12 +131,7 @@ const PhaseName = memo(function PhaseName({ heading, row, tabStop, checked }: Ro
   return (
     <Box
       baseStyle={styles.row}
-      inlineStyle={{
-        top: row * rowHeight,
-        height: rowHeight,
-        borderColor: translucent(accent[11], 0.1),
-        backgroundColor: translucent(accent[9], 0.16),
-      }}
+      inlineStyle={{ ...rowFrame(row, rowHeight, accent), backgroundColor: translucent(accent[9], 0.16) }}
     >
       <BoxControl
         testID={`gantt-phase-${heading.phase?.id ?? 'none'}`}

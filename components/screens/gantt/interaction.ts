@@ -8,14 +8,7 @@ import type { Task } from '@/core/plan/plan';
 import { haptics } from '@/platform/haptics';
 import { shieldLastTap } from '@/ui/Overlay/TapShield';
 import { dismissToast, showToast, useToast, type ToastOptions } from '@/ui/Toast';
-import {
-  deselect,
-  isSelecting,
-  selectMore,
-  selectRangeTo,
-  toggleSelected,
-  useSelection,
-} from '@/components/shared/batch/selection';
+import { isSelecting, selectRangeTo, toggleAll, toggleSelected } from '@/components/shared/batch/selection';
 import type { Point } from './camera';
 import type { DragValues, TouchHandlers } from './gestures';
 import { hitAt, type Gripped, type Hit } from './hit-test';
@@ -275,10 +268,8 @@ export class Interaction {
   }
 
   private activateHeading(heading: Heading): void {
-    const selected = useSelection.getState().ids;
-    const ids = heading.tasks.map(({ id }) => id);
-    if (!selected) this.commands.fold(heading.id);
-    else (ids.every((id) => selected.has(id)) ? deselect : selectMore)(ids);
+    if (isSelecting()) toggleAll(heading.tasks);
+    else this.commands.fold(heading.id);
   }
 
   private inspect(task: Task): void {

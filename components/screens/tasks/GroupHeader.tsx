@@ -12,7 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { deselect, selectMore, useIsSelecting, useSelection } from '@/components/shared/batch/selection';
+import { toggleAll, useIsSelecting, useSelection } from '@/components/shared/batch/selection';
 import { useProject, useProjectState } from '@/components/shared/state/project';
 import { joinParts } from '@/components/shared/state/useEffectText';
 import { SelectionMark } from './RowControls';
@@ -28,7 +28,7 @@ export const GroupHeader = memo(function GroupHeader({ group }: { group: TaskGro
   const allSelected = useSelection(({ ids }) => ids !== null && tasks.every((task) => ids.has(task.id)));
   const folded = useProjectState((state) => state.prefs.foldedGroups.includes(key));
   const name = 'status' in group ? t.statuses[group.status] : (group.phase?.name ?? t.noPhase);
-  const toggleSelection = () => (allSelected ? deselect : selectMore)(tasks.map((task) => task.id));
+  const toggleSelection = () => toggleAll(tasks);
   const toggleFold = () => {
     haptics.select();
     project.setPrefs({ foldedGroups: withFoldToggled(project.state.getState().prefs.foldedGroups, key) });

@@ -97,7 +97,7 @@ const useStyles = themedStyles(({ accent, select, dark }) => ({
   },
   afterHandle: { paddingLeft: markLeft(true) + TOUCH_TARGET },
   roomy: { paddingVertical: 8 },
-  // In selection mode a tap anywhere is the row's, so it lies over its controls, and no background hides them show.
+  // In selection mode a tap anywhere is the row's, so it lies over its controls. They show through its backgrounds.
   overControls: { zIndex: 1 },
   hovered: { backgroundColor: translucent(accent[8], 0.12) },
   pressed: { backgroundColor: translucent(accent[8], 0.22) },

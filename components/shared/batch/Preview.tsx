@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Effect } from '@/core/edits/plan-edit';
 import type { Task } from '@/core/plan/plan';
+import { sameSpan } from '@/core/plan/position';
 import { useFormats, useMessages } from '@/i18n';
 import { batchMessages } from '@/i18n/messages/batch';
 import { useAlert } from '@/platform/announce';
@@ -28,13 +29,10 @@ export function Preview({ text, tone, effect }: Props) {
   const present = usePresent();
   const { tasks, calendar } = usePlan();
   useAlert(tone === 'select' ? text : undefined);
-  const moved = useMemo(() => {
-    const hasNewDates = ({ id, start, end }: Task) => {
-      const span = effect?.spanOf(id);
-      return span !== undefined && (span.start !== start || span.end !== end);
-    };
-    return tasks.filter(hasNewDates);
-  }, [tasks, effect]);
+  const moved = useMemo(
+    () => (effect ? tasks.filter((task) => !sameSpan(task, effect.spanOf(task.id) ?? task)) : []),
+    [tasks, effect],
+  );
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const describe = (task: Task) => ({
     name: task.name,

@@ -39,8 +39,15 @@ export function deselect(ids: Iterable<string>): void {
   selectOnly(remaining);
 }
 
+/** Selects all these tasks or, if they all are selected, none of them. */
+export function toggleAll(tasks: readonly { id: string }[]): void {
+  const selected = useSelection.getState().ids;
+  const ids = tasks.map(({ id }) => id);
+  (ids.every((id) => selected?.has(id)) ? deselect : selectMore)(ids);
+}
+
 export function toggleSelected(id: string): void {
-  (useSelection.getState().ids?.has(id) ? deselect : selectMore)([id]);
+  toggleAll([{ id }]);
   useSelection.setState({ anchorId: id });
 }
 
