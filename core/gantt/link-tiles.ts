@@ -14,7 +14,10 @@ export interface LinkSource {
   toneOf(link: RowLink): LinkTone;
 }
 
-/** Null if no line crosses the tile. `links` are those of its band. */
+/** Finding links takes a pass over the whole plan, so it is done for this many bands at once. */
+const BANDS_PER_BLOCK = 8;
+
+/** Null if no line crosses the tile. `links` are those of its block. */
 function drawTile(source: LinkSource, column: number, band: number, links: readonly RowLink[]) {
   const { layout, zoom, rowHeight, tileWidth, tileRows, toneOf } = source;
   const [firstRow, pastRows] = [band * tileRows, (band + 1) * tileRows];
@@ -24,10 +27,13 @@ function drawTile(source: LinkSource, column: number, band: number, links: reado
   const uprights = new Set<string>();
   for (let at = 0; at < links.length; at++) {
     const link = links[at]!;
+    const top = Math.min(link.from, link.to);
+    const bottom = Math.max(link.from, link.to);
+    if (bottom < firstRow || top >= pastRows) continue;
     const from = barOf(layout.rows[link.from]!, zoom);
     const to = barOf(layout.rows[link.to]!, zoom);
     if (Math.max(from.right, to.right) < left - BLEED || Math.min(from.left, to.left) > right) continue;
-    if (Math.min(link.from, link.to) < firstRow - 1 && Math.max(link.from, link.to) > pastRows) {
+    if (top < firstRow - 1 && bottom > pastRows) {
       const x = Math.round(uprightOf(link, from, to));
       if (x < left || x > right) continue;
       const upright = `${x} ${link.from < link.to} ${link.isWait} ${toneOf(link)}`;
@@ -44,25 +50,28 @@ function drawTile(source: LinkSource, column: number, band: number, links: reado
  */
 export class LinkTiles {
   private source?: LinkSource;
-  private bands = new Map<number, RowLink[]>();
+  private blocks = new Map<number, RowLink[]>();
   private tiles = new Map<string, LinkPicture | null>();
   private readonly slots = new Slots();
 
   /** Both ranges include their ends. */
   show(source: LinkSource, [firstColumn, lastColumn]: Range, [firstBand, lastBand]: Range): (LinkPicture | null)[] {
     const { layout, tileRows } = source;
+    const blockRows = BANDS_PER_BLOCK * tileRows;
     const sameRows = this.source?.layout === layout && this.source.tileRows === tileRows;
-    const [bands, tiles] = [new Map<number, RowLink[]>(), new Map<string, LinkPicture | null>()];
+    const [blocks, tiles] = [new Map<number, RowLink[]>(), new Map<string, LinkPicture | null>()];
     for (let band = firstBand; band <= lastBand; band++) {
-      const links = (sameRows && this.bands.get(band)) || linksThrough(layout, band * tileRows, tileRows);
-      bands.set(band, links);
+      const block = Math.floor(band / BANDS_PER_BLOCK);
+      const found = blocks.get(block) ?? (sameRows ? this.blocks.get(block) : undefined);
+      const links = found ?? linksThrough(layout, block * blockRows, blockRows);
+      blocks.set(block, links);
       for (let column = firstColumn; column <= lastColumn; column++) {
         const key = `${column} ${band}`;
         const known = this.source === source ? this.tiles.get(key) : undefined;
         tiles.set(key, known === undefined ? drawTile(source, column, band, links) : known);
       }
     }
-    Object.assign(this, { source, bands, tiles });
+    Object.assign(this, { source, blocks, tiles });
     const drawn = Array.from(tiles.keys()).filter((key) => tiles.get(key));
     return this.slots.fill(drawn).map((index) => tiles.get(drawn[index] ?? '') ?? null);
   }
