@@ -53,6 +53,15 @@ test.each(['project', 'tasks/Pack'].flatMap((path) => HOW.map((how) => [path, ..
   },
 );
 
+test.each(HOW)('a typed task is offered back when its project is %s', async (_how, deletion, answer) => {
+  const plan = await openPlan([{ name: 'Roof' }]);
+  await type('Quick add', 'Gutters, 2d');
+  await overrule(plan, 'project', deletion);
+  await offered(answer);
+  await press(answer);
+  expect((await liveProject(plan)).tasks).toMatchObject([{ name: 'Roof' }, { name: 'Gutters', durationValue: 2 }]);
+});
+
 test('the offer outlasts Back, and makes a copy of a project that is deleted for good under it', async () => {
   const plan = await openPlan([], { view: 'settings' });
   await type('Name', 'Barn');

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { addTypedTasks, taggedFields, type Chain } from '@/core/edits/add-typed';
 import type { TaskPatch } from '@/core/edits/save-task';
@@ -18,6 +18,7 @@ import { IconButton } from '@/ui/Button';
 import { FieldMessage, Input } from '@/ui/Field';
 import { Row } from '@/ui/Layout';
 import { UNLESS_COVERED } from '@/ui/Overlay';
+import { useKeepTyped } from '@/components/shared/deleted/useKeepTyped';
 import type { TaskForm } from '@/components/shared/editor/form';
 import { TaskEditor } from '@/components/shared/editor/TaskEditor';
 import { usePastedTable } from '@/components/shared/files/usePastedTable';
@@ -36,8 +37,11 @@ const drafts = new Map<string, string>();
 function useDraft(): [string, (text: string) => void] {
   const key = `${useWorkspace().accountId} ${useProject().id}`;
   const [text, setText] = useState(drafts.get(key) ?? '');
-  useEffect(() => void drafts.set(key, text), [key, text]);
-  return [text, setText];
+  function keep(typed: string) {
+    drafts.set(key, typed);
+    setText(typed);
+  }
+  return [text, keep];
 }
 
 /** While the list shows one phase or one resource, new tasks belong there. */
@@ -83,6 +87,13 @@ export function QuickAdd({ onAdded }: { onAdded(id: string): void }) {
   const lines = table ? [] : readTaskLines(text, formats.locale, project.plan);
   const [first] = lines;
   useShortcut('n', () => input.current?.focus(), UNLESS_COVERED);
+  useKeepTyped(
+    (plan) => {
+      const outcome = first && addTypedTasks(plan, lines, thisDevice);
+      return outcome?.ok ? outcome.changes : [];
+    },
+    () => setText(''),
+  );
 
   function add() {
     const { plan, prefs } = project.state.getState();
