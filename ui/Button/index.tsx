@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { FONTS, TOUCH_TARGET, useTheme } from '../theme';
+import { FONTS, ROUND_TARGET, TOUCH_TARGET, useTheme } from '../theme';
 import { ButtonBase, useLabelColour, type ButtonBaseProps } from './ButtonBase';
 
 interface ButtonProps extends ButtonBaseProps {
@@ -97,13 +97,7 @@ const styles = StyleSheet.create({
   tall: { minHeight: 60, borderRadius: 20 },
   label: { flexShrink: 1, textAlign: 'center' },
   main: { fontFamily: FONTS.semibold },
-  round: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  round: ROUND_TARGET,
   disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -1, right: -1, minWidth: 16, padding: 1, borderRadius: 8, alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Box } from '@/platform/Box';
 import { Icon } from '../Icon';
-import { TOUCH_TARGET, useTheme, type Hue } from '../theme';
+import { ROUND_TARGET, useTheme, type Hue } from '../theme';
 import { Touchable } from '../Touchable';
 
 /** The round mark alone, for a row that is itself the control. */
@@ -42,12 +42,6 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: ROUND_TARGET,
   mark: { width: 25, height: 25, borderRadius: 13, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -14,6 +14,14 @@ declare module 'styled-components/native' {
 
 /** The least size of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+/** The style of a round control with one mark in its middle. */
+export const ROUND_TARGET = {
+  width: TOUCH_TARGET,
+  height: TOUCH_TARGET,
+  borderRadius: TOUCH_TARGET / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
 
 /** The one spring of the app. Reanimated skips it under reduced motion. */
 export const SPRING = { stiffness: 1500, damping: 125, mass: 4 };

@@ -13,7 +13,7 @@ import { CheckMark } from '@/ui/Checkbox';
 import { Collapse } from '@/ui/Collapse';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH_TARGET } from '@/ui/theme';
+import { ROUND_TARGET, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useOpenEditor } from '@/components/shared/editor/useOpenEditor';
 import { usePref, useProject } from '@/components/shared/state/project';
@@ -137,13 +137,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  open: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  open: ROUND_TARGET,
   text: { flex: 1, minWidth: 0 },
   item: {
     minHeight: TOUCH_TARGET,

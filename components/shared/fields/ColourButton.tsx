@@ -6,7 +6,7 @@ import { Choice, Dot } from '@/ui/Chip';
 import { Pills } from '@/ui/Chip/Choices';
 import { anchorOf, Menu, type Anchor } from '@/ui/Menu';
 import { present, useOverlay } from '@/ui/Overlay';
-import { TOUCH_TARGET } from '@/ui/theme';
+import { ROUND_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 type ColourName = keyof typeof PALETTE;
@@ -65,11 +65,5 @@ export function ColourButton({ label, value, onPick }: { label: string; value: s
 
 const styles = StyleSheet.create({
   swatches: { padding: 5, columnGap: 0 },
-  target: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    borderRadius: TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: ROUND_TARGET,
 });
