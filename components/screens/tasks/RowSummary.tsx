@@ -120,7 +120,7 @@ export const RowSummary = memo(function RowSummary({
         <>
           {resources}
           <Text variant="secondary" tone={late} style={styles.dates}>
-            {hasLongDates ? dates.replace('– ', '–\n') : dates}
+            {dates}
           </Text>
           <Text variant="secondary" tone="accent" style={styles.duration}>
             {duration}
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
   // They take a line of their own rather than shrink to a letter.
   resources: { flexGrow: 1, flexShrink: 1, flexBasis: 40, textAlign: 'right' },
   resourceColumn: { width: '14%' },
-  dates: { width: '22%' },
+  dates: { width: '26%' },
   duration: { width: '12%' },
   percent: { width: '7%', textAlign: 'right' },
 });
