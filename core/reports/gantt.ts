@@ -10,7 +10,7 @@ import { printableArea } from './paper';
 import {
   assignmentText,
   detailsOf,
-  entry,
+  entries,
   linesOf,
   mayBreak,
   nameWithAssignment,
@@ -67,7 +67,7 @@ export function gantt(data: ReportData, titleHeight: number): Html {
   function mark(task: Task): Html {
     const { start, end } = task;
     const left = percentage(shareAt(start));
-    if (task.milestone) return markup`<i class="diamond" style="margin-left:calc(${left} - 4px)"></i>`;
+    if (task.milestone) return markup`<i class="diamond" style="margin-left:calc(${left} - 1em)"></i>`;
     const shown = shareAt(end) - shareAt(start);
     const done = shareAt(start + ((end - start) * task.percent) / 100) - shareAt(start);
     const cut = [start < range.first * DAY && ' before', end > (range.last + 1) * DAY && ' after'];
@@ -109,6 +109,6 @@ export function gantt(data: ReportData, titleHeight: number): Html {
     (cell) => markup`<i${isFree(cell) && markup` class="free"`} style="${widthOf(cell)}"></i>`,
   )}${bands}${today}</div>`;
   return markup`${paginate(data, titleHeight).map((tasks) =>
-    withRepeatedHead(head, [grid, ...tasks.map((task) => entry(task, row(task), data))]),
+    withRepeatedHead(head, [grid, ...entries(tasks, row, data)]),
   )}`;
 }

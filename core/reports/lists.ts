@@ -4,7 +4,7 @@ import { markup, type Html } from './html';
 import {
   daysText,
   DIAMOND,
-  entry,
+  entries,
   withRepeatedHead,
   statusText,
   tickBox,
@@ -29,7 +29,7 @@ export function tasksAndNotes(data: ReportData): Html {
     }</div><div class="state">${statusText(task, data)}</div>`;
   return withRepeatedHead(
     markup`<div class="name">${texts.task}</div><div class="when">${texts.start}</div><div class="when">${texts.end}</div><div class="length">${texts.duration}</div><div class="state">${texts.status}</div>`,
-    tasks.map((task) => entry(task, row(task), data)),
+    entries(tasks, row, data),
   );
 }
 
@@ -42,6 +42,6 @@ export function todoList(data: ReportData): Html {
     )}</div><div class="state">${statusText(task, data)}</div>`;
   return withRepeatedHead(
     markup`<div class="name">${texts.task}</div><div class="days">${texts.start} – ${texts.end}</div><div class="state">${texts.status}</div>`,
-    tasks.map((task) => entry(task, row(task), data)),
+    entries(tasks, row, data),
   );
 }

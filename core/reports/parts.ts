@@ -71,7 +71,6 @@ export interface Remark {
 /** Users' text, which may run in either direction. */
 export const userText = (text: string): Html => markup`<bdi>${text}</bdi>`;
 
-/** Drawn with borders, so that it needs no font. */
 export const tickBox = (done: boolean): Html => markup`<i class="box${done && ' ticked'}"></i>`;
 
 export const DIAMOND = markup`<i class="diamond"></i>`;
@@ -126,13 +125,23 @@ export function mayBreak(task: Task, data: ReportData): boolean {
 }
 
 /** A task's row with its notes and to-dos. Blocks, since WebKit lets a page break cut a table's row. */
-export function entry(task: Task, row: Html, data: ReportData): Html {
+function entry(task: Task, row: Html, data: ReportData): Html {
   const { notes, todos } = detailsOf(task, data);
   const noteBlock = notes !== '' && markup`<p class="notes" dir="auto">${notes}</p>`;
   const items = todos.map(({ done, text }) => markup`<p class="item">${tickBox(done)}${userText(text)}</p>`);
   return markup`<div class="entry${mayBreak(task, data) && ' long'}"><div class="row">${row}</div>${noteBlock}${items}</div>`;
 }
 
+const TASKS_PER_GROUP = 20;
+
+/** In groups, of which a preview lays out those on screen. Skipping single tasks makes printing take their count squared. */
+export function entries(tasks: readonly Task[], rowOf: (task: Task) => Html, data: ReportData): Html[] {
+  return Array.from({ length: Math.ceil(tasks.length / TASKS_PER_GROUP) }, (_, index) => {
+    const group = tasks.slice(index * TASKS_PER_GROUP, (index + 1) * TASKS_PER_GROUP);
+    return markup`<div class="group">${group.map((task) => entry(task, rowOf(task), data))}</div>`;
+  });
+}
+
 /** A table of one cell, whose head Chromium repeats on each page that it runs over. */
-export const withRepeatedHead = (head: Html, body: Html | readonly Html[]): Html =>
+export const withRepeatedHead = (head: Html, body: readonly Html[]): Html =>
   markup`<table role="presentation"><thead><tr><td><div class="row head">${head}</div></td></tr></thead><tbody><tr><td class="body">${body}</td></tr></tbody></table>`;

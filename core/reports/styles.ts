@@ -9,6 +9,7 @@ const INK = '#1c2024';
 const SOFT_INK = '#555b63';
 const RULE = '#d5d7da';
 
+/** Nothing in a task's entry is positioned or transformed: Chromium visits every such box once for each printed page. */
 const COMMON = `
 *{box-sizing:border-box;margin:0}
 html{background:#fff;color:${INK};color-scheme:only light;-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
@@ -31,9 +32,11 @@ td{padding:0}
 .long>.row{break-after:avoid}
 .notes{color:${SOFT_INK};text-align:left;padding-top:2px}
 .item{display:flex;padding-top:3px;break-inside:avoid}
-.box{flex:none;position:relative;width:11px;height:11px;margin:2px 7px 0 0;border:1px solid ${INK};border-radius:2px}
-.ticked:after{content:"";position:absolute;left:2.5px;top:0;width:3px;height:6px;border:solid ${INK};border-width:0 1.5px 1.5px 0;transform:rotate(45deg)}
-.diamond{display:inline-block;width:7px;height:7px;margin:0 6px 0 2px;background:${INK};transform:rotate(45deg)}
+.box{flex:none;font-size:9px;width:11px;height:11px;margin:2px 7px 0 0;border:1px solid ${INK};border-radius:2px}
+.ticked:after{content:"✓";display:block;text-align:center;font:700 1em/1.1 sans-serif}
+.diamond{display:inline-block;vertical-align:-1px;font-size:5px;width:2em;margin-right:5px}
+.diamond:before,.diamond:after{content:"";display:block;border:1em solid;border-color:${INK} transparent}
+.diamond:before{border-top:0}.diamond:after{border-bottom:0}
 small{font-size:inherit;font-weight:400;color:${SOFT_INK}}
 .name small{margin-left:3px;font-style:italic}
 .when{width:17.5%}.length{width:11.5%}.days{width:27%}.state{width:17%}
@@ -47,8 +50,7 @@ const CHART = `
 .gantt .entry{padding:${(GANTT.padding - 1) / 2}px 0}
 .gantt .entry .name{font-weight:400}
 .gantt .notes,.gantt .item{padding:0 0 0 ${GANTT.indent}px;width:fit-content;background:#fff}
-.gantt .box{width:9px;height:9px;margin-right:5px}
-.gantt .ticked:after{left:1.5px;top:-1px}
+.gantt .box{font-size:7px;width:9px;height:9px;margin-right:5px}
 .gantt .head{height:${GANTT.head - 2}px;padding:0}
 .gantt .head>div{padding-bottom:3px}
 .date{width:6.6%}.gantt .state{width:8.8%;white-space:nowrap}
@@ -71,7 +73,7 @@ bdi+.sample{margin-left:8px}
 .bar i{display:block;margin-top:3px;height:3px;background:${INK}}
 .before{border-left:0;border-top-left-radius:0;border-bottom-left-radius:0}
 .after{border-right:0;border-top-right-radius:0;border-bottom-right-radius:0}
-.chart .diamond{display:block;width:8px;height:8px;margin:2.5px 0 0}
+.chart .diamond{display:block;font-size:6px;margin:1px 0 0}
 .legend{flex:none}
 .legend .bar{display:inline-block;vertical-align:-1px;width:28px;margin:0 6px 0 0;background:#d4d4d4}
 .legend .diamond{margin-left:16px}
@@ -84,4 +86,4 @@ export const stylesFor = (paper: Paper, { width, height, margin }: PageSize): Ht
   new Html(`
 @page{size:${paper} ${width > height ? 'landscape' : 'portrait'};@bottom-right{content:counter(page) " / " counter(pages);font:9px Helvetica,Roboto,Arial,sans-serif;color:${SOFT_INK}}}
 @supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}}
-@media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}.lengthy .entry{content-visibility:auto;contain-intrinsic-size:auto 20px}}${COMMON}${CHART}`);
+@media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}.lengthy .group{content-visibility:auto;contain-intrinsic-size:auto 400px}}${COMMON}${CHART}`);
