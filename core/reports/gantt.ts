@@ -108,7 +108,7 @@ export function gantt(data: ReportData, titleHeight: number): Html {
   const grid = markup`<div class="grid">${lower.map(
     (cell) => markup`<i${isFree(cell) && markup` class="free"`} style="${widthOf(cell)}"></i>`,
   )}${bands}${today}</div>`;
-  return markup`${paginate(data, titleHeight).map((tasks) =>
+  return markup`<main>${paginate(data, titleHeight).map((tasks) =>
     withRepeatedHead(head, [grid, ...entries(tasks, row, data)]),
-  )}`;
+  )}</main>`;
 }

@@ -36,7 +36,7 @@ td{padding:0}
 .ticked:after{content:"✓";display:block;text-align:center;font:700 1em/1.1 sans-serif}
 .diamond{display:inline-block;vertical-align:-1px;font-size:5px;width:2em;margin-right:5px}
 .diamond:before,.diamond:after{content:"";display:block;border:1em solid;border-color:${INK} transparent}
-.diamond:before{border-top:0}.diamond:after{border-bottom:0}
+.diamond:before{border-top:0}.diamond:after{border-bottom:0;margin-top:-1px}
 small{font-size:inherit;font-weight:400;color:${SOFT_INK}}
 .name small{margin-left:3px;font-style:italic}
 .when{width:17.5%}.length{width:11.5%}.days{width:27%}.state{width:17%}
@@ -81,9 +81,21 @@ bdi+.sample{margin-left:8px}
 .legend .now{margin:0 6px 0 16px}
 `;
 
+/**
+ * Chromium repeats a head by itself, so there the Gantt's estimated pages are joined, and it fills each sheet. Part of a
+ * grid's height is spent behind each repeated head, so the grid is made too long and clipped.
+ */
+const JOINED_PAGES = `@media print{
+.gantt main{display:table;width:100%;table-layout:fixed}
+.gantt table{display:contents}
+.gantt table+table thead{display:none}
+.gantt .body{overflow-y:clip}
+.gantt .grid{bottom:calc(-10% - ${GANTT.head}px)}
+}`;
+
 /** iOS takes its margins from the print call. Where the engine can, it numbers the pages, and lays out only those on screen. */
 export const stylesFor = (paper: Paper, { width, height, margin }: PageSize): Html =>
   new Html(`
 @page{size:${paper} ${width > height ? 'landscape' : 'portrait'};@bottom-right{content:counter(page) " / " counter(pages);font:9px Helvetica,Roboto,Arial,sans-serif;color:${SOFT_INK}}}
-@supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}}
+@supports not (-webkit-touch-callout:none){@page{margin:${margin}pt}${JOINED_PAGES}}
 @media screen{body{padding:${margin}pt}table+table{margin-top:${margin}pt}.lengthy .group{content-visibility:auto;contain-intrinsic-size:auto 400px}}${COMMON}${CHART}`);
