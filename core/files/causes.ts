@@ -70,6 +70,15 @@ export class RefusedFile extends Error {
   }
 }
 
+/** Gives what a library throws a cause. */
+export function orRefuse<Result>(kind: Fault, job: () => Result): Result {
+  try {
+    return job();
+  } catch (error) {
+    throw error instanceof RefusedFile ? error : new RefusedFile({ kind });
+  }
+}
+
 export function checkLimit(limit: FileLimit, amount: number): void {
   if (amount > FILE_LIMITS[limit]) throw new RefusedFile({ kind: 'limit', limit });
 }

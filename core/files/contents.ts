@@ -11,7 +11,7 @@ import { nameOfFile } from './file-name';
 import { keyPicker } from './json';
 
 /** A file's records in their public shape, whichever format it has. Their values are not checked yet. */
-export type Contents = Record<Table, readonly Values[]>;
+export type Contents = Record<Table, Values[]>;
 
 /** What a legacy file does not say. */
 export interface FileOrigin {

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { planAfter } from '../edits/preview';
-import { imported, withoutIds } from '../testing/files';
+import { bytesOf, imported, withoutIds } from '../testing/files';
 import { datesOf, planWith } from '../testing/plans';
+import { runs } from '../testing/runs';
 import { exportFile } from './export';
+import { parseFile } from './json';
 
 const sample = (name) => readFileSync(new URL(`../../examples/${name}`, import.meta.url), 'utf8');
 const KITCHEN = sample('kitchen.pj2');
@@ -42,6 +45,15 @@ describe.each([
   ])('%s, under any name', (_how, content) => {
     expect(withoutIds(imported(content, 'PLAN.TXT').plan)).toEqual(withoutIds(imported(text).plan));
   });
+});
+
+test('parsing record by record gives what parsing the whole text gives', () => {
+  const member = fc.jsonValue({ depthSize: 'large', stringUnit: fc.constantFrom(...'"\\[]{}0é😀') });
+  const anyFile = fc.oneof(fc.array(member), fc.dictionary(fc.string(), fc.array(member)));
+  fc.assert(
+    fc.property(anyFile.map(JSON.stringify), (text) => void expect(parseFile(bytesOf(text))).toEqual(JSON.parse(text))),
+    { numRuns: runs(100) },
+  );
 });
 
 test('a .pj2 file from another program, with dates in UTC and derived fields, keeps its plan', () => {
@@ -118,6 +130,8 @@ test.each([
   ['no bytes', '', { kind: 'empty' }],
   ['an empty list', '[]', { kind: 'empty' }],
   ['half a file', KITCHEN.slice(0, 1500), { kind: 'truncated' }],
+  ['a file that ends within a character', bytesOf('[{"name":"é').slice(0, -1), { kind: 'truncated' }],
+  ['a broken record', '{"tasks":[{name}]}', { kind: 'notJson' }],
   ['broken JSON', KITCHEN.replace(':', ''), { kind: 'notJson' }],
   ['Latin-1', new Uint8Array(Buffer.from(GARDEN, 'latin1')), { kind: 'notText' }],
   ['a spreadsheet', 'name,start\nA,2020-01-01', { kind: 'foreign' }],

@@ -81,7 +81,8 @@ class Importer {
     table: T,
     relink: (record: Values, place: Place) => Values | undefined,
   ): Steps<Creation<T>[]> {
-    const records = this.contents[table];
+    // Taken out, so that their memory is free before the next table is read.
+    const records = this.contents[table].splice(0);
     // A link may point at a task further down, so these get their ids first.
     const ids = this.newIds[table] && records.map((record, index) => this.renew(table, record, index + 1));
     const created: Creation<T>[] = [];
@@ -172,8 +173,8 @@ class Importer {
 
 /**
  * Reads a `.pj2` or legacy file into the changes that create its project, with new ids.
- * A file that is at fault throws a `RefusedFile`.
+ * A file that is at fault throws a `RefusedFile`. It is parsed at once, so that the steps do not hold its bytes.
  */
-export function* importFile(bytes: Uint8Array, origin: FileOrigin, context: EditContext): Steps<Imported> {
-  return yield* new Importer(contentsOf(parseFile(bytes), origin), context).run();
+export function importFile(bytes: Uint8Array, origin: FileOrigin, context: EditContext): Steps<Imported> {
+  return new Importer(contentsOf(parseFile(bytes), origin), context).run();
 }

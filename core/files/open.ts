@@ -1,5 +1,6 @@
 import type { EditContext } from '../edits/draft';
 import { createSourceProject } from '../importing/add';
+import type { SourceProject } from '../importing/source';
 import { readMsProject } from '../ms-project/read';
 import { readCsv } from '../tables/csv';
 import { findHeadings, tableOf, type Table } from '../tables/table';
@@ -13,10 +14,13 @@ import { importFile, type Imported } from './import';
 import { part, type Steps } from './steps';
 import { decodeText } from './text';
 
-/** A project that is ready to be stored, or a table for the user to look at first. */
-export type Opened = { project: Imported } | { table: Table; name: string; otherSheets: string[] };
+interface OpenedTable {
+  table: Table;
+  name: string;
+  otherSheets: string[];
+}
 
-export interface OpenOptions extends FileOrigin {
+interface OpenOptions extends FileOrigin {
   /** For a task or a day off that has no name. */
   unnamed: string;
 }
@@ -41,18 +45,17 @@ function formatOf(bytes: Uint8Array, fileName: string): Format {
   return head === '' || isJson.test(head) ? 'json' : 'text';
 }
 
-/** Reads a file of any format that Gantry knows. One that is at fault throws a `RefusedFile`. */
-export function* openFile(bytes: Uint8Array, options: OpenOptions, context: EditContext): Steps<Opened> {
-  const { fileName, timeZone, unnamed } = options;
-  const format = formatOf(bytes, fileName);
-  if (format === 'json') return { project: yield* importFile(bytes, options, context) };
-  checkSize(bytes.length, 'otherMegabytes');
-  const name = nameOfFile(fileName);
-  if (format === 'xml') {
-    const source = yield* part(readMsProject(bytes, timeZone, unnamed), 0, 0.8);
-    return { project: yield* part(createSourceProject({ ...source, name: source.name || name }, context), 0.8, 1) };
-  }
+function* importSource(reading: Steps<SourceProject>, fileName: string, context: EditContext): Steps<Imported> {
+  const source = yield* part(reading, 0, 0.8);
+  return yield* part(createSourceProject({ ...source, name: source.name || nameOfFile(fileName) }, context), 0.8, 1);
+}
 
+function* openTable(
+  bytes: Uint8Array,
+  format: 'zip' | 'text',
+  { fileName, timeZone }: FileOrigin,
+  context: EditContext,
+): Steps<OpenedTable> {
   const isNamedTable = TABLE_NAME.test(fileName);
   const text = format === 'text' ? decodeText(bytes) : undefined;
   if (text?.includes('\0')) throw new RefusedFile({ kind: isNamedTable ? 'notText' : 'foreign' });
@@ -63,5 +66,18 @@ export function* openFile(bytes: Uint8Array, options: OpenOptions, context: Edit
   if (format === 'text' && headingsAt < 0 && !isNamedTable) throw new RefusedFile({ kind: 'foreign' });
   const table = tableOf(rows, headingsAt);
   if (table.rows.length === 0) throw new RefusedFile({ kind: 'noTasks' });
-  return { table, name, otherSheets };
+  return { table, name: nameOfFile(fileName), otherSheets };
+}
+
+/**
+ * Reads a file of any format that Gantry knows, into a project that is ready to be stored or a table for the user to
+ * look at first. One that is at fault throws a `RefusedFile`. As a generator, this would hold the bytes to the end.
+ */
+export function openFile(bytes: Uint8Array, options: OpenOptions, context: EditContext): Steps<Imported | OpenedTable> {
+  const { fileName, timeZone, unnamed } = options;
+  const format = formatOf(bytes, fileName);
+  if (format === 'json') return importFile(bytes, options, context);
+  checkSize(bytes.length, 'otherMegabytes');
+  if (format === 'xml') return importSource(readMsProject(bytes, timeZone, unnamed), fileName, context);
+  return openTable(bytes, format, options, context);
 }

@@ -17,10 +17,28 @@ const NO_ATTRIBUTES = {};
 const NO_CHILDREN: readonly XmlElement[] = [];
 const MOST_ATTRIBUTES = 1000;
 
+const LONGEST_SHARED = 20;
+const MOST_SHARED = 20_000;
+
+/** Makes a function that gives a closed element in its smallest form. Most are short values that recur, and are kept once. */
+function compacter(): (element: XmlElement) => XmlElement {
+  const shared = new Map<string, XmlElement>();
+  return (element) => {
+    const { name, attributes, text, children } = element;
+    // A list that has grown holds room for more.
+    if (children.length > 0) return { name, attributes, text: '', children: children.slice() };
+    if (attributes !== NO_ATTRIBUTES || text.length > LONGEST_SHARED) return element;
+    const key = `${name} ${text}`;
+    if (shared.size < MOST_SHARED && !shared.has(key)) shared.set(key, element);
+    return shared.get(key) ?? element;
+  };
+}
+
 /** The root of a document, with those elements below it that are named. The others cost no memory. */
 export function* readXml(bytes: Uint8Array, wanted: ReadonlySet<string>): Steps<XmlElement> {
   const parser = new SaxesParser({ position: false, xmlns: false });
   const open: (XmlElement | undefined)[] = [];
+  const compact = compacter();
   let root: XmlElement | undefined;
   let [kept, skipped] = [0, 0];
   let ended = false;
@@ -32,7 +50,13 @@ export function* readXml(bytes: Uint8Array, wanted: ReadonlySet<string>): Steps<
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
-  parser.on('closetag', () => void open.pop());
+  parser.on('closetag', () => {
+    const element = open.pop();
+    const parent = open[open.length - 1];
+    if (!element || !parent) return;
+    if (parent.children === NO_CHILDREN) parent.children = [];
+    (parent.children as XmlElement[]).push(compact(element));
+  });
   parser.on('opentagstart', () => {
     [attributes, attributeCount] = [undefined, 0];
   });
@@ -51,8 +75,6 @@ export function* readXml(bytes: Uint8Array, wanted: ReadonlySet<string>): Steps<
     checkLimit('depth', open.push(element));
     if (!element) return checkLimit('values', ++skipped * SKIPPED_VALUE);
     checkLimit('values', ++kept);
-    if (parent?.children === NO_CHILDREN) parent.children = [element];
-    else (parent?.children as XmlElement[] | undefined)?.push(element);
     root ??= element;
   });
   parser.on('doctype', (declaration) => {

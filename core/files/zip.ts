@@ -1,5 +1,5 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { checkLimit, checkSize, RefusedFile } from './causes';
+import { checkLimit, checkSize, orRefuse, RefusedFile } from './causes';
 import type { Steps } from './steps';
 
 /** Deflate swells at most a thousandfold, so a step gives at most 8 MB. */
@@ -21,18 +21,9 @@ function statedSizes(bytes: Uint8Array, wanted: RegExp): Map<string, number> {
   return sizes;
 }
 
-/** Gives what the library throws a cause. */
-function orRefuse<Result>(job: () => Result): Result {
-  try {
-    return job();
-  } catch (error) {
-    throw error instanceof RefusedFile ? error : new RefusedFile({ kind: 'damaged' });
-  }
-}
-
 /** The entries whose names match. It stops at the first that swells past its stated size. */
 export function* unzip(bytes: Uint8Array, wanted: RegExp): Steps<Map<string, Uint8Array>> {
-  const sizes = orRefuse(() => statedSizes(bytes, wanted));
+  const sizes = orRefuse('damaged', () => statedSizes(bytes, wanted));
   const entries = new Map<string, Uint8Array>();
   const stream = new Unzip((entry) => {
     const size = sizes.get(entry.name);
@@ -52,7 +43,7 @@ export function* unzip(bytes: Uint8Array, wanted: RegExp): Steps<Map<string, Uin
   const expected = sizes.size;
   for (let at = 0; at < bytes.length && entries.size < expected; at += CHUNK) {
     yield at / bytes.length;
-    orRefuse(() => stream.push(bytes.subarray(at, at + CHUNK), at + CHUNK >= bytes.length));
+    orRefuse('damaged', () => stream.push(bytes.subarray(at, at + CHUNK), at + CHUNK >= bytes.length));
   }
   if (entries.size < expected) throw new RefusedFile({ kind: 'damaged' });
   return entries;

@@ -105,7 +105,10 @@ export function* addSourceTasks(
       order: blank.order + index * ORDER_GAP,
     });
   });
-  for (const { waits } of placed) for (const link of waits) draft.create('links', newId(), link);
+  // There may be 200,000, of which a draft would keep two more copies.
+  const links = placed.flatMap(({ waits }) =>
+    waits.map((fields): Change => ({ table: 'links', recordId: newId(), fields })),
+  );
 
   const agreed = tasks.flatMap((task, index) => (task.agreed ? { id: ids[index]!, ...task.agreed } : []));
   if (agreed.length > 0) {
@@ -116,7 +119,7 @@ export function* addSourceTasks(
       ends: agreed.map(({ start, end }) => Math.max(start, end)),
     });
   }
-  return { changes: draft.changes, ids, remarks };
+  return { changes: draft.changes.concat(links), ids, remarks };
 }
 
 /** Of too many special days, those stay that lie nearest to the first task. */

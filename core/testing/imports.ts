@@ -34,7 +34,7 @@ export function pasted(text, { plan = planWith(), dateOrder, layout, defaults = 
 /** Imports a file of any format, and confirms the preview if there is one. */
 export function opened(content, fileName, { timeZone = 'Europe/Berlin', dateOrder, context = testContext() } = {}) {
   const file = finish(openFile(bytesOf(content), { fileName, timeZone, unnamed: 'No name' }, context));
-  if (file.project) return { ...file.project, plan: planAfter(undefined, file.project.changes) };
+  if (file.changes) return { ...file, plan: planAfter(undefined, file.changes) };
   const conventions = conventionsIn(zoneNamed(timeZone), dateOrder);
   return { ...confirmed(file.table, { name: file.name }, conventions, context), otherSheets: file.otherSheets };
 }

@@ -65,7 +65,7 @@ export function useImport(): (file?: PickedFile) => Promise<void> {
     const opened = await withProgress(t.importing, async (run) =>
       run(load.open().openFile(await file.read(), surroundings, device)),
     );
-    if ('project' in opened) return store(opened.project);
+    if ('changes' in opened) return store(opened);
     const { name, ...table } = opened;
     return load.preview().previewTable({
       ...table,
