@@ -37,6 +37,26 @@ test('each template’s PDF holds all of 150 tasks, each whole on one page, unde
   }
 });
 
+test('the Gantt fills its pages after long notes, and the pages that it deals out for WebKit fit @wide', async ({
+  page,
+  gantry,
+  browser,
+}) => {
+  const notes = 'The drawings were revised after the last site meeting. '.repeat(180);
+  const tasks = Array.from({ length: 150 }, (_, n) => ({ name: `Job${n}`, notes: n < 2 ? notes : '' }));
+  await gantry.open(tasks, { view: 'reports' });
+  await previewWithNotes(page, 'Gantt');
+  const html = await page.getByTitle('Preview').getAttribute('srcdoc');
+  const jobsIn = (text) => text.match(/Job\d+/g)?.length ?? 0;
+  const afterNotes = async (document) =>
+    (await pdfPages(browser, document)).flatMap(({ text }) => (text.includes('drawings') ? [] : jobsIn(text)));
+  expect(new Set((await afterNotes(html)).slice(0, -1))).toEqual(new Set([33]));
+
+  const dealt = html.split('<table').filter((table) => table.includes('Job') && !table.includes('drawings'));
+  const unjoined = await afterNotes(html.replace('@media print', '@media not all'));
+  expect(unjoined.slice(-dealt.length)).toEqual(dealt.map(jobsIn));
+});
+
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 
