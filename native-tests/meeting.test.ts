@@ -222,9 +222,13 @@ test('a phone set to 12 hours shows and takes times that way, and a copy of the 
   await press('Actions for Test');
   await press('Duplicate');
   await press(/22 March/);
+  await type('Name', 'Second house');
+  await press('Close');
+  await press('Keep editing');
   await press('Duplicate');
   await eventually(async () => expect((await account.get('/projects')).body.projects).toHaveLength(2));
   const copy = (await account.get('/projects')).body.projects.find((project) => project.id !== id);
+  expect(copy.name).toBe('Second house');
   const plan = await onServer(account, copy.id);
   expect([startsOf(plan), plan.task('Pour').status]).toEqual([['Dig 22', 'Pour 23', 'Paint 24'], 'notStarted']);
 });

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { duplicateProject } from '@/core/edits/duplicate-project';
+import { shortened } from '@/core/importing/shortened';
 import { LIMITS } from '@/core/model/limits';
 import { problemAt } from '@/core/model/problems';
 import { fieldProblems } from '@/core/model/rules';
@@ -13,14 +14,17 @@ import { useProblemText } from '@/i18n/problems';
 import { haptics } from '@/platform/haptics';
 import type { Workspace } from '@/store/workspace';
 import { Button } from '@/ui/Button';
+import { useAskToDiscard } from '@/ui/Confirm';
 import { Field } from '@/ui/Field';
 import { MenuItem } from '@/ui/Menu';
+import { useOnDismiss, useOverlay } from '@/ui/Overlay';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { AttributeRow } from '@/components/shared/fields/AttributeRow';
 import { DatePicker } from '@/components/shared/fields/DatePicker';
 import { DateButton } from '@/components/shared/fields/inputs';
 import { usePlan, usePresent } from '@/components/shared/state/project';
+import { useGuardUnsavedInput } from '@/components/shared/state/session';
 import { useCreateProject } from './useCreateProject';
 
 function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: Day }) {
@@ -31,9 +35,15 @@ function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: D
   const formats = useFormats();
   const problemText = useProblemText();
   const plan = usePlan();
-  const [name, setName] = useState(() => t.copyOf(plan.project.name).slice(0, LIMITS.projectName));
+  const { close } = useOverlay();
+  const askToDiscard = useAskToDiscard();
+  const [typed, setTyped] = useState<string>();
+  const name = typed ?? shortened(t.copyOf(plan.project.name), LIMITS.projectName);
   const [firstDay, setFirstDay] = useState(picked);
   const { store, failed } = useCreateProject(workspace);
+  const unsaved = typed !== undefined;
+  useGuardUnsavedInput(unsaved);
+  useOnDismiss(() => (unsaved ? askToDiscard(close) : close()));
   // The name has no bearing on the dates, so typing it does not copy the plan again.
   const preview = useMemo(
     () => duplicateProject(plan, { name: plan.project.name, firstDay }, workspace.device),
@@ -49,14 +59,14 @@ function DuplicateSheet({ workspace, picked }: { workspace: Workspace; picked: D
 
   const footer = <Button large variant="solid" label={tasks.duplicate} onPress={create} />;
   return (
-    <Sheet title={t.duplicateProject} width={440} footer={footer}>
+    <Sheet title={t.duplicateProject} width={440} pinned={unsaved} footer={footer}>
       <Field
         label={common.name}
         value={name}
         error={failed ? t.notCreated : problemText(nameProblem)}
         selectTextOnFocus
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={setTyped}
       />
       <AttributeRow
         icon="calendarToday"
