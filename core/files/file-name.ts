@@ -16,10 +16,7 @@ export function fileStem(projectName: string, suffix = ''): string {
 
 /** The name for a project whose file states none. */
 export const nameOfFile = (fileName: string): string =>
-  fileName
-    .replace(/(\S)\.\w+$/, '$1')
-    .trim()
-    .slice(0, LIMITS.projectName) || 'Gantry';
+  shortened(fileName.replace(/(\S)\.\w+$/, '$1').trim(), LIMITS.projectName) || 'Gantry';
 
 /** A name that no other project has: "Kitchen (imported)", then "Kitchen (imported 2)". */
 export function freeName(name: string, taken: readonly string[], word: string): string {

@@ -79,6 +79,10 @@ test('an import is named apart from the projects that are there', () => {
   expect(freeName('x'.repeat(100), ['x'.repeat(100)], 'imported')).toHaveLength(100);
 });
 
+test('a long file name is not cut within a character', () => {
+  expect(opened(CSV, `a${'😀'.repeat(60)}.csv`).plan.project.name).toBe(`a${'😀'.repeat(49)}…`);
+});
+
 const PIECES = [
   '',
   '"',
@@ -185,6 +189,11 @@ test.each(['csv', 'xml'])('a long %s is read whole across the pieces in which it
   const notes = '語 "a", 😀\nb'.repeat(700);
   const plan = planWith(Array.from({ length: 60 }, (_, n) => ({ name: `t${n}`, notes: `${n}${notes}` })));
   expect(rowsOf(opened(exportAs(format, plan, tableTextsIn('en')), `a.${format}`).plan)).toEqual(rowsOf(plan));
+});
+
+test('a line end that straddles two pieces counts once', () => {
+  const { unread } = opened(`Task,Days${'\r\n'.repeat(200_000)}Dig,soon`, 'a.csv');
+  expect(unread).toMatchObject([{ row: 200_001 }]);
 });
 
 test('a plan that is full of Japanese stays within the size of a file', () => {

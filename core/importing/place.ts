@@ -75,6 +75,7 @@ class Placer {
     const { span, length, remark: difference } = this.fit(index, waits, isComplete);
     if (!isWithinYears(span)) throw refusedValue({ table: 'tasks', number: index + 1 }, task.name, 'outsideYears');
     if (difference) remark(this.remarks, difference);
+    if (task.milestone && !length.milestone) remark(this.remarks, 'lastingMilestones');
 
     const findParent = () => (task.notBefore === undefined ? this.parentAmong(waits, length, span.start) : undefined);
     let parent = findParent();

@@ -5,6 +5,7 @@ export const REMARKS = [
   'elapsed',
   'intoHours',
   'lengthFromDates',
+  'lastingMilestones',
   'lagShortened',
   'cycles',
   'references',

@@ -149,7 +149,7 @@ export function* readMsProject(bytes: Uint8Array, timeZone: string, unnamed: str
   const remarks: Remarks = {};
   // The task at level 0 is the project itself.
   const all = listIn(project, 'Task').filter((task) => numberIn(task, 'OutlineLevel') !== 0 || numberIn(task, 'UID'));
-  const tasks = all.filter((task) => textIn(task, 'Active') !== '0');
+  const tasks = all.filter((task) => !textIn(task, 'Active') || isSet(task, 'Active'));
   checkLimit('tasks', tasks.length / 2);
   remark(remarks, 'inactive', all.length - tasks.length);
   remarkOnLeftOut(project, tasks, remarks);

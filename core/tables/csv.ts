@@ -16,7 +16,15 @@ const MARKDOWN_LINE = /^(```\w*|[ :]*---[-: ]*)$/;
 /** The library builds all cells of a piece of text before we see any. */
 const CHUNK = 2 ** 18;
 
-const withLineFeeds = (text: string) => text.replace(/\r\n?/g, '\n');
+/** Piece by piece, since a replacement holds all of its matches at once. */
+function withLineFeeds(text: string): string {
+  const pieces: string[] = [];
+  for (let from = 0, to = 0; from < text.length; from = to) {
+    to = from + CHUNK + Number(text[from + CHUNK] === '\n');
+    pieces.push(text.slice(from, to).split(/\r\n?/).join('\n'));
+  }
+  return pieces.join('');
+}
 
 /** The separator that gives the most headings, since a title above them would mislead the library's own guess. */
 function separatorOf(text: string): string {
@@ -45,6 +53,8 @@ function rowsIn(text: string, delimiter: string): Row[] {
       number++;
       if (!MARKDOWN_LINE.test(cells.join(''))) addRow(rows, number, cells.map(withoutApostrophe));
     }
+    // The library keeps each piece's rows until it has read the last.
+    data.length = 0;
   }
   // The library's types know of pieces only for files.
   Papa.parse(text, { delimiter, newline: '\n', chunkSize: CHUNK, chunk } as Papa.ParseConfig);

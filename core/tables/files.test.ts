@@ -68,6 +68,15 @@ test('a formula without its value is reported', () => {
   expect(besideName('End', '<c s="1"><f>B1+5</f><v/></c>').unread).toMatchObject([{ text: '=B1+5', why: 'date' }]);
 });
 
+test.each([
+  ['Arrival', 'h:mm AM/PM', 0.3958333, { length: '1d', notes: 'Arrival: 9:30' }],
+  ['Duration', 'h:mm', 0.0625, { length: '90min' }],
+  ['Duration', '[h]:mm', 1.25, { length: '30h' }],
+  ['Start', 'mmmm', 46482, { dates: '04-05 – 04-05' }],
+])('%s in the format %s', (heading, format, value, row) => {
+  expect(rowsOf(besideName(heading, `<c s="3"><v>${value}</v></c>`, { format }).plan)).toMatchObject([row]);
+});
+
 test.each(['0\\h', '0.0\\ &quot;h&quot;', 'General\\ \\h', '#,##0 &quot;Std.&quot;'])(
   'the format %s gives hours',
   (format) => {

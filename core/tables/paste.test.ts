@@ -49,6 +49,8 @@ describe('columns', () => {
     ],
     [['Task|Resources', 'Dig|Silva, Ana; Ben'], { resources: ['Ben', 'Silva, Ana'] }],
     [['Task|Progress', 'Dig|0.25'], { percent: 25, status: 'inProgress' }],
+    [['Task|%|Status', 'Dig|40|no'], { percent: 40 }],
+    [['Task|Status', 'Dig|40'], { percent: 40 }],
     [['Task|Done', 'Dig|yes'], { status: 'complete' }],
     [['Task|Milestone|Due', 'Dig|x|2027-04-05'], { length: 'milestone', dates: '04-05 – 04-05' }],
     [['Task;Days', 'Dig;1,5'], { length: '1.5d' }],
@@ -284,6 +286,27 @@ describe('links', () => {
       { name: 'Tiles', phase: 'Roof', notes: 'East', links: '2', dates: '03-04 – 03-04' },
     ]);
   });
+});
+
+test.each([
+  ['1.0', '2.0', '1.0', []],
+  ['1', '2', '-', []],
+  ['1', '2', 'top', ['level']],
+])('the outline levels %s, %s and %s make a phase', (first, second, third, faults) => {
+  const { plan, unread } = paste(['Task|Outline level', `Shell|${first}`, `Dig|${second}`, `Tidy|${third}`]);
+  expect(rowsOf(plan).map(({ phase }) => phase)).toEqual(['Shell', undefined]);
+  expect(unread.map(({ why }) => why)).toEqual(faults);
+});
+
+test('numbered statuses are no percents', () => {
+  const { plan, unread } = paste(['Task|Status', 'Dig|1', 'Fill|3']);
+  expect(plan.tasks.map(({ percent }) => percent)).toEqual([0, 0]);
+  expect(unread.map(({ why }) => why)).toEqual(['progress', 'progress']);
+});
+
+test('a milestone with a duration becomes a task, with a remark', () => {
+  const { plan, remarks } = paste(['Task|Days|Milestone', 'Dig|2|x', 'Done||x']);
+  expect([rowsOf(plan).map(({ length }) => length), remarks]).toEqual([['2d', 'milestone'], { lastingMilestones: 1 }]);
 });
 
 test('each cell that cannot be read is named, and kept in the notes', () => {

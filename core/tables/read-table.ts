@@ -26,7 +26,7 @@ export interface Unread {
   row: number;
   column: number;
   text: string;
-  why: 'date' | 'duration' | 'progress' | 'yesNo' | 'link' | 'endsFirst' | 'noName';
+  why: 'date' | 'duration' | 'progress' | 'yesNo' | 'link' | 'level' | 'endsFirst' | 'noName';
 }
 
 export interface TableReading extends Omit<TableDates, 'rows'> {
@@ -74,7 +74,7 @@ class TableReader {
       }
       case 'percent':
       case 'status':
-        return progressReader(cellsIn(this.table, column));
+        return progressReader(meaning, cellsIn(this.table, column));
       case 'milestone':
       case 'flag':
         return (cell, task) =>
@@ -94,7 +94,9 @@ class TableReader {
       case 'outline': {
         const isLevel = holdsLevels(this.table, column);
         return (cell, task) => {
-          task.level = isLevel || cell === '0' ? Number(cell) : cell.replace(/\.0?$/, '').split('.').length;
+          const level = isLevel || cell === '0' ? readCellNumber(cell) : cell.replace(/\.0?$/, '').split('.').length;
+          if (Number.isNaN(level)) return 'level';
+          task.level = level;
         };
       }
       case 'notes': {
@@ -153,15 +155,18 @@ function addNote(task: SourceTask, heading: string | undefined, text: string): v
 }
 
 /** Columns of either meaning hold percents, statuses or ticks. */
-function progressReader(cells: readonly string[]) {
+function progressReader(meaning: 'percent' | 'status', cells: readonly string[]) {
+  const highest = cells.reduce((most, cell) => Math.max(most, readCellNumber(cell) || 0), 0);
   // Spreadsheets store 50% as 0.5.
-  const scale = cells.some((cell) => readCellNumber(cell) > 1) ? 1 : 100;
+  const scale = highest > 1 ? 1 : 100;
+  const holdsCodes = meaning === 'status' && highest > 1 && highest < 10;
   return (cell: string, task: SourceTask): 'progress' | undefined => {
+    if (holdsCodes && /^\d$/.test(cell)) return 'progress';
     const percent = cell.endsWith('%') ? readCellNumber(cell.slice(0, -1)) : readCellNumber(cell) * scale;
     const [status, ticked] = [readStatus(cell), readYesNo(cell)];
     if (percent >= 0 && percent <= 100) task.percent = sharePercent(percent, 100);
     else if (status) task.status = status;
-    else if (ticked !== undefined) task.percent = ticked ? 100 : 0;
+    else if (ticked !== undefined) task.percent = ticked ? 100 : task.percent;
     else return 'progress';
   };
 }

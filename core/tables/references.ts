@@ -15,9 +15,9 @@ const keyOf = (cell: string) => (/^\d+$/.test(cell) ? cell : foldText(cell).repl
 
 /** Whether a column has depths (1, 2, 2) rather than outline numbers (1, 1.1, 1.2), which never repeat. */
 export function holdsLevels(table: Table, column: number): boolean {
-  const cells = cellsIn(table, column);
+  const numbers = cellsIn(table, column).filter((cell) => /^\d/.test(cell));
   const saysLevel = /LEVEL|NIVEAU|EBENE|NIVEL/.test(foldText(table.headings[column] ?? ''));
-  return cells.every((cell) => /^\d+$/.test(cell)) && (saysLevel || new Set(cells).size < cells.length);
+  return numbers.every((cell) => /^\d+([.,]00?)?$/.test(cell)) && (saysLevel || new Set(numbers).size < numbers.length);
 }
 
 function positionsBy(tasks: readonly Row[], column: number): Positions {

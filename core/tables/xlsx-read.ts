@@ -18,11 +18,11 @@ const ELEMENTS = new Set(
 const DAYS_TO_1904 = 1462;
 
 /** What a number format says that its numbers are. */
-type NumberKind = 'date' | 'hours' | 'percent' | { unit: string };
+type NumberKind = 'date' | 'clock' | 'hours' | 'percent' | { unit: string };
 
 function kindOf(format: string): NumberKind {
   const codes = format.replace(/"[^"]*"|\\.|\[[^h\]]*\]/g, '');
-  if (SSF.is_date(format)) return /[dy]/i.test(codes) ? 'date' : 'hours';
+  if (SSF.is_date(format)) return /[dy]|mmm/i.test(codes) ? 'date' : /\[[hms]+\]/i.test(format) ? 'hours' : 'clock';
   // A unit follows the digits, in quotation marks or with a backslash before each letter.
   const [, unit = ''] = /(?:[0#?]|General)((?: |"[^"\d]*"|\\\D)+)/i.exec(format) ?? [];
   return codes.includes('%') ? 'percent' : { unit: unit.replace(/["\\]/g, '').trimEnd() };
@@ -66,6 +66,7 @@ function cellText(cell: XmlElement, { strings, kinds, serialOf1970 }: Workbook):
   if (type !== 'n' || value === '' || !Number.isFinite(number)) return value;
   const kind = kinds[Number(style)] ?? { unit: '' };
   if (kind === 'percent') return `${numberText(number * 100)}%`;
+  if (kind === 'clock') return SSF.format('[h]:mm', Math.round(number * DAY) / DAY) || value;
   if (kind === 'hours') return `${numberText(number * 24)} h`;
   if (kind !== 'date') return numberText(number) + kind.unit;
   const wall = Math.round((number - serialOf1970) * DAY);

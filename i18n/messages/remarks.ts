@@ -42,6 +42,12 @@ export const remarkMessages = defineMessages({
         'The duration of # task does not match its dates. The dates count.',
         'The durations of # tasks do not match their dates. The dates count.',
       ),
+    lastingMilestones: (n: number) =>
+      en(
+        n,
+        '# milestone has a duration, so it is an ordinary task.',
+        '# milestones have a duration, so they are ordinary tasks.',
+      ),
     lagShortened: (n: number) =>
       en(
         n,
@@ -103,6 +109,12 @@ export const remarkMessages = defineMessages({
         n,
         'La durée de # tâche ne correspond pas à ses dates. Les dates l’emportent.',
         'La durée de # tâches ne correspond pas à leurs dates. Les dates l’emportent.',
+      ),
+    lastingMilestones: (n) =>
+      fr(
+        n,
+        '# jalon a une durée et devient une tâche ordinaire.',
+        '# jalons ont une durée et deviennent des tâches ordinaires.',
       ),
     lagShortened: (n) =>
       fr(
@@ -170,6 +182,12 @@ export const remarkMessages = defineMessages({
         'Bei # Aufgabe passt die Dauer nicht zu den Terminen. Es gelten die Termine.',
         'Bei # Aufgaben passt die Dauer nicht zu den Terminen. Es gelten die Termine.',
       ),
+    lastingMilestones: (n) =>
+      de(
+        n,
+        '# Meilenstein hat eine Dauer und wird zur normalen Aufgabe.',
+        '# Meilensteine haben eine Dauer und werden zu normalen Aufgaben.',
+      ),
     lagShortened: (n) =>
       de(
         n,
@@ -231,6 +249,12 @@ export const remarkMessages = defineMessages({
         n,
         'La duración de # tarea no coincide con sus fechas. Mandan las fechas.',
         'La duración de # tareas no coincide con sus fechas. Mandan las fechas.',
+      ),
+    lastingMilestones: (n) =>
+      es(
+        n,
+        '# hito tiene duración y pasa a ser una tarea normal.',
+        '# hitos tienen duración y pasan a ser tareas normales.',
       ),
     lagShortened: (n) =>
       es(

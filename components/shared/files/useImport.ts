@@ -24,7 +24,7 @@ import { withProgress } from './progress';
 import { useCauseText } from './useCauseText';
 
 /** Stores an imported project under a name of its own, and says what became of it. */
-function useStore(): (imported: Imported) => Promise<void> {
+function useStoreImported(): (imported: Imported) => Promise<void> {
   const t = useMessages(fileMessages);
   const common = useMessages(commonMessages);
   const projects = useMessages(projectMessages);
@@ -56,7 +56,7 @@ export function useImport(): (file?: PickedFile) => Promise<void> {
   const formats = useFormats();
   const causeText = useCauseText();
   const { device } = useWorkspace();
-  const store = useStore();
+  const store = useStoreImported();
 
   async function open(file: PickedFile) {
     checkSize(file.size);
