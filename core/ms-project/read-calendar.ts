@@ -3,7 +3,7 @@ import { childOf, childrenOf, type XmlElement } from '../files/xml';
 import { LIMITS } from '../model/limits';
 import type { CalendarSettings } from '../time/calendar';
 import type { SpecialRange } from '../time/special-days';
-import { clockMinutes, clockText, DAY, dayOf, HOUR, minuteOfDay, weekdayOf, type Wall } from '../time/wall';
+import { clockMinutes, clockText, DAY, dayOf, HOUR, minuteOfDay, weekdayOf, WEEKDAYS, type Wall } from '../time/wall';
 import { occurrencesOf } from './recurrence';
 import { isSet, numberIn, textIn, wallIn } from './values';
 
@@ -78,7 +78,7 @@ export function readCalendar(project: XmlElement, unnamed: string): FileCalendar
   const lineage = lineageOf(project);
   const days = lineage.flatMap(weekDaysOf);
   const standard = (weekday: number) => (weekday % 6 === 0 ? [] : STANDARD_DAY);
-  const stated = [0, 1, 2, 3, 4, 5, 6].map((weekday) => {
+  const stated = WEEKDAYS.map((weekday) => {
     const day = days.find((candidate) => numberIn(candidate, 'DayType') === weekday + 1);
     return day ? shiftsOf(day) : standard(weekday);
   });

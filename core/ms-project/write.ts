@@ -6,7 +6,7 @@ import { distanceMinutes } from '../plan/position';
 import { workCount, type Calendar } from '../time/calendar';
 import type { DurationMode, DurationUnit } from '../time/duration';
 import { wallIso } from '../time/iso';
-import { clockText, DAY, type Wall } from '../time/wall';
+import { clockText, DAY, WEEKDAYS, type Wall } from '../time/wall';
 import { CONSTRAINTS, FORMATS, LAG_PER_MINUTE, LINK_TYPES, minutesText } from './values';
 
 /** Child elements, in the order that MS Project's schema demands. A list repeats its element. */
@@ -64,7 +64,7 @@ function calendarContent({ opens, closes, workDays, firstDays, specials }: Calen
     Name: 'Standard',
     IsBaseCalendar: true,
     BaseCalendarUID: -1,
-    WeekDays: { WeekDay: [0, 1, 2, 3, 4, 5, 6].map((at) => ({ DayType: at + 1, ...day(workDays.includes(at)) })) },
+    WeekDays: { WeekDay: WEEKDAYS.map((at) => ({ DayType: at + 1, ...day(workDays.includes(at)) })) },
     Exceptions: exceptions.length > 0 ? { Exception: exceptions } : undefined,
   };
 }

@@ -2,9 +2,9 @@ import { OFFICE_WEEK } from '../edits/project';
 import type { SourceTask } from '../importing/source';
 import { closeOf, createCalendar, openingOf, workCount, type CalendarSettings } from '../time/calendar';
 import { durationMinutes } from '../time/duration';
-import { clockMinutes, clockText, DAY } from '../time/wall';
+import { clockMinutes, clockText, DAY, WEEKDAYS } from '../time/wall';
 
-const WEEKS = [OFFICE_WEEK.workDays, [1, 2, 3, 4, 5, 6], [0, 1, 2, 3, 4, 5, 6], [0, 1, 2, 3, 4]];
+const WEEKS = [OFFICE_WEEK.workDays, [1, 2, 3, 4, 5, 6], WEEKDAYS, [0, 1, 2, 3, 4]];
 
 /** How many tasks last, between their dates, as long as they say. */
 function agreeing(settings: CalendarSettings, tasks: readonly SourceTask[]): number {
