@@ -88,9 +88,10 @@ export function toast() {
   return view && textOf(view);
 }
 
-/** Tells a list that it has been scrolled to `y`, in content of this height. */
-export async function scrollList(name, y, height) {
+/** Tells a list that it has been scrolled to an offset, or through several in one move, in content of this height. */
+export async function scrollList(name, offsets, height) {
   const sizes = { contentSize: { ...frame(), height }, layoutMeasurement: frame() };
-  fireEvent.scroll(find(name), { nativeEvent: { contentOffset: { x: 0, y }, ...sizes } });
+  for (const y of [offsets].flat())
+    fireEvent.scroll(find(name), { nativeEvent: { contentOffset: { x: 0, y }, ...sizes } });
   await wait();
 }

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps, type ViewProps } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { ListScrollView, type OffsetListener } from './ListScrollView';
 
 export type { FlashListRef as ListRef, ListRenderItem } from '@shopify/flash-list';
 
@@ -19,13 +20,10 @@ function Cell({ index: _index, onLayout, ...props }: ViewProps & { index: number
   return <View {...props} onLayout={reportSize} />;
 }
 
-/** FlashList wraps this in Animated, and renders it for each new row. Its default would be wrapped twice. */
-const plainScrollView = (props: ScrollViewProps) => <ScrollView scrollEventThrottle={1} {...props} />;
-
 /** For a list that shows many rows at once. FlashList would else open it two rows at a time, with a layout after each. */
 export const SHORT_ROWS = { overrideProps: { initialDrawBatchSize: 24 } };
 
 /** Every long list in the app. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
-  return <FlashList CellRendererComponent={Cell} renderScrollComponent={plainScrollView} {...props} />;
+export function List<Item>(props: FlashListProps<Item> & OffsetListener & { ref?: Ref<FlashListRef<Item>> }) {
+  return <FlashList CellRendererComponent={Cell} renderScrollComponent={ListScrollView} {...props} />;
 }

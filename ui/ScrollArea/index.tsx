@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { createContext, use, useImperativeHandle, useMemo, useRef, type Ref, type RefObject } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { focusedInput } from '@/platform/focus';
+import type { OffsetListener } from '../List/ListScrollView';
 
 type Measurable = Pick<View, 'measureInWindow'>;
 
@@ -74,15 +75,17 @@ export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
   );
 }
 
-/** The Scroller of a FlashList that fills the view `frame`. */
+/** The Scroller of a FlashList that fills the view `frame`. The list must be given its `onOffset`. */
 export function useListScroller<Row>(
   list: RefObject<FlashListRef<Row> | null>,
   frame: RefObject<View | null>,
-): Scroller {
+): Scroller & OffsetListener {
+  const offset = useRef(0);
   return useMemo(
     () => ({
-      offset: () => list.current?.getAbsoluteLastScrollOffset() ?? 0,
-      scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
+      onOffset: (y) => void (offset.current = y),
+      offset: () => offset.current,
+      scrollTo: (y) => list.current?.scrollToOffset({ offset: y, animated: false }),
       viewport: () => frame.current,
     }),
     [list, frame],

@@ -90,6 +90,7 @@ export const TaskRows = memo(function TaskRows({ rows, addedId, onAdded }: Props
           getItemType={kindOf}
           {...SHORT_ROWS}
           {...place}
+          onOffset={scroller.onOffset}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"

@@ -77,6 +77,7 @@ export function TodoList({ tasks, actions }: { tasks: readonly Task[]; actions: 
           keyExtractor={keyOf}
           getItemType={typeOf}
           initialScrollIndex={topRow > 0 ? topRow : undefined}
+          onOffset={scroller.onOffset}
           drawDistance={150}
           maintainVisibleContentPosition={KEEP_OFFSET}
           keyboardShouldPersistTaps="handled"
