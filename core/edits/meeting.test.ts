@@ -102,6 +102,13 @@ describe('the agreed plan', () => {
     expect(slipOf(anew, task(anew, 'Half'))).toBe(270);
   });
 
+  test('hours that are put back hide no slip within a day', () => {
+    const plan = agreed(chain([{ name: 'Half', parentId: 'C', ...RIGHT_AFTER, duration: days(0.5) }]));
+    const back = ['18:00', '17:00'].reduce((one, workEnd) => after(one, saveSettings(one, { workEnd })), plan);
+    const late = edited(back, 'Half', { duration: days(1) });
+    expect([slipOf(late, task(late, 'Half')), finishSlip(late).minutes]).toEqual([240, 240]);
+  });
+
   test('is one record, however often it is replaced and cleared', () => {
     const replaced = agreed(edited(agreed(chain()), 'B', { duration: days(4) }), 'second');
     expect(slipOf(replaced, task(replaced, 'C'))).toBe(0);

@@ -1,8 +1,8 @@
 import { isLater, stampOf } from '../merge/stamps';
 import { memberKey, sameValue } from '../model/groups';
-import type { Facts } from '../model/records';
+import type { Facts, Stored } from '../model/records';
 import { createCalendar } from '../time/calendar';
-import { WEEKDAYS } from '../time/wall';
+import { clockMinutes, minuteOfDay, WEEKDAYS, type Wall } from '../time/wall';
 import { deriveTasks } from './derive-tasks';
 import { byId, byNameCodes, byOrder, type AgreedPlan, type Plan, type Project, type SpecialDay } from './plan';
 
@@ -23,13 +23,25 @@ const sameWeek = (a: Project, b: Project) =>
 
 const byDate = (a: SpecialDay, b: SpecialDay) => a.from - b.from || a.to - b.to || byId(a, b);
 
+/** Whether most of these times are at that time of day. */
+function areMostlyAt(walls: readonly Wall[], clock: string): boolean {
+  const minute = minuteOfDay(clockMinutes(clock));
+  return walls.filter((wall) => minuteOfDay(wall) === minute).length > walls.length / 2;
+}
+
+/** The hours of the agreement are not stored. Where they were only written again or put back, its dates still fit them. */
+function hasOtherHours({ stamps, workStart, workEnd }: Project, agreed: Stored<'agreedPlans'>): boolean {
+  if (!stamps.hours || !isLater(stamps.hours, stampOf(agreed, 'dates'))) return false;
+  return !(areMostlyAt(agreed.starts, workStart) && areMostlyAt(agreed.ends, workEnd));
+}
+
 /** Of the plans that two devices have each agreed, the later counts. */
-function shownAgreedPlan({ agreedPlans }: Facts, { stamps }: Project): AgreedPlan | undefined {
+function shownAgreedPlan({ agreedPlans }: Facts, project: Project): AgreedPlan | undefined {
   if (agreedPlans.live.size === 0) return undefined;
   const latest = Array.from(agreedPlans.live.values()).reduce((a, b) =>
     isLater(stampOf(a, 'dates'), stampOf(b, 'dates')) ? a : b,
   );
-  return { ...latest, hoursHaveChanged: stamps.hours !== undefined && isLater(stamps.hours, stampOf(latest, 'dates')) };
+  return { ...latest, hoursHaveChanged: hasOtherHours(project, latest) };
 }
 
 /**

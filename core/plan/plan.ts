@@ -14,7 +14,7 @@ export type SpecialDay = Stored<'specialDays'>;
 export type TaskRecord = Stored<'tasks'>;
 
 export interface AgreedPlan extends Stored<'agreedPlans'> {
-  /** The working hours were set after it was agreed. */
+  /** The working hours were changed after it was agreed. */
   readonly hoursHaveChanged: boolean;
 }
 

@@ -21,8 +21,8 @@ export const LAST_WALL: Wall = Date.UTC(LAST_YEAR + 1, 0, 1) / MS_PER_MINUTE;
 
 export const dayOf = (wall: Wall): Day => Math.floor(wall / DAY);
 export const minuteOfDay = (wall: Wall): number => wall - dayOf(wall) * DAY;
-/** 0 is Sunday. */
 export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+/** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
 
 /** The last day that a span occupies: an end at midnight leaves the next day free. */
