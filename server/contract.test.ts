@@ -95,6 +95,14 @@ function contract(connect) {
     expect(heads.find((head) => head.id === id).deleted).toMatchObject({ name: 'House', erased: false });
   });
 
+  test('a to-do cannot move into a task that was deleted for good', async () => {
+    const todo = change('todos/nails', { taskId: 'roof', text: 'Nails' });
+    const { push, pull, first } = await project(todo, newTask('walls'), change('tasks/walls', { erased: true }));
+    const moves = ['walls', ''].map((taskId) => change('todos/nails', { taskId }));
+    expect(statuses(await push(first, ...moves))).toEqual([409, 422]);
+    expect((await pull()).stored.todos).toMatchObject([{ taskId: 'roof', text: 'Nails' }]);
+  });
+
   test('a listing carries only the projects that were written since its cursor', async () => {
     const [one] = [await project(), await project()];
     const all = await backend.fetchProjects(token, START);

@@ -1,8 +1,9 @@
+import { applyRecords } from '../merge/facts';
 import { stampOf } from '../merge/stamps';
 import type { Values } from '../model/groups';
 import type { Facts, Stored } from '../model/records';
 import { withoutFutureStamps } from './future-stamps';
-import { factsOf, listWritten, mergePush, needsAllRecords, type Merged, type Written } from './merge-push';
+import { factsOf, listWritten, mergePush, needsAllRecords, taskMovedTo, type Merged, type Written } from './merge-push';
 import type { Cursor, Delta, Head, Overwrite, PushReply } from './protocol';
 import { saveMerge } from './save-merge';
 import { isSound, pathOf, receive, type Received, type RecordKey } from './wire';
@@ -55,6 +56,17 @@ export async function answerPull(history: ProjectHistory, since: Cursor): Promis
   return (await history.knows(since)) ? deltaSince(history, since.version) : deltaSince(history, 0, true);
 }
 
+async function factsFor(history: ProjectHistory, items: readonly Received[]): Promise<Facts> {
+  if (needsAllRecords(items)) return factsOf(await history.since(0));
+  const changes = items.filter(isSound);
+  const facts = factsOf(await history.named([{ table: 'project', recordId: history.projectId }, ...changes]));
+  const holders = changes.flatMap((change): RecordKey | [] => {
+    const recordId = taskMovedTo(change, facts[change.table].get(change.recordId));
+    return recordId ? { table: 'tasks', recordId } : [];
+  });
+  return applyRecords(facts, listWritten(await history.named(holders)));
+}
+
 /** The reply is also a pull: what the device has not seen includes every record that beat one of its changes. */
 export async function answerPush(
   history: ProjectHistory,
@@ -66,8 +78,7 @@ export async function answerPush(
   if (!(await history.knows(since))) return { results: [], ...(await deltaSince(history, 0, true)) };
   const { projectId, recordCount } = history;
   const items = changes.map((change) => receive(projectId, change));
-  const keys: RecordKey[] = [{ table: 'project', recordId: projectId }, ...items.filter(isSound)];
-  const facts = factsOf(await (needsAllRecords(items) ? history.since(0) : history.named(keys)));
+  const facts = await factsFor(history, items);
   const merged = mergePush({ projectId, items: withoutFutureStamps(items, facts, now), facts, recordCount });
   await saveMerge(history, facts, merged, overwritesOf(changes, items, facts));
   return { results: merged.results, ...(await deltaSince(history, since.version)) };

@@ -1,10 +1,12 @@
 import { completeFields, namesRequiredField, readFields, type FieldsReading } from '../formats/read-fields';
+import { isErased } from '../merge/erasing';
 import { applyRecords, FactsWriter } from '../merge/facts';
 import { OldChanges } from '../migrations/old-changes';
 import type { StampedChange } from '../model/changes';
 import { LIMITS } from '../model/limits';
 import { refuse, type Problem } from '../model/problems';
 import { NO_FACTS, TABLES, type Facts, type Stored, type Table } from '../model/records';
+import { isRecordId } from '../model/rules';
 import { movesDates } from '../plan/date-changes';
 import { shownProject } from '../plan/derive';
 import { createCalendar, type Calendar } from '../time/calendar';
@@ -51,6 +53,11 @@ export const invalid = (id: string, problem: Problem): ChangeResult => ({
 /** Twice what one write may hold, so that a merge of two devices' members loses none. */
 const MOST_STAMPS = 2 * LIMITS.resourcesPerTask;
 
+/** The task that a change takes a stored to-do to, if that is another than its own. */
+export function taskMovedTo({ payload: { taskId } }: ReceivedChange, current: Stored | undefined): string | undefined {
+  return current && 'taskId' in current && isRecordId(taskId) && taskId !== current.taskId ? taskId : undefined;
+}
+
 /** Checks and applies a push's items, whichever form they have. A refused item does not hold up the rest. */
 export class PushMerger {
   recordCount: number;
@@ -82,6 +89,9 @@ export class PushMerger {
     this.calendar ??= project && createCalendar(shownProject(project));
     const reading = read(current, this.calendar);
     if (!reading.ok) return invalid(id, reading.problems[0]!);
+    // It would be removed without a tombstone, so devices would go on showing it.
+    const holder = taskMovedTo(change, current);
+    if (holder && isErased(target.get('tasks', holder))) return conflict(`${pathOf('tasks', holder)} does not exist.`);
     target.apply({ id, table, recordId, fields: reading.fields, updatedAt } as StampedChange);
     if (!current) this.recordCount++;
     if (table === 'project') this.calendar = undefined;
