@@ -16,8 +16,8 @@ const liveProject = ({ account }) =>
   });
 
 const offered = (answer) => eventually(() => expect(textOf()).toContain(`${answer} | Discard`));
-const erasedHere = () =>
-  eventually(() => expect(session.state.getState().open.workspace.projects[0].plan.project.erased).toBe(true));
+const projectHere = () => session.state.getState().open.workspace.projects[0].plan.project;
+const erasedHere = () => eventually(() => expect(projectHere().erased).toBe(true));
 
 test.each(HOW)('unsaved settings are offered back when their project is %s', async (_how, deletion, answer) => {
   const plan = await openPlan([{ name: 'Roof' }], { view: 'settings' });
@@ -83,4 +83,30 @@ test('a special day is saved in a copy of a project that was deleted for good', 
   await erasedHere();
   await press('Save');
   expect(await liveProject(plan)).toMatchObject({ tasks: [{ name: 'Roof' }], specialDays: [{ name: 'Fair' }] });
+});
+
+test.each(HOW)(
+  'a special day that is open over the settings is kept when its project is %s',
+  async (_how, deletion) => {
+    const plan = await openPlan([{ name: 'Roof' }], { view: 'settings' });
+    await press('Add special day');
+    await type('Name', 'Fair');
+    await overrule(plan, 'project', deletion);
+    await eventually(() => expect(projectHere().deleted).toBe(true));
+    await press('Done');
+    if (!deletion.erased) await eventually(() => press('Restore'));
+    expect(await liveProject(plan)).toMatchObject({ tasks: [{ name: 'Roof' }], specialDays: [{ name: 'Fair' }] });
+  },
+);
+
+test('such a day is kept too after the other settings have been offered back', async () => {
+  const plan = await openPlan([], { view: 'settings' });
+  await type('Name', 'Barn');
+  await press('Add special day');
+  await type('Name', 'Fair');
+  await overrule(plan, 'project', { deleted: true });
+  await offered('Restore');
+  await press('Restore');
+  await press('Done');
+  expect(await liveProject(plan)).toMatchObject({ project: { name: 'Barn' }, specialDays: [{ name: 'Fair' }] });
 });

@@ -37,6 +37,7 @@ import {
 import { useSettingsEffect } from '@/components/shared/project-form/useSettingsEffect';
 import { PhaseList, ResourceList } from './NamedLists';
 import { SpecialDays } from './SpecialDays';
+import { useKeepDays } from './useKeepDays';
 
 /** In a narrower panel, or with larger text, Save is a tick, so that the title stays whole. */
 const WORDED_SAVE_FROM = 320;
@@ -62,6 +63,7 @@ export function ProjectSettings() {
   const [newResources, setNewResources] = useState(NO_NEW_ITEMS);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const change = (patch: Partial<SettingsForm>) => setForm((current) => ({ ...current, ...patch }));
+  const keepDays = useKeepDays(opening.specialDays, (specialDays) => change({ specialDays }));
 
   // A name that is typed but not yet added is saved with the rest.
   const phases = [...form.phases, ...newPhases.items.map(({ id, text }) => ({ id, name: text }))];
@@ -123,7 +125,7 @@ export function ProjectSettings() {
                 items={form.specialDays}
                 error={errorAt('specialDays')}
                 preview={saving}
-                onChange={(specialDays) => change({ specialDays })}
+                onChange={keepDays}
               />
             </Card>
           </Section>
