@@ -1,6 +1,6 @@
 // Counts stand in for a phone's speed, which no test here can time.
-import { countRenders, countViews, openPlan, press, row, scrollList, type } from './support';
-import { ROW_HEIGHT } from './support/layout';
+import { countRenders, countViews, openPlan, press, row, rowIds, scrollList, type } from './support';
+import { frame, ROW_HEIGHT } from './support/layout';
 
 const TASKS = Array.from({ length: 300 }, (_, n) => ({ name: `T${n}`, notes: n % 3 ? '' : 'Call first' }));
 
@@ -49,4 +49,18 @@ test('in a long plan, each main action renders and mounts only what it needs', a
   await expectAtMost({ renders: 270, views: 215 }, () => press('To Do'));
   await expectAtMost({ renders: 505, views: 315 }, () => press('Dashboard'));
   await expectAtMost({ renders: 1370, views: 540 }, () => press('Tasks'));
+});
+
+test('a slow scroll, down and back, finds a row drawn beyond each that comes into sight', async () => {
+  await openPlan(TASKS.slice(0, 60));
+  const down = Array.from({ length: 30 }, (_, n) => 500 + 22 * n);
+  for (const [offsets, ahead] of [
+    [down, frame().height + ROW_HEIGHT],
+    [[...down].reverse(), -ROW_HEIGHT],
+  ]) {
+    for (const offset of offsets) {
+      await scrollList('task-list', offset, 60 * ROW_HEIGHT, 40);
+      expect(rowIds()).toContain(`T${Math.floor((offset + ahead) / ROW_HEIGHT)}`);
+    }
+  }
 });

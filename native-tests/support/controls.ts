@@ -89,9 +89,9 @@ export function toast() {
 }
 
 /** Tells a list that it has been scrolled to an offset, or through several in one move, in content of this height. */
-export async function scrollList(name, offsets, height) {
+export async function scrollList(name, offsets, height, restMs?: number) {
   const sizes = { contentSize: { ...frame(), height }, layoutMeasurement: frame() };
   for (const y of [offsets].flat())
     fireEvent.scroll(find(name), { nativeEvent: { contentOffset: { x: 0, y }, ...sizes } });
-  await wait();
+  await wait(restMs);
 }
