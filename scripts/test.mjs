@@ -9,7 +9,11 @@ const workers = Math.max(1, Math.floor(cores / 3));
 const env = process.argv.includes('--wide') ? { WIDE_TESTS: '1' } : {};
 
 const PHONES = '--platform ios --platform android --no-bytecode --no-minify --output-dir .expo/phone-bundles';
-const WEB_BUILD = { name: 'Web build', command: `node scripts/build-web.mjs --max-workers ${workers}` };
+const WEB_BUILD = {
+  name: 'Web build',
+  command: `node scripts/build-web.mjs --max-workers ${workers}`,
+  env: env.WIDE_TESTS ? {} : { QUICK_MINIFY: '1' },
+};
 
 /** The longest come first, so that the cores finish together. */
 const STEPS = [

@@ -8,7 +8,10 @@ const FOLDER = path.dirname(__dirname);
 const ON_ONE_PLATFORM = {
   'calendar.test.ts': 'android',
   'gantt-dates.test.ts': 'android',
+  'gantt.test.ts': 'ios',
   'meeting.test.ts': 'android',
+  'planning.test.ts': 'android',
+  'renders.test.ts': 'android',
   'rescheduling.test.ts': 'ios',
   'sync.test.ts': 'ios',
   'typed-input.test.ts': 'android',
