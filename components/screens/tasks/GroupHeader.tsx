@@ -10,7 +10,7 @@ import { haptics } from '@/platform/haptics';
 import { Dot } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { TOUCH_TARGET } from '@/ui/theme';
+import { ROUND_TARGET, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { toggleAll, useIsSelecting, useSelection } from '@/components/shared/batch/selection';
 import { useProject, useProjectState } from '@/components/shared/state/project';
@@ -69,7 +69,7 @@ export const GroupHeader = memo(function GroupHeader({ group }: { group: TaskGro
 
 const styles = StyleSheet.create({
   header: { paddingTop: 4, flexDirection: 'row', alignItems: 'center' },
-  box: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
+  box: ROUND_TARGET,
   fold: {
     flex: 1,
     minHeight: TOUCH_TARGET + 4,

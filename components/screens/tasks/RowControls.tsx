@@ -8,7 +8,7 @@ import { taskMessages } from '@/i18n/messages/tasks';
 import { Box } from '@/platform/Box';
 import { Icon } from '@/ui/Icon';
 import { ReorderHandle, type Step } from '@/ui/Reorder';
-import { TOUCH_TARGET, useTheme } from '@/ui/theme';
+import { ROUND_TARGET, TOUCH_TARGET, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { StatusMark } from '@/components/shared/task/StatusMark';
 
@@ -109,16 +109,7 @@ export function RowControls({ task, actions, draggable, selected }: Props) {
   );
 }
 
-const TARGET = {
-  position: 'absolute',
-  top: '50%',
-  marginTop: -TOUCH_TARGET / 2,
-  width: TOUCH_TARGET,
-  height: TOUCH_TARGET,
-  borderRadius: TOUCH_TARGET / 2,
-  alignItems: 'center',
-  justifyContent: 'center',
-} as const;
+const TARGET = { ...ROUND_TARGET, position: 'absolute', top: '50%', marginTop: -TOUCH_TARGET / 2 } as const;
 
 const styles = StyleSheet.create({
   handle: { position: 'absolute', top: 0, bottom: 0, left: 0, flexDirection: 'row' },
